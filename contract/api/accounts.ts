@@ -1,0 +1,82 @@
+import { z } from "zod";
+
+import { PASSWORD_LIMITS, TEXT_LIMITS } from "../limits";
+import { idSchema } from "../primitives";
+
+export const CODE_LENGTH = 6;
+
+const EMAIL_MESSAGE = "Enter a valid e-mail address";
+
+export const emailSchema = z
+	.string({ error: EMAIL_MESSAGE })
+	.trim()
+	.toLowerCase()
+	.max(TEXT_LIMITS.email, { error: EMAIL_MESSAGE, abort: true })
+	.regex(z.regexes.email, { error: EMAIL_MESSAGE });
+
+const passwordSchema = z.string({ error: "Enter your password" }).max(PASSWORD_LIMITS.maxLength, {
+	error: `A password can be at most ${PASSWORD_LIMITS.maxLength} characters`,
+});
+const currentPasswordSchema = passwordSchema.min(1, { error: "Enter your password" });
+export const newPasswordSchema = passwordSchema.min(PASSWORD_LIMITS.minLength, {
+	error: `Use at least ${PASSWORD_LIMITS.minLength} characters`,
+});
+
+const codeSchema = z
+	.string()
+	.trim()
+	.regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), { error: `Enter the ${CODE_LENGTH}-digit code` });
+
+export const emailRequestSchema = z.object({ email: emailSchema });
+export const signUpRequestSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export const signInRequestSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+export const verifyCodeRequestSchema = z.object({ challenge_id: idSchema, code: codeSchema });
+export const confirmResetRequestSchema = verifyCodeRequestSchema.extend({ password: newPasswordSchema });
+export const refreshRequestSchema = z.object({
+	refresh_token: z.string().min(1).max(200),
+	team_id: idSchema.optional(),
+});
+export const deleteAccountRequestSchema = z.object({ password: currentPasswordSchema });
+
+export const roleSchema = z.enum(["owner", "member"]);
+export const userSchema = z.object({ id: z.guid(), email: z.string() });
+const teamSummarySchema = z.object({ id: z.guid(), name: z.string(), role: roleSchema });
+
+export const challengeResponseSchema = z.object({ challenge_id: z.guid() });
+
+export const sessionResponseSchema = z.object({
+	access_token: z.string(),
+	refresh_token: z.string(),
+	/** Seconds until `access_token` expires. */
+	expires_in: z.number(),
+	user: userSchema,
+	team: teamSummarySchema,
+});
+
+export const accountResponseSchema = z.object({
+	user: userSchema,
+	teams: z.array(
+		teamSummarySchema.extend({
+			member_count: z.number(),
+			/** Who becomes owner if this account is deleted. Null unless the user owns a team with other members. */
+			successor_email: z.string().nullable(),
+		}),
+	),
+	invitations: z.array(
+		z.object({
+			id: z.guid(),
+			team_id: z.guid(),
+			team_name: z.string(),
+			owner_email: z.string(),
+			expires_at: z.string(),
+		}),
+	),
+	/** Teams with a recorded removal or departure of this user. Only these may be wiped from a device. */
+	removed_teams: z.array(z.object({ id: z.guid(), name: z.string() })),
+});
+
+export type Role = z.output<typeof roleSchema>;
+export type User = z.output<typeof userSchema>;
+export type TeamSummary = z.output<typeof teamSummarySchema>;
+export type SessionResponse = z.output<typeof sessionResponseSchema>;
+export type AccountResponse = z.output<typeof accountResponseSchema>;

@@ -1,0 +1,22 @@
+import { z } from "zod";
+
+import { TEXT_LIMITS } from "../limits";
+import { createRequiredTextSchema } from "../text";
+import { roleSchema, userSchema } from "./accounts";
+
+export const renameTeamRequestSchema = z.object({
+	name: createRequiredTextSchema("Team name", TEXT_LIMITS.name),
+});
+
+export const teamResponseSchema = z.object({
+	id: z.guid(),
+	name: z.string(),
+	owner_id: z.guid(),
+	/** Longest-standing member first. */
+	members: z.array(userSchema.extend({ role: roleSchema })),
+	invitations: z.array(z.object({ id: z.guid(), email: z.string(), expires_at: z.string() })),
+});
+
+export const invitationResponseSchema = z.object({ id: z.guid() });
+
+export type TeamResponse = z.output<typeof teamResponseSchema>;

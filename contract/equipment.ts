@@ -1,0 +1,24 @@
+import { z } from "zod";
+
+import { TEXT_LIMITS } from "./limits";
+import { timestampSchema } from "./primitives";
+import { createRequiredTextSchema, createTextSchema } from "./text";
+
+export const EQUIPMENT_KINDS = ["grinder", "basket", "machine", "accessory"] as const;
+export type EquipmentKind = (typeof EQUIPMENT_KINDS)[number];
+
+export const equipmentFieldsSchema = z.object({
+	kind: z.enum(EQUIPMENT_KINDS, { error: "Choose a grinder, basket, machine or accessory" }),
+	// Empty for an unbranded or home-made item.
+	brand: createTextSchema("Brand", TEXT_LIMITS.name).default(""),
+	model: createRequiredTextSchema("Model", TEXT_LIMITS.name),
+	notes: createTextSchema("Notes", TEXT_LIMITS.notes).nullable().default(null),
+	retired_at: timestampSchema.nullable().default(null),
+	created_at: timestampSchema,
+});
+
+export type EquipmentFields = z.output<typeof equipmentFieldsSchema>;
+
+export function formatEquipmentName({ brand, model }: Pick<EquipmentFields, "brand" | "model">): string {
+	return `${brand} ${model}`.trim();
+}

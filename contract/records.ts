@@ -1,0 +1,44 @@
+import type { z } from "zod";
+
+import { type BagFields, bagFieldsSchema } from "./bag";
+import { type EquipmentFields, equipmentFieldsSchema } from "./equipment";
+import { listSetupEquipmentIds, type SetupFields, setupFieldsSchema } from "./setup";
+import { type ShotFields, shotFieldsSchema } from "./shot";
+
+/** In dependency order: a record refers only to tables listed before its own. */
+export const TABLE_NAMES = ["equipment", "setups", "bags", "shots"] as const;
+export type TableName = (typeof TABLE_NAMES)[number];
+
+export interface FieldsByTable {
+	equipment: EquipmentFields;
+	setups: SetupFields;
+	bags: BagFields;
+	shots: ShotFields;
+}
+
+export const FIELD_SCHEMAS: { [Table in TableName]: z.ZodType<FieldsByTable[Table]> } = {
+	equipment: equipmentFieldsSchema,
+	setups: setupFieldsSchema,
+	bags: bagFieldsSchema,
+	shots: shotFieldsSchema,
+};
+
+export interface RecordKey {
+	table: TableName;
+	id: string;
+}
+
+/** A record's identity and validated fields, discriminated by `table`. */
+export type RecordContent<Tables extends TableName = TableName> = {
+	[Table in Tables]: { table: Table; id: string; fields: FieldsByTable[Table] };
+}[Tables];
+
+/** Lists the records that `record` refers to. */
+export function listParentKeys(record: RecordContent): RecordKey[] {
+	const toEquipmentKey = (id: string): RecordKey => ({ table: "equipment", id });
+	if (record.table === "setups") return listSetupEquipmentIds(record.fields).map(toEquipmentKey);
+	if (record.table !== "shots") return [];
+	const { bag_id, setup_id, equipment_ids } = record.fields;
+	const setupKeys: RecordKey[] = setup_id === null ? [] : [{ table: "setups", id: setup_id }];
+	return [{ table: "bags", id: bag_id }, ...setupKeys, ...equipment_ids.map(toEquipmentKey)];
+}

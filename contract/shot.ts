@@ -1,0 +1,59 @@
+import { z } from "zod";
+
+import { COMPASS_EXTENT } from "./compass";
+import { LIST_LIMITS, TEXT_LIMITS } from "./limits";
+import { createRangeSchema, idSchema, timestampSchema } from "./primitives";
+import { createRequiredTextSchema, createTextSchema } from "./text";
+
+export const SHOT_RANGES = {
+	dose_g: { min: 5, max: 30, unit: "g" },
+	yield_g: { min: 5, max: 150, unit: "g" },
+	time_s: { min: 1, max: 120, unit: "s" },
+	temp_c: { min: 80, max: 100, unit: "°C" },
+	rating: { min: 1, max: 5, unit: "" },
+} as const;
+
+// A setup's accessories, plus its grinder, basket and machine.
+const MAX_EQUIPMENT_COUNT = LIST_LIMITS.accessories + 3;
+
+function createCompassAxisSchema(label: string) {
+	return createRangeSchema(label, { min: -COMPASS_EXTENT, max: COMPASS_EXTENT, unit: "" })
+		.int({ error: `${label} must be a whole number` })
+		.nullable()
+		.default(null);
+}
+
+export const shotFieldsSchema = z.object({
+	bag_id: z.guid({ error: "Choose a bag" }).toLowerCase(),
+	setup_id: idSchema.nullable().default(null),
+	// A copy of the setup's equipment, so that editing the setup changes no past shot.
+	equipment_ids: z
+		.array(idSchema)
+		.max(MAX_EQUIPMENT_COUNT, { error: `A shot can list up to ${MAX_EQUIPMENT_COUNT} items of equipment` })
+		.default([]),
+	dose_g: createRangeSchema("Dose", SHOT_RANGES.dose_g),
+	yield_g: createRangeSchema("Yield", SHOT_RANGES.yield_g),
+	time_s: createRangeSchema("Time", SHOT_RANGES.time_s),
+	grind: createRequiredTextSchema("Grind", TEXT_LIMITS.grind),
+	temp_c: createRangeSchema("Temperature", SHOT_RANGES.temp_c).nullable().default(null),
+	strength: createCompassAxisSchema("Strength"),
+	extraction: createCompassAxisSchema("Extraction"),
+	descriptors: z
+		.array(createRequiredTextSchema("A descriptor", TEXT_LIMITS.descriptor))
+		.max(LIST_LIMITS.descriptors, { error: `A shot can have up to ${LIST_LIMITS.descriptors} descriptors` })
+		.default([]),
+	notes: createTextSchema("Notes", TEXT_LIMITS.notes).nullable().default(null),
+	rating: createRangeSchema("Rating", SHOT_RANGES.rating)
+		.int({ error: "Rating must be a whole number" })
+		.nullable()
+		.default(null),
+	pulled_at: timestampSchema,
+	// Set once by the server. A new shot may name any member of the team.
+	author_id: idSchema.nullable().default(null),
+	created_at: timestampSchema,
+});
+
+export type ShotFields = z.output<typeof shotFieldsSchema>;
+
+/** The fields that a new shot copies from an earlier one. */
+export type Recipe = Pick<ShotFields, "setup_id" | "dose_g" | "yield_g" | "time_s" | "grind" | "temp_c">;
