@@ -1,0 +1,27 @@
+export interface ClockGateway {
+	/** Milliseconds since the epoch by the device's clock, which may be wrong. */
+	getTime(): number;
+	/** Returns a function that cancels the timer. */
+	startTimer(callback: () => void, delayMs: number): () => void;
+}
+
+export interface IdGateway {
+	createId(): string;
+}
+
+export interface SystemSettingsGateway {
+	openAppSettings(): Promise<void>;
+}
+
+export interface ScreenLockGateway {
+	/** Keeps the screen on until the returned function is called. */
+	preventScreenLock(): () => void;
+}
+
+export interface ShareSheetGateway {
+	shareText(text: string): Promise<void>;
+}
+
+export interface ClipboardGateway {
+	copyText(text: string): Promise<void>;
+}

@@ -1,0 +1,13 @@
+/** One directory of JPEG files per account. A `fileName` is relative to that directory. */
+export interface PhotoFilesGateway {
+	importFile(accountId: string, fileName: string, sourceUri: string): Promise<void>;
+	writeFile(accountId: string, fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+	/** Resolves to null when the file does not exist. */
+	readFile(accountId: string, fileName: string): Promise<Uint8Array<ArrayBuffer> | null>;
+	/** Resolves to a URI that an image view can load, or to null when the file does not exist. */
+	resolveUri(accountId: string, fileName: string): Promise<string | null>;
+	listFileNames(accountId: string): Promise<string[]>;
+	/** Does nothing when the file does not exist. */
+	deleteFile(accountId: string, fileName: string): Promise<void>;
+	deleteDirectory(accountId: string): Promise<void>;
+}
