@@ -1,0 +1,62 @@
+const DEVICE_ADAPTER_SPECS = "<rootDir>/test/app/adapters/secondary/device/";
+
+/** Packages that ship ES modules, JSX or Flow, and therefore need Babel. Each name is a prefix. */
+const UNTRANSPILED_PACKAGES = [
+	"@expo",
+	"@gorhom",
+	"@react-native",
+	"@react-navigation",
+	"@reduxjs",
+	"@shopify/flash-list",
+	"expo",
+	"immer",
+	"react-native",
+	"react-redux",
+	"standard-navigation",
+	"uuid",
+];
+
+const rootAlias = { "^@/(.*)$": "<rootDir>/$1" };
+
+function createNodeProject(displayName, directories) {
+	return {
+		displayName,
+		testEnvironment: "node",
+		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.spec.ts`),
+		testPathIgnorePatterns: [DEVICE_ADAPTER_SPECS],
+		transform: { "\\.tsx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+		moduleNameMapper: rootAlias,
+	};
+}
+
+function createPhoneProject(platform) {
+	const babel = [
+		"babel-jest",
+		{ presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
+	];
+	return {
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		testMatch: ["<rootDir>/test/app/**/*.spec.tsx", `${DEVICE_ADAPTER_SPECS}**/*.spec.ts`],
+		resolver: "react-native-worklets/jest/resolver",
+		setupFiles: ["react-native-gesture-handler/jestSetup"],
+		setupFilesAfterEnv: ["<rootDir>/test/support/jest/setUpPhone.ts"],
+		transform: { "\\.[jt]sx?$": babel, "\\.mjs$": babel },
+		transformIgnorePatterns: [
+			`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
+			"/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/",
+		],
+		moduleNameMapper: { ...rootAlias, "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts" },
+	};
+}
+
+module.exports = {
+	// Generous, because the first test of a screen spec transforms React Native on a cold cache.
+	testTimeout: 120_000,
+	projects: [
+		createNodeProject("core", ["contract", "app", "config"]),
+		createNodeProject("server", ["server", "simulation", "integration", "dev"]),
+		createPhoneProject("ios"),
+		createPhoneProject("android"),
+	],
+};

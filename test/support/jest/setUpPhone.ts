@@ -1,0 +1,24 @@
+import { configure } from "@testing-library/react-native";
+
+configure({ asyncUtilTimeout: 20_000 });
+
+jest.mock("@react-native-community/netinfo", () =>
+	jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+
+jest.mock("react-native-keyboard-controller", () =>
+	jest.requireActual("react-native-keyboard-controller/jest"),
+);
+
+jest.mock(
+	"react-native-safe-area-context",
+	() => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+// FlashList renders no row until it has measured itself, and Jest has no layout engine.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+	...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+	measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+	measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+	measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
