@@ -1,0 +1,27 @@
+import type { DeviceGateways } from "@/app/store/gateways";
+
+import { expoClipboard } from "./expoClipboard";
+import { expoPhotoFiles } from "./expoPhotoFiles";
+import { expoPhotoPermission } from "./expoPhotoPermission";
+import { expoPhotoPicker } from "./expoPhotoPicker";
+import { expoScreenLock } from "./expoScreenLock";
+import { expoSystemSettings } from "./expoSystemSettings";
+import { randomIds } from "./randomIds";
+import { secureSessionStorage } from "./secureSessionStorage";
+import { systemClock } from "./systemClock";
+import { systemShareSheet } from "./systemShareSheet";
+
+export function createDeviceGateways(): DeviceGateways {
+	return {
+		clipboard: expoClipboard,
+		clock: systemClock,
+		ids: randomIds,
+		photoFiles: expoPhotoFiles,
+		photoPermission: expoPhotoPermission,
+		photoPicker: expoPhotoPicker,
+		screenLock: expoScreenLock,
+		sessionStorage: secureSessionStorage,
+		shareSheet: systemShareSheet,
+		systemSettings: expoSystemSettings,
+	};
+}

@@ -1,0 +1,57 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+import type { PhotoFilesGateway } from "@/app/core/photos/photoFiles.gateway";
+
+import { randomIds } from "./randomIds";
+
+function getDirectory(accountId: string) {
+	return new Directory(Paths.document, "photos", accountId);
+}
+
+function createDirectory(accountId: string) {
+	getDirectory(accountId).create({ intermediates: true, idempotent: true });
+}
+
+function getFile(accountId: string, fileName: string) {
+	return new File(getDirectory(accountId), fileName);
+}
+
+export const expoPhotoFiles: PhotoFilesGateway = {
+	async importFile(accountId, fileName, sourceUri) {
+		createDirectory(accountId);
+		await new File(sourceUri).copy(getFile(accountId, fileName), { overwrite: true });
+	},
+
+	async writeFile(accountId, fileName, bytes) {
+		createDirectory(accountId);
+		// Write and then move, so that an interrupted write leaves no truncated JPEG under `fileName`.
+		const temporaryFile = new File(Paths.cache, randomIds.createId());
+		temporaryFile.write(bytes);
+		await temporaryFile.move(getFile(accountId, fileName), { overwrite: true });
+	},
+
+	async readFile(accountId, fileName) {
+		const file = getFile(accountId, fileName);
+		return file.exists ? file.bytes() : null;
+	},
+
+	async resolveUri(accountId, fileName) {
+		const file = getFile(accountId, fileName);
+		return file.exists ? file.uri : null;
+	},
+
+	async listFileNames(accountId) {
+		const directory = getDirectory(accountId);
+		return directory.exists ? directory.list().map((entry) => entry.name) : [];
+	},
+
+	async deleteFile(accountId, fileName) {
+		const file = getFile(accountId, fileName);
+		if (file.exists) file.delete();
+	},
+
+	async deleteDirectory(accountId) {
+		const directory = getDirectory(accountId);
+		if (directory.exists) directory.delete();
+	},
+};

@@ -1,0 +1,39 @@
+import { expoClipboard } from "@/app/adapters/secondary/device/expoClipboard";
+import { expoPhotoPicker } from "@/app/adapters/secondary/device/expoPhotoPicker";
+import { expoScreenLock } from "@/app/adapters/secondary/device/expoScreenLock";
+import { randomIds } from "@/app/adapters/secondary/device/randomIds";
+import { systemClock } from "@/app/adapters/secondary/device/systemClock";
+import type { DeviceGateways } from "@/app/store/gateways";
+
+import { browserPhotoFiles } from "./browserPhotoFiles";
+import { STORAGE_KEYS } from "./storageKeys";
+import { recordSystemCall } from "./systemCalls";
+
+/** The phone's own adapters where they run in a browser, and stand-ins for the rest. */
+export function createBrowserGateways(): DeviceGateways {
+	return {
+		clipboard: expoClipboard,
+		clock: systemClock,
+		ids: randomIds,
+		photoPicker: expoPhotoPicker,
+		screenLock: expoScreenLock,
+
+		photoFiles: browserPhotoFiles,
+		photoPermission: {
+			requestAccess: async () => localStorage.getItem(STORAGE_KEYS.photoAccess) !== "denied",
+		},
+		sessionStorage: {
+			readSession: async () => localStorage.getItem(STORAGE_KEYS.session),
+			writeSession: async (session) => localStorage.setItem(STORAGE_KEYS.session, session),
+			clearSession: async () => localStorage.removeItem(STORAGE_KEYS.session),
+		},
+		shareSheet: {
+			shareText: async (text) =>
+				recordSystemCall({ name: "shareText", argument: text }, "A phone opens its share sheet here."),
+		},
+		systemSettings: {
+			openAppSettings: async () =>
+				recordSystemCall({ name: "openAppSettings" }, "A phone opens the app's permissions here."),
+		},
+	};
+}
