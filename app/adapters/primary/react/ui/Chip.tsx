@@ -1,0 +1,60 @@
+import { StyleSheet, View } from "react-native";
+
+import { colors } from "@/app/adapters/primary/react/theme/colors";
+import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type ChipProps = {
+	label: string;
+	onPress: () => void;
+	/** A "toggle" has the checkbox role; "dropdown" and "action" are buttons. */
+	variant?: "toggle" | "dropdown" | "action";
+	isSelected?: boolean;
+	icon?: IconName;
+	disabled?: boolean;
+	"aria-label"?: string;
+};
+
+export function Chip({ label, onPress, variant = "toggle", isSelected = false, icon, ...props }: ChipProps) {
+	const tone = isSelected ? "crema" : "soft";
+	const isToggle = variant === "toggle";
+	return (
+		<Touchable
+			role={isToggle ? "checkbox" : "button"}
+			aria-label={label}
+			aria-checked={isToggle ? isSelected : undefined}
+			onPress={() => onPress()}
+			style={styles.target}
+			{...props}
+		>
+			<View style={[styles.chip, isSelected && styles.selected]}>
+				{icon && <Icon name={icon} size={14} tone={tone} />}
+				<Text variant="detailStrong" tone={tone} numberOfLines={1} style={styles.label}>
+					{label}
+				</Text>
+				{variant === "dropdown" && <Icon name="chevron-down" size={14} tone={tone} />}
+			</View>
+		</Touchable>
+	);
+}
+
+const styles = StyleSheet.create({
+	target: { maxWidth: "100%", flexShrink: 1, paddingVertical: spacing.xs },
+	chip: {
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: 5,
+		paddingHorizontal: 13,
+		paddingVertical: spacing.sm,
+		borderRadius: radii.pill,
+		borderWidth: 1,
+		borderColor: colors.line,
+		backgroundColor: colors.card,
+	},
+	selected: { borderColor: colors.accentEdge, backgroundColor: colors.selected },
+	label: { flexShrink: 1 },
+});

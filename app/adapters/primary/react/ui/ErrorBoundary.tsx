@@ -1,0 +1,40 @@
+import { Component, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { colors } from "@/app/adapters/primary/react/theme/colors";
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
+
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+
+type ErrorBoundaryProps = { children: ReactNode; onGoBack?: () => void };
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
+	override state = { hasError: false };
+
+	static getDerivedStateFromError() {
+		return { hasError: true };
+	}
+
+	override render() {
+		const { children, onGoBack } = this.props;
+		if (!this.state.hasError) return children;
+		return (
+			<View style={styles.screen}>
+				<EmptyState
+					icon="alert-circle-outline"
+					iconTone="danger"
+					title="Something went wrong"
+					message="This screen ran into a problem. Everything you saved is still in your journal."
+					action={{ label: "Try again", onPress: () => this.setState({ hasError: false }) }}
+				>
+					{onGoBack && <Button variant="link" label="Go back" onPress={onGoBack} />}
+				</EmptyState>
+			</View>
+		);
+	}
+}
+
+const styles = StyleSheet.create({
+	screen: { flex: 1, padding: spacing.margin, backgroundColor: colors.ground },
+});

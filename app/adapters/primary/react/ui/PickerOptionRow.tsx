@@ -1,0 +1,63 @@
+import { StyleSheet, View } from "react-native";
+
+import { colors } from "@/app/adapters/primary/react/theme/colors";
+import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type PickerOptionRowProps = {
+	title: string;
+	subtitle?: string;
+	isSelected?: boolean;
+	isMultiple?: boolean;
+	onPress: () => void;
+};
+
+export function PickerOptionRow({
+	title,
+	subtitle,
+	isSelected = false,
+	isMultiple,
+	onPress,
+}: PickerOptionRowProps) {
+	return (
+		<Touchable
+			role={isMultiple ? "checkbox" : "radio"}
+			aria-checked={isSelected}
+			onPress={onPress}
+			style={[styles.row, isSelected && styles.selected]}
+		>
+			<View style={styles.texts}>
+				<Text variant="bodyStrong" tone={isSelected ? "crema" : "ink"} numberOfLines={2}>
+					{title}
+				</Text>
+				{subtitle ? (
+					<Text variant="caption" tone={isSelected ? "soft" : "faint"} numberOfLines={2}>
+						{subtitle}
+					</Text>
+				) : null}
+			</View>
+			{isSelected && <Icon name={isMultiple ? "checkbox" : "checkmark"} size={22} tone="crema" />}
+			{!isSelected && isMultiple && <Icon name="square-outline" size={22} tone="faint" />}
+		</Touchable>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: {
+		minHeight: sizes.control,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: spacing.gap,
+		marginBottom: 6,
+		paddingHorizontal: spacing.card,
+		paddingVertical: 10,
+		borderRadius: radii.control,
+		borderWidth: 1,
+		borderColor: colors.line,
+	},
+	selected: { borderColor: colors.accentEdge, backgroundColor: colors.selected },
+	texts: { flex: 1 },
+});

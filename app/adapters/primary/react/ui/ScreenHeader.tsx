@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
+
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+const LEADING_BUTTONS = {
+	back: { icon: "chevron-back", label: "Back" },
+	close: { icon: "close", label: "Close" },
+} as const;
+
+export type ScreenHeaderProps = {
+	title?: string;
+	leading?: "back" | "close" | "none";
+	/** Defaults to `navigation.goBack`. */
+	onLeadingPress?: () => void;
+	trailing?: ReactNode;
+};
+
+export function ScreenHeader({ title, leading = "back", onLeadingPress, trailing }: ScreenHeaderProps) {
+	const navigation = useNavigation();
+	return (
+		<View style={styles.header}>
+			<View style={styles.side}>
+				{leading !== "none" && (
+					<IconButton {...LEADING_BUTTONS[leading]} onPress={onLeadingPress ?? navigation.goBack} />
+				)}
+			</View>
+			<View style={styles.title}>
+				{title ? (
+					<Text role="heading" variant="subheading" align="center" numberOfLines={1}>
+						{title}
+					</Text>
+				) : null}
+			</View>
+			<View style={styles.side}>{trailing}</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: spacing.sm,
+		paddingHorizontal: spacing.margin,
+		paddingBottom: spacing.gap,
+	},
+	side: {
+		minWidth: sizes.touchTarget,
+		minHeight: sizes.touchTarget,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: spacing.sm,
+	},
+	title: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import type { ComponentType, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { colors } from "@/app/adapters/primary/react/theme/colors";
+
+import { DatePickerContext, type DatePickerProps } from "./datePicker/DatePickerContext";
+import { ToastProvider } from "./Toast";
+
+type UiProvidersProps = { DatePicker: ComponentType<DatePickerProps>; children: ReactNode };
+
+export function UiProviders({ DatePicker, children }: UiProvidersProps) {
+	return (
+		<GestureHandlerRootView style={styles.root}>
+			<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+				<KeyboardProvider>
+					<ToastProvider>
+						<DatePickerContext value={DatePicker}>{children}</DatePickerContext>
+					</ToastProvider>
+				</KeyboardProvider>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	);
+}
+
+const styles = StyleSheet.create({
+	root: { flex: 1, backgroundColor: colors.ground },
+});
