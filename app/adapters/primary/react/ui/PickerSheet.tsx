@@ -10,6 +10,7 @@ import { PickerOptionRow } from "./PickerOptionRow";
 import { SearchField } from "./SearchField";
 import { SheetModal } from "./SheetModal";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 import { useSheetBottomPadding } from "./useSheetBottomPadding";
 
 export type PickerOption<Value extends string | null = string> = {
@@ -58,6 +59,7 @@ function PickerList<Value extends string | null>({
 	emptyMessage = "Nothing to choose from.",
 }: Omit<PickerSheetProps<Value>, "isOpen">) {
 	const paddingBottom = useSheetBottomPadding();
+	useAnnouncement(title);
 
 	function selectOption(value: Value) {
 		if (!isMultiple) onClose();

@@ -6,6 +6,7 @@ import { spacing } from "@/app/adapters/primary/react/theme/layout";
 
 import { SheetModal } from "./SheetModal";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 import { useSheetBottomPadding } from "./useSheetBottomPadding";
 
 export type SheetProps = {
@@ -28,6 +29,7 @@ export function Sheet({ isOpen, isContentDraggable, ...props }: SheetProps) {
 
 function SheetContent({ onClose, title, message, children }: Omit<SheetProps, "isOpen">) {
 	const paddingBottom = useSheetBottomPadding();
+	useAnnouncement(title);
 	return (
 		<BottomSheetScrollView keyboardShouldPersistTaps="handled">
 			<View

@@ -4,12 +4,14 @@ import {
 	type BottomSheetBackdropProps,
 	type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from "react";
+import { use, useEffect, useLayoutEffect, useRef, type ReactNode } from "react";
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, opacities } from "@/app/adapters/primary/react/theme/colors";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
+
+import { SheetRegistryContext } from "./SheetProvider";
 
 const ANIMATION_CONFIG = { duration: 220 };
 
@@ -29,6 +31,9 @@ type SheetModalProps = {
 export function SheetModal({ children, onClose, snapPoints, isContentDraggable = true }: SheetModalProps) {
 	const { top } = useSafeAreaInsets();
 	const modalRef = useRef<BottomSheetModal>(null);
+	const registerOpenSheet = use(SheetRegistryContext)?.registerOpenSheet;
+
+	useLayoutEffect(() => registerOpenSheet?.(), [registerOpenSheet]);
 
 	useLayoutEffect(() => {
 		const modal = modalRef.current;
@@ -72,16 +77,29 @@ export function SheetModal({ children, onClose, snapPoints, isContentDraggable =
 			onDismiss={handleDismiss}
 		>
 			{children}
+			<ExitTouchBlocker />
 		</BottomSheetModal>
 	);
 }
 
 function Container({ children }: { children?: ReactNode }) {
+	const isExiting = use(SheetRegistryContext)?.areAllClosed;
 	return (
-		<View accessibilityViewIsModal style={styles.container}>
+		<View
+			aria-hidden={isExiting}
+			accessibilityViewIsModal={!isExiting}
+			collapsable={false}
+			style={styles.container}
+		>
 			{children}
 		</View>
 	);
+}
+
+/** Keeps a double tap from running a sheet's action twice during the exit animation. */
+function ExitTouchBlocker() {
+	const isExiting = use(SheetRegistryContext)?.areAllClosed;
+	return isExiting ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
