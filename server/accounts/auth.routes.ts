@@ -1,0 +1,133 @@
+import {
+	challengeResponseSchema,
+	confirmResetRequestSchema,
+	emailRequestSchema,
+	refreshRequestSchema,
+	sessionResponseSchema,
+	signInRequestSchema,
+	signUpRequestSchema,
+	verifyCodeRequestSchema,
+} from "@/contract/api/accounts";
+import type { RoutePlugin } from "@/server/dependencies";
+import { createClientRateLimitHook } from "@/server/http/clientRateLimit";
+import { BEARER_SECURITY } from "@/server/http/openApi";
+import { noContentResponses } from "@/server/http/schemas";
+
+import { readBearerToken } from "./authentication";
+import { createChallenge } from "./challenges";
+import { endSession, refreshSession } from "./sessions";
+import { resetPassword, signInWithCode, signInWithPassword } from "./signIn";
+
+const challengeResponses = { 202: challengeResponseSchema };
+const sessionResponses = { 200: sessionResponseSchema };
+
+export const authRoutes: RoutePlugin = async (app, dependencies) => {
+	const limitAuthRequests = createClientRateLimitHook(dependencies.rateLimiter, "authRequestsPerClient");
+	const limitMails = createClientRateLimitHook(dependencies.rateLimiter, "mailsPerClient");
+
+	app.post(
+		"/auth/sign-up",
+		{
+			preHandler: limitMails,
+			schema: {
+				summary: "Mail a code that creates an account",
+				body: signUpRequestSchema,
+				response: challengeResponses,
+			},
+		},
+		async ({ body }, reply) => {
+			const challengeId = await createChallenge(dependencies, { purpose: "sign_up", ...body });
+			return reply.status(202).send({ challenge_id: challengeId });
+		},
+	);
+
+	app.post(
+		"/auth/code/request",
+		{
+			preHandler: limitMails,
+			schema: { summary: "Mail a sign-in code", body: emailRequestSchema, response: challengeResponses },
+		},
+		async ({ body }, reply) => {
+			const challengeId = await createChallenge(dependencies, { purpose: "sign_in", ...body });
+			return reply.status(202).send({ challenge_id: challengeId });
+		},
+	);
+
+	app.post(
+		"/auth/code/verify",
+		{
+			preHandler: limitAuthRequests,
+			schema: {
+				summary: "Sign in with a sign-up or sign-in code",
+				body: verifyCodeRequestSchema,
+				response: sessionResponses,
+			},
+		},
+		({ body }) => signInWithCode(dependencies, body),
+	);
+
+	app.post(
+		"/auth/sign-in",
+		{
+			preHandler: limitAuthRequests,
+			schema: { summary: "Sign in with a password", body: signInRequestSchema, response: sessionResponses },
+		},
+		({ body }) => signInWithPassword(dependencies, body.email, body.password),
+	);
+
+	app.post(
+		"/auth/reset",
+		{
+			preHandler: limitMails,
+			schema: {
+				summary: "Mail a password reset code",
+				body: emailRequestSchema,
+				response: challengeResponses,
+			},
+		},
+		async ({ body }, reply) => {
+			const challengeId = await createChallenge(dependencies, { purpose: "reset", ...body });
+			return reply.status(202).send({ challenge_id: challengeId });
+		},
+	);
+
+	app.post(
+		"/auth/reset/confirm",
+		{
+			preHandler: limitAuthRequests,
+			schema: {
+				summary: "Set a new password and end all other sessions",
+				body: confirmResetRequestSchema,
+				response: sessionResponses,
+			},
+		},
+		({ body }) => resetPassword(dependencies, body, body.password),
+	);
+
+	app.post(
+		"/auth/refresh",
+		{
+			schema: {
+				summary: "Rotate the tokens, and optionally switch team",
+				body: refreshRequestSchema,
+				response: sessionResponses,
+			},
+		},
+		({ body }) => refreshSession(dependencies, body.refresh_token, body.team_id),
+	);
+
+	app.post(
+		"/auth/sign-out",
+		{
+			schema: {
+				summary: "End the session of an access token, expired or not",
+				security: BEARER_SECURITY,
+				response: noContentResponses,
+			},
+		},
+		async (request, reply) => {
+			await endSession(dependencies, readBearerToken(request));
+			return reply.status(204).send();
+		},
+	);
+};

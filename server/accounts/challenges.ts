@@ -1,0 +1,97 @@
+import { randomInt, randomUUID } from "node:crypto";
+
+import { addMinutes } from "date-fns/addMinutes";
+
+import { CODE_LENGTH } from "@/contract/api/accounts";
+import type { Database } from "@/server/db/database";
+import type { ChallengePurpose } from "@/server/db/tables";
+import type { Dependencies } from "@/server/dependencies";
+import { ApiError } from "@/server/http/apiError";
+import { computeKeyedHash, generateToken } from "@/server/secrets";
+
+import { renderAccountExistsMail, renderCodeMail } from "./accountMails";
+import { CODE_LIFETIME_MINUTES, MAX_CODE_ATTEMPTS } from "./limits";
+import { hashPassword } from "./passwords";
+
+type ChallengeRequest =
+	{ purpose: "sign_up"; email: string; password: string } | { purpose: "sign_in" | "reset"; email: string };
+
+export interface CodeAttempt {
+	challenge_id: string;
+	code: string;
+}
+
+export function createInvalidCodeError(): ApiError {
+	return new ApiError("invalid_code", "That code is wrong or has expired.");
+}
+
+function generateCode(): string {
+	return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
+}
+
+function hashCode(secret: string, challengeId: string, code: string): string {
+	return computeKeyedHash(secret, `${challengeId}:${code}`);
+}
+
+/** Stores a challenge, mails its code and returns its id. Known and unknown addresses run the same queries. */
+export async function createChallenge(
+	dependencies: Dependencies,
+	request: ChallengeRequest,
+): Promise<string> {
+	const { database, mailer, rateLimiter, settings, clock } = dependencies;
+	const { purpose, email } = request;
+	await rateLimiter.consume("codesPerAddress", email);
+	await rateLimiter.consume("dailyCodesPerAddress", email);
+
+	const user = await database.selectFrom("users").select("id").where("email", "=", email).executeTakeFirst();
+	const isEligible = purpose === "sign_up" ? user === undefined : user !== undefined;
+	// An ineligible address gets a challenge that no numeric code can match.
+	const code = isEligible ? generateCode() : generateToken();
+	const id = randomUUID();
+	await database
+		.insertInto("challenges")
+		.values({
+			id,
+			email,
+			purpose,
+			code_hash: hashCode(settings.authSecret, id, code),
+			password_hash: request.purpose === "sign_up" ? await hashPassword(request.password) : null,
+			expires_at: addMinutes(clock.now(), CODE_LIFETIME_MINUTES),
+		})
+		.execute();
+
+	if (isEligible) mailer.sendInBackground(email, renderCodeMail(purpose, code));
+	else if (purpose === "sign_up") mailer.sendInBackground(email, renderAccountExistsMail());
+	return id;
+}
+
+/**
+ * Counts one attempt and throws `invalid_code` unless the code is correct.
+ * Runs outside any transaction, so that a rollback cannot revert the count.
+ */
+export async function verifyCode(
+	{ database, settings, clock }: Dependencies,
+	{ challenge_id, code }: CodeAttempt,
+	purposes: ChallengePurpose[],
+): Promise<void> {
+	const challenge = await database
+		.updateTable("challenges")
+		.set((eb) => ({ attempt_count: eb("attempt_count", "+", 1) }))
+		.where("id", "=", challenge_id)
+		.where("purpose", "in", purposes)
+		.where("attempt_count", "<", MAX_CODE_ATTEMPTS)
+		.where("expires_at", ">", clock.now().toISOString())
+		.returning("code_hash")
+		.executeTakeFirst();
+	if (challenge?.code_hash !== hashCode(settings.authSecret, challenge_id, code))
+		throw createInvalidCodeError();
+}
+
+/** Deletes and returns a verified challenge. Of several concurrent calls, only one succeeds. */
+export function consumeChallenge(transaction: Database, challengeId: string) {
+	return transaction
+		.deleteFrom("challenges")
+		.where("id", "=", challengeId)
+		.returning(["email", "password_hash"])
+		.executeTakeFirstOrThrow(createInvalidCodeError);
+}

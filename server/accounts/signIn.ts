@@ -1,0 +1,76 @@
+import type { SessionResponse } from "@/contract/api/accounts";
+import type { Database } from "@/server/db/database";
+import type { Dependencies } from "@/server/dependencies";
+import { ApiError } from "@/server/http/apiError";
+
+import { type CodeAttempt, consumeChallenge, createInvalidCodeError, verifyCode } from "./challenges";
+import { createAccount } from "./createAccount";
+import { findUserByCredentials, hashPassword } from "./passwords";
+import { createSession } from "./sessions";
+
+function createWrongCredentialsError(): ApiError {
+	return new ApiError("wrong_credentials", "That e-mail and password don’t match.");
+}
+
+/** The lock makes a concurrent password reset or account deletion wait, and then end the new session too. */
+function lockUser(transaction: Database, email: string) {
+	return transaction
+		.selectFrom("users")
+		.select(["id", "email", "password_hash"])
+		.where("email", "=", email)
+		.forShare()
+		.executeTakeFirst();
+}
+
+export async function signInWithPassword(
+	dependencies: Dependencies,
+	email: string,
+	password: string,
+): Promise<SessionResponse> {
+	const verifiedUser = await findUserByCredentials(dependencies, email, password);
+	if (!verifiedUser) throw createWrongCredentialsError();
+	return dependencies.database.transaction().execute(async (transaction) => {
+		const user = await lockUser(transaction, email);
+		// The password can be reset while Argon2 verifies the old one.
+		if (user?.password_hash !== verifiedUser.password_hash) throw createWrongCredentialsError();
+		return createSession(dependencies, transaction, user);
+	});
+}
+
+/** Completes a sign-in or sign-up challenge. Only a sign-up challenge has a password hash. */
+export async function signInWithCode(
+	dependencies: Dependencies,
+	attempt: CodeAttempt,
+): Promise<SessionResponse> {
+	await verifyCode(dependencies, attempt, ["sign_up", "sign_in"]);
+	return dependencies.database.transaction().execute(async (transaction) => {
+		const { email, password_hash } = await consumeChallenge(transaction, attempt.challenge_id);
+		const user = password_hash
+			? await createAccount(transaction, email, password_hash, dependencies.clock.now())
+			: await lockUser(transaction, email);
+		if (!user) throw createInvalidCodeError();
+		return createSession(dependencies, transaction, user);
+	});
+}
+
+/** Sets the password, ends the account's sessions and outstanding challenges, and opens a new session. */
+export async function resetPassword(
+	dependencies: Dependencies,
+	attempt: CodeAttempt,
+	password: string,
+): Promise<SessionResponse> {
+	await verifyCode(dependencies, attempt, ["reset"]);
+	const passwordHash = await hashPassword(password);
+	return dependencies.database.transaction().execute(async (transaction) => {
+		const { email } = await consumeChallenge(transaction, attempt.challenge_id);
+		const user = await transaction
+			.updateTable("users")
+			.set({ password_hash: passwordHash })
+			.where("email", "=", email)
+			.returning(["id", "email"])
+			.executeTakeFirstOrThrow(createInvalidCodeError);
+		await transaction.deleteFrom("sessions").where("user_id", "=", user.id).execute();
+		await transaction.deleteFrom("challenges").where("email", "=", email).execute();
+		return createSession(dependencies, transaction, user);
+	});
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from "node:crypto";
+
+import compress from "@fastify/compress";
+import helmet from "@fastify/helmet";
+import { fastify, type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+
+import { authRoutes } from "./accounts/auth.routes";
+import { requireAccessToken } from "./accounts/authentication";
+import type { Dependencies, RoutePlugin } from "./dependencies";
+import { createClientRateLimitHook } from "./http/clientRateLimit";
+import { handleError, handleUnknownRoute } from "./http/errorHandler";
+import { healthRoutes } from "./http/health.routes";
+import { registerOpenApi } from "./http/openApi";
+import { requireMembership } from "./teams/authorization";
+
+/** Routes that take larger bodies set their own `bodyLimit`. */
+const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+/** Routes for a current member of the access token's team. */
+const memberScope: RoutePlugin = async (scope, dependencies) => {
+	scope.addHook("onRequest", requireMembership);
+};
+
+/** Routes for any valid access token, including one whose user was removed from its team. */
+const signedInScope: RoutePlugin = async (scope, dependencies) => {
+	requireAccessToken(scope, dependencies);
+	await scope.register(memberScope, dependencies);
+};
+
+/** Registers plugins or hooks that must run before all of the app's own. */
+export type ConfigureApp = (app: FastifyInstance) => PromiseLike<unknown> | void;
+
+export async function buildApp(
+	dependencies: Dependencies,
+	configureApp?: ConfigureApp,
+): Promise<FastifyInstance> {
+	const { settings, rateLimiter } = dependencies;
+	const loggerInstance: FastifyBaseLogger = dependencies.logger;
+	const app = fastify({
+		loggerInstance,
+		genReqId: () => randomUUID(),
+		trustProxy: settings.trustedProxies,
+		bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+		requestTimeout: REQUEST_TIMEOUT_MS,
+		// During shutdown, requests on open connections are still served, with "Connection: close".
+		return503OnClosing: false,
+		frameworkErrors: handleError,
+	});
+	app.setValidatorCompiler(validatorCompiler);
+	app.setSerializerCompiler(serializerCompiler);
+	app.setErrorHandler(handleError);
+	app.setNotFoundHandler(handleUnknownRoute);
+
+	await configureApp?.(app);
+	await app.register(helmet);
+	await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
+	app.addHook("onRequest", async (_request, reply) => {
+		reply.header("cache-control", "no-store");
+	});
+	app.addHook("onRequest", createClientRateLimitHook(rateLimiter, "requestsPerClient"));
+
+	await registerOpenApi(app, settings.publicUrl);
+	await app.register(healthRoutes, dependencies);
+	await app.register(authRoutes, dependencies);
+	await app.register(signedInScope, dependencies);
+	return app;
+}

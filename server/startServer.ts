@@ -1,0 +1,59 @@
+import type { FastifyInstance } from "fastify";
+
+import { buildApp, type ConfigureApp } from "./app";
+import { type Clock, systemClock } from "./clock";
+import { createDatabase, createPool } from "./db/database";
+import { migrateDatabase } from "./db/migrate";
+import type { Dependencies } from "./dependencies";
+import { createRateLimiter, DEFAULT_RATE_LIMITS, type RateLimits } from "./http/rateLimiter";
+import { createLogger, type Logger } from "./logger";
+import { createSmtpMailer } from "./mail/mailer";
+import { startMaintenance } from "./maintenance";
+import type { Settings } from "./settings";
+
+export interface ServerOptions {
+	clock?: Clock;
+	logger?: Logger;
+	rateLimits?: Partial<RateLimits>;
+	configureApp?: ConfigureApp;
+}
+
+export interface RunningServer {
+	/** The address that the server listens on, such as `http://127.0.0.1:3000`. */
+	url: string;
+	app: FastifyInstance;
+	dependencies: Dependencies;
+	/** Finishes the requests and mails in progress, then closes the database connections. */
+	stop(): Promise<void>;
+}
+
+/** Migrates the database, then listens. */
+export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
+	const { clock = systemClock, logger = createLogger(), rateLimits, configureApp } = options;
+	const pool = createPool(settings.databaseUrl, logger);
+	const dependencies: Dependencies = {
+		settings,
+		clock,
+		logger,
+		database: createDatabase(pool),
+		mailer: createSmtpMailer(settings, logger),
+		rateLimiter: createRateLimiter(pool, settings.authSecret, { ...DEFAULT_RATE_LIMITS, ...rateLimits }),
+	};
+
+	try {
+		const migrations = await migrateDatabase(dependencies.database);
+		logger.info({ migrations }, "database schema is up to date");
+		const app = await buildApp(dependencies, configureApp);
+		const url = await app.listen({ host: settings.host, port: settings.port });
+		const stopMaintenance = startMaintenance(dependencies);
+		const stop = async () => {
+			await app.close();
+			await Promise.all([stopMaintenance(), dependencies.mailer.flush()]);
+			await pool.end();
+		};
+		return { url, app, dependencies, stop };
+	} catch (error) {
+		await pool.end();
+		throw error;
+	}
+}

@@ -1,0 +1,64 @@
+import type { Role } from "@/contract/api/accounts";
+import type { Database } from "@/server/db/database";
+import { ApiError } from "@/server/http/apiError";
+
+export interface MembershipKey {
+	teamId: string;
+	userId: string;
+}
+
+export function createNotAMemberError(): ApiError {
+	return new ApiError("not_a_member", "You’re not a member of this team.");
+}
+
+/** The role is derived from `teams.owner_id`, so a team always has exactly one owner. */
+export function getRole(userId: string, ownerId: string): Role {
+	return userId === ownerId ? "owner" : "member";
+}
+
+/** Locks the team's row until `transaction` ends. Every write to a team takes this lock first. */
+export async function lockTeam(transaction: Database, teamId: string): Promise<void> {
+	await transaction.selectFrom("teams").select("id").where("id", "=", teamId).forNoKeyUpdate().execute();
+}
+
+/** As `lockTeam`, and throws `not_a_member` if the user was removed since the request was authenticated. */
+export async function lockTeamAsMember(
+	transaction: Database,
+	{ teamId, userId }: MembershipKey,
+): Promise<void> {
+	await lockTeam(transaction, teamId);
+	// A separate statement, whose snapshot includes a removal that committed during the wait for the lock.
+	await transaction
+		.selectFrom("memberships")
+		.select("user_id")
+		.where("team_id", "=", teamId)
+		.where("user_id", "=", userId)
+		.executeTakeFirstOrThrow(createNotAMemberError);
+}
+
+export async function addMember(
+	transaction: Database,
+	{ teamId, userId }: MembershipKey,
+	now: Date,
+): Promise<void> {
+	await transaction
+		.insertInto("memberships")
+		.values({ team_id: teamId, user_id: userId, created_at: now })
+		.execute();
+	await transaction
+		.deleteFrom("removals")
+		.where("team_id", "=", teamId)
+		.where("user_id", "=", userId)
+		.execute();
+}
+
+/** Longest-standing member first. */
+export function listMembers(database: Database, teamId: string) {
+	return database
+		.selectFrom("memberships")
+		.innerJoin("users", "users.id", "memberships.user_id")
+		.select(["users.id", "users.email"])
+		.where("team_id", "=", teamId)
+		.orderBy("join_order")
+		.execute();
+}

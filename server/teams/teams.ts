@@ -1,0 +1,45 @@
+import type { TeamSummary, User } from "@/contract/api/accounts";
+import type { Database } from "@/server/db/database";
+
+import { addMember, createNotAMemberError, getRole } from "./membership";
+
+const MAX_NAME_PREFIX_LENGTH = 40;
+
+/** Names the team after its owner, so that a member of two teams can tell them apart. */
+function formatDefaultTeamName(email: string): string {
+	const prefix = email.replace(/(?!^)[+@].*/, "").slice(0, MAX_NAME_PREFIX_LENGTH);
+	return `${prefix.charAt(0).toUpperCase()}${prefix.slice(1)}’s journal`;
+}
+
+export async function createPersonalTeam(transaction: Database, owner: User, now: Date): Promise<void> {
+	const team = await transaction
+		.insertInto("teams")
+		.values({ name: formatDefaultTeamName(owner.email), owner_id: owner.id, created_at: now })
+		.returning("id")
+		.executeTakeFirstOrThrow();
+	await addMember(transaction, { teamId: team.id, userId: owner.id }, now);
+}
+
+/** In the order of joining, so the user's personal team is first. */
+export async function listTeams(database: Database, userId: string): Promise<TeamSummary[]> {
+	const teams = await database
+		.selectFrom("memberships")
+		.innerJoin("teams", "teams.id", "memberships.team_id")
+		.select(["teams.id", "teams.name", "teams.owner_id"])
+		.where("user_id", "=", userId)
+		.orderBy("join_order")
+		.execute();
+	return teams.map(({ id, name, owner_id }) => ({ id, name, role: getRole(userId, owner_id) }));
+}
+
+/** Returns the team `preferredTeamId` if the user is a member of it, and otherwise the user's personal team. */
+export async function getPreferredTeam(
+	database: Database,
+	userId: string,
+	preferredTeamId: string | null,
+): Promise<TeamSummary> {
+	const teams = await listTeams(database, userId);
+	const team = teams.find(({ id }) => id === preferredTeamId) ?? teams[0];
+	if (!team) throw createNotAMemberError();
+	return team;
+}
