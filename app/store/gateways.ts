@@ -1,4 +1,6 @@
+import type { SessionGateway } from "@/app/core/account/session.gateway";
 import type { SessionStorageGateway } from "@/app/core/account/sessionStorage.gateway";
+import type { BagGateway } from "@/app/core/bags/bags.gateway";
 import type {
 	ClipboardGateway,
 	ClockGateway,
@@ -7,8 +9,11 @@ import type {
 	ShareSheetGateway,
 	SystemSettingsGateway,
 } from "@/app/core/device/device.gateway";
+import type { EquipmentGateway } from "@/app/core/equipment/equipment.gateway";
+import type { DatabaseGateway, JournalGateway, KeyValueGateway } from "@/app/core/journal/journal.gateway";
 import type { PhotoPermissionGateway, PhotoPickerGateway } from "@/app/core/photos/photoCapture.gateway";
 import type { PhotoFilesGateway } from "@/app/core/photos/photoFiles.gateway";
+import type { ShotGateway } from "@/app/core/shots/shots.gateway";
 
 /** The gateways that the operating system provides. An entry point hands them to the wiring. */
 export interface DeviceGateways {
@@ -22,4 +27,14 @@ export interface DeviceGateways {
 	sessionStorage: SessionStorageGateway;
 	shareSheet: ShareSheetGateway;
 	systemSettings: SystemSettingsGateway;
+}
+
+export interface Gateways extends DeviceGateways {
+	bags: BagGateway;
+	database: DatabaseGateway;
+	equipment: EquipmentGateway;
+	journal: JournalGateway;
+	keyValues: KeyValueGateway;
+	session: SessionGateway;
+	shots: ShotGateway;
 }

@@ -1,0 +1,34 @@
+import { type Fetch, HttpClient } from "@/app/adapters/secondary/http/HttpClient";
+import { createSessionAdapter } from "@/app/adapters/secondary/http/session.adapter";
+import { SessionClient } from "@/app/adapters/secondary/http/SessionClient";
+import { AccountDatabase } from "@/app/adapters/secondary/sqlite/AccountDatabase";
+import { createBagAdapter } from "@/app/adapters/secondary/sqlite/bags.adapter";
+import { createEquipmentAdapter } from "@/app/adapters/secondary/sqlite/equipment.adapter";
+import { createJournalAdapter } from "@/app/adapters/secondary/sqlite/journal.adapter";
+import { createKeyValueAdapter } from "@/app/adapters/secondary/sqlite/keyValues.adapter";
+import { createShotAdapter } from "@/app/adapters/secondary/sqlite/shots.adapter";
+import type { SqliteDriver } from "@/app/adapters/secondary/sqlite/sqliteDriver";
+import type { DeviceGateways, Gateways } from "@/app/store/gateways";
+
+interface GatewayOptions {
+	apiUrl: string;
+	fetch: Fetch;
+	sqliteDriver: SqliteDriver;
+	device: DeviceGateways;
+}
+
+export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayOptions): Gateways {
+	const database = new AccountDatabase(sqliteDriver);
+	const http = new HttpClient({ apiUrl, fetch, clock: device.clock });
+	const sessionClient = new SessionClient(http, device.sessionStorage);
+	return {
+		...device,
+		bags: createBagAdapter(database),
+		database,
+		equipment: createEquipmentAdapter(database),
+		journal: createJournalAdapter(database),
+		keyValues: createKeyValueAdapter(database),
+		session: createSessionAdapter(http, sessionClient),
+		shots: createShotAdapter(database),
+	};
+}

@@ -1,0 +1,74 @@
+import { TaskQueue } from "@/app/core/concurrency/TaskQueue";
+import { GatewayError } from "@/app/core/errors/GatewayError";
+import type { DatabaseGateway } from "@/app/core/journal/journal.gateway";
+
+import { migrateDatabase, MIGRATIONS } from "./migrate";
+import type { ExecuteSql, Sql } from "./sql";
+import type { SqliteConnection, SqliteDriver } from "./sqliteDriver";
+import { runInTransaction } from "./transaction";
+
+// Large enough to keep the search index of 50,000 shots in memory. SQLite allocates it on demand.
+const PAGE_CACHE_KIB = 32 * 1024;
+
+function getFileName(accountId: string): string {
+	return `${accountId}.db`;
+}
+
+/** The open account's SQLite file. One queue orders all access, so no statement lands in another's transaction. */
+export class AccountDatabase implements DatabaseGateway {
+	private readonly queue = new TaskQueue();
+	private current: { accountId: string; connection: SqliteConnection } | null = null;
+
+	constructor(private readonly driver: SqliteDriver) {}
+
+	openDatabase(accountId: string): Promise<void> {
+		return this.queue.runTask(async () => {
+			if (this.current?.accountId === accountId) return;
+			const connection = await this.driver.openConnection(getFileName(accountId));
+			try {
+				await connection.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}; PRAGMA temp_store = MEMORY`);
+				await migrateDatabase(connection, MIGRATIONS);
+			} catch (error) {
+				await connection.closeAsync();
+				throw error;
+			}
+			await this.closeCurrentConnection();
+			this.current = { accountId, connection };
+		});
+	}
+
+	deleteDatabase(accountId: string): Promise<void> {
+		return this.queue.runTask(async () => {
+			if (this.current?.accountId === accountId) await this.closeCurrentConnection();
+			await this.driver.deleteFile(getFileName(accountId));
+		});
+	}
+
+	executeSql<Row = never>(accountId: string, { text, parameters }: Sql): Promise<Row[]> {
+		return this.queue.runTask(() => this.getConnection(accountId).getAllAsync<Row>(text, parameters));
+	}
+
+	runTransaction<Result>(
+		accountId: string,
+		work: (executeSql: ExecuteSql) => Promise<Result>,
+	): Promise<Result> {
+		return this.queue.runTask(() => {
+			const connection = this.getConnection(accountId);
+			const executeSql: ExecuteSql = ({ text, parameters }) => connection.getAllAsync(text, parameters);
+			return runInTransaction(connection, () => work(executeSql));
+		});
+	}
+
+	private getConnection(accountId: string): SqliteConnection {
+		if (this.current?.accountId !== accountId) {
+			throw new GatewayError("session_changed", `The database of accountId ${accountId} is not open`);
+		}
+		return this.current.connection;
+	}
+
+	private async closeCurrentConnection(): Promise<void> {
+		const connection = this.current?.connection;
+		this.current = null;
+		await connection?.closeAsync();
+	}
+}

@@ -1,0 +1,31 @@
+import type { JournalGateway, JournalTransaction } from "@/app/core/journal/journal.gateway";
+import type { JournalScope } from "@/app/core/journal/journal.model";
+
+import type { AccountDatabase } from "./AccountDatabase";
+import { buildDeleteValueStatement } from "./keyValues.adapter";
+import type { ExecuteSql } from "./sql";
+import { findPhotos, putPhotos } from "./tables/photos";
+import { findRecords, isReferenced, putRecords } from "./tables/records";
+import { readSyncState } from "./tables/syncStates";
+
+function createTransaction(executeSql: ExecuteSql, scope: JournalScope): JournalTransaction {
+	const { teamId } = scope;
+	return {
+		findRecords: (keys) => findRecords(executeSql, teamId, keys),
+		putRecords: (records) => putRecords(executeSql, teamId, records),
+		isReferenced: (key) => isReferenced(executeSql, teamId, key),
+		findPhotos: (shotIds) => findPhotos(executeSql, teamId, shotIds),
+		putPhotos: (photos) => putPhotos(executeSql, teamId, photos),
+		readSyncState: () => readSyncState(executeSql, teamId),
+		async deleteValue(key) {
+			await executeSql(buildDeleteValueStatement(scope, key));
+		},
+	};
+}
+
+export function createJournalAdapter(database: AccountDatabase): JournalGateway {
+	return {
+		runTransaction: (scope, work) =>
+			database.runTransaction(scope.accountId, (executeSql) => work(createTransaction(executeSql, scope))),
+	};
+}

@@ -1,0 +1,29 @@
+import { GatewayError } from "@/app/core/errors/GatewayError";
+
+import { CREATE_JOURNAL } from "./migrations/001-createJournal";
+import { ADD_RATING_AND_FREEZE_DATES } from "./migrations/002-addRatingAndFreezeDates";
+import type { SqliteConnection } from "./sqliteDriver";
+import { runInTransaction } from "./transaction";
+
+/** Append only: `user_version` is the count of applied migrations. */
+export const MIGRATIONS = [CREATE_JOURNAL, ADD_RATING_AND_FREEZE_DATES];
+
+/** Applies every missing migration in one transaction, so a failure leaves the database as it was. */
+export async function migrateDatabase(connection: SqliteConnection, migrations: string[]): Promise<void> {
+	const [row] = await connection.getAllAsync<{ user_version: number }>("PRAGMA user_version", []);
+	const storedVersion = row?.user_version ?? 0;
+	if (storedVersion > migrations.length) {
+		throw new GatewayError(
+			"database_too_new",
+			`user_version is ${storedVersion}, and the highest supported version is ${migrations.length}`,
+		);
+	}
+	if (storedVersion === migrations.length) return;
+
+	// The journal mode is stored in the file, and cannot change inside a transaction.
+	await connection.execAsync("PRAGMA journal_mode = WAL");
+	await runInTransaction(connection, async () => {
+		for (const migration of migrations.slice(storedVersion)) await connection.execAsync(migration);
+		await connection.execAsync(`PRAGMA user_version = ${migrations.length}`);
+	});
+}

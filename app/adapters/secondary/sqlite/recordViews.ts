@@ -1,0 +1,42 @@
+import type { Page, PageRequest, RecordView, SyncStatus } from "@/app/core/journal/journal.model";
+import type { FieldsByTable, TableName } from "@/contract/records";
+
+import { joinConditions, sql, type Sql } from "./sql";
+
+export interface RecordViewRow {
+	id: string;
+	fields: string;
+	sync_status: SyncStatus;
+	sort_value: string;
+}
+
+/** The columns of `RecordViewRow`, from a view aliased as `record`. */
+export const RECORD_VIEW_COLUMNS = sql`record.id, record.fields, record.sync_status, record.sort_value`;
+
+export function parseRecordView<Table extends TableName>(row: RecordViewRow): RecordView<Table> {
+	const fields = JSON.parse(row.fields) as FieldsByTable[Table];
+	return { ...fields, id: row.id, syncStatus: row.sync_status };
+}
+
+/** The WHERE, ORDER BY and LIMIT of a newest-first page. It selects one extra row, for `buildPage`. */
+export function buildPageClauses(conditions: Sql[], { cursor, limit }: PageRequest): Sql {
+	const afterCursor = cursor
+		? [sql`(record.sort_value, record.id) < (${cursor.sortValue}, ${cursor.id})`]
+		: [];
+	return sql`
+		WHERE ${joinConditions([...conditions, ...afterCursor])}
+		ORDER BY record.sort_value DESC, record.id DESC
+		LIMIT ${limit + 1}`;
+}
+
+export function buildPage<Row extends RecordViewRow, Item>(
+	rows: Row[],
+	{ limit }: PageRequest,
+	parseRow: (row: Row) => Item,
+): Page<Item> {
+	const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+	return {
+		items: rows.slice(0, limit).map(parseRow),
+		nextCursor: lastRow ? { sortValue: lastRow.sort_value, id: lastRow.id } : null,
+	};
+}

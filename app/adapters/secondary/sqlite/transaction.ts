@@ -1,0 +1,17 @@
+import type { SqliteConnection } from "./sqliteDriver";
+
+export async function runInTransaction<Result>(
+	connection: SqliteConnection,
+	work: () => Promise<Result>,
+): Promise<Result> {
+	await connection.execAsync("BEGIN IMMEDIATE");
+	try {
+		const result = await work();
+		await connection.execAsync("COMMIT");
+		return result;
+	} catch (error) {
+		// After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK itself fails.
+		await connection.execAsync("ROLLBACK").catch(() => undefined);
+		throw error;
+	}
+}

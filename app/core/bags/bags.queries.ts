@@ -1,0 +1,27 @@
+import type { Page, PageCursor } from "@/app/core/journal/journal.model";
+import { createQueryFn, PAGING_OPTIONS, queryApi } from "@/app/store/queryApi";
+import type { BagStatus } from "@/contract/bag";
+
+import type { Bag, BagFilter } from "./bags.gateway";
+
+const PAGE_SIZE = 30;
+
+export const bagQueries = queryApi.injectEndpoints({
+	endpoints: (build) => ({
+		listBags: build.infiniteQuery<Page<Bag>, BagFilter, PageCursor | null>({
+			infiniteQueryOptions: PAGING_OPTIONS,
+			queryFn: createQueryFn(({ bags }, scope, { queryArg, pageParam }) =>
+				bags.listBags(scope, queryArg, { cursor: pageParam, limit: PAGE_SIZE }),
+			),
+			providesTags: ["bags", "shots"],
+		}),
+		findBag: build.query<Bag | null, string>({
+			queryFn: createQueryFn(({ bags }, scope, id) => bags.findBag(scope, id)),
+			providesTags: ["bags", "shots"],
+		}),
+		countBagsByStatus: build.query<Record<BagStatus, number>, void>({
+			queryFn: createQueryFn(({ bags }, scope) => bags.countBagsByStatus(scope)),
+			providesTags: ["bags", "shots"],
+		}),
+	}),
+});

@@ -1,0 +1,98 @@
+import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import type { RecordVersion } from "@/contract/api/sync";
+import { FIELD_SCHEMAS, type FieldsByTable, type RecordKey, type TableName } from "@/contract/records";
+
+import { computeEditTimestamp } from "./editTimestamp";
+import type { JournalTransaction } from "./journal.gateway";
+import type { StoredRecord } from "./journal.model";
+
+function validateFields(table: TableName, fields: Record<string, unknown>): Record<string, unknown> {
+	const result = FIELD_SCHEMAS[table].safeParse(fields);
+	if (!result.success) throw new RuleViolationError(result.error.issues[0]?.message);
+	// Keeps any field that a newer version of the app added.
+	return { ...fields, ...result.data };
+}
+
+function getServerVersion(record: StoredRecord): RecordVersion | null {
+	if (record.syncStatus !== "synced") return record.serverVersion;
+	return { fields: record.fields, updated_at: record.updated_at, deleted_at: record.deleted_at };
+}
+
+/** The user's writes within one transaction. Each is validated, timestamped and marked pending. */
+export class JournalWriter {
+	readonly changedTables = new Set<TableName>();
+
+	constructor(
+		readonly transaction: JournalTransaction,
+		private readonly correctedTimeMs: number,
+	) {}
+
+	/** The device's time, corrected by the last known offset from the server's. */
+	get currentTimestamp(): string {
+		return new Date(this.correctedTimeMs).toISOString();
+	}
+
+	/** A repeated call with the same `id` overwrites the record, so a double tap creates only one. */
+	async createRecord<Table extends TableName>(
+		table: Table,
+		id: string,
+		fields: Partial<FieldsByTable[Table]>,
+	) {
+		const [previous] = await this.transaction.findRecords([{ table, id }]);
+		const validFields = validateFields(table, { created_at: this.currentTimestamp, ...fields });
+		await this.putPendingRecord({ table, id, fields: validFields, deleted_at: null }, previous);
+	}
+
+	/** Applies `changes` to the stored fields. It also restores a record that was deleted during the edit. */
+	async updateRecord<Table extends TableName>(
+		table: Table,
+		id: string,
+		changes: Partial<FieldsByTable[Table]>,
+	) {
+		const [previous] = await this.transaction.findRecords([{ table, id }]);
+		if (!previous) throw new RuleViolationError("This is no longer in your journal.");
+		if (Object.keys(changes).length === 0 && previous.deleted_at === null) return;
+		const validFields = validateFields(table, { ...previous.fields, ...changes });
+		await this.putPendingRecord({ table, id, fields: validFields, deleted_at: null }, previous);
+	}
+
+	async deleteRecord(key: RecordKey) {
+		const [previous] = await this.transaction.findRecords([key]);
+		if (!previous || previous.deleted_at !== null) return;
+		if (await this.transaction.isReferenced(key)) {
+			throw new RuleViolationError("This is in use, so it can't be deleted.");
+		}
+		await this.putPendingRecord(
+			{ ...key, fields: previous.fields, deleted_at: this.currentTimestamp },
+			previous,
+		);
+	}
+
+	/** `fileName` names a file that `PhotoFilesGateway` already holds. Null removes the shot's photo. */
+	async setPhoto(shotId: string, fileName: string | null) {
+		const [previous] = await this.transaction.findPhotos([shotId]);
+		const updatedAt = computeEditTimestamp(this.correctedTimeMs, previous?.updatedAt ?? null);
+		await this.transaction.putPhotos([
+			{ shotId, fileName, thumbnailFileName: null, photoPath: null, updatedAt, syncStatus: "pending" },
+		]);
+		this.changedTables.add("shots");
+	}
+
+	private async putPendingRecord(
+		content: Pick<StoredRecord, "table" | "id" | "fields" | "deleted_at">,
+		previous: StoredRecord | undefined,
+	) {
+		await this.transaction.putRecords([
+			{
+				...previous,
+				...content,
+				updated_at: computeEditTimestamp(this.correctedTimeMs, previous?.updated_at ?? null),
+				syncStatus: "pending",
+				baseUpdatedAt: previous?.baseUpdatedAt ?? null,
+				serverVersion: previous ? getServerVersion(previous) : null,
+				rejectionReason: null,
+			},
+		]);
+		this.changedTables.add(content.table);
+	}
+}

@@ -1,0 +1,14 @@
+/**
+ * Returns the entries of `edited` that differ from `original`. A form saves only these, so a field that
+ * sync changed while the form was open keeps its newer value.
+ */
+export function pickChangedFields<Fields extends object>(
+	original: Fields,
+	edited: Partial<Fields>,
+): Partial<Fields> {
+	const changes: Partial<Fields> = {};
+	for (const name in edited) {
+		if (JSON.stringify(edited[name]) !== JSON.stringify(original[name])) changes[name] = edited[name];
+	}
+	return changes;
+}

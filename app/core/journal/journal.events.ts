@@ -1,0 +1,8 @@
+import { createAction } from "@reduxjs/toolkit";
+
+import type { TableName } from "@/contract/records";
+
+/** Stored records or photos changed. Queries over `tables` refresh, and a "user" change schedules a sync. */
+export const recordsChanged = createAction<{ tables: readonly TableName[]; origin: "user" | "sync" }>(
+	"journal/recordsChanged",
+);

@@ -1,0 +1,46 @@
+import type { z } from "zod";
+
+import type { RecordKey } from "@/contract/records";
+
+import type { JournalScope, StoredPhoto, StoredRecord, SyncState } from "./journal.model";
+
+/** One account's database is open at a time. An operation on any other fails with `session_changed`. */
+export interface DatabaseGateway {
+	/** Opens and migrates the account's database, and closes the previous one. */
+	openDatabase(accountId: string): Promise<void>;
+	deleteDatabase(accountId: string): Promise<void>;
+}
+
+export interface JournalTransaction {
+	findRecords(keys: RecordKey[]): Promise<StoredRecord[]>;
+	putRecords(records: StoredRecord[]): Promise<void>;
+	/** True when a live shot or setup refers to the record. */
+	isReferenced(key: RecordKey): Promise<boolean>;
+	findPhotos(shotIds: string[]): Promise<StoredPhoto[]>;
+	putPhotos(photos: StoredPhoto[]): Promise<void>;
+	readSyncState(): Promise<SyncState>;
+	/** Deletes an entry of `KeyValueGateway`, such as the draft of the record being saved. */
+	deleteValue(key: string): Promise<void>;
+}
+
+export interface JournalGateway {
+	/** Runs `work` atomically. `work` must use only `transaction`: another database call would deadlock. */
+	runTransaction<Result>(
+		scope: JournalScope,
+		work: (transaction: JournalTransaction) => Promise<Result>,
+	): Promise<Result>;
+}
+
+/** Without `teamId`, the value belongs to the account. */
+export interface ValueScope {
+	accountId: string;
+	teamId?: string;
+}
+
+/** JSON values that stay on the device: drafts, preferences and cached responses. */
+export interface KeyValueGateway {
+	/** Resolves to null when there is no value or it does not match `schema`. */
+	readValue<Value>(scope: ValueScope, key: string, schema: z.ZodType<Value>): Promise<Value | null>;
+	writeValue(scope: ValueScope, key: string, value: unknown): Promise<void>;
+	deleteValue(scope: ValueScope, key: string): Promise<void>;
+}

@@ -1,0 +1,63 @@
+import type { RecordVersion } from "@/contract/api/sync";
+import type { FieldsByTable, RecordKey, TableName } from "@/contract/records";
+
+/** One team's journal in one account's database. */
+export interface JournalScope {
+	accountId: string;
+	teamId: string;
+}
+
+export type SyncStatus = "synced" | "pending" | "error";
+
+/** A record as the device stores it, live or deleted, with its sync state. */
+export interface StoredRecord extends RecordKey, RecordVersion {
+	syncStatus: SyncStatus;
+	/** `updated_at` of the server version that this record derives from. Null before the first sync. */
+	baseUpdatedAt: string | null;
+	/** The server's version of a record that is not synced, for Discard. */
+	serverVersion: RecordVersion | null;
+	/** Why the server rejected the record, while `syncStatus` is "error". */
+	rejectionReason: string | null;
+}
+
+/** A live record as screens read it. */
+export type RecordView<Table extends TableName> = FieldsByTable[Table] & {
+	id: string;
+	syncStatus: SyncStatus;
+};
+
+export interface StoredPhoto {
+	shotId: string;
+	/** Null when the photo was removed or is not downloaded yet. */
+	fileName: string | null;
+	thumbnailFileName: string | null;
+	/** The server's `photo_path` for this photo. Null until it is uploaded. */
+	photoPath: string | null;
+	updatedAt: string;
+	/** "pending" covers both an upload and a removal that the server has not acknowledged. */
+	syncStatus: SyncStatus;
+}
+
+export interface SyncState {
+	cursor: string | null;
+	checkpoint: string | null;
+	/** The server's clock minus the device's, at the last response. */
+	clockOffsetMs: number;
+	lastSyncedAt: string | null;
+}
+
+/** The sort key of the last row of a page. */
+export interface PageCursor {
+	sortValue: string;
+	id: string;
+}
+
+export interface Page<Item> {
+	items: Item[];
+	nextCursor: PageCursor | null;
+}
+
+export interface PageRequest {
+	cursor: PageCursor | null;
+	limit: number;
+}

@@ -1,0 +1,29 @@
+import { createQueryFn, PAGING_OPTIONS, queryApi } from "@/app/store/queryApi";
+import type { Page, PageCursor } from "@/app/core/journal/journal.model";
+
+import type { Shot, ShotFilter } from "./shots.gateway";
+
+const PAGE_SIZE = 40;
+
+export const shotQueries = queryApi.injectEndpoints({
+	endpoints: (build) => ({
+		listShots: build.infiniteQuery<Page<Shot>, ShotFilter, PageCursor | null>({
+			infiniteQueryOptions: PAGING_OPTIONS,
+			queryFn: createQueryFn(({ shots }, scope, { queryArg, pageParam }) =>
+				shots.listShots(scope, queryArg, { cursor: pageParam, limit: PAGE_SIZE }),
+			),
+			providesTags: ["shots", "bags"],
+		}),
+		findShot: build.query<Shot | null, string>({
+			queryFn: createQueryFn(({ shots }, scope, id) => shots.findShot(scope, id)),
+			providesTags: ["shots", "bags"],
+		}),
+		findLatestShot: build.query<Shot | null, ShotFilter>({
+			queryFn: createQueryFn(async ({ shots }, scope, filter) => {
+				const page = await shots.listShots(scope, filter, { cursor: null, limit: 1 });
+				return page.items[0] ?? null;
+			}),
+			providesTags: ["shots", "bags"],
+		}),
+	}),
+});

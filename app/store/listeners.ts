@@ -1,0 +1,4 @@
+import type { StartListening } from "./types";
+
+/** Each function runs once per store and registers one context's listeners. */
+export const listenerRegistrations: ((startListening: StartListening) => void)[] = [];

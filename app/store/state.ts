@@ -1,0 +1,8 @@
+import { accountSlice } from "@/app/core/account/account.reducer";
+import { deviceSlice } from "@/app/core/device/device.reducer";
+
+/** Client state. The journal itself stays in SQLite and is read through `queryApi`. */
+export const stateReducers = {
+	account: accountSlice.reducer,
+	device: deviceSlice.reducer,
+};

@@ -1,0 +1,28 @@
+import { formatDecimal, parseDecimal } from "@/contract/decimal";
+
+describe("parseDecimal", () => {
+	it.each([
+		["18,5", 18.5],
+		[" 18.5 ", 18.5],
+		["18.", 18],
+		["18 g", 18],
+		["18G", 18],
+		[".5", 0.5],
+	])("reads %j as %d", (text, expected) => {
+		expect(parseDecimal(text, "g")).toBe(expected);
+	});
+
+	it.each(["1,2,3", "1e1", "", "g", "-18", "18 oz", "1 8", "1,000", "0x12"])("rejects %j", (text) => {
+		expect(parseDecimal(text, "g")).toBeNull();
+	});
+});
+
+describe("formatDecimal", () => {
+	it("drops floating-point noise", () => {
+		expect(formatDecimal(250 - 3 * 18.1)).toBe("195.7");
+	});
+
+	it("never shows a negative zero", () => {
+		expect(formatDecimal(-0.001)).toBe("0");
+	});
+});

@@ -1,0 +1,66 @@
+import { randomUUID } from "node:crypto";
+
+import { FakeClock } from "./FakeClock";
+import { InMemoryPhotoFiles } from "./InMemoryPhotoFiles";
+
+/** `DeviceGateways` whose state a test can set and inspect. */
+export function createFakeDevice() {
+	return {
+		clock: new FakeClock(),
+		ids: { createId: (): string => randomUUID() },
+		photoFiles: new InMemoryPhotoFiles(),
+		clipboard: {
+			copiedTexts: [] as string[],
+			async copyText(text: string) {
+				this.copiedTexts.push(text);
+			},
+		},
+		photoPermission: {
+			isGranted: true,
+			async requestAccess() {
+				return this.isGranted;
+			},
+		},
+		photoPicker: {
+			pickedUri: null as string | null,
+			interruptedUri: null as string | null,
+			async pickPhoto() {
+				return this.pickedUri;
+			},
+			async recoverInterruptedPhoto() {
+				return this.interruptedUri;
+			},
+		},
+		screenLock: {
+			isPrevented: false,
+			preventScreenLock() {
+				this.isPrevented = true;
+				return () => void (this.isPrevented = false);
+			},
+		},
+		sessionStorage: {
+			serializedSession: null as string | null,
+			async readSession() {
+				return this.serializedSession;
+			},
+			async writeSession(serializedSession: string) {
+				this.serializedSession = serializedSession;
+			},
+			async clearSession() {
+				this.serializedSession = null;
+			},
+		},
+		shareSheet: {
+			sharedTexts: [] as string[],
+			async shareText(text: string) {
+				this.sharedTexts.push(text);
+			},
+		},
+		systemSettings: {
+			openCount: 0,
+			async openAppSettings() {
+				this.openCount += 1;
+			},
+		},
+	};
+}

@@ -1,0 +1,48 @@
+import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
+import type { ShotFilter } from "@/app/core/shots/shots.gateway";
+import type { FieldsByTable, TableName } from "@/contract/records";
+
+import { buildBagFields, buildEquipmentFields, buildSetupFields, buildShotFields } from "../recordFields";
+import type { TestApp } from "./startTestApp";
+
+type Changes<Table extends TableName> = Partial<FieldsByTable[Table]>;
+
+async function addRecord<Table extends TableName>(app: TestApp, table: Table, fields: FieldsByTable[Table]) {
+	const id = app.gateways.ids.createId();
+	await app.store.dispatch(writeJournal((writer) => writer.createRecord(table, id, fields)));
+	return id;
+}
+
+export function addBag(app: TestApp, overrides?: Changes<"bags">) {
+	return addRecord(app, "bags", buildBagFields(overrides));
+}
+
+export function addShot(app: TestApp, bagId: string, overrides?: Changes<"shots">) {
+	return addRecord(app, "shots", buildShotFields(bagId, overrides));
+}
+
+export function addEquipment(app: TestApp, overrides?: Changes<"equipment">) {
+	return addRecord(app, "equipment", buildEquipmentFields(overrides));
+}
+
+export function addSetup(app: TestApp, overrides?: Changes<"setups">) {
+	return addRecord(app, "setups", buildSetupFields(overrides));
+}
+
+export function editRecord<Table extends TableName>(
+	app: TestApp,
+	table: Table,
+	id: string,
+	changes: Changes<Table>,
+) {
+	return app.store.dispatch(writeJournal((writer) => writer.updateRecord(table, id, changes)));
+}
+
+export function findBag(app: TestApp, id: string) {
+	return app.gateways.bags.findBag(app.scope, id);
+}
+
+export async function listShots(app: TestApp, filter: ShotFilter = {}) {
+	const page = await app.gateways.shots.listShots(app.scope, filter, { cursor: null, limit: 100_000 });
+	return page.items;
+}
