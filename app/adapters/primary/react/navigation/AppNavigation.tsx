@@ -1,0 +1,24 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { NavigationContainer } from "@react-navigation/native";
+
+import { StartFailedScreen } from "@/app/adapters/primary/react/features/startup/screens/StartFailedScreen";
+import { useStartup } from "@/app/adapters/primary/react/features/startup/viewModels/useStartup";
+import { navigationTheme } from "@/app/adapters/primary/react/theme/navigationTheme";
+
+import { SignedInNavigator } from "./SignedInNavigator";
+import { SignedOutNavigator } from "./SignedOutNavigator";
+
+export function AppNavigation() {
+	const { isReady, failureMessage, journalKey, retryStart } = useStartup();
+	if (!isReady) return null;
+	if (failureMessage !== null) return <StartFailedScreen message={failureMessage} onRetry={retryStart} />;
+
+	return (
+		// The key unmounts every screen of the previous account or workspace.
+		<NavigationContainer key={journalKey} theme={navigationTheme}>
+			<BottomSheetModalProvider>
+				{journalKey === null ? <SignedOutNavigator /> : <SignedInNavigator />}
+			</BottomSheetModalProvider>
+		</NavigationContainer>
+	);
+}
