@@ -5,6 +5,7 @@ import helmet from "@fastify/helmet";
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 
+import { accountRoutes } from "./accounts/account.routes";
 import { authRoutes } from "./accounts/auth.routes";
 import { requireAccessToken } from "./accounts/authentication";
 import type { Dependencies, RoutePlugin } from "./dependencies";
@@ -13,6 +14,8 @@ import { handleError, handleUnknownRoute } from "./http/errorHandler";
 import { healthRoutes } from "./http/health.routes";
 import { registerOpenApi } from "./http/openApi";
 import { requireMembership } from "./teams/authorization";
+import { invitationRoutes } from "./teams/invitation.routes";
+import { teamRoutes } from "./teams/team.routes";
 
 /** Routes that take larger bodies set their own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
@@ -21,11 +24,14 @@ const REQUEST_TIMEOUT_MS = 120_000;
 /** Routes for a current member of the access token's team. */
 const memberScope: RoutePlugin = async (scope, dependencies) => {
 	scope.addHook("onRequest", requireMembership);
+	await scope.register(teamRoutes, dependencies);
 };
 
 /** Routes for any valid access token, including one whose user was removed from its team. */
 const signedInScope: RoutePlugin = async (scope, dependencies) => {
 	requireAccessToken(scope, dependencies);
+	await scope.register(accountRoutes, dependencies);
+	await scope.register(invitationRoutes, dependencies);
 	await scope.register(memberScope, dependencies);
 };
 

@@ -15,7 +15,7 @@ function toApiError(error: FastifyError): ApiError {
 	const status = error.statusCode ?? 500;
 	if (status === 413) return new ApiError("too_large", "The request is too large.");
 	if (status === 415) return new ApiError("unsupported_media_type", "This content type is not supported.");
-	if (status < 500) return new ApiError("invalid_request", "The request's URL or body is malformed.");
+	if (status < 500) return new ApiError("invalid_request", error.message);
 	if (isDatabaseOutage(error))
 		return new ApiError("unavailable", "Pucknote is unavailable. Try again shortly.");
 	return new ApiError("internal_error", "Something went wrong on the server. Try again.");

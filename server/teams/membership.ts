@@ -1,4 +1,4 @@
-import type { Role } from "@/contract/api/accounts";
+import type { Role, User } from "@/contract/api/accounts";
 import type { Database } from "@/server/db/database";
 import { ApiError } from "@/server/http/apiError";
 
@@ -61,4 +61,9 @@ export function listMembers(database: Database, teamId: string) {
 		.where("team_id", "=", teamId)
 		.orderBy("join_order")
 		.execute();
+}
+
+/** Returns who inherits the team from `ownerId`. `members` is the result of `listMembers`. */
+export function findSuccessor(members: User[], ownerId: string): User | undefined {
+	return members.find(({ id }) => id !== ownerId);
 }

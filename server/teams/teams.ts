@@ -1,7 +1,8 @@
 import type { TeamSummary, User } from "@/contract/api/accounts";
-import type { Database } from "@/server/db/database";
+import type { TeamResponse } from "@/contract/api/team";
+import { type Database, toIsoTimestamp } from "@/server/db/database";
 
-import { addMember, createNotAMemberError, getRole } from "./membership";
+import { addMember, createNotAMemberError, getRole, listMembers } from "./membership";
 
 const MAX_NAME_PREFIX_LENGTH = 40;
 
@@ -42,4 +43,33 @@ export async function getPreferredTeam(
 	const team = teams.find(({ id }) => id === preferredTeamId) ?? teams[0];
 	if (!team) throw createNotAMemberError();
 	return team;
+}
+
+export async function getTeam(database: Database, teamId: string, now: Date): Promise<TeamResponse> {
+	const team = await database
+		.selectFrom("teams")
+		.select(["id", "name", "owner_id"])
+		.where("id", "=", teamId)
+		.executeTakeFirstOrThrow(createNotAMemberError);
+	const members = await listMembers(database, teamId);
+	const invitations = await database
+		.selectFrom("invitations")
+		.select(["id", "email", "expires_at"])
+		.where("team_id", "=", teamId)
+		.where("expires_at", ">", now.toISOString())
+		.orderBy("expires_at")
+		.execute();
+	return {
+		...team,
+		members: members.map((member) => ({ ...member, role: getRole(member.id, team.owner_id) })),
+		invitations: invitations.map(({ id, email, expires_at }) => ({
+			id,
+			email,
+			expires_at: toIsoTimestamp(expires_at),
+		})),
+	};
+}
+
+export async function renameTeam(database: Database, teamId: string, name: string): Promise<void> {
+	await database.updateTable("teams").set({ name }).where("id", "=", teamId).execute();
 }

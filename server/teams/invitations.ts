@@ -1,0 +1,122 @@
+import { addDays } from "date-fns/addDays";
+
+import type { AccountResponse } from "@/contract/api/accounts";
+import type { Caller } from "@/server/accounts/authentication";
+import { type Database, toIsoTimestamp } from "@/server/db/database";
+import type { Dependencies } from "@/server/dependencies";
+import { ApiError } from "@/server/http/apiError";
+
+import { createOwnerOnlyError } from "./authorization";
+import { renderInvitationMail } from "./invitationMail";
+import { INVITATION_LIFETIME_DAYS, MAX_TEAM_SIZE } from "./limits";
+import { addMember, createNotAMemberError, lockTeam, lockTeamAsMember } from "./membership";
+import { getTeam } from "./teams";
+
+function createInvitationNotFoundError(): ApiError {
+	return new ApiError("not_found", "This invitation has expired or was withdrawn.");
+}
+
+function getOpenInvitation(database: Database, invitationId: string, now: Date) {
+	return database
+		.selectFrom("invitations")
+		.select(["team_id", "email"])
+		.where("id", "=", invitationId)
+		.where("expires_at", ">", now.toISOString())
+		.executeTakeFirstOrThrow(createInvitationNotFoundError);
+}
+
+/** Returns the invitation's id. Inviting an address again renews its invitation and sends another mail. */
+export async function createInvitation(
+	dependencies: Dependencies,
+	owner: Caller,
+	email: string,
+): Promise<string> {
+	const { database, mailer, rateLimiter, clock } = dependencies;
+	await rateLimiter.consume("invitationsPerAccount", owner.userId);
+	await rateLimiter.consume("invitationsPerAddress", email);
+
+	const invitation = await database.transaction().execute(async (transaction) => {
+		await lockTeamAsMember(transaction, owner);
+		const team = await getTeam(transaction, owner.teamId, clock.now());
+		if (team.members.some((member) => member.email === email)) {
+			throw new ApiError("already_a_member", "That person is already in this team.");
+		}
+		const otherInvitations = team.invitations.filter((other) => other.email !== email);
+		if (team.members.length + otherInvitations.length >= MAX_TEAM_SIZE) {
+			throw new ApiError("team_full", `A team can have up to ${MAX_TEAM_SIZE} members and invitations.`);
+		}
+		const expiresAt = addDays(clock.now(), INVITATION_LIFETIME_DAYS);
+		const { id } = await transaction
+			.insertInto("invitations")
+			.values({ team_id: team.id, email, expires_at: expiresAt })
+			.onConflict((conflict) => conflict.columns(["team_id", "email"]).doUpdateSet({ expires_at: expiresAt }))
+			.returning("id")
+			.executeTakeFirstOrThrow();
+		return { id, teamName: team.name };
+	});
+	mailer.sendInBackground(email, renderInvitationMail(owner.email, invitation.teamName));
+	return invitation.id;
+}
+
+export async function acceptInvitation(
+	{ database, clock }: Dependencies,
+	caller: Caller,
+	invitationId: string,
+): Promise<void> {
+	const { team_id, email } = await getOpenInvitation(database, invitationId, clock.now());
+	if (email !== caller.email) throw createInvitationNotFoundError();
+	await database.transaction().execute(async (transaction) => {
+		await lockTeam(transaction, team_id);
+		await transaction
+			.deleteFrom("invitations")
+			.where("id", "=", invitationId)
+			.returning("id")
+			.executeTakeFirstOrThrow(createInvitationNotFoundError);
+		await addMember(transaction, { teamId: team_id, userId: caller.userId }, clock.now());
+	});
+}
+
+/** The invited user declines the invitation, or the team's owner withdraws it. */
+export async function deleteInvitation(
+	{ database, clock }: Dependencies,
+	caller: Caller,
+	invitationId: string,
+): Promise<void> {
+	const { team_id, email } = await getOpenInvitation(database, invitationId, clock.now());
+	if (email !== caller.email) {
+		if (team_id !== caller.teamId) throw createInvitationNotFoundError();
+		if (caller.role === null) throw createNotAMemberError();
+		if (caller.role !== "owner") throw createOwnerOnlyError();
+	}
+	await database
+		.deleteFrom("invitations")
+		.where("id", "=", invitationId)
+		.returning("id")
+		.executeTakeFirstOrThrow(createInvitationNotFoundError);
+}
+
+export async function listReceivedInvitations(
+	database: Database,
+	email: string,
+	now: Date,
+): Promise<AccountResponse["invitations"]> {
+	const invitations = await database
+		.selectFrom("invitations")
+		.innerJoin("teams", "teams.id", "invitations.team_id")
+		.innerJoin("users", "users.id", "teams.owner_id")
+		.select([
+			"invitations.id",
+			"team_id",
+			"teams.name as team_name",
+			"users.email as owner_email",
+			"expires_at",
+		])
+		.where("invitations.email", "=", email)
+		.where("expires_at", ">", now.toISOString())
+		.orderBy("expires_at")
+		.execute();
+	return invitations.map((invitation) => ({
+		...invitation,
+		expires_at: toIsoTimestamp(invitation.expires_at),
+	}));
+}

@@ -1,0 +1,70 @@
+import { emailRequestSchema } from "@/contract/api/accounts";
+import { invitationResponseSchema, renameTeamRequestSchema, teamResponseSchema } from "@/contract/api/team";
+import type { RoutePlugin } from "@/server/dependencies";
+import { createClientRateLimitHook } from "@/server/http/clientRateLimit";
+import { idParamsSchema, noContentResponses } from "@/server/http/schemas";
+
+import { requireOwner } from "./authorization";
+import { createInvitation } from "./invitations";
+import { removeMember } from "./removeMember";
+import { getTeam, renameTeam } from "./teams";
+
+export const teamRoutes: RoutePlugin = async (app, dependencies) => {
+	const { database, clock, rateLimiter } = dependencies;
+
+	app.get(
+		"/team",
+		{
+			schema: {
+				summary: "Get the team, its members and its invitations",
+				response: { 200: teamResponseSchema },
+			},
+		},
+		({ caller }) => getTeam(database, caller.teamId, clock.now()),
+	);
+
+	app.patch(
+		"/team",
+		{
+			onRequest: requireOwner,
+			schema: {
+				summary: "Rename the team",
+				body: renameTeamRequestSchema,
+				response: { 200: teamResponseSchema },
+			},
+		},
+		async ({ caller, body }) => {
+			await renameTeam(database, caller.teamId, body.name);
+			return getTeam(database, caller.teamId, clock.now());
+		},
+	);
+
+	app.post(
+		"/team/invitations",
+		{
+			onRequest: requireOwner,
+			preHandler: createClientRateLimitHook(rateLimiter, "mailsPerClient"),
+			schema: {
+				summary: "Invite an address to the team",
+				body: emailRequestSchema,
+				response: { 200: invitationResponseSchema },
+			},
+		},
+		async ({ caller, body }) => ({ id: await createInvitation(dependencies, caller, body.email) }),
+	);
+
+	app.delete(
+		"/team/members/:id",
+		{
+			schema: {
+				summary: "Remove a member, or leave the team",
+				params: idParamsSchema,
+				response: noContentResponses,
+			},
+		},
+		async ({ caller, params }, reply) => {
+			await removeMember(dependencies, caller, params.id);
+			return reply.status(204).send();
+		},
+	);
+};
