@@ -2,15 +2,15 @@ import { randomBytes } from "node:crypto";
 
 import { Client, escapeIdentifier } from "pg";
 
-const LOCAL_DATABASE_URL = "postgres://postgres@127.0.0.1:5432/pucknote_dev";
+const LOCAL_DATABASE_URL = "postgres://postgres@127.0.0.1:5432";
 const MAINTENANCE_DATABASE = "postgres";
 const CONNECTION_TIMEOUT_MS = 15_000;
 
-/** The development database. Tests create databases of their own on the same server. */
-export const DEVELOPMENT_DATABASE_URL = process.env.DATABASE_URL || LOCAL_DATABASE_URL;
+/** The PostgreSQL server on which development and tests create their databases. */
+export const DATABASE_URL = process.env.DATABASE_URL || LOCAL_DATABASE_URL;
 
 export function getDatabaseUrl(name: string): string {
-	const url = new URL(DEVELOPMENT_DATABASE_URL);
+	const url = new URL(DATABASE_URL);
 	url.pathname = name;
 	return url.href;
 }

@@ -1,0 +1,29 @@
+<!doctype html>
+<html lang="en">
+	<head>
+		<meta charset="utf-8" />
+		<meta name="viewport" content="width=device-width, initial-scale=1" />
+		<link rel="icon" href="data:," />
+		<title>Pucknote</title>
+		<style>
+			html,
+			body,
+			#root {
+				height: 100%;
+			}
+			html {
+				color-scheme: dark;
+				background: #0d0907;
+			}
+			body {
+				overflow: hidden;
+			}
+			#root {
+				display: flex;
+			}
+		</style>
+	</head>
+	<body>
+		<div id="root"></div>
+	</body>
+</html>

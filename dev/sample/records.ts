@@ -1,0 +1,57 @@
+import { randomUUID } from "node:crypto";
+
+import type { BagFields } from "@/contract/bag";
+import type { EquipmentFields } from "@/contract/equipment";
+import { FIELD_SCHEMAS, type FieldsByTable, type TableName } from "@/contract/records";
+import { listSetupEquipmentIds, type SetupFields } from "@/contract/setup";
+import type { ShotFields } from "@/contract/shot";
+
+/** A valid record in the form that `POST /sync/push` accepts. */
+export interface SeedRecord<Table extends TableName = TableName> {
+	id: string;
+	table: Table;
+	fields: FieldsByTable[Table];
+	updated_at: string;
+	deleted_at: string | null;
+}
+
+function buildRecord<Table extends TableName>(table: Table, fields: object): SeedRecord<Table> {
+	const now = new Date().toISOString();
+	return {
+		id: randomUUID(),
+		table,
+		fields: FIELD_SCHEMAS[table].parse({ created_at: now, ...fields }),
+		updated_at: now,
+		deleted_at: null,
+	};
+}
+
+export function buildEquipment(fields: Partial<EquipmentFields> = {}) {
+	return buildRecord("equipment", { kind: "grinder", brand: "Niche", model: "Zero", ...fields });
+}
+
+export function buildSetup(fields: Partial<SetupFields> = {}) {
+	return buildRecord("setups", { name: "Morning bar", ...fields });
+}
+
+export function buildBag(fields: Partial<BagFields> = {}) {
+	return buildRecord("bags", { roaster: "Harbour Lane", name: "Guji Hambela", weight_g: 250, ...fields });
+}
+
+export function buildShot(
+	bag: SeedRecord<"bags">,
+	fields: Partial<ShotFields> = {},
+	setup?: SeedRecord<"setups">,
+) {
+	return buildRecord("shots", {
+		bag_id: bag.id,
+		setup_id: setup?.id,
+		equipment_ids: setup && listSetupEquipmentIds(setup.fields),
+		dose_g: 18,
+		yield_g: 36,
+		time_s: 28,
+		grind: "12",
+		pulled_at: new Date().toISOString(),
+		...fields,
+	});
+}

@@ -1,0 +1,14 @@
+import type { Account } from "../backend/account";
+import { drawCupPhoto } from "./drawCupPhoto";
+import { buildSampleJournal } from "./sampleJournal";
+
+const CREMA_COLORS = ["#EFC487", "#C97A35", "#DB9750"];
+
+export async function seedSampleJournal(account: Account): Promise<void> {
+	const { records, photoShotIds } = buildSampleJournal();
+	await account.pushRecords(records);
+	for (const [index, shotId] of photoShotIds.entries()) {
+		await account.uploadPhoto(shotId, await drawCupPhoto({ cremaColor: CREMA_COLORS[index] }));
+	}
+	await account.sendRequest("PATCH", "/team", { name: "Kitchen counter" });
+}
