@@ -1,4 +1,4 @@
-import { createTestAccount, generateEmail, TEST_PASSWORD } from "@/test/support/server/accounts";
+import { createTestAccount, generateEmail, signIn, TEST_PASSWORD } from "@/test/support/server/accounts";
 import { formatOutcome } from "@/test/support/server/apiClient";
 import { requestCode } from "@/test/support/server/challenges";
 import { startTestServer, type TestServer } from "@/test/support/server/testServer";
@@ -14,8 +14,6 @@ afterAll(() => server.stop());
 const requestSignUp = (email: string, password = TEST_PASSWORD) =>
 	requestCode(server, "/auth/sign-up", { email, password });
 const verifyCode = (attempt: object) => server.request("POST", "/auth/code/verify", attempt);
-const signIn = (email: string, password = TEST_PASSWORD) =>
-	server.request("POST", "/auth/sign-in", { email, password });
 
 describe("sign-up", () => {
 	it("creates the account and its own team once the mailed code is entered", async () => {
@@ -34,7 +32,7 @@ describe("sign-up", () => {
 		const email = generateEmail();
 		await requestSignUp(email);
 
-		expect(formatOutcome(await signIn(email))).toBe("401 wrong_credentials");
+		expect(formatOutcome(await signIn(server, email))).toBe("401 wrong_credentials");
 	});
 
 	it("keeps the password of the sign-up whose code was entered", async () => {
@@ -44,8 +42,8 @@ describe("sign-up", () => {
 		await requestSignUp(email, OTHER_PASSWORD);
 		await verifyCode(attempt);
 
-		expect(formatOutcome(await signIn(email))).toBe("200");
-		expect(formatOutcome(await signIn(email, OTHER_PASSWORD))).toBe("401 wrong_credentials");
+		expect(formatOutcome(await signIn(server, email))).toBe("200");
+		expect(formatOutcome(await signIn(server, email, OTHER_PASSWORD))).toBe("401 wrong_credentials");
 	});
 
 	it("refuses an earlier sign-up's code once the account exists", async () => {
@@ -69,7 +67,7 @@ describe("sign-up", () => {
 	it("ignores case and surrounding spaces in the address", async () => {
 		await verifyCode(await requestSignUp("  Roaster@Example.COM "));
 
-		expect((await signIn("ROASTER@example.com")).json().user.email).toBe("roaster@example.com");
+		expect((await signIn(server, "ROASTER@example.com")).json().user.email).toBe("roaster@example.com");
 	});
 
 	it("names the field and the rule when the password is too short", async () => {

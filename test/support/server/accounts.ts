@@ -5,8 +5,9 @@ import { hashPassword } from "@/server/accounts/passwords";
 import { createSession, refreshSession } from "@/server/accounts/sessions";
 import { createAccount } from "@/server/accounts/createAccount";
 import { addMember } from "@/server/teams/membership";
+import { removeMember } from "@/server/teams/removeMember";
 
-import { createRequestSender, type SendRequest } from "./apiClient";
+import { type ApiResponse, createRequestSender, type SendRequest } from "./apiClient";
 import type { TestServer } from "./testServer";
 
 export const TEST_PASSWORD = "a long enough password";
@@ -70,4 +71,15 @@ export async function createTestMember(
 	const account = await createTestAccount(server, email);
 	await addMember(server.database, { teamId: owner.teamId, userId: account.userId }, server.clock.now());
 	return refreshAccount(server, account, owner.teamId);
+}
+
+export function signIn(server: TestServer, email: string, password = TEST_PASSWORD): Promise<ApiResponse> {
+	return server.request("POST", "/auth/sign-in", { email, password });
+}
+
+/** Creates an account whose access token is for `owner`'s team, from which it has been removed. */
+export async function createRemovedMember(server: TestServer, owner: TestAccount): Promise<TestAccount> {
+	const member = await createTestMember(server, owner);
+	await removeMember(server.dependencies, owner, member.userId);
+	return member;
 }
