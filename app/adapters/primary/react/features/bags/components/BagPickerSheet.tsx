@@ -1,0 +1,61 @@
+import { type PickerOption, PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
+import type { Bag } from "@/app/core/bags/bags.gateway";
+
+import { formatGrams } from "../bagText";
+import { useBagPicker } from "../viewModels/useBagPicker";
+
+interface BagPickerSheetProps {
+	isOpen: boolean;
+	onClose: () => void;
+	selectedId: string | null | undefined;
+	/** Null is "All bags", which only a filter offers. */
+	onSelect: (bagId: string | null) => void;
+	/** A shot offers open and unopened bags. A filter offers open and completed bags. */
+	purpose: "shot" | "filter";
+	onAdd?: () => void;
+}
+
+function describeStock(bag: Bag): string {
+	if (bag.status === "open") return `${formatGrams(bag.remainingGrams)} left`;
+	return bag.status === "unopened" ? "unopened, opens when you save" : "completed";
+}
+
+function getEmptyMessage(hasError: boolean, searchQuery: string): string {
+	if (hasError) return "Your bags couldn't be loaded. Close this and try again.";
+	return searchQuery ? "No bag matches your search." : "You have no open or unopened bags.";
+}
+
+/** Runs no query while it is closed. */
+export function BagPickerSheet(props: BagPickerSheetProps) {
+	return props.isOpen ? <BagPicker {...props} /> : null;
+}
+
+function BagPicker({ onClose, selectedId, onSelect, purpose, onAdd }: BagPickerSheetProps) {
+	const isFilter = purpose === "filter";
+	const picker = useBagPicker(isFilter ? "completed" : "unopened");
+	const search = { label: "Search bags", value: picker.searchQuery, onChangeText: picker.setSearchQuery };
+
+	const options: PickerOption<string | null>[] = picker.bags.map((bag) => ({
+		value: bag.id,
+		title: bag.name,
+		subtitle: `${bag.roaster} · ${describeStock(bag)}`,
+		isSelected: bag.id === selectedId,
+	}));
+	if (isFilter && !picker.searchQuery && !picker.hasError) {
+		options.unshift({ value: null, title: "All bags", isSelected: !selectedId });
+	}
+
+	return (
+		<PickerSheet
+			isOpen={!picker.isLoading}
+			onClose={onClose}
+			title={isFilter ? "Filter by bag" : "Choose a bag"}
+			options={options}
+			onSelect={onSelect}
+			addAction={onAdd && { label: "Add bag", onPress: onAdd }}
+			search={picker.isSearchable ? search : undefined}
+			onEndReached={picker.loadNextPage}
+			emptyMessage={getEmptyMessage(picker.hasError, picker.searchQuery)}
+		/>
+	);
+}

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
+import { Button } from "@/app/adapters/primary/react/ui/Button";
+import { Card } from "@/app/adapters/primary/react/ui/Card";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+
+import { useCompleteBagPrompt } from "../viewModels/useCompleteBagPrompt";
+
+/** Renders nothing unless the bag is open with 0 g remaining. */
+export function CompleteBagPrompt({ bagId }: { bagId: string }) {
+	const { emptyBag, completeBag } = useCompleteBagPrompt(bagId);
+	if (!emptyBag) return null;
+	return (
+		<Card variant="accent" style={styles.card}>
+			<View style={styles.texts}>
+				<Text variant="subheading">Mark completed?</Text>
+				<Text variant="detail" tone="soft">
+					{emptyBag.name} has 0 g left.
+				</Text>
+			</View>
+			<Button size="compact" label="Mark completed" onPress={completeBag} />
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.gap },
+	texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+});

@@ -1,0 +1,22 @@
+import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
+import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
+
+export interface Inventory {
+	equipment: Equipment[];
+	setups: Setup[];
+}
+
+/** Combines the equipment and setup queries into one query result. */
+export function useInventory() {
+	const equipmentQuery = equipmentQueries.useListEquipmentQuery();
+	const setupsQuery = equipmentQueries.useListSetupsQuery();
+	const equipment = equipmentQuery.data;
+	const setups = setupsQuery.data;
+	const data: Inventory | undefined = equipment && setups ? { equipment, setups } : undefined;
+
+	return {
+		data,
+		error: equipmentQuery.error ?? setupsQuery.error,
+		refetch: () => Promise.all([equipmentQuery.refetch(), setupsQuery.refetch()]),
+	};
+}

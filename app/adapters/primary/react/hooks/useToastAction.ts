@@ -1,0 +1,25 @@
+import { useToast } from "@/app/adapters/primary/react/ui/Toast";
+import { describeError } from "@/app/core/errors/describeError";
+import type { AppThunk } from "@/app/store/types";
+
+import { useAppDispatch } from "./storeHooks";
+
+/** Returns a function that runs a one-tap write, reports its result in a toast and resolves to true on success. */
+export function useToastAction() {
+	const dispatch = useAppDispatch();
+	const { showToast, showErrorToast } = useToast();
+
+	return async function runWithToast(
+		write: AppThunk<Promise<void>>,
+		successMessage: string,
+	): Promise<boolean> {
+		try {
+			await dispatch(write);
+			showToast(successMessage);
+			return true;
+		} catch (error) {
+			showErrorToast(describeError(error, "That change couldn't be saved. Try again."));
+			return false;
+		}
+	};
+}

@@ -1,0 +1,25 @@
+import { formatEquipmentName } from "@/contract/equipment";
+import { listSetupEquipmentIds } from "@/contract/setup";
+
+import type { Equipment, Setup } from "./equipment.gateway";
+
+/** Returns the items in the order of `equipmentIds`. An id that has not been pulled yet is skipped. */
+export function findEquipmentByIds(
+	equipmentIds: readonly string[],
+	equipment: readonly Equipment[],
+): Equipment[] {
+	return equipmentIds.flatMap((id) => equipment.find((item) => item.id === id) ?? []);
+}
+
+/** Returns text such as "Niche Zero · VST 18 g", retired items included. */
+export function describeEquipment(equipmentIds: readonly string[], equipment: readonly Equipment[]): string {
+	return findEquipmentByIds(equipmentIds, equipment).map(formatEquipmentName).join(" · ");
+}
+
+export function containsRetiredItem(setup: Setup, equipment: readonly Equipment[]): boolean {
+	return findEquipmentByIds(listSetupEquipmentIds(setup), equipment).some((item) => item.retired_at !== null);
+}
+
+export function listSetupsContaining(equipmentId: string, setups: readonly Setup[]): Setup[] {
+	return setups.filter((setup) => listSetupEquipmentIds(setup).includes(equipmentId));
+}
