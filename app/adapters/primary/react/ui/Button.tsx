@@ -55,9 +55,16 @@ export function Button({
 			aria-busy={isBusy}
 			disabled={disabled || isBusy}
 			onPress={() => onPress()}
-			style={[styles.button, !isLink && [styles[size], styles[variant]], isBusy && styles.busy, style]}
+			style={[
+				styles.button,
+				!isLink && styles[size],
+				!isLink && size !== "pill" && styles[variant],
+				isBusy && styles.busy,
+				style,
+			]}
 			{...props}
 		>
+			{!isLink && size === "pill" && <View style={[styles.pillShape, styles[variant]]} />}
 			{isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
 			{!isBusy && icon && <Icon name={icon} size={size === "regular" ? 20 : 16} tone={iconTone ?? tone} />}
 			<Text variant={isLink ? "label" : LABEL_VARIANTS[size]} tone={tone} align="center" style={styles.label}>
@@ -79,7 +86,16 @@ const styles = StyleSheet.create({
 	busy: { opacity: 1 },
 	regular: { minHeight: sizes.control, paddingHorizontal: spacing.card, borderRadius: radii.control },
 	compact: { paddingHorizontal: spacing.margin, borderRadius: radii.control },
-	pill: { paddingHorizontal: spacing.card, borderRadius: radii.pill },
+	pill: { paddingHorizontal: spacing.card, paddingVertical: spacing.sm },
+	// Drawn shorter than the touch target.
+	pillShape: {
+		position: "absolute",
+		top: spacing.xs,
+		bottom: spacing.xs,
+		left: 0,
+		right: 0,
+		borderRadius: radii.card,
+	},
 	primary: { backgroundColor: colors.copper },
 	secondary: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.line },
 	accent: { backgroundColor: colors.selected, borderWidth: 1, borderColor: colors.accentEdge },

@@ -36,7 +36,7 @@ type PickerSheetProps<Value extends string | null> = {
 };
 
 /** A fixed height keeps the search field still while the results change. */
-const SEARCH_SNAP_POINTS = ["90%"];
+const SEARCH_SNAP_POINTS = ["100%"];
 
 export function PickerSheet<Value extends string | null>({ isOpen, ...props }: PickerSheetProps<Value>) {
 	if (!isOpen) return null;
@@ -71,6 +71,10 @@ function PickerList<Value extends string | null>({
 		addAction?.onPress();
 	}
 
+	const addButton = addAction && (
+		<Button variant="accent" size="pill" icon="add" {...addAction} onPress={addOption} />
+	);
+
 	return (
 		<BottomSheetFlatList
 			role="dialog"
@@ -92,19 +96,10 @@ function PickerList<Value extends string | null>({
 						<Text role="heading" variant="title" style={styles.title}>
 							{title}
 						</Text>
-						{isMultiple && <Button size="compact" label="Done" onPress={onClose} />}
+						{isMultiple ? <Button size="compact" label="Done" onPress={onClose} /> : addButton}
 					</View>
 					{search && <PickerSearchField {...search} />}
-					{addAction && (
-						<Button
-							variant="secondary"
-							size="compact"
-							icon="add"
-							iconTone="crema"
-							{...addAction}
-							onPress={addOption}
-						/>
-					)}
+					{isMultiple && addButton}
 				</View>
 			}
 			ListEmptyComponent={
@@ -130,7 +125,7 @@ function PickerSearchField({ label, value, onChangeText }: PickerSearch) {
 
 const styles = StyleSheet.create({
 	header: { gap: spacing.gap, paddingBottom: spacing.gap, backgroundColor: colors.card },
-	titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
-	title: { flex: 1 },
+	titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.gap },
+	title: { flexGrow: 1, maxWidth: "100%" },
 	empty: { paddingVertical: spacing.lg },
 });

@@ -34,7 +34,7 @@ export function ProgressRing({ progress, label, size = 64 }: ProgressRingProps) 
 				)}
 			</Svg>
 			<Text
-				variant={label.length > 5 ? "captionStrong" : "button"}
+				variant={label.length > 5 ? "captionStrong" : "bodyStrong"}
 				align="center"
 				maxFontSizeMultiplier={1.1}
 			>

@@ -5,6 +5,7 @@ import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useIsNarrowWindow } from "./useIsNarrowWindow";
 
 type SegmentedControlProps<Value> = {
 	label: string;
@@ -23,6 +24,8 @@ export function SegmentedControl<Value extends string>({
 	optionRole = "tab",
 }: SegmentedControlProps<Value>) {
 	const isTabList = optionRole === "tab";
+	// Segments are nearly equal where there is room, and sized by their labels where there is not.
+	const minWidthPercent = useIsNarrowWindow() ? 60 / options.length : 90 / options.length;
 	return (
 		<View role={isTabList ? "tablist" : "radiogroup"} aria-label={label} style={styles.track}>
 			{options.map((option) => {
@@ -34,7 +37,7 @@ export function SegmentedControl<Value extends string>({
 						aria-selected={isTabList ? isSelected : undefined}
 						aria-checked={isTabList ? undefined : isSelected}
 						onPress={() => onChange(option.value)}
-						style={styles.target}
+						style={[styles.target, { minWidth: `${minWidthPercent}%` }]}
 					>
 						<View style={[styles.segment, isSelected && styles.selected]}>
 							<Text
@@ -67,7 +70,7 @@ const styles = StyleSheet.create({
 		flexGrow: 1,
 		minHeight: 39,
 		justifyContent: "center",
-		paddingHorizontal: 6,
+		paddingHorizontal: spacing.xs,
 		borderRadius: radii.small,
 	},
 	selected: { backgroundColor: colors.selected },

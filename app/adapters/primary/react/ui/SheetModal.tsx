@@ -4,7 +4,7 @@ import {
 	type BottomSheetBackdropProps,
 	type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { use, useEffect, useLayoutEffect, useRef, type ReactNode } from "react";
+import { use, useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from "react";
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -42,14 +42,16 @@ export function SheetModal({ children, onClose, snapPoints, isContentDraggable =
 		return () => modal?.dismiss();
 	}, []);
 
+	const handleBackPress = useEffectEvent(() => {
+		onClose();
+		return true;
+	});
+
 	useEffect(() => {
 		if (Platform.OS !== "android") return;
-		const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-			onClose();
-			return true;
-		});
+		const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
 		return () => subscription.remove();
-	}, [onClose]);
+	}, []);
 
 	function handleDismiss() {
 		// The exit animation outlives this component, and must not close a sheet opened since.
@@ -64,6 +66,8 @@ export function SheetModal({ children, onClose, snapPoints, isContentDraggable =
 			snapPoints={snapPoints}
 			enableDynamicSizing={!snapPoints}
 			enableContentPanningGesture={isContentDraggable}
+			enableOverDrag={false}
+			overDragResistanceFactor={0}
 			topInset={top + spacing.lg}
 			animationConfigs={ANIMATION_CONFIG}
 			// The defaults merge the whole content into one adjustable element for screen readers.

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		gap: spacing.sm,
 		marginHorizontal: spacing.margin,
-		marginBottom: 10,
+		marginBottom: 9,
 	},
 	title: { flex: 1 },
 });
