@@ -1,0 +1,86 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { PhotoImage } from "@/app/adapters/primary/react/features/photos/components/PhotoImage";
+import { SyncStatusPill } from "@/app/adapters/primary/react/features/sync/components/SyncStatusPill";
+import { CompassDot } from "@/app/adapters/primary/react/features/taste/components/CompassDot";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
+import { Card } from "@/app/adapters/primary/react/ui/Card";
+import { Pill } from "@/app/adapters/primary/react/ui/Pill";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+import type { Shot } from "@/app/core/shots/shots.gateway";
+import { formatCompassLabel, getCompassPoint } from "@/contract/compass";
+import { formatDecimal } from "@/contract/decimal";
+import { formatRatio } from "@/contract/ratio";
+
+import { formatRating } from "../formatRating";
+
+interface ShotRowProps {
+	shot: Shot;
+	title: string;
+	caption: string;
+}
+
+export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowProps) {
+	const navigation = useStackNavigation();
+	const { photo, rating } = shot;
+	const point = getCompassPoint(shot);
+	const weights = `${formatDecimal(shot.dose_g)} → ${formatDecimal(shot.yield_g)} g`;
+	const ratio = formatRatio(shot);
+	const time = `${formatDecimal(shot.time_s)} s`;
+	const isRejected = shot.syncStatus === "error";
+	const labelParts = [
+		title,
+		weights,
+		ratio,
+		time,
+		caption,
+		point && formatCompassLabel(point),
+		rating && formatRating(rating),
+		photo && "with photo",
+		isRejected && "needs review",
+	];
+
+	return (
+		<Card
+			testID="shot-row"
+			aria-label={labelParts.filter(Boolean).join(", ")}
+			onPress={() => navigation.navigate("ShotDetail", { shotId: shot.id })}
+			style={styles.row}
+		>
+			<CompassDot point={point} />
+			<View style={styles.texts}>
+				<View style={styles.titleLine}>
+					<Text variant="subheading" numberOfLines={1} style={styles.title}>
+						{title}
+					</Text>
+					{rating !== null && <Pill icon="star" tone="crema" label={String(rating)} />}
+				</View>
+				<View style={styles.recipeLine}>
+					<Text variant="label">{weights}</Text>
+					<Text variant="label" tone="crema">
+						{ratio}
+					</Text>
+					<Text variant="label">{time}</Text>
+					{isRejected && <SyncStatusPill syncStatus="error" />}
+				</View>
+				<Text variant="caption" tone="faint" numberOfLines={2}>
+					{caption}
+				</Text>
+			</View>
+			{photo && (
+				<PhotoImage label="" fileName={photo.thumbnailFileName ?? photo.fileName} style={styles.thumbnail} />
+			)}
+		</Card>
+	);
+});
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: spacing.gap, padding: spacing.gap },
+	texts: { flex: 1, gap: 1 },
+	titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+	title: { flexShrink: 1 },
+	recipeLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+	thumbnail: { width: 48, height: 48, borderRadius: radii.small },
+});

@@ -1,0 +1,33 @@
+import { COMPASS_EXTENT, type CompassPoint } from "@/contract/compass";
+
+export interface PlotPosition {
+	x: number;
+	y: number;
+}
+
+/** The share of a plot's side that the axes span. The rest is margin, for the labels and the marker. */
+const AXIS_SPAN_RATIO = 0.8;
+
+function getStepLength(plotSize: number): number {
+	return (plotSize * AXIS_SPAN_RATIO) / (2 * COMPASS_EXTENT);
+}
+
+export function clampAxisValue(value: number): number {
+	// Adding 0 turns -0 into 0.
+	return Math.max(-COMPASS_EXTENT, Math.min(COMPASS_EXTENT, value)) + 0;
+}
+
+/** Maps `point` to a position in a square plot whose origin is its top left corner. */
+export function getPlotPosition({ extraction, strength }: CompassPoint, plotSize: number): PlotPosition {
+	const stepLength = getStepLength(plotSize);
+	return { x: plotSize / 2 + extraction * stepLength, y: plotSize / 2 - strength * stepLength };
+}
+
+/** The inverse of `getPlotPosition`, for any position inside or outside the plot. */
+export function findNearestPoint({ x, y }: PlotPosition, plotSize: number): CompassPoint {
+	const stepLength = getStepLength(plotSize);
+	return {
+		extraction: clampAxisValue(Math.round((x - plotSize / 2) / stepLength)),
+		strength: clampAxisValue(Math.round((plotSize / 2 - y) / stepLength)),
+	};
+}

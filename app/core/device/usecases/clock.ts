@@ -1,0 +1,10 @@
+import type { AppThunk } from "@/app/store/types";
+
+export function getCurrentTime(): AppThunk<number> {
+	return (_dispatch, _getState, { clock }) => clock.getTime();
+}
+
+/** The thunk returns a function that cancels the timer. */
+export function startTimer(callback: () => void, delayMs: number): AppThunk<() => void> {
+	return (_dispatch, _getState, { clock }) => clock.startTimer(callback, delayMs);
+}

@@ -1,0 +1,8 @@
+import { selectJournalScope } from "@/app/core/account/account.selector";
+import type { AppThunk } from "@/app/store/types";
+
+/** Resolves to null when the file does not exist. */
+export function resolvePhotoUri(fileName: string): AppThunk<Promise<string | null>> {
+	return async (_dispatch, getState, { photoFiles }) =>
+		photoFiles.resolveUri(selectJournalScope(getState()).accountId, fileName);
+}
