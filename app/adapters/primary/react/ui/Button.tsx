@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { colors, type Tone } from "@/app/adapters/primary/react/theme/colors";
 import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";

@@ -12,7 +12,7 @@ export function FieldError({ message, style }: FieldErrorProps) {
 	useAnnouncement(message);
 	if (!message) return null;
 	return (
-		<View ref={ref} collapsable={false} role="alert" style={[styles.row, style]}>
+		<View ref={ref} accessible role="alert" style={[styles.row, style]}>
 			<Icon name="alert-circle" size={16} tone="danger" />
 			<Text variant="detail" tone="danger" style={styles.message}>
 				{message}
