@@ -32,6 +32,8 @@ export type StackRoutes = {
 	BagDetail: { bagId: string };
 	EquipmentForm: { equipmentId?: string; kind?: EquipmentKind; returnTo?: "SetupForm" };
 	SetupForm: { setupId?: string; createdEquipmentId?: string; returnTo?: "ShotForm" };
+	Import: undefined;
+	Export: undefined;
 	SignIn: undefined;
 };
 
