@@ -1,10 +1,7 @@
-import { createLogger } from "./logger";
-import { parseSettings, SettingsError } from "./settings";
+import { runCommand } from "./runCommand";
 import { startServer } from "./startServer";
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
-
-const logger = createLogger();
 
 /** The listeners stay installed, because npm forwards a signal that the process group has already received. */
 function waitForStopSignal(): Promise<NodeJS.Signals> {
@@ -14,8 +11,8 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
 	});
 }
 
-async function runServer(): Promise<void> {
-	const server = await startServer(parseSettings(process.env), { logger });
+void runCommand(async (settings, logger) => {
+	const server = await startServer(settings, { logger });
 	const signal = await waitForStopSignal();
 	logger.info({ signal }, "shutdown started");
 	setTimeout(() => {
@@ -24,10 +21,4 @@ async function runServer(): Promise<void> {
 	}, SHUTDOWN_TIMEOUT_MS).unref();
 	await server.stop();
 	logger.info("shutdown complete");
-}
-
-runServer().catch((error: unknown) => {
-	if (error instanceof SettingsError) console.error(error.message);
-	else logger.fatal({ err: error }, "server failed");
-	process.exitCode = 1;
 });

@@ -11,6 +11,8 @@ import { createSmtpMailer } from "./mail/mailer";
 import { startMaintenance } from "./maintenance";
 import type { Settings } from "./settings";
 
+const IDLE_CHECK_INTERVAL_MS = 100;
+
 export interface ServerOptions {
 	clock?: Clock;
 	logger?: Logger;
@@ -25,6 +27,12 @@ export interface RunningServer {
 	dependencies: Dependencies;
 	/** Finishes the requests and mails in progress, then closes the database connections. */
 	stop(): Promise<void>;
+}
+
+/** `app.close()` alone would wait for the keep-alive timeout of each connection that had a request in progress. */
+async function closeApp(app: FastifyInstance): Promise<void> {
+	const timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+	await app.close().finally(() => clearInterval(timer));
 }
 
 /** Migrates the database, then listens. */
@@ -47,7 +55,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
 		const url = await app.listen({ host: settings.host, port: settings.port });
 		const stopMaintenance = startMaintenance(dependencies);
 		const stop = async () => {
-			await app.close();
+			await closeApp(app);
 			await Promise.all([stopMaintenance(), dependencies.mailer.flush()]);
 			await pool.end();
 		};

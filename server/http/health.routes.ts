@@ -7,7 +7,6 @@ export const healthRoutes: RoutePlugin = async (app, { database }) => {
 	app.get(
 		"/health",
 		{
-			logLevel: "warn",
 			schema: {
 				summary: "Check that the server and its database answer",
 				response: { 200: z.object({ status: z.string() }) },

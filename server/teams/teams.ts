@@ -1,5 +1,6 @@
 import type { TeamSummary, User } from "@/contract/api/accounts";
 import type { TeamResponse } from "@/contract/api/team";
+import { capitalizeText } from "@/server/capitalizeText";
 import { type Database, toIsoTimestamp } from "@/server/db/database";
 
 import { addMember, createNotAMemberError, getRole, listMembers } from "./membership";
@@ -9,7 +10,7 @@ const MAX_NAME_PREFIX_LENGTH = 40;
 /** Names the team after its owner, so that a member of two teams can tell them apart. */
 function formatDefaultTeamName(email: string): string {
 	const prefix = email.replace(/(?!^)[+@].*/, "").slice(0, MAX_NAME_PREFIX_LENGTH);
-	return `${prefix.charAt(0).toUpperCase()}${prefix.slice(1)}’s journal`;
+	return `${capitalizeText(prefix)}’s journal`;
 }
 
 export async function createPersonalTeam(transaction: Database, owner: User, now: Date): Promise<void> {
