@@ -1,3 +1,4 @@
+import type { AccountGateway } from "@/app/core/account/account.gateway";
 import type { SessionGateway } from "@/app/core/account/session.gateway";
 import type { SessionStorageGateway } from "@/app/core/account/sessionStorage.gateway";
 import type { BagGateway } from "@/app/core/bags/bags.gateway";
@@ -13,7 +14,9 @@ import type { EquipmentGateway } from "@/app/core/equipment/equipment.gateway";
 import type { DatabaseGateway, JournalGateway, KeyValueGateway } from "@/app/core/journal/journal.gateway";
 import type { PhotoPermissionGateway, PhotoPickerGateway } from "@/app/core/photos/photoCapture.gateway";
 import type { PhotoFilesGateway } from "@/app/core/photos/photoFiles.gateway";
+import type { ShareLinkGateway } from "@/app/core/sharing/shareLinks.gateway";
 import type { ShotGateway } from "@/app/core/shots/shots.gateway";
+import type { TeamGateway } from "@/app/core/team/team.gateway";
 
 /** The gateways that the operating system provides. An entry point hands them to the wiring. */
 export interface DeviceGateways {
@@ -30,11 +33,14 @@ export interface DeviceGateways {
 }
 
 export interface Gateways extends DeviceGateways {
+	account: AccountGateway;
 	bags: BagGateway;
 	database: DatabaseGateway;
 	equipment: EquipmentGateway;
 	journal: JournalGateway;
 	keyValues: KeyValueGateway;
 	session: SessionGateway;
+	shareLinks: ShareLinkGateway;
 	shots: ShotGateway;
+	team: TeamGateway;
 }

@@ -1,4 +1,6 @@
+import { registerTeamListeners } from "@/app/core/team/team.listeners";
+
 import type { StartListening } from "./types";
 
 /** Each function runs once per store and registers one context's listeners. */
-export const listenerRegistrations: ((startListening: StartListening) => void)[] = [];
+export const listenerRegistrations: ((startListening: StartListening) => void)[] = [registerTeamListeners];

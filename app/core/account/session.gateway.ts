@@ -11,8 +11,25 @@ export interface Credentials {
 	password: string;
 }
 
+export type CodeRequest =
+	({ purpose: "signUp" } & Credentials) | { purpose: "signIn" | "reset"; email: string };
+
+export type SignInRequest =
+	| ({ method: "password" } & Credentials)
+	| { method: "code"; challengeId: string; code: string }
+	| { method: "reset"; challengeId: string; code: string; newPassword: string };
+
 /** A method that resolves to a session has also stored it as the current one. */
 export interface SessionGateway {
 	restoreSession(): Promise<Session | null>;
-	signIn(credentials: Credentials): Promise<Session>;
+	/** Has the server mail a one-time code, and resolves to the id of its challenge. */
+	requestCode(request: CodeRequest): Promise<string>;
+	signIn(request: SignInRequest): Promise<Session>;
+	/** Works offline. The server learns of the change with the next request for `team`. */
+	setTeam(accountId: string, team: TeamSummary): Promise<Session>;
+	/** Atomically replaces the stored session with a pending sign-out. Works offline. */
+	beginSignOut(accountId: string): Promise<void>;
+	/** Resolves to the id of the account whose sign-out has begun and not completed. */
+	findPendingSignOut(): Promise<string | null>;
+	completeSignOut(): Promise<void>;
 }

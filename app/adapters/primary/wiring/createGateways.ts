@@ -1,6 +1,9 @@
+import { createAccountAdapter } from "@/app/adapters/secondary/http/account.adapter";
 import { type Fetch, HttpClient } from "@/app/adapters/secondary/http/HttpClient";
 import { createSessionAdapter } from "@/app/adapters/secondary/http/session.adapter";
 import { SessionClient } from "@/app/adapters/secondary/http/SessionClient";
+import { createShareLinkAdapter } from "@/app/adapters/secondary/http/shareLinks.adapter";
+import { createTeamAdapter } from "@/app/adapters/secondary/http/team.adapter";
 import { AccountDatabase } from "@/app/adapters/secondary/sqlite/AccountDatabase";
 import { createBagAdapter } from "@/app/adapters/secondary/sqlite/bags.adapter";
 import { createEquipmentAdapter } from "@/app/adapters/secondary/sqlite/equipment.adapter";
@@ -23,12 +26,15 @@ export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayO
 	const sessionClient = new SessionClient(http, device.sessionStorage);
 	return {
 		...device,
+		account: createAccountAdapter(sessionClient),
 		bags: createBagAdapter(database),
 		database,
 		equipment: createEquipmentAdapter(database),
 		journal: createJournalAdapter(database),
 		keyValues: createKeyValueAdapter(database),
 		session: createSessionAdapter(http, sessionClient),
+		shareLinks: createShareLinkAdapter(sessionClient),
 		shots: createShotAdapter(database),
+		team: createTeamAdapter(sessionClient),
 	};
 }

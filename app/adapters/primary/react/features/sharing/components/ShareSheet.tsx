@@ -1,0 +1,98 @@
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { colors } from "@/app/adapters/primary/react/theme/colors";
+import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
+import { Banner } from "@/app/adapters/primary/react/ui/Banner";
+import { Button } from "@/app/adapters/primary/react/ui/Button";
+import { FormError } from "@/app/adapters/primary/react/ui/FormError";
+import { Icon } from "@/app/adapters/primary/react/ui/Icon";
+import { Sheet } from "@/app/adapters/primary/react/ui/Sheet";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+
+import { useShareSheet } from "../viewModels/useShareSheet";
+
+type ShareSheetProps = { shotId: string; isOpen: boolean; onClose: () => void };
+
+export function ShareSheet({ shotId, isOpen, onClose }: ShareSheetProps) {
+	const viewModel = useShareSheet(shotId, isOpen, onClose);
+	return (
+		<Sheet
+			isOpen={isOpen}
+			onClose={onClose}
+			title="Share this shot"
+			message="Anyone with the link sees the recipe, taste notes and photo. Your e-mail stays private."
+		>
+			<ShareSheetBody {...viewModel} />
+		</Sheet>
+	);
+}
+
+function ShareSheetBody({ url, ...viewModel }: ReturnType<typeof useShareSheet>) {
+	if (!viewModel.isOnline) return <Banner icon="cloud-offline-outline" text="Sharing needs a connection" />;
+	if (viewModel.isCreating) {
+		return (
+			<View role="status" style={styles.linkBox}>
+				<Text variant="detail" tone="soft" style={styles.fill}>
+					Getting your link…
+				</Text>
+				<ActivityIndicator aria-hidden color={colors.crema} />
+			</View>
+		);
+	}
+	return (
+		<>
+			<FormError
+				message={viewModel.creationError}
+				action={{ label: "Retry", onPress: viewModel.retryCreation }}
+			/>
+			{url !== null && (
+				<>
+					<View style={styles.linkBox}>
+						<Text variant="detail" tone="soft" numberOfLines={1} style={styles.fill}>
+							{url.replace(/^https?:\/\//, "")}
+						</Text>
+						<Icon name="link-outline" size={18} tone="soft" />
+					</View>
+					<View style={styles.buttons}>
+						<Button
+							variant="secondary"
+							icon="copy-outline"
+							label="Copy"
+							onPress={() => viewModel.copyLink(url)}
+							style={styles.fill}
+						/>
+						<Button
+							icon="share-outline"
+							label="Send"
+							onPress={() => viewModel.sendLink(url)}
+							style={styles.fill}
+						/>
+					</View>
+					<FormError message={viewModel.actionError} />
+					<Button
+						variant="dangerLink"
+						label="Disable"
+						isBusy={viewModel.isDisabling}
+						onPress={viewModel.disableLink}
+					/>
+				</>
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	linkBox: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: spacing.gap,
+		minHeight: sizes.control,
+		paddingHorizontal: spacing.card,
+		borderRadius: radii.control,
+		borderWidth: 1,
+		borderColor: colors.fieldEdge,
+		backgroundColor: colors.ground,
+	},
+	buttons: { flexDirection: "row", gap: 10 },
+	fill: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import type { AppThunk } from "@/app/store/types";
+
+import { sessionClosed, startFailed } from "../account.reducer";
+import { selectJournalScope } from "../account.selector";
+
+const ERASE_FAILED_MESSAGE =
+	"You’re signed out, but this phone’s copy of your journal couldn’t be erased yet.";
+
+/** Ends the session and erases the account's database and photos from the device. */
+export function signOut(): AppThunk<Promise<void>> {
+	return async (dispatch, getState, { session }) => {
+		await session.beginSignOut(selectJournalScope(getState()).accountId);
+		await dispatch(finishSignOut());
+	};
+}
+
+/** Also runs at every signed-out start, which completes a sign-out that was interrupted by a kill. */
+export function finishSignOut(): AppThunk<Promise<void>> {
+	return async (dispatch, _getState, { database, photoFiles, session }) => {
+		try {
+			const accountId = await session.findPendingSignOut();
+			if (accountId) {
+				// Deleting a missing file fails, and an interrupted attempt may have deleted it already.
+				await database.openDatabase(accountId);
+				await database.deleteDatabase(accountId);
+				await photoFiles.deleteDirectory(accountId);
+				await session.completeSignOut();
+			}
+			dispatch(sessionClosed());
+		} catch {
+			dispatch(startFailed({ message: ERASE_FAILED_MESSAGE }));
+		}
+	};
+}

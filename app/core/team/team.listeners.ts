@@ -1,0 +1,43 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+
+import { requestFailed, sessionOpened } from "@/app/core/account/account.reducer";
+import { selectSession } from "@/app/core/account/account.selector";
+import { appForegrounded, connectionChanged } from "@/app/core/device/device.reducer";
+import type { StartListening } from "@/app/store/types";
+
+import { tryRefreshTeams } from "./usecases/refreshTeams";
+import { loadTeamCache } from "./usecases/teamCache";
+
+const REFRESH_INTERVAL_MS = 5 * 60 * 1000;
+
+export function registerTeamListeners(startListening: StartListening): void {
+	startListening({
+		actionCreator: sessionOpened,
+		async effect(_action, { dispatch }) {
+			await dispatch(loadTeamCache());
+			await dispatch(tryRefreshTeams());
+		},
+	});
+
+	startListening({
+		matcher: isAnyOf(appForegrounded, connectionChanged),
+		async effect(_action, { dispatch, getState, extra: { clock } }) {
+			const { refreshedAtMs } = getState().team;
+			const isFresh =
+				refreshedAtMs !== null && Math.abs(clock.getTime() - refreshedAtMs) < REFRESH_INTERVAL_MS;
+			if (selectSession(getState()) && !isFresh) await dispatch(tryRefreshTeams());
+		},
+	});
+
+	// Neither code proves a removal. Only the account's `removed_teams` does.
+	startListening({
+		actionCreator: requestFailed,
+		async effect({ payload: { code } }, { dispatch, subscribe, unsubscribe }) {
+			if (code !== "not_a_member" && code !== "wrong_team") return;
+			// The refresh can fail with the same code, which must not trigger another.
+			unsubscribe();
+			await dispatch(tryRefreshTeams());
+			subscribe();
+		},
+	});
+}

@@ -1,0 +1,61 @@
+import { selectSession } from "@/app/core/account/account.selector";
+import type { AppState } from "@/app/store/types";
+import type { TeamSummary } from "@/contract/api/accounts";
+import type { TeamResponse } from "@/contract/api/team";
+
+import type { ReceivedInvitation, RemovedTeam, Workspace } from "./team.model";
+
+const NO_INVITATIONS: ReceivedInvitation[] = [];
+
+/** The user's own workspace is first. Null until the account has been fetched once on this device. */
+export function selectWorkspaces({ team }: AppState): Workspace[] | null {
+	return team.account?.teams ?? null;
+}
+
+export function selectReceivedInvitations({ team }: AppState): ReceivedInvitation[] {
+	return team.account?.invitations ?? NO_INVITATIONS;
+}
+
+export function selectTeamDetails({ team }: AppState): TeamResponse | null {
+	return team.details;
+}
+
+/** The open workspace with its latest name and role. The session's copy dates from when it was opened. */
+export function selectOpenTeam(state: AppState): TeamSummary | null {
+	const sessionTeam = selectSession(state)?.team ?? null;
+	return selectWorkspaces(state)?.find(({ id }) => id === sessionTeam?.id) ?? sessionTeam;
+}
+
+/** True when the server no longer lists the open workspace, with or without a recorded removal. */
+export function selectHasLostAccess(state: AppState): boolean {
+	const teamId = selectSession(state)?.team.id;
+	return selectWorkspaces(state)?.every(({ id }) => id !== teamId) ?? false;
+}
+
+/** A team with a recorded removal whose journal has not been erased from this device. */
+export function selectPendingRemoval(state: AppState): RemovedTeam | null {
+	const { account, knownTeamIds } = state.team;
+	const openTeamId = selectSession(state)?.team.id;
+	return account?.removed_teams.find(({ id }) => id === openTeamId || knownTeamIds.includes(id)) ?? null;
+}
+
+export function selectIsAuthorLookupDue({ team }: AppState, authorId: string | null): boolean {
+	if (authorId === null || team.details === null || team.lookedUpAuthorIds.includes(authorId)) return false;
+	return team.details.members.every(({ id }) => id !== authorId);
+}
+
+function getLocalPart(email: string): string {
+	return email.slice(0, email.lastIndexOf("@"));
+}
+
+/** Names a shot's author, to follow "by". Null in a team of one. */
+export function selectAuthorLabel(state: AppState, authorId: string | null): string | null {
+	const members = selectTeamDetails(state)?.members;
+	if (authorId === null || !members || members.length < 2) return null;
+	if (authorId === selectSession(state)?.user.id) return "you";
+	const author = members.find(({ id }) => id === authorId);
+	if (!author) return "a teammate";
+	const localPart = getLocalPart(author.email);
+	const isAmbiguous = members.some((member) => member !== author && getLocalPart(member.email) === localPart);
+	return isAmbiguous ? author.email : localPart;
+}

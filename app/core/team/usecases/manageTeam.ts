@@ -1,0 +1,43 @@
+import { sendRequest } from "@/app/core/account/usecases/sendRequest";
+import { hasErrorCode } from "@/app/core/errors/GatewayError";
+import type { JournalScope } from "@/app/core/journal/journal.model";
+import type { AppThunk } from "@/app/store/types";
+
+import type { TeamGateway } from "../team.gateway";
+import { tryRefreshTeams } from "./refreshTeams";
+
+function changeTeam(
+	request: (team: TeamGateway, scope: JournalScope) => Promise<void>,
+): AppThunk<Promise<void>> {
+	return async (dispatch, _getState, { team }) => {
+		try {
+			await dispatch(sendRequest((scope) => request(team, scope)));
+		} catch (error) {
+			// These codes mean that the cached data is stale.
+			if (hasErrorCode(error, "not_found", "already_a_member")) await dispatch(tryRefreshTeams());
+			throw error;
+		}
+		await dispatch(tryRefreshTeams());
+	};
+}
+
+export function renameTeam(name: string) {
+	return changeTeam((team, scope) => team.renameTeam(scope, name));
+}
+
+export function inviteMember(email: string) {
+	return changeTeam((team, scope) => team.createInvitation(scope, email));
+}
+
+export function acceptInvitation(invitationId: string) {
+	return changeTeam((team, scope) => team.acceptInvitation(scope, invitationId));
+}
+
+/** Declines a received invitation, or withdraws a sent one. */
+export function deleteInvitation(invitationId: string) {
+	return changeTeam((team, scope) => team.deleteInvitation(scope, invitationId));
+}
+
+export function removeMember(userId: string) {
+	return changeTeam((team, scope) => team.removeMember(scope, userId));
+}
