@@ -1,0 +1,74 @@
+import assert from "node:assert/strict";
+import { existsSync } from "node:fs";
+import { cp, readFile, symlink } from "node:fs/promises";
+import path from "node:path";
+
+import { AndroidConfig } from "expo/config-plugins";
+
+import { dependencies } from "@/package.json";
+
+import { ROOT_DIRECTORY, runExpo } from "../expoCli";
+
+const EXPECTED_IOS_PERMISSIONS = [
+	"NSCameraUsageDescription",
+	// Added by expo-dev-client, whose build phase removes it from a release.
+	"NSLocalNetworkUsageDescription",
+	"NSPhotoLibraryUsageDescription",
+];
+
+const EXPECTED_ANDROID_PERMISSIONS = [
+	"android.permission.ACCESS_NETWORK_STATE",
+	"android.permission.CAMERA",
+	"android.permission.INTERNET",
+	"android.permission.VIBRATE",
+	// The image picker requests these two up to Android 12.
+	"android.permission.READ_EXTERNAL_STORAGE",
+	"android.permission.WRITE_EXTERNAL_STORAGE",
+];
+
+async function checkIosProject(projectDirectory: string) {
+	const infoPlist = await readFile(path.join(projectDirectory, "ios/Pucknote/Info.plist"), "utf8");
+	assert.deepEqual(new Set(infoPlist.match(/\w+UsageDescription/g)), new Set(EXPECTED_IOS_PERMISSIONS));
+	assert.doesNotMatch(infoPlist, /UIBackgroundModes|<key>NSAllowsArbitraryLoads<\/key>\s*<true\/>/);
+
+	const privacyManifest = await readFile(
+		path.join(projectDirectory, "ios/Pucknote/PrivacyInfo.xcprivacy"),
+		"utf8",
+	);
+	assert.match(privacyManifest, /<key>NSPrivacyTracking<\/key>\s*<false\/>/);
+}
+
+async function checkAndroidProject(projectDirectory: string) {
+	const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
+	const appManifest = await readAndroidManifestAsync(
+		path.join(projectDirectory, "android/app/src/main/AndroidManifest.xml"),
+	);
+	assert.equal(getMainApplicationOrThrow(appManifest).$["android:allowBackup"], "false");
+
+	// Gradle merges in each library's manifest, less the entries that the app marks as removed.
+	const libraryManifestPaths = Object.keys(dependencies)
+		.map((name) => path.join(ROOT_DIRECTORY, "node_modules", name, "android/src/main/AndroidManifest.xml"))
+		.filter(existsSync);
+	const manifests = [appManifest, ...(await Promise.all(libraryManifestPaths.map(readAndroidManifestAsync)))];
+	const entries = manifests.flatMap(({ manifest }) => manifest["uses-permission"] ?? []);
+	const permissions = new Set(entries.map((entry) => entry.$["android:name"]));
+	for (const entry of entries) {
+		if (entry.$["tools:node"] === "remove") permissions.delete(entry.$["android:name"]);
+	}
+	assert.deepEqual(permissions, new Set(EXPECTED_ANDROID_PERMISSIONS));
+}
+
+/** Generates both native projects in `projectDirectory` and asserts that they declare only the expected permissions. */
+export async function checkNativeProjects(projectDirectory: string): Promise<void> {
+	for (const entryName of ["app.config.ts", "assets", "package.json"]) {
+		await cp(path.join(ROOT_DIRECTORY, entryName), path.join(projectDirectory, entryName), {
+			recursive: true,
+		});
+	}
+	await symlink(path.join(ROOT_DIRECTORY, "node_modules"), path.join(projectDirectory, "node_modules"));
+	await runExpo(["prebuild", "--no-install"], { projectDirectory });
+
+	await checkIosProject(projectDirectory);
+	await checkAndroidProject(projectDirectory);
+	console.log("Info.plist and AndroidManifest.xml declare only the expected permissions.");
+}
