@@ -1,6 +1,5 @@
 import { format, parse, subDays, subHours } from "date-fns";
 
-import type { BagFields } from "@/contract/bag";
 import type { ShotFields } from "@/contract/shot";
 
 import { type Coffee, COFFEES } from "./coffees";
