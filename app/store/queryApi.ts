@@ -22,7 +22,7 @@ const rejectBaseQuery: BaseQueryFn<unknown, never, QueryError> = (_arguments, { 
 export const queryApi = createApi({
 	reducerPath: "queries",
 	baseQuery: rejectBaseQuery,
-	tagTypes: TABLE_NAMES,
+	tagTypes: [...TABLE_NAMES, "shotDrafts"],
 	endpoints: () => ({}),
 });
 

@@ -14,6 +14,8 @@ export type TabRoutes = {
 interface ShotFormParams {
 	/** The shot to edit. Without it, the form creates a shot. */
 	shotId?: string;
+	/** Resumes the draft of this new shot. */
+	draftShotId?: string;
 	bagId?: string;
 	/** Replaces the pre-fill from the bag's latest shot. */
 	recipe?: Recipe;
