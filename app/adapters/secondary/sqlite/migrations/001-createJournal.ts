@@ -25,9 +25,9 @@ const RECORDS = `
 	CREATE VIEW live_shots AS SELECT * FROM records WHERE table_name = 'shots' AND deleted_at IS NULL;
 	CREATE INDEX shots_by_time ON records (team_id, sort_value, id, bag_id, search_text)
 		WHERE table_name = 'shots' AND deleted_at IS NULL;
-	CREATE INDEX shots_by_bag ON records (bag_id, team_id, sort_value, dose_g)
+	CREATE INDEX shots_by_bag ON records (bag_id, team_id, sort_value, id, dose_g)
 		WHERE table_name = 'shots' AND deleted_at IS NULL;
-	CREATE INDEX shots_by_setup ON records (setup_id, team_id, sort_value)
+	CREATE INDEX shots_by_setup ON records (setup_id, team_id, sort_value, id)
 		WHERE table_name = 'shots' AND deleted_at IS NULL;
 
 	CREATE VIEW live_bags AS SELECT * FROM records WHERE table_name = 'bags' AND deleted_at IS NULL;
