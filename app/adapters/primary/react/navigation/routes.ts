@@ -1,12 +1,13 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { BagStatus } from "@/contract/bag";
 import type { EquipmentKind } from "@/contract/equipment";
 import type { Recipe } from "@/contract/shot";
 
 export type TabRoutes = {
 	Shots: undefined;
-	Bags: undefined;
+	Bags: { status: BagStatus } | undefined;
 	Equipment: undefined;
 	Settings: undefined;
 };
