@@ -12,6 +12,10 @@ export function selectSession({ account }: State): Session | null {
 	return account.status === "signedIn" ? account.session : null;
 }
 
+export function selectUserEmail(state: State): string {
+	return selectSession(state)?.user.email ?? "";
+}
+
 export function selectIsSessionExpired({ account }: State): boolean {
 	return account.status === "signedIn" && account.isExpired;
 }

@@ -1,12 +1,9 @@
-import { requireConnection } from "@/app/core/device/usecases/requireConnection";
 import type { AppThunk } from "@/app/store/types";
 import { sessionResponseSchema } from "@/contract/api/accounts";
 
 import { sessionOpened } from "../account.reducer";
 import { selectSession } from "../account.selector";
 import type { SignInRequest } from "../session.gateway";
-
-export const SIGN_IN_OFFLINE_MESSAGE = "Connect to sign in";
 
 const SUSPENDED_TEAM_KEY = "suspendedTeam";
 
@@ -17,7 +14,6 @@ const SUSPENDED_TEAM_KEY = "suspendedTeam";
 export function signIn(request: SignInRequest): AppThunk<Promise<void>> {
 	return async (dispatch, getState, gateways) => {
 		const { database, keyValues } = gateways;
-		dispatch(requireConnection(SIGN_IN_OFFLINE_MESSAGE));
 		const previousSession = selectSession(getState());
 		if (previousSession) {
 			await keyValues.writeValue(

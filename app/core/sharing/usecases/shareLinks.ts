@@ -46,7 +46,3 @@ export function disableShareLink(shotId: string): AppThunk<Promise<void>> {
 export function copyShareLink(url: string): AppThunk<Promise<void>> {
 	return (_dispatch, _getState, { clipboard }) => clipboard.copyText(url);
 }
-
-export function sendShareLink(url: string): AppThunk<Promise<void>> {
-	return (_dispatch, _getState, { shareSheet }) => shareSheet.shareText(url);
-}

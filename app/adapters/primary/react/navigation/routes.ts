@@ -37,7 +37,15 @@ export type StackRoutes = {
 	SetupForm: { setupId?: string; createdEquipmentId?: string; returnTo?: "ShotForm" };
 	Import: undefined;
 	Export: undefined;
+	Account: undefined;
+	DeleteAccount: undefined;
+	Team: undefined;
+	Members: undefined;
+	Workspaces: undefined;
 	SignIn: undefined;
+	CreateAccount: { email: string };
+	ForgotPassword: { email: string };
+	EnterCode: { purpose: "signIn" | "reset"; email: string; challengeId: string; returnTo?: "Account" };
 };
 
 export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Route>;

@@ -1,5 +1,83 @@
-import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
+import { Button } from "@/app/adapters/primary/react/ui/Button";
+import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
+import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
+import { Mark } from "@/app/adapters/primary/react/ui/Mark";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+
+import { AuthStatus } from "../components/AuthStatus";
+import { CURRENT_PASSWORD_INPUT_PROPS, USERNAME_INPUT_PROPS } from "../components/inputProps";
+import { useSignInForm } from "../viewModels/useSignInForm";
 
 export function SignInScreen() {
-	return <TabScreen title="SignIn">{null}</TabScreen>;
+	const { form, isSessionExpired, ...viewModel } = useSignInForm();
+	return (
+		<FormScreen leading={isSessionExpired ? "close" : "none"} submitCount={form.formState.submitCount}>
+			<View style={styles.brand}>
+				<Mark />
+				<Text role="heading" variant="display">
+					Pucknote
+				</Text>
+				<Text tone="soft" align="center">
+					{isSessionExpired
+						? "Your changes are safe on this phone. Sign in with the same account to sync them."
+						: "Every shot makes the next one better."}
+				</Text>
+			</View>
+			<FormTextField
+				control={form.control}
+				name="email"
+				label="E-mail"
+				{...USERNAME_INPUT_PROPS}
+				returnKeyType="next"
+				submitBehavior="submit"
+				onSubmitEditing={() => form.setFocus("password")}
+			/>
+			<FormTextField
+				control={form.control}
+				name="password"
+				label="Password"
+				{...CURRENT_PASSWORD_INPUT_PROPS}
+				returnKeyType="go"
+				onSubmitEditing={viewModel.submitPassword}
+			/>
+			<AuthStatus {...viewModel.status} />
+			<Button
+				label="Sign in"
+				isBusy={viewModel.isSigningIn}
+				disabled={viewModel.isRequestingCode}
+				onPress={viewModel.submitPassword}
+				style={styles.submit}
+			/>
+			<Button
+				variant="secondary"
+				label="E-mail me a code"
+				isBusy={viewModel.isRequestingCode}
+				disabled={viewModel.isSigningIn}
+				onPress={viewModel.submitEmail}
+			/>
+			<View style={styles.links}>
+				<Button variant="link" label="Create account" onPress={viewModel.openCreateAccount} />
+				<Button variant="link" label="Forgot password?" onPress={viewModel.openForgotPassword} />
+			</View>
+			<Text variant="caption" tone="faint" align="center" style={styles.footnote}>
+				Private by default. No ads, no tracking.
+			</Text>
+		</FormScreen>
+	);
 }
+
+const styles = StyleSheet.create({
+	brand: { alignItems: "center", gap: spacing.gap, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+	submit: { marginTop: spacing.sm },
+	links: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "space-between",
+		columnGap: spacing.gap,
+		paddingHorizontal: spacing.xs,
+	},
+	footnote: { marginTop: "auto" },
+});

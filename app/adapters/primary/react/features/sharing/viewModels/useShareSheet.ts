@@ -4,13 +4,9 @@ import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hoo
 import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
 import { useToast } from "@/app/adapters/primary/react/ui/Toast";
 import { selectIsOnline } from "@/app/core/device/device.reducer";
+import { shareText } from "@/app/core/device/usecases/shareText";
 import { selectShareUrl } from "@/app/core/sharing/sharing.reducer";
-import {
-	copyShareLink,
-	createShareLink,
-	disableShareLink,
-	sendShareLink,
-} from "@/app/core/sharing/usecases/shareLinks";
+import { copyShareLink, createShareLink, disableShareLink } from "@/app/core/sharing/usecases/shareLinks";
 
 /** Creates the shot's link when the sheet opens, or when the connection returns while it is open. */
 export function useShareSheet(shotId: string, isOpen: boolean, onClose: () => void) {
@@ -24,7 +20,7 @@ export function useShareSheet(shotId: string, isOpen: boolean, onClose: () => vo
 		showToast("Link copied");
 	}, "The link couldn’t be copied.");
 	const sending = useAsyncAction(
-		(linkUrl: string) => dispatch(sendShareLink(linkUrl)),
+		(linkUrl: string) => dispatch(shareText(linkUrl)),
 		"The link couldn’t be sent.",
 	);
 	const disabling = useAsyncAction(async () => {

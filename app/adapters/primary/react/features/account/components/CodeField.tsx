@@ -1,0 +1,92 @@
+import { useRef } from "react";
+import { StyleSheet } from "react-native";
+import OtpTextInput from "react-native-otp-textinput";
+
+import { colors } from "@/app/adapters/primary/react/theme/colors";
+import { radii } from "@/app/adapters/primary/react/theme/layout";
+import { typography } from "@/app/adapters/primary/react/theme/typography";
+import { Field } from "@/app/adapters/primary/react/ui/Field";
+import { CODE_LENGTH } from "@/contract/api/accounts";
+
+const LABEL = `${CODE_LENGTH}-digit code`;
+
+// A paste or an autofill delivers the whole code, possibly with spaces, to one cell.
+const CELL_MAX_LENGTH = CODE_LENGTH * 2;
+
+type CodeFieldProps = { onChange: (code: string) => void; error?: string };
+
+export function CodeField({ onChange, error }: CodeFieldProps) {
+	const inputRef = useRef<OtpTextInput>(null);
+	// A ref, because the library moves the focus before the next render.
+	const codeRef = useRef("");
+
+	function handleTextChange(text: string) {
+		if (text === codeRef.current || text.length > CODE_LENGTH || /\D/.test(text)) return;
+		codeRef.current = text;
+		onChange(text);
+	}
+
+	/** Restores one digit per cell after a cell received `cellText`. */
+	function distributeDigits(cellText: string) {
+		const digits = cellText.replace(/\D/g, "");
+		inputRef.current?.setValue(digits.length >= CODE_LENGTH ? digits.slice(-CODE_LENGTH) : codeRef.current);
+	}
+
+	/** The library throws on Backspace in a cell whose predecessor was never filled. */
+	function clampFocus() {
+		const cells = inputRef.current?.inputs ?? [];
+		const firstEmptyIndex = codeRef.current.length;
+		if (cells.findIndex((cell) => cell.isFocused()) > firstEmptyIndex) cells[firstEmptyIndex]?.focus();
+	}
+
+	return (
+		<Field label={LABEL} error={error}>
+			<OtpTextInput
+				ref={inputRef}
+				aria-label={LABEL}
+				autoFocus
+				autoComplete="one-time-code"
+				keyboardType="number-pad"
+				keyboardAppearance="dark"
+				maxFontSizeMultiplier={1.4}
+				inputCount={CODE_LENGTH}
+				maxLength={CELL_MAX_LENGTH}
+				handleTextChange={handleTextChange}
+				handleCellTextChange={(text) => {
+					if (!/^\d?$/.test(text)) distributeDigits(text);
+				}}
+				// The library discards text that contains a space or punctuation.
+				onChange={({ nativeEvent: { text } }) => {
+					if (/\W/.test(text)) distributeDigits(text);
+				}}
+				onFocus={clampFocus}
+				tintColor={colors.copper}
+				offTintColor={error ? colors.danger : colors.fieldEdge}
+				containerStyle={styles.cells}
+				textInputStyle={styles.cell}
+			/>
+		</Field>
+	);
+}
+
+const styles = StyleSheet.create({
+	cells: { gap: 4 },
+	cell: {
+		flex: 1,
+		minWidth: 0,
+		maxWidth: 52,
+		height: 60,
+		margin: 0,
+		borderWidth: 1,
+		borderBottomWidth: 1,
+		borderRadius: radii.control,
+		backgroundColor: colors.card,
+		color: colors.ink,
+		fontFamily: typography.title.fontFamily,
+		fontSize: typography.title.fontSize,
+		// Resets the library's weight: the font family carries its own.
+		fontWeight: "normal",
+		outlineStyle: "solid",
+		outlineWidth: 0,
+	},
+});

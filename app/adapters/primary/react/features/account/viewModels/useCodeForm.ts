@@ -1,0 +1,93 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { z } from "zod";
+
+import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useToast } from "@/app/adapters/primary/react/ui/Toast";
+import type { CodeRequest, SignInRequest } from "@/app/core/account/session.gateway";
+import { requestCode } from "@/app/core/account/usecases/requestCode";
+import { signIn } from "@/app/core/account/usecases/signIn";
+import { describeError } from "@/app/core/errors/describeError";
+import { hasErrorCode } from "@/app/core/errors/GatewayError";
+import { CODE_LENGTH, confirmResetRequestSchema } from "@/contract/api/accounts";
+
+import { useAuthAction } from "./useAuthAction";
+
+const resetFormSchema = confirmResetRequestSchema.omit({ challenge_id: true });
+const codeOnlyFormSchema = resetFormSchema.extend({ password: z.string() });
+
+export interface CodeFormOptions {
+	request: CodeRequest;
+	initialChallengeId: string;
+	onSignedIn?: () => void;
+}
+
+export function useCodeForm({ request, initialChallengeId, onSignedIn }: CodeFormOptions) {
+	const dispatch = useAppDispatch();
+	const { showToast } = useToast();
+	const isReset = request.purpose === "reset";
+	const [challengeId, setChallengeId] = useState(initialChallengeId);
+	// The code field is uncontrolled, so a new key clears it.
+	const [codeFieldKey, setCodeFieldKey] = useState(0);
+	const form = useForm({
+		resolver: zodResolver(isReset ? resetFormSchema : codeOnlyFormSchema),
+		defaultValues: { code: "", password: "" },
+	});
+
+	function clearCode() {
+		form.setValue("code", "");
+		form.clearErrors("code");
+		setCodeFieldKey((key) => key + 1);
+	}
+
+	const verifying = useAuthAction(async ({ code, password }: z.output<typeof resetFormSchema>) => {
+		const signInRequest: SignInRequest = isReset
+			? { method: "reset", challengeId, code, newPassword: password }
+			: { method: "code", challengeId, code };
+		try {
+			await dispatch(signIn(signInRequest));
+		} catch (error) {
+			if (!hasErrorCode(error, "invalid_code")) throw error;
+			clearCode();
+			form.setError("code", { message: describeError(error) });
+			return;
+		}
+		if (isReset) showToast("Password changed");
+		onSignedIn?.();
+	});
+
+	const resending = useAuthAction(async () => {
+		verifying.clearError();
+		setChallengeId(await dispatch(requestCode(request)));
+		clearCode();
+		showToast("New code sent. Use the latest one.");
+	});
+
+	async function submitCode() {
+		resending.clearError();
+		await form.handleSubmit(verifying.runAction)();
+	}
+
+	function changeCode(code: string) {
+		form.setValue("code", code);
+		form.clearErrors("code");
+		if (code.length < CODE_LENGTH) return;
+		if (isReset) form.setFocus("password");
+		else void submitCode();
+	}
+
+	return {
+		form,
+		isReset,
+		codeFieldKey,
+		status: resending.error
+			? { ...resending.status, onRetry: resending.runAction }
+			: { ...verifying.status, onRetry: submitCode },
+		isVerifying: verifying.isRunning,
+		isResending: resending.isRunning,
+		changeCode,
+		submitCode,
+		resendCode: resending.runAction,
+	};
+}
