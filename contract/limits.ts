@@ -7,7 +7,9 @@ export const PASSWORD_LIMITS = { minLength: 8, maxLength: 200 } as const;
 export const SYNC_LIMITS = {
 	pushRecordCount: 1000,
 	pushBodyBytes: 2 * 1024 * 1024,
-	pullRowCount: 2000,
+	pullRowCount: 1000,
+	priorEditCount: 32,
+	conflictCount: 10,
 	clockAheadMs: 5 * 60 * 1000,
 	tombstoneRetentionDays: 30,
 } as const;

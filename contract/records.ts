@@ -23,9 +23,24 @@ export const FIELD_SCHEMAS: { [Table in TableName]: z.ZodType<FieldsByTable[Tabl
 	shots: shotFieldsSchema,
 };
 
+export const FIELD_NAMES: Record<TableName, string[]> = {
+	equipment: Object.keys(equipmentFieldsSchema.shape),
+	setups: Object.keys(setupFieldsSchema.shape),
+	bags: Object.keys(bagFieldsSchema.shape),
+	shots: Object.keys(shotFieldsSchema.shape),
+};
+
 export interface RecordKey {
 	table: TableName;
 	id: string;
+}
+
+export function formatRecordKey({ table, id }: { table: string; id: string }): string {
+	return `${table}/${id}`;
+}
+
+export function indexByRecordKey<Item extends { table: string; id: string }>(items: Item[]) {
+	return new Map(items.map((item) => [formatRecordKey(item), item]));
 }
 
 /** A record's identity and validated fields, discriminated by `table`. */
@@ -41,4 +56,9 @@ export function listParentKeys(record: RecordContent): RecordKey[] {
 	const { bag_id, setup_id, equipment_ids } = record.fields;
 	const setupKeys: RecordKey[] = setup_id === null ? [] : [{ table: "setups", id: setup_id }];
 	return [{ table: "bags", id: bag_id }, ...setupKeys, ...equipment_ids.map(toEquipmentKey)];
+}
+
+/** As `listParentKeys`, for a record whose fields were validated when it was stored. It must not be purged. */
+export function listStoredParentKeys(record: RecordKey & { fields: Record<string, unknown> }): RecordKey[] {
+	return listParentKeys(record as RecordContent);
 }

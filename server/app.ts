@@ -13,6 +13,8 @@ import { createClientRateLimitHook } from "./http/clientRateLimit";
 import { handleError, handleUnknownRoute } from "./http/errorHandler";
 import { healthRoutes } from "./http/health.routes";
 import { registerOpenApi } from "./http/openApi";
+import { photoRoutes } from "./photos/photo.routes";
+import { syncRoutes } from "./sync/sync.routes";
 import { requireMembership } from "./teams/authorization";
 import { invitationRoutes } from "./teams/invitation.routes";
 import { teamRoutes } from "./teams/team.routes";
@@ -25,6 +27,8 @@ const REQUEST_TIMEOUT_MS = 120_000;
 const memberScope: RoutePlugin = async (scope, dependencies) => {
 	scope.addHook("onRequest", requireMembership);
 	await scope.register(teamRoutes, dependencies);
+	await scope.register(syncRoutes, dependencies);
+	await scope.register(photoRoutes, dependencies);
 };
 
 /** Routes for any valid access token, including one whose user was removed from its team. */

@@ -1,10 +1,14 @@
 import { deleteExpiredRows } from "./db/deleteExpiredRows";
 import type { Dependencies } from "./dependencies";
+import { purgeTombstones } from "./sync/purgeTombstones";
 
 const MAINTENANCE_INTERVAL_MS = 60 * 60 * 1000;
 
 /** Every process runs every task, so each task must be safe to run concurrently with itself. */
-const MAINTENANCE_TASKS: ((dependencies: Dependencies) => Promise<unknown>)[] = [deleteExpiredRows];
+const MAINTENANCE_TASKS: ((dependencies: Dependencies) => Promise<unknown>)[] = [
+	deleteExpiredRows,
+	purgeTombstones,
+];
 
 async function runMaintenance(dependencies: Dependencies): Promise<void> {
 	for (const task of MAINTENANCE_TASKS) {

@@ -1,73 +1,91 @@
 import { z } from "zod";
 
+import { SYNC_LIMITS } from "../limits";
 import { idSchema, timestampSchema } from "../primitives";
 import { TABLE_NAMES } from "../records";
+
+/** The cursor before a team's first change, which is also the checkpoint of a team that has none. */
+export const INITIAL_CURSOR = "1970-01-01T00:00:00.000000Z";
+
+const editIdSchema = z.string().regex(/^[\w-]{1,64}$/, { error: "Not a valid edit id" });
+const editIdsSchema = z.array(editIdSchema).max(SYNC_LIMITS.priorEditCount);
+
+const recordKeySchema = z.object({ id: idSchema, table: z.enum(TABLE_NAMES) });
 
 const recordVersionSchema = z.object({
 	/** Validated against the table's schema in `FIELD_SCHEMAS`. Empty for a purged tombstone. */
 	fields: z.record(z.string(), z.unknown()),
 	updated_at: timestampSchema,
 	deleted_at: timestampSchema.nullable().default(null),
+	/** A random id of the edit that made this version. A record's first version has none. */
+	edit_id: editIdSchema.optional(),
+	/** The latest edits that this version accounts for. They detect conflicts, and never decide who wins. */
+	prior_edit_ids: editIdsSchema.optional(),
 });
 
-const recordSchema = recordVersionSchema.extend({ id: idSchema, table: z.enum(TABLE_NAMES) });
+const recordSchema = recordKeySchema.extend(recordVersionSchema.shape);
 
 export const pushRecordSchema = recordSchema.extend({
 	/** `updated_at` of the server version that this edit was made from. It detects conflicts only. */
 	base_updated_at: timestampSchema.nullish(),
-	/** `updated_at` of a losing version that the user restored or dismissed. The server drops that version. */
-	resolved_conflict_at: timestampSchema.nullish(),
+	/** The `edit_id` of each losing version that the user restored or dismissed. The server drops them. */
+	resolved_edit_ids: editIdsSchema.optional(),
 });
 
 export const serverRecordSchema = recordSchema.extend({
-	/** The version that lost a concurrent edit, until a member restores or dismisses it. */
-	conflict: recordVersionSchema.optional(),
+	/** The versions that lost to a concurrent edit, until a member restores or dismisses them. */
+	conflicts: z.array(recordVersionSchema.required({ edit_id: true })).optional(),
 });
 
-export const pushQuerySchema = z.object({
+export const syncQuerySchema = z.object({
 	team: idSchema.optional(),
 	checkpoint: z.string().max(64).optional(),
-	/** Identifies the device's database, so that its retries and consecutive edits are not conflicts. */
-	device: idSchema.optional(),
-});
-
-export const pullQuerySchema = z.object({
-	team: idSchema.optional(),
-	checkpoint: z.string().max(64).optional(),
-	since: z.string().max(64).optional(),
+	// Not `timestampSchema` itself, whose output has no microseconds.
+	since: z
+		.string()
+		.refine((text) => timestampSchema.safeParse(text).success, { error: "Not a valid date and time" })
+		.optional(),
 });
 
 export type RejectionCode = "invalid" | "clock_ahead" | "missing_parent";
 
-const syncPositionSchema = z.object({ checkpoint: z.string(), server_time: z.string() });
+const rejectionSchema = z.object({
+	id: z.string(),
+	table: z.string(),
+	code: z.string(),
+	/** Shown to the user in Review. */
+	reason: z.string(),
+	/** With `missing_parent`: the records that the server lacks. A purged one has its `updated_at`. */
+	missing: z.array(recordKeySchema.extend({ updated_at: timestampSchema.optional() })).optional(),
+});
+
+const syncPositionSchema = z.object({ checkpoint: z.string(), server_time: timestampSchema });
+
+const changePageSchema = z.object({ rows: z.array(serverRecordSchema), cursor: z.string() });
 
 export const pushResponseSchema = syncPositionSchema.extend({
-	accepted: z.array(
-		z.object({ id: z.string(), table: z.enum(TABLE_NAMES), winner: serverRecordSchema.optional() }),
-	),
-	rejected: z.array(
-		z.object({
-			id: z.string(),
-			table: z.string(),
-			code: z.string(),
-			/** Shown to the user in Review. */
-			reason: z.string(),
-			/** With `missing_parent`: the referenced records that the server lacks or has purged. */
-			missing: z.array(z.object({ id: z.string(), table: z.enum(TABLE_NAMES) })).optional(),
-		}),
-	),
+	accepted: z.array(recordKeySchema.extend({ winner: serverRecordSchema.optional() })),
+	rejected: z.array(rejectionSchema),
+	/**
+	 * Present when the push's `since` was up to date: what the next pull would return, less the records that
+	 * were stored exactly as they were sent. It saves a device from downloading its own push.
+	 */
+	changes: changePageSchema.optional(),
 });
 
 export const pullResponseSchema = syncPositionSchema.extend({
-	rows: z.array(serverRecordSchema),
-	cursor: z.string(),
+	...changePageSchema.shape,
 	has_more: z.boolean(),
+	/** On the first of several pages: the newest shots with their bags, and the row count of all pages. */
+	preview: z.object({ rows: z.array(serverRecordSchema), total_count: z.number() }).optional(),
 });
 
 export type RecordVersion = z.output<typeof recordVersionSchema>;
+export type LosingVersion = RecordVersion & { edit_id: string };
 export type PushRecord = z.output<typeof pushRecordSchema>;
 export type ServerRecord = z.output<typeof serverRecordSchema>;
-export type PushQuery = z.output<typeof pushQuerySchema>;
-export type PullQuery = z.output<typeof pullQuerySchema>;
+export type Rejection = z.output<typeof rejectionSchema>;
+export type MissingParent = NonNullable<Rejection["missing"]>[number];
+export type SyncQuery = z.output<typeof syncQuerySchema>;
 export type PushResponse = z.output<typeof pushResponseSchema>;
 export type PullResponse = z.output<typeof pullResponseSchema>;

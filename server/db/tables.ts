@@ -1,5 +1,7 @@
 import type { ColumnType, Generated, GeneratedAlways } from "kysely";
 
+import type { JournalTables } from "./journalTables";
+
 /** Read as PostgreSQL's text in UTC, such as `2027-01-07 08:30:00.123456+00`. */
 export type Timestamp = ColumnType<string, Date | string, Date | string>;
 
@@ -71,6 +73,15 @@ interface RemovalsTable {
 	created_at: Timestamp;
 }
 
+interface ShareLinksTable {
+	token: string;
+	team_id: string;
+	shot_id: string;
+	created_by: string;
+	created_at: Timestamp;
+	revoked_at: Timestamp | null;
+}
+
 interface RateLimitsTable {
 	key: string;
 	points: number;
@@ -78,7 +89,7 @@ interface RateLimitsTable {
 	expire: string | null;
 }
 
-export interface Tables {
+export interface Tables extends JournalTables {
 	users: UsersTable;
 	challenges: ChallengesTable;
 	sessions: SessionsTable;
@@ -87,5 +98,6 @@ export interface Tables {
 	memberships: MembershipsTable;
 	invitations: InvitationsTable;
 	removals: RemovalsTable;
+	share_links: ShareLinksTable;
 	rate_limits: RateLimitsTable;
 }

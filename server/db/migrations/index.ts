@@ -2,9 +2,13 @@ import type { Migration } from "kysely";
 
 import { accountsMigration } from "./001_accounts";
 import { teamsMigration } from "./002_teams";
+import { journalMigration } from "./003_journal";
+import { ratingAndFreezeDatesMigration } from "./004_rating_and_freeze_dates";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
 	"001_accounts": accountsMigration,
 	"002_teams": teamsMigration,
+	"003_journal": journalMigration,
+	"004_rating_and_freeze_dates": ratingAndFreezeDatesMigration,
 };

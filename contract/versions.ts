@@ -1,0 +1,47 @@
+import type { RecordVersion } from "./api/sync";
+import { SYNC_LIMITS } from "./limits";
+import { FIELD_NAMES, TABLE_NAMES, type TableName } from "./records";
+
+/** A purged tombstone keeps only its id and its timestamps. */
+export function isPurged({ fields, deleted_at }: RecordVersion): boolean {
+	return deleted_at !== null && Object.keys(fields).length === 0;
+}
+
+/** Tombstones that were deleted before the returned timestamp are due to be purged. */
+export function computePurgeThreshold(nowMs: number): string {
+	return new Date(nowMs - SYNC_LIMITS.tombstoneRetentionDays * 24 * 60 * 60 * 1000).toISOString();
+}
+
+/** An edit is always later than the version it replaces, whatever the device's clock says. */
+export function computeEditTimestamp(correctedTimeMs: number, previousTimestamp: string | null): string {
+	const earliestMs = previousTimestamp === null ? 0 : Date.parse(previousTimestamp) + 1;
+	return new Date(Math.max(correctedTimeMs, earliestMs)).toISOString();
+}
+
+export function isClockAhead(timestamp: string, serverTimeMs: number): boolean {
+	return Date.parse(timestamp) > serverTimeMs + SYNC_LIMITS.clockAheadMs;
+}
+
+/** Compares two field values. A missing value equals null. */
+export function isSameValue(left: unknown = null, right: unknown = null): boolean {
+	return left === right || JSON.stringify(left) === JSON.stringify(right);
+}
+
+export function listDifferingFields(table: TableName, left: RecordVersion, right: RecordVersion): string[] {
+	return FIELD_NAMES[table].filter((name) => !isSameValue(left.fields[name], right.fields[name]));
+}
+
+/** Undoes the deletion of a record that is still in use. Equipment and setups come back retired. */
+export function undeleteRecord<Version extends RecordVersion & { table: TableName }>(
+	record: Version,
+): Version {
+	const { table, fields, deleted_at } = record;
+	if (table === "bags") return { ...record, deleted_at: null };
+	return { ...record, deleted_at: null, fields: { ...fields, retired_at: fields.retired_at ?? deleted_at } };
+}
+
+/** Records are pushed by ascending rank: a parent is written before its children, and deleted after them. */
+export function getPushRank({ table, deleted_at }: { table: TableName; deleted_at: string | null }): number {
+	const tableIndex = TABLE_NAMES.indexOf(table);
+	return deleted_at === null ? tableIndex : 2 * TABLE_NAMES.length - tableIndex;
+}

@@ -1,0 +1,59 @@
+import type { MissingParent, ServerRecord } from "@/contract/api/sync";
+import { formatRecordKey, indexByRecordKey, listStoredParentKeys } from "@/contract/records";
+import { isPurged, undeleteRecord } from "@/contract/versions";
+
+import type { TeamWriter } from "./writeTeam";
+
+function openBag(bag: ServerRecord, firstShot: ServerRecord): ServerRecord {
+	const { status, opened_at } = bag.fields;
+	if (status !== "unopened" && opened_at !== null) return bag;
+	const changes = {
+		status: status === "unopened" ? "open" : status,
+		opened_at: opened_at ?? firstShot.fields.pulled_at,
+	};
+	return { ...bag, fields: { ...bag.fields, ...changes } };
+}
+
+/** The stored records that a set of live records depends on, directly or through a deleted setup. */
+export class Ancestors {
+	private readonly changedRecords = new Map<string, ServerRecord>();
+
+	private constructor(private readonly records: Map<string, ServerRecord>) {}
+
+	static async loadAncestors(writer: TeamWriter, children: ServerRecord[]): Promise<Ancestors> {
+		const parents = await writer.findRecords(children.flatMap(listStoredParentKeys));
+		const deletedParents = parents.filter((parent) => parent.deleted_at !== null && !isPurged(parent));
+		const grandparents = await writer.findRecords(deletedParents.flatMap(listStoredParentKeys));
+		return new Ancestors(indexByRecordKey([...parents, ...grandparents]));
+	}
+
+	/** Lists the records that `child` needs and that are unknown or purged. */
+	listMissingParents(child: ServerRecord): MissingParent[] {
+		return listStoredParentKeys(child).flatMap((key) => {
+			const parent = this.records.get(formatRecordKey(key));
+			if (!parent || isPurged(parent)) return [{ ...key, updated_at: parent?.updated_at }];
+			return parent.deleted_at === null ? [] : this.listMissingParents(parent);
+		});
+	}
+
+	/** Undeletes what `child` refers to, and opens the bag of a shot. */
+	markParentsUsed(child: ServerRecord): void {
+		for (const key of listStoredParentKeys(child).map(formatRecordKey)) {
+			const storedParent = this.records.get(key);
+			if (!storedParent) throw new Error(`Parent ${key} of ${formatRecordKey(child)} is not stored`);
+			let parent = storedParent;
+			if (parent.deleted_at !== null) {
+				parent = undeleteRecord(parent);
+				this.markParentsUsed(parent);
+			}
+			if (parent.table === "bags") parent = openBag(parent, child);
+			if (parent === storedParent) continue;
+			this.records.set(key, parent);
+			this.changedRecords.set(key, parent);
+		}
+	}
+
+	listChangedRecords(): ServerRecord[] {
+		return [...this.changedRecords.values()];
+	}
+}

@@ -1,0 +1,93 @@
+import { sql } from "kysely";
+
+import { INITIAL_CURSOR, type PullResponse, type SyncQuery } from "@/contract/api/sync";
+import { takeWithinBodyLimit } from "@/contract/batches";
+import { SYNC_LIMITS } from "@/contract/limits";
+import { TABLE_NAMES } from "@/contract/records";
+import type { Database } from "@/server/db/database";
+import type { Dependencies } from "@/server/dependencies";
+
+import { formatChangeTimestamp, parseMicroseconds, toChangeTimestamp } from "./changeTimestamp";
+import { readLatestCheckpoint } from "./checkpoints";
+import { findRecords, selectTeamRows, toServerRecord } from "./recordRows";
+
+const PREVIEW_SHOT_COUNT = 50;
+
+/** Returns the change timestamp of the last row of a full page, or undefined when fewer rows remain. */
+async function findPageEnd(snapshot: Database, teamId: string, since: string) {
+	const selectChanges = TABLE_NAMES.map((table) =>
+		selectTeamRows(snapshot, teamId, table)
+			.select("changed_at")
+			.where("changed_at", ">", since)
+			.orderBy("changed_at")
+			.limit(SYNC_LIMITS.pullRowCount),
+	);
+	const { rows } = await sql<{ changed_at: string }>`
+		${sql.join(selectChanges, sql` union all `)} order by changed_at offset ${SYNC_LIMITS.pullRowCount - 1} limit 1
+	`.execute(snapshot);
+	return rows[0]?.changed_at;
+}
+
+async function readPage(snapshot: Database, teamId: string, since: string, checkpoint: string) {
+	if (since >= checkpoint) return { rows: [], cursor: checkpoint };
+	const pageEnd = (await findPageEnd(snapshot, teamId, since)) ?? checkpoint;
+	const changes = [];
+	for (const table of TABLE_NAMES) {
+		const rows = await selectTeamRows(snapshot, teamId, table)
+			.selectAll()
+			.where("changed_at", ">", since)
+			.where("changed_at", "<=", pageEnd)
+			.execute();
+		for (const row of rows) {
+			changes.push({ microseconds: parseMicroseconds(row.changed_at), record: toServerRecord(table, row) });
+		}
+	}
+	const page = takeWithinBodyLimit(changes.sort((left, right) => left.microseconds - right.microseconds));
+	const lastChange = page.at(-1);
+	return {
+		rows: page.map(({ record }) => record),
+		cursor: lastChange ? formatChangeTimestamp(lastChange.microseconds) : checkpoint,
+	};
+}
+
+async function readPreview(snapshot: Database, teamId: string): Promise<PullResponse["preview"]> {
+	const shotRows = await snapshot
+		.selectFrom("shots")
+		.selectAll()
+		.where("team_id", "=", teamId)
+		.where("deleted_at", "is", null)
+		.orderBy("pulled_at", "desc")
+		.limit(PREVIEW_SHOT_COUNT)
+		.execute();
+	const bagIds = shotRows.flatMap(({ bag_id }) => bag_id ?? []);
+	const bags = await findRecords(snapshot, teamId, "bags", bagIds);
+
+	let totalCount = 0;
+	for (const table of TABLE_NAMES) {
+		const { rowCount } = await selectTeamRows(snapshot, teamId, table)
+			.select(({ fn }) => fn.countAll().as("rowCount"))
+			.executeTakeFirstOrThrow();
+		totalCount += Number(rowCount);
+	}
+	return { rows: [...bags, ...shotRows.map((row) => toServerRecord("shots", row))], total_count: totalCount };
+}
+
+/** Reads one page of changes. Without one snapshot, a commit between two tables' reads would be skipped. */
+export function pullRecords(
+	{ database, clock }: Dependencies,
+	teamId: string,
+	query: SyncQuery,
+): Promise<PullResponse> {
+	const since = toChangeTimestamp(query.since ?? INITIAL_CURSOR);
+	return database
+		.transaction()
+		.setIsolationLevel("repeatable read")
+		.setAccessMode("read only")
+		.execute(async (snapshot) => {
+			const checkpoint = await readLatestCheckpoint(snapshot, teamId, query.checkpoint);
+			const page = await readPage(snapshot, teamId, since, checkpoint);
+			const hasMore = page.cursor < checkpoint;
+			const preview = hasMore && since === INITIAL_CURSOR ? await readPreview(snapshot, teamId) : undefined;
+			return { ...page, has_more: hasMore, preview, checkpoint, server_time: clock.now().toISOString() };
+		});
+}

@@ -1,0 +1,50 @@
+import { TABLE_NAMES, type TableName } from "@/contract/records";
+import { computePurgeThreshold } from "@/contract/versions";
+import type { Database } from "@/server/db/database";
+import type { Dependencies } from "@/server/dependencies";
+
+import { toServerRecord } from "./recordRows";
+import { type TeamWriter, writeTeam } from "./writeTeam";
+
+// Bounds the time for which one transaction holds a team's lock.
+const PURGE_BATCH_SIZE = 500;
+
+function selectExpiredTombstones(database: Database, table: TableName, threshold: string) {
+	return database.selectFrom(table).where("deleted_at", "<", threshold).where("created_at", "is not", null);
+}
+
+async function purgeBatch(writer: TeamWriter, table: TableName, threshold: string): Promise<void> {
+	const { transaction, teamId } = writer;
+	const rows = await selectExpiredTombstones(transaction, table, threshold)
+		.selectAll()
+		.where("team_id", "=", teamId)
+		.limit(PURGE_BATCH_SIZE)
+		.execute();
+	// Another process purged them during the wait for the lock.
+	if (rows.length === 0) return;
+	await writer.putRecords(rows.map((row) => ({ ...toServerRecord(table, row), fields: {} })));
+	if (table !== "shots") return;
+	const shotIds = rows.map(({ id }) => id);
+	await transaction
+		.deleteFrom("photos")
+		.where("team_id", "=", teamId)
+		.where("shot_id", "in", shotIds)
+		.execute();
+}
+
+/** Erases the fields and photo of each expired tombstone. Safe to run in several processes at once. */
+export async function purgeTombstones(dependencies: Dependencies): Promise<void> {
+	const threshold = computePurgeThreshold(dependencies.clock.now().getTime());
+	for (const table of TABLE_NAMES) {
+		const selectNextTeam = selectExpiredTombstones(dependencies.database, table, threshold)
+			.select("team_id")
+			.limit(1);
+		let row = await selectNextTeam.executeTakeFirst();
+		while (row) {
+			await writeTeam(dependencies, { teamId: row.team_id }, (writer) =>
+				purgeBatch(writer, table, threshold),
+			);
+			row = await selectNextTeam.executeTakeFirst();
+		}
+	}
+}

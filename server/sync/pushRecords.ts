@@ -1,0 +1,73 @@
+import {
+	type PushRecord,
+	pushRecordSchema,
+	type PushResponse,
+	type Rejection,
+	type ServerRecord,
+	type SyncQuery,
+} from "@/contract/api/sync";
+import { formatRecordKey, indexByRecordKey } from "@/contract/records";
+import { isSameValue } from "@/contract/versions";
+import type { Dependencies } from "@/server/dependencies";
+import { listMembers, type MembershipKey } from "@/server/teams/membership";
+
+import { applyStage, splitIntoStages } from "./pushStages";
+import { FIELD_COLUMNS } from "./recordRows";
+import { createRejection } from "./rejections";
+import { type TeamWriter, writeTeam } from "./writeTeam";
+
+/** Validates each item alone, so that a malformed one blocks no other. */
+function parseRecords(items: unknown[]) {
+	const records: PushRecord[] = [];
+	const rejections: Rejection[] = [];
+	for (const item of items) {
+		const { data, error } = pushRecordSchema.safeParse(item);
+		if (data) records.push(data);
+		else rejections.push(createRejection(item, "invalid", formatFirstIssue(error.issues)));
+	}
+	return { records, rejections };
+}
+
+function formatFirstIssue([issue]: { path: PropertyKey[]; message: string }[]): string | undefined {
+	return issue && `${issue.path.join(".") || "record"}: ${issue.message}`;
+}
+
+function isStoredAsPushed(stored: ServerRecord, pushed: PushRecord | undefined): boolean {
+	return (
+		stored.updated_at === pushed?.updated_at &&
+		stored.deleted_at === pushed.deleted_at &&
+		stored.edit_id === pushed.edit_id &&
+		stored.conflicts === undefined &&
+		FIELD_COLUMNS[stored.table].every((name) => isSameValue(stored.fields[name], pushed.fields[name]))
+	);
+}
+
+function listUnseenChanges(writer: TeamWriter, pushedRecords: PushRecord[]): PushResponse["changes"] {
+	const pushedByKey = indexByRecordKey(pushedRecords);
+	const rows = [...writer.writtenRecords.values()].filter(
+		(record) => !isStoredAsPushed(record, pushedByKey.get(formatRecordKey(record))),
+	);
+	return { rows, cursor: writer.checkpoint };
+}
+
+export function pushRecords(
+	dependencies: Dependencies,
+	{ teamId, userId }: MembershipKey,
+	items: unknown[],
+	{ checkpoint, since }: SyncQuery = {},
+): Promise<PushResponse> {
+	const { records, rejections } = parseRecords(items);
+	return writeTeam(dependencies, { teamId, userId, checkpoint }, async (writer) => {
+		const members = await listMembers(writer.transaction, teamId);
+		const context = { userId, memberIds: members.map(({ id }) => id), serverTimeMs: writer.now.getTime() };
+		const outcomes = [];
+		for (const stage of splitIntoStages(records)) outcomes.push(await applyStage(writer, stage, context));
+		return {
+			accepted: outcomes.flatMap(({ accepted }) => accepted),
+			rejected: [...rejections, ...outcomes.flatMap(({ rejected }) => rejected)],
+			changes: since === writer.previousCheckpoint ? listUnseenChanges(writer, records) : undefined,
+			checkpoint: writer.checkpoint,
+			server_time: dependencies.clock.now().toISOString(),
+		};
+	});
+}

@@ -1,0 +1,86 @@
+import type { PushRecord, PushResponse, ServerRecord } from "@/contract/api/sync";
+import type { TableName } from "@/contract/records";
+import { getPushRank, undeleteRecord } from "@/contract/versions";
+
+import { Ancestors } from "./Ancestors";
+import { dropResolvedConflicts } from "./conflicts";
+import { findReferencedIds } from "./references";
+import { createMissingParentRejection } from "./rejections";
+import { type PushContext, resolveRecord } from "./resolveRecord";
+import type { TeamWriter } from "./writeTeam";
+
+export type PushOutcome = Pick<PushResponse, "accepted" | "rejected">;
+
+/** Records of one table and one push rank, by id. None depends on another, so they are written together. */
+interface PushStage {
+	table: TableName;
+	rank: number;
+	records: Map<string, PushRecord>;
+}
+
+export function splitIntoStages(records: PushRecord[]): PushStage[] {
+	const stages: PushStage[] = [];
+	for (const record of records.toSorted((left, right) => getPushRank(left) - getPushRank(right))) {
+		const rank = getPushRank(record);
+		const lastStage = stages.at(-1);
+		if (lastStage?.rank === rank && !lastStage.records.has(record.id))
+			lastStage.records.set(record.id, record);
+		else stages.push({ table: record.table, rank, records: new Map([[record.id, record]]) });
+	}
+	return stages;
+}
+
+async function undeleteReferencedRecords(writer: TeamWriter, table: TableName, records: ServerRecord[]) {
+	const deletedIds = records.filter(({ deleted_at }) => deleted_at !== null).map(({ id }) => id);
+	const referencedIds = await findReferencedIds(writer, table, deletedIds);
+	return records.map((record) =>
+		referencedIds.has(record.id) ? dropResolvedConflicts(undeleteRecord(record)) : record,
+	);
+}
+
+/** Writes those of `records` whose parents exist, together with their effect on the parents. */
+async function writeWithParents(writer: TeamWriter, records: ServerRecord[]) {
+	const liveRecords = records.filter(({ deleted_at }) => deleted_at === null);
+	const ancestors = await Ancestors.loadAncestors(writer, liveRecords);
+	const rejections = [];
+	for (const record of liveRecords) {
+		const missingParents = ancestors.listMissingParents(record);
+		if (missingParents.length > 0) rejections.push(createMissingParentRejection(record, missingParents));
+		else ancestors.markParentsUsed(record);
+	}
+	const rejectedIds = new Set(rejections.map(({ id }) => id));
+	const writtenRecords = records.filter(({ id }) => !rejectedIds.has(id));
+	await writer.putRecords([...ancestors.listChangedRecords(), ...writtenRecords]);
+	return { writtenRecords, rejections };
+}
+
+export async function applyStage(
+	writer: TeamWriter,
+	stage: PushStage,
+	context: PushContext,
+): Promise<PushOutcome> {
+	const { table } = stage;
+	const outcome: PushOutcome = { accepted: [], rejected: [] };
+	const storedRecords = await writer.findRecords([...stage.records.values()]);
+	const storedById = new Map(storedRecords.map((record) => [record.id, record]));
+
+	const changedRecords = [];
+	for (const [id, pushed] of stage.records) {
+		const stored = storedById.get(id);
+		const resolution = resolveRecord(pushed, stored, context);
+		if ("rejection" in resolution) outcome.rejected.push(resolution.rejection);
+		else if (resolution.record === stored) outcome.accepted.push({ id, table, winner: stored });
+		else changedRecords.push(resolution.record);
+	}
+
+	const records = await undeleteReferencedRecords(writer, table, changedRecords);
+	const { writtenRecords, rejections } = await writeWithParents(writer, records);
+	outcome.rejected.push(...rejections);
+	for (const record of writtenRecords) {
+		const { id, updated_at, deleted_at } = record;
+		const isPushedVersion =
+			updated_at !== storedById.get(id)?.updated_at && deleted_at === stage.records.get(id)?.deleted_at;
+		outcome.accepted.push({ id, table, winner: isPushedVersion ? undefined : record });
+	}
+	return outcome;
+}

@@ -1,0 +1,72 @@
+import { sql } from "kysely";
+
+import { photoStateSchema } from "@/contract/api/photos";
+import type { ServerRecord } from "@/contract/api/sync";
+import { FIELD_NAMES, type TableName } from "@/contract/records";
+import { type Database, toIsoTimestamp } from "@/server/db/database";
+import type { RecordColumns } from "@/server/db/journalTables";
+
+/** Each table's columns that appear in a record's `fields`. */
+export const FIELD_COLUMNS: Record<TableName, string[]> = {
+	...FIELD_NAMES,
+	shots: [...FIELD_NAMES.shots, ...Object.keys(photoStateSchema.shape)],
+};
+
+const VERSION_COLUMNS = ["changed_at", "updated_at", "deleted_at", "edit_id", "prior_edit_ids", "conflicts"];
+
+type RecordRow = RecordColumns & Record<string, unknown>;
+
+function readFields(table: TableName, row: RecordRow): Record<string, unknown> {
+	const fields: Record<string, unknown> = {};
+	// Only a purged tombstone has no created_at.
+	if (row.created_at === null) return fields;
+	for (const name of FIELD_COLUMNS[table]) {
+		const value = row[name];
+		fields[name] = typeof value === "string" && name.endsWith("_at") ? toIsoTimestamp(value) : value;
+	}
+	return fields;
+}
+
+export function toServerRecord(table: TableName, row: RecordRow): ServerRecord {
+	return {
+		id: row.id,
+		table,
+		fields: readFields(table, row),
+		updated_at: toIsoTimestamp(row.updated_at),
+		deleted_at: row.deleted_at && toIsoTimestamp(row.deleted_at),
+		edit_id: row.edit_id ?? undefined,
+		prior_edit_ids: row.prior_edit_ids ?? undefined,
+		conflicts: row.conflicts ?? undefined,
+	};
+}
+
+export function selectTeamRows(database: Database, teamId: string, table: TableName) {
+	return database.selectFrom(table).where("team_id", "=", teamId);
+}
+
+/** Returns live records and tombstones, in no particular order. */
+export async function findRecords(database: Database, teamId: string, table: TableName, ids: string[]) {
+	if (ids.length === 0) return [];
+	// The LIMIT keeps this at one primary-key lookup per id, however few rows the statistics give the team.
+	const { rows } = await sql<RecordRow>`
+		select record.* from unnest(${[...new Set(ids)]}::uuid[]) as requested_id,
+			lateral (select * from ${sql.table(table)} where id = requested_id and team_id = ${teamId} limit 1) record
+	`.execute(database);
+	return rows.map((row) => toServerRecord(table, row));
+}
+
+/** For `TeamWriter` only, which assigns `changed_at`. */
+export async function upsertRecords(
+	transaction: Database,
+	teamId: string,
+	table: TableName,
+	records: (ServerRecord & { changed_at: string })[],
+): Promise<void> {
+	const rows = JSON.stringify(records.map(({ fields, ...version }) => ({ ...fields, ...version })));
+	const columns = [...VERSION_COLUMNS, ...FIELD_COLUMNS[table]].map((name) => sql.id(name));
+	await sql`
+		insert into ${sql.table(table)} (team_id, id, ${sql.join(columns)})
+		select ${teamId}, id, ${sql.join(columns)} from json_populate_recordset(null::${sql.table(table)}, ${rows})
+		on conflict (team_id, id) do update set ${sql.join(columns.map((name) => sql`${name} = excluded.${name}`))}
+	`.execute(transaction);
+}

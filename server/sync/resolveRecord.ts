@@ -1,0 +1,85 @@
+import type { PushRecord, Rejection, ServerRecord } from "@/contract/api/sync";
+import { FIELD_SCHEMAS } from "@/contract/records";
+import { isClockAhead } from "@/contract/versions";
+
+import {
+	addConflict,
+	dropResolvedConflicts,
+	getEditId,
+	hashVersion,
+	isConcurrent,
+	mergeEditIds,
+} from "./conflicts";
+import { createRejection } from "./rejections";
+
+type Fields = ServerRecord["fields"];
+
+export interface PushContext {
+	userId: string;
+	memberIds: string[];
+	serverTimeMs: number;
+}
+
+/** `record` is the row's next state. It is the stored record itself when nothing changes. */
+export type Resolution = { record: ServerRecord } | { rejection: Rejection };
+
+function getServerOwnedShotFields(fields: Fields, storedFields: Fields, context: PushContext): Fields {
+	const namedAuthorId = context.memberIds.find((memberId) => memberId === fields.author_id);
+	return {
+		author_id: storedFields.author_id ?? namedAuthorId ?? context.userId,
+		photo_path: storedFields.photo_path ?? null,
+		photo_updated_at: storedFields.photo_updated_at ?? null,
+	};
+}
+
+/** An edit made before the bag was opened must not close it again. */
+function getServerOwnedBagFields(fields: Fields, storedFields: Fields): Fields {
+	if (!storedFields.opened_at) return {};
+	return {
+		status: fields.status === "unopened" ? "open" : fields.status,
+		opened_at: fields.opened_at ?? storedFields.opened_at,
+	};
+}
+
+/** Completes and validates a pushed record. A field that it leaves out keeps its stored value. */
+function buildVersion(pushed: PushRecord, storedFields: Fields, context: PushContext): Resolution {
+	const { id, table, updated_at, deleted_at, prior_edit_ids } = pushed;
+	const version = { id, table, updated_at, deleted_at, edit_id: getEditId(pushed), prior_edit_ids };
+	const result = FIELD_SCHEMAS[table].safeParse({
+		created_at: updated_at,
+		...storedFields,
+		...pushed.fields,
+	});
+	if (!result.success) {
+		// A delete needs no valid fields: a purged tombstone has none.
+		if (deleted_at !== null) return { record: { ...version, fields: storedFields } };
+		return { rejection: createRejection(pushed, "invalid", result.error.issues[0]?.message) };
+	}
+	const fields: Fields = result.data;
+	if (table === "shots") Object.assign(fields, getServerOwnedShotFields(fields, storedFields, context));
+	if (table === "bags") Object.assign(fields, getServerOwnedBagFields(fields, storedFields));
+	return { record: { ...version, fields } };
+}
+
+/** Decides between a pushed record and the stored one. The later `updated_at` wins, and the stored one on a tie. */
+export function resolveRecord(
+	pushed: PushRecord,
+	stored: ServerRecord | undefined,
+	context: PushContext,
+): Resolution {
+	if (isClockAhead(pushed.updated_at, context.serverTimeMs)) {
+		return { rejection: createRejection(pushed, "clock_ahead", "This phone’s clock is ahead") };
+	}
+	if (!stored) return buildVersion(pushed, {}, context);
+
+	const isLater = pushed.updated_at > stored.updated_at;
+	const isConflict = isConcurrent(pushed, stored);
+	if (!isLater && !isConflict) return { record: dropResolvedConflicts(stored, pushed.resolved_edit_ids) };
+
+	const resolution = buildVersion(pushed, stored.fields, context);
+	if ("rejection" in resolution) return resolution;
+	const version = { ...resolution.record, edit_id: resolution.record.edit_id ?? hashVersion(pushed) };
+	const [winner, loser] = isLater ? [{ ...version, conflicts: stored.conflicts }, stored] : [stored, version];
+	const record = mergeEditIds(isConflict ? addConflict(winner, loser) : winner, loser);
+	return { record: dropResolvedConflicts(record, pushed.resolved_edit_ids) };
+}

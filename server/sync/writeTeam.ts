@@ -1,0 +1,86 @@
+import type { ServerRecord } from "@/contract/api/sync";
+import { formatRecordKey, type RecordKey, TABLE_NAMES } from "@/contract/records";
+import type { Database } from "@/server/db/database";
+import type { Dependencies } from "@/server/dependencies";
+import { lockTeam, lockTeamAsMember } from "@/server/teams/membership";
+
+import { formatChangeTimestamp, parseMicroseconds } from "./changeTimestamp";
+import { readLatestCheckpoint } from "./checkpoints";
+import { findRecords, upsertRecords } from "./recordRows";
+
+/** One team's records, inside a transaction that holds the team's lock. */
+export class TeamWriter {
+	/** The last version of each record written in this transaction, by `formatRecordKey`. */
+	readonly writtenRecords = new Map<string, ServerRecord>();
+	private lastChangeMicroseconds: number;
+
+	constructor(
+		readonly transaction: Database,
+		readonly teamId: string,
+		readonly previousCheckpoint: string,
+		readonly now: Date,
+	) {
+		this.lastChangeMicroseconds = parseMicroseconds(previousCheckpoint);
+	}
+
+	get checkpoint(): string {
+		return formatChangeTimestamp(this.lastChangeMicroseconds);
+	}
+
+	async findRecords(keys: RecordKey[]): Promise<ServerRecord[]> {
+		const recordsByTable = [];
+		for (const table of TABLE_NAMES) {
+			const ids = keys.filter((key) => key.table === table).map(({ id }) => id);
+			recordsByTable.push(await findRecords(this.transaction, this.teamId, table, ids));
+		}
+		return recordsByTable.flat();
+	}
+
+	/** `records` must have distinct keys. */
+	async putRecords(records: ServerRecord[]): Promise<void> {
+		for (const table of TABLE_NAMES) {
+			const rows = records
+				.filter((record) => record.table === table)
+				.map((record) => ({ ...record, changed_at: this.allocateChangeTimestamp() }));
+			if (rows.length > 0) await upsertRecords(this.transaction, this.teamId, table, rows);
+		}
+		for (const record of records) this.writtenRecords.set(formatRecordKey(record), record);
+	}
+
+	private allocateChangeTimestamp(): string {
+		this.lastChangeMicroseconds = Math.max(this.now.getTime() * 1000, this.lastChangeMicroseconds + 1);
+		return this.checkpoint;
+	}
+}
+
+interface WriteRequest {
+	teamId: string;
+	/** Left out when the server itself writes. */
+	userId?: string;
+	/** The newest checkpoint that the client has seen. */
+	checkpoint?: string;
+}
+
+/**
+ * The only way to change a team's records. The lock makes commit order equal to change timestamp order, so a
+ * cursor never moves past a row that commits later.
+ */
+export function writeTeam<Result>(
+	{ database, clock }: Pick<Dependencies, "database" | "clock">,
+	{ teamId, userId, checkpoint }: WriteRequest,
+	write: (writer: TeamWriter) => Promise<Result>,
+): Promise<Result> {
+	return database.transaction().execute(async (transaction) => {
+		await (userId ? lockTeamAsMember(transaction, { teamId, userId }) : lockTeam(transaction, teamId));
+		const previousCheckpoint = await readLatestCheckpoint(transaction, teamId, checkpoint);
+		const writer = new TeamWriter(transaction, teamId, previousCheckpoint, clock.now());
+		const result = await write(writer);
+		if (writer.checkpoint !== previousCheckpoint) {
+			await transaction
+				.insertInto("checkpoints")
+				.values({ team_id: teamId, changed_at: writer.checkpoint })
+				.execute();
+		}
+		return result;
+	});
+}
