@@ -13,5 +13,7 @@ export interface BagGateway {
 	/** Newest `created_at` first. */
 	listBags(scope: JournalScope, filter: BagFilter, page: PageRequest): Promise<Page<Bag>>;
 	findBag(scope: JournalScope, id: string): Promise<Bag | null>;
-	countBagsByStatus(scope: JournalScope): Promise<Record<BagStatus, number>>;
+	countBagsByStatus(scope: JournalScope, searchQuery?: string): Promise<Record<BagStatus, number>>;
+	/** The newest of the bag's shots with the highest rating. Null when none is rated. */
+	findBestShotId(scope: JournalScope, bagId: string): Promise<string | null>;
 }

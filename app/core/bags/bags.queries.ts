@@ -1,4 +1,5 @@
 import type { Page, PageCursor } from "@/app/core/journal/journal.model";
+import type { Shot } from "@/app/core/shots/shots.gateway";
 import { createQueryFn, PAGING_OPTIONS, queryApi } from "@/app/store/queryApi";
 import type { BagStatus } from "@/contract/bag";
 
@@ -19,9 +20,18 @@ export const bagQueries = queryApi.injectEndpoints({
 			queryFn: createQueryFn(({ bags }, scope, id) => bags.findBag(scope, id)),
 			providesTags: ["bags", "shots"],
 		}),
-		countBagsByStatus: build.query<Record<BagStatus, number>, void>({
-			queryFn: createQueryFn(({ bags }, scope) => bags.countBagsByStatus(scope)),
+		countBagsByStatus: build.query<Record<BagStatus, number>, string | void>({
+			queryFn: createQueryFn(({ bags }, scope, searchQuery) =>
+				bags.countBagsByStatus(scope, searchQuery ?? ""),
+			),
 			providesTags: ["bags", "shots"],
+		}),
+		findBestShot: build.query<Shot | null, string>({
+			queryFn: createQueryFn(async ({ bags, shots }, scope, bagId) => {
+				const shotId = await bags.findBestShotId(scope, bagId);
+				return shotId === null ? null : shots.findShot(scope, shotId);
+			}),
+			providesTags: ["shots"],
 		}),
 	}),
 });

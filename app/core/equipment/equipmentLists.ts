@@ -1,4 +1,4 @@
-import { formatEquipmentName } from "@/contract/equipment";
+import { type EquipmentKind, formatEquipmentName } from "@/contract/equipment";
 import { listSetupEquipmentIds } from "@/contract/setup";
 
 import type { Equipment, Setup } from "./equipment.gateway";
@@ -22,4 +22,8 @@ export function containsRetiredItem(setup: Setup, equipment: readonly Equipment[
 
 export function listSetupsContaining(equipmentId: string, setups: readonly Setup[]): Setup[] {
 	return setups.filter((setup) => listSetupEquipmentIds(setup).includes(equipmentId));
+}
+
+export function listActiveEquipment(kind: EquipmentKind, equipment: readonly Equipment[]): Equipment[] {
+	return equipment.filter((item) => item.kind === kind && item.retired_at === null);
 }

@@ -11,7 +11,7 @@ import {
 	RECORD_VIEW_COLUMNS,
 	type RecordViewRow,
 } from "./recordViews";
-import { sql, type Sql } from "./sql";
+import { joinConditions, sql, type Sql } from "./sql";
 
 interface BagRow extends RecordViewRow {
 	effective_status: BagStatus;
@@ -25,6 +25,13 @@ const FROM_BAG_SHOTS = sql`FROM live_shots shot WHERE shot.bag_id = record.id AN
 // Saving a shot does not write its bag, so the stored status can lag until the next pull.
 const EFFECTIVE_STATUS = sql`
 	CASE WHEN record.status = 'unopened' AND EXISTS (SELECT 1 ${FROM_BAG_SHOTS}) THEN 'open' ELSE record.status END`;
+
+// Each condition tests the stored status first, so that SQLite uses the status index.
+const STATUS_CONDITIONS: Record<BagStatus, Sql> = {
+	open: sql`unlikely(record.status IN ('open', 'unopened')) AND ${EFFECTIVE_STATUS} = 'open'`,
+	unopened: sql`record.status = 'unopened' AND ${EFFECTIVE_STATUS} = 'unopened'`,
+	completed: sql`record.status = 'completed'`,
+};
 
 const SELECT_BAGS = sql`
 	SELECT ${RECORD_VIEW_COLUMNS},
@@ -48,15 +55,7 @@ function parseBag(row: BagRow): Bag {
 
 function buildConditions(teamId: string, { status, searchQuery = "" }: BagFilter): Sql[] {
 	const conditions = [sql`record.team_id = ${teamId}`];
-	if (status) {
-		// The condition on the stored status is redundant, but it lets SQLite use the status index.
-		conditions.push(
-			status === "open"
-				? sql`unlikely(record.status IN ('open', 'unopened'))`
-				: sql`record.status = ${status}`,
-		);
-		conditions.push(sql`${EFFECTIVE_STATUS} = ${status}`);
-	}
+	if (status) conditions.push(STATUS_CONDITIONS[status]);
 	for (const term of splitSearchTerms(searchQuery)) conditions.push(sql`instr(record.search_text, ${term})`);
 	return conditions;
 }
@@ -74,16 +73,28 @@ export function createBagAdapter(database: AccountDatabase): BagGateway {
 			return row ? parseBag(row) : null;
 		},
 
-		async countBagsByStatus({ accountId, teamId }) {
-			const rows = await database.executeSql<{ effective_status: BagStatus; bag_count: number }>(
+		async countBagsByStatus({ accountId, teamId }, searchQuery) {
+			const selectCount = (status: BagStatus) => sql`
+				SELECT count(*) FROM live_bags record WHERE ${joinConditions(buildConditions(teamId, { status, searchQuery }))}`;
+			const [counts] = await database.executeSql<Record<BagStatus, number>>(
 				accountId,
 				sql`
-					SELECT ${EFFECTIVE_STATUS} AS effective_status, count(*) AS bag_count
-					FROM live_bags record WHERE record.team_id = ${teamId} GROUP BY effective_status`,
+					SELECT (${selectCount("open")}) AS open,
+						(${selectCount("unopened")}) AS unopened,
+						(${selectCount("completed")}) AS completed`,
 			);
-			const counts = { open: 0, unopened: 0, completed: 0 };
-			for (const row of rows) counts[row.effective_status] = row.bag_count;
-			return counts;
+			return { open: 0, unopened: 0, completed: 0, ...counts };
+		},
+
+		async findBestShotId({ accountId, teamId }, bagId) {
+			const [row] = await database.executeSql<{ id: string }>(
+				accountId,
+				sql`
+					SELECT id FROM live_shots
+					WHERE bag_id = ${bagId} AND team_id = ${teamId} AND fields ->> '$.rating' IS NOT NULL
+					ORDER BY fields ->> '$.rating' DESC, sort_value DESC LIMIT 1`,
+			);
+			return row?.id ?? null;
 		},
 	};
 }

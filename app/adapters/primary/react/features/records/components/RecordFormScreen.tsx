@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+
+import { Banner } from "@/app/adapters/primary/react/ui/Banner";
+import { Button } from "@/app/adapters/primary/react/ui/Button";
+import { DiscardSheet } from "@/app/adapters/primary/react/ui/DiscardSheet";
+import { FormError } from "@/app/adapters/primary/react/ui/FormError";
+import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
+
+import type { FormSubmission } from "../viewModels/useRecordForm";
+
+interface RecordFormScreenProps {
+	noun: string;
+	isNew: boolean;
+	isDeleted?: boolean;
+	submission: FormSubmission;
+	children: ReactNode;
+}
+
+export function RecordFormScreen({ noun, isNew, isDeleted, submission, children }: RecordFormScreenProps) {
+	return (
+		<FormScreen
+			title={isNew ? `New ${noun}` : `Edit ${noun}`}
+			leading="close"
+			submitCount={submission.submitCount}
+			footer={
+				<>
+					{isDeleted && (
+						<Banner
+							icon="trash-outline"
+							text={`This ${noun} was deleted on another device. Saving adds it back.`}
+						/>
+					)}
+					<Button label={`Save ${noun}`} isBusy={submission.isSaving} onPress={submission.submitForm} />
+				</>
+			}
+		>
+			<FormError message={submission.errorMessage} />
+			{children}
+			<DiscardSheet {...submission.guard.sheetProps} />
+		</FormScreen>
+	);
+}

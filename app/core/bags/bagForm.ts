@@ -1,0 +1,95 @@
+import { z } from "zod";
+
+import { BAG_RANGES, bagFieldsSchema } from "@/contract/bag";
+import { computeRemainingGrams } from "@/contract/bagStock";
+import { formatDecimal, parseDecimal } from "@/contract/decimal";
+import { createDecimalInputSchema, createOptionalTextInputSchema } from "@/contract/formInputs";
+import { createRangeSchema } from "@/contract/primitives";
+
+import type { Bag } from "./bags.gateway";
+
+const { shape } = bagFieldsSchema;
+
+function isInOrder(earlierDate: string | null, laterDate: string | null): boolean {
+	return earlierDate === null || laterDate === null || earlierDate <= laterDate;
+}
+
+export const bagFormSchema = z
+	.object({
+		roaster: shape.roaster,
+		name: shape.name,
+		origin: createOptionalTextInputSchema(shape.origin.unwrap()),
+		process: createOptionalTextInputSchema(shape.process.unwrap()),
+		roast_level: shape.roast_level.unwrap(),
+		roast_date: shape.roast_date.unwrap(),
+		freeze_date: shape.freeze_date.unwrap(),
+		thaw_date: shape.thaw_date.unwrap(),
+		weight_g: createDecimalInputSchema("Weight", "g", shape.weight_g),
+		// Null until the user edits it. While it is null or blank, the remaining grams are computed.
+		remaining_g: createDecimalInputSchema(
+			"Remaining",
+			"g",
+			createRangeSchema("Remaining", BAG_RANGES.remaining_g).nullable(),
+		).nullable(),
+		notes: createOptionalTextInputSchema(shape.notes.unwrap()),
+	})
+	.refine((bag) => bag.remaining_g === null || bag.remaining_g <= bag.weight_g, {
+		path: ["remaining_g"],
+		error: "Remaining can't be more than the weight",
+	})
+	.refine((bag) => isInOrder(bag.roast_date, bag.freeze_date), {
+		path: ["freeze_date"],
+		error: "Freeze date can't be before the roast date",
+	})
+	.refine((bag) => bag.thaw_date === null || bag.freeze_date !== null, {
+		path: ["thaw_date"],
+		error: "A thaw date needs a freeze date",
+	})
+	.refine((bag) => isInOrder(bag.freeze_date, bag.thaw_date), {
+		path: ["thaw_date"],
+		error: "Thaw date can't be before the freeze date",
+	});
+
+export type BagFormValues = z.input<typeof bagFormSchema>;
+export type BagFormOutput = z.output<typeof bagFormSchema>;
+
+export const NEW_BAG_VALUES: BagFormValues = {
+	roaster: "",
+	name: "",
+	origin: "",
+	process: "",
+	roast_level: null,
+	roast_date: null,
+	freeze_date: null,
+	thaw_date: null,
+	weight_g: "",
+	remaining_g: null,
+	notes: "",
+};
+
+/** The values for a new bag of the same coffee: full, and without any of the dates of `bag`. */
+export function buildBagCopyValues(bag: Bag): BagFormValues {
+	return {
+		...NEW_BAG_VALUES,
+		roaster: bag.roaster,
+		name: bag.name,
+		origin: bag.origin ?? "",
+		process: bag.process ?? "",
+		roast_level: bag.roast_level,
+		weight_g: String(bag.weight_g),
+		notes: bag.notes ?? "",
+	};
+}
+
+export function buildBagEditValues(bag: Bag): BagFormValues {
+	const { roast_date, freeze_date, thaw_date } = bag;
+	return { ...buildBagCopyValues(bag), roast_date, freeze_date, thaw_date };
+}
+
+/** The text of the Remaining field until the user edits it. `bag` is null for a new bag. */
+export function computeRemainingText(weightText: string, bag: Bag | null): string {
+	const weightGrams = parseDecimal(weightText, "g");
+	if (weightGrams === null) return "";
+	if (!bag) return formatDecimal(weightGrams);
+	return formatDecimal(computeRemainingGrams({ ...bag, weight_g: weightGrams }, bag.dosedGrams));
+}

@@ -1,0 +1,60 @@
+import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { addBag, addEquipment, addSetup, addShot, editRecord } from "@/test/support/app/journalActions";
+import { explainQuery } from "@/test/support/app/queryPlans";
+import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+
+let app: TestApp;
+let grinderId: string;
+let setupShotId: string;
+
+beforeEach(async () => {
+	app = await startTestApp();
+	grinderId = await addEquipment(app);
+	const setupId = await addSetup(app, { grinder_id: grinderId });
+	const bagId = await addBag(app);
+	setupShotId = await addShot(app, bagId, { setup_id: setupId, equipment_ids: [grinderId] });
+	await addShot(app, bagId, { equipment_ids: [grinderId] });
+	await addShot(app, bagId);
+});
+
+const listEquipment = () => app.gateways.equipment.listEquipment(app.scope);
+const listSetups = () => app.gateways.equipment.listSetups(app.scope);
+
+it("counts the shots that used an item", async () => {
+	expect(await listEquipment()).toMatchObject([{ shotCount: 2 }]);
+});
+
+it("counts the shots that used a setup", async () => {
+	expect(await listSetups()).toMatchObject([{ shotCount: 1 }]);
+});
+
+it("stops counting a deleted shot", async () => {
+	await app.store.dispatch(deleteRecord({ table: "shots", id: setupShotId }));
+	expect(await listEquipment()).toMatchObject([{ shotCount: 1 }]);
+});
+
+it("stops counting a shot whose setup is cleared", async () => {
+	await editRecord(app, "shots", setupShotId, { setup_id: null, equipment_ids: [] });
+	expect(await listSetups()).toMatchObject([{ shotCount: 0 }]);
+});
+
+it("lists retired items too, oldest first", async () => {
+	const timestamp = "2025-01-01T08:00:00.000Z";
+	const retiredId = await addEquipment(app, { created_at: timestamp, retired_at: timestamp });
+	expect(await listEquipment()).toMatchObject([{ id: retiredId }, { id: grinderId }]);
+});
+
+it("omits a deleted item", async () => {
+	await app.store.dispatch(deleteRecord({ table: "equipment", id: await addEquipment(app) }));
+	expect(await listEquipment()).toMatchObject([{ id: grinderId }]);
+});
+
+it("lists nothing for another team", async () => {
+	expect(await app.gateways.equipment.listEquipment({ ...app.scope, teamId: "other-team" })).toEqual([]);
+});
+
+it("counts usage without reading the shots", async () => {
+	const plan = await explainQuery(app, listEquipment);
+	expect(plan).toContain("SEARCH counts USING PRIMARY KEY");
+	expect(plan).not.toMatch(/shots_by|SCAN/);
+});

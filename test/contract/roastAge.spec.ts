@@ -1,0 +1,51 @@
+import { type BagDates, computeRoastAge, isFrozen } from "@/contract/roastAge";
+
+const NEVER_FROZEN: BagDates = { roast_date: "2026-01-01", freeze_date: null, thaw_date: null };
+const STILL_FROZEN: BagDates = { ...NEVER_FROZEN, freeze_date: "2026-01-11" };
+const THAWED: BagDates = { ...STILL_FROZEN, thaw_date: "2026-03-01" };
+
+// Every date below has no offset, so it is in the local time zone.
+
+it("counts 62 days since roast and 13 unfrozen for a bag that was frozen for 49 days", () => {
+	expect(computeRoastAge(THAWED, new Date("2026-03-04T09:00"))).toEqual({
+		daysSinceRoast: 62,
+		unfrozenDays: 13,
+	});
+});
+
+it("stops the unfrozen days while the bag is frozen", () => {
+	expect(computeRoastAge(STILL_FROZEN, new Date("2026-03-04T09:00"))).toEqual({
+		daysSinceRoast: 62,
+		unfrozenDays: 10,
+	});
+});
+
+it("ignores a freeze date that is after the given day", () => {
+	expect(computeRoastAge(THAWED, new Date("2026-01-06T09:00"))).toEqual({
+		daysSinceRoast: 5,
+		unfrozenDays: 5,
+	});
+});
+
+it("ignores a thaw date that is after the given day", () => {
+	expect(computeRoastAge(THAWED, new Date("2026-02-01T09:00"))).toEqual({
+		daysSinceRoast: 31,
+		unfrozenDays: 10,
+	});
+});
+
+it.each(["00:00", "23:59"])("counts calendar days at %s", (time) => {
+	expect(computeRoastAge(NEVER_FROZEN, new Date(`2026-01-11T${time}`))?.daysSinceRoast).toBe(10);
+});
+
+it("has no age without a roast date", () => {
+	expect(computeRoastAge({ ...THAWED, roast_date: null }, new Date("2026-03-04T09:00"))).toBeNull();
+});
+
+it("has no age before the roast date", () => {
+	expect(computeRoastAge(NEVER_FROZEN, new Date("2025-12-31T23:59"))).toBeNull();
+});
+
+it("is frozen only with a freeze date and no thaw date", () => {
+	expect([NEVER_FROZEN, STILL_FROZEN, THAWED].map(isFrozen)).toEqual([false, true, false]);
+});

@@ -1,0 +1,14 @@
+import type { TestApp } from "./startTestApp";
+
+/** Returns SQLite's plan for the last statement that `runQuery` executes, one step per line. */
+export async function explainQuery(app: TestApp, runQuery: () => Promise<unknown>): Promise<string> {
+	const database = app.sqliteDriver.files.get(`${app.scope.accountId}.db`)!;
+	const querySpy = jest.spyOn(database, "all");
+	await runQuery();
+	const [statement, parameters] = querySpy.mock.lastCall!;
+	querySpy.mockRestore();
+	return database
+		.all(`EXPLAIN QUERY PLAN ${statement}`, parameters)
+		.map((step) => step.detail)
+		.join("\n");
+}
