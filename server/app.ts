@@ -14,6 +14,9 @@ import { handleError, handleUnknownRoute } from "./http/errorHandler";
 import { healthRoutes } from "./http/health.routes";
 import { registerOpenApi } from "./http/openApi";
 import { photoRoutes } from "./photos/photo.routes";
+import { assetRoutes } from "./sharing/page/assets.routes";
+import { publicPageRoutes } from "./sharing/publicPage.routes";
+import { shareLinkRoutes } from "./sharing/shareLink.routes";
 import { syncRoutes } from "./sync/sync.routes";
 import { requireMembership } from "./teams/authorization";
 import { invitationRoutes } from "./teams/invitation.routes";
@@ -23,12 +26,24 @@ import { teamRoutes } from "./teams/team.routes";
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
+/** Only what the public page needs: no script, no inline style, and nothing from another origin. */
+const CSP_DIRECTIVES = {
+	defaultSrc: "'none'",
+	styleSrc: "'self'",
+	fontSrc: "'self'",
+	imgSrc: "'self'",
+	baseUri: "'none'",
+	formAction: "'none'",
+	frameAncestors: "'none'",
+};
+
 /** Routes for a current member of the access token's team. */
 const memberScope: RoutePlugin = async (scope, dependencies) => {
 	scope.addHook("onRequest", requireMembership);
 	await scope.register(teamRoutes, dependencies);
 	await scope.register(syncRoutes, dependencies);
 	await scope.register(photoRoutes, dependencies);
+	await scope.register(shareLinkRoutes, dependencies);
 };
 
 /** Routes for any valid access token, including one whose user was removed from its team. */
@@ -64,7 +79,7 @@ export async function buildApp(
 	app.setNotFoundHandler(handleUnknownRoute);
 
 	await configureApp?.(app);
-	await app.register(helmet);
+	await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: CSP_DIRECTIVES } });
 	await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
 	app.addHook("onRequest", async (_request, reply) => {
 		reply.header("cache-control", "no-store");
@@ -74,6 +89,8 @@ export async function buildApp(
 	await registerOpenApi(app, settings.publicUrl);
 	await app.register(healthRoutes, dependencies);
 	await app.register(authRoutes, dependencies);
+	await app.register(assetRoutes, dependencies);
+	await app.register(publicPageRoutes, { ...dependencies, prefix: "/s" });
 	await app.register(signedInScope, dependencies);
 	return app;
 }

@@ -21,12 +21,17 @@ function toApiError(error: FastifyError): ApiError {
 	return new ApiError("internal_error", "Something went wrong on the server. Try again.");
 }
 
-/** Sends any error as `{code, message}`. */
-export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-	const { code, message, headers } = toApiError(error);
-	const status = ERROR_STATUSES[code];
-	if (status >= 500) request.log.error({ err: error }, "request failed");
-	void reply.status(status).headers(headers).type("application/json").send({ code, message });
+/** Sets the status and headers of `reply` for `error`, and logs the error if it is the server's fault. */
+export function prepareErrorReply(error: FastifyError, reply: FastifyReply): ApiError {
+	const apiError = toApiError(error);
+	reply.status(ERROR_STATUSES[apiError.code]).headers(apiError.headers);
+	if (reply.statusCode >= 500) reply.log.error({ err: error }, "request failed");
+	return apiError;
+}
+
+export function handleError(error: FastifyError, _request: FastifyRequest, reply: FastifyReply): void {
+	const { code, message } = prepareErrorReply(error, reply);
+	reply.type("application/json").send({ code, message });
 }
 
 export function handleUnknownRoute(): never {

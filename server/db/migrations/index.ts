@@ -4,6 +4,7 @@ import { accountsMigration } from "./001_accounts";
 import { teamsMigration } from "./002_teams";
 import { journalMigration } from "./003_journal";
 import { ratingAndFreezeDatesMigration } from "./004_rating_and_freeze_dates";
+import { shareLinksMigration } from "./005_share_links";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -11,4 +12,5 @@ export const MIGRATIONS: Record<string, Migration> = {
 	"002_teams": teamsMigration,
 	"003_journal": journalMigration,
 	"004_rating_and_freeze_dates": ratingAndFreezeDatesMigration,
+	"005_share_links": shareLinksMigration,
 };

@@ -1,0 +1,15 @@
+import { createDatabase, createPool } from "./db/database";
+import { migrateDatabase } from "./db/migrate";
+import { revokeAllAccess } from "./db/revokeAllAccess";
+import { runCommand } from "./runCommand";
+
+void runCommand(async (settings, logger) => {
+	const database = createDatabase(createPool(settings.databaseUrl, logger));
+	try {
+		await migrateDatabase(database);
+		await revokeAllAccess(database, new Date());
+		logger.info("all sessions, codes, invitations and share links revoked");
+	} finally {
+		await database.destroy();
+	}
+});

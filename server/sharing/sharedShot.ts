@@ -1,0 +1,72 @@
+import type { z } from "zod";
+
+import { bagFieldsSchema } from "@/contract/bag";
+import { equipmentFieldsSchema } from "@/contract/equipment";
+import { shotFieldsSchema } from "@/contract/shot";
+import type { Database } from "@/server/db/database";
+import { readPhoto } from "@/server/photos/readPhoto";
+import { findRecords } from "@/server/sync/recordRows";
+
+const TOKEN_PATTERN = /^[\w-]{43}$/;
+
+// These three lists are everything that a share link discloses, besides the photo.
+const publicShotSchema = shotFieldsSchema.pick({
+	dose_g: true,
+	yield_g: true,
+	time_s: true,
+	grind: true,
+	temp_c: true,
+	strength: true,
+	extraction: true,
+	descriptors: true,
+	notes: true,
+	rating: true,
+});
+const publicBagSchema = bagFieldsSchema.pick({
+	roaster: true,
+	name: true,
+	origin: true,
+	process: true,
+	roast_level: true,
+	roast_date: true,
+});
+const publicEquipmentSchema = equipmentFieldsSchema.pick({ kind: true, brand: true, model: true });
+
+export interface SharedShot {
+	shot: z.output<typeof publicShotSchema>;
+	bag: z.output<typeof publicBagSchema>;
+	equipment: z.output<typeof publicEquipmentSchema>[];
+	hasPhoto: boolean;
+}
+
+async function findActiveLink(database: Database, token: string) {
+	if (!TOKEN_PATTERN.test(token)) return undefined;
+	return database
+		.selectFrom("share_links")
+		.select(["team_id", "shot_id"])
+		.where("token", "=", token)
+		.where("revoked_at", "is", null)
+		.executeTakeFirst();
+}
+
+export async function findSharedShot(database: Database, token: string): Promise<SharedShot | undefined> {
+	const link = await findActiveLink(database, token);
+	if (!link) return undefined;
+	const [shot] = await findRecords(database, link.team_id, "shots", [link.shot_id]);
+	if (!shot || shot.deleted_at) return undefined;
+	const { bag_id, equipment_ids } = shotFieldsSchema.parse(shot.fields);
+	const [bag] = await findRecords(database, link.team_id, "bags", [bag_id]);
+	if (!bag) return undefined;
+	const equipment = await findRecords(database, link.team_id, "equipment", equipment_ids);
+	return {
+		shot: publicShotSchema.parse(shot.fields),
+		bag: publicBagSchema.parse(bag.fields),
+		equipment: equipment.map(({ fields }) => publicEquipmentSchema.parse(fields)),
+		hasPhoto: Boolean(shot.fields.photo_path),
+	};
+}
+
+export async function findSharedPhoto(database: Database, token: string): Promise<Buffer | undefined> {
+	const link = await findActiveLink(database, token);
+	return link && readPhoto(database, link.team_id, link.shot_id);
+}
