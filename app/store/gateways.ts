@@ -17,11 +17,14 @@ import type { PhotoFilesGateway } from "@/app/core/photos/photoFiles.gateway";
 import type { ShareLinkGateway } from "@/app/core/sharing/shareLinks.gateway";
 import type { ShotGateway } from "@/app/core/shots/shots.gateway";
 import type { TeamGateway } from "@/app/core/team/team.gateway";
+import type { DocumentGateway } from "@/app/core/transfer/documents.gateway";
+import type { SnapshotGateway } from "@/app/core/transfer/snapshot.gateway";
 
 /** The gateways that the operating system provides. An entry point hands them to the wiring. */
 export interface DeviceGateways {
 	clipboard: ClipboardGateway;
 	clock: ClockGateway;
+	documents: DocumentGateway;
 	ids: IdGateway;
 	photoFiles: PhotoFilesGateway;
 	photoPermission: PhotoPermissionGateway;
@@ -42,5 +45,6 @@ export interface Gateways extends DeviceGateways {
 	session: SessionGateway;
 	shareLinks: ShareLinkGateway;
 	shots: ShotGateway;
+	snapshots: SnapshotGateway;
 	team: TeamGateway;
 }

@@ -5,6 +5,7 @@ import { randomIds } from "@/app/adapters/secondary/device/randomIds";
 import { systemClock } from "@/app/adapters/secondary/device/systemClock";
 import type { DeviceGateways } from "@/app/store/gateways";
 
+import { browserDocuments } from "./browserDocuments";
 import { browserPhotoFiles } from "./browserPhotoFiles";
 import { STORAGE_KEYS } from "./storageKeys";
 import { recordSystemCall } from "./systemCalls";
@@ -18,6 +19,7 @@ export function createBrowserGateways(): DeviceGateways {
 		photoPicker: expoPhotoPicker,
 		screenLock: expoScreenLock,
 
+		documents: browserDocuments,
 		photoFiles: browserPhotoFiles,
 		photoPermission: {
 			requestAccess: async () => localStorage.getItem(STORAGE_KEYS.photoAccess) !== "denied",

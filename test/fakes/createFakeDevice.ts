@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
 
 import { FakeClock } from "./FakeClock";
+import { InMemoryDocuments } from "./InMemoryDocuments";
 import { InMemoryPhotoFiles } from "./InMemoryPhotoFiles";
 
 /** `DeviceGateways` whose state a test can set and inspect. */
 export function createFakeDevice() {
 	return {
 		clock: new FakeClock(),
+		documents: new InMemoryDocuments(),
 		ids: { createId: (): string => randomUUID() },
 		photoFiles: new InMemoryPhotoFiles(),
 		clipboard: {

@@ -10,6 +10,7 @@ import { createEquipmentAdapter } from "@/app/adapters/secondary/sqlite/equipmen
 import { createJournalAdapter } from "@/app/adapters/secondary/sqlite/journal.adapter";
 import { createKeyValueAdapter } from "@/app/adapters/secondary/sqlite/keyValues.adapter";
 import { createShotAdapter } from "@/app/adapters/secondary/sqlite/shots.adapter";
+import { createSnapshotAdapter } from "@/app/adapters/secondary/sqlite/snapshots.adapter";
 import type { SqliteDriver } from "@/app/adapters/secondary/sqlite/sqliteDriver";
 import type { DeviceGateways, Gateways } from "@/app/store/gateways";
 
@@ -35,6 +36,7 @@ export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayO
 		session: createSessionAdapter(http, sessionClient),
 		shareLinks: createShareLinkAdapter(sessionClient),
 		shots: createShotAdapter(database),
+		snapshots: createSnapshotAdapter(database),
 		team: createTeamAdapter(sessionClient),
 	};
 }

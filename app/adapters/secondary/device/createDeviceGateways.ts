@@ -1,6 +1,7 @@
 import type { DeviceGateways } from "@/app/store/gateways";
 
 import { expoClipboard } from "./expoClipboard";
+import { expoDocuments } from "./expoDocuments";
 import { expoPhotoFiles } from "./expoPhotoFiles";
 import { expoPhotoPermission } from "./expoPhotoPermission";
 import { expoPhotoPicker } from "./expoPhotoPicker";
@@ -15,6 +16,7 @@ export function createDeviceGateways(): DeviceGateways {
 	return {
 		clipboard: expoClipboard,
 		clock: systemClock,
+		documents: expoDocuments,
 		ids: randomIds,
 		photoFiles: expoPhotoFiles,
 		photoPermission: expoPhotoPermission,

@@ -1,0 +1,22 @@
+import type { JournalCounts } from "./snapshot.gateway";
+
+export function createEmptyCounts(): JournalCounts {
+	return { equipment: 0, setups: 0, bags: 0, shots: 0, photos: 0 };
+}
+
+/** "1 shot", "1,200 shots" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+	return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
+}
+
+/** "46 shots, 2 bags". Counts of zero are omitted. */
+export function formatJournalCounts(counts: JournalCounts): string {
+	const phrases = [
+		counts.shots > 0 && formatCount(counts.shots, "shot"),
+		counts.bags > 0 && formatCount(counts.bags, "bag"),
+		counts.equipment > 0 && formatCount(counts.equipment, "item of equipment", "items of equipment"),
+		counts.setups > 0 && formatCount(counts.setups, "setup"),
+		counts.photos > 0 && formatCount(counts.photos, "photo"),
+	];
+	return phrases.filter(Boolean).join(", ");
+}

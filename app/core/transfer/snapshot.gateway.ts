@@ -1,0 +1,15 @@
+import type { JournalScope } from "@/app/core/journal/journal.model";
+import type { RecordContent, TableName } from "@/contract/records";
+
+export type SnapshotRecord = RecordContent & { hasPhoto: boolean };
+
+export type JournalCounts = Record<TableName | "photos", number>;
+
+export interface SnapshotGateway {
+	countRecords(scope: JournalScope): Promise<JournalCounts>;
+	/**
+	 * Reads every live record in one transaction, a page at a time: tables in `TABLE_NAMES` order, newest first.
+	 * `visitPage` must not use the database, which would deadlock.
+	 */
+	readSnapshot(scope: JournalScope, visitPage: (records: SnapshotRecord[]) => Promise<void>): Promise<void>;
+}
