@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { NavigationContainer } from "@react-navigation/native";
 
 import { StartFailedScreen } from "@/app/adapters/primary/react/features/startup/screens/StartFailedScreen";
 import { useStartup } from "@/app/adapters/primary/react/features/startup/viewModels/useStartup";
 import { navigationTheme } from "@/app/adapters/primary/react/theme/navigationTheme";
+import { SheetProvider } from "@/app/adapters/primary/react/ui/SheetProvider";
 
 import { SignedInNavigator } from "./SignedInNavigator";
 import { SignedOutNavigator } from "./SignedOutNavigator";
@@ -16,9 +16,7 @@ export function AppNavigation() {
 	return (
 		// The key unmounts every screen of the previous account or workspace.
 		<NavigationContainer key={journalKey} theme={navigationTheme}>
-			<BottomSheetModalProvider>
-				{journalKey === null ? <SignedOutNavigator /> : <SignedInNavigator />}
-			</BottomSheetModalProvider>
+			<SheetProvider>{journalKey === null ? <SignedOutNavigator /> : <SignedInNavigator />}</SheetProvider>
 		</NavigationContainer>
 	);
 }
