@@ -24,7 +24,8 @@ function createNodeProject(displayName, directories) {
 		testEnvironment: "node",
 		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.spec.ts`),
 		testPathIgnorePatterns: [DEVICE_ADAPTER_SPECS],
-		transform: { "\\.tsx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+		transform: { "\\.[jt]sx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+		transformIgnorePatterns: ["/node_modules/(?!uuid/)"],
 		moduleNameMapper: rootAlias,
 	};
 }
