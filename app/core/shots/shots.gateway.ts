@@ -22,4 +22,10 @@ export interface ShotGateway {
 	/** Newest `pulled_at` first. */
 	listShots(scope: JournalScope, filter: ShotFilter, page: PageRequest): Promise<Page<Shot>>;
 	findShot(scope: JournalScope, id: string): Promise<Shot | null>;
+	/** The last used bag that is not completed, else the newest open bag, else the newest unopened one. */
+	findDefaultBagId(scope: JournalScope): Promise<string | null>;
+	/** The descriptors of the recent shots: the account's own most used first, then its teammates'. */
+	listFrequentDescriptors(scope: JournalScope, limit: number): Promise<string[]>;
+	/** The ids of the shots that have a draft, most recently changed first. */
+	listDraftShotIds(scope: JournalScope): Promise<string[]>;
 }

@@ -1,6 +1,9 @@
 import { createQueryFn, PAGING_OPTIONS, queryApi } from "@/app/store/queryApi";
 import type { Page, PageCursor } from "@/app/core/journal/journal.model";
 
+import { SUGGESTED_DESCRIPTOR_COUNT } from "./descriptors";
+import { listRecentGrinds } from "./grindSettings";
+import { readShotDrafts, type ShotDraft } from "./shotDraft";
 import type { Shot, ShotFilter } from "./shots.gateway";
 
 const PAGE_SIZE = 40;
@@ -24,6 +27,24 @@ export const shotQueries = queryApi.injectEndpoints({
 				return page.items[0] ?? null;
 			}),
 			providesTags: ["shots", "bags"],
+		}),
+		listShotDrafts: build.query<ShotDraft[], void>({
+			queryFn: createQueryFn(readShotDrafts),
+			providesTags: ["shotDrafts"],
+		}),
+		// Suggestions are read once per form and have no tags, so a sync never moves a chip before a tap.
+		listFrequentDescriptors: build.query<string[], void>({
+			queryFn: createQueryFn(({ shots }, scope) =>
+				shots.listFrequentDescriptors(scope, SUGGESTED_DESCRIPTOR_COUNT),
+			),
+			keepUnusedDataFor: 0,
+		}),
+		listRecentGrinds: build.query<string[], ShotFilter>({
+			queryFn: createQueryFn(async ({ shots }, scope, filter) => {
+				const page = await shots.listShots(scope, filter, { cursor: null, limit: PAGE_SIZE });
+				return listRecentGrinds(page.items);
+			}),
+			keepUnusedDataFor: 0,
 		}),
 	}),
 });

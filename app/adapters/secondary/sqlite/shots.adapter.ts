@@ -1,4 +1,5 @@
 import { splitSearchTerms } from "@/app/core/journal/searchText";
+import { SHOT_DRAFT_KEY_PREFIX } from "@/app/core/shots/shotDraft";
 import type { Shot, ShotFilter, ShotGateway, ShotPhoto } from "@/app/core/shots/shots.gateway";
 
 import type { AccountDatabase } from "./AccountDatabase";
@@ -15,6 +16,9 @@ interface ShotRow extends RecordViewRow {
 	bag_name: string | null;
 	photo: string | null;
 }
+
+// Descriptors are counted over this many of the newest shots, so the cost is the same for any journal.
+const DESCRIPTOR_SAMPLE_SIZE = 300;
 
 const SELECT_SHOTS = sql`
 	SELECT ${RECORD_VIEW_COLUMNS},
@@ -59,6 +63,47 @@ export function createShotAdapter(database: AccountDatabase): ShotGateway {
 			const statement = sql`${SELECT_SHOTS} WHERE record.team_id = ${teamId} AND record.id = ${id}`;
 			const [row] = await database.executeSql<ShotRow>(accountId, statement);
 			return row ? parseShot(row) : null;
+		},
+
+		async findDefaultBagId({ accountId, teamId }) {
+			const [row] = await database.executeSql<{ id: string }>(
+				accountId,
+				sql`
+					SELECT bag.id FROM live_bags bag
+					WHERE bag.team_id = ${teamId} AND bag.status IN ('open', 'unopened')
+					ORDER BY
+						(SELECT max(sort_value) FROM live_shots WHERE bag_id = bag.id AND team_id = bag.team_id) DESC NULLS LAST,
+						bag.status = 'open' DESC,
+						bag.sort_value DESC
+					LIMIT 1`,
+			);
+			return row?.id ?? null;
+		},
+
+		async listFrequentDescriptors({ accountId, teamId }, limit) {
+			const rows = await database.executeSql<{ descriptor: string }>(
+				accountId,
+				sql`
+					WITH recent_shots AS (
+						SELECT fields, sort_value FROM live_shots WHERE team_id = ${teamId}
+						ORDER BY sort_value DESC LIMIT ${DESCRIPTOR_SAMPLE_SIZE}
+					)
+					SELECT value AS descriptor FROM recent_shots, json_each(fields, '$.descriptors')
+					GROUP BY lower(value)
+					ORDER BY total(fields ->> '$.author_id' = ${accountId}) DESC, count(*) DESC, max(sort_value) DESC
+					LIMIT ${limit}`,
+			);
+			return rows.map((row) => row.descriptor);
+		},
+
+		async listDraftShotIds({ accountId, teamId }) {
+			const rows = await database.executeSql<{ key: string }>(
+				accountId,
+				sql`
+					SELECT key FROM key_values WHERE team_id = ${teamId} AND key GLOB ${`${SHOT_DRAFT_KEY_PREFIX}*`}
+					ORDER BY value ->> '$.updatedAt' DESC`,
+			);
+			return rows.map((row) => row.key.slice(SHOT_DRAFT_KEY_PREFIX.length));
 		},
 	};
 }

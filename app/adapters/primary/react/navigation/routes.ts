@@ -2,8 +2,8 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { BagStatus } from "@/contract/bag";
+import type { ShotFormRequest } from "@/app/core/shots/usecases/openShotForm";
 import type { EquipmentKind } from "@/contract/equipment";
-import type { Recipe } from "@/contract/shot";
 
 export type TabRoutes = {
 	Shots: undefined;
@@ -12,16 +12,7 @@ export type TabRoutes = {
 	Settings: undefined;
 };
 
-interface ShotFormParams {
-	/** The shot to edit. Without it, the form creates a shot. */
-	shotId?: string;
-	/** Resumes the draft of this new shot. */
-	draftShotId?: string;
-	bagId?: string;
-	/** Replaces the pre-fill from the bag's latest shot. */
-	recipe?: Recipe;
-	/** Names the origin of `recipe` in the form's heading, such as "from your best shot". */
-	recipeSource?: string;
+interface ShotFormParams extends ShotFormRequest {
 	createdBagId?: string;
 	createdSetupId?: string;
 }

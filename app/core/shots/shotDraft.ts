@@ -1,0 +1,43 @@
+import { z } from "zod";
+
+import { pickChangedFields } from "@/app/core/journal/changedFields";
+import type { JournalScope } from "@/app/core/journal/journal.model";
+import type { Gateways } from "@/app/store/gateways";
+import { TEMPERATURE_UNITS } from "@/contract/temperature";
+
+import { shotFormValuesSchema } from "./shotFormValues";
+
+export const SHOT_DRAFT_KEY_PREFIX = "shotDraft:";
+
+/** An open shot form. Each shot has a draft of its own, so starting one shot never replaces another. */
+const shotDraftSchema = z.object({
+	/** A new shot gets its id when the form opens, so saving twice creates one shot. */
+	shotId: z.string(),
+	isNewShot: z.boolean(),
+	/** The unit of `values.temperature`, fixed when the form opens. */
+	temperatureUnit: z.enum(TEMPERATURE_UNITS),
+	initialValues: shotFormValuesSchema,
+	values: shotFormValuesSchema,
+	updatedAt: z.string(),
+});
+
+export type ShotDraft = z.infer<typeof shotDraftSchema>;
+
+export function getShotDraftKey(shotId: string): string {
+	return SHOT_DRAFT_KEY_PREFIX + shotId;
+}
+
+export function hasUnsavedChanges({ initialValues, values }: ShotDraft): boolean {
+	return Object.keys(pickChangedFields(initialValues, values)).some((name) => name !== "touchedInputs");
+}
+
+export function readShotDraft({ keyValues }: Gateways, scope: JournalScope, shotId: string) {
+	return keyValues.readValue(scope, getShotDraftKey(shotId), shotDraftSchema);
+}
+
+/** Most recently changed first. */
+export async function readShotDrafts(gateways: Gateways, scope: JournalScope): Promise<ShotDraft[]> {
+	const shotIds = await gateways.shots.listDraftShotIds(scope);
+	const drafts = await Promise.all(shotIds.map((shotId) => readShotDraft(gateways, scope, shotId)));
+	return drafts.filter((draft) => draft !== null);
+}

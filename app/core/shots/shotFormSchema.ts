@@ -1,0 +1,62 @@
+import { z } from "zod";
+
+import { createDecimalInputSchema, createOptionalTextInputSchema } from "@/contract/formInputs";
+import { createRangeSchema } from "@/contract/primitives";
+import { shotFieldsSchema } from "@/contract/shot";
+import {
+	convertFromCelsius,
+	convertToCelsius,
+	getTemperatureRange,
+	type TemperatureUnit,
+} from "@/contract/temperature";
+
+import { appendDescriptors } from "./descriptors";
+import { shotFormValuesSchema } from "./shotFormValues";
+
+const { shape } = shotFieldsSchema;
+
+export function findDescriptorsError(descriptors: string[]): string | undefined {
+	return shape.descriptors.safeParse(descriptors).error?.issues[0]?.message;
+}
+
+function resolveCelsius(degrees: number | null, prefilledCelsius: number | null, unit: TemperatureUnit) {
+	if (degrees === null) return null;
+	// Converting the displayed value back would drift: 93.3 °C shows as 199.9 °F, which is 93.28 °C.
+	const isUnchanged = prefilledCelsius !== null && convertFromCelsius(prefilledCelsius, unit) === degrees;
+	return isUnchanged ? prefilledCelsius : convertToCelsius(degrees, unit);
+}
+
+/** Validates `ShotFormValues` and outputs the shot's fields. A null `pulled_at` means the time of saving. */
+export function createShotFormSchema(temperatureUnit: TemperatureUnit) {
+	const temperatureSchema = createRangeSchema("Temperature", getTemperatureRange(temperatureUnit));
+	return shotFormValuesSchema
+		.extend({
+			bag_id: z.string().nullable().pipe(shape.bag_id),
+			dose_g: createDecimalInputSchema("Dose", "g", shape.dose_g),
+			yield_g: createDecimalInputSchema("Yield", "g", shape.yield_g),
+			time_s: createDecimalInputSchema("Time", "s", shape.time_s),
+			grind: shape.grind,
+			temperature: createDecimalInputSchema("Temperature", temperatureUnit, temperatureSchema.nullable()),
+			notes: createOptionalTextInputSchema(shape.notes.unwrap()),
+		})
+		.superRefine(({ descriptors, descriptorText }, context) => {
+			const message = findDescriptorsError(appendDescriptors(descriptors, descriptorText));
+			if (message) context.addIssue({ code: "custom", path: ["descriptorText"], message });
+		})
+		.transform((values) => ({
+			bag_id: values.bag_id,
+			setup_id: values.setup_id,
+			equipment_ids: values.equipment_ids,
+			dose_g: values.dose_g,
+			yield_g: values.yield_g,
+			time_s: values.time_s,
+			grind: values.grind,
+			temp_c: resolveCelsius(values.temperature, values.prefilledCelsius, temperatureUnit),
+			extraction: values.extraction,
+			strength: values.strength,
+			descriptors: appendDescriptors(values.descriptors, values.descriptorText),
+			rating: values.rating,
+			notes: values.notes,
+			pulled_at: values.pulled_at ?? values.interruptedAt,
+		}));
+}

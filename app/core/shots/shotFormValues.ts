@@ -1,0 +1,133 @@
+import { z } from "zod";
+
+import type { Setup } from "@/app/core/equipment/equipment.gateway";
+import { formatDecimal } from "@/contract/decimal";
+import { listSetupEquipmentIds } from "@/contract/setup";
+import type { Recipe } from "@/contract/shot";
+import { convertFromCelsius, type TemperatureUnit } from "@/contract/temperature";
+
+import type { Shot } from "./shots.gateway";
+
+export const RECIPE_INPUT_NAMES = [
+	"setup_id",
+	"dose_g",
+	"yield_g",
+	"time_s",
+	"grind",
+	"temperature",
+] as const;
+export type RecipeInputName = (typeof RECIPE_INPUT_NAMES)[number];
+
+/** The whole state of the shot form, valid or not. */
+export const shotFormValuesSchema = z.object({
+	bag_id: z.string().nullable(),
+	setup_id: z.string().nullable(),
+	equipment_ids: z.array(z.string()),
+	dose_g: z.string(),
+	yield_g: z.string(),
+	time_s: z.string(),
+	grind: z.string(),
+	temperature: z.string(),
+	/** The exact value behind a pre-filled `temperature`, which is rounded for display. */
+	prefilledCelsius: z.number().nullable(),
+	/** The inputs that the user has set, which a change of bag leaves alone. */
+	touchedInputs: z.array(z.enum(RECIPE_INPUT_NAMES)),
+	/** The origin of the pre-filled recipe, such as "from your last shot". */
+	recipeSource: z.string().nullable(),
+	timerStartedAtMs: z.number().nullable(),
+	extraction: z.number().nullable(),
+	strength: z.number().nullable(),
+	descriptors: z.array(z.string()),
+	/** Typed, but not yet added to `descriptors`. */
+	descriptorText: z.string(),
+	rating: z.number().nullable(),
+	notes: z.string(),
+	draftPhotoFileName: z.string().nullable(),
+	isSavedPhotoRemoved: z.boolean(),
+	isPickingPhoto: z.boolean(),
+	/** Null for a new shot until the user sets it. */
+	pulled_at: z.string().nullable(),
+	/** When a restored new shot was interrupted. It replaces the time of saving as the default `pulled_at`. */
+	interruptedAt: z.string().nullable(),
+});
+
+export type ShotFormValues = z.infer<typeof shotFormValuesSchema>;
+
+export const BLANK_SHOT_VALUES: ShotFormValues = {
+	bag_id: null,
+	setup_id: null,
+	equipment_ids: [],
+	dose_g: "",
+	yield_g: "",
+	time_s: "",
+	grind: "",
+	temperature: "",
+	prefilledCelsius: null,
+	touchedInputs: [],
+	recipeSource: null,
+	timerStartedAtMs: null,
+	extraction: null,
+	strength: null,
+	descriptors: [],
+	descriptorText: "",
+	rating: null,
+	notes: "",
+	draftPhotoFileName: null,
+	isSavedPhotoRemoved: false,
+	isPickingPhoto: false,
+	pulled_at: null,
+	interruptedAt: null,
+};
+
+/** Copies the setup's current equipment. A retired or deleted setup gives no setup. */
+export function buildSetupValues(setupId: string | null, setups: readonly Setup[]) {
+	const setup = setups.find(({ id, retired_at }) => id === setupId && retired_at === null);
+	return { setup_id: setup?.id ?? null, equipment_ids: setup ? listSetupEquipmentIds(setup) : [] };
+}
+
+/** The text inputs for `recipe`, all blank when it is null. */
+export function buildRecipeValues(recipe: Recipe | null, temperatureUnit: TemperatureUnit) {
+	const celsius = recipe?.temp_c ?? null;
+	return {
+		dose_g: recipe ? formatDecimal(recipe.dose_g) : "",
+		yield_g: recipe ? formatDecimal(recipe.yield_g) : "",
+		time_s: recipe ? formatDecimal(recipe.time_s) : "",
+		grind: recipe?.grind ?? "",
+		temperature: celsius === null ? "" : String(convertFromCelsius(celsius, temperatureUnit)),
+		prefilledCelsius: celsius,
+	};
+}
+
+export function buildShotEditValues(shot: Shot, temperatureUnit: TemperatureUnit): ShotFormValues {
+	return {
+		...BLANK_SHOT_VALUES,
+		...buildRecipeValues(shot, temperatureUnit),
+		bag_id: shot.bag_id,
+		setup_id: shot.setup_id,
+		equipment_ids: shot.equipment_ids,
+		extraction: shot.extraction,
+		strength: shot.strength,
+		descriptors: shot.descriptors,
+		rating: shot.rating,
+		notes: shot.notes ?? "",
+		pulled_at: shot.pulled_at,
+	};
+}
+
+export function addTouchedInputs(
+	values: ShotFormValues,
+	names: readonly RecipeInputName[],
+): RecipeInputName[] {
+	return [...new Set([...values.touchedInputs, ...names])];
+}
+
+export function omitTouchedInputs(
+	prefill: Partial<ShotFormValues>,
+	touchedInputs: readonly RecipeInputName[],
+): Partial<ShotFormValues> {
+	const untouched = { ...prefill };
+	for (const name of touchedInputs) delete untouched[name];
+	if (touchedInputs.includes("setup_id")) delete untouched.equipment_ids;
+	if (touchedInputs.includes("temperature")) delete untouched.prefilledCelsius;
+	return untouched;
+}

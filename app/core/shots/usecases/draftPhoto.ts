@@ -1,0 +1,62 @@
+import { selectJournalScope } from "@/app/core/account/account.selector";
+import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import type { PhotoSource } from "@/app/core/photos/photoCapture.gateway";
+import type { AppThunk } from "@/app/store/types";
+
+/** The clean-up of unreferenced photo files skips names with this prefix. */
+const DRAFT_FILE_PREFIX = "draft-";
+
+export function requestPhotoAccess(source: PhotoSource): AppThunk<Promise<boolean>> {
+	return (_dispatch, _getState, { photoPermission }) => photoPermission.requestAccess(source);
+}
+
+export function openAppSettings(): AppThunk<Promise<void>> {
+	return (_dispatch, _getState, { systemSettings }) => systemSettings.openAppSettings();
+}
+
+function importDraftPhoto(temporaryUri: string): AppThunk<Promise<string>> {
+	return async (_dispatch, getState, { photoFiles, ids }) => {
+		const fileName = `${DRAFT_FILE_PREFIX}${ids.createId()}.jpg`;
+		await photoFiles.importFile(selectJournalScope(getState()).accountId, fileName, temporaryUri);
+		return fileName;
+	};
+}
+
+/** Resolves to the name of the draft's file, or to null when the user cancels. */
+export function pickDraftPhoto(source: PhotoSource): AppThunk<Promise<string | null>> {
+	return async (dispatch, _getState, { photoPicker }) => {
+		const temporaryUri = await photoPicker.pickPhoto(source);
+		return temporaryUri === null ? null : dispatch(importDraftPhoto(temporaryUri));
+	};
+}
+
+/** Like `pickDraftPhoto`, for a picker that finished after the system had killed the app. */
+export function recoverDraftPhoto(): AppThunk<Promise<string | null>> {
+	return async (dispatch, _getState, { photoPicker }) => {
+		const temporaryUri = await photoPicker.recoverInterruptedPhoto();
+		return temporaryUri === null ? null : dispatch(importDraftPhoto(temporaryUri));
+	};
+}
+
+/** Resolves to the name of a permanent copy. The draft keeps its file, in case the save then fails. */
+export function copyDraftPhoto(draftFileName: string): AppThunk<Promise<string>> {
+	return async (_dispatch, getState, { photoFiles, ids }) => {
+		const { accountId } = selectJournalScope(getState());
+		const draftUri = await photoFiles.resolveUri(accountId, draftFileName);
+		if (draftUri === null) {
+			throw new RuleViolationError("The photo is no longer on this device. Remove it or add it again.");
+		}
+		const fileName = `${ids.createId()}.jpg`;
+		await photoFiles.importFile(accountId, fileName, draftUri);
+		return fileName;
+	};
+}
+
+export function deleteDraftPhoto(draftFileName: string | null): AppThunk<Promise<void>> {
+	return async (_dispatch, getState, { photoFiles }) => {
+		if (draftFileName === null) return;
+		const { accountId } = selectJournalScope(getState());
+		// A leftover file only takes up space, so the action that released it still succeeds.
+		await photoFiles.deleteFile(accountId, draftFileName).catch(() => undefined);
+	};
+}

@@ -1,0 +1,105 @@
+import { selectJournalScope } from "@/app/core/account/account.selector";
+import { readTemperatureUnit } from "@/app/core/preferences/temperatureUnit";
+import type { AppThunk } from "@/app/store/types";
+import type { Recipe } from "@/contract/shot";
+import type { TemperatureUnit } from "@/contract/temperature";
+
+import { readShotDraft, readShotDrafts, type ShotDraft } from "../shotDraft";
+import { BLANK_SHOT_VALUES, buildShotEditValues, type ShotFormValues } from "../shotFormValues";
+import { deleteDraftPhoto, recoverDraftPhoto } from "./draftPhoto";
+import { loadBagChanges, loadRecipeChanges } from "./prefillShotForm";
+import { storeShotDraft } from "./storeShotDraft";
+
+export interface ShotFormRequest {
+	/** The shot to edit. Without it, the form creates a shot. */
+	shotId?: string;
+	/** Resumes the draft of this new shot. */
+	draftShotId?: string;
+	bagId?: string;
+	/** Replaces the pre-fill from the bag's latest shot. */
+	recipe?: Recipe;
+	/** Names the origin of `recipe` in the form's heading, such as "from your best shot". */
+	recipeSource?: string;
+}
+
+export interface OpenedShotForm {
+	draft: ShotDraft;
+	isRestored: boolean;
+}
+
+function findStoredDraft(request: ShotFormRequest): AppThunk<Promise<ShotDraft | null>> {
+	return async (_dispatch, getState, gateways) => {
+		const scope = selectJournalScope(getState());
+		const shotId = request.shotId ?? request.draftShotId;
+		if (shotId) return readShotDraft(gateways, scope, shotId);
+		// The user asked for a particular shot. Any other draft stays stored.
+		if (request.bagId || request.recipe) return null;
+		return (await readShotDrafts(gateways, scope)).find((draft) => draft.isNewShot) ?? null;
+	};
+}
+
+function restoreDraft(storedDraft: ShotDraft): AppThunk<Promise<ShotDraft>> {
+	return async (dispatch) => {
+		const values = { ...storedDraft.values, isPickingPhoto: false };
+		if (storedDraft.isNewShot) values.interruptedAt ??= storedDraft.updatedAt;
+		const draft = { ...storedDraft, values };
+		if (!storedDraft.values.isPickingPhoto) return draft;
+
+		// The draft must open even when the interrupted photo cannot be read.
+		const recoveredFileName = await dispatch(recoverDraftPhoto()).catch(() => null);
+		if (recoveredFileName === null) return draft;
+		const draftWithPhoto = { ...draft, values: { ...values, draftPhotoFileName: recoveredFileName } };
+		await dispatch(storeShotDraft(draftWithPhoto));
+		await dispatch(deleteDraftPhoto(values.draftPhotoFileName));
+		return draftWithPhoto;
+	};
+}
+
+/** Resolves to null when the requested bag is completed or deleted, so that the user chooses another. */
+function findInitialBagId({ bagId, recipe }: ShotFormRequest): AppThunk<Promise<string | null>> {
+	return async (_dispatch, getState, { shots, bags }) => {
+		const scope = selectJournalScope(getState());
+		if (!bagId) return recipe ? null : shots.findDefaultBagId(scope);
+		const bag = await bags.findBag(scope, bagId);
+		return bag && bag.status !== "completed" ? bag.id : null;
+	};
+}
+
+function loadInitialValues(
+	request: ShotFormRequest,
+	temperatureUnit: TemperatureUnit,
+): AppThunk<Promise<ShotFormValues | null>> {
+	return async (dispatch, getState, { shots }) => {
+		const { shotId, recipe, recipeSource = null } = request;
+		if (shotId) {
+			const shot = await shots.findShot(selectJournalScope(getState()), shotId);
+			return shot && buildShotEditValues(shot, temperatureUnit);
+		}
+		const bagId = await dispatch(findInitialBagId(request));
+		const values = { ...BLANK_SHOT_VALUES, bag_id: bagId };
+		const formState = { values, temperatureUnit };
+		if (recipe) return { ...values, ...(await dispatch(loadRecipeChanges(recipe, recipeSource, formState))) };
+		return bagId ? { ...values, ...(await dispatch(loadBagChanges(bagId, formState))) } : values;
+	};
+}
+
+/** Resolves to null when the shot to edit no longer exists. */
+export function openShotForm(request: ShotFormRequest): AppThunk<Promise<OpenedShotForm | null>> {
+	return async (dispatch, getState, { keyValues, ids, clock }) => {
+		const storedDraft = await dispatch(findStoredDraft(request));
+		if (storedDraft) return { draft: await dispatch(restoreDraft(storedDraft)), isRestored: true };
+
+		const temperatureUnit = await readTemperatureUnit(keyValues, selectJournalScope(getState()).accountId);
+		const values = await dispatch(loadInitialValues(request, temperatureUnit));
+		if (!values) return null;
+		const draft = {
+			shotId: request.shotId ?? ids.createId(),
+			isNewShot: !request.shotId,
+			temperatureUnit,
+			initialValues: values,
+			values,
+			updatedAt: new Date(clock.getTime()).toISOString(),
+		};
+		return { draft, isRestored: false };
+	};
+}

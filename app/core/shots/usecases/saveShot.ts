@@ -1,0 +1,57 @@
+import { selectJournalScope } from "@/app/core/account/account.selector";
+import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import { pickChangedFields } from "@/app/core/journal/changedFields";
+import type { JournalWriter } from "@/app/core/journal/JournalWriter";
+import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
+import type { AppThunk } from "@/app/store/types";
+
+import { getShotDraftKey, type ShotDraft } from "../shotDraft";
+import { createShotFormSchema } from "../shotFormSchema";
+import type { ShotFormValues } from "../shotFormValues";
+import { copyDraftPhoto, deleteDraftPhoto } from "./draftPhoto";
+
+const DELETED_PARENT_MESSAGES = {
+	bags: "That bag has been deleted. Choose another one.",
+	setups: "That setup has been deleted. Choose another one.",
+};
+
+async function assertNotDeleted(writer: JournalWriter, table: "bags" | "setups", id: string) {
+	const [record] = await writer.transaction.findRecords([{ table, id }]);
+	if (record?.deleted_at) throw new RuleViolationError(DELETED_PARENT_MESSAGES[table]);
+}
+
+/** Writes the shot and its photo and deletes its draft, all in one transaction. `draft.values` must be valid. */
+export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
+	return async (dispatch, getState, { clock }) => {
+		const { shotId, values, initialValues } = draft;
+		const { accountId } = selectJournalScope(getState());
+		const schema = createShotFormSchema(draft.temperatureUnit);
+		const savedAt = new Date(clock.getTime()).toISOString();
+
+		function parseFields(formValues: ShotFormValues) {
+			const fields = schema.parse(formValues);
+			return { ...fields, pulled_at: fields.pulled_at ?? savedAt };
+		}
+
+		const fields = parseFields(values);
+		await dispatch(
+			writeJournal(async (writer) => {
+				await assertNotDeleted(writer, "bags", fields.bag_id);
+				if (fields.setup_id) await assertNotDeleted(writer, "setups", fields.setup_id);
+
+				if (draft.isNewShot) await writer.createRecord("shots", shotId, { ...fields, author_id: accountId });
+				else
+					await writer.updateRecord("shots", shotId, pickChangedFields(parseFields(initialValues), fields));
+
+				if (values.draftPhotoFileName !== null) {
+					// Copied within the transaction, so the clean-up never finds the copy without its row.
+					await writer.setPhoto(shotId, await dispatch(copyDraftPhoto(values.draftPhotoFileName)));
+				} else if (values.isSavedPhotoRemoved) {
+					await writer.setPhoto(shotId, null);
+				}
+				await writer.transaction.deleteValue(getShotDraftKey(shotId));
+			}),
+		);
+		await dispatch(deleteDraftPhoto(values.draftPhotoFileName));
+	};
+}
