@@ -1,3 +1,5 @@
+import { formatCount } from "@/app/adapters/primary/react/format/counts";
+
 export function formatRating(rating: number): string {
-	return rating === 1 ? "1 star" : `${rating} stars`;
+	return formatCount(rating, "star");
 }

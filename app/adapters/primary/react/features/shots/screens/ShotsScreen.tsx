@@ -1,5 +1,76 @@
+import { useState } from "react";
+
+import { SyncBanner } from "@/app/adapters/primary/react/features/sync/components/SyncBanner";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
+import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
+import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
+import { SearchField } from "@/app/adapters/primary/react/ui/SearchField";
 import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
+import type { Shot } from "@/app/core/shots/shots.gateway";
+import { TEXT_LIMITS } from "@/contract/limits";
+
+import { DraftBanner } from "../components/list/DraftBanner";
+import { NoShotsState } from "../components/list/NoShotsState";
+import { ShotFilterChips } from "../components/list/ShotFilterChips";
+import { ShotList } from "../components/list/ShotList";
+import { useShotList } from "../viewModels/useShotList";
 
 export function ShotsScreen() {
-	return <TabScreen title="Shots">{null}</TabScreen>;
+	const navigation = useStackNavigation();
+	const { filter, isFiltered, updateFilter, clearFilter, shotsQuery, loadNextPage } = useShotList();
+	const [isSearchOpen, setIsSearchOpen] = useState(false);
+	const isJournalEmpty = shotsQuery.data?.length === 0 && !isFiltered;
+
+	function toggleSearch() {
+		if (filter.searchQuery) updateFilter({ searchQuery: undefined });
+		setIsSearchOpen(!isSearchOpen);
+	}
+
+	function renderShots(shots: Shot[]) {
+		if (isJournalEmpty) return <NoShotsState />;
+		if (shots.length > 0) return <ShotList shots={shots} filter={filter} onEndReached={loadNextPage} />;
+		return (
+			<EmptyState
+				icon="search"
+				title="No shots match"
+				message="Try another word, bag or setup."
+				action={{ label: "Show all shots", onPress: clearFilter }}
+			/>
+		);
+	}
+
+	const searchButton = (
+		<IconButton
+			icon={isSearchOpen ? "close" : "search"}
+			label={isSearchOpen ? "Close search" : "Search"}
+			onPress={toggleSearch}
+		/>
+	);
+
+	return (
+		<TabScreen
+			title="Shots"
+			isScrollable={false}
+			trailing={!isJournalEmpty && searchButton}
+			floatingAction={{ label: "New shot", onPress: () => navigation.navigate("ShotForm", {}) }}
+		>
+			{isSearchOpen && !isJournalEmpty && (
+				<SearchField
+					autoFocus
+					label="Search shots"
+					placeholder="Bags, descriptors and notes"
+					maxLength={TEXT_LIMITS.name}
+					value={filter.searchQuery ?? ""}
+					onChangeText={(searchQuery) => updateFilter({ searchQuery })}
+				/>
+			)}
+			<SyncBanner />
+			<DraftBanner />
+			{!isJournalEmpty && <ShotFilterChips filter={filter} onChange={updateFilter} />}
+			<QueryState query={shotsQuery} errorTitle="Your shots couldn't be loaded">
+				{renderShots}
+			</QueryState>
+		</TabScreen>
+	);
 }

@@ -1,0 +1,42 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { radii } from "@/app/adapters/primary/react/theme/layout";
+import { Banner } from "@/app/adapters/primary/react/ui/Banner";
+import type { ShotPhoto as Photo } from "@/app/core/shots/shots.gateway";
+
+import { usePhotoDownload } from "../viewModels/usePhotoDownload";
+import { PhotoImage } from "./PhotoImage";
+
+const DEFAULT_ASPECT_RATIO = 4 / 3;
+const MIN_ASPECT_RATIO = 9 / 16;
+
+export function ShotPhoto({ shotId, photo }: { shotId: string; photo: Photo }) {
+	const { isOnline, hasFailed, retryDownload } = usePhotoDownload(shotId, photo);
+	const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
+	const isMissing = photo.fileName === null;
+	return (
+		<>
+			<PhotoImage
+				label="Shot photo"
+				fileName={photo.fileName ?? photo.thumbnailFileName}
+				onAspectRatioChange={isMissing ? undefined : setAspectRatio}
+				style={[styles.photo, { aspectRatio: Math.max(aspectRatio, MIN_ASPECT_RATIO) }]}
+			/>
+			{isMissing && !isOnline && (
+				<Banner icon="cloud-offline-outline" text="The full photo arrives when you're back online." />
+			)}
+			{isMissing && isOnline && hasFailed && (
+				<Banner
+					icon="image-outline"
+					text="The full photo couldn't be downloaded."
+					action={{ label: "Retry", onPress: retryDownload }}
+				/>
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	photo: { borderRadius: radii.card },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from "react-native";
+
+import { formatCompassValues } from "@/app/adapters/primary/react/features/taste/compassText";
+import { CompassPlot } from "@/app/adapters/primary/react/features/taste/components/CompassPlot";
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
+import { Card } from "@/app/adapters/primary/react/ui/Card";
+import { Pill } from "@/app/adapters/primary/react/ui/Pill";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
+import type { Shot } from "@/app/core/shots/shots.gateway";
+import { formatCompassLabel, getCompassPoint } from "@/contract/compass";
+
+export function TasteCard({ shot }: { shot: Shot }) {
+	const point = getCompassPoint(shot);
+	const hasWords = shot.descriptors.length > 0 || Boolean(shot.notes);
+	const titleWithoutPoint = hasWords ? "Taste" : "No taste recorded";
+	return (
+		<Card aria-label="Taste" style={styles.card}>
+			<View style={styles.row}>
+				{point && <CompassPlot size={104} point={point} />}
+				<View style={styles.texts}>
+					<View>
+						<Text variant="subheading" tone={point || hasWords ? "ink" : "soft"}>
+							{point ? formatCompassLabel(point) : titleWithoutPoint}
+						</Text>
+						{point && (
+							<Text variant="caption" tone="faint">
+								{formatCompassValues(point)}
+							</Text>
+						)}
+					</View>
+					{shot.descriptors.length > 0 && (
+						<WrapRow>
+							{shot.descriptors.map((descriptor, index) => (
+								<Pill key={index} label={descriptor} />
+							))}
+						</WrapRow>
+					)}
+				</View>
+			</View>
+			{shot.notes ? (
+				<Text tone="soft" selectable>
+					{shot.notes}
+				</Text>
+			) : null}
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	card: { gap: spacing.gap },
+	row: { flexDirection: "row", alignItems: "center", gap: spacing.card },
+	texts: { flex: 1, gap: spacing.sm },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet } from "react-native";
+
+import { Chip } from "@/app/adapters/primary/react/ui/Chip";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
+import { parseGrindNumber, stepGrind } from "@/app/core/shots/grindSettings";
+
+import { useRecentGrinds } from "../../viewModels/useRecentGrinds";
+import { useRecipeInput } from "../../viewModels/useRecipeInput";
+import type { ShotEditor } from "../../viewModels/useShotEditor";
+import { Stepper } from "./Stepper";
+
+export function GrindInput({ editor }: { editor: ShotEditor }) {
+	const { text, error, setText } = useRecipeInput(editor, "grind");
+	const recentGrinds = useRecentGrinds(editor);
+	const isNumeric = parseGrindNumber(text) !== null;
+	return (
+		<>
+			<Stepper
+				label="Grind"
+				text={text}
+				error={error}
+				onChangeText={setText}
+				onStep={isNumeric ? (direction) => setText(stepGrind(text, direction, recentGrinds)) : undefined}
+			/>
+			{recentGrinds.length > 0 && (
+				<WrapRow variant="chips">
+					<Text variant="caption" tone="faint" style={styles.caption}>
+						Recent
+					</Text>
+					{recentGrinds.map((grind) => (
+						<Chip
+							key={grind}
+							variant="action"
+							label={grind}
+							aria-label={`Recent setting ${grind}`}
+							isSelected={grind === text}
+							onPress={() => setText(grind)}
+						/>
+					))}
+				</WrapRow>
+			)}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	caption: { flexGrow: 1 },
+});

@@ -1,0 +1,39 @@
+import { memo } from "react";
+
+import { Banner } from "@/app/adapters/primary/react/ui/Banner";
+import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
+import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
+
+import { useEditedShot } from "../../viewModels/useEditedShot";
+import type { ShotEditor } from "../../viewModels/useShotEditor";
+import { BagAndSetupSection } from "./BagAndSetupSection";
+import { CompassInput } from "./CompassInput";
+import { DescriptorInput } from "./DescriptorInput";
+import { PhotoInput } from "./PhotoInput";
+import { PulledAtInput } from "./PulledAtInput";
+import { RatingInput } from "./RatingInput";
+import { RecipeSection } from "./RecipeSection";
+
+export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor: ShotEditor }) {
+	return (
+		<>
+			<DeletedShotBanner editor={editor} />
+			<BagAndSetupSection editor={editor} />
+			<RecipeSection editor={editor} />
+			<SectionHeading title="Taste" />
+			<CompassInput editor={editor} />
+			<DescriptorInput editor={editor} />
+			<RatingInput editor={editor} />
+			<FormTextField control={editor.form.control} name="notes" label="Notes" multiline />
+			<PhotoInput editor={editor} />
+			<PulledAtInput editor={editor} />
+		</>
+	);
+});
+
+function DeletedShotBanner({ editor }: { editor: ShotEditor }) {
+	if (useEditedShot(editor) !== null) return null;
+	return (
+		<Banner icon="trash-outline" text="This shot was deleted on another device. Saving brings it back." />
+	);
+}

@@ -1,0 +1,62 @@
+import { impactAsync } from "expo-haptics";
+import { useWatch } from "react-hook-form";
+import { StyleSheet } from "react-native";
+
+import { colors } from "@/app/adapters/primary/react/theme/colors";
+import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
+import { Icon } from "@/app/adapters/primary/react/ui/Icon";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { Touchable } from "@/app/adapters/primary/react/ui/Touchable";
+
+import { useRunningTimer } from "../../viewModels/useRunningTimer";
+import type { ShotEditor } from "../../viewModels/useShotEditor";
+
+/** One control for both states, so a screen reader's focus is already on Stop. */
+export function ShotTimer({ editor }: { editor: ShotEditor }) {
+	const startedAtMs = useWatch({ control: editor.form.control, name: "timerStartedAtMs" });
+	const isRunning = startedAtMs !== null;
+	const label = isRunning ? "Stop timer" : "Start timer";
+
+	function toggleTimer() {
+		void impactAsync();
+		if (isRunning) editor.stopTimer();
+		else editor.startTimer();
+	}
+
+	return (
+		<Touchable aria-label={label} onPress={toggleTimer} style={[styles.button, isRunning && styles.running]}>
+			<Icon name={isRunning ? "stop-circle" : "stopwatch-outline"} tone="crema" />
+			<Text variant="button" style={styles.label}>
+				{label}
+			</Text>
+			{isRunning && <ElapsedTime startedAtMs={startedAtMs} />}
+		</Touchable>
+	);
+}
+
+function ElapsedTime({ startedAtMs }: { startedAtMs: number }) {
+	const elapsedSeconds = useRunningTimer(startedAtMs);
+	return (
+		<Text variant="figure" tone="crema" align="right" style={styles.elapsedTime}>
+			{elapsedSeconds.toFixed(1)} s
+		</Text>
+	);
+}
+
+const styles = StyleSheet.create({
+	button: {
+		minHeight: sizes.control,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: spacing.sm,
+		paddingHorizontal: spacing.card,
+		borderRadius: radii.control,
+		borderWidth: 1,
+		borderColor: colors.line,
+		backgroundColor: colors.raised,
+	},
+	running: { borderColor: colors.copper, backgroundColor: colors.selected },
+	label: { flexShrink: 1 },
+	elapsedTime: { flexGrow: 1 },
+});

@@ -1,0 +1,127 @@
+import { useState } from "react";
+import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+
+import { colors } from "@/app/adapters/primary/react/theme/colors";
+import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
+import { typography } from "@/app/adapters/primary/react/theme/typography";
+import { FieldError } from "@/app/adapters/primary/react/ui/FieldError";
+import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+
+const MAX_FONT_SCALE = 1.2;
+/** The width of a tabular digit in `typography.figure`. */
+const DIGIT_WIDTH = 17;
+const FIELD_WIDTH = 100;
+
+interface StepperProps {
+	label: string;
+	text: string;
+	/** Without a unit, the field takes free text. */
+	unit?: string;
+	error: string | undefined;
+	onChangeText: (text: string) => void;
+	/** Without it, the − and + buttons are hidden. */
+	onStep?: (direction: 1 | -1) => void;
+}
+
+/** A figure between − and + that is also a text field. */
+export function Stepper({ label, text, unit, error, onChangeText, onStep }: StepperProps) {
+	const [isFocused, setIsFocused] = useState(false);
+	const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+	const name = label.toLowerCase();
+	// A number is as wide as its digits, so that the unit sits beside it.
+	const inputStyle = unit
+		? [styles.number, { width: text.length * DIGIT_WIDTH * fontScale }]
+		: styles.freeText;
+
+	return (
+		<View style={styles.container}>
+			<View style={styles.row}>
+				<Text variant="label" style={styles.label}>
+					{label}
+				</Text>
+				<View style={styles.controls}>
+					{onStep && <IconButton icon="remove" label={`Decrease ${name}`} onPress={() => onStep(-1)} />}
+					<View
+						style={[
+							styles.field,
+							(text === "" || !onStep) && styles.outlined,
+							isFocused && styles.focused,
+							error !== undefined && styles.invalid,
+						]}
+					>
+						<TextInput
+							aria-label={label}
+							accessibilityHint={error}
+							value={text}
+							onChangeText={onChangeText}
+							onFocus={() => setIsFocused(true)}
+							onBlur={() => setIsFocused(false)}
+							inputMode={unit ? "decimal" : "text"}
+							enterKeyHint="done"
+							autoCapitalize="none"
+							autoCorrect={false}
+							selectTextOnFocus
+							keyboardAppearance="dark"
+							selectionColor={colors.copper}
+							maxFontSizeMultiplier={MAX_FONT_SCALE}
+							style={[styles.input, inputStyle, !onStep && styles.longText]}
+						/>
+						{unit && (
+							<Text
+								variant="detailStrong"
+								tone="faint"
+								maxFontSizeMultiplier={MAX_FONT_SCALE}
+								style={styles.unit}
+							>
+								{unit}
+							</Text>
+						)}
+					</View>
+					{onStep && <IconButton icon="add" label={`Increase ${name}`} onPress={() => onStep(1)} />}
+				</View>
+			</View>
+			<FieldError message={error} />
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	container: { gap: spacing.xs },
+	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
+	label: { flexGrow: 1 },
+	controls: {
+		width: FIELD_WIDTH + 2 * (sizes.touchTarget + spacing.xs),
+		flexDirection: "row",
+		gap: spacing.xs,
+	},
+	field: {
+		flex: 1,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		marginVertical: -1,
+		borderRadius: radii.control,
+		borderWidth: 1,
+		borderColor: colors.card,
+	},
+	outlined: { borderColor: colors.fieldEdge },
+	focused: { borderColor: colors.crema },
+	invalid: { borderColor: colors.danger },
+	input: {
+		minWidth: sizes.touchTarget,
+		height: sizes.touchTarget,
+		padding: 0,
+		fontFamily: typography.figure.fontFamily,
+		fontSize: typography.figure.fontSize,
+		fontVariant: typography.figure.fontVariant,
+		color: colors.ink,
+		// The enclosing view draws the focus indicator.
+		outlineStyle: "solid",
+		outlineWidth: 0,
+	},
+	number: { flexShrink: 1, textAlign: "right" },
+	freeText: { flex: 1, textAlign: "center" },
+	longText: { fontSize: typography.heading.fontSize, paddingHorizontal: spacing.sm },
+	unit: { marginTop: 9, marginLeft: 2, marginRight: spacing.sm },
+});

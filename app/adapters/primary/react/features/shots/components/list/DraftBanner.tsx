@@ -1,0 +1,23 @@
+import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
+import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { Banner } from "@/app/adapters/primary/react/ui/Banner";
+
+import { useLatestShotDraft } from "../../viewModels/useShotList";
+
+export function DraftBanner() {
+	const navigation = useStackNavigation();
+	const today = useToday();
+	const draft = useLatestShotDraft();
+	if (!draft) return null;
+
+	const { shotId, isNewShot, updatedAt } = draft;
+	const resumeDraft = () => navigation.navigate("ShotForm", isNewShot ? { draftShotId: shotId } : { shotId });
+	return (
+		<Banner
+			icon="create-outline"
+			text={`Unfinished ${isNewShot ? "shot" : "edit"} · ${formatDayAndTime(updatedAt, today)}`}
+			action={{ label: "Resume", onPress: resumeDraft }}
+		/>
+	);
+}

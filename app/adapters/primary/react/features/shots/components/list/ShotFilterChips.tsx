@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { BagPickerSheet } from "@/app/adapters/primary/react/features/bags/components/BagPickerSheet";
+import { SetupPickerSheet } from "@/app/adapters/primary/react/features/equipment/components/SetupPickerSheet";
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
+import { Chip } from "@/app/adapters/primary/react/ui/Chip";
+import type { ShotFilter } from "@/app/core/shots/shots.gateway";
+
+import { useFilterLabels } from "../../viewModels/useShotList";
+
+interface ShotFilterChipsProps {
+	filter: ShotFilter;
+	onChange: (changes: ShotFilter) => void;
+}
+
+export function ShotFilterChips({ filter, onChange }: ShotFilterChipsProps) {
+	const { bagLabel, setupLabel } = useFilterLabels(filter);
+	const [openPicker, setOpenPicker] = useState<"bag" | "setup" | null>(null);
+	const closePicker = () => setOpenPicker(null);
+	return (
+		<View style={styles.row}>
+			<Chip
+				variant="dropdown"
+				label={bagLabel}
+				aria-label={`Filter by bag: ${bagLabel}`}
+				isSelected={filter.bagId !== undefined}
+				onPress={() => setOpenPicker("bag")}
+			/>
+			<Chip
+				variant="dropdown"
+				label={setupLabel}
+				aria-label={`Filter by setup: ${setupLabel}`}
+				isSelected={filter.setupId !== undefined}
+				onPress={() => setOpenPicker("setup")}
+			/>
+			<BagPickerSheet
+				purpose="filter"
+				isOpen={openPicker === "bag"}
+				onClose={closePicker}
+				selectedId={filter.bagId}
+				onSelect={(bagId) => onChange({ bagId: bagId ?? undefined })}
+			/>
+			<SetupPickerSheet
+				purpose="filter"
+				isOpen={openPicker === "setup"}
+				onClose={closePicker}
+				selectedId={filter.setupId}
+				onSelect={(setupId) => onChange({ setupId: setupId ?? undefined })}
+			/>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", gap: spacing.sm, marginVertical: -spacing.xs },
+});

@@ -1,0 +1,85 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { memo, useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
+import {
+	formatClockTime,
+	formatDayHeading,
+	getCalendarDate,
+} from "@/app/adapters/primary/react/format/dates";
+import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
+import { sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
+import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
+import type { Shot, ShotFilter } from "@/app/core/shots/shots.gateway";
+
+import { getBagName } from "../../getBagName";
+import { ShotRow } from "../ShotRow";
+
+interface ShotListProps {
+	shots: Shot[];
+	/** A change scrolls the list to its top. */
+	filter: ShotFilter;
+	onEndReached: () => void;
+}
+
+/** Returns null unless `shot` is the first row of its local day. */
+function getDayHeading(shot: Shot, previousShot: Shot | undefined, today: string): string | null {
+	const date = getCalendarDate(shot.pulled_at);
+	return previousShot && getCalendarDate(previousShot.pulled_at) === date
+		? null
+		: formatDayHeading(date, today);
+}
+
+export function ShotList({ shots, filter, onEndReached }: ShotListProps) {
+	const today = useToday();
+	const listRef = useRef<FlashListRef<Shot>>(null);
+	useScrollToTop(listRef);
+	useEffect(() => listRef.current?.scrollToTop(), [filter]);
+
+	return (
+		<FlashList
+			ref={listRef}
+			testID="shot-list"
+			data={shots}
+			keyExtractor={(shot) => shot.id}
+			renderItem={({ item, index }) => (
+				<ShotListItem shot={item} dayHeading={getDayHeading(item, shots[index - 1], today)} />
+			)}
+			onEndReached={onEndReached}
+			onEndReachedThreshold={2}
+			// The default would insert a new shot above the visible area.
+			maintainVisibleContentPosition={{ disabled: true }}
+			keyboardDismissMode="on-drag"
+			keyboardShouldPersistTaps="handled"
+			showsVerticalScrollIndicator={false}
+			contentContainerStyle={styles.content}
+		/>
+	);
+}
+
+interface ShotListItemProps {
+	shot: Shot;
+	dayHeading: string | null;
+}
+
+const ShotListItem = memo(function ShotListItem({ shot, dayHeading }: ShotListItemProps) {
+	const authorLabel = useAuthorLabel(shot.author_id);
+	const caption = `${formatClockTime(shot.pulled_at)} · grind ${shot.grind}`;
+	return (
+		<View style={styles.item}>
+			{dayHeading && <SectionHeading title={dayHeading} />}
+			<ShotRow
+				shot={shot}
+				title={getBagName(shot)}
+				caption={authorLabel ? `${caption} · by ${authorLabel}` : caption}
+			/>
+		</View>
+	);
+});
+
+const styles = StyleSheet.create({
+	content: { paddingBottom: sizes.floatingButtonClearance },
+	item: { gap: spacing.gap, paddingBottom: spacing.gap },
+});

@@ -1,0 +1,18 @@
+import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
+import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
+import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
+
+import { ShotForm } from "../components/form/ShotForm";
+import { MissingShotState } from "../components/MissingShotState";
+import { useOpenedShotForm } from "../viewModels/useOpenedShotForm";
+
+export function ShotFormScreen({ route: { params } }: ScreenProps<"ShotForm">) {
+	const query = useOpenedShotForm(params);
+	const title = params.shotId ? "Edit shot" : "New shot";
+	if (query.data) return <ShotForm {...query.data} title={title} params={params} onReopen={query.refetch} />;
+	return (
+		<StackScreen title={title} leading="close">
+			<QueryState query={query}>{() => <MissingShotState />}</QueryState>
+		</StackScreen>
+	);
+}

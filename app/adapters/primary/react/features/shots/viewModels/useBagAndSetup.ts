@@ -1,0 +1,20 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
+
+import { useInventory } from "@/app/adapters/primary/react/features/equipment/viewModels/useInventory";
+import { bagQueries } from "@/app/core/bags/bags.queries";
+import { findEquipmentByIds } from "@/app/core/equipment/equipmentLists";
+import type { ShotFormValues } from "@/app/core/shots/shotFormValues";
+
+type ShotLinks = Pick<ShotFormValues, "bag_id" | "setup_id" | "equipment_ids">;
+
+/** Resolves a shot's links. `bag` and `setup` are undefined while they load, and null when there is none. */
+export function useBagAndSetup({ bag_id, setup_id, equipment_ids }: ShotLinks) {
+	const { currentData: bag } = bagQueries.useFindBagQuery(bag_id ?? skipToken);
+	const { data: inventory } = useInventory();
+	return {
+		bag: bag_id === null ? null : bag,
+		setup:
+			setup_id === null ? null : inventory && (inventory.setups.find(({ id }) => id === setup_id) ?? null),
+		equipment: findEquipmentByIds(equipment_ids, inventory?.equipment ?? []),
+	};
+}

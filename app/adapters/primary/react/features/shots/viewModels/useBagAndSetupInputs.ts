@@ -1,0 +1,45 @@
+import { parseISO } from "date-fns/parseISO";
+import { useFormState, useWatch } from "react-hook-form";
+
+import { formatGrams } from "@/app/adapters/primary/react/features/bags/bagText";
+import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
+import type { Bag } from "@/app/core/bags/bags.gateway";
+import { formatEquipmentName } from "@/contract/equipment";
+import { computeRoastAge } from "@/contract/roastAge";
+
+import { useBagAndSetup } from "./useBagAndSetup";
+import type { ShotEditor } from "./useShotEditor";
+
+const LOADING_TITLE = "…";
+
+function describeBag(bag: Bag, pulledOn: Date): string {
+	const roastAge = computeRoastAge(bag, pulledOn);
+	return [
+		bag.status === "completed" ? "Completed" : `${formatGrams(bag.remainingGrams)} left`,
+		roastAge && `day ${roastAge.daysSinceRoast}`,
+		bag.status === "unopened" && "opens when you save",
+	]
+		.filter(Boolean)
+		.join(" · ");
+}
+
+export function useBagAndSetupInputs({ form: { control } }: ShotEditor) {
+	const today = useToday();
+	const [bag_id, setup_id, equipment_ids, pulledAt] = useWatch({
+		control,
+		name: ["bag_id", "setup_id", "equipment_ids", "pulled_at"],
+	});
+	const { errors } = useFormState({ control, name: "bag_id" });
+	const { bag, setup, equipment } = useBagAndSetup({ bag_id, setup_id, equipment_ids });
+	const missingSetupTitle = setup_id === null ? "No setup" : "Deleted setup";
+
+	return {
+		bagId: bag_id,
+		bagTitle: bag === null ? "Choose a bag" : (bag?.name ?? LOADING_TITLE),
+		bagSubtitle: bag ? describeBag(bag, parseISO(pulledAt ?? today)) : "The coffee in this shot",
+		bagError: errors.bag_id?.message,
+		setupId: setup_id,
+		setupTitle: setup === null ? missingSetupTitle : (setup?.name ?? LOADING_TITLE),
+		setupSubtitle: equipment.map(formatEquipmentName).join(" · ") || "Grinder, basket and machine",
+	};
+}

@@ -1,0 +1,84 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useMemo } from "react";
+import { useForm } from "react-hook-form";
+
+import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useToast } from "@/app/adapters/primary/react/ui/Toast";
+import { getCurrentTime } from "@/app/core/device/usecases/clock";
+import { computeTimedSeconds } from "@/app/core/shots/measurements";
+import type { ShotDraft } from "@/app/core/shots/shotDraft";
+import { createShotFormSchema } from "@/app/core/shots/shotFormSchema";
+import { addTouchedInputs, type ShotFormValues } from "@/app/core/shots/shotFormValues";
+import {
+	type FormChangesThunk,
+	loadBagChanges,
+	loadRecipeChanges,
+	loadSetupChanges,
+} from "@/app/core/shots/usecases/prefillShotForm";
+import type { Recipe } from "@/contract/shot";
+
+/** The shot form's state and edit actions. Its identity is stable: each input subscribes to its own value. */
+export function useShotEditor(draft: ShotDraft) {
+	const dispatch = useAppDispatch();
+	const { showErrorToast } = useToast();
+	const resolver = useMemo(() => zodResolver(createShotFormSchema(draft.temperatureUnit)), [draft]);
+	const form = useForm({ defaultValues: draft.values, resolver, shouldFocusError: false });
+
+	return useMemo(() => {
+		function getDraft(): ShotDraft {
+			return { ...draft, values: form.getValues() };
+		}
+
+		/** Re-renders every input, so a keystroke goes through its input's own controller instead. */
+		function updateValues(changes: Partial<ShotFormValues>) {
+			form.setValues(changes);
+			if (form.formState.submitCount > 0) void form.trigger();
+		}
+
+		function loadChanges(changesThunk: FormChangesThunk): Promise<void> {
+			return dispatch(changesThunk).then(updateValues, () =>
+				showErrorToast("That couldn't be loaded. Try again."),
+			);
+		}
+
+		return {
+			form,
+			shotId: draft.shotId,
+			isNewShot: draft.isNewShot,
+			temperatureUnit: draft.temperatureUnit,
+			getDraft,
+			updateValues,
+
+			/** Replaces the setup and every recipe input. `recipeSource` completes the heading "Recipe · …". */
+			applyRecipe(recipe: Recipe, recipeSource: string) {
+				return loadChanges(loadRecipeChanges(recipe, recipeSource, getDraft()));
+			},
+
+			async selectBag(bagId: string) {
+				if (draft.isNewShot) await loadChanges(loadBagChanges(bagId, getDraft()));
+				else updateValues({ bag_id: bagId });
+			},
+
+			selectSetup(setupId: string | null) {
+				return loadChanges(loadSetupChanges(setupId, getDraft()));
+			},
+
+			startTimer() {
+				// A shot that is timed now is pulled now, even in a restored draft.
+				updateValues({ timerStartedAtMs: dispatch(getCurrentTime()), interruptedAt: null });
+			},
+
+			stopTimer() {
+				const values = form.getValues();
+				if (values.timerStartedAtMs === null) return;
+				updateValues({
+					time_s: String(computeTimedSeconds(values.timerStartedAtMs, dispatch(getCurrentTime()))),
+					touchedInputs: addTouchedInputs(values, ["time_s"]),
+					timerStartedAtMs: null,
+				});
+			},
+		};
+	}, [dispatch, draft, form, showErrorToast]);
+}
+
+export type ShotEditor = ReturnType<typeof useShotEditor>;

@@ -1,0 +1,92 @@
+import { useEffect, useRef, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
+import type { StackRoutes } from "@/app/adapters/primary/react/navigation/routes";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { useToast } from "@/app/adapters/primary/react/ui/Toast";
+import { useDiscardGuard } from "@/app/adapters/primary/react/ui/useDiscardGuard";
+import { hasUnsavedChanges, type ShotDraft } from "@/app/core/shots/shotDraft";
+import { saveShot } from "@/app/core/shots/usecases/saveShot";
+import {
+	discardShotDraft,
+	refreshShotDrafts,
+	storeShotDraft,
+} from "@/app/core/shots/usecases/storeShotDraft";
+
+import { useShotEditor } from "./useShotEditor";
+
+const SAVE_FAILURE_MESSAGE = "This shot couldn't be saved. What you entered is still here, so try again.";
+
+/** The lifecycle of the shot form: it stores a draft on every change, until the shot is saved or discarded. */
+export function useShotForm(draft: ShotDraft, { createdBagId, createdSetupId }: StackRoutes["ShotForm"]) {
+	const dispatch = useAppDispatch();
+	const navigation = useStackNavigation();
+	const { showErrorToast } = useToast();
+	const editor = useShotEditor(draft);
+	const [isDirty, setIsDirty] = useState(() => hasUnsavedChanges(draft));
+	// A change that arrives after Save or Discard must not store the draft again.
+	const isClosedRef = useRef(false);
+
+	useEffect(() => {
+		function storeDraft() {
+			if (isClosedRef.current) return;
+			const currentDraft = editor.getDraft();
+			setIsDirty(hasUnsavedChanges(currentDraft));
+			// On a storage failure the form still holds its values, and Save reports the failure.
+			dispatch(storeShotDraft(currentDraft)).catch(() => undefined);
+		}
+		const unsubscribe = editor.form.subscribe({ formState: { values: true }, callback: storeDraft });
+		return () => {
+			unsubscribe();
+			dispatch(refreshShotDrafts());
+		};
+	}, [dispatch, editor]);
+
+	useEffect(() => {
+		if (createdBagId) void editor.selectBag(createdBagId);
+	}, [createdBagId, editor]);
+
+	useEffect(() => {
+		if (createdSetupId) void editor.selectSetup(createdSetupId);
+	}, [createdSetupId, editor]);
+
+	async function discardDraft() {
+		isClosedRef.current = true;
+		await dispatch(discardShotDraft(editor.getDraft())).catch(() =>
+			showErrorToast("The unfinished shot couldn't be discarded."),
+		);
+	}
+
+	const guard = useDiscardGuard(isDirty, { onDiscard: discardDraft });
+
+	async function saveValidShot() {
+		isClosedRef.current = true;
+		try {
+			await dispatch(saveShot(editor.getDraft()));
+		} catch (error) {
+			isClosedRef.current = false;
+			throw error;
+		}
+		Keyboard.dismiss();
+		guard.allowLeave();
+		navigation.popTo("ShotDetail", { shotId: draft.shotId });
+	}
+
+	const save = useAsyncAction(async () => {
+		if (isClosedRef.current) return;
+		editor.stopTimer();
+		await editor.form.handleSubmit(saveValidShot)();
+	}, SAVE_FAILURE_MESSAGE);
+
+	return {
+		editor,
+		submitCount: editor.form.formState.submitCount,
+		submitForm: save.runAction,
+		isSaving: save.isRunning,
+		saveErrorMessage: save.errorMessage,
+		discardDraft,
+		discardSheetProps: guard.sheetProps,
+	};
+}

@@ -1,0 +1,50 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
+import { useState } from "react";
+
+import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
+import { bagQueries } from "@/app/core/bags/bags.queries";
+import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
+import type { ShotFilter } from "@/app/core/shots/shots.gateway";
+import { shotQueries } from "@/app/core/shots/shots.queries";
+
+export function useShotList() {
+	const [filter, setFilter] = useState<ShotFilter>({});
+	// A blank search shares the cache entry of no search.
+	const searchQuery = filter.searchQuery?.trim() || undefined;
+	const query = shotQueries.useListShotsInfiniteQuery({ ...filter, searchQuery });
+	const { items, loadNextPage } = usePagedItems(query);
+	// The rows of the previous filter stay while the next ones load. Its empty state would be wrong.
+	const isPreviousResultUsable = !query.error && items?.length !== 0;
+
+	return {
+		filter,
+		isFiltered: Boolean(filter.bagId ?? filter.setupId ?? searchQuery),
+		updateFilter: (changes: ShotFilter) => setFilter((current) => ({ ...current, ...changes })),
+		clearFilter: () => setFilter({}),
+		shotsQuery: {
+			data: query.currentData || isPreviousResultUsable ? items : undefined,
+			error: query.error,
+			refetch: query.refetch,
+		},
+		loadNextPage,
+	};
+}
+
+export function useFilterLabels({ bagId, setupId }: ShotFilter) {
+	const { currentData: bag } = bagQueries.useFindBagQuery(bagId ?? skipToken);
+	const { data: setups } = equipmentQueries.useListSetupsQuery(setupId ? undefined : skipToken);
+	return {
+		bagLabel: bagId ? (bag?.name ?? "One bag") : "All bags",
+		setupLabel: setupId ? (setups?.find(({ id }) => id === setupId)?.name ?? "One setup") : "All setups",
+	};
+}
+
+/** True once it is known that there is no open or unopened bag. */
+export function useIsBagNeeded(): boolean {
+	const { data: counts } = bagQueries.useCountBagsByStatusQuery();
+	return counts !== undefined && counts.open + counts.unopened === 0;
+}
+
+export function useLatestShotDraft() {
+	return shotQueries.useListShotDraftsQuery().data?.[0];
+}

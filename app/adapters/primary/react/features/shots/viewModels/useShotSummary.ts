@@ -1,0 +1,29 @@
+import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
+import type { Shot } from "@/app/core/shots/shots.gateway";
+import { computeRoastAge, type RoastAge } from "@/contract/roastAge";
+import { formatTemperature } from "@/contract/temperature";
+
+import { useBagAndSetup } from "./useBagAndSetup";
+import { useTemperatureUnit } from "./useTemperatureUnit";
+
+function formatRoastDay({ daysSinceRoast, unfrozenDays }: RoastAge): string {
+	const roastDay = `day ${daysSinceRoast} off roast`;
+	return unfrozenDays === daysSinceRoast ? roastDay : `${roastDay} (${unfrozenDays} unfrozen)`;
+}
+
+export function useShotSummary(shot: Shot) {
+	const { bag, setup } = useBagAndSetup(shot);
+	const temperatureUnit = useTemperatureUnit();
+	const authorLabel = useAuthorLabel(shot.author_id);
+	const roastAge = bag && computeRoastAge(bag, new Date(shot.pulled_at));
+	const contextParts = [
+		setup === null ? "No setup" : setup?.name,
+		roastAge && formatRoastDay(roastAge),
+		authorLabel && `pulled by ${authorLabel}`,
+	];
+	return {
+		roaster: bag?.roaster,
+		context: contextParts.filter(Boolean).join(" · "),
+		temperature: shot.temp_c === null ? null : formatTemperature(shot.temp_c, temperatureUnit),
+	};
+}
