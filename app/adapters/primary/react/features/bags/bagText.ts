@@ -1,12 +1,15 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
-import { isSameYear } from "date-fns/isSameYear";
 import { parseISO } from "date-fns/parseISO";
 
+import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import type { BagStatus, RoastLevel } from "@/contract/bag";
 import { countShotsLeft } from "@/contract/bagStock";
 import { formatDecimal } from "@/contract/decimal";
-import { type BagDates, computeRoastAge } from "@/contract/roastAge";
+import { type BagDates, computeRoastAge, type RoastAge } from "@/contract/roastAge";
+
+const MAX_DAYS_WITHOUT_YEAR = 183;
 
 export const BAG_STATUS_LABELS: Record<BagStatus, string> = {
 	open: "Open",
@@ -22,4 +25,40 @@ export const ROAST_LEVEL_LABELS: Record<RoastLevel, string> = {
 
 export function formatGrams(grams: number): string {
 	return `${formatDecimal(grams, 1)} g`;
+}
+
+/** Returns "26 Dec", or "26 Dec 2024" for a date that is over half a year before `today`. */
+export function formatShortDate(isoDate: string, today: string): string {
+	const date = parseISO(isoDate);
+	const isRecent = differenceInCalendarDays(parseISO(today), date) <= MAX_DAYS_WITHOUT_YEAR;
+	return format(date, isRecent ? "d MMM" : "d MMM yyyy");
+}
+
+function formatUnfrozenSuffix({ daysSinceRoast, unfrozenDays }: RoastAge): string {
+	return unfrozenDays === daysSinceRoast ? "" : ` · ${unfrozenDays} unfrozen`;
+}
+
+/** "Roasted 26 Dec · 12 days ago" */
+export function describeRoastDate(bag: BagDates, today: string): string {
+	if (bag.roast_date === null) return "No roast date";
+	const roastText = `Roasted ${formatShortDate(bag.roast_date, today)}`;
+	const age = computeRoastAge(bag, parseISO(today));
+	if (!age) return roastText;
+	const ageText = age.daysSinceRoast === 0 ? "today" : `${formatCount(age.daysSinceRoast, "day")} ago`;
+	return `${roastText} · ${ageText}${formatUnfrozenSuffix(age)}`;
+}
+
+function describeShotsLeft(bag: Bag, doseGrams: number | undefined): string | null {
+	if (doseGrams === undefined || bag.status === "completed" || bag.remainingGrams === 0) return null;
+	const shotCount = countShotsLeft(bag.remainingGrams, doseGrams);
+	return shotCount === 0 ? "under 1 shot left" : `about ${formatCount(shotCount, "shot")} left`;
+}
+
+/** "12 days off roast · about 9 shots left". `doseGrams` is the dose of the bag's latest shot, if it has one. */
+export function describeAgeAndStock(bag: Bag, today: string, doseGrams: number | undefined): string {
+	const age = computeRoastAge(bag, parseISO(today));
+	const ageText = age
+		? `${formatCount(age.daysSinceRoast, "day")} off roast${formatUnfrozenSuffix(age)}`
+		: describeRoastDate(bag, today);
+	return [ageText, describeShotsLeft(bag, doseGrams)].filter(Boolean).join(" · ");
 }

@@ -1,5 +1,88 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { ScrollView, StyleSheet } from "react-native";
+
+import type { TabRoutes } from "@/app/adapters/primary/react/navigation/routes";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import type { Action } from "@/app/adapters/primary/react/ui/Button";
+import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
+import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
+import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
+import { SearchField } from "@/app/adapters/primary/react/ui/SearchField";
+import { SegmentedControl } from "@/app/adapters/primary/react/ui/SegmentedControl";
 import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
 
-export function BagsScreen() {
-	return <TabScreen title="Bags">{null}</TabScreen>;
+import { BagList } from "../components/BagList";
+import { useBagList } from "../viewModels/useBagList";
+
+const EMPTY_SEGMENT_TEXTS = {
+	open: { title: "No open bags", message: "Add a bag of coffee. It opens with its first shot." },
+	unopened: {
+		title: "No unopened bags",
+		message: "A new bag waits here until you open it or pull its first shot.",
+	},
+	completed: { title: "No completed bags", message: "Finished bags stay here with their shots and recipes." },
+};
+
+const NO_MATCH_TEXTS = {
+	title: "No matches here",
+	message: "Try other words, or look under another status.",
+};
+
+export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, "Bags">) {
+	const stackNavigation = useStackNavigation();
+	const { status, segments, query, loadNextPage, searchText, setSearchText } = useBagList(
+		route.params?.status,
+	);
+	const isSearching = searchText !== null;
+
+	function openBagForm() {
+		// An active search could hide the new bag.
+		setSearchText(null);
+		stackNavigation.navigate("BagForm", {});
+	}
+	const addAction: Action = { label: "Add bag", icon: "add", onPress: openBagForm };
+
+	return (
+		<TabScreen
+			title="Bags"
+			isScrollable={false}
+			floatingAction={query.data?.length ? addAction : undefined}
+			trailing={
+				<IconButton
+					icon={isSearching ? "close" : "search"}
+					label={isSearching ? "Close search" : "Search"}
+					onPress={() => setSearchText(isSearching ? null : "")}
+				/>
+			}
+		>
+			{isSearching && (
+				<SearchField autoFocus label="Search bags" value={searchText} onChangeText={setSearchText} />
+			)}
+			<SegmentedControl
+				label="Bag status"
+				options={segments}
+				value={status}
+				onChange={(nextStatus) => navigation.setParams({ status: nextStatus })}
+			/>
+			<QueryState query={query} errorTitle="Your bags couldn't be loaded">
+				{(bags) =>
+					bags.length > 0 ? (
+						<BagList key={status} bags={bags} onEndReached={loadNextPage} />
+					) : (
+						<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+							{searchText ? (
+								<EmptyState icon="search" {...NO_MATCH_TEXTS} />
+							) : (
+								<EmptyState icon="bag-outline" {...EMPTY_SEGMENT_TEXTS[status]} action={addAction} />
+							)}
+						</ScrollView>
+					)
+				}
+			</QueryState>
+		</TabScreen>
+	);
 }
+
+const styles = StyleSheet.create({
+	emptyContent: { flexGrow: 1 },
+});

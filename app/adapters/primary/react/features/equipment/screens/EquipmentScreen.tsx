@@ -1,5 +1,40 @@
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { type Action, Button } from "@/app/adapters/primary/react/ui/Button";
+import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
+import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
 
+import { InventoryList } from "../components/InventoryList";
+import { useInventory } from "../viewModels/useInventory";
+
 export function EquipmentScreen() {
-	return <TabScreen title="Equipment">{null}</TabScreen>;
+	const navigation = useStackNavigation();
+	const query = useInventory();
+	const hasRecords = query.data !== undefined && query.data.equipment.length + query.data.setups.length > 0;
+	const addAction: Action = {
+		label: "Add item",
+		icon: "add",
+		onPress: () => navigation.navigate("EquipmentForm", {}),
+	};
+
+	return (
+		<TabScreen title="Equipment" floatingAction={hasRecords ? addAction : undefined}>
+			<QueryState query={query} errorTitle="Your equipment couldn't be loaded">
+				{(inventory) =>
+					hasRecords ? (
+						<InventoryList {...inventory} />
+					) : (
+						<EmptyState
+							icon="construct-outline"
+							title="No equipment yet"
+							message="Add your grinder, basket and machine, then combine them in a setup for your shots."
+							action={addAction}
+						>
+							<Button variant="link" label="New setup" onPress={() => navigation.navigate("SetupForm", {})} />
+						</EmptyState>
+					)
+				}
+			</QueryState>
+		</TabScreen>
+	);
 }

@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 
@@ -12,7 +14,10 @@ export function useInventory() {
 	const setupsQuery = equipmentQueries.useListSetupsQuery();
 	const equipment = equipmentQuery.data;
 	const setups = setupsQuery.data;
-	const data: Inventory | undefined = equipment && setups ? { equipment, setups } : undefined;
+	const data = useMemo<Inventory | undefined>(
+		() => equipment && setups && { equipment, setups },
+		[equipment, setups],
+	);
 
 	return {
 		data,

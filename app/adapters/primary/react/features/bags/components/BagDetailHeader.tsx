@@ -1,0 +1,31 @@
+import { StyleSheet, View } from "react-native";
+
+import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
+import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
+
+import { describeAgeAndStock } from "../bagText";
+import type { BagDetail } from "../viewModels/useBagDetail";
+import { BagActions } from "./BagActions";
+import { BagCard } from "./BagCard";
+import { BagDetailsCard } from "./BagDetailsCard";
+import { BagRecipes } from "./BagRecipes";
+import { CompleteBagPrompt } from "./CompleteBagPrompt";
+
+export function BagDetailHeader({ detail, today }: { detail: BagDetail; today: string }) {
+	const { bag, shots } = detail;
+	return (
+		<View style={styles.header}>
+			<BagCard bag={bag} caption={describeAgeAndStock(bag, today, shots[0]?.dose_g)} />
+			<CompleteBagPrompt bagId={bag.id} />
+			<BagRecipes {...detail} />
+			<BagDetailsCard bag={bag} today={today} />
+			<BagActions bag={bag} today={today} />
+			{bag.shotCount > 0 && <SectionHeading title={formatCount(bag.shotCount, "shot")} />}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: { gap: spacing.gap, paddingBottom: spacing.gap },
+});

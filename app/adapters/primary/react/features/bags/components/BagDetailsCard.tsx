@@ -1,0 +1,48 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
+import { Card } from "@/app/adapters/primary/react/ui/Card";
+import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+import type { Bag } from "@/app/core/bags/bags.gateway";
+
+import { BAG_STATUS_LABELS, formatGrams, formatShortDate } from "../bagText";
+
+export function BagDetailsCard({ bag, today }: { bag: Bag; today: string }) {
+	const formatOptionalDate = (isoDate: string | null) => isoDate && formatShortDate(isoDate, today);
+	const fields = [
+		{ label: "Status", value: BAG_STATUS_LABELS[bag.status] },
+		{ label: "Weight", value: formatGrams(bag.weight_g) },
+		{ label: "Roasted", value: formatOptionalDate(bag.roast_date) },
+		{ label: "Frozen", value: formatOptionalDate(bag.freeze_date) },
+		{ label: "Thawed", value: formatOptionalDate(bag.thaw_date) },
+		{ label: "Opened", value: formatOptionalDate(bag.opened_at) },
+		{ label: "Finished", value: formatOptionalDate(bag.completed_at) },
+	].filter((field) => field.value !== null);
+
+	return (
+		<Card aria-label="Details">
+			<Eyebrow role="heading">Details</Eyebrow>
+			<View style={styles.grid}>
+				{fields.map(({ label, value }) => (
+					<View key={label} accessible style={styles.cell}>
+						<Text variant="caption" tone="faint">
+							{label}
+						</Text>
+						<Text variant="label">{value}</Text>
+					</View>
+				))}
+			</View>
+			{bag.notes ? (
+				<Text selectable tone="soft">
+					{bag.notes}
+				</Text>
+			) : null}
+		</Card>
+	);
+}
+
+const styles = StyleSheet.create({
+	grid: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
+	cell: { minWidth: "25%", gap: 2, paddingRight: spacing.gap },
+});

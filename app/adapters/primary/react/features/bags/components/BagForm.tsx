@@ -1,0 +1,68 @@
+import { RecordFormScreen } from "@/app/adapters/primary/react/features/records/components/RecordFormScreen";
+import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
+import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+import type { BagFormValues } from "@/app/core/bags/bagForm";
+
+import { type BagFormOptions, useBagForm } from "../viewModels/useBagForm";
+import { BagDateField, RemainingField, RoastLevelField } from "./BagFormFields";
+import { BagStatusCard } from "./BagStatusCard";
+import { FieldRow } from "./FieldRow";
+
+export function BagForm({ isDeleted, ...options }: BagFormOptions & { isDeleted?: boolean }) {
+	const { bag } = options;
+	const { form, submission } = useBagForm(options);
+	const { control } = form;
+
+	function buildNameFieldProps(nextFieldName: keyof BagFormValues) {
+		return {
+			control,
+			autoCapitalize: "words",
+			autoCorrect: false,
+			enterKeyHint: "next",
+			submitBehavior: "submit",
+			onSubmitEditing: () => form.setFocus(nextFieldName),
+		} as const;
+	}
+
+	return (
+		<RecordFormScreen noun="bag" isNew={!bag} isDeleted={isDeleted} submission={submission}>
+			<FormTextField name="roaster" label="Roaster" {...buildNameFieldProps("name")} />
+			<FormTextField name="name" label="Coffee name" {...buildNameFieldProps("weight_g")} />
+			<FieldRow>
+				<FormTextField
+					control={control}
+					name="weight_g"
+					label="Weight"
+					unit="g"
+					inputMode="decimal"
+					selectTextOnFocus
+				/>
+				<RemainingField control={control} bag={bag} />
+			</FieldRow>
+			<BagDateField control={control} name="roast_date" label="Roast date" />
+			<RoastLevelField control={control} />
+			<FieldRow>
+				<FormTextField name="origin" label="Origin" {...buildNameFieldProps("process")} />
+				<FormTextField name="process" label="Process" {...buildNameFieldProps("notes")} />
+			</FieldRow>
+			<FormTextField control={control} name="notes" label="Notes" multiline />
+
+			<SectionHeading title="Freezer" />
+			<FieldRow>
+				<BagDateField control={control} name="freeze_date" label="Freeze date" />
+				<BagDateField control={control} name="thaw_date" label="Thaw date" />
+			</FieldRow>
+			<Text variant="caption" tone="faint">
+				With these dates, the bag also shows its age without the days in the freezer.
+			</Text>
+
+			{bag && !isDeleted && (
+				<>
+					<SectionHeading title="Status" />
+					<BagStatusCard bag={bag} />
+				</>
+			)}
+		</RecordFormScreen>
+	);
+}

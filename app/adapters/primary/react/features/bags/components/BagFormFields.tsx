@@ -1,0 +1,85 @@
+import { endOfDay } from "date-fns/endOfDay";
+import { parseISO } from "date-fns/parseISO";
+import { type Control, useController, useWatch } from "react-hook-form";
+
+import { getCalendarDate } from "@/app/adapters/primary/react/format/dates";
+import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
+import { DateField } from "@/app/adapters/primary/react/ui/datePicker/DateField";
+import { Field } from "@/app/adapters/primary/react/ui/Field";
+import { SegmentedControl } from "@/app/adapters/primary/react/ui/SegmentedControl";
+import { TextField } from "@/app/adapters/primary/react/ui/TextField";
+import { type BagFormOutput, type BagFormValues, computeRemainingText } from "@/app/core/bags/bagForm";
+import type { Bag } from "@/app/core/bags/bags.gateway";
+import { ROAST_LEVELS } from "@/contract/bag";
+import type { BagDates } from "@/contract/roastAge";
+
+import { ROAST_LEVEL_LABELS } from "../bagText";
+
+interface BagFieldProps {
+	control: Control<BagFormValues, unknown, BagFormOutput>;
+}
+
+const ROAST_LEVEL_OPTIONS = ROAST_LEVELS.map((value) => ({ value, label: ROAST_LEVEL_LABELS[value] }));
+
+/** Pressing the selected level clears it. */
+export function RoastLevelField({ control }: BagFieldProps) {
+	const { field } = useController({ control, name: "roast_level" });
+	return (
+		<Field label="Roast level">
+			<SegmentedControl
+				label="Roast level"
+				optionRole="radio"
+				options={ROAST_LEVEL_OPTIONS}
+				value={field.value}
+				onChange={(level) => field.onChange(level === field.value ? null : level)}
+			/>
+		</Field>
+	);
+}
+
+export function BagDateField({
+	control,
+	name,
+	label,
+}: BagFieldProps & { name: keyof BagDates; label: string }) {
+	const today = useToday();
+	// The order of the dates is reported on these two fields, whichever date changes.
+	const { field, fieldState } = useController({
+		control,
+		name,
+		rules: { deps: ["freeze_date", "thaw_date"] },
+	});
+	return (
+		<DateField
+			label={label}
+			error={fieldState.error?.message}
+			value={field.value === null ? null : parseISO(field.value)}
+			maximumDate={endOfDay(parseISO(today))}
+			onChange={(date) => field.onChange(getCalendarDate(date))}
+			onClear={() => field.onChange(null)}
+		/>
+	);
+}
+
+/** Follows Weight, and the shots of `bag`, until the user edits it. */
+export function RemainingField({ control, bag }: BagFieldProps & { bag: Bag | null }) {
+	const {
+		field: { ref, value, onChange, onBlur },
+		fieldState,
+	} = useController({ control, name: "remaining_g" });
+	const computedText = computeRemainingText(useWatch({ control, name: "weight_g" }), bag);
+	return (
+		<TextField
+			ref={ref}
+			selectTextOnFocus
+			label="Remaining"
+			unit="g"
+			inputMode="decimal"
+			value={value ?? computedText}
+			placeholder={computedText}
+			onChangeText={onChange}
+			onBlur={onBlur}
+			error={fieldState.error?.message}
+		/>
+	);
+}

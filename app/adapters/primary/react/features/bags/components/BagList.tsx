@@ -1,0 +1,52 @@
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { memo, useRef } from "react";
+import { StyleSheet } from "react-native";
+
+import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { sizes } from "@/app/adapters/primary/react/theme/layout";
+import type { Bag } from "@/app/core/bags/bags.gateway";
+
+import { describeRoastDate } from "../bagText";
+import { BagCard } from "./BagCard";
+import { RowSeparator } from "./RowSeparator";
+
+const BagRow = memo(function BagRow({ bag, today }: { bag: Bag; today: string }) {
+	const navigation = useStackNavigation();
+	return (
+		<BagCard
+			bag={bag}
+			caption={describeRoastDate(bag, today)}
+			onPress={() => navigation.navigate("BagDetail", { bagId: bag.id })}
+		/>
+	);
+});
+
+export function BagList({ bags, onEndReached }: { bags: Bag[]; onEndReached: () => void }) {
+	const today = useToday();
+	const listRef = useRef<FlashListRef<Bag>>(null);
+	useScrollToTop(listRef);
+	return (
+		<FlashList
+			ref={listRef}
+			data={bags}
+			extraData={today}
+			keyExtractor={(bag) => bag.id}
+			renderItem={({ item }) => <BagRow bag={item} today={today} />}
+			ItemSeparatorComponent={RowSeparator}
+			onEndReached={onEndReached}
+			onEndReachedThreshold={2}
+			// By default a new first row is inserted above the viewport.
+			maintainVisibleContentPosition={{ disabled: true }}
+			keyboardShouldPersistTaps="handled"
+			keyboardDismissMode="on-drag"
+			showsVerticalScrollIndicator={false}
+			contentContainerStyle={styles.content}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	content: { paddingBottom: sizes.floatingButtonClearance },
+});

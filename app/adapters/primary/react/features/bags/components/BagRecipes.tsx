@@ -1,0 +1,59 @@
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { Button } from "@/app/adapters/primary/react/ui/Button";
+import { Card } from "@/app/adapters/primary/react/ui/Card";
+import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+
+import type { BagDetail } from "../viewModels/useBagDetail";
+import { RecipeCard } from "./RecipeCard";
+import { RepeatShotButton } from "./RepeatShotButton";
+
+/** The latest recipe, followed by the best-rated one when that is another shot. */
+export function BagRecipes({ bag, shots: [latestShot], bestShot, setups }: BagDetail) {
+	const navigation = useStackNavigation();
+
+	if (!latestShot) {
+		return (
+			<Card aria-label="Latest recipe">
+				<Eyebrow role="heading">Latest recipe</Eyebrow>
+				<Text variant="subheading">No shots yet</Text>
+				{bag.status !== "completed" && (
+					<Button
+						label="Pull the first shot"
+						onPress={() => navigation.navigate("ShotForm", { bagId: bag.id })}
+					/>
+				)}
+			</Card>
+		);
+	}
+
+	return (
+		<>
+			<RecipeCard title="Latest recipe" shot={latestShot} setups={setups}>
+				{bestShot?.id === latestShot.id && bag.shotCount > 1 && (
+					<Text variant="detailStrong" tone="balanced">
+						Also your best shot from this bag
+					</Text>
+				)}
+				<RepeatShotButton
+					label="Pull this again"
+					bag={bag}
+					shot={latestShot}
+					recipeSource="from your last shot"
+				/>
+			</RecipeCard>
+			{bestShot && bestShot.id !== latestShot.id && (
+				<RecipeCard title="Best shot" shot={bestShot} setups={setups}>
+					<RepeatShotButton
+						variant="accent"
+						size="compact"
+						label="Repeat best shot"
+						bag={bag}
+						shot={bestShot}
+						recipeSource="from your best shot"
+					/>
+				</RecipeCard>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,73 @@
+import { FlashList } from "@shopify/flash-list";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { DeletedRecordState } from "@/app/adapters/primary/react/features/records/components/DeletedRecordState";
+import { ShotRow } from "@/app/adapters/primary/react/features/shots/components/ShotRow";
+import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
+import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
+import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
+import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
+import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
+import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
+
+import { BagDetailHeader } from "../components/BagDetailHeader";
+import { RowSeparator } from "../components/RowSeparator";
+import { type BagDetail, useBagDetail } from "../viewModels/useBagDetail";
+
+export function BagDetailScreen({ route, navigation }: ScreenProps<"BagDetail">) {
+	const { bagId } = route.params;
+	const query = useBagDetail(bagId);
+	return (
+		<StackScreen
+			title="Bag"
+			isScrollable={false}
+			trailing={
+				query.data && (
+					<IconButton
+						icon="create-outline"
+						label="Edit bag"
+						onPress={() => navigation.navigate("BagForm", { bagId })}
+					/>
+				)
+			}
+		>
+			<QueryState query={query} errorTitle="This bag couldn't be loaded">
+				{(detail) =>
+					detail ? (
+						<BagShotList detail={detail} onEndReached={query.loadNextPage} />
+					) : (
+						<DeletedRecordState noun="bag" />
+					)
+				}
+			</QueryState>
+		</StackScreen>
+	);
+}
+
+function BagShotList({ detail, onEndReached }: { detail: BagDetail; onEndReached: () => void }) {
+	const today = useToday();
+	const { bottom } = useSafeAreaInsets();
+	return (
+		<FlashList
+			data={detail.shots}
+			extraData={today}
+			keyExtractor={(shot) => shot.id}
+			renderItem={({ item: shot }) => (
+				<ShotRow
+					shot={shot}
+					title={formatDayAndTime(shot.pulled_at, today)}
+					caption={`grind ${shot.grind}`}
+				/>
+			)}
+			ListHeaderComponent={<BagDetailHeader detail={detail} today={today} />}
+			ItemSeparatorComponent={RowSeparator}
+			onEndReached={onEndReached}
+			onEndReachedThreshold={2}
+			// By default the list scrolls to keep its first row still when the header's height changes.
+			maintainVisibleContentPosition={{ disabled: true }}
+			showsVerticalScrollIndicator={false}
+			contentContainerStyle={{ paddingBottom: spacing.margin + bottom }}
+		/>
+	);
+}

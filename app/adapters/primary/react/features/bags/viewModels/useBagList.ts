@@ -1,0 +1,39 @@
+import { useState } from "react";
+
+import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
+import { bagQueries } from "@/app/core/bags/bags.queries";
+import { BAG_STATUSES, type BagStatus } from "@/contract/bag";
+
+import { BAG_STATUS_LABELS } from "../bagText";
+
+/** Without `selectedStatus` the list shows the open bags, or the unopened ones if none is open. */
+export function useBagList(selectedStatus: BagStatus | undefined) {
+	// Null while the search field is hidden.
+	const [searchText, setSearchText] = useState<string | null>(null);
+	const searchQuery = searchText?.trim() ?? "";
+
+	const countsQuery = bagQueries.useCountBagsByStatusQuery(searchQuery);
+	const counts = countsQuery.data;
+	const status = selectedStatus ?? (counts?.open === 0 && counts.unopened > 0 ? "unopened" : "open");
+
+	const bagsQuery = bagQueries.useListBagsInfiniteQuery({ status, searchQuery });
+	const { items, loadNextPage } = usePagedItems(bagsQuery);
+	// After a failed load, `items` still holds the previous segment's bags.
+	const hasLoadFailed = bagsQuery.isError && !bagsQuery.currentData;
+
+	return {
+		status,
+		segments: BAG_STATUSES.map((value) => ({
+			value,
+			label: counts ? `${BAG_STATUS_LABELS[value]} ${counts[value]}` : BAG_STATUS_LABELS[value],
+		})),
+		query: {
+			data: hasLoadFailed ? undefined : items,
+			error: bagsQuery.error,
+			refetch: () => Promise.all([countsQuery.refetch(), bagsQuery.refetch()]),
+		},
+		loadNextPage,
+		searchText,
+		setSearchText,
+	};
+}

@@ -1,0 +1,76 @@
+import { SyncStatusPill } from "@/app/adapters/primary/react/features/sync/components/SyncStatusPill";
+import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { Button } from "@/app/adapters/primary/react/ui/Button";
+import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
+import { containsRetiredItem, describeEquipment } from "@/app/core/equipment/equipmentLists";
+import { formatEquipmentName } from "@/contract/equipment";
+import { listSetupEquipmentIds } from "@/contract/setup";
+
+import { KIND_PRESENTATION } from "../equipmentKinds";
+import { type RetirementTarget, useRetirement } from "../viewModels/useRetirement";
+
+function RestoreButton(target: RetirementTarget) {
+	const { restoreRecord } = useRetirement(target);
+	return (
+		<Button
+			variant="secondary"
+			size="pill"
+			label="Restore"
+			aria-label={`Restore ${target.recordName}`}
+			onPress={restoreRecord}
+		/>
+	);
+}
+
+export function EquipmentRow({ item }: { item: Equipment }) {
+	const navigation = useStackNavigation();
+	const name = formatEquipmentName(item);
+	return (
+		<ListRow
+			testID="equipment-row"
+			icon={KIND_PRESENTATION[item.kind].icon}
+			title={name}
+			subtitle={item.shotCount === 0 ? "No shots yet" : formatCount(item.shotCount, "shot")}
+			trailing={item.syncStatus === "error" && <SyncStatusPill syncStatus={item.syncStatus} />}
+			action={
+				item.retired_at !== null && (
+					<RestoreButton recordKey={{ table: "equipment", id: item.id }} recordName={name} />
+				)
+			}
+			onPress={() => navigation.navigate("EquipmentForm", { equipmentId: item.id })}
+		/>
+	);
+}
+
+export function SetupRow({ setup, equipment }: { setup: Setup; equipment: Equipment[] }) {
+	const navigation = useStackNavigation();
+	const isRetired = setup.retired_at !== null;
+	return (
+		<ListRow
+			testID="setup-row"
+			icon={isRetired ? "layers-outline" : undefined}
+			title={setup.name}
+			subtitle={
+				<>
+					{describeEquipment(listSetupEquipmentIds(setup), equipment) || "No equipment yet"}
+					{containsRetiredItem(setup, equipment) && (
+						<>
+							{" · "}
+							<Text variant="captionStrong" tone="crema">
+								contains retired item
+							</Text>
+						</>
+					)}
+				</>
+			}
+			trailing={setup.syncStatus === "error" && <SyncStatusPill syncStatus={setup.syncStatus} />}
+			action={
+				isRetired && <RestoreButton recordKey={{ table: "setups", id: setup.id }} recordName={setup.name} />
+			}
+			onPress={() => navigation.navigate("SetupForm", { setupId: setup.id })}
+		/>
+	);
+}

@@ -1,0 +1,52 @@
+import { useRecordForm } from "@/app/adapters/primary/react/features/records/viewModels/useRecordForm";
+import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
+import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
+import { buildEquipmentValues, equipmentFormSchema } from "@/app/core/equipment/equipmentForms";
+import { listSetupsContaining } from "@/app/core/equipment/equipmentLists";
+import { saveEquipment } from "@/app/core/equipment/usecases/saveEquipment";
+import type { EquipmentKind } from "@/contract/equipment";
+
+export interface EquipmentFormOptions {
+	/** Null for a new item. */
+	item: Equipment | null;
+	defaultKind?: EquipmentKind;
+	returnTo?: "SetupForm";
+}
+
+function formatSetupNames(setups: Setup[]): string {
+	return setups.map((setup) => `“${setup.name}”`).join(", ");
+}
+
+function describeDeleteRestriction(item: Equipment, containingSetups: Setup[]): string | null {
+	if (item.shotCount > 0) return `Used in ${formatCount(item.shotCount, "shot")}, so it can only be retired.`;
+	return containingSetups.length > 0 ? `Remove it from ${formatSetupNames(containingSetups)} first.` : null;
+}
+
+export function useEquipmentForm({ item, defaultKind = "grinder", returnTo }: EquipmentFormOptions) {
+	const navigation = useStackNavigation();
+	const { data: setups = [] } = equipmentQueries.useListSetupsQuery();
+	const containingSetups = item ? listSetupsContaining(item.id, setups) : [];
+
+	const recordForm = useRecordForm({
+		record: item,
+		schema: equipmentFormSchema,
+		defaultValues: buildEquipmentValues(item, defaultKind),
+		saveRecord: saveEquipment,
+		onSaved(equipmentId) {
+			if (returnTo) navigation.popTo(returnTo, { createdEquipmentId: equipmentId }, { merge: true });
+			else navigation.goBack();
+		},
+	});
+
+	// An unsaved change of kind stays editable, so that it can be undone if sync adds the item to a setup.
+	const isKindLocked = containingSetups.length > 0 && !recordForm.form.formState.dirtyFields.kind;
+	return {
+		...recordForm,
+		kindRestriction: isKindLocked
+			? `To change its kind, first take it out of ${formatSetupNames(containingSetups)}.`
+			: null,
+		deleteRestriction: item && describeDeleteRestriction(item, containingSetups),
+	};
+}
