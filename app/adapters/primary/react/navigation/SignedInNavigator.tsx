@@ -1,24 +1,39 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { AccountScreen } from "@/app/adapters/primary/react/features/account/screens/AccountScreen";
+import { DeleteAccountScreen } from "@/app/adapters/primary/react/features/account/screens/DeleteAccountScreen";
 import { BagDetailScreen } from "@/app/adapters/primary/react/features/bags/screens/BagDetailScreen";
 import { BagFormScreen } from "@/app/adapters/primary/react/features/bags/screens/BagFormScreen";
 import { EquipmentFormScreen } from "@/app/adapters/primary/react/features/equipment/screens/EquipmentFormScreen";
 import { SetupFormScreen } from "@/app/adapters/primary/react/features/equipment/screens/SetupFormScreen";
+import { RemovalGate } from "@/app/adapters/primary/react/features/team/components/RemovalGate";
+import { MembersScreen } from "@/app/adapters/primary/react/features/team/screens/MembersScreen";
+import { TeamScreen } from "@/app/adapters/primary/react/features/team/screens/TeamScreen";
+import { WorkspacesScreen } from "@/app/adapters/primary/react/features/team/screens/WorkspacesScreen";
 import { ExportScreen } from "@/app/adapters/primary/react/features/transfer/screens/ExportScreen";
 import { ImportScreen } from "@/app/adapters/primary/react/features/transfer/screens/ImportScreen";
 import { ShotDetailScreen } from "@/app/adapters/primary/react/features/shots/screens/ShotDetailScreen";
 import { ShotFormScreen } from "@/app/adapters/primary/react/features/shots/screens/ShotFormScreen";
+import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { selectIsSessionExpired } from "@/app/core/account/account.selector";
+import { ReviewScreen } from "@/app/adapters/primary/react/features/sync/screens/ReviewScreen";
 
 import { renderScreenBoundary } from "./renderScreenBoundary";
 import type { StackRoutes } from "./routes";
+import { signInScreens } from "./SignedOutNavigator";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function SignedInNavigator() {
+	const isSessionExpired = useAppSelector(selectIsSessionExpired);
 	return (
 		<Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={{ headerShown: false }}>
-			<Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+			<Stack.Screen
+				name="Tabs"
+				getComponent={() => TabNavigator}
+				layout={({ children }) => <RemovalGate>{children}</RemovalGate>}
+			/>
 			<Stack.Screen name="ShotForm" getComponent={() => ShotFormScreen} />
 			<Stack.Screen name="ShotDetail" getComponent={() => ShotDetailScreen} />
 			<Stack.Screen name="BagDetail" getComponent={() => BagDetailScreen} />
@@ -27,6 +42,14 @@ export function SignedInNavigator() {
 			<Stack.Screen name="SetupForm" getComponent={() => SetupFormScreen} />
 			<Stack.Screen name="Import" getComponent={() => ImportScreen} />
 			<Stack.Screen name="Export" getComponent={() => ExportScreen} />
+			<Stack.Screen name="Account" getComponent={() => AccountScreen} />
+			<Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+			<Stack.Screen name="Team" getComponent={() => TeamScreen} />
+			<Stack.Screen name="Members" getComponent={() => MembersScreen} />
+			<Stack.Screen name="Workspaces" getComponent={() => WorkspacesScreen} />
+			{/* A changed key removes these screens from the stack, which ends the sign-in flow. */}
+			<Stack.Group navigationKey={isSessionExpired ? "expired" : "active"}>{signInScreens}</Stack.Group>
+			<Stack.Screen name="Review" getComponent={() => ReviewScreen} />
 		</Stack.Navigator>
 	);
 }

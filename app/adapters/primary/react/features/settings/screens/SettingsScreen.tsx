@@ -1,5 +1,91 @@
+import { TemperatureUnitRow } from "@/app/adapters/primary/react/features/shots/components/TemperatureUnitRow";
+import { SyncStatusRow } from "@/app/adapters/primary/react/features/sync/components/SyncStatusRow";
+import { InvitationCard } from "@/app/adapters/primary/react/features/team/components/InvitationCard";
+import { describeMembers } from "@/app/adapters/primary/react/features/team/teamLabels";
+import { TransferRows } from "@/app/adapters/primary/react/features/transfer/components/TransferRows";
+import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { Avatar } from "@/app/adapters/primary/react/ui/Avatar";
+import { Banner } from "@/app/adapters/primary/react/ui/Banner";
+import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
+import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
+import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
 
+import { SignOutRow } from "../components/SignOutRow";
+import { useSettings } from "../viewModels/useSettings";
+
 export function SettingsScreen() {
-	return <TabScreen title="Settings">{null}</TabScreen>;
+	const navigation = useStackNavigation();
+	const { email, invitations, hasLostAccess, teamName, isOwner, details, otherWorkspaces } = useSettings();
+	const openWorkspaces = () => navigation.navigate("Workspaces");
+	return (
+		<TabScreen title="Settings">
+			{invitations.map((invitation) => (
+				<InvitationCard key={invitation.id} invitation={invitation} />
+			))}
+			<ListGroup>
+				<ListRow
+					leading={<Avatar name={email} />}
+					title={email}
+					subtitle="Account details"
+					onPress={() => navigation.navigate("Account")}
+				/>
+			</ListGroup>
+
+			<SectionHeading title="Team" />
+			{hasLostAccess && (
+				<Banner
+					tone="danger"
+					icon="alert-circle"
+					text="You can’t sync with this team any more. Its journal is still on this phone: export it, or ask the owner to invite you again."
+				/>
+			)}
+			<ListGroup>
+				<ListRow
+					icon="home-outline"
+					title={teamName}
+					subtitle={isOwner ? "You are the owner" : "You are a member"}
+					onPress={() => navigation.navigate("Team")}
+				/>
+				<ListRow
+					icon="people-outline"
+					title="Members"
+					subtitle={details ? describeMembers(details) : "Who shares this journal"}
+					onPress={() => navigation.navigate("Members")}
+				/>
+				{otherWorkspaces.length > 0 && (
+					<ListRow
+						icon="swap-horizontal"
+						title="Switch workspace"
+						subtitle={formatCount(otherWorkspaces.length, "other workspace")}
+						onPress={openWorkspaces}
+					/>
+				)}
+			</ListGroup>
+			{otherWorkspaces.map(
+				({ id, name, unsyncedWork }) =>
+					unsyncedWork && (
+						<Banner
+							key={id}
+							icon="cloud-upload-outline"
+							text={`${unsyncedWork} in “${name}” will sync when you open it`}
+							action={{ label: "Switch", onPress: openWorkspaces }}
+						/>
+					),
+			)}
+
+			<SectionHeading title="Sync" />
+			<SyncStatusRow />
+
+			<SectionHeading title="Your journal" />
+			<TransferRows />
+			<ListGroup>
+				<TemperatureUnitRow />
+			</ListGroup>
+			<ListGroup>
+				<SignOutRow />
+			</ListGroup>
+		</TabScreen>
+	);
 }

@@ -1,0 +1,24 @@
+import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
+import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
+
+import { useSignOut } from "../viewModels/useSignOut";
+
+export function SignOutRow() {
+	const { unsyncedWork, requestSignOut, sheetProps } = useSignOut();
+	return (
+		<>
+			<ListRow icon="log-out-outline" title="Sign out" chevron="none" onPress={requestSignOut} />
+			<ConfirmSheet
+				{...sheetProps}
+				title="Sign out?"
+				message={
+					unsyncedWork
+						? `${unsyncedWork} waiting to sync will be lost, because signing out erases this phone’s copy of every workspace.`
+						: "Everything is synced. This phone’s copy of your journal is erased, and comes back when you sign in again."
+				}
+				confirmLabel={unsyncedWork ? "Sign out anyway" : "Sign out"}
+				isDestructive={unsyncedWork !== null}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from "react-native";
+
+import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { colors } from "@/app/adapters/primary/react/theme/colors";
+import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+
+import { useInvitationCount } from "../viewModels/useInvitationCount";
+
+/** Overlaps the top right corner of the Settings tab's icon. */
+export function InvitationBadge() {
+	const invitationCount = useInvitationCount();
+	if (invitationCount === 0) return null;
+	return (
+		<View role="img" aria-label={formatCount(invitationCount, "invitation")} style={styles.badge}>
+			<Text variant="captionStrong" tone="onCopper" align="center" maxFontSizeMultiplier={1.2}>
+				{invitationCount}
+			</Text>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	badge: {
+		position: "absolute",
+		top: spacing.xs,
+		left: "55%",
+		minWidth: 18,
+		paddingHorizontal: spacing.xs,
+		borderRadius: radii.pill,
+		backgroundColor: colors.copper,
+	},
+});

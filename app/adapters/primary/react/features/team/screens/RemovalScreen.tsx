@@ -1,0 +1,54 @@
+import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { Button } from "@/app/adapters/primary/react/ui/Button";
+import { Card } from "@/app/adapters/primary/react/ui/Card";
+import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
+import { FormError } from "@/app/adapters/primary/react/ui/FormError";
+import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
+import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+import type { RemovedTeam } from "@/app/core/team/team.model";
+
+import { useRemovalNotice } from "../viewModels/useRemovalNotice";
+
+export function RemovalScreen({ team }: { team: RemovedTeam }) {
+	const { shotsQuery, shotBatches, sendShots, eraseTeam, isErasing, errorMessage } = useRemovalNotice(team);
+	return (
+		<StackScreen leading="none">
+			<QueryState query={shotsQuery} errorMessage="Nothing has been erased. Try again.">
+				{(shots) => (
+					<>
+						<EmptyState
+							icon="people-outline"
+							title={`You’re no longer in “${team.name}”`}
+							message="Its bags, equipment and shots will be erased from this phone. Your own journal isn’t affected."
+						/>
+						{shots.length > 0 && (
+							<Card variant="accent">
+								<Text variant="subheading">{formatCount(shots.length, "shot")} never synced</Text>
+								<Text variant="detail" tone="soft">
+									This phone has the only copy. Send yourself the recipes and notes before you continue.
+									Photos aren’t included.
+								</Text>
+								{shotBatches.map((batch, index) => (
+									<Button
+										key={index}
+										icon="share-outline"
+										label={shotBatches.length > 1 ? `Send part ${index + 1} as text` : "Send as text"}
+										onPress={() => sendShots(batch)}
+									/>
+								))}
+							</Card>
+						)}
+						<FormError message={errorMessage} />
+						<Button
+							variant={shots.length > 0 ? "secondary" : "primary"}
+							label="Erase and continue"
+							isBusy={isErasing}
+							onPress={eraseTeam}
+						/>
+					</>
+				)}
+			</QueryState>
+		</StackScreen>
+	);
+}

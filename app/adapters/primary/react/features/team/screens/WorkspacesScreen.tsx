@@ -1,0 +1,57 @@
+import { ActivityIndicator } from "react-native";
+
+import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { colors } from "@/app/adapters/primary/react/theme/colors";
+import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
+import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
+import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
+import { Pill } from "@/app/adapters/primary/react/ui/Pill";
+import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+
+import { ROLE_LABELS } from "../teamLabels";
+import { useWorkspaces } from "../viewModels/useWorkspaces";
+import { useWorkspaceSwitch } from "../viewModels/useWorkspaceSwitch";
+
+export function WorkspacesScreen() {
+	const workspaces = useWorkspaces();
+	const { selectWorkspace, busyTeamId, unsyncedSheetProps } = useWorkspaceSwitch();
+	return (
+		<StackScreen title="Workspaces">
+			<ListGroup>
+				{workspaces.map((workspace) => (
+					<ListRow
+						key={workspace.id}
+						icon={workspace.member_count > 1 ? "people-outline" : "person-outline"}
+						title={workspace.name}
+						subtitle={[
+							ROLE_LABELS[workspace.role],
+							formatCount(workspace.member_count, "member"),
+							workspace.unsyncedWork && `${workspace.unsyncedWork} waiting to sync`,
+						]
+							.filter(Boolean)
+							.join(" · ")}
+						trailing={
+							<>
+								{workspace.isOpen && <Pill label="Current" tone="crema" icon="checkmark" />}
+								{workspace.id === busyTeamId && (
+									<ActivityIndicator aria-label="Syncing" color={colors.crema} />
+								)}
+							</>
+						}
+						onPress={workspace.isOpen ? undefined : () => selectWorkspace(workspace)}
+					/>
+				))}
+			</ListGroup>
+			<Text variant="detail" tone="faint">
+				Each workspace has its own bags, equipment and shots. Your changes sync before you switch.
+			</Text>
+			<ConfirmSheet
+				{...unsyncedSheetProps}
+				title="Switch without syncing?"
+				message="Your changes here couldn’t be synced. They stay on this phone, and sync when you open this workspace again."
+				confirmLabel="Switch anyway"
+			/>
+		</StackScreen>
+	);
+}

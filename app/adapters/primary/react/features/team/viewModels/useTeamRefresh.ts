@@ -1,0 +1,34 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+
+import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
+import { selectIsSessionExpired } from "@/app/core/account/account.selector";
+import { selectIsOnline } from "@/app/core/device/device.reducer";
+import { refreshTeams } from "@/app/core/team/usecases/refreshTeams";
+
+/** Refreshes the cached account and team data when the screen gains focus or the server becomes reachable. */
+export function useTeamRefresh() {
+	const dispatch = useAppDispatch();
+	const isFocused = useIsFocused();
+	const isOnline = useAppSelector(selectIsOnline);
+	const isSessionExpired = useAppSelector(selectIsSessionExpired);
+	const canSendRequests = isOnline && !isSessionExpired;
+	const { runAction, isRunning, errorMessage } = useAsyncAction(() => dispatch(refreshTeams()));
+
+	const startRefresh = useEffectEvent(runAction);
+	useEffect(() => {
+		if (isFocused && canSendRequests) void startRefresh();
+	}, [isFocused, canSendRequests]);
+
+	return {
+		isOnline,
+		isSessionExpired,
+		canSendRequests,
+		isRefreshing: isRunning,
+		errorMessage,
+		retryRefresh: runAction,
+	};
+}
+
+export type TeamRefresh = ReturnType<typeof useTeamRefresh>;

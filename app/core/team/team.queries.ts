@@ -1,0 +1,30 @@
+import { describeError } from "@/app/core/errors/describeError";
+import type { Shot } from "@/app/core/shots/shots.gateway";
+import type { UnsyncedWork } from "@/app/core/sync/syncStore.gateway";
+import { listUnsyncedShots } from "@/app/core/sync/usecases/listUnsyncedShots";
+import { createQueryFn, queryApi } from "@/app/store/queryApi";
+import { TABLE_NAMES } from "@/contract/records";
+
+export const teamQueries = queryApi.injectEndpoints({
+	endpoints: (build) => ({
+		countUnsyncedWorkByTeam: build.query<Record<string, UnsyncedWork>, string[]>({
+			queryFn: createQueryFn(async ({ syncStore }, { accountId }, teamIds) => {
+				const workByTeamId: Record<string, UnsyncedWork> = {};
+				for (const teamId of teamIds)
+					workByTeamId[teamId] = await syncStore.countUnsyncedWork(accountId, teamId);
+				return workByTeamId;
+			}),
+			providesTags: TABLE_NAMES,
+		}),
+		listUnsyncedShots: build.query<Shot[], string>({
+			async queryFn(teamId, { dispatch }) {
+				try {
+					return { data: await dispatch(listUnsyncedShots(teamId)) };
+				} catch (error) {
+					return { error: { message: describeError(error) } };
+				}
+			},
+			providesTags: ["shots"],
+		}),
+	}),
+});
