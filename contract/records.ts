@@ -23,11 +23,13 @@ export const FIELD_SCHEMAS: { [Table in TableName]: z.ZodType<FieldsByTable[Tabl
 	shots: shotFieldsSchema,
 };
 
-export const FIELD_NAMES: Record<TableName, string[]> = {
-	equipment: Object.keys(equipmentFieldsSchema.shape),
-	setups: Object.keys(setupFieldsSchema.shape),
-	bags: Object.keys(bagFieldsSchema.shape),
-	shots: Object.keys(shotFieldsSchema.shape),
+export type FieldName = { [Table in TableName]: keyof FieldsByTable[Table] }[TableName];
+
+export const FIELD_NAMES: Record<TableName, FieldName[]> = {
+	equipment: equipmentFieldsSchema.keyof().options,
+	setups: setupFieldsSchema.keyof().options,
+	bags: bagFieldsSchema.keyof().options,
+	shots: shotFieldsSchema.keyof().options,
 };
 
 export interface RecordKey {

@@ -22,12 +22,17 @@ export function isClockAhead(timestamp: string, serverTimeMs: number): boolean {
 	return Date.parse(timestamp) > serverTimeMs + SYNC_LIMITS.clockAheadMs;
 }
 
+/** Lists the edits that a version accounts for, its own last. */
+export function listEditIds({ edit_id, prior_edit_ids = [] }: RecordVersion): string[] {
+	return edit_id === undefined ? prior_edit_ids : [...prior_edit_ids, edit_id];
+}
+
 /** Compares two field values. A missing value equals null. */
 export function isSameValue(left: unknown = null, right: unknown = null): boolean {
 	return left === right || JSON.stringify(left) === JSON.stringify(right);
 }
 
-export function listDifferingFields(table: TableName, left: RecordVersion, right: RecordVersion): string[] {
+export function listDifferingFields(table: TableName, left: RecordVersion, right: RecordVersion) {
 	return FIELD_NAMES[table].filter((name) => !isSameValue(left.fields[name], right.fields[name]));
 }
 

@@ -16,6 +16,9 @@ import type { PhotoPermissionGateway, PhotoPickerGateway } from "@/app/core/phot
 import type { PhotoFilesGateway } from "@/app/core/photos/photoFiles.gateway";
 import type { ShareLinkGateway } from "@/app/core/sharing/shareLinks.gateway";
 import type { ShotGateway } from "@/app/core/shots/shots.gateway";
+import type { SyncGateway } from "@/app/core/sync/sync.gateway";
+import type { SyncQueues } from "@/app/core/sync/syncQueues";
+import type { SyncStoreGateway } from "@/app/core/sync/syncStore.gateway";
 import type { TeamGateway } from "@/app/core/team/team.gateway";
 import type { DocumentGateway } from "@/app/core/transfer/documents.gateway";
 import type { SnapshotGateway } from "@/app/core/transfer/snapshot.gateway";
@@ -46,5 +49,8 @@ export interface Gateways extends DeviceGateways {
 	shareLinks: ShareLinkGateway;
 	shots: ShotGateway;
 	snapshots: SnapshotGateway;
+	sync: SyncGateway;
+	syncQueues: SyncQueues;
+	syncStore: SyncStoreGateway;
 	team: TeamGateway;
 }

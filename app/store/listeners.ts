@@ -1,6 +1,10 @@
+import { registerSyncListeners } from "@/app/core/sync/sync.listeners";
 import { registerTeamListeners } from "@/app/core/team/team.listeners";
 
 import type { StartListening } from "./types";
 
 /** Each function runs once per store and registers one context's listeners. */
-export const listenerRegistrations: ((startListening: StartListening) => void)[] = [registerTeamListeners];
+export const listenerRegistrations: ((startListening: StartListening) => void)[] = [
+	registerSyncListeners,
+	registerTeamListeners,
+];

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 
 import type { LosingVersion, PushRecord, RecordVersion, ServerRecord } from "@/contract/api/sync";
 import { SYNC_LIMITS } from "@/contract/limits";
-import { listDifferingFields } from "@/contract/versions";
+import { listDifferingFields, listEditIds } from "@/contract/versions";
 
 /** Stands in for the `edit_id` of a client that sends none. A retry has the same hash. */
 export function hashVersion({ updated_at, deleted_at, fields }: RecordVersion): string {
@@ -23,10 +23,6 @@ export function isConcurrent(pushed: PushRecord, stored: ServerRecord): boolean 
 	if (pushedEditId === undefined || stored.edit_id === undefined) return false;
 	if (pushed.updated_at <= stored.updated_at) return !listEditIds(stored).includes(pushedEditId);
 	return pushed.base_updated_at !== stored.updated_at && !listEditIds(pushed).includes(stored.edit_id);
-}
-
-function listEditIds({ edit_id, prior_edit_ids = [] }: RecordVersion): string[] {
-	return edit_id === undefined ? prior_edit_ids : [...prior_edit_ids, edit_id];
 }
 
 /** Makes `winner` account for the edits of `loser`, so that a late retry of any of them is not a conflict. */

@@ -1,21 +1,17 @@
+import type { IdGateway } from "@/app/core/device/device.gateway";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
-import type { RecordVersion } from "@/contract/api/sync";
 import { FIELD_SCHEMAS, type FieldsByTable, type RecordKey, type TableName } from "@/contract/records";
+import { computeEditTimestamp } from "@/contract/versions";
 
-import { computeEditTimestamp } from "./editTimestamp";
 import type { JournalTransaction } from "./journal.gateway";
 import type { StoredRecord } from "./journal.model";
+import { buildEditIds, getServerVersion } from "./recordVersions";
 
 function validateFields(table: TableName, fields: Record<string, unknown>): Record<string, unknown> {
 	const result = FIELD_SCHEMAS[table].safeParse(fields);
 	if (!result.success) throw new RuleViolationError(result.error.issues[0]?.message);
 	// Keeps any field that a newer version of the app added.
 	return { ...fields, ...result.data };
-}
-
-function getServerVersion(record: StoredRecord): RecordVersion | null {
-	if (record.syncStatus !== "synced") return record.serverVersion;
-	return { fields: record.fields, updated_at: record.updated_at, deleted_at: record.deleted_at };
 }
 
 /** The user's writes within one transaction. Each is validated, timestamped and marked pending. */
@@ -25,6 +21,7 @@ export class JournalWriter {
 	constructor(
 		readonly transaction: JournalTransaction,
 		private readonly correctedTimeMs: number,
+		private readonly ids: IdGateway,
 	) {}
 
 	/** The device's time, corrected by the last known offset from the server's. */
@@ -51,7 +48,9 @@ export class JournalWriter {
 	) {
 		const [previous] = await this.transaction.findRecords([{ table, id }]);
 		if (!previous) throw new RuleViolationError("This is no longer in your journal.");
-		if (Object.keys(changes).length === 0 && previous.deleted_at === null) return;
+		const isUnchanged = Object.keys(changes).length === 0 && previous.deleted_at === null;
+		// Saving a rejected record submits it again, even unchanged.
+		if (isUnchanged && previous.syncStatus !== "error") return;
 		const validFields = validateFields(table, { ...previous.fields, ...changes });
 		await this.putPendingRecord({ table, id, fields: validFields, deleted_at: null }, previous);
 	}
@@ -86,6 +85,7 @@ export class JournalWriter {
 			{
 				...previous,
 				...content,
+				...(previous && buildEditIds(previous, this.ids.createId())),
 				updated_at: computeEditTimestamp(this.correctedTimeMs, previous?.updated_at ?? null),
 				syncStatus: "pending",
 				baseUpdatedAt: previous?.baseUpdatedAt ?? null,

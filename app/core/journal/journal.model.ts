@@ -1,4 +1,4 @@
-import type { RecordVersion } from "@/contract/api/sync";
+import type { LosingVersion, RecordVersion } from "@/contract/api/sync";
 import type { FieldsByTable, RecordKey, TableName } from "@/contract/records";
 
 /** One team's journal in one account's database. */
@@ -18,6 +18,10 @@ export interface StoredRecord extends RecordKey, RecordVersion {
 	serverVersion: RecordVersion | null;
 	/** Why the server rejected the record, while `syncStatus` is "error". */
 	rejectionReason: string | null;
+	/** The versions that lost to a concurrent edit, for Review. */
+	conflicts?: LosingVersion[];
+	/** The losing versions that the user restored or dismissed, until the server acknowledges that. */
+	resolvedEditIds?: string[];
 }
 
 /** A live record as screens read it. */
@@ -34,7 +38,7 @@ export interface StoredPhoto {
 	/** The server's `photo_path` for this photo. Null until it is uploaded. */
 	photoPath: string | null;
 	updatedAt: string;
-	/** "pending" covers both an upload and a removal that the server has not acknowledged. */
+	/** "pending" covers both an upload and a removal that no pull has confirmed yet. */
 	syncStatus: SyncStatus;
 }
 

@@ -3,6 +3,7 @@ import { type Fetch, HttpClient } from "@/app/adapters/secondary/http/HttpClient
 import { createSessionAdapter } from "@/app/adapters/secondary/http/session.adapter";
 import { SessionClient } from "@/app/adapters/secondary/http/SessionClient";
 import { createShareLinkAdapter } from "@/app/adapters/secondary/http/shareLinks.adapter";
+import { createSyncAdapter } from "@/app/adapters/secondary/http/sync.adapter";
 import { createTeamAdapter } from "@/app/adapters/secondary/http/team.adapter";
 import { AccountDatabase } from "@/app/adapters/secondary/sqlite/AccountDatabase";
 import { createBagAdapter } from "@/app/adapters/secondary/sqlite/bags.adapter";
@@ -12,6 +13,8 @@ import { createKeyValueAdapter } from "@/app/adapters/secondary/sqlite/keyValues
 import { createShotAdapter } from "@/app/adapters/secondary/sqlite/shots.adapter";
 import { createSnapshotAdapter } from "@/app/adapters/secondary/sqlite/snapshots.adapter";
 import type { SqliteDriver } from "@/app/adapters/secondary/sqlite/sqliteDriver";
+import { createSyncStoreAdapter } from "@/app/adapters/secondary/sqlite/syncStore.adapter";
+import { createSyncQueues } from "@/app/core/sync/syncQueues";
 import type { DeviceGateways, Gateways } from "@/app/store/gateways";
 
 interface GatewayOptions {
@@ -37,6 +40,9 @@ export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayO
 		shareLinks: createShareLinkAdapter(sessionClient),
 		shots: createShotAdapter(database),
 		snapshots: createSnapshotAdapter(database),
+		sync: createSyncAdapter(sessionClient),
+		syncQueues: createSyncQueues(),
+		syncStore: createSyncStoreAdapter(database),
 		team: createTeamAdapter(sessionClient),
 	};
 }

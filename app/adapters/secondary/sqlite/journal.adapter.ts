@@ -8,7 +8,7 @@ import { findPhotos, putPhotos } from "./tables/photos";
 import { findRecords, isReferenced, putRecords } from "./tables/records";
 import { readSyncState } from "./tables/syncStates";
 
-function createTransaction(executeSql: ExecuteSql, scope: JournalScope): JournalTransaction {
+export function createJournalTransaction(executeSql: ExecuteSql, scope: JournalScope): JournalTransaction {
 	const { teamId } = scope;
 	return {
 		findRecords: (keys) => findRecords(executeSql, teamId, keys),
@@ -26,6 +26,8 @@ function createTransaction(executeSql: ExecuteSql, scope: JournalScope): Journal
 export function createJournalAdapter(database: AccountDatabase): JournalGateway {
 	return {
 		runTransaction: (scope, work) =>
-			database.runTransaction(scope.accountId, (executeSql) => work(createTransaction(executeSql, scope))),
+			database.runTransaction(scope.accountId, (executeSql) =>
+				work(createJournalTransaction(executeSql, scope)),
+			),
 	};
 }

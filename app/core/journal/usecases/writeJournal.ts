@@ -6,10 +6,10 @@ import { JournalWriter } from "../JournalWriter";
 
 /** Runs a user's writes in one transaction. The promise resolves once they are on disk. */
 export function writeJournal(write: (writer: JournalWriter) => Promise<void>): AppThunk<Promise<void>> {
-	return async (dispatch, getState, { journal, clock }) => {
+	return async (dispatch, getState, { journal, clock, ids }) => {
 		const tables = await journal.runTransaction(selectJournalScope(getState()), async (transaction) => {
 			const { clockOffsetMs } = await transaction.readSyncState();
-			const writer = new JournalWriter(transaction, clock.getTime() + clockOffsetMs);
+			const writer = new JournalWriter(transaction, clock.getTime() + clockOffsetMs, ids);
 			await write(writer);
 			return [...writer.changedTables];
 		});

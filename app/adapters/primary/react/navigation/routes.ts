@@ -33,6 +33,7 @@ export type StackRoutes = {
 	Team: undefined;
 	Members: undefined;
 	Workspaces: undefined;
+	Review: undefined;
 	SignIn: undefined;
 	CreateAccount: { email: string };
 	ForgotPassword: { email: string };

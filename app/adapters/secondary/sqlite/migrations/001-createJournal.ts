@@ -17,10 +17,16 @@ const RECORDS = `
 		fields TEXT NOT NULL,
 		server_version TEXT,
 		rejection_reason TEXT,
+		edit_id TEXT,
+		prior_edit_ids TEXT,
+		resolved_edit_ids TEXT,
+		conflicts TEXT,
 		PRIMARY KEY (id, table_name, team_id)
 	);
 
-	CREATE INDEX unsynced_records ON records (team_id, sync_status, table_name) WHERE sync_status <> 'synced';
+	CREATE INDEX unsynced_records ON records (team_id, sync_status) WHERE sync_status <> 'synced';
+	CREATE INDEX conflicted_records ON records (team_id) WHERE conflicts IS NOT NULL;
+	CREATE INDEX unpurged_tombstones ON records (team_id, deleted_at) WHERE deleted_at IS NOT NULL AND fields <> '{}';
 
 	CREATE VIEW live_shots AS SELECT * FROM records WHERE table_name = 'shots' AND deleted_at IS NULL;
 	CREATE INDEX shots_by_time ON records (team_id, sort_value, id, bag_id, search_text)
@@ -79,8 +85,11 @@ const DEVICE_STATE = `
 		photo_path TEXT,
 		updated_at TEXT NOT NULL,
 		sync_status TEXT NOT NULL,
-		PRIMARY KEY (team_id, shot_id)
+		PRIMARY KEY (shot_id, team_id)
 	);
+	CREATE INDEX unsynced_photos ON photos (team_id, sync_status) WHERE sync_status <> 'synced';
+	CREATE INDEX missing_photos ON photos (team_id, thumbnail_file_name IS NULL, updated_at)
+		WHERE file_name IS NULL AND photo_path IS NOT NULL;
 
 	CREATE TABLE sync_states (
 		team_id TEXT PRIMARY KEY,

@@ -4,53 +4,75 @@ import type { RecordKey } from "@/contract/records";
 
 import { type ExecuteSql, sql, type Sql } from "../sql";
 
-type RecordRow = Omit<StoredRecord, "fields" | "serverVersion"> & {
-	fields: string;
-	serverVersion: string | null;
-};
+type JsonKey = "fields" | "serverVersion" | "prior_edit_ids" | "resolvedEditIds" | "conflicts";
+type RecordRow = Omit<StoredRecord, JsonKey | "edit_id"> & Record<JsonKey | "edit_id", string | null>;
 
 const RECORD_COLUMNS = sql`
 	record.table_name AS "table", record.id, fields, updated_at, deleted_at, sync_status AS syncStatus,
-	base_updated_at AS baseUpdatedAt, server_version AS serverVersion, rejection_reason AS rejectionReason`;
+	base_updated_at AS baseUpdatedAt, server_version AS serverVersion, rejection_reason AS rejectionReason,
+	edit_id, prior_edit_ids, resolved_edit_ids AS resolvedEditIds, conflicts`;
+
+function parseJsonColumn<Key extends JsonKey>(row: RecordRow, key: Key): StoredRecord[Key] | undefined {
+	const text = row[key];
+	return text === null ? undefined : (JSON.parse(text) as StoredRecord[Key]);
+}
 
 function parseRecord(row: RecordRow): StoredRecord {
 	return {
 		...row,
-		fields: JSON.parse(row.fields) as StoredRecord["fields"],
-		serverVersion: JSON.parse(row.serverVersion ?? "null") as StoredRecord["serverVersion"],
+		edit_id: row.edit_id ?? undefined,
+		fields: parseJsonColumn(row, "fields") ?? {},
+		serverVersion: parseJsonColumn(row, "serverVersion") ?? null,
+		prior_edit_ids: parseJsonColumn(row, "prior_edit_ids"),
+		resolvedEditIds: parseJsonColumn(row, "resolvedEditIds"),
+		conflicts: parseJsonColumn(row, "conflicts"),
 	};
 }
 
-export async function findRecords(executeSql: ExecuteSql, teamId: string, keys: RecordKey[]) {
-	const keyPairs = JSON.stringify(keys.map(({ table, id }) => [table, id]));
-	// CROSS JOIN fixes the loop order, so each key is one primary-key lookup.
-	const rows = await executeSql<RecordRow>(sql`
-		SELECT ${RECORD_COLUMNS} FROM json_each(${keyPairs}) pair
-		CROSS JOIN records record
-			ON record.table_name = pair.value ->> 0 AND record.id = pair.value ->> 1 AND record.team_id = ${teamId}`);
+/** `source` is the rest of the statement after FROM, with the table aliased as `record`. */
+export async function selectRecords(executeSql: ExecuteSql, source: Sql): Promise<StoredRecord[]> {
+	const rows = await executeSql<RecordRow>(sql`SELECT ${RECORD_COLUMNS} FROM ${source}`);
 	return rows.map(parseRecord);
 }
 
+/** CROSS JOIN fixes the loop order, so each key is one primary-key lookup. */
+export function buildKeyJoin(teamId: string, keys: RecordKey[]): Sql {
+	return sql`
+		json_each(${JSON.stringify(keys.map(({ table, id }) => [table, id]))}) pair
+		CROSS JOIN records record
+			ON record.table_name = pair.value ->> 0 AND record.id = pair.value ->> 1 AND record.team_id = ${teamId}`;
+}
+
+export function findRecords(executeSql: ExecuteSql, teamId: string, keys: RecordKey[]) {
+	return selectRecords(executeSql, buildKeyJoin(teamId, keys));
+}
+
 export async function putRecords(executeSql: ExecuteSql, teamId: string, records: StoredRecord[]) {
+	if (records.length === 0) return;
 	const rows = records.map((record) => ({
 		...record,
+		conflicts: record.conflicts?.length ? record.conflicts : undefined,
 		searchText: buildSearchText(record.table, record.fields),
 	}));
 	// One statement over json_each is about ten times faster than one statement per row.
 	await executeSql(sql`
 		INSERT INTO records (
 			team_id, table_name, id, fields, updated_at, deleted_at, search_text,
-			sync_status, base_updated_at, server_version, rejection_reason
+			sync_status, base_updated_at, server_version, rejection_reason,
+			edit_id, prior_edit_ids, resolved_edit_ids, conflicts
 		)
 		SELECT ${teamId}, value ->> '$.table', value ->> '$.id', value ->> '$.fields',
 			value ->> '$.updated_at', value ->> '$.deleted_at', value ->> '$.searchText',
-			value ->> '$.syncStatus', value ->> '$.baseUpdatedAt', value ->> '$.serverVersion', value ->> '$.rejectionReason'
+			value ->> '$.syncStatus', value ->> '$.baseUpdatedAt', value ->> '$.serverVersion', value ->> '$.rejectionReason',
+			value ->> '$.edit_id', value ->> '$.prior_edit_ids', value ->> '$.resolvedEditIds', value ->> '$.conflicts'
 		FROM json_each(${JSON.stringify(rows)}) WHERE TRUE
 		ON CONFLICT DO UPDATE SET
 			fields = excluded.fields, updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
 			search_text = excluded.search_text, sync_status = excluded.sync_status,
 			base_updated_at = excluded.base_updated_at, server_version = excluded.server_version,
-			rejection_reason = excluded.rejection_reason`);
+			rejection_reason = excluded.rejection_reason, edit_id = excluded.edit_id,
+			prior_edit_ids = excluded.prior_edit_ids, resolved_edit_ids = excluded.resolved_edit_ids,
+			conflicts = excluded.conflicts`);
 }
 
 export async function isReferenced(executeSql: ExecuteSql, teamId: string, { table, id }: RecordKey) {

@@ -15,3 +15,9 @@ export async function readSyncState(executeSql: ExecuteSql, teamId: string): Pro
 		FROM sync_states WHERE team_id = ${teamId}`);
 	return state ?? INITIAL_SYNC_STATE;
 }
+
+export async function writeSyncState(executeSql: ExecuteSql, teamId: string, state: SyncState) {
+	await executeSql(sql`
+		REPLACE INTO sync_states (team_id, cursor, checkpoint, clock_offset_ms, last_synced_at)
+		VALUES (${teamId}, ${state.cursor}, ${state.checkpoint}, ${state.clockOffsetMs}, ${state.lastSyncedAt})`);
+}

@@ -1,0 +1,87 @@
+import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import type { StoredRecord } from "@/app/core/journal/journal.model";
+import { getRecordName } from "@/app/core/sync/review/recordNames";
+import type { ConflictItem, RejectionItem } from "@/app/core/sync/review/review.model";
+import type { TableName } from "@/contract/records";
+import { isPurged, listDifferingFields } from "@/contract/versions";
+
+import { type DisplayContext, FIELD_LABELS, formatFieldValue } from "./fieldTexts";
+
+const RECORD_LABELS: Record<TableName, string> = {
+	shots: "Shot",
+	bags: "Bag",
+	setups: "Setup",
+	equipment: "Equipment",
+};
+
+function getNoun({ table }: StoredRecord): string {
+	return RECORD_LABELS[table].toLowerCase();
+}
+
+export function describeRecord(record: StoredRecord, context: DisplayContext) {
+	const { table, fields } = record;
+	const pulledAt = table === "shots" ? ` · ${formatFieldValue("pulled_at", fields.pulled_at, context)}` : "";
+	return { label: RECORD_LABELS[table] + pulledAt, name: getRecordName(record, context.names) };
+}
+
+export function explainRejection({ kind, record }: RejectionItem) {
+	if (kind === "rejectedPhoto") {
+		return {
+			reason: "Its photo couldn’t be read",
+			hint: "The shot itself is synced. Add the photo again, or discard it.",
+		};
+	}
+	const subject = record.serverVersion ? "Your change" : `This ${getNoun(record)}`;
+	return {
+		reason: record.rejectionReason,
+		hint: `${subject} stays on this phone until you fix or discard it.`,
+	};
+}
+
+export function explainDiscard({ kind, record, dependents }: RejectionItem) {
+	if (kind === "rejectedPhoto") {
+		return {
+			title: "Discard this photo?",
+			message: "The shot goes back to the photo it had before, if any.",
+		};
+	}
+	const noun = getNoun(record);
+	if (record.serverVersion) {
+		const outcome = record.serverVersion.deleted_at
+			? "stays deleted"
+			: "goes back to its last synced version";
+		return {
+			title: "Discard your change?",
+			message: `The ${noun} ${outcome}. Nothing else depends on the change.`,
+		};
+	}
+	const title = `Discard this ${noun}?`;
+	const message = "It never synced, so it will be gone for good.";
+	if (dependents.length === 0) return { title, message };
+	const consequence =
+		record.table === "bags"
+			? `${formatCount(dependents.length, "unsynced shot")} from it will be discarded too:`
+			: "These use it, and will be kept without it:";
+	return { title, message: `${message} ${consequence}` };
+}
+
+export function explainConflict({ record, loser }: ConflictItem): string {
+	const noun = getNoun(record);
+	if (record.deleted_at)
+		return `One phone edited this ${noun} and another deleted it. Restore brings it back with the edit.`;
+	if (loser.deleted_at)
+		return `One phone deleted this ${noun} and another edited it afterwards, so it was kept.`;
+	return `Two phones edited this ${noun} before they synced. The later edit was kept. Restore swaps in the other.`;
+}
+
+export function listDifferences({ record, loser }: ConflictItem, context: DisplayContext) {
+	if (isPurged(loser)) return [];
+	const names = listDifferingFields(record.table, record, loser);
+	return names
+		.filter((name) => name !== "author_id" && name !== "created_at")
+		.map((name) => ({
+			label: FIELD_LABELS[name],
+			kept: isPurged(record) ? "Erased" : formatFieldValue(name, record.fields[name], context),
+			other: formatFieldValue(name, loser.fields[name], context),
+		}));
+}

@@ -1,0 +1,40 @@
+import { useTemperatureUnit } from "@/app/adapters/primary/react/features/shots/viewModels/useTemperatureUnit";
+import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useConfirmation } from "@/app/adapters/primary/react/hooks/useConfirmation";
+import { useToastAction } from "@/app/adapters/primary/react/hooks/useToastAction";
+import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import type { ConflictItem, RejectionItem } from "@/app/core/sync/review/review.model";
+import { reviewQueries } from "@/app/core/sync/review/review.queries";
+import { discardRejectedPhoto, discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
+import { dismissConflict, restoreConflict } from "@/app/core/sync/usecases/resolveConflict";
+
+export function useReview() {
+	const dispatch = useAppDispatch();
+	const navigation = useStackNavigation();
+	const runWithToast = useToastAction();
+	const query = reviewQueries.useReadReviewQuery();
+	const { rejections = [], conflicts = [], names = {} } = query.data ?? {};
+	const totalCount = useAppSelector(({ sync }) => sync.rejectedCount + sync.conflictCount);
+
+	function openForm({ record: { table, id } }: RejectionItem) {
+		if (table === "shots") navigation.navigate("ShotForm", { shotId: id });
+		if (table === "bags") navigation.navigate("BagForm", { bagId: id });
+		if (table === "setups") navigation.navigate("SetupForm", { setupId: id });
+		if (table === "equipment") navigation.navigate("EquipmentForm", { equipmentId: id });
+	}
+
+	return {
+		query,
+		hiddenCount: totalCount - rejections.length - conflicts.length,
+		context: { names, today: useToday(), temperatureUnit: useTemperatureUnit() },
+		openForm,
+		discard: useConfirmation(({ kind, record }: RejectionItem) =>
+			dispatch(kind === "rejectedPhoto" ? discardRejectedPhoto(record.id) : discardRejectedRecord(record)),
+		),
+		restoreLoser: ({ record, loser }: ConflictItem) =>
+			runWithToast(restoreConflict(record, loser.edit_id), loser.deleted_at ? "Deleted" : "Restored"),
+		dismissLoser: ({ record, loser }: ConflictItem) =>
+			runWithToast(dismissConflict(record, loser.edit_id), "Dismissed"),
+	};
+}

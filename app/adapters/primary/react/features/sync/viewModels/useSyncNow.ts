@@ -1,0 +1,17 @@
+import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
+import { useToast } from "@/app/adapters/primary/react/ui/Toast";
+import { describeError } from "@/app/core/errors/describeError";
+import { syncNow } from "@/app/core/sync/usecases/syncNow";
+
+export function useSyncNow() {
+	const dispatch = useAppDispatch();
+	const { showErrorToast } = useToast();
+	return useAsyncAction(async () => {
+		try {
+			await dispatch(syncNow());
+		} catch (error) {
+			showErrorToast(describeError(error, "Sync didn’t finish. Your changes are safe on this phone."));
+		}
+	});
+}

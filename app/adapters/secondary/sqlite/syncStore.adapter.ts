@@ -1,0 +1,52 @@
+import type { JournalScope } from "@/app/core/journal/journal.model";
+import type { SyncStoreGateway, SyncTransaction } from "@/app/core/sync/syncStore.gateway";
+
+import type { AccountDatabase } from "./AccountDatabase";
+import { createJournalTransaction } from "./journal.adapter";
+import { type ExecuteSql, sql } from "./sql";
+import * as photos from "./tables/photos";
+import * as recordSync from "./tables/recordSync";
+import { countUnsyncedWork, readSyncCounts } from "./tables/syncCounts";
+import { writeSyncState } from "./tables/syncStates";
+
+// shot_counts follows records, whose delete trigger writes to it.
+const TEAM_TABLES = [sql`records`, sql`shot_counts`, sql`photos`, sql`sync_states`, sql`key_values`];
+
+function createSyncTransaction(executeSql: ExecuteSql, scope: JournalScope): SyncTransaction {
+	const { teamId } = scope;
+	return {
+		...createJournalTransaction(executeSql, scope),
+		writeSyncState: (state) => writeSyncState(executeSql, teamId, state),
+		readSyncCounts: () => readSyncCounts(executeSql, teamId),
+		listUnsyncedKeys: () => recordSync.listUnsyncedKeys(executeSql, teamId),
+		listUnsyncedChildren: (parent) => recordSync.listUnsyncedChildren(executeSql, teamId, parent),
+		markRecordsSynced: (keys) => recordSync.markRecordsSynced(executeSql, teamId, keys),
+		listRecordsToReview: (limit) => recordSync.listRecordsToReview(executeSql, teamId, limit),
+		listExpiredTombstones: (threshold, limit) =>
+			recordSync.listExpiredTombstones(executeSql, teamId, threshold, limit),
+		eraseRecords: (keys) => recordSync.eraseRecords(executeSql, teamId, keys),
+		erasePhotos: (shotIds) => photos.erasePhotos(executeSql, teamId, shotIds),
+		listPhotoShotIds: (syncStatus) => photos.listPhotoShotIds(executeSql, teamId, syncStatus),
+		listMissingPhotos: (excludedShotIds, limit) =>
+			photos.listMissingPhotos(executeSql, teamId, excludedShotIds, limit),
+		listPhotoFileNames: () => photos.listPhotoFileNames(executeSql),
+		async markAllPending() {
+			await recordSync.markRecordsPending(executeSql, teamId);
+			await photos.markPhotosPending(executeSql, teamId);
+		},
+		async eraseTeam() {
+			for (const table of TEAM_TABLES) await executeSql(sql`DELETE FROM ${table} WHERE team_id = ${teamId}`);
+		},
+	};
+}
+
+export function createSyncStoreAdapter(database: AccountDatabase): SyncStoreGateway {
+	return {
+		runTransaction: (scope, work) =>
+			database.runTransaction(scope.accountId, (executeSql) =>
+				work(createSyncTransaction(executeSql, scope)),
+			),
+		countUnsyncedWork: (accountId, teamId) =>
+			countUnsyncedWork((statement) => database.executeSql(accountId, statement), teamId),
+	};
+}

@@ -1,0 +1,33 @@
+import type { SyncCounts, UnsyncedWork } from "@/app/core/sync/syncStore.gateway";
+
+import { type ExecuteSql, sql, type Sql } from "../sql";
+import { PHOTOS_OF_LIVE_SHOTS } from "./photos";
+
+const COUNT_UNSYNCED_RECORDS = sql`SELECT count(*) FROM records WHERE sync_status <> 'synced'`;
+const COUNT_UNSYNCED_PHOTOS = sql`SELECT count(*) FROM ${PHOTOS_OF_LIVE_SHOTS} WHERE photo.sync_status <> 'synced'`;
+
+function buildChangeCount(teamId: string, syncStatus: "pending" | "error"): Sql {
+	return sql`
+		(${COUNT_UNSYNCED_RECORDS} AND team_id = ${teamId} AND sync_status = ${syncStatus}) +
+		(${COUNT_UNSYNCED_PHOTOS} AND photo.team_id = ${teamId} AND photo.sync_status = ${syncStatus}
+			AND shot.sync_status = 'synced')`;
+}
+
+export async function readSyncCounts(executeSql: ExecuteSql, teamId: string): Promise<SyncCounts> {
+	const [counts] = await executeSql<SyncCounts>(sql`
+		SELECT ${buildChangeCount(teamId, "pending")} AS pendingCount,
+			${buildChangeCount(teamId, "error")} AS rejectedCount,
+			total(json_array_length(conflicts)) AS conflictCount
+		FROM records WHERE team_id = ${teamId} AND conflicts IS NOT NULL`);
+	return counts as SyncCounts;
+}
+
+export async function countUnsyncedWork(
+	executeSql: ExecuteSql,
+	teamId: string | null = null,
+): Promise<UnsyncedWork> {
+	const [counts] = await executeSql<UnsyncedWork>(sql`
+		SELECT (${COUNT_UNSYNCED_RECORDS} AND team_id = coalesce(${teamId}, team_id)) AS recordCount,
+			(${COUNT_UNSYNCED_PHOTOS} AND photo.team_id = coalesce(${teamId}, photo.team_id)) AS photoCount`);
+	return counts as UnsyncedWork;
+}

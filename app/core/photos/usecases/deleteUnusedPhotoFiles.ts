@@ -1,0 +1,35 @@
+import { z } from "zod";
+
+import { selectJournalScope } from "@/app/core/account/account.selector";
+import type { AppThunk } from "@/app/store/types";
+
+export const DRAFT_FILE_PREFIX = "draft-";
+const LAST_CLEANUP_KEY = "lastPhotoCleanupMs";
+const CLEANUP_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+/** Deletes the account's photo files that no row refers to, except those of drafts. */
+export function deleteUnusedPhotoFiles(): AppThunk<Promise<void>> {
+	return async (_dispatch, getState, { photoFiles, syncStore }) => {
+		const scope = selectJournalScope(getState());
+		// Files first: each is written inside the transaction that adds its row, which the read below waits for.
+		const fileNames = await photoFiles.listFileNames(scope.accountId);
+		const usedNames = new Set(
+			await syncStore.runTransaction(scope, (transaction) => transaction.listPhotoFileNames()),
+		);
+		for (const fileName of fileNames) {
+			if (usedNames.has(fileName) || fileName.startsWith(DRAFT_FILE_PREFIX)) continue;
+			await photoFiles.deleteFile(scope.accountId, fileName);
+		}
+	};
+}
+
+/** The clean-up lists every file, which is too slow to do after each sync. */
+export function deleteUnusedPhotoFilesDaily(): AppThunk<Promise<void>> {
+	return async (dispatch, getState, { clock, keyValues }) => {
+		const { accountId } = selectJournalScope(getState());
+		const lastCleanupMs = await keyValues.readValue({ accountId }, LAST_CLEANUP_KEY, z.number());
+		if (Math.abs(clock.getTime() - (lastCleanupMs ?? 0)) < CLEANUP_INTERVAL_MS) return;
+		await dispatch(deleteUnusedPhotoFiles());
+		await keyValues.writeValue({ accountId }, LAST_CLEANUP_KEY, clock.getTime());
+	};
+}

@@ -1,0 +1,59 @@
+import { selectIsCurrentScope, selectJournalScope } from "@/app/core/account/account.selector";
+import { GatewayError } from "@/app/core/errors/GatewayError";
+import { recordsChanged } from "@/app/core/journal/journal.events";
+import type { JournalScope } from "@/app/core/journal/journal.model";
+import type { Gateways } from "@/app/store/gateways";
+import type { AppDispatch, AppState } from "@/app/store/types";
+import type { TableName } from "@/contract/records";
+
+import { progressChanged, type SyncProgress } from "../sync.reducer";
+import type { SyncTransaction } from "../syncStore.gateway";
+
+const REFRESH_INTERVAL_MS = 1000;
+
+/** One run of a sync job, bound to the journal that was open when it started. */
+export class SyncRun {
+	readonly scope: JournalScope;
+	private readonly signOutCount: number;
+	private readonly changedTables = new Set<TableName>();
+	private lastRefreshMs = -Infinity;
+
+	constructor(
+		readonly dispatch: AppDispatch,
+		private readonly getState: () => AppState,
+		readonly gateways: Gateways,
+	) {
+		this.scope = selectJournalScope(getState());
+		this.signOutCount = getState().sync.signOutCount;
+	}
+
+	get isJournalOpen(): boolean {
+		const state = this.getState();
+		return selectIsCurrentScope(state, this.scope) && state.sync.signOutCount === this.signOutCount;
+	}
+
+	/** Rejects with `session_changed` once the journal is closed, which drops a late response. */
+	runTransaction<Result>(work: (transaction: SyncTransaction) => Promise<Result>): Promise<Result> {
+		return this.gateways.syncStore.runTransaction(this.scope, (transaction) => {
+			if (this.isJournalOpen) return work(transaction);
+			throw new GatewayError("session_changed", `The journal of teamId ${this.scope.teamId} was closed`);
+		});
+	}
+
+	reportProgress(progress: SyncProgress | null): void {
+		if (this.isJournalOpen) this.dispatch(progressChanged(progress));
+	}
+
+	/** Refreshes the screens' queries, at most once per interval until `flushChanges`. */
+	reportChanges(tables: Iterable<TableName>): void {
+		for (const table of tables) this.changedTables.add(table);
+		if (this.gateways.clock.getTime() - this.lastRefreshMs >= REFRESH_INTERVAL_MS) this.flushChanges();
+	}
+
+	flushChanges(): void {
+		if (this.changedTables.size === 0 || !this.isJournalOpen) return;
+		this.lastRefreshMs = this.gateways.clock.getTime();
+		this.dispatch(recordsChanged({ tables: [...this.changedTables], origin: "sync" }));
+		this.changedTables.clear();
+	}
+}

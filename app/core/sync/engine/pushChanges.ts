@@ -1,0 +1,70 @@
+import { awaitAll } from "@/app/core/concurrency/awaitAll";
+import type { PushRecord, PushResponse } from "@/contract/api/sync";
+
+import type { SyncPosition } from "../sync.gateway";
+import { type Exchange, measureExchange, storePosition } from "./exchange";
+import { PendingBatches } from "./PendingBatches";
+import { settlePush } from "./settlePush";
+import type { SyncRun } from "./SyncRun";
+
+// The longest chain: a wrong clock, a purged setup, its purged equipment, and then success.
+const MAX_PASS_COUNT = 4;
+
+interface PushedBatch extends Exchange<PushResponse> {
+	records: PushRecord[];
+	nextPosition: SyncPosition;
+}
+
+async function sendBatch(
+	{ gateways, scope }: SyncRun,
+	records: PushRecord[],
+	position: SyncPosition,
+): Promise<PushedBatch> {
+	const exchange = await measureExchange(gateways.clock, () =>
+		gateways.sync.pushRecords(scope, records, position),
+	);
+	const { checkpoint, changes } = exchange.response;
+	return { ...exchange, records, nextPosition: { checkpoint, cursor: changes?.cursor ?? position.cursor } };
+}
+
+async function settleBatch(run: SyncRun, { records, response, nextPosition, clockOffsetMs }: PushedBatch) {
+	const { clock, ids } = run.gateways;
+	const needsRetry = await run.runTransaction(async (transaction) => {
+		const state = await storePosition(transaction, nextPosition, clockOffsetMs);
+		return settlePush(
+			{ transaction, ids, correctedTimeMs: clock.getTime() + state.clockOffsetMs },
+			records,
+			response,
+		);
+	});
+	run.reportChanges([...records, ...(response.changes?.rows ?? [])].map(({ table }) => table));
+	return needsRetry;
+}
+
+/** Sends each pending record once. While a batch is in flight, the previous is settled and the next is read. */
+async function runPass(run: SyncRun): Promise<{ needsRetry: boolean }> {
+	const batches = await PendingBatches.listPending(run);
+	const firstRecords = await batches.readBatch();
+	if (firstRecords.length === 0) return { needsRetry: false };
+
+	const position = await run.runTransaction((transaction) => transaction.readSyncState());
+	let [pushed, records] = await awaitAll([sendBatch(run, firstRecords, position), batches.readBatch()]);
+	let completedCount = 0;
+	let needsRetry = false;
+	while (records.length > 0) {
+		completedCount += pushed.records.length;
+		run.reportProgress({ direction: "push", completedCount, totalCount: batches.totalCount });
+		const sending = sendBatch(run, records, pushed.nextPosition);
+		const settling = settleBatch(run, pushed);
+		[pushed, records] = await awaitAll([sending, batches.readBatch(), settling]);
+		needsRetry ||= await settling;
+	}
+	return { needsRetry: (await settleBatch(run, pushed)) || needsRetry };
+}
+
+export async function pushChanges(run: SyncRun): Promise<void> {
+	for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
+		const { needsRetry } = await runPass(run);
+		if (!needsRetry) return;
+	}
+}

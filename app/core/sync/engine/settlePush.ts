@@ -1,0 +1,99 @@
+import type { IdGateway } from "@/app/core/device/device.gateway";
+import type { StoredRecord } from "@/app/core/journal/journal.model";
+import type { PushRecord, PushResponse, Rejection, ServerRecord } from "@/contract/api/sync";
+import { formatRecordKey, indexByRecordKey } from "@/contract/records";
+import { isPurged } from "@/contract/versions";
+
+import {
+	isUnchangedSincePush,
+	markRejected,
+	rebaseRecord,
+	restampRecord,
+	reviveParent,
+} from "../rules/pushResults";
+import type { SyncTransaction } from "../syncStore.gateway";
+import { storeServerRecords } from "./storeServerRecords";
+
+interface Settlement {
+	transaction: SyncTransaction;
+	sentByKey: Map<string, PushRecord>;
+	/** The records as they are now, which the user may have changed since they were sent. */
+	localByKey: Map<string, StoredRecord>;
+	correctedTimeMs: number;
+	ids: IdGateway;
+}
+
+async function settleAccepted(
+	{ transaction, sentByKey, localByKey }: Settlement,
+	accepted: PushResponse["accepted"],
+) {
+	const syncedRecords = [];
+	const rebasedRecords = [];
+	const remoteRecords: ServerRecord[] = [];
+	for (const result of accepted) {
+		const sent = sentByKey.get(formatRecordKey(result));
+		const local = localByKey.get(formatRecordKey(result));
+		if (!sent) continue;
+		if (local && isUnchangedSincePush(local, sent)) syncedRecords.push(local);
+		else if (local && !result.winner) rebasedRecords.push(rebaseRecord(local, sent));
+		// Without `local`, the user discarded the record too late: the server has it.
+		if (result.winner || !local) remoteRecords.push(result.winner ?? sent);
+	}
+	await transaction.markRecordsSynced(syncedRecords);
+	await transaction.putRecords(rebasedRecords);
+	await storeServerRecords(transaction, remoteRecords);
+}
+
+/** Resolves to true when another push can supply the parents. A child of a rejected parent waits for Review. */
+async function supplyParents(
+	{ transaction, correctedTimeMs, ids }: Settlement,
+	child: StoredRecord,
+	rejection: Rejection,
+) {
+	for (const missing of rejection.missing ?? []) {
+		const [parent] = await transaction.findRecords([missing]);
+		if (!parent || isPurged(parent)) {
+			await transaction.putRecords([markRejected(child, rejection.reason)]);
+			return false;
+		}
+		if (parent.syncStatus === "error") return false;
+		if (parent.syncStatus === "synced" || parent.deleted_at !== null) {
+			await transaction.putRecords([reviveParent(parent, missing, correctedTimeMs, ids.createId())]);
+		}
+	}
+	return true;
+}
+
+async function settleRejected(settlement: Settlement, rejections: Rejection[]): Promise<boolean> {
+	const { transaction, sentByKey, localByKey, correctedTimeMs } = settlement;
+	const changedRecords = [];
+	let needsRetry = false;
+	for (const rejection of rejections) {
+		const sent = sentByKey.get(formatRecordKey(rejection));
+		const local = localByKey.get(formatRecordKey(rejection));
+		if (!sent || !local || !isUnchangedSincePush(local, sent)) continue;
+		if (rejection.code === "clock_ahead") {
+			changedRecords.push(restampRecord(local, correctedTimeMs));
+			needsRetry = true;
+		} else if (rejection.code === "missing_parent") {
+			if (await supplyParents(settlement, local, rejection)) needsRetry = true;
+		} else {
+			changedRecords.push(markRejected(local, rejection.reason));
+		}
+	}
+	await transaction.putRecords(changedRecords);
+	return needsRetry;
+}
+
+/** Applies the response to a push of `sentRecords`. Resolves to true when some should be pushed again at once. */
+export async function settlePush(
+	context: Pick<Settlement, "transaction" | "correctedTimeMs" | "ids">,
+	sentRecords: PushRecord[],
+	{ accepted, rejected, changes }: PushResponse,
+): Promise<boolean> {
+	const localByKey = indexByRecordKey(await context.transaction.findRecords(sentRecords));
+	const settlement = { ...context, sentByKey: indexByRecordKey(sentRecords), localByKey };
+	await settleAccepted(settlement, accepted);
+	await storeServerRecords(context.transaction, changes?.rows ?? []);
+	return settleRejected(settlement, rejected);
+}

@@ -1,0 +1,44 @@
+import { createQueryFn, queryApi } from "@/app/store/queryApi";
+import { TABLE_NAMES } from "@/contract/records";
+
+import type { SyncTransaction } from "../syncStore.gateway";
+import { listDependents } from "./dependents";
+import { readParentNames } from "./recordNames";
+import type { RejectionItem, Review } from "./review.model";
+
+/** Further items appear as these are resolved. */
+const REVIEW_RECORD_LIMIT = 30;
+
+async function readReview(transaction: SyncTransaction): Promise<Review> {
+	const records = await transaction.listRecordsToReview(REVIEW_RECORD_LIMIT);
+	const photoShotIds = (await transaction.listPhotoShotIds("error")).slice(0, REVIEW_RECORD_LIMIT);
+	const photoShots = await transaction.findRecords(photoShotIds.map((id) => ({ table: "shots", id })));
+
+	const rejections: RejectionItem[] = [];
+	for (const record of records.filter(({ syncStatus }) => syncStatus === "error")) {
+		rejections.push({
+			kind: "rejectedRecord",
+			record,
+			dependents: await listDependents(transaction, record),
+		});
+	}
+	for (const record of photoShots) rejections.push({ kind: "rejectedPhoto", record, dependents: [] });
+	const conflicts = records.flatMap((record) => (record.conflicts ?? []).map((loser) => ({ record, loser })));
+	const losers = conflicts.map(({ record, loser }) => ({ ...record, ...loser }));
+	const shownVersions = [
+		...records,
+		...photoShots,
+		...losers,
+		...rejections.flatMap(({ dependents }) => dependents),
+	];
+	return { rejections, conflicts, names: await readParentNames(transaction, shownVersions) };
+}
+
+export const reviewQueries = queryApi.injectEndpoints({
+	endpoints: (build) => ({
+		readReview: build.query<Review, void>({
+			queryFn: createQueryFn(({ syncStore }, scope) => syncStore.runTransaction(scope, readReview)),
+			providesTags: TABLE_NAMES,
+		}),
+	}),
+});

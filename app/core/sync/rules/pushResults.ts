@@ -1,0 +1,55 @@
+import type { StoredRecord } from "@/app/core/journal/journal.model";
+import { buildEditIds, pickVersion } from "@/app/core/journal/recordVersions";
+import type { MissingParent, PushRecord } from "@/contract/api/sync";
+import { computeEditTimestamp, undeleteRecord } from "@/contract/versions";
+
+export function toPushRecord(record: StoredRecord): PushRecord {
+	return {
+		id: record.id,
+		table: record.table,
+		...pickVersion(record),
+		base_updated_at: record.baseUpdatedAt ?? undefined,
+		resolved_edit_ids: record.resolvedEditIds,
+	};
+}
+
+/** False when the user changed the record while its push was in flight. The response must then not settle it. */
+export function isUnchangedSincePush(local: StoredRecord, sent: PushRecord): boolean {
+	return (
+		local.updated_at === sent.updated_at &&
+		local.edit_id === sent.edit_id &&
+		local.resolvedEditIds?.length === sent.resolved_edit_ids?.length
+	);
+}
+
+/** Records that the server accepted `sent`, the version from which the pending `local` was edited. */
+export function rebaseRecord(local: StoredRecord, sent: PushRecord): StoredRecord {
+	return { ...local, baseUpdatedAt: sent.updated_at, serverVersion: pickVersion(sent) };
+}
+
+export function markRejected(local: StoredRecord, reason: string): StoredRecord {
+	return { ...local, syncStatus: "error", rejectionReason: reason };
+}
+
+/** Replaces timestamps that the server refused as too far ahead. */
+export function restampRecord(local: StoredRecord, correctedTimeMs: number): StoredRecord {
+	const timestamp = computeEditTimestamp(correctedTimeMs, local.baseUpdatedAt);
+	return { ...local, updated_at: timestamp, deleted_at: local.deleted_at && timestamp };
+}
+
+/** Turns the device's copy of a parent that the server lacks into an edit that wins over its purged tombstone. */
+export function reviveParent(
+	local: StoredRecord,
+	missing: MissingParent,
+	correctedTimeMs: number,
+	editId: string,
+): StoredRecord {
+	const baseUpdatedAt = missing.updated_at ?? local.updated_at;
+	return {
+		...undeleteRecord(local),
+		...buildEditIds(local, editId),
+		updated_at: computeEditTimestamp(correctedTimeMs, baseUpdatedAt),
+		baseUpdatedAt,
+		syncStatus: "pending",
+	};
+}

@@ -1,0 +1,30 @@
+import type { StoredRecord } from "@/app/core/journal/journal.model";
+import { pickVersion } from "@/app/core/journal/recordVersions";
+import type { ServerRecord } from "@/contract/api/sync";
+import { isPurged } from "@/contract/versions";
+
+/** Replaces the device's record with the server's. */
+export function adoptServerRecord(local: StoredRecord | undefined, remote: ServerRecord): StoredRecord {
+	return {
+		...remote,
+		// A shot saved here may still need a purged parent's fields. The device's own purge erases them.
+		fields: local && isPurged(remote) ? local.fields : remote.fields,
+		syncStatus: "synced",
+		baseUpdatedAt: remote.updated_at,
+		serverVersion: null,
+		rejectionReason: null,
+	};
+}
+
+/** A synced record is replaced without comparing timestamps. Any other keeps the server's version beside it. */
+export function mergeServerRecord(local: StoredRecord | undefined, remote: ServerRecord): StoredRecord {
+	if (!local || local.syncStatus === "synced") return adoptServerRecord(local, remote);
+	const { serverVersion, resolvedEditIds = [] } = local;
+	// A restored server can lack a version that it once acknowledged, which Discard would send back.
+	const isRolledBack = serverVersion !== null && serverVersion.updated_at > remote.updated_at;
+	return {
+		...local,
+		serverVersion: isRolledBack ? serverVersion : pickVersion(remote),
+		conflicts: remote.conflicts?.filter(({ edit_id }) => !resolvedEditIds.includes(edit_id)),
+	};
+}

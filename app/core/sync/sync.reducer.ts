@@ -1,0 +1,70 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import { sessionClosed, sessionOpened } from "@/app/core/account/account.reducer";
+
+import type { SyncJob } from "./syncQueues";
+import type { SyncCounts } from "./syncStore.gateway";
+
+export interface SyncProgress {
+	direction: "push" | "pull";
+	completedCount: number;
+	/** Null when a pull resumes from a cursor. */
+	totalCount: number | null;
+}
+
+export interface SyncSummary extends SyncCounts {
+	/** By the device's clock. */
+	lastSyncedAt: string | null;
+}
+
+export interface SyncSliceState extends SyncSummary {
+	jobs: Record<SyncJob, { isRunning: boolean; failureCount: number }>;
+	/** Set only during a transfer of several requests. */
+	progress: SyncProgress | null;
+	/** Distinguishes the database of a session from the one that an earlier sign-out erased. */
+	signOutCount: number;
+}
+
+const IDLE_JOB = { isRunning: false, failureCount: 0 };
+
+const initialState: SyncSliceState = {
+	pendingCount: 0,
+	rejectedCount: 0,
+	conflictCount: 0,
+	lastSyncedAt: null,
+	jobs: { records: IDLE_JOB, uploads: IDLE_JOB, downloads: IDLE_JOB },
+	progress: null,
+	signOutCount: 0,
+};
+
+export const syncSlice = createSlice({
+	name: "sync",
+	initialState,
+	reducers: {
+		summaryLoaded: (state, action: PayloadAction<SyncSummary>) => ({ ...state, ...action.payload }),
+		progressChanged(state, action: PayloadAction<SyncProgress | null>) {
+			state.progress = action.payload;
+		},
+		jobStarted(state, { payload: job }: PayloadAction<SyncJob>) {
+			state.jobs[job].isRunning = true;
+		},
+		jobSucceeded(state, { payload: job }: PayloadAction<SyncJob>) {
+			state.jobs[job] = IDLE_JOB;
+		},
+		jobFailed(state, { payload: job }: PayloadAction<SyncJob>) {
+			state.jobs[job] = { isRunning: false, failureCount: state.jobs[job].failureCount + 1 };
+		},
+	},
+	extraReducers: (builder) =>
+		builder
+			.addCase(sessionOpened, ({ signOutCount }) => ({ ...initialState, signOutCount }))
+			.addCase(sessionClosed, ({ signOutCount }) => ({ ...initialState, signOutCount: signOutCount + 1 })),
+	selectors: {
+		// Downloads are left out of both: they put none of the user's work at risk.
+		selectIsSyncing: ({ jobs }) => jobs.records.isRunning || jobs.uploads.isRunning,
+		selectIsSyncPaused: ({ jobs }) => jobs.records.failureCount + jobs.uploads.failureCount > 0,
+	},
+});
+
+export const { summaryLoaded, progressChanged, jobStarted, jobSucceeded, jobFailed } = syncSlice.actions;
+export const { selectIsSyncing, selectIsSyncPaused } = syncSlice.selectors;

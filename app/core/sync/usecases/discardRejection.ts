@@ -1,0 +1,58 @@
+import { selectJournalScope } from "@/app/core/account/account.selector";
+import { recordsChanged } from "@/app/core/journal/journal.events";
+import type { StoredRecord } from "@/app/core/journal/journal.model";
+import { pickVersion } from "@/app/core/journal/recordVersions";
+import type { AppThunk } from "@/app/store/types";
+import { type RecordKey, TABLE_NAMES } from "@/contract/records";
+
+import { storeServerPhotos } from "../engine/storeServerRecords";
+import { listDependents, removeReference } from "../review/dependents";
+import type { SyncTransaction } from "../syncStore.gateway";
+
+/** Returns each record to the server's version, or erases it if the server has none. */
+async function revertRecords(transaction: SyncTransaction, records: StoredRecord[]): Promise<void> {
+	const revertedRecords = records.flatMap(({ serverVersion, ...record }): StoredRecord[] => {
+		if (serverVersion === null) return [];
+		// Pending with its original timestamp, in case a restored server has lost that version.
+		const syncState = {
+			syncStatus: "pending",
+			rejectionReason: null,
+			baseUpdatedAt: serverVersion.updated_at,
+		} as const;
+		return [{ ...record, ...pickVersion(serverVersion), ...syncState, serverVersion }];
+	});
+	const newRecords = records.filter(({ serverVersion }) => serverVersion === null);
+	await transaction.putRecords(revertedRecords);
+	await transaction.eraseRecords(newRecords);
+	await transaction.erasePhotos(newRecords.filter(({ table }) => table === "shots").map(({ id }) => id));
+}
+
+function runDiscard(discard: (transaction: SyncTransaction) => Promise<void>): AppThunk<Promise<void>> {
+	return async (dispatch, getState, { syncStore }) => {
+		await syncStore.runTransaction(selectJournalScope(getState()), discard);
+		dispatch(recordsChanged({ tables: TABLE_NAMES, origin: "user" }));
+	};
+}
+
+/** The shots of a discarded new bag go with it. Users of new equipment or a new setup only lose the reference. */
+export function discardRejectedRecord(key: RecordKey) {
+	return runDiscard(async (transaction) => {
+		const [record] = await transaction.findRecords([key]);
+		if (record?.syncStatus !== "error") return;
+		const dependents = await listDependents(transaction, record);
+		if (record.table === "bags") return revertRecords(transaction, [record, ...dependents]);
+		await revertRecords(transaction, [record]);
+		await transaction.putRecords(
+			dependents.map((child) => ({ ...child, fields: removeReference(child.fields, record.id) })),
+		);
+	});
+}
+
+export function discardRejectedPhoto(shotId: string) {
+	return runDiscard(async (transaction) => {
+		const [photo] = await transaction.findPhotos([shotId]);
+		if (photo?.syncStatus !== "error") return;
+		await transaction.erasePhotos([shotId]);
+		await storeServerPhotos(transaction, await transaction.findRecords([{ table: "shots", id: shotId }]));
+	});
+}

@@ -1,0 +1,20 @@
+import type { AppThunk } from "@/app/store/types";
+
+import { SyncRun } from "../engine/SyncRun";
+import { summaryLoaded } from "../sync.reducer";
+
+/** Reads the open journal's counts into the store. */
+export function loadSyncSummary(): AppThunk<Promise<void>> {
+	return async (dispatch, getState, gateways) => {
+		try {
+			const run = new SyncRun(dispatch, getState, gateways);
+			const summary = await run.runTransaction(async (transaction) => {
+				const { lastSyncedAt } = await transaction.readSyncState();
+				return { ...(await transaction.readSyncCounts()), lastSyncedAt };
+			});
+			if (run.isJournalOpen) dispatch(summaryLoaded(summary));
+		} catch {
+			// The journal was closed or cannot be read. The previous counts stay until the next change.
+		}
+	};
+}
