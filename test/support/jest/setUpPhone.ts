@@ -2,6 +2,12 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 20_000 });
 
+jest.mock("@react-native-community/datetimepicker", () => ({
+	__esModule: true,
+	default: jest.fn(() => null),
+	DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
 jest.mock("@react-native-community/netinfo", () =>
 	jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
 );
