@@ -53,9 +53,12 @@ async function startDevelopment() {
 	const apiUrl = (await parseFreeAddress(process.env.API_URL || DEFAULT_API_URL, "API_URL")).origin;
 	const databaseUrl = await createDevelopmentDatabase();
 
-	const mail = await startMailCatcher({ onMail: printMail });
+	// The sample account's own sign-up code is not printed, because it is already used.
+	let isSeeded = false;
+	const mail = await startMailCatcher({ onMail: (caughtMail) => isSeeded && printMail(caughtMail) });
 	const api = await startApi({ apiUrl, databaseUrl, smtpUrl: mail.url });
 	await createSampleAccount(api, mail);
+	isSeeded = true;
 
 	void runMetro(appUrl, apiUrl).then(() => exitWithError("Metro has exited."));
 	await waitForBundle(appUrl);
