@@ -9,8 +9,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 	return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
 }
 
-/** "46 shots, 2 bags". Counts of zero are omitted. */
-export function formatJournalCounts(counts: JournalCounts): string {
+/** Returns phrases such as "46 shots" and "2 bags". Counts of zero are omitted. */
+export function listCountPhrases(counts: JournalCounts): string[] {
 	const phrases = [
 		counts.shots > 0 && formatCount(counts.shots, "shot"),
 		counts.bags > 0 && formatCount(counts.bags, "bag"),
@@ -18,5 +18,9 @@ export function formatJournalCounts(counts: JournalCounts): string {
 		counts.setups > 0 && formatCount(counts.setups, "setup"),
 		counts.photos > 0 && formatCount(counts.photos, "photo"),
 	];
-	return phrases.filter(Boolean).join(", ");
+	return phrases.filter((phrase) => phrase !== false);
+}
+
+export function formatJournalCounts(counts: JournalCounts): string {
+	return listCountPhrases(counts).join(", ");
 }

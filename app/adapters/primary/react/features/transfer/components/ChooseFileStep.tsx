@@ -1,0 +1,43 @@
+import type { IconName } from "@/app/adapters/primary/react/ui/Icon";
+import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
+import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
+import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { formatCount } from "@/app/core/transfer/counts";
+import type { ImportFormat } from "@/app/core/transfer/import.model";
+import { formatByteCount, IMPORT_LIMITS } from "@/app/core/transfer/importLimits";
+
+import { FORMAT_NAMES } from "../transferText";
+import type { CancellableTask } from "../viewModels/useCancellableTask";
+import { TaskButton } from "./TaskButton";
+
+const FORMAT_HINTS: { format: ImportFormat; icon: IconName; hint: string }[] = [
+	{ format: "beanconqueror", icon: "cafe-outline", hint: "The zip or JSON file that its Settings export" },
+	{ format: "visualizer", icon: "pulse-outline", hint: "Shots downloaded as JSON. Choose many at once" },
+	{ format: "spreadsheet", icon: "grid-outline", hint: "Any CSV or TSV log with one shot in each row" },
+	{ format: "backup", icon: "archive-outline", hint: "The zip file from Export, photos included" },
+];
+
+export function ChooseFileStep({ pickTask }: { pickTask: CancellableTask }) {
+	return (
+		<StackScreen
+			title="Import"
+			footer={<TaskButton task={pickTask} label="Choose files" icon="folder-open-outline" />}
+		>
+			<Text variant="title">Bring your history</Text>
+			<Text tone="soft">
+				Files are read on this phone, and you see what will be added before anything changes.
+			</Text>
+			<ListGroup>
+				{FORMAT_HINTS.map(({ format, icon, hint }) => (
+					<ListRow key={format} icon={icon} title={FORMAT_NAMES[format]} subtitle={hint} />
+				))}
+			</ListGroup>
+			<Text variant="caption" tone="faint">
+				Up to {formatCount(IMPORT_LIMITS.rowCount, "row")} and {formatByteCount(IMPORT_LIMITS.textFileBytes)}{" "}
+				for a CSV or JSON file. A zip file can be up to {formatByteCount(IMPORT_LIMITS.zipBytes)} and unpack
+				to {formatByteCount(IMPORT_LIMITS.totalTextBytes)}, not counting photos.
+			</Text>
+		</StackScreen>
+	);
+}

@@ -1,0 +1,52 @@
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { Banner } from "@/app/adapters/primary/react/ui/Banner";
+import { Button } from "@/app/adapters/primary/react/ui/Button";
+import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
+import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
+import { formatCount, formatJournalCounts } from "@/app/core/transfer/counts";
+import type { ImportResult } from "@/app/core/transfer/usecases/importBatch";
+
+import { SaveRejectedRowsButton } from "./SaveRejectedRowsButton";
+
+interface ImportedStepProps {
+	result: ImportResult;
+	headers: string[];
+	onReset: () => void;
+}
+
+export function ImportedStep({ result, headers, onReset }: ImportedStepProps) {
+	const navigation = useStackNavigation();
+	const { rejectedRows, damagedPhotoCount } = result;
+	const additions = formatJournalCounts(result.newCounts);
+	return (
+		<StackScreen
+			title="Import"
+			footer={<Button label="See your shots" onPress={() => navigation.popTo("Tabs", { screen: "Shots" })} />}
+		>
+			<EmptyState
+				icon="checkmark"
+				iconTone="balanced"
+				title="Import finished"
+				message={additions ? `Added ${additions}.` : "Everything was already in your journal."}
+			>
+				<Button variant="link" label="Import another file" onPress={onReset} />
+			</EmptyState>
+			{damagedPhotoCount > 0 && (
+				<Banner
+					tone="danger"
+					icon="image-outline"
+					text={`${formatCount(damagedPhotoCount, "damaged photo")} couldn't be imported.`}
+				/>
+			)}
+			{rejectedRows.length > 0 && (
+				<>
+					<Banner
+						icon="information-circle-outline"
+						text={`${formatCount(rejectedRows.length, "row")} left out. You can fix rows in a spreadsheet and import that file.`}
+					/>
+					<SaveRejectedRowsButton headers={headers} rejectedRows={rejectedRows} />
+				</>
+			)}
+		</StackScreen>
+	);
+}

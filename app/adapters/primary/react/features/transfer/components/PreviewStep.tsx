@@ -1,0 +1,84 @@
+import { Button } from "@/app/adapters/primary/react/ui/Button";
+import { DiscardSheet } from "@/app/adapters/primary/react/ui/DiscardSheet";
+import { FormError } from "@/app/adapters/primary/react/ui/FormError";
+import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
+import { LoadingState } from "@/app/adapters/primary/react/ui/LoadingState";
+import { useDiscardGuard } from "@/app/adapters/primary/react/ui/useDiscardGuard";
+import { formatCount } from "@/app/core/transfer/counts";
+import type { ImportPlan } from "@/app/core/transfer/planImport";
+import type { ImportResult } from "@/app/core/transfer/usecases/importBatch";
+import type { PickedSource } from "@/app/core/transfer/usecases/pickImportSource";
+
+import { useImportPreview } from "../viewModels/useImportPreview";
+import { ColumnsSection } from "./ColumnsSection";
+import { FallbacksSection } from "./FallbacksSection";
+import { NoticesSection } from "./NoticesSection";
+import { PreviewSummary } from "./PreviewSummary";
+import { QuestionsSection } from "./QuestionsSection";
+import { RejectedRowsSection } from "./RejectedRowsSection";
+import { SampleShotsSection } from "./SampleShotsSection";
+import { TaskButton } from "./TaskButton";
+import { TaskProgress } from "./TaskProgress";
+
+interface PreviewStepProps {
+	source: PickedSource;
+	onImported: (result: ImportResult) => void;
+	onReset: () => void;
+}
+
+function isEmptyPlan({ newRecords, newPhotos }: ImportPlan): boolean {
+	return newRecords.length === 0 && newPhotos.length === 0;
+}
+
+function formatImportLabel(plan: ImportPlan): string {
+	if (isEmptyPlan(plan)) return "Nothing to import";
+	return plan.newCounts.shots > 0 ? `Import ${formatCount(plan.newCounts.shots, "shot")}` : "Import";
+}
+
+export function PreviewStep({ source, onImported, onReset }: PreviewStepProps) {
+	const model = useImportPreview(source, onImported);
+	const { preview, previewProgress, previewError, importTask } = model;
+	const guard = useDiscardGuard(model.hasChangedOptions || importTask.isRunning);
+	const optionProps = { options: model.options, onChange: model.changeOptions };
+
+	const footer = preview ? (
+		<TaskButton
+			task={importTask}
+			label={formatImportLabel(preview.plan)}
+			isBusy={!model.isPreviewCurrent && !previewError}
+			disabled={!model.isPreviewCurrent || isEmptyPlan(preview.plan)}
+		/>
+	) : (
+		previewProgress && !previewError && <TaskProgress progress={previewProgress} onCancel={onReset} />
+	);
+
+	return (
+		<FormScreen title="Import" footer={footer} submitCount={model.submitCount}>
+			<FormError message={previewError} action={{ label: "Retry", onPress: model.retryPreview }} />
+			{!preview && !previewError && <LoadingState message="Checking your file…" />}
+			{preview && <PreviewSummary source={source} plan={preview.plan} />}
+			{preview && !importTask.progress && (
+				<>
+					<QuestionsSection batch={preview.batch} isSubmitted={model.submitCount > 0} {...optionProps} />
+					<FallbacksSection
+						missingCounts={preview.batch.missingCounts}
+						errors={model.fallbackErrors}
+						{...optionProps}
+					/>
+					{source.columnExamples && (
+						<ColumnsSection headers={source.headers} examples={source.columnExamples} {...optionProps} />
+					)}
+					<SampleShotsSection preview={preview} />
+					<NoticesSection notices={preview.plan.notices} />
+					<RejectedRowsSection headers={source.headers} rejectedRows={preview.plan.rejectedRows} />
+				</>
+			)}
+			{!importTask.isRunning && <Button variant="link" label="Start over" onPress={onReset} />}
+			<DiscardSheet
+				{...guard.sheetProps}
+				title="Discard this import?"
+				message="Nothing will be added to your journal."
+			/>
+		</FormScreen>
+	);
+}

@@ -1,0 +1,37 @@
+import { Card } from "@/app/adapters/primary/react/ui/Card";
+import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
+import { FigureRow } from "@/app/adapters/primary/react/ui/FigureRow";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { formatCount, formatJournalCounts } from "@/app/core/transfer/counts";
+import type { ImportPlan } from "@/app/core/transfer/planImport";
+import type { PickedSource } from "@/app/core/transfer/usecases/pickImportSource";
+
+import { FORMAT_NAMES } from "../transferText";
+
+export function PreviewSummary({ source, plan }: { source: PickedSource; plan: ImportPlan }) {
+	const { fileNames } = source;
+	const additions = formatJournalCounts(plan.newCounts);
+	const figures = [
+		{ label: "New shots", count: plan.newCounts.shots, tone: "crema" },
+		{ label: "Already here", count: plan.existingShotCount, tone: "ink" },
+		{ label: "Left out", count: plan.rejectedRows.length, tone: "danger" },
+	] as const;
+	return (
+		<Card testID="import-summary">
+			<Eyebrow>{FORMAT_NAMES[source.format]}</Eyebrow>
+			<Text variant="heading" numberOfLines={2}>
+				{fileNames.length === 1 ? fileNames[0] : formatCount(fileNames.length, "file")}
+			</Text>
+			<FigureRow
+				figures={figures.map(({ label, count, tone }) => ({
+					label,
+					value: count.toLocaleString("en-US"),
+					tone: count > 0 ? tone : "faint",
+				}))}
+			/>
+			<Text variant="detail" tone="soft">
+				{additions ? `Adds ${additions}.` : "There is nothing new to add."}
+			</Text>
+		</Card>
+	);
+}

@@ -1,0 +1,8 @@
+import type { ImportFormat } from "@/app/core/transfer/import.model";
+
+export const FORMAT_NAMES: Record<ImportFormat, string> = {
+	beanconqueror: "Beanconqueror",
+	visualizer: "Visualizer",
+	spreadsheet: "Spreadsheet",
+	backup: "Pucknote backup",
+};

@@ -1,0 +1,73 @@
+import { useEffect, useState } from "react";
+
+import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { describeError } from "@/app/core/errors/describeError";
+import { listFallbackErrors } from "@/app/core/transfer/fallbacks";
+import type { ImportOptions, ImportSource } from "@/app/core/transfer/import.model";
+import type { Progress } from "@/app/core/transfer/ProgressTracker";
+import { importBatch, type ImportResult } from "@/app/core/transfer/usecases/importBatch";
+import { type ImportPreview, previewImport } from "@/app/core/transfer/usecases/previewImport";
+
+import { useCancellableTask } from "./useCancellableTask";
+
+const DEBOUNCE_MS = 300;
+
+export type ChangeOptions = (changes: Partial<ImportOptions>) => void;
+
+export function useImportPreview(source: ImportSource, onImported: (result: ImportResult) => void) {
+	const dispatch = useAppDispatch();
+	const [options, setOptions] = useState(source.defaultOptions);
+	const [preview, setPreview] = useState<ImportPreview | null>(null);
+	const [previewProgress, setPreviewProgress] = useState<Progress | null>(null);
+	const [previewError, setPreviewError] = useState<string>();
+	const [submitCount, setSubmitCount] = useState(0);
+
+	useEffect(() => {
+		const controller = new AbortController();
+		const { signal } = controller;
+		async function refreshPreview() {
+			try {
+				const nextPreview = await dispatch(
+					previewImport(source, options, { signal, onProgress: setPreviewProgress }),
+				);
+				if (!signal.aborted) setPreview(nextPreview);
+			} catch (error) {
+				if (!signal.aborted)
+					setPreviewError(describeError(error, "This file couldn't be checked. Try again."));
+			}
+		}
+		const timer = setTimeout(refreshPreview, options === source.defaultOptions ? 0 : DEBOUNCE_MS);
+		return () => {
+			clearTimeout(timer);
+			controller.abort();
+		};
+	}, [dispatch, source, options]);
+
+	const changeOptions: ChangeOptions = (changes) => {
+		setPreviewError(undefined);
+		setOptions((previousOptions) => ({ ...previousOptions, ...changes }));
+	};
+
+	const currentBatch = preview?.batch.options === options ? preview.batch : null;
+	const fallbackErrors = listFallbackErrors(options, preview?.batch.missingCounts ?? {});
+
+	const importTask = useCancellableTask(async (task) => {
+		setSubmitCount((count) => count + 1);
+		if (!currentBatch || currentBatch.needsDateOrder || Object.keys(fallbackErrors).length > 0) return;
+		onImported(await dispatch(importBatch(currentBatch, task)));
+	}, "The import failed, so nothing was added. Check that your phone has free space and try again.");
+
+	return {
+		options,
+		changeOptions,
+		hasChangedOptions: options !== source.defaultOptions,
+		fallbackErrors,
+		preview,
+		previewProgress,
+		previewError,
+		retryPreview: () => changeOptions({}),
+		isPreviewCurrent: currentBatch !== null,
+		importTask,
+		submitCount,
+	};
+}

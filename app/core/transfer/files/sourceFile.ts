@@ -1,0 +1,41 @@
+import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+
+import { assertWithinLimit } from "../importLimits";
+
+export const SAVE_AS_CSV_ADVICE = "In your spreadsheet app, choose Save As or Export, then CSV UTF-8.";
+
+/** A picked file, or an entry of a picked zip file. */
+export interface SourceFile {
+	/** Without directories. */
+	name: string;
+	byteCount: number;
+	readContent(): Promise<Uint8Array<ArrayBuffer>>;
+}
+
+export class DamagedFileError extends RuleViolationError {
+	constructor(fileName: string, cause?: unknown) {
+		super(`${fileName} is damaged or incomplete. Export it again and choose the new file.`, { cause });
+	}
+}
+
+export async function readText(file: SourceFile): Promise<string> {
+	assertWithinLimit("textFileBytes", file.byteCount);
+	const bytes = await file.readContent();
+	try {
+		return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+	} catch (cause) {
+		throw new RuleViolationError(`${file.name} isn't UTF-8 text. ${SAVE_AS_CSV_ADVICE}`, { cause });
+	}
+}
+
+export function parseJson(text: string, fileName: string): unknown {
+	try {
+		return JSON.parse(text);
+	} catch (cause) {
+		throw new DamagedFileError(fileName, cause);
+	}
+}
+
+export async function readJson(file: SourceFile): Promise<unknown> {
+	return parseJson(await readText(file), file.name);
+}

@@ -1,0 +1,80 @@
+import type { FieldsByTable, RecordKey, TableName } from "@/contract/records";
+
+import type { ImportBatch } from "./ImportBatch";
+import type { DateOrder } from "./log/dateCells";
+import type { ColumnMapping } from "./log/logColumns";
+import type { ProgressTracker } from "./ProgressTracker";
+
+export type ImportFormat = "backup" | "beanconqueror" | "visualizer" | "spreadsheet";
+
+export const FALLBACK_NAMES = ["date", "dose", "grind", "coffee", "roaster", "bagWeight"] as const;
+export type FallbackName = (typeof FALLBACK_NAMES)[number];
+
+/** What the user can change in the preview. */
+export interface ImportOptions {
+	columns: ColumnMapping;
+	/** Cell text for the rows that lack a value. Where it is empty, those rows are rejected. */
+	fallbacks: Record<FallbackName, string>;
+	/** A bag of the journal for the rows that name none. It takes precedence over `fallbacks.coffee`. */
+	fallbackBagId: string | null;
+	dateOrder: DateOrder | null;
+	ratingScale: number | null;
+	/** Overrides the guess of whether a brew method is espresso. */
+	isEspressoByMethodId: Record<string, boolean>;
+}
+
+export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
+	columns: {},
+	fallbacks: {
+		date: "",
+		dose: "",
+		grind: "",
+		coffee: "Imported coffee",
+		roaster: "Unknown roaster",
+		bagWeight: "250",
+	},
+	fallbackBagId: null,
+	dateOrder: null,
+	ratingScale: null,
+	isEspressoByMethodId: {},
+};
+
+/** Where a record came from, to report it and to save it for fixing. */
+export interface SourceRow {
+	/** Shown to the user, such as "Row 12". */
+	label: string;
+	cells: string[];
+}
+
+export interface ImportRecord<Table extends TableName> {
+	table: Table;
+	id: string;
+	fields: FieldsByTable[Table];
+	row: SourceRow;
+	/** Inferred from a shot's row, and so added only together with a shot that refers to it. */
+	isImplied: boolean;
+}
+
+export interface RejectedRow extends RecordKey {
+	row: SourceRow;
+	/** Shown to the user. */
+	reason: string;
+}
+
+export interface BrewMethod {
+	id: string;
+	name: string;
+	rowCount: number;
+	isEspresso: boolean;
+}
+
+/** Parsed files of one format. */
+export interface ImportSource {
+	format: ImportFormat;
+	/** The header of each of `SourceRow.cells`. */
+	headers: string[];
+	/** An example value for each header. Present only where the user can correct `ImportOptions.columns`. */
+	columnExamples?: string[];
+	defaultOptions: ImportOptions;
+	readRecords(batch: ImportBatch, progress: ProgressTracker): Promise<void>;
+}

@@ -1,0 +1,38 @@
+import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+
+import { formatCount } from "./counts";
+
+const MEGABYTE = 1000 * 1000;
+const GIGABYTE = 1000 * MEGABYTE;
+
+export const IMPORT_LIMITS = {
+	fileCount: 5000,
+	zipBytes: 20 * GIGABYTE,
+	zipEntryCount: 200_000,
+	/** One CSV or JSON file, picked or unpacked. It is held in memory whole. */
+	textFileBytes: 50 * MEGABYTE,
+	totalTextBytes: 250 * MEGABYTE,
+	rowCount: 100_000,
+	columnCount: 500,
+} as const;
+
+type LimitName = keyof typeof IMPORT_LIMITS;
+
+export function formatByteCount(byteCount: number): string {
+	return byteCount >= GIGABYTE ? `${byteCount / GIGABYTE} GB` : `${byteCount / MEGABYTE} MB`;
+}
+
+const LIMIT_MESSAGES: Record<LimitName, (limit: number) => string> = {
+	fileCount: (limit) => `Choose up to ${formatCount(limit, "file")} at a time.`,
+	zipBytes: (limit) => `A zip file can be up to ${formatByteCount(limit)}.`,
+	zipEntryCount: (limit) => `A zip file can hold up to ${formatCount(limit, "file")}.`,
+	textFileBytes: (limit) => `A CSV or JSON file can be up to ${formatByteCount(limit)}, unpacked.`,
+	totalTextBytes: (limit) => `One import can hold up to ${formatByteCount(limit)} of CSV or JSON, unpacked.`,
+	rowCount: (limit) => `One import can hold up to ${formatCount(limit, "row")}.`,
+	columnCount: (limit) => `A spreadsheet can have up to ${formatCount(limit, "column")}.`,
+};
+
+export function assertWithinLimit(limitName: LimitName, value: number): void {
+	const limit = IMPORT_LIMITS[limitName];
+	if (value > limit) throw new RuleViolationError(`This is too large. ${LIMIT_MESSAGES[limitName](limit)}`);
+}

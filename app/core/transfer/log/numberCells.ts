@@ -1,0 +1,87 @@
+import { type DecimalUnit, parseDecimal, roundDecimal } from "@/contract/decimal";
+import { SHOT_RANGES } from "@/contract/shot";
+import { convertToCelsius, getTemperatureRange } from "@/contract/temperature";
+
+import { CellError } from "./log.model";
+
+// More digits than any scale shows, and fewer than the noise of a 32-bit float: 37.900001525879.
+const FRACTION_DIGITS = 4;
+const FAHRENHEIT_RANGE = getTemperatureRange("°F");
+const GRAMS_PER_UNIT: Record<string, number> = { kg: 1000, oz: 28.3495, lb: 453.592 };
+
+/** Folds full-width digits, "℉" and the ordinal sign that some keyboards offer in place of a degree sign. */
+function normalizeNumberText(cell: string): string {
+	// `normalize` is a slow native call on Hermes, so plain ASCII skips it.
+	return /^[ -~]*$/.test(cell) ? cell : cell.replace("º", "°").normalize("NFKC");
+}
+
+/** For values that never reach 1,000, where "8.125" can only be a fraction. Returns null for other text. */
+export function parseSmallNumber(cell: string, unit?: DecimalUnit): number | null {
+	const [, sign, magnitudeText = ""] = /^([-−+]?)(.*)$/.exec(normalizeNumberText(cell)) ?? [];
+	const magnitude = parseDecimal(magnitudeText.replace(/^\d[.,]\d{3}(?!\d)/, "$&0"), unit);
+	if (magnitude === null) return null;
+	return roundDecimal(sign === "-" || sign === "−" ? -magnitude : magnitude, FRACTION_DIGITS);
+}
+
+/** Reads "28", "28 s", "0:28" or "00:00:28" as seconds. Returns null for other text. */
+export function parseDuration(cell: string): number | null {
+	const [, hours = "0", minutes, seconds] = /^(?:(\d{1,2}):)?(\d{1,2}):(\d\d(?:[.,]\d+)?)$/.exec(cell) ?? [];
+	if (seconds === undefined) return parseSmallNumber(cell, "s");
+	const duration = Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds.replace(",", "."));
+	return roundDecimal(duration, FRACTION_DIGITS);
+}
+
+function parseTemperature(cell: string): number | null {
+	const degrees = parseSmallNumber(cell, "°C");
+	const fahrenheit = parseSmallNumber(cell, "°F");
+	if (fahrenheit === null) return degrees;
+	const isFahrenheit = degrees === null || fahrenheit >= FAHRENHEIT_RANGE.min;
+	return isFahrenheit ? convertToCelsius(fahrenheit, "°F") : degrees;
+}
+
+export function parseBagWeight(cell: string): number | null {
+	const [, amountText = "", unit = ""] = /^(.*?)(kg|oz|lb)s?$/.exec(cell.toLowerCase()) ?? [];
+	const amount = parseSmallNumber(amountText);
+	const gramsPerUnit = GRAMS_PER_UNIT[unit];
+	if (amount !== null && gramsPerUnit) return Math.round(amount * gramsPerUnit);
+	// No bag weighs one gram, so "1,000" and "1.000" are both a thousand.
+	return parseSmallNumber(cell.replace(/^([1-9])[.,'\s](\d{3})(?!\d)/, "$1$2"), "g");
+}
+
+/** Each reader returns null for an empty cell, and throws a `CellError` for one that it cannot parse. */
+function createNumberReader(label: string, parseCell: (cell: string) => number | null) {
+	return (cell: string): number | null => {
+		if (cell === "") return null;
+		const value = parseCell(cell);
+		if (value === null) throw new CellError(label, cell, "can't be read as a number");
+		return value;
+	};
+}
+
+export const readDose = createNumberReader("Dose", (cell) => parseSmallNumber(cell, "g"));
+export const readYield = createNumberReader("Yield", (cell) => parseSmallNumber(cell, "g"));
+export const readDuration = createNumberReader("Time", parseDuration);
+export const readTemperature = createNumberReader("Temperature", parseTemperature);
+export const readCompassAxis = createNumberReader("Compass value", parseSmallNumber);
+export const readBagWeight = createNumberReader("Bag weight", parseBagWeight);
+
+const readRatingValue = createNumberReader("Rating", parseSmallNumber);
+
+/** Converts "8", out of `scale`, or "8/10" or "★★★★" to whole stars. Zero or less means not rated. */
+export function readRating(cell: string, scale: number): number | null {
+	const starCount = cell.match(/[★⭐]/g)?.length;
+	if (starCount && !/\d/.test(cell)) return starCount;
+	const [, valueText = cell, ownScale] = /^([\d.,]+)\s*(?:\/\s*(\d+)|stars?|[★⭐]\uFE0F?)$/i.exec(cell) ?? [];
+	const maxValue = ownScale ? Number(ownScale) : scale;
+	const value = readRatingValue(valueText);
+	if (value === null || value <= 0) return null;
+	if (value > maxValue) throw new CellError("Rating", cell, `is more than ${maxValue}`);
+	return Math.max(SHOT_RANGES.rating.min, Math.round((value * SHOT_RANGES.rating.max) / maxValue));
+}
+
+/** Grind is text, so only a decimal comma and float noise are changed: "1.00" stays "1.00". */
+export function normalizeGrind(cell: string): string {
+	if (!/^\d+[.,]\d+$/.test(cell)) return cell;
+	const text = cell.replace(",", ".");
+	return /\.\d{7,}$/.test(text) ? String(roundDecimal(Number(text), FRACTION_DIGITS)) : text;
+}

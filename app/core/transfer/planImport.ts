@@ -1,0 +1,166 @@
+import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
+import { listParentKeys, type RecordContent, type RecordKey, type TableName } from "@/contract/records";
+
+import { createEmptyCounts, formatCount } from "./counts";
+import type { SourceFile } from "./files/sourceFile";
+import type { ImportRecord, RejectedRow } from "./import.model";
+import type { ImportBatch } from "./ImportBatch";
+import type { ProgressTracker } from "./ProgressTracker";
+import type { JournalCounts } from "./snapshot.gateway";
+
+const LOOKUP_CHUNK_SIZE = 1000;
+const SAMPLE_SHOT_COUNT = 3;
+const STEP_LABEL = "Comparing with your journal";
+
+export type JournalLookup = Pick<JournalTransaction, "findRecords" | "findPhotos">;
+type StoredStates = Map<string, "live" | "deleted">;
+type IsAvailable = (table: TableName, id: string) => boolean;
+
+/** What importing a batch changes in one journal. */
+export interface ImportPlan {
+	newRecords: RecordContent[];
+	newPhotos: { shotId: string; file: SourceFile }[];
+	newCounts: JournalCounts;
+	sampleShots: RecordContent<"shots">[];
+	/** The batch's shots that the journal has, or had until the user deleted them. */
+	existingShotCount: number;
+	rejectedRows: RejectedRow[];
+	notices: string[];
+}
+
+function formatKey({ table, id }: RecordKey): string {
+	return `${table}/${id}`;
+}
+
+async function findStoredStates(batch: ImportBatch, lookup: JournalLookup, progress: ProgressTracker) {
+	const { equipment, setups, bags, shots } = batch.records;
+	const keys = new Map<string, RecordKey>(batch.rejectedRows.map((key) => [formatKey(key), key]));
+	await progress.processItems(STEP_LABEL, [...equipment, ...setups, ...bags, ...shots], (record) => {
+		for (const key of [record, ...listParentKeys(record)]) keys.set(formatKey(key), key);
+	});
+
+	const states: StoredStates = new Map();
+	await progress.processChunks(STEP_LABEL, [...keys.values()], LOOKUP_CHUNK_SIZE, async (chunk) => {
+		for (const record of await lookup.findRecords(chunk)) {
+			states.set(formatKey(record), record.deleted_at === null ? "live" : "deleted");
+		}
+	});
+	return states;
+}
+
+/** The server restores a deleted record that a live one refers to, which would undo the user's delete. */
+function unlinkUnavailableParents(
+	record: ImportRecord<"setups"> | ImportRecord<"shots">,
+	isAvailable: IsAvailable,
+): RecordContent {
+	const filterId = (table: TableName, id: string | null) =>
+		id !== null && isAvailable(table, id) ? id : null;
+	const filterEquipmentIds = (ids: string[]) => ids.filter((id) => isAvailable("equipment", id));
+	if (record.table === "shots") {
+		const { setup_id, equipment_ids } = record.fields;
+		const links = {
+			setup_id: filterId("setups", setup_id),
+			equipment_ids: filterEquipmentIds(equipment_ids),
+		};
+		return { ...record, fields: { ...record.fields, ...links } };
+	}
+	const links = {
+		grinder_id: filterId("equipment", record.fields.grinder_id),
+		basket_id: filterId("equipment", record.fields.basket_id),
+		machine_id: filterId("equipment", record.fields.machine_id),
+		accessory_ids: filterEquipmentIds(record.fields.accessory_ids),
+	};
+	return { ...record, fields: { ...record.fields, ...links } };
+}
+
+async function selectNewRecords(batch: ImportBatch, states: StoredStates, progress: ProgressTracker) {
+	const { equipment, setups, bags, shots } = batch.records;
+	const parentKeysInBatch = new Set([...equipment, ...setups, ...bags].map(formatKey));
+	const isAvailable: IsAvailable = (table, id) => {
+		const key = formatKey({ table, id });
+		return states.has(key) ? states.get(key) === "live" : parentKeysInBatch.has(key);
+	};
+	const referencedKeys = new Set<string>();
+	const newRecords: RecordContent[] = [];
+	const orphanedRows: RejectedRow[] = [];
+	let hasUnlinkedRecords = false;
+
+	// Children first, so that `referencedKeys` is complete when an implied parent is reached.
+	await progress.processItems(STEP_LABEL, [...shots, ...bags, ...setups, ...equipment], (record) => {
+		const key = formatKey(record);
+		if (states.has(key) || (record.isImplied && !referencedKeys.has(key))) return;
+		if (record.table === "shots" && !isAvailable("bags", record.fields.bag_id)) {
+			const isBagDeleted = states.has(formatKey({ table: "bags", id: record.fields.bag_id }));
+			const reason = isBagDeleted ? "Its bag was deleted from your journal" : "Its bag can't be imported";
+			orphanedRows.push({ ...record, reason });
+			return;
+		}
+		const parentKeys = listParentKeys(record);
+		for (const parentKey of parentKeys) referencedKeys.add(formatKey(parentKey));
+		const needsUnlinking =
+			(record.table === "shots" || record.table === "setups") &&
+			parentKeys.some(({ table, id }) => !isAvailable(table, id));
+		hasUnlinkedRecords ||= needsUnlinking;
+		newRecords.push(needsUnlinking ? unlinkUnavailableParents(record, isAvailable) : record);
+	});
+	return { newRecords, orphanedRows, hasUnlinkedRecords };
+}
+
+async function selectNewPhotos(
+	batch: ImportBatch,
+	liveShotIds: string[],
+	lookup: JournalLookup,
+	progress: ProgressTracker,
+): Promise<ImportPlan["newPhotos"]> {
+	const photos = liveShotIds.flatMap((shotId) => {
+		const file = batch.photosByShotId.get(shotId);
+		return file ? [{ shotId, file }] : [];
+	});
+	// A stored row also records a removal, so a photo that the user removed stays removed.
+	const storedShotIds = new Set<string>();
+	await progress.processChunks(STEP_LABEL, photos, LOOKUP_CHUNK_SIZE, async (chunk) => {
+		const storedPhotos = await lookup.findPhotos(chunk.map((photo) => photo.shotId));
+		for (const { shotId } of storedPhotos) storedShotIds.add(shotId);
+	});
+	return photos.filter((photo) => !storedShotIds.has(photo.shotId));
+}
+
+/** An id that the journal already stores, even as a tombstone, is never written again. */
+export async function planImport(
+	batch: ImportBatch,
+	lookup: JournalLookup,
+	progress: ProgressTracker,
+): Promise<ImportPlan> {
+	const states = await findStoredStates(batch, lookup, progress);
+	const { newRecords, orphanedRows, hasUnlinkedRecords } = await selectNewRecords(batch, states, progress);
+
+	const shotKeys = [...batch.records.shots, ...batch.rejectedRows].filter((key) => key.table === "shots");
+	const liveShots = shotKeys.filter((key) => states.get(formatKey(key)) === "live");
+	const deletedShotCount = shotKeys.filter((key) => states.get(formatKey(key)) === "deleted").length;
+	const newShots = newRecords.filter((record) => record.table === "shots");
+	const liveShotIds = [...newShots, ...liveShots].map((shot) => shot.id);
+	const newPhotos = await selectNewPhotos(batch, liveShotIds, lookup, progress);
+
+	const newCounts = { ...createEmptyCounts(), photos: newPhotos.length };
+	for (const { table } of newRecords) newCounts[table] += 1;
+
+	const notices = [...batch.notices];
+	if (deletedShotCount > 0) {
+		notices.unshift(`${formatCount(deletedShotCount, "shot")} that you deleted won't be brought back.`);
+	}
+	if (hasUnlinkedRecords) {
+		notices.unshift(
+			"Equipment and setups that you deleted, or that can't be imported, are left off new shots.",
+		);
+	}
+
+	return {
+		newRecords,
+		newPhotos,
+		newCounts,
+		sampleShots: newShots.slice(0, SAMPLE_SHOT_COUNT),
+		existingShotCount: liveShots.length + deletedShotCount,
+		rejectedRows: [...orphanedRows, ...batch.rejectedRows.filter((key) => !states.has(formatKey(key)))],
+		notices,
+	};
+}

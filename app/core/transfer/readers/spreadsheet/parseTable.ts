@@ -1,0 +1,117 @@
+import Papa from "papaparse";
+
+import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+
+import { unescapeCell } from "../../files/csvText";
+import { SAVE_AS_CSV_ADVICE } from "../../files/sourceFile";
+import { assertWithinLimit, IMPORT_LIMITS } from "../../importLimits";
+import { parseSmallNumber } from "../../log/numberCells";
+import type { ProgressTracker } from "../../ProgressTracker";
+import { countKnownHeaders } from "./guessColumns";
+
+const DELIMITERS = [",", ";", "\t", "|"];
+const HEADER_SEARCH_LENGTH = 64 * 1024;
+const HEADER_SEARCH_ROW_COUNT = 30;
+const CHUNK_LENGTH = 256 * 1024;
+
+export interface TableRow {
+	/** As a spreadsheet numbers it: from 1, counting empty rows. */
+	rowNumber: number;
+	cells: string[];
+}
+
+export interface Table {
+	/** Generated names when the first row is already data. */
+	headerCells: string[];
+	rows: TableRow[];
+	/** The non-empty rows above the header. */
+	titleRowCount: number;
+}
+
+export function formatColumnName(columnIndex: number): string {
+	return `Column ${columnIndex + 1}`;
+}
+
+function countNumbers(cells: string[]): number {
+	return cells.filter((cell) => parseSmallNumber(cell.trim(), "g") !== null).length;
+}
+
+/** Finds the delimiter and the non-empty row that name the most fields. Papa Parse's own guess fails on a title. */
+function locateHeader(text: string): { delimiter: string; rowIndex: number } | null {
+	let bestMatch = null;
+	let bestFieldCount = 1;
+	for (const delimiter of DELIMITERS) {
+		const { data } = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
+			delimiter,
+			skipEmptyLines: "greedy",
+		});
+		for (const [rowIndex, cells] of data.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
+			const leadingCells = cells.slice(0, IMPORT_LIMITS.columnCount);
+			const fieldCount = countKnownHeaders(leadingCells) - countNumbers(leadingCells);
+			if (fieldCount <= bestFieldCount) continue;
+			bestFieldCount = fieldCount;
+			bestMatch = { delimiter, rowIndex };
+		}
+	}
+	return bestMatch;
+}
+
+/** Returns the non-empty rows. Without `delimiter`, Papa Parse guesses it. */
+function parseRows(
+	text: string,
+	delimiter: string | undefined,
+	progress: ProgressTracker,
+): Promise<TableRow[]> {
+	const rows: TableRow[] = [];
+	let rowNumber = 0;
+
+	async function addChunk({ data, errors, meta }: Papa.ParseResult<string[]>) {
+		// An unbalanced quote merges the rows after it into one cell, so none of them can be trusted.
+		const quoteError = errors.find((error) => error.type === "Quotes" && (error.row ?? 0) < data.length);
+		if (quoteError) {
+			throw new RuleViolationError(
+				`Row ${rowNumber + (quoteError.row ?? 0) + 1} has a quotation mark (") that isn't closed at the end of its cell. Fix it and choose the file again.`,
+			);
+		}
+		for (const rawCells of data) {
+			rowNumber += 1;
+			assertWithinLimit("columnCount", rawCells.length);
+			const cells = rawCells.map((cell) => unescapeCell(cell.trim()));
+			if (cells.some(Boolean)) rows.push({ rowNumber, cells });
+		}
+		assertWithinLimit("rowCount", rows.length - HEADER_SEARCH_ROW_COUNT);
+		await progress.reportProgress("Reading the file", meta.cursor / text.length);
+	}
+
+	return new Promise((resolve, reject) => {
+		Papa.parse<string[]>(text, {
+			delimiter,
+			chunkSize: CHUNK_LENGTH,
+			chunk(result: Papa.ParseResult<string[]>, parser: Papa.Parser) {
+				parser.pause();
+				addChunk(result)
+					.then(() => parser.resume())
+					.catch(reject);
+			},
+			complete: () => resolve(rows),
+		});
+	});
+}
+
+export async function parseTable(fileText: string, progress: ProgressTracker): Promise<Table> {
+	const text = fileText.replace(/\r\n?/g, "\n");
+	const header = locateHeader(text);
+	const rows = await parseRows(text, header?.delimiter, progress);
+
+	const firstIndex = header?.rowIndex ?? rows.findIndex((row) => row.cells.filter(Boolean).length > 1);
+	const firstRow = rows[firstIndex];
+	// NUL is valid UTF-8, so a binary or UTF-16 file can get this far.
+	if (!firstRow || firstRow.cells.some((cell) => cell.includes("\0"))) {
+		throw new RuleViolationError(`No table of shots was found in this file. ${SAVE_AS_CSV_ADVICE}`);
+	}
+	const hasHeader = header !== null || countNumbers(firstRow.cells) === 0;
+	const dataRows = rows.slice(hasHeader ? firstIndex + 1 : firstIndex);
+	assertWithinLimit("rowCount", dataRows.length);
+	const headerCells = hasHeader ? firstRow.cells : firstRow.cells.map((_, index) => formatColumnName(index));
+	return { headerCells, rows: dataRows, titleRowCount: firstIndex };
+}

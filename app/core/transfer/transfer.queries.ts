@@ -1,0 +1,13 @@
+import { createQueryFn, queryApi } from "@/app/store/queryApi";
+import { TABLE_NAMES } from "@/contract/records";
+
+import type { JournalCounts } from "./snapshot.gateway";
+
+export const transferQueries = queryApi.injectEndpoints({
+	endpoints: (build) => ({
+		countJournalRecords: build.query<JournalCounts, void>({
+			queryFn: createQueryFn(({ snapshots }, scope) => snapshots.countRecords(scope)),
+			providesTags: TABLE_NAMES,
+		}),
+	}),
+});

@@ -1,0 +1,86 @@
+import { format } from "date-fns/format";
+
+import { selectJournalScope } from "@/app/core/account/account.selector";
+import type { AppThunk } from "@/app/store/types";
+import { roundDecimal } from "@/contract/decimal";
+import { formatEquipmentName } from "@/contract/equipment";
+import { computeRatio } from "@/contract/ratio";
+import type { FieldsByTable, RecordContent } from "@/contract/records";
+
+import type { ExportFile } from "../documents.gateway";
+import { appendCsvHeader, appendCsvRows, type CsvCell, formatListCell } from "../files/csvText";
+import { writeExportFile } from "../files/writeExportFile";
+import { buildEquipmentCells, buildLogCells, LOG_HEADERS } from "../log/logColumns";
+import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
+
+type ParentTable = "bags" | "setups" | "equipment";
+type ParentsById = { [Table in ParentTable]: Map<string, FieldsByTable[Table]> };
+
+function addParent<Table extends ParentTable>(
+	parents: ParentsById,
+	{ table, id, fields }: RecordContent<Table>,
+) {
+	parents[table].set(id, fields);
+}
+
+function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: ParentsById): CsvCell[] {
+	const bag = parents.bags.get(shot.bag_id);
+	const equipment = shot.equipment_ids
+		.flatMap((equipmentId) => parents.equipment.get(equipmentId) ?? [])
+		.map((item) => ({ kind: item.kind, name: formatEquipmentName(item) }));
+	// Local time with its UTC offset is readable, and identifies the instant in any time zone.
+	const [date, timeOfDay] = format(shot.pulled_at, "yyyy-MM-dd HH:mm:ss.SSSxxx")
+		.replace(".000", "")
+		.split(" ");
+	return buildLogCells<CsvCell>({
+		date,
+		timeOfDay,
+		roaster: bag?.roaster,
+		coffee: bag?.name,
+		dose: shot.dose_g,
+		yield: shot.yield_g,
+		// A number, because a spreadsheet reads "1:2.0" as a time.
+		ratio: roundDecimal(computeRatio(shot)),
+		time: shot.time_s,
+		grind: shot.grind,
+		temperature: shot.temp_c,
+		rating: shot.rating,
+		strength: shot.strength,
+		extraction: shot.extraction,
+		descriptors: formatListCell(shot.descriptors),
+		notes: shot.notes,
+		setup: shot.setup_id && parents.setups.get(shot.setup_id)?.name,
+		...buildEquipmentCells(equipment),
+		origin: bag?.origin,
+		process: bag?.process,
+		roastLevel: bag?.roast_level,
+		roastDate: bag?.roast_date,
+		bagWeight: bag?.weight_g,
+		bagId: shot.bag_id,
+		shotId: id,
+	});
+}
+
+export function exportShotsCsv(task?: TaskOptions): AppThunk<Promise<ExportFile>> {
+	return async (_dispatch, getState, gateways) => {
+		const scope = selectJournalScope(getState());
+		const progress = new ProgressTracker(gateways.clock, task);
+		const counts = await gateways.snapshots.countRecords(scope);
+		const parents: ParentsById = { bags: new Map(), setups: new Map(), equipment: new Map() };
+		let writtenShotCount = 0;
+
+		return writeExportFile(gateways, { contentName: "shots", fileType: "csv" }, async (file) => {
+			appendCsvHeader(file, LOG_HEADERS);
+			await gateways.snapshots.readSnapshot(scope, async (records) => {
+				const rows: CsvCell[][] = [];
+				for (const record of records) {
+					if (record.table === "shots") rows.push(buildShotCells(record, parents));
+					else addParent(parents, record);
+				}
+				appendCsvRows(file, rows);
+				writtenShotCount += rows.length;
+				await progress.reportProgress("Writing shots", writtenShotCount / counts.shots);
+			});
+		});
+	};
+}

@@ -1,0 +1,101 @@
+import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import { recordsChanged } from "@/app/core/journal/journal.events";
+import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
+import type { StoredPhoto, StoredRecord } from "@/app/core/journal/journal.model";
+import type { AppThunk } from "@/app/store/types";
+import { type RecordContent, TABLE_NAMES } from "@/contract/records";
+
+import { DamagedFileError, type SourceFile } from "../files/sourceFile";
+import type { ImportBatch } from "../ImportBatch";
+import { type ImportPlan, planImport } from "../planImport";
+import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
+
+/** Older than any edit, so an import on any device loses to every later edit or delete of the same record. */
+const IMPORT_TIMESTAMP = "2000-01-01T00:00:00.000Z";
+const WRITE_CHUNK_SIZE = 500;
+
+export interface ImportResult extends Pick<ImportPlan, "newCounts" | "rejectedRows"> {
+	damagedPhotoCount: number;
+}
+
+function buildStoredRecord({ table, id, fields }: RecordContent): StoredRecord {
+	return {
+		table,
+		id,
+		fields,
+		updated_at: IMPORT_TIMESTAMP,
+		deleted_at: null,
+		syncStatus: "pending",
+		baseUpdatedAt: null,
+		serverVersion: null,
+		rejectionReason: null,
+	};
+}
+
+function buildStoredPhoto(shotId: string, fileName: string): StoredPhoto {
+	return {
+		shotId,
+		fileName,
+		thumbnailFileName: null,
+		photoPath: null,
+		updatedAt: IMPORT_TIMESTAMP,
+		syncStatus: "pending",
+	};
+}
+
+/** Resolves to null for a damaged photo, which must not make the rest of a backup impossible to restore. */
+async function readIntactPhoto(file: SourceFile) {
+	try {
+		return await file.readContent();
+	} catch (error) {
+		if (error instanceof DamagedFileError) return null;
+		throw error;
+	}
+}
+
+/** Writes what is new in `batch` in one transaction. A failure or an abort leaves the journal unchanged. */
+export function importBatch(batch: ImportBatch, task?: TaskOptions): AppThunk<Promise<ImportResult>> {
+	return async (dispatch, _getState, { journal, photoFiles, ids, clock, screenLock }) => {
+		if (batch.needsDateOrder)
+			throw new RuleViolationError("Choose whether the day or the month comes first.");
+		const { scope } = batch.context;
+		const progress = new ProgressTracker(clock, task);
+		const photoFileNames: string[] = [];
+
+		async function writeNewRecords(transaction: JournalTransaction): Promise<ImportResult> {
+			// Planned again, because sync may have pulled some of these records since the preview.
+			const { newRecords, newPhotos, newCounts, rejectedRows } = await planImport(
+				batch,
+				transaction,
+				progress,
+			);
+			await progress.processChunks("Adding to your journal", newRecords, WRITE_CHUNK_SIZE, (records) =>
+				transaction.putRecords(records.map(buildStoredRecord)),
+			);
+			await progress.processItems("Adding photos", newPhotos, async ({ shotId, file }) => {
+				const bytes = await readIntactPhoto(file);
+				if (!bytes) return;
+				const fileName = `${ids.createId()}.jpg`;
+				photoFileNames.push(fileName);
+				await photoFiles.writeFile(scope.accountId, fileName, bytes);
+				await transaction.putPhotos([buildStoredPhoto(shotId, fileName)]);
+			});
+			return {
+				newCounts: { ...newCounts, photos: photoFileNames.length },
+				rejectedRows,
+				damagedPhotoCount: newPhotos.length - photoFileNames.length,
+			};
+		}
+
+		const allowScreenLock = screenLock.preventScreenLock();
+		const result = await journal
+			.runTransaction(scope, writeNewRecords)
+			.catch(async (error: unknown) => {
+				for (const fileName of photoFileNames) await photoFiles.deleteFile(scope.accountId, fileName);
+				throw error;
+			})
+			.finally(allowScreenLock);
+		dispatch(recordsChanged({ tables: TABLE_NAMES, origin: "user" }));
+		return result;
+	};
+}

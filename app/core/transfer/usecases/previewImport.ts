@@ -1,0 +1,39 @@
+import { selectJournalScope } from "@/app/core/account/account.selector";
+import type { AppThunk } from "@/app/store/types";
+
+import type { ImportOptions, ImportSource } from "../import.model";
+import { ImportBatch } from "../ImportBatch";
+import { type ImportPlan, type JournalLookup, planImport } from "../planImport";
+import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
+
+export interface ImportPreview {
+	batch: ImportBatch;
+	plan: ImportPlan;
+}
+
+/** Reads `source` under `options` and compares it with the journal. It writes nothing. */
+export function previewImport(
+	source: ImportSource,
+	options: ImportOptions,
+	task?: TaskOptions,
+): AppThunk<Promise<ImportPreview>> {
+	return async (_dispatch, getState, { journal, equipment, clock }) => {
+		const scope = selectJournalScope(getState());
+		const progress = new ProgressTracker(clock, task);
+		const batch = new ImportBatch(options, {
+			scope,
+			currentTimestamp: new Date(clock.getTime()).toISOString(),
+			existingEquipment: await equipment.listEquipment(scope),
+			existingSetups: await equipment.listSetups(scope),
+		});
+		await source.readRecords(batch, progress);
+
+		// One transaction per lookup, so that a long preview does not block sync or other screens.
+		const lookup: JournalLookup = {
+			findRecords: (keys) => journal.runTransaction(scope, (transaction) => transaction.findRecords(keys)),
+			findPhotos: (shotIds) =>
+				journal.runTransaction(scope, (transaction) => transaction.findPhotos(shotIds)),
+		};
+		return { batch, plan: await planImport(batch, lookup, progress) };
+	};
+}
