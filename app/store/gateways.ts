@@ -10,6 +10,7 @@ import type {
 	ShareSheetGateway,
 	SystemSettingsGateway,
 } from "@/app/core/device/device.gateway";
+import type { DialInGateway } from "@/app/core/dialIn/dialIn.gateway";
 import type { EquipmentGateway } from "@/app/core/equipment/equipment.gateway";
 import type { DatabaseGateway, JournalGateway, KeyValueGateway } from "@/app/core/journal/journal.gateway";
 import type { PhotoPermissionGateway, PhotoPickerGateway } from "@/app/core/photos/photoCapture.gateway";
@@ -42,6 +43,7 @@ export interface Gateways extends DeviceGateways {
 	account: AccountGateway;
 	bags: BagGateway;
 	database: DatabaseGateway;
+	dialIn: DialInGateway;
 	equipment: EquipmentGateway;
 	journal: JournalGateway;
 	keyValues: KeyValueGateway;

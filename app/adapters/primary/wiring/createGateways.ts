@@ -7,6 +7,7 @@ import { createSyncAdapter } from "@/app/adapters/secondary/http/sync.adapter";
 import { createTeamAdapter } from "@/app/adapters/secondary/http/team.adapter";
 import { AccountDatabase } from "@/app/adapters/secondary/sqlite/AccountDatabase";
 import { createBagAdapter } from "@/app/adapters/secondary/sqlite/bags.adapter";
+import { createDialInAdapter } from "@/app/adapters/secondary/sqlite/dialIn.adapter";
 import { createEquipmentAdapter } from "@/app/adapters/secondary/sqlite/equipment.adapter";
 import { createJournalAdapter } from "@/app/adapters/secondary/sqlite/journal.adapter";
 import { createKeyValueAdapter } from "@/app/adapters/secondary/sqlite/keyValues.adapter";
@@ -33,6 +34,7 @@ export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayO
 		account: createAccountAdapter(sessionClient),
 		bags: createBagAdapter(database),
 		database,
+		dialIn: createDialInAdapter(database),
 		equipment: createEquipmentAdapter(database),
 		journal: createJournalAdapter(database),
 		keyValues: createKeyValueAdapter(database),

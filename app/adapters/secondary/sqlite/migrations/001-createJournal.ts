@@ -39,6 +39,8 @@ const RECORDS = `
 	CREATE VIEW live_bags AS SELECT * FROM records WHERE table_name = 'bags' AND deleted_at IS NULL;
 	CREATE INDEX bags_by_time ON records (team_id, sort_value, id, search_text)
 		WHERE table_name = 'bags' AND deleted_at IS NULL;
+	CREATE INDEX bags_by_text ON records (team_id, search_text, sort_value)
+		WHERE table_name = 'bags' AND deleted_at IS NULL;
 	CREATE INDEX bags_by_status ON records (team_id, status, sort_value, id)
 		WHERE table_name = 'bags' AND deleted_at IS NULL;
 

@@ -1,0 +1,74 @@
+import type { RecordView } from "@/app/core/journal/journal.model";
+import { pickRecipe } from "@/app/core/shots/recipe";
+import { formatDecimal } from "@/contract/decimal";
+import type { Recipe } from "@/contract/shot";
+
+import type { Advice, GrindChange, RecipeChange, Suggestion } from "./dialIn.model";
+
+type ChangeDescription = Pick<Suggestion, "headline" | "recipeSource" | "inputNotes">;
+
+export function applyChange(shot: Recipe, change: RecipeChange): Recipe {
+	const recipe = pickRecipe(shot);
+	if (change.kind === "yield") return { ...recipe, yield_g: change.yield_g };
+	if (change.kind === "grind") return { ...recipe, grind: change.setting ?? recipe.grind };
+	return recipe;
+}
+
+function describeGrindChange(
+	{ grind }: Recipe,
+	{ direction, isSlight, setting }: GrindChange,
+): ChangeDescription {
+	const action = `Grind ${isSlight ? "slightly " : ""}${direction}`;
+	if (setting === null) {
+		return {
+			headline: action,
+			recipeSource: `grind ${direction} than ${grind}`,
+			inputNotes: { grind: `go ${direction}` },
+		};
+	}
+	return {
+		headline: `${action}: ${grind} → ${setting}`,
+		recipeSource: `with a ${direction} grind`,
+		inputNotes: { grind: `was ${grind}` },
+	};
+}
+
+function describeChange(shot: Recipe, change: RecipeChange): ChangeDescription {
+	switch (change.kind) {
+		case "yield": {
+			const isLonger = change.yield_g > shot.yield_g;
+			const previousYield = formatDecimal(shot.yield_g);
+			return {
+				headline: `Pull ${isLonger ? "longer" : "shorter"}: ${previousYield} → ${formatDecimal(change.yield_g)} g`,
+				recipeSource: `with ${isLonger ? "more" : "less"} yield`,
+				inputNotes: { yield_g: `was ${previousYield} g` },
+			};
+		}
+		case "grind":
+			return describeGrindChange(shot, change);
+		case "puckPreparation":
+			return { headline: "Work on puck preparation", recipeSource: "unchanged", inputNotes: {} };
+		case "repeat":
+			return { headline: "Repeat it", recipeSource: "unchanged", inputNotes: {} };
+		case "recordTaste":
+			return { headline: "How did it taste?", recipeSource: "unchanged", inputNotes: {} };
+	}
+}
+
+/** "Try 12, about 4 s slower." */
+function describePrediction(change: RecipeChange): string | null {
+	if (change.kind !== "grind" || change.timeChangeSeconds === null) return null;
+	const seconds = change.timeChangeSeconds;
+	return `Try ${change.setting}, about ${Math.abs(seconds)} s ${seconds > 0 ? "slower" : "faster"}.`;
+}
+
+export function buildAdviceSuggestion(shot: RecordView<"shots">, { change, reason }: Advice): Suggestion {
+	const prediction = describePrediction(change);
+	return {
+		...describeChange(shot, change),
+		kind: change.kind,
+		shotId: shot.id,
+		reason: prediction ? `${reason} ${prediction}` : reason,
+		recipe: applyChange(shot, change),
+	};
+}

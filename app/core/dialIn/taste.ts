@@ -1,0 +1,48 @@
+import { type CompassPoint, getCompassPoint } from "@/contract/compass";
+import type { ShotFields } from "@/contract/shot";
+
+// Only faults are listed: "bright", "tart" and "syrupy" are as often praise.
+const DESCRIPTORS = {
+	under: ["sour", "salty", "grassy", "under-extracted", "underextracted"],
+	over: ["bitter", "astringent", "dry", "harsh", "burnt", "ashy", "over-extracted", "overextracted"],
+	weak: ["weak", "watery", "thin"],
+	strong: ["strong", "overpowering", "muddy"],
+};
+
+const INTENSITY_PREFIX = /^(too|very|quite|slightly|a bit|a little) /;
+
+/** The distance from the centre that a descriptor stands for. */
+const DESCRIPTOR_AXIS_VALUE = 2;
+
+/** Matches whole descriptors, so "sour cherry" and "not bitter" name no fault. */
+function findDescriptor({ descriptors }: ShotFields, candidates: readonly string[]): string | undefined {
+	const words = descriptors.map((descriptor) => descriptor.toLowerCase().replace(INTENSITY_PREFIX, ""));
+	return candidates.find((candidate) => words.includes(candidate));
+}
+
+function inferAxisValue(shot: ShotFields, negativeWords: string[], positiveWords: string[]): number {
+	const getWeight = (words: string[]) => (findDescriptor(shot, words) ? DESCRIPTOR_AXIS_VALUE : 0);
+	return getWeight(positiveWords) - getWeight(negativeWords);
+}
+
+export function isBalanced({ extraction, strength }: CompassPoint): boolean {
+	return extraction === 0 && strength === 0;
+}
+
+/** The compass reading, else the point that the descriptors imply, else null. */
+export function inferTaste(shot: ShotFields): CompassPoint | null {
+	const compassPoint = getCompassPoint(shot);
+	if (compassPoint) return compassPoint;
+	const point = {
+		extraction: inferAxisValue(shot, DESCRIPTORS.under, DESCRIPTORS.over),
+		strength: inferAxisValue(shot, DESCRIPTORS.weak, DESCRIPTORS.strong),
+	};
+	return !isBalanced(point) || findDescriptor(shot, ["balanced"]) ? point : null;
+}
+
+/** Finds a descriptor of under-extraction together with one of over-extraction, such as sour and bitter. */
+export function findOpposedDescriptors(shot: ShotFields): [string, string] | null {
+	const underDescriptor = findDescriptor(shot, DESCRIPTORS.under);
+	const overDescriptor = findDescriptor(shot, DESCRIPTORS.over);
+	return underDescriptor && overDescriptor ? [underDescriptor, overDescriptor] : null;
+}
