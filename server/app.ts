@@ -25,6 +25,8 @@ import { teamRoutes } from "./teams/team.routes";
 /** Routes that take larger bodies set their own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+/** Above the default, so that a share link with text pasted after it still gets a page. */
+const MAX_PARAMETER_LENGTH = 2048;
 
 /** Only what the public page needs: no script, no inline style, and nothing from another origin. */
 const CSP_DIRECTIVES = {
@@ -71,6 +73,10 @@ export async function buildApp(
 		requestTimeout: REQUEST_TIMEOUT_MS,
 		// During shutdown, requests on open connections are still served, with "Connection: close".
 		return503OnClosing: false,
+		// The default refuses the whole body, which would let one record block the rest of its push.
+		onProtoPoisoning: "remove",
+		onConstructorPoisoning: "remove",
+		routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
 		frameworkErrors: handleError,
 	});
 	app.setValidatorCompiler(validatorCompiler);

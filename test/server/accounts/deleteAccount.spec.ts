@@ -1,0 +1,87 @@
+import {
+	createTestAccount,
+	createTestMember,
+	signIn,
+	TEST_PASSWORD,
+	type TestAccount,
+} from "@/test/support/server/accounts";
+import { formatOutcome } from "@/test/support/server/apiClient";
+import { findTablesContaining } from "@/test/support/server/databaseContent";
+import { createSharedShot } from "@/test/support/server/sharedShots";
+import { startTestServer, type TestServer } from "@/test/support/server/testServer";
+
+let server: TestServer;
+beforeAll(async () => {
+	server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+let owner: TestAccount;
+beforeEach(async () => {
+	owner = await createTestAccount(server);
+});
+
+async function deleteAccount(account: TestAccount, password = TEST_PASSWORD): Promise<string> {
+	return formatOutcome(await account.request("DELETE", "/account", { password }));
+}
+
+describe("deleting an account", () => {
+	it("is refused with a wrong password", async () => {
+		expect(await deleteAccount(owner, "not the password")).toBe("401 wrong_credentials");
+		expect(formatOutcome(await signIn(server, owner.email))).toBe("200");
+	});
+
+	it("leaves no row that mentions the user, their address or their team", async () => {
+		await createSharedShot(owner);
+		await server.request("POST", "/auth/reset", { email: owner.email });
+		await (await createTestAccount(server)).request("POST", "/team/invitations", { email: owner.email });
+		expect(await findTablesContaining(server.database, owner.teamId)).toContain("photos");
+
+		await deleteAccount(owner);
+
+		for (const identifier of [owner.userId, owner.email, owner.teamId]) {
+			expect(await findTablesContaining(server.database, identifier)).toEqual([]);
+		}
+	});
+
+	it("passes a shared team to the longest-standing member, as announced", async () => {
+		const firstMember = await createTestMember(server, owner);
+		const secondMember = await createTestMember(server, owner);
+		const { teams } = (await owner.request("GET", "/account")).json();
+
+		await deleteAccount(owner);
+
+		expect(teams).toMatchObject([{ member_count: 3, successor_email: firstMember.email }]);
+		expect((await secondMember.request("GET", "/team")).json().members).toMatchObject([
+			{ id: firstMember.userId, role: "owner" },
+			{ id: secondMember.userId, role: "member" },
+		]);
+	});
+
+	it("keeps the user's shots in a shared team", async () => {
+		const member = await createTestMember(server, owner);
+		const { shot } = await createSharedShot(member);
+
+		expect(await deleteAccount(member)).toBe("204");
+
+		expect(formatOutcome(await owner.request("GET", `/shots/${shot.id}`))).toBe("200");
+	});
+
+	it("ends the links that the user created in a shared team", async () => {
+		const member = await createTestMember(server, owner);
+		const { pagePath } = await createSharedShot(member);
+
+		await deleteAccount(member);
+
+		expect(formatOutcome(await server.request("GET", pagePath))).toBe("404");
+	});
+
+	it("erases a team whose members all delete their accounts concurrently", async () => {
+		const accounts = [owner, await createTestMember(server, owner), await createTestMember(server, owner)];
+
+		const outcomes = await Promise.all(accounts.map((account) => deleteAccount(account)));
+
+		expect(outcomes).toEqual(["204", "204", "204"]);
+		expect(await findTablesContaining(server.database, owner.teamId)).toEqual([]);
+	});
+});

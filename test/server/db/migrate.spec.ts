@@ -1,0 +1,81 @@
+import { randomUUID } from "node:crypto";
+
+import { type Migration, sql } from "kysely";
+
+import { createTemporaryDatabase, type TemporaryDatabase } from "@/dev/database/databases";
+import { createAccount } from "@/server/accounts/createAccount";
+import { createDatabase, createPool, type Database } from "@/server/db/database";
+import { migrateDatabase } from "@/server/db/migrate";
+import { MIGRATIONS } from "@/server/db/migrations";
+import { createLogger } from "@/server/logger";
+
+const FIRST_JOURNAL_MIGRATION = "003_journal";
+const MIGRATION_NAMES = Object.keys(MIGRATIONS);
+const LATER_MIGRATION_NAMES = MIGRATION_NAMES.filter((name) => name > FIRST_JOURNAL_MIGRATION);
+const SHOTS = [{ dose_g: 17 }, { dose_g: 18 }, { dose_g: 19 }];
+
+const failingMigration: Migration = {
+	async up(transaction) {
+		await sql`delete from shots`.execute(transaction);
+		await sql`select 1 / 0`.execute(transaction);
+	},
+};
+
+let temporaryDatabase: TemporaryDatabase;
+let database: Database;
+beforeEach(async () => {
+	temporaryDatabase = await createTemporaryDatabase();
+	database = createDatabase(createPool(temporaryDatabase.url, createLogger("error")));
+});
+afterEach(async () => {
+	await database.destroy();
+	await temporaryDatabase.drop();
+});
+
+const listShots = () => database.selectFrom("shots").select("dose_g").orderBy("dose_g").execute();
+
+describe("migrating an empty database", () => {
+	it("applies each migration once when several servers start together", async () => {
+		const appliedNames = await Promise.all([
+			migrateDatabase(database),
+			migrateDatabase(database),
+			migrateDatabase(database),
+		]);
+
+		expect(appliedNames.flat()).toEqual(MIGRATION_NAMES);
+	});
+});
+
+describe("migrating an older database with shots in it", () => {
+	beforeEach(async () => {
+		const olderMigrations = Object.entries(MIGRATIONS).filter(([name]) => name <= FIRST_JOURNAL_MIGRATION);
+		await migrateDatabase(database, Object.fromEntries(olderMigrations));
+		await createAccount(database, "owner@example.com", "unused hash", new Date());
+		for (const { dose_g } of SHOTS) {
+			await sql`
+				insert into shots (team_id, id, changed_at, updated_at, dose_g)
+				select id, ${randomUUID()}, now(), now(), ${dose_g} from teams
+			`.execute(database);
+		}
+	});
+
+	it("applies the pending migrations and keeps every shot", async () => {
+		expect(await migrateDatabase(database)).toEqual(LATER_MIGRATION_NAMES);
+		expect(await listShots()).toEqual(SHOTS);
+	});
+
+	it("changes nothing when a migration fails midway", async () => {
+		const upgrade = migrateDatabase(database, { ...MIGRATIONS, "999_failing": failingMigration });
+
+		await expect(upgrade).rejects.toThrow("division by zero");
+		expect(await listShots()).toEqual(SHOTS);
+		expect(await migrateDatabase(database)).toEqual(LATER_MIGRATION_NAMES);
+	});
+
+	it("is refused once a newer server has migrated it", async () => {
+		await migrateDatabase(database, { ...MIGRATIONS, "999_newer": { up: async () => {} } });
+
+		await expect(migrateDatabase(database)).rejects.toThrow("999_newer");
+		expect(await listShots()).toEqual(SHOTS);
+	});
+});
