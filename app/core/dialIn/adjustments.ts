@@ -5,6 +5,7 @@ import { SHOT_RANGES } from "@/contract/shot";
 
 import type { AdviceContext } from "./adviceContext";
 import type { GrindChange, GrindDirection, RecipeChange } from "./dialIn.model";
+import type { GrinderModel } from "./grinderModel";
 import { formatGrindSetting, inferGrindStep } from "./grindScale";
 
 export interface Adjustment {
@@ -23,8 +24,9 @@ const RATIO_LIMITS = { min: 1, max: 4 };
 const YIELD_FRACTION = { base: 0.05, perCompassUnit: 0.02 };
 const LOG_TIME_CHANGE = { perCompassUnit: 0.05, maxPerCompassUnit: 0.15, max: Math.log(2) };
 const SLIGHT_FACTOR = 0.5;
-/** Limits extrapolation, as a multiple of the model's `typicalAdjustment`. */
+// Limits on extrapolation, as multiples of the model's `typicalAdjustment`.
 const MAX_ADJUSTMENT_FACTOR = 3;
+const OUTLIER_DISTANCE_FACTOR = 10;
 
 function computeDistance({ extraction, strength }: CompassPoint): number {
 	return Math.hypot(extraction, strength);
@@ -54,6 +56,14 @@ function computeTargetLogChange(
 	return Math.max(changeForTaste, Math.min(changeForTime, LOG_TIME_CHANGE.maxPerCompassUnit * distance));
 }
 
+/** Whether `setting` is far from every other setting in `grinds`, as 125 typed for 12.5 is. */
+function isOutlierSetting(setting: number, grinds: readonly string[], model: GrinderModel): boolean {
+	const maxDistance = OUTLIER_DISTANCE_FACTOR * model.typicalAdjustment;
+	return !grinds
+		.map(parseGrindNumber)
+		.some((other) => other !== null && other !== setting && Math.abs(other - setting) <= maxDistance);
+}
+
 function planGrindChange(
 	context: AdviceContext,
 	direction: GrindDirection,
@@ -66,6 +76,7 @@ function planGrindChange(
 	const change: GrindChange = { kind: "grind", direction, isSlight, setting: null, timeChangeSeconds: null };
 	const currentSetting = parseGrindNumber(shot.grind);
 	if (model === null || currentSetting === null) return change;
+	if (isOutlierSetting(currentSetting, grinds, model)) return change;
 
 	const step = inferGrindStep(grinds);
 	const logChangePerStep = Math.abs(model.logFlowSlope) * step;

@@ -16,7 +16,7 @@ function buildSuggestion({ shot }: RecipeCandidate, recipeSource: string, reason
 	return {
 		kind: "startingRecipe",
 		shotId: shot.id,
-		headline: `${formatDecimal(shot.dose_g)} → ${formatDecimal(shot.yield_g)} g at grind ${shot.grind}`,
+		headline: `Start with ${formatDecimal(shot.dose_g)} → ${formatDecimal(shot.yield_g)} g, grind ${shot.grind}`,
 		reason,
 		recipe: pickRecipe(shot),
 		recipeSource,

@@ -4,6 +4,7 @@ import { AccountScreen } from "@/app/adapters/primary/react/features/account/scr
 import { DeleteAccountScreen } from "@/app/adapters/primary/react/features/account/screens/DeleteAccountScreen";
 import { BagDetailScreen } from "@/app/adapters/primary/react/features/bags/screens/BagDetailScreen";
 import { BagFormScreen } from "@/app/adapters/primary/react/features/bags/screens/BagFormScreen";
+import { CompareShotsScreen } from "@/app/adapters/primary/react/features/dialIn/screens/CompareShotsScreen";
 import { EquipmentFormScreen } from "@/app/adapters/primary/react/features/equipment/screens/EquipmentFormScreen";
 import { SetupFormScreen } from "@/app/adapters/primary/react/features/equipment/screens/SetupFormScreen";
 import { RemovalGate } from "@/app/adapters/primary/react/features/team/components/RemovalGate";
@@ -36,6 +37,7 @@ export function SignedInNavigator() {
 			/>
 			<Stack.Screen name="ShotForm" getComponent={() => ShotFormScreen} />
 			<Stack.Screen name="ShotDetail" getComponent={() => ShotDetailScreen} />
+			<Stack.Screen name="CompareShots" getComponent={() => CompareShotsScreen} />
 			<Stack.Screen name="BagDetail" getComponent={() => BagDetailScreen} />
 			<Stack.Screen name="BagForm" getComponent={() => BagFormScreen} />
 			<Stack.Screen name="EquipmentForm" getComponent={() => EquipmentFormScreen} />

@@ -22,6 +22,7 @@ export type StackRoutes = {
 	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 	ShotForm: ShotFormParams;
 	ShotDetail: { shotId: string };
+	CompareShots: { shotId: string };
 	BagForm: { bagId?: string; copyFromBagId?: string; returnTo?: "ShotForm" };
 	BagDetail: { bagId: string };
 	EquipmentForm: { equipmentId?: string; kind?: EquipmentKind; returnTo?: "SetupForm" };

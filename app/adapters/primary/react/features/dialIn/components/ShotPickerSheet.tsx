@@ -1,0 +1,38 @@
+import { getBagName } from "@/app/adapters/primary/react/features/shots/getBagName";
+import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
+import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
+import { PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
+import type { Shot } from "@/app/core/shots/shots.gateway";
+import { formatDecimal } from "@/contract/decimal";
+import { formatRatio } from "@/contract/ratio";
+
+import { useShotPicker } from "../viewModels/useShotPicker";
+
+interface ShotPickerSheetProps {
+	selectedShot: Shot | null;
+	onSelect: (shotId: string) => void;
+	onClose: () => void;
+}
+
+/** Mounted only while open, so that it queries nothing until then. */
+export function ShotPickerSheet({ selectedShot, onSelect, onClose }: ShotPickerSheetProps) {
+	const today = useToday();
+	const picker = useShotPicker(selectedShot?.bag_id);
+	return (
+		<PickerSheet
+			isOpen={!picker.isLoading}
+			onClose={onClose}
+			title="Choose a shot"
+			options={picker.shots.map((shot) => ({
+				value: shot.id,
+				title: formatDayAndTime(shot.pulled_at, today),
+				subtitle: `${getBagName(shot)} · ${formatRatio(shot)} · ${formatDecimal(shot.time_s)} s · grind ${shot.grind}`,
+				isSelected: shot.id === selectedShot?.id,
+			}))}
+			onSelect={onSelect}
+			onEndReached={picker.loadNextPage}
+			search={{ label: "Search all shots", value: picker.searchQuery, onChangeText: picker.setSearchQuery }}
+			emptyMessage={picker.hasError ? "Your shots couldn't be loaded." : "No shots match."}
+		/>
+	);
+}

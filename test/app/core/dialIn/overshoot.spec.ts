@@ -1,0 +1,106 @@
+import { adviseAfter, OTHER_BAG_ID, OTHER_GRINDER_ID, TASTES } from "@/test/support/dialInShots";
+
+const SHORT_SHOT = { ...TASTES.underAndStrong, yield_g: 36, temp_c: 93 };
+const LONG_SHOT = { ...TASTES.overAndWeak, yield_g: 40, temp_c: 93 };
+const FAST_SHOT = { ...TASTES.underAndWeak, time_s: 21 };
+const SLOW_SHOT = { ...TASTES.overAndStrong, time_s: 38 };
+
+describe("after an overshoot of yield", () => {
+	it("goes between the two shots", () => {
+		expect(adviseAfter(SHORT_SHOT, LONG_SHOT)).toEqual({
+			change: { kind: "yield", yield_g: 38 },
+			reason: "36 g was under-extracted and 40 g over-extracted, so go between.",
+		});
+	});
+
+	it("goes between a strong shot and a weak one", () => {
+		const advice = adviseAfter({ ...TASTES.strong, yield_g: 30 }, { ...TASTES.weak, yield_g: 40 });
+		expect(advice.change).toEqual({ kind: "yield", yield_g: 35 });
+	});
+
+	it("uses half a gram between shots that are one gram apart", () => {
+		expect(adviseAfter(SHORT_SHOT, { ...LONG_SHOT, yield_g: 37 }).change).toEqual({
+			kind: "yield",
+			yield_g: 36.5,
+		});
+	});
+
+	it("keeps narrowing when the midpoint is still over-extracted", () => {
+		const advice = adviseAfter(SHORT_SHOT, LONG_SHOT, { ...LONG_SHOT, yield_g: 38 });
+		expect(advice.change).toEqual({ kind: "yield", yield_g: 37 });
+	});
+
+	it("returns to a yield that was balanced", () => {
+		expect(adviseAfter({ ...TASTES.balanced, yield_g: 37.5 }, LONG_SHOT).change).toEqual({
+			kind: "yield",
+			yield_g: 37.5,
+		});
+	});
+
+	it("grinds finer when both shots were weak", () => {
+		expect(adviseAfter(LONG_SHOT, TASTES.underAndWeak).change).toMatchObject({ direction: "finer" });
+	});
+
+	it("ignores a shot whose recipe tasted different when it was repeated", () => {
+		expect(adviseAfter(SHORT_SHOT, { ...SHORT_SHOT, ...TASTES.over }, LONG_SHOT)).toEqual(
+			adviseAfter(LONG_SHOT),
+		);
+	});
+
+	it("treats doses within weighing noise as equal", () => {
+		expect(adviseAfter({ ...SHORT_SHOT, dose_g: 18.2 }, LONG_SHOT).change).toEqual({
+			kind: "yield",
+			yield_g: 38,
+		});
+	});
+
+	it.each([
+		["another dose", { dose_g: 17 }],
+		["another grinder", { equipment_ids: [OTHER_GRINDER_ID] }],
+		["another bag", { bag_id: OTHER_BAG_ID }],
+		["another temperature", { temp_c: 88 }],
+		["another grind as well", { grind: "14" }],
+		["signs of channelling", { descriptors: ["sour", "bitter"] }],
+	])("ignores a shot with %s", (_name, difference) => {
+		expect(adviseAfter({ ...SHORT_SHOT, ...difference }, LONG_SHOT)).toEqual(adviseAfter(LONG_SHOT));
+	});
+});
+
+describe("after an overshoot of grind", () => {
+	it.each([
+		["14", "10", "12"],
+		["10", "14", "12"],
+		["20", "10", "15"],
+		["4,5", "3,5", "4"],
+		["1.00", "0.60", "0.80"],
+		["250", "210", "230"],
+	])("goes from %s and %s to %s", (fastGrind, slowGrind, setting) => {
+		const advice = adviseAfter({ ...FAST_SHOT, grind: fastGrind }, { ...SLOW_SHOT, grind: slowGrind });
+		expect(advice.change).toMatchObject({ direction: "coarser", setting });
+	});
+
+	it("names both settings when they are not numbers", () => {
+		expect(adviseAfter({ ...FAST_SHOT, grind: "3E" }, { ...SLOW_SHOT, grind: "3A" })).toMatchObject({
+			change: { direction: "coarser", setting: null },
+			reason: "3E was under-extracted and 3A over-extracted, so go between.",
+		});
+	});
+
+	it("changes the yield when no setting lies between the two", () => {
+		expect(adviseAfter({ ...FAST_SHOT, grind: "13" }, SLOW_SHOT).change).toEqual({
+			kind: "yield",
+			yield_g: 34,
+		});
+	});
+
+	it("returns to a setting that was balanced", () => {
+		const advice = adviseAfter({ ...TASTES.balanced, grind: "3E" }, { ...SLOW_SHOT, grind: "3A" });
+		expect(advice.change).toMatchObject({ direction: "coarser", setting: "3E" });
+	});
+
+	it("ignores an under-extracted shot that ran slower than the over-extracted one", () => {
+		expect(adviseAfter({ ...TASTES.under, grind: "14", time_s: 44 }, SLOW_SHOT)).toEqual(
+			adviseAfter(SLOW_SHOT),
+		);
+	});
+});
