@@ -1,6 +1,6 @@
 import { parseDecimal, roundDecimal } from "@/contract/decimal";
 
-const RECENT_GRIND_COUNT = 4;
+const RECENT_GRIND_COUNT = 3;
 const PLAIN_NUMBER = /^\d{1,6}([.,]\d{1,2})?$/;
 const FINEST_STEP = 0.01;
 const STEPS_FROM_COARSEST = [1, 0.5, 0.25, 0.1, 0.05];

@@ -1,10 +1,8 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import type { PhotoSource } from "@/app/core/photos/photoCapture.gateway";
+import { DRAFT_FILE_PREFIX } from "@/app/core/photos/usecases/deleteUnusedPhotoFiles";
 import type { AppThunk } from "@/app/store/types";
-
-/** The clean-up of unreferenced photo files skips names with this prefix. */
-const DRAFT_FILE_PREFIX = "draft-";
 
 export function requestPhotoAccess(source: PhotoSource): AppThunk<Promise<boolean>> {
 	return (_dispatch, _getState, { photoPermission }) => photoPermission.requestAccess(source);

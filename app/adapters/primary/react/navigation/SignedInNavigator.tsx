@@ -35,7 +35,12 @@ export function SignedInNavigator() {
 				getComponent={() => TabNavigator}
 				layout={({ children }) => <RemovalGate>{children}</RemovalGate>}
 			/>
-			<Stack.Screen name="ShotForm" getComponent={() => ShotFormScreen} />
+			{/* A full-screen back swipe on iOS would take sideways drags from the compass. */}
+			<Stack.Screen
+				name="ShotForm"
+				getComponent={() => ShotFormScreen}
+				options={{ fullScreenGestureEnabled: false }}
+			/>
 			<Stack.Screen name="ShotDetail" getComponent={() => ShotDetailScreen} />
 			<Stack.Screen name="CompareShots" getComponent={() => CompareShotsScreen} />
 			<Stack.Screen name="BagDetail" getComponent={() => BagDetailScreen} />

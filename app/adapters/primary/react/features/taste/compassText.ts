@@ -6,5 +6,5 @@ export function formatAxisValue(value: number): string {
 }
 
 export function formatCompassValues({ extraction, strength }: CompassPoint): string {
-	return `Extraction ${formatAxisValue(extraction)} · strength ${formatAxisValue(strength)}`;
+	return `Extraction ${formatAxisValue(extraction)} · strength\u00a0${formatAxisValue(strength)}`;
 }

@@ -7,7 +7,7 @@ import { CompassDot } from "@/app/adapters/primary/react/features/taste/componen
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
-import { Pill } from "@/app/adapters/primary/react/ui/Pill";
+import { Icon } from "@/app/adapters/primary/react/ui/Icon";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { formatCompassLabel, getCompassPoint } from "@/contract/compass";
@@ -51,12 +51,9 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 		>
 			<CompassDot point={point} />
 			<View style={styles.texts}>
-				<View style={styles.titleLine}>
-					<Text variant="subheading" numberOfLines={1} style={styles.title}>
-						{title}
-					</Text>
-					{rating !== null && <Pill icon="star" tone="crema" label={String(rating)} />}
-				</View>
+				<Text variant="subheading" numberOfLines={1}>
+					{title}
+				</Text>
 				<View style={styles.recipeLine}>
 					<Text variant="label">{weights}</Text>
 					<Text variant="label" tone="crema">
@@ -65,9 +62,19 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 					<Text variant="label">{time}</Text>
 					{isRejected && <SyncStatusPill syncStatus="error" />}
 				</View>
-				<Text variant="caption" tone="faint" numberOfLines={2}>
-					{caption}
-				</Text>
+				<View style={styles.captionLine}>
+					<Text variant="caption" tone="faint" numberOfLines={2} style={styles.caption}>
+						{caption}
+					</Text>
+					{rating !== null && (
+						<>
+							<Icon name="star" size={11} tone="crema" />
+							<Text variant="captionStrong" tone="crema">
+								{rating}
+							</Text>
+						</>
+					)}
+				</View>
 			</View>
 			{photo && (
 				<PhotoImage label="" fileName={photo.thumbnailFileName ?? photo.fileName} style={styles.thumbnail} />
@@ -79,8 +86,8 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: spacing.gap, padding: spacing.gap },
 	texts: { flex: 1, gap: 1 },
-	titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-	title: { flexShrink: 1 },
 	recipeLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+	captionLine: { flexDirection: "row", alignItems: "center", gap: 2 },
+	caption: { flexShrink: 1, marginRight: spacing.xs },
 	thumbnail: { width: 48, height: 48, borderRadius: radii.small },
 });

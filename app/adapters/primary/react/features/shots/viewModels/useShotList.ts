@@ -1,11 +1,13 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useState } from "react";
 
+import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
 import { bagQueries } from "@/app/core/bags/bags.queries";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import type { ShotFilter } from "@/app/core/shots/shots.gateway";
 import { shotQueries } from "@/app/core/shots/shots.queries";
+import { selectSyncPhase } from "@/app/core/sync/sync.selector";
 
 export function useShotList() {
 	const [filter, setFilter] = useState<ShotFilter>({});
@@ -39,10 +41,12 @@ export function useFilterLabels({ bagId, setupId }: ShotFilter) {
 	};
 }
 
-/** True once it is known that there is no open or unopened bag. */
-export function useIsBagNeeded(): boolean {
-	const { data: counts } = bagQueries.useCountBagsByStatusQuery();
-	return counts !== undefined && counts.open + counts.unopened === 0;
+export function useEmptyJournal() {
+	const { data: bagCounts } = bagQueries.useCountBagsByStatusQuery();
+	const isFirstSyncRunning = useAppSelector(
+		(state) => state.sync.lastSyncedAt === null && selectSyncPhase(state) === "syncing",
+	);
+	return { isFirstSyncRunning, isBagNeeded: bagCounts?.open === 0 && bagCounts.unopened === 0 };
 }
 
 export function useLatestShotDraft() {

@@ -15,8 +15,8 @@ const SOURCE_BUTTONS = [
 ] as const;
 
 const ACCESS_DENIED_MESSAGES = {
-	camera: "Camera access is denied. Allow it in your phone's settings, or save without a photo.",
-	library: "Photo access is denied. Allow it in your phone's settings, or save without a photo.",
+	camera: "Camera access is denied. You can still save without a photo.",
+	library: "Photo access is denied. You can still save without a photo.",
 };
 
 export function PhotoInput({ editor }: { editor: ShotEditor }) {

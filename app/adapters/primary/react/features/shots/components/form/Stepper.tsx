@@ -1,5 +1,5 @@
-import { useState } from "react";
-import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { useRef, useState } from "react";
+import { Pressable, StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -26,6 +26,7 @@ interface StepperProps {
 
 /** A figure between − and + that is also a text field. */
 export function Stepper({ label, text, unit, error, onChangeText, onStep }: StepperProps) {
+	const inputRef = useRef<TextInput>(null);
 	const [isFocused, setIsFocused] = useState(false);
 	const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 	const name = label.toLowerCase();
@@ -42,7 +43,10 @@ export function Stepper({ label, text, unit, error, onChangeText, onStep }: Step
 				</Text>
 				<View style={styles.controls}>
 					{onStep && <IconButton icon="remove" label={`Decrease ${name}`} onPress={() => onStep(-1)} />}
-					<View
+					<Pressable
+						accessible={false}
+						tabIndex={-1}
+						onPress={() => inputRef.current?.focus()}
 						style={[
 							styles.field,
 							(text === "" || !onStep) && styles.outlined,
@@ -51,6 +55,7 @@ export function Stepper({ label, text, unit, error, onChangeText, onStep }: Step
 						]}
 					>
 						<TextInput
+							ref={inputRef}
 							aria-label={label}
 							accessibilityHint={error}
 							value={text}
@@ -77,7 +82,7 @@ export function Stepper({ label, text, unit, error, onChangeText, onStep }: Step
 								{unit}
 							</Text>
 						)}
-					</View>
+					</Pressable>
 					{onStep && <IconButton icon="add" label={`Increase ${name}`} onPress={() => onStep(1)} />}
 				</View>
 			</View>

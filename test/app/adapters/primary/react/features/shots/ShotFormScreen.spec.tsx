@@ -1,0 +1,146 @@
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+
+import { saveTemperatureUnit } from "@/app/core/preferences/usecases/saveTemperatureUnit";
+import type { ShotDraft } from "@/app/core/shots/shotDraft";
+import { addBag, addShot, listShots } from "@/test/support/app/journalActions";
+import { renderApp } from "@/test/support/app/renderApp";
+import { fillField, pressButton } from "@/test/support/app/screenActions";
+import { createTemporaryPhoto, listDrafts } from "@/test/support/app/shotFormActions";
+import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+
+let app: TestApp;
+
+beforeEach(async () => {
+	app = await startTestApp();
+	await addShot(app, await addBag(app), { temp_c: 93 });
+});
+
+async function openNewShot() {
+	await renderApp(app);
+	await pressButton("New shot");
+	await screen.findByRole("button", { name: "Bag: Guji Hambela" });
+}
+
+async function saveAndReadShot() {
+	await pressButton("Save shot");
+	await screen.findByLabelText("Shot summary");
+	return (await listShots(app))[0];
+}
+
+describe("the timer", () => {
+	it("counts the time for which the phone was locked", async () => {
+		await openNewShot();
+		await pressButton("Start timer");
+		// No timer fires on a locked phone.
+		app.device.clock.timeMs += 20_000;
+		await act(async () => app.device.clock.advanceTime(10_000));
+		await pressButton("Stop timer");
+		expect(screen.getByLabelText("Time")).toHaveDisplayValue("30");
+	});
+
+	it("keeps the screen awake only while it runs", async () => {
+		await openNewShot();
+		await pressButton("Start timer");
+		expect(app.device.screenLock.isPrevented).toBe(true);
+		await pressButton("Stop timer");
+		expect(app.device.screenLock.isPrevented).toBe(false);
+	});
+
+	it("is stopped by Save", async () => {
+		await openNewShot();
+		await pressButton("Start timer");
+		app.device.clock.timeMs += 31_000;
+		expect(await saveAndReadShot()).toMatchObject({ time_s: 31 });
+	});
+});
+
+describe("Save", () => {
+	it("shows a failed write and keeps the values for another try", async () => {
+		await openNewShot();
+		await fillField("Yield", "41");
+		app.sqliteDriver.failingStatement = /INTO records/;
+		await pressButton("Save shot");
+		expect(await screen.findByText(/This shot couldn't be saved/)).toBeOnTheScreen();
+
+		app.sqliteDriver.failingStatement = null;
+		expect(await saveAndReadShot()).toMatchObject({ yield_g: 41 });
+	});
+
+	it("creates one shot when it is tapped twice", async () => {
+		await openNewShot();
+		const saveButton = screen.getByRole("button", { name: "Save shot" });
+		await act(async () => {
+			fireEvent.press(saveButton);
+			fireEvent.press(saveButton);
+		});
+		await screen.findByLabelText("Shot summary");
+		expect(await listShots(app)).toHaveLength(2);
+	});
+
+	it("stores the descriptors and the rating", async () => {
+		await openNewShot();
+		await userEvent.press(screen.getByRole("checkbox", { name: "sweet" }));
+		await pressButton("Your own");
+		await fillField("Your own descriptor", "black tea");
+		await pressButton("Add descriptor");
+		await userEvent.press(screen.getByRole("radio", { name: "4 stars" }));
+		expect(await saveAndReadShot()).toMatchObject({ descriptors: ["sweet", "black tea"], rating: 4 });
+	});
+});
+
+it("lets a screen reader set the compass", async () => {
+	await openNewShot();
+	const adjustAxis = (name: string, actionName: string) =>
+		fireEvent(screen.getByRole("adjustable", { name }), "accessibilityAction", {
+			nativeEvent: { actionName },
+		});
+	adjustAxis("Extraction", "decrement");
+	adjustAxis("Strength", "increment");
+	expect(await saveAndReadShot()).toMatchObject({ extraction: -1, strength: 1 });
+});
+
+it("updates the ratio as the yield is stepped", async () => {
+	await openNewShot();
+	await pressButton("Increase yield");
+	expect(screen.getByText("1:2.1")).toBeOnTheScreen();
+});
+
+it("hides the grind's steppers while it is not a plain number", async () => {
+	await openNewShot();
+	expect(screen.getByRole("button", { name: "Increase grind" })).toBeOnTheScreen();
+	await userEvent.type(screen.getByLabelText("Grind"), "E");
+	expect(screen.queryByRole("button", { name: "Increase grind" })).not.toBeOnTheScreen();
+});
+
+it("shows the temperature in the chosen unit", async () => {
+	await app.store.dispatch(saveTemperatureUnit("°F"));
+	await openNewShot();
+	expect(screen.getByLabelText("Water")).toHaveDisplayValue("199.4");
+});
+
+it("has the draft on disk when the camera opens", async () => {
+	let draftsBehindCamera: ShotDraft[] = [];
+	app.device.photoPicker.pickPhoto = async () => {
+		draftsBehindCamera = await listDrafts(app);
+		return createTemporaryPhoto(app);
+	};
+	await openNewShot();
+	await pressButton("Camera");
+	await screen.findByRole("button", { name: "Remove photo" });
+	expect(draftsBehindCamera).toMatchObject([{ values: { dose_g: "18", isPickingPhoto: true } }]);
+});
+
+it("asks before closing a changed form, and Discard deletes the draft", async () => {
+	await openNewShot();
+	await pressButton("Increase dose");
+	await pressButton("Close");
+	await pressButton("Discard");
+	await screen.findByRole("heading", { name: "Shots" });
+	expect(await listDrafts(app)).toEqual([]);
+});
+
+it("closes an unchanged form without asking", async () => {
+	await openNewShot();
+	await pressButton("Close");
+	expect(await screen.findByRole("heading", { name: "Shots" })).toBeOnTheScreen();
+});

@@ -1,0 +1,43 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { addBag, addShot } from "@/test/support/app/journalActions";
+import { renderApp } from "@/test/support/app/renderApp";
+import { fillField, pressButton } from "@/test/support/app/screenActions";
+import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+
+let app: TestApp;
+
+beforeEach(async () => {
+	app = await startTestApp();
+	const pulled_at = new Date(2026, 2, 11, 7, 42).toISOString();
+	await addShot(app, await addBag(app), { pulled_at, extraction: 0, strength: 0 });
+});
+
+it("reads a row out with its recipe and its taste", async () => {
+	await renderApp(app);
+	expect(await screen.findByTestId("shot-row")).toHaveAccessibleName(
+		"Guji Hambela, 18 → 36 g, 1:2.0, 28 s, 7:42 · grind 12, Balanced",
+	);
+});
+
+it("turns Today into Yesterday at midnight", async () => {
+	app.device.clock.timeMs = new Date(2026, 2, 11, 23, 59).getTime();
+	await renderApp(app);
+	await screen.findByRole("heading", { name: "Today" });
+	await act(async () => app.device.clock.advanceTime(60_000));
+	expect(screen.getByRole("heading", { name: "Yesterday" })).toBeOnTheScreen();
+});
+
+it("offers all shots again when a search matches none", async () => {
+	await renderApp(app);
+	await pressButton("Search");
+	await fillField("Search shots", "rhubarb");
+	await pressButton("Show all shots");
+	expect(await screen.findByTestId("shot-row")).toBeOnTheScreen();
+});
+
+it("reports a failed read instead of showing an empty journal", async () => {
+	app.sqliteDriver.failingStatement = /FROM live_shots record/;
+	await renderApp(app);
+	expect(await screen.findByText("Your shots couldn't be loaded")).toBeOnTheScreen();
+});
