@@ -13,6 +13,7 @@ export const ERROR_STATUSES = {
 	already_a_member: 409,
 	owner_cannot_leave: 409,
 	team_full: 409,
+	clock_ahead: 409,
 	history_changed: 409,
 	wrong_team: 409,
 	too_large: 413,
