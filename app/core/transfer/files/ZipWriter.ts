@@ -6,7 +6,7 @@ import type { ExportFile } from "../documents.gateway";
 export class ZipWriter {
 	private readonly zip: Zip;
 
-	constructor(file: ExportFile) {
+	constructor(file: Pick<ExportFile, "appendBytes">) {
 		this.zip = new Zip((error, bytes) => {
 			if (error) throw error;
 			file.appendBytes(bytes);

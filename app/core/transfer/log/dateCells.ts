@@ -17,7 +17,7 @@ const MONTH_NAMES =
 	"january february march april may june july august september october november december".split(" ");
 const MAX_DATE_LENGTH = 60;
 const TIME_SUFFIX =
-	/(?:^|[\sT,]+)(?:at )?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?([+-]\d\d(?::?\d\d)?)?$/i;
+	/(?:^|[\sT,]+)(?:at )?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?([+-][01]\d(?::?[0-5]\d)?)?$/i;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b(?: of)?/;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);

@@ -26,7 +26,7 @@ export interface Log {
 	rows: LogRow[];
 	/** The highest possible rating, where the source states it. */
 	ratingScale?: number;
-	/** True for Pucknote's own CSV, whose text is exactly what the user typed. */
+	/** True when the text is exactly what the user typed into an app, and has no spreadsheet's formatting. */
 	isVerbatim?: boolean;
 }
 

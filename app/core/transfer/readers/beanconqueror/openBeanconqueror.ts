@@ -151,7 +151,7 @@ export async function openBeanconqueror(
 		defaultOptions: { ...DEFAULT_IMPORT_OPTIONS, columns: STANDARD_COLUMN_MAPPING },
 		async readRecords(batch, readProgress) {
 			readEquipment(equipmentItems, batch);
-			await readLog({ rows, ratingScale }, batch, readProgress);
+			await readLog({ rows, ratingScale, isVerbatim: true }, batch, readProgress);
 			readBeans(beans, batch);
 			batch.notices.push(...notices);
 		},

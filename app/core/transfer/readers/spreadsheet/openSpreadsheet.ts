@@ -1,6 +1,5 @@
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { idSchema } from "@/contract/primitives";
-import { SHOT_RANGES } from "@/contract/shot";
 
 import { formatCount } from "../../counts";
 import { createIdDisambiguator, deriveId } from "../../derivedIds";
@@ -100,11 +99,7 @@ export async function openSpreadsheet(
 		columnExamples: samples.map((values) => values[0] ?? ""),
 		defaultOptions: { ...DEFAULT_IMPORT_OPTIONS, columns, fallbacks },
 		async readRecords(batch, readProgress) {
-			await readLog(
-				ownColumns ? { rows, isVerbatim: true, ratingScale: SHOT_RANGES.rating.max } : { rows },
-				batch,
-				readProgress,
-			);
+			await readLog({ rows, isVerbatim: ownColumns !== null }, batch, readProgress);
 			const unusedHeaders = headers.filter(
 				(_, index) =>
 					index !== methodIndex && samples[index]?.length && !findMappedColumn(batch.options.columns, index),

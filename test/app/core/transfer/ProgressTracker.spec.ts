@@ -1,0 +1,41 @@
+import { type Progress, ProgressTracker } from "@/app/core/transfer/ProgressTracker";
+import { FakeClock } from "@/test/fakes/FakeClock";
+
+const ITEM_DURATION_MS = 30;
+
+function startTask(signal?: AbortSignal) {
+	const clock = new FakeClock();
+	const processedItems: number[] = [];
+	const reports: Progress[] = [];
+	const tracker = new ProgressTracker(clock, { signal, onProgress: (progress) => reports.push(progress) });
+	const completion = tracker.processItems("Reading", [1, 2, 3, 4], (item) => {
+		processedItems.push(item);
+		clock.timeMs += ITEM_DURATION_MS;
+	});
+	return { clock, processedItems, reports, completion };
+}
+
+const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
+
+describe("a long task", () => {
+	it("reports progress and yields once its time slice is used up", async () => {
+		const { processedItems, reports } = startTask();
+
+		await flushPromises();
+
+		expect(processedItems).toEqual([1, 2]);
+		expect(reports).toEqual([{ stepLabel: "Reading", fraction: 0.5 }]);
+	});
+
+	it("processes no further item after an abort", async () => {
+		const controller = new AbortController();
+		const { clock, processedItems, completion } = startTask(controller.signal);
+		await flushPromises();
+
+		controller.abort();
+		clock.advanceTime(0);
+
+		await expect(completion).rejects.toThrow("aborted");
+		expect(processedItems).toEqual([1, 2]);
+	});
+});

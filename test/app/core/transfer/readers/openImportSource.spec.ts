@@ -1,0 +1,70 @@
+import { strToU8, zipSync } from "fflate";
+
+import { IMPORT_LIMITS } from "@/app/core/transfer/importLimits";
+import { pickImportSource } from "@/app/core/transfer/usecases/pickImportSource";
+import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { buildCsvFile, previewFiles } from "@/test/support/transfer/transferActions";
+
+let app: TestApp;
+beforeEach(async () => {
+	app = await startTestApp();
+});
+
+describe("choosing files to import", () => {
+	it("opens nothing when the user cancels the picker", async () => {
+		expect(await app.store.dispatch(pickImportSource())).toBeNull();
+	});
+
+	it.each([
+		["Windows-1252 text", Buffer.from("dose,notes\n18,süß", "latin1")],
+		["UTF-16 text", Buffer.from("\uFEFFdose,yield\n18,36", "utf16le")],
+		["a workbook", zipSync({ "xl/workbook.xml": strToU8("<workbook/>") })],
+		["an empty file", ""],
+	])("says how to save as CSV in UTF-8 when given %s", async (_description, content) => {
+		await expect(previewFiles(app, { name: "log", content })).rejects.toThrow(
+			"choose Save As or Export, then CSV UTF-8",
+		);
+	});
+
+	it("refuses truncated JSON", async () => {
+		await expect(previewFiles(app, { name: "backup.json", content: '{"BREWS":[' })).rejects.toThrow(
+			"backup.json is damaged",
+		);
+	});
+
+	it("refuses JSON of an unknown format", async () => {
+		await expect(previewFiles(app, { name: "notes.json", content: "{}" })).rejects.toThrow(
+			"notes.json isn't a Visualizer shot",
+		);
+	});
+
+	it("refuses two spreadsheets at once", async () => {
+		const file = buildCsvFile("dose,yield", "18,36");
+
+		await expect(previewFiles(app, [file, file])).rejects.toThrow(
+			"Choose one backup or spreadsheet at a time",
+		);
+	});
+
+	it("refuses an oversized file after reading only its signature", async () => {
+		const file = { name: "log.csv", content: new Uint8Array(IMPORT_LIMITS.textFileBytes + 1) };
+
+		await expect(previewFiles(app, file)).rejects.toThrow("A CSV or JSON file can be up to 50 MB");
+		expect(app.device.documents.readByteCounts).toEqual([4]);
+	});
+
+	it("refuses a small zip file that unpacks past the limit", async () => {
+		const content = zipSync(
+			{ "Beanconqueror.json": new Uint8Array(IMPORT_LIMITS.textFileBytes + 1) },
+			{ level: 1 },
+		);
+
+		await expect(previewFiles(app, { name: "backup.zip", content })).rejects.toThrow("up to 50 MB, unpacked");
+	});
+
+	it("refuses a spreadsheet with too many rows", async () => {
+		const file = buildCsvFile("dose,yield", "18,36\n".repeat(IMPORT_LIMITS.rowCount + 1));
+
+		await expect(previewFiles(app, file)).rejects.toThrow("up to 100,000 rows");
+	});
+});

@@ -1,0 +1,72 @@
+import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
+import type { ImportOptions } from "@/app/core/transfer/import.model";
+import { exportBackup } from "@/app/core/transfer/usecases/exportBackup";
+import { exportShotsCsv } from "@/app/core/transfer/usecases/exportShotsCsv";
+import { importBatch } from "@/app/core/transfer/usecases/importBatch";
+import { pickImportSource } from "@/app/core/transfer/usecases/pickImportSource";
+import { previewImport } from "@/app/core/transfer/usecases/previewImport";
+import type { TestFile } from "@/test/fakes/InMemoryDocuments";
+import type { TestApp } from "@/test/support/app/startTestApp";
+
+type OptionChanges = Partial<Omit<ImportOptions, "fallbacks">> & {
+	fallbacks?: Partial<ImportOptions["fallbacks"]>;
+};
+
+export function buildCsvFile(...lines: string[]): TestFile {
+	return { name: "log.csv", content: lines.join("\n") };
+}
+
+export async function previewFiles(app: TestApp, files: TestFile | TestFile[], changes: OptionChanges = {}) {
+	app.device.documents.filesToPick = [files].flat();
+	const source = (await app.store.dispatch(pickImportSource()))!;
+	const fallbacks = { ...source.defaultOptions.fallbacks, ...changes.fallbacks };
+	const { batch, plan } = await app.store.dispatch(
+		previewImport(source, { ...source.defaultOptions, ...changes, fallbacks }),
+	);
+	return {
+		source,
+		batch,
+		plan,
+		shots: plan.newRecords.flatMap((record) => (record.table === "shots" ? record.fields : [])),
+		bags: plan.newRecords.flatMap((record) => (record.table === "bags" ? record.fields : [])),
+		equipment: plan.newRecords.flatMap((record) => (record.table === "equipment" ? record.fields : [])),
+		rejections: plan.rejectedRows.map(({ row, reason }) => `${row.label}: ${reason}`),
+	};
+}
+
+export async function importFiles(app: TestApp, files: TestFile | TestFile[], changes?: OptionChanges) {
+	const { batch } = await previewFiles(app, files, changes);
+	return app.store.dispatch(importBatch(batch));
+}
+
+export function getLastSharedFile(app: TestApp) {
+	return app.device.documents.sharedFiles.at(-1)!;
+}
+
+export async function shareCsv(app: TestApp) {
+	const file = await app.store.dispatch(exportShotsCsv());
+	await file.openShareSheet();
+	return getLastSharedFile(app);
+}
+
+export async function shareBackup(app: TestApp) {
+	const { file, missingPhotoCount } = await app.store.dispatch(exportBackup());
+	await file.openShareSheet();
+	return { ...getLastSharedFile(app), missingPhotoCount };
+}
+
+export async function readPhotoBytes({ gateways, scope }: TestApp, shotId: string) {
+	const fileName = (await gateways.shots.findShot(scope, shotId))?.photo?.fileName;
+	return fileName ? gateways.photoFiles.readFile(scope.accountId, fileName) : null;
+}
+
+export function countRecords({ gateways, scope }: TestApp) {
+	return gateways.snapshots.countRecords(scope);
+}
+
+/** Null removes the shot's photo. */
+export async function setPhoto(app: TestApp, shotId: string, bytes: Uint8Array | null) {
+	const fileName = `${app.gateways.ids.createId()}.jpg`;
+	if (bytes) await app.device.photoFiles.writeFile(app.scope.accountId, fileName, Uint8Array.from(bytes));
+	await app.store.dispatch(writeJournal((writer) => writer.setPhoto(shotId, bytes && fileName)));
+}
