@@ -50,9 +50,12 @@ export type RecordContent<Tables extends TableName = TableName> = {
 	[Table in Tables]: { table: Table; id: string; fields: FieldsByTable[Table] };
 }[Tables];
 
+function toEquipmentKey(id: string): RecordKey {
+	return { table: "equipment", id };
+}
+
 /** Lists the records that `record` refers to. */
 export function listParentKeys(record: RecordContent): RecordKey[] {
-	const toEquipmentKey = (id: string): RecordKey => ({ table: "equipment", id });
 	if (record.table === "setups") return listSetupEquipmentIds(record.fields).map(toEquipmentKey);
 	if (record.table !== "shots") return [];
 	const { bag_id, setup_id, equipment_ids } = record.fields;

@@ -27,9 +27,10 @@ export function listEditIds({ edit_id, prior_edit_ids = [] }: RecordVersion): st
 	return edit_id === undefined ? prior_edit_ids : [...prior_edit_ids, edit_id];
 }
 
-/** Compares two field values. A missing value equals null. */
+/** Compares two field values, each a primitive or an array of primitives. A missing value equals null. */
 export function isSameValue(left: unknown = null, right: unknown = null): boolean {
-	return left === right || JSON.stringify(left) === JSON.stringify(right);
+	if (!Array.isArray(left) || !Array.isArray(right)) return left === right;
+	return left.length === right.length && left.every((item, index) => item === right[index]);
 }
 
 export function listDifferingFields(table: TableName, left: RecordVersion, right: RecordVersion) {

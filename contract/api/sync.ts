@@ -23,18 +23,23 @@ const recordVersionSchema = z.object({
 	prior_edit_ids: editIdsSchema.optional(),
 });
 
-const recordSchema = recordKeySchema.extend(recordVersionSchema.shape);
+export const serverRecordSchema = recordKeySchema.extend({
+	...recordVersionSchema.shape,
+	/**
+	 * The versions that lost to a concurrent edit, until a member restores or dismisses them. A device pushes
+	 * them back, in case the server lost them to a restore.
+	 */
+	conflicts: z
+		.array(recordVersionSchema.required({ edit_id: true }))
+		.max(SYNC_LIMITS.conflictCount)
+		.optional(),
+});
 
-export const pushRecordSchema = recordSchema.extend({
+export const pushRecordSchema = serverRecordSchema.extend({
 	/** `updated_at` of the server version that this edit was made from. It detects conflicts only. */
 	base_updated_at: timestampSchema.nullish(),
 	/** The `edit_id` of each losing version that the user restored or dismissed. The server drops them. */
 	resolved_edit_ids: editIdsSchema.optional(),
-});
-
-export const serverRecordSchema = recordSchema.extend({
-	/** The versions that lost to a concurrent edit, until a member restores or dismisses them. */
-	conflicts: z.array(recordVersionSchema.required({ edit_id: true })).optional(),
 });
 
 export const syncQuerySchema = z.object({

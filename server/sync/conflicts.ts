@@ -22,7 +22,11 @@ export function isConcurrent(pushed: PushRecord, stored: ServerRecord): boolean 
 	const pushedEditId = getEditId(pushed);
 	if (pushedEditId === undefined || stored.edit_id === undefined) return false;
 	if (pushed.updated_at <= stored.updated_at) return !listEditIds(stored).includes(pushedEditId);
-	return pushed.base_updated_at !== stored.updated_at && !listEditIds(pushed).includes(stored.edit_id);
+	if (listEditIds(pushed).includes(stored.edit_id)) return false;
+	// Two devices can choose the same timestamp, so the base decides only where the edit ids cannot.
+	const hasAllEditIds =
+		pushed.prior_edit_ids !== undefined && pushed.prior_edit_ids.length < SYNC_LIMITS.priorEditCount;
+	return hasAllEditIds || pushed.base_updated_at !== stored.updated_at;
 }
 
 /** Makes `winner` account for the edits of `loser`, so that a late retry of any of them is not a conflict. */
@@ -40,7 +44,9 @@ function hasSameContent(record: ServerRecord, version: RecordVersion): boolean {
 export function addConflict(record: ServerRecord, loser: RecordVersion): ServerRecord {
 	const { fields, updated_at, deleted_at, edit_id = hashVersion(loser) } = loser;
 	const conflict: LosingVersion = { fields, updated_at, deleted_at, edit_id };
-	return { ...record, conflicts: [...(record.conflicts ?? []), conflict].slice(-SYNC_LIMITS.conflictCount) };
+	const otherConflicts = record.conflicts?.filter((other) => other.edit_id !== edit_id) ?? [];
+	const conflicts = [...otherConflicts, conflict].slice(-SYNC_LIMITS.conflictCount);
+	return { ...mergeEditIds(record, loser), conflicts };
 }
 
 /** Drops the losing versions that a user resolved or that equal `record`. Returns `record` itself if none is. */

@@ -55,14 +55,24 @@ export async function findRecords(database: Database, teamId: string, table: Tab
 	return rows.map((row) => toServerRecord(table, row));
 }
 
+interface RecordChange {
+	record: ServerRecord;
+	changed_at: string;
+}
+
+function toRecordRow({ record, changed_at }: RecordChange) {
+	const { id, updated_at, deleted_at, edit_id, prior_edit_ids, conflicts, fields } = record;
+	return { id, changed_at, updated_at, deleted_at, edit_id, prior_edit_ids, conflicts, ...fields };
+}
+
 /** For `TeamWriter` only, which assigns `changed_at`. */
 export async function upsertRecords(
 	transaction: Database,
 	teamId: string,
 	table: TableName,
-	records: (ServerRecord & { changed_at: string })[],
+	changes: RecordChange[],
 ): Promise<void> {
-	const rows = JSON.stringify(records.map(({ fields, ...version }) => ({ ...fields, ...version })));
+	const rows = JSON.stringify(changes.map(toRecordRow));
 	const columns = [...VERSION_COLUMNS, ...FIELD_COLUMNS[table]].map((name) => sql.id(name));
 	await sql`
 		insert into ${sql.table(table)} (team_id, id, ${sql.join(columns)})

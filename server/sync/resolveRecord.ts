@@ -61,7 +61,28 @@ function buildVersion(pushed: PushRecord, storedFields: Fields, context: PushCon
 	return { record: { ...version, fields } };
 }
 
-/** Decides between a pushed record and the stored one. The later `updated_at` wins, and the stored one on a tie. */
+/** The later `updated_at` wins, and the stored version on a tie. The loser of concurrent edits is kept. */
+function chooseWinner(pushed: PushRecord, stored: ServerRecord, context: PushContext): Resolution {
+	const isLater = pushed.updated_at > stored.updated_at;
+	const isConflict = isConcurrent(pushed, stored);
+	if (!isLater && !isConflict) return { record: stored };
+
+	const resolution = buildVersion(pushed, stored.fields, context);
+	if ("rejection" in resolution) return resolution;
+	const version = { ...resolution.record, edit_id: resolution.record.edit_id ?? hashVersion(pushed) };
+	const [winner, loser] = isLater ? [{ ...version, conflicts: stored.conflicts }, stored] : [stored, version];
+	return { record: isConflict ? addConflict(winner, loser) : mergeEditIds(winner, loser) };
+}
+
+/** Lists the valid losing versions that the device holds and the server has no trace of, as after a restore. */
+function listLostConflicts(pushed: PushRecord, stored: ServerRecord | undefined, context: PushContext) {
+	const { id, table, conflicts = [] } = pushed;
+	return conflicts
+		.filter(({ edit_id }) => !stored?.prior_edit_ids?.includes(edit_id))
+		.map((loser) => buildVersion({ id, table, ...loser }, {}, context))
+		.flatMap((resolution) => ("record" in resolution ? [resolution.record] : []));
+}
+
 export function resolveRecord(
 	pushed: PushRecord,
 	stored: ServerRecord | undefined,
@@ -70,16 +91,8 @@ export function resolveRecord(
 	if (isClockAhead(pushed.updated_at, context.serverTimeMs)) {
 		return { rejection: createRejection(pushed, "clock_ahead", "This phone’s clock is ahead") };
 	}
-	if (!stored) return buildVersion(pushed, {}, context);
-
-	const isLater = pushed.updated_at > stored.updated_at;
-	const isConflict = isConcurrent(pushed, stored);
-	if (!isLater && !isConflict) return { record: dropResolvedConflicts(stored, pushed.resolved_edit_ids) };
-
-	const resolution = buildVersion(pushed, stored.fields, context);
+	const resolution = stored ? chooseWinner(pushed, stored, context) : buildVersion(pushed, {}, context);
 	if ("rejection" in resolution) return resolution;
-	const version = { ...resolution.record, edit_id: resolution.record.edit_id ?? hashVersion(pushed) };
-	const [winner, loser] = isLater ? [{ ...version, conflicts: stored.conflicts }, stored] : [stored, version];
-	const record = mergeEditIds(isConflict ? addConflict(winner, loser) : winner, loser);
+	const record = listLostConflicts(pushed, stored, context).reduce(addConflict, resolution.record);
 	return { record: dropResolvedConflicts(record, pushed.resolved_edit_ids) };
 }

@@ -39,10 +39,10 @@ export class TeamWriter {
 	/** `records` must have distinct keys. */
 	async putRecords(records: ServerRecord[]): Promise<void> {
 		for (const table of TABLE_NAMES) {
-			const rows = records
+			const changes = records
 				.filter((record) => record.table === table)
-				.map((record) => ({ ...record, changed_at: this.allocateChangeTimestamp() }));
-			if (rows.length > 0) await upsertRecords(this.transaction, this.teamId, table, rows);
+				.map((record) => ({ record, changed_at: this.allocateChangeTimestamp() }));
+			if (changes.length > 0) await upsertRecords(this.transaction, this.teamId, table, changes);
 		}
 		for (const record of records) this.writtenRecords.set(formatRecordKey(record), record);
 	}

@@ -14,19 +14,14 @@ import {
 	pushRecords,
 	pushSequentially,
 } from "@/test/support/server/syncClient";
-import { startTestServer, type TestServer } from "@/test/support/server/testServer";
+import type { TestServer } from "@/test/support/server/testServer";
+import { registerServerHooks } from "@/test/support/sync/serverFixture";
 
 let server: TestServer;
 let owner: TestAccount;
 const bag = buildBag({ origin: "Ethiopia", roast_date: "2026-03-01", freeze_date: "2026-03-11" });
 
-beforeAll(async () => {
-	server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-	owner = await createTestAccount(server);
-});
+registerServerHooks((fixture) => ({ server, owner } = fixture));
 
 describe("storing a record", () => {
 	it("returns every field of a bag as it was sent", async () => {

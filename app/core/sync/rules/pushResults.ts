@@ -9,6 +9,7 @@ export function toPushRecord(record: StoredRecord): PushRecord {
 		table: record.table,
 		...pickVersion(record),
 		base_updated_at: record.baseUpdatedAt ?? undefined,
+		conflicts: record.conflicts,
 		resolved_edit_ids: record.resolvedEditIds,
 	};
 }

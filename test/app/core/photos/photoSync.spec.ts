@@ -1,0 +1,163 @@
+import { appForegrounded } from "@/app/core/device/device.reducer";
+import { deleteUnusedPhotoFiles } from "@/app/core/photos/usecases/deleteUnusedPhotoFiles";
+import { downloadPhoto } from "@/app/core/photos/usecases/downloadPhotos";
+import { discardRejectedPhoto } from "@/app/core/sync/usecases/discardRejection";
+import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
+import { addBag, addShot } from "@/test/support/app/journalActions";
+import type { TestApp } from "@/test/support/app/startTestApp";
+import {
+	findStoredPhoto,
+	flushBackgroundWork,
+	readPhotoFile,
+	setPhoto,
+	startSyncedApp,
+	syncInOrder,
+} from "@/test/support/app/syncActions";
+
+const FIRST_JPEG = Uint8Array.of(1);
+const SECOND_JPEG = Uint8Array.of(2);
+
+let server: InMemorySyncServer;
+let app: TestApp;
+let bagId: string;
+let shotId: string;
+
+beforeEach(async () => {
+	server = new InMemorySyncServer();
+	app = await startSyncedApp(server);
+	bagId = await addBag(app);
+	await syncInOrder(app);
+	shotId = await addShot(app, bagId);
+	await setPhoto(app, shotId, FIRST_JPEG);
+});
+
+function listFileNames({ gateways, scope }: TestApp) {
+	return gateways.photoFiles.listFileNames(scope.accountId);
+}
+
+describe("uploading", () => {
+	it("counts a shot and its photo as one change", async () => {
+		await flushBackgroundWork();
+		expect(app.store.getState().sync.pendingCount).toBe(1);
+	});
+
+	it("keeps the device's own file instead of downloading it", async () => {
+		await syncInOrder(app);
+		expect((await findStoredPhoto(app, shotId))?.syncStatus).toBe("synced");
+		expect(server.requestNames).not.toContain("downloadPhoto");
+	});
+
+	it("holds back no record while it is slow", async () => {
+		const delay = server.delayResponse("uploadPhoto");
+		app.store.dispatch(appForegrounded());
+		await delay;
+		const laterBagId = await addBag(app);
+		app.device.clock.advanceTime(3000);
+		await flushBackgroundWork();
+		expect(server.records.has(laterBagId)).toBe(true);
+	});
+
+	it("is retried after a failure", async () => {
+		server.failures = { uploadPhoto: "timeout" };
+		await expect(syncInOrder(app)).rejects.toMatchObject({ code: "timeout" });
+		server.failures = {};
+		app.device.clock.advanceTime(5000);
+		await flushBackgroundWork();
+		expect((await findStoredPhoto(app, shotId))?.syncStatus).toBe("synced");
+	});
+
+	it("sends a photo that replaces the one in flight", async () => {
+		const delay = server.delayResponse("uploadPhoto");
+		const sync = syncInOrder(app);
+		const releaseResponse = await delay;
+		await setPhoto(app, shotId, SECOND_JPEG);
+		releaseResponse();
+		await sync;
+		expect(await readPhotoFile(await startSyncedApp(server), shotId)).toEqual(SECOND_JPEG);
+	});
+
+	it("corrects a timestamp from a clock that is a day ahead", async () => {
+		app.device.clock.timeMs += 24 * 60 * 60 * 1000;
+		await setPhoto(app, shotId, SECOND_JPEG);
+		await syncInOrder(app);
+		expect(server.records.get(shotId)?.fields.photo_updated_at).toBe(
+			new Date(server.clock.getTime()).toISOString(),
+		);
+	});
+});
+
+describe("a refused photo", () => {
+	beforeEach(async () => {
+		await syncInOrder(app);
+		await setPhoto(app, shotId, SECOND_JPEG);
+		server.failures = { uploadPhoto: "invalid_photo" };
+		await syncInOrder(app);
+	});
+
+	it("asks for Review", () => {
+		expect(app.store.getState().sync).toMatchObject({ pendingCount: 0, rejectedCount: 1 });
+	});
+
+	it("gives way to the server's photo on Discard", async () => {
+		await app.store.dispatch(discardRejectedPhoto(shotId));
+		await syncInOrder(app);
+		expect(await readPhotoFile(app, shotId)).toEqual(FIRST_JPEG);
+	});
+});
+
+describe("another device", () => {
+	it("fetches all thumbnails before any photo", async () => {
+		for (let index = 0; index < 5; index++) await setPhoto(app, await addShot(app, bagId), FIRST_JPEG);
+		await syncInOrder(app);
+		server.requestNames.length = 0;
+		await startSyncedApp(server);
+		expect(server.requestNames).toEqual([
+			"pull",
+			...Array(6).fill("downloadThumbnail"),
+			...Array(6).fill("downloadPhoto"),
+		]);
+	});
+
+	it("fetches one photo on demand while the others wait", async () => {
+		await syncInOrder(app);
+		void server.delayResponse("downloadThumbnail");
+		const otherApp = await startSyncedApp(server);
+		await otherApp.store.dispatch(downloadPhoto(shotId));
+		expect(await readPhotoFile(otherApp, shotId)).toEqual(FIRST_JPEG);
+	});
+
+	it.each([
+		["replacement", SECOND_JPEG],
+		["removal", null],
+	])("follows a %s", async (_name, jpeg) => {
+		await syncInOrder(app);
+		const otherApp = await startSyncedApp(server);
+		await setPhoto(app, shotId, jpeg);
+		await syncInOrder(app, otherApp);
+		expect(await readPhotoFile(otherApp, shotId)).toEqual(jpeg);
+	});
+
+	it("takes the server's photo when its own has an equal timestamp", async () => {
+		await syncInOrder(app);
+		const otherApp = await startSyncedApp(server);
+		await setPhoto(app, shotId, SECOND_JPEG);
+		await setPhoto(otherApp, shotId, Uint8Array.of(3));
+		await syncInOrder(app, otherApp);
+		expect(await readPhotoFile(otherApp, shotId)).toEqual(SECOND_JPEG);
+	});
+});
+
+describe("the clean-up of files", () => {
+	it("deletes a replaced photo after the next day's sync", async () => {
+		await setPhoto(app, shotId, SECOND_JPEG);
+		app.device.clock.advanceTime(24 * 60 * 60 * 1000);
+		await syncInOrder(app);
+		expect(await listFileNames(app)).toEqual([(await findStoredPhoto(app, shotId))?.fileName]);
+	});
+
+	it("leaves a draft's photo", async () => {
+		await app.gateways.photoFiles.writeFile(app.scope.accountId, "draft-1.jpg", SECOND_JPEG);
+		await app.store.dispatch(deleteUnusedPhotoFiles());
+		expect(await listFileNames(app)).toContain("draft-1.jpg");
+	});
+});

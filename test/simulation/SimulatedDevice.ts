@@ -1,0 +1,118 @@
+import { createGateways } from "@/app/adapters/primary/wiring/createGateways";
+import { type ExecuteSql, sql } from "@/app/adapters/secondary/sqlite/sql";
+import { selectRecords } from "@/app/adapters/secondary/sqlite/tables/records";
+import {
+	selectIsSessionExpired,
+	selectJournalScope,
+	selectSession,
+} from "@/app/core/account/account.selector";
+import { signIn } from "@/app/core/account/usecases/signIn";
+import { startApp } from "@/app/core/account/usecases/startApp";
+import type { IdGateway } from "@/app/core/device/device.gateway";
+import { GatewayError } from "@/app/core/errors/GatewayError";
+import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import { type AppStore, createStore } from "@/app/store/createStore";
+import type { Gateways } from "@/app/store/gateways";
+import type { AppThunk } from "@/app/store/types";
+import type { SessionResponse, TeamSummary } from "@/contract/api/accounts";
+import type { Clock } from "@/server/clock";
+import { createFakeDevice } from "@/test/fakes/createFakeDevice";
+import { InMemorySqliteDriver } from "@/test/fakes/InMemorySqliteDriver";
+import { TEST_PASSWORD } from "@/test/support/server/accounts";
+
+import { AppProcess } from "./AppProcess";
+import type { FaultyNetwork } from "./FaultyNetwork";
+
+interface DeviceOptions {
+	session: SessionResponse;
+	teams: TeamSummary[];
+	network: FaultyNetwork;
+	trueClock: Clock;
+	ids: IdGateway;
+}
+
+/** A phone that runs the real core on real SQLite. Its storage outlives each launch of the app. */
+export class SimulatedDevice {
+	clockErrorMs = 0;
+	process = new AppProcess();
+	gateways!: Gateways;
+	store!: AppStore;
+	private readonly hardware = createFakeDevice();
+	private readonly sqliteDriver = new InMemorySqliteDriver();
+
+	constructor(readonly options: DeviceOptions) {
+		this.hardware.sessionStorage.serializedSession = JSON.stringify(options.session);
+	}
+
+	get teamId(): string {
+		return selectJournalScope(this.store.getState()).teamId;
+	}
+
+	async launchApp(): Promise<void> {
+		const { hardware, sqliteDriver, options } = this;
+		const process = new AppProcess();
+		this.process = process;
+		this.gateways = createGateways({
+			apiUrl: "https://api.example.com",
+			fetch: process.guardOperations(options.network).sendRequest,
+			sqliteDriver: process.guardOperations({
+				openConnection: async (fileName: string) =>
+					process.guardOperations(await sqliteDriver.openConnection(fileName)),
+				deleteFile: (fileName: string) => sqliteDriver.deleteFile(fileName),
+			}),
+			device: {
+				...hardware,
+				ids: options.ids,
+				// No timer fires: the history decides when a device syncs.
+				clock: {
+					getTime: () => options.trueClock.now().getTime() + this.clockErrorMs,
+					startTimer: () => () => {},
+				},
+				photoFiles: process.guardOperations(hardware.photoFiles),
+				sessionStorage: process.guardOperations(hardware.sessionStorage),
+			},
+		});
+		this.store = createStore(this.gateways);
+		await this.store.dispatch(startApp());
+	}
+
+	/** Resolves to false when the use case fails in a way that the history can cause. Any other error is a defect. */
+	async runUseCase(useCase: AppThunk<Promise<unknown>>): Promise<boolean> {
+		try {
+			await this.store.dispatch(useCase);
+			return true;
+		} catch (error) {
+			if (this.process.isKilled || error instanceof GatewayError || error instanceof RuleViolationError)
+				return false;
+			throw error;
+		}
+	}
+
+	/** Waits for the background work, then does what a user does: reopens a killed app, and signs in when asked. */
+	async recoverApp(): Promise<void> {
+		await this.process.waitUntilIdle();
+		const state = this.store.getState();
+		if (this.process.isKilled) {
+			await this.launchApp();
+		} else if (!selectSession(state) || selectIsSessionExpired(state)) {
+			const { email } = this.options.session.user;
+			await this.runUseCase(signIn({ method: "password", email, password: TEST_PASSWORD }));
+		} else {
+			return;
+		}
+		await this.recoverApp();
+	}
+
+	/** Reads the database file directly, so it is no operation of the app. */
+	async readRecords(teamId = this.teamId) {
+		const database = this.sqliteDriver.files.get(`${this.options.session.user.id}.db`)!;
+		const executeSql: ExecuteSql = async ({ text, parameters }) => database.all(text, parameters) as never;
+		return selectRecords(executeSql, sql`records record WHERE team_id = ${teamId} ORDER BY id`);
+	}
+
+	async dispose(): Promise<void> {
+		this.process.killProcess();
+		await this.process.waitUntilIdle();
+		for (const fileName of this.sqliteDriver.files.keys()) await this.sqliteDriver.deleteFile(fileName);
+	}
+}

@@ -1,0 +1,107 @@
+import type { StoredRecord } from "@/app/core/journal/journal.model";
+import type { JournalWriter } from "@/app/core/journal/JournalWriter";
+import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
+import { discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
+import type { dismissConflict } from "@/app/core/sync/usecases/resolveConflict";
+import type { FieldsByTable, RecordKey, TableName } from "@/contract/records";
+
+import type { UserStep } from "./history";
+import type { SimulatedDevice } from "./SimulatedDevice";
+import { getVersionId, type WriteLog } from "./WriteLog";
+
+export const INVALID_TEXT_PREFIX = "invalid";
+
+/** Performs one step through the app's use cases, and logs each write that the app reports as saved. */
+export class SimulatedUser {
+	constructor(
+		readonly device: SimulatedDevice,
+		/** The open journal at the start of the step. */
+		readonly records: StoredRecord[],
+		private readonly log: WriteLog,
+		readonly step: UserStep,
+	) {}
+
+	createText(): string {
+		return `${this.step.isInvalid ? INVALID_TEXT_PREFIX : "text"} ${this.device.gateways.ids.createId()}`;
+	}
+
+	chooseItem<Item>(items: Item[]): Item | undefined {
+		return items[this.step.choice % items.length];
+	}
+
+	listLiveRecords(...tables: TableName[]): StoredRecord[] {
+		return this.records.filter(({ table, deleted_at }) => tables.includes(table) && deleted_at === null);
+	}
+
+	chooseId(table: TableName): string | undefined {
+		return this.chooseItem(this.listLiveRecords(table))?.id;
+	}
+
+	async saveRecord(key: RecordKey, write: (writer: JournalWriter, previous?: StoredRecord) => Promise<void>) {
+		let previous: StoredRecord | undefined;
+		let saved: StoredRecord | undefined;
+		const isSaved = await this.device.runUseCase(
+			writeJournal(async (writer) => {
+				[previous] = await writer.transaction.findRecords([key]);
+				await write(writer, previous);
+				[saved] = await writer.transaction.findRecords([key]);
+			}),
+		);
+		if (isSaved) this.logChange(previous, saved);
+	}
+
+	createRecord<Table extends TableName>(table: Table, fields: FieldsByTable[Table]) {
+		const id = this.device.gateways.ids.createId();
+		return this.saveRecord({ table, id }, (writer) => writer.createRecord(table, id, fields));
+	}
+
+	async editRecord<Table extends TableName>(table: Table, changes: Partial<FieldsByTable[Table]>) {
+		const id = this.chooseId(table);
+		if (id) await this.saveRecord({ table, id }, (writer) => writer.updateRecord(table, id, changes));
+	}
+
+	deleteRecord({ table, id }: RecordKey) {
+		return this.saveRecord({ table, id }, (writer) => writer.deleteRecord({ table, id }));
+	}
+
+	async setPhoto(jpeg: Uint8Array<ArrayBuffer> | null) {
+		const shotId = this.chooseId("shots");
+		if (!shotId) return;
+		const { ids, photoFiles } = this.device.gateways;
+		const fileName = `${ids.createId()}.jpg`;
+		let updatedAt = "";
+		const isSaved = await this.device.runUseCase(
+			writeJournal(async (writer) => {
+				if (jpeg) await photoFiles.writeFile(this.device.options.session.user.id, fileName, jpeg);
+				await writer.setPhoto(shotId, jpeg && fileName);
+				updatedAt = (await writer.transaction.findPhotos([shotId]))[0]!.updatedAt;
+			}),
+		);
+		if (isSaved) this.log.addPhotoWrite(this.step.deviceIndex, shotId, updatedAt);
+	}
+
+	async resolveConflict(createUseCase: typeof dismissConflict) {
+		const record = this.chooseItem(this.records.filter(({ conflicts }) => conflicts));
+		const loser = this.chooseItem(record?.conflicts ?? []);
+		if (!record || !loser || !(await this.device.runUseCase(createUseCase(record, loser.edit_id)))) return;
+		this.log.resolvedIds.add(loser.edit_id);
+		const saved = (await this.device.readRecords()).find(({ id }) => id === record.id);
+		this.logChange(record, saved);
+	}
+
+	async discardRejection() {
+		const rejected = this.chooseItem(this.records.filter(({ syncStatus }) => syncStatus === "error"));
+		if (!rejected || !(await this.device.runUseCase(discardRejectedRecord(rejected)))) return;
+		const listVersionIds = (records: StoredRecord[]) =>
+			records.flatMap((record) => this.log.listLineage(getVersionId(record)));
+		const keptIds = listVersionIds(await this.device.readRecords());
+		for (const versionId of listVersionIds(this.records)) {
+			if (!keptIds.includes(versionId)) this.log.discardedIds.add(versionId);
+		}
+	}
+
+	private logChange(previous: StoredRecord | undefined, saved: StoredRecord | undefined) {
+		const parentId = previous && getVersionId(previous);
+		if (saved && getVersionId(saved) !== parentId) this.log.addWrite(saved, parentId);
+	}
+}

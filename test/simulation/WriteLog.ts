@@ -1,0 +1,70 @@
+import type { ServerRecord } from "@/contract/api/sync";
+
+export interface SavedWrite {
+	versionId: string;
+	recordId: string;
+	/** The version that the device held when the user saved this one. */
+	parentId: string | undefined;
+	content: string;
+	/** The timestamp with which the write was saved, or the earlier one that corrected a clock error. */
+	updatedAt: string;
+}
+
+export function getVersionId({ id, edit_id }: Pick<ServerRecord, "id" | "edit_id">): string {
+	return edit_id ?? id;
+}
+
+/** Every save writes a unique text to this field. */
+export function getText({ table, fields }: Pick<ServerRecord, "table" | "fields">): string {
+	return String(table === "setups" ? fields.name : fields.notes);
+}
+
+/** What the users of one team saved. The invariants compare it with what the server ends up holding. */
+export class WriteLog {
+	readonly writes = new Map<string, SavedWrite>();
+	/** Versions that a user gave up in Review. */
+	readonly discardedIds = new Set<string>();
+	/** Losing versions that a user restored or dismissed in Review. */
+	readonly resolvedIds = new Set<string>();
+	/** Each device's last photo write for each shot. */
+	readonly photoWrites = new Map<string, { shotId: string; updatedAt: string }>();
+
+	addWrite(record: ServerRecord, parentId: string | undefined): void {
+		const versionId = getVersionId(record);
+		const content = record.deleted_at === null ? getText(record) : "deleted";
+		this.writes.set(versionId, {
+			versionId,
+			recordId: record.id,
+			parentId,
+			content,
+			updatedAt: record.updated_at,
+		});
+	}
+
+	/** Follows the edits that the engine makes itself: a corrected timestamp, or the revival of a purged parent. */
+	addSentRecord(record: ServerRecord): void {
+		const write = this.writes.get(getVersionId(record));
+		if (!write && record.edit_id) this.addWrite(record, record.prior_edit_ids?.at(-1) ?? record.id);
+		if (write && record.updated_at < write.updatedAt) write.updatedAt = record.updated_at;
+	}
+
+	addPhotoWrite(deviceIndex: number, shotId: string, updatedAt: string): void {
+		this.photoWrites.set(`${deviceIndex}/${shotId}`, { shotId, updatedAt });
+	}
+
+	addSentPhoto(deviceIndex: number, shotId: string, updatedAt: string): void {
+		const write = this.photoWrites.get(`${deviceIndex}/${shotId}`);
+		if (write && updatedAt < write.updatedAt) write.updatedAt = updatedAt;
+	}
+
+	/** Lists `versionId` and then the versions that it derives from. */
+	listLineage(versionId: string | undefined): string[] {
+		return versionId === undefined
+			? []
+			: [versionId, ...this.listLineage(this.writes.get(versionId)?.parentId)];
+	}
+
+	listWrites(recordId: string): SavedWrite[] {
+		return [...this.writes.values()].filter((write) => write.recordId === recordId);
+	}
+}

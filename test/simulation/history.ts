@@ -1,0 +1,124 @@
+import fc from "fast-check";
+
+export const DEVICE_COUNT = 3;
+
+// Each table gives the relative frequency of its names.
+
+const USER_ACTION_WEIGHTS = {
+	addBag: 1,
+	addEquipment: 1,
+	addSetup: 1,
+	addShot: 4,
+	editShot: 6,
+	editBag: 3,
+	editEquipment: 1,
+	editSetup: 1,
+	deleteShot: 2,
+	deleteUnusedRecord: 3,
+	deleteBagWithShots: 1,
+	setPhoto: 3,
+	removePhoto: 1,
+	importFile: 1,
+	restoreConflict: 1,
+	dismissConflict: 1,
+	discardRejection: 1,
+};
+
+const NETWORK_FAULT_WEIGHTS = {
+	none: 5,
+	droppedRequest: 1,
+	lostResponse: 3,
+	lateResponse: 5,
+	duplicatedRequest: 1,
+	delayedRequest: 1,
+	captivePortal: 1,
+};
+
+const DEVICE_EVENT_WEIGHTS = {
+	restartApp: 1,
+	switchWorkspace: 2,
+	signOutAndIn: 1,
+	setClockAhead: 2,
+	setClockBehind: 2,
+	correctClock: 1,
+};
+
+const SERVER_EVENT_WEIGHTS = {
+	takeBackup: 2,
+	restoreBackup: 3,
+	deliverDelayedRequests: 2,
+	expireAccessTokens: 1,
+	endSessions: 1,
+	skip31Days: 3,
+};
+
+export type UserActionName = keyof typeof USER_ACTION_WEIGHTS;
+export type NetworkFault = keyof typeof NETWORK_FAULT_WEIGHTS;
+export type DeviceEventName = keyof typeof DEVICE_EVENT_WEIGHTS;
+export type ServerEventName = keyof typeof SERVER_EVENT_WEIGHTS;
+
+export interface UserStep {
+	kind: "user";
+	deviceIndex: number;
+	name: UserActionName;
+	/** Selects the records and values that the action uses. */
+	choice: number;
+	/** The server will reject the saved version as invalid. */
+	isInvalid: boolean;
+}
+
+export interface SyncStep {
+	kind: "sync";
+	deviceIndex: number;
+	/** One for each request, in order. */
+	faults: NetworkFault[];
+	/** They run while the first late response is on its way. */
+	concurrentSteps: Step[];
+}
+
+export type Step =
+	| UserStep
+	| SyncStep
+	| { kind: "device"; deviceIndex: number; name: DeviceEventName }
+	/** The app is killed after `operationCount` further SQL statements, file operations or requests. */
+	| { kind: "kill"; deviceIndex: number; operationCount: number }
+	| { kind: "server"; name: ServerEventName };
+
+function pickWeighted<Name extends string>(weights: Record<Name, number>): fc.Arbitrary<Name> {
+	const entries = Object.entries(weights) as [Name, number][];
+	return fc.constantFrom(...entries.flatMap(([name, weight]) => Array<Name>(weight).fill(name)));
+}
+
+const deviceIndex = fc.nat(DEVICE_COUNT - 1);
+
+function createStepArbitrary(concurrentSteps: fc.Arbitrary<Step[]>): fc.Arbitrary<Step> {
+	const userStep = fc.record({
+		kind: fc.constant("user"),
+		deviceIndex,
+		name: pickWeighted(USER_ACTION_WEIGHTS),
+		choice: fc.nat(59),
+		isInvalid: fc.nat(11).map((value) => value === 11),
+	});
+	const faults = fc.array(pickWeighted(NETWORK_FAULT_WEIGHTS), { maxLength: 4 });
+	const syncStep = fc.record({ kind: fc.constant("sync"), deviceIndex, faults, concurrentSteps });
+	const deviceStep = fc.record({
+		kind: fc.constant("device"),
+		deviceIndex,
+		name: pickWeighted(DEVICE_EVENT_WEIGHTS),
+	});
+	const killStep = fc.record({ kind: fc.constant("kill"), deviceIndex, operationCount: fc.nat(120) });
+	const serverStep = fc.record({ kind: fc.constant("server"), name: pickWeighted(SERVER_EVENT_WEIGHTS) });
+	return fc.oneof(
+		{ arbitrary: userStep, weight: 12 },
+		{ arbitrary: syncStep, weight: 8 },
+		{ arbitrary: deviceStep, weight: 2 },
+		{ arbitrary: killStep, weight: 1 },
+		{ arbitrary: serverStep, weight: 3 },
+	);
+}
+
+const concurrentSteps = fc.array(createStepArbitrary(fc.constant<Step[]>([])), { maxLength: 5 });
+
+export const historyArbitrary = fc.noBias(
+	fc.array(createStepArbitrary(concurrentSteps), { maxLength: 60, size: "max" }),
+);

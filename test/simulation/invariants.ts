@@ -1,0 +1,81 @@
+import assert from "node:assert/strict";
+import { createHash } from "node:crypto";
+
+import type { ServerRecord } from "@/contract/api/sync";
+import { FIELD_NAMES, listStoredParentKeys } from "@/contract/records";
+import { readPhoto } from "@/server/photos/readPhoto";
+
+import type { SimulatedDevice } from "./SimulatedDevice";
+import type { World } from "./World";
+
+export interface TeamOutcome {
+	teamId: string;
+	/** The server's records, ordered by id. */
+	records: ServerRecord[];
+}
+
+function listLiveRecords({ records }: TeamOutcome, table?: ServerRecord["table"]) {
+	return records.filter((record) => record.deleted_at === null && (!table || record.table === table));
+}
+
+function serializeRecord({
+	id,
+	table,
+	fields,
+	updated_at,
+	deleted_at,
+	conflicts = [],
+}: ServerRecord): string {
+	// Each side purges a tombstone's fields in its own time.
+	const values = deleted_at === null ? FIELD_NAMES[table].map((name) => fields[name]) : [];
+	return JSON.stringify([id, table, updated_at, deleted_at, conflicts.map(({ edit_id }) => edit_id), values]);
+}
+
+export function assertNoDanglingReference(outcome: TeamOutcome): void {
+	const liveRecords = listLiveRecords(outcome);
+	for (const parent of liveRecords.flatMap(listStoredParentKeys)) {
+		assert(
+			liveRecords.some(({ id }) => id === parent.id),
+			`The reference to ${parent.table} ${parent.id} dangles`,
+		);
+	}
+}
+
+export async function assertRecordsEqual(device: SimulatedDevice, { teamId, records }: TeamOutcome) {
+	const deviceRecords = await device.readRecords(teamId);
+	assert.equal(deviceRecords.map(serializeRecord).join("\n"), records.map(serializeRecord).join("\n"));
+}
+
+export async function assertBagWeightsAddUp({ gateways, options }: SimulatedDevice, outcome: TeamOutcome) {
+	const scope = { accountId: options.session.user.id, teamId: outcome.teamId };
+	for (const { id, fields } of listLiveRecords(outcome, "bags")) {
+		const shots = listLiveRecords(outcome, "shots").filter((shot) => shot.fields.bag_id === id);
+		const dosedGrams = shots.reduce((sum, shot) => sum + Number(shot.fields.dose_g), 0);
+		const expectedGrams = Math.max(0, Number(fields.weight_g) + Number(fields.adjustment_g) - dosedGrams);
+		const bag = await gateways.bags.findBag(scope, id);
+		assert.equal(bag?.remainingGrams.toFixed(1), expectedGrams.toFixed(1), `Bag ${id} has the wrong weight`);
+	}
+}
+
+export async function assertPhotosEqual(
+	{ server }: World,
+	{ gateways, options }: SimulatedDevice,
+	outcome: TeamOutcome,
+) {
+	const scope = { accountId: options.session.user.id, teamId: outcome.teamId };
+	for (const { id, fields } of listLiveRecords(outcome, "shots")) {
+		const [photo] = await gateways.journal.runTransaction(scope, (transaction) =>
+			transaction.findPhotos([id]),
+		);
+		assert.equal(photo?.photoPath ?? null, fields.photo_path, `Shot ${id} has the wrong photo`);
+
+		const serverJpeg = await readPhoto(server.database, scope.teamId, id);
+		const deviceJpeg =
+			photo?.fileName && (await gateways.photoFiles.readFile(scope.accountId, photo.fileName));
+		assert.equal(Boolean(deviceJpeg), Boolean(serverJpeg), `Only one side has a photo file for shot ${id}`);
+		if (!deviceJpeg || !serverJpeg) continue;
+		const uploadHash = createHash("sha256").update(deviceJpeg).digest("hex").slice(0, 32);
+		const isSamePhoto = serverJpeg.equals(deviceJpeg) || String(fields.photo_path).endsWith(uploadHash);
+		assert(isSamePhoto, `The photo file of shot ${id} is neither the upload nor the download`);
+	}
+}

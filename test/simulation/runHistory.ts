@@ -1,0 +1,105 @@
+import assert from "node:assert/strict";
+
+import { countUnsyncedWork } from "@/app/core/sync/usecases/countUnsyncedWork";
+import { openWorkspace } from "@/app/core/team/usecases/switchWorkspace";
+import { pullRecords } from "@/server/sync/pullRecords";
+import type { TestServer } from "@/test/support/server/testServer";
+
+import { DEVICE_COUNT, type Step, type UserActionName } from "./history";
+import {
+	assertBagWeightsAddUp,
+	assertNoDanglingReference,
+	assertPhotosEqual,
+	assertRecordsEqual,
+} from "./invariants";
+import { runSteps } from "./runStep";
+import { World } from "./World";
+import {
+	assertNoFalseConflict,
+	assertNoPhotoLost,
+	assertNoWriteLost,
+	assertOnlySavedContent,
+} from "./writeInvariants";
+
+const MAX_ROUND_COUNT = 8;
+
+function buildUserStep(deviceIndex: number, name: UserActionName): Step {
+	return { kind: "user", deviceIndex, name, choice: 0, isInvalid: false };
+}
+
+function buildSyncStep(deviceIndex: number): Step {
+	return { kind: "sync", deviceIndex, faults: [], concurrentSteps: [] };
+}
+
+/** Gives all devices a few records in common, so that even a short history has concurrent edits. */
+const SETUP_STEPS = [
+	...(["addBag", "addBag", "addEquipment", "addSetup", "addShot"] as const).map((name) =>
+		buildUserStep(0, name),
+	),
+	...Array.from({ length: DEVICE_COUNT }, (_, deviceIndex) => buildSyncStep(deviceIndex)),
+];
+
+async function readCheckpoints({ server }: World): Promise<string> {
+	return JSON.stringify(
+		await server.database.selectFrom("checkpoints").selectAll().orderBy("changed_at").execute(),
+	);
+}
+
+/** Syncs every workspace of a device without faults, and resolves to the count of changes that remain. */
+async function syncAllWorkspaces(world: World, deviceIndex: number): Promise<number> {
+	const device = world.devices[deviceIndex]!;
+	device.process.remainingOperationCount = Infinity;
+	for (const team of device.options.teams) {
+		// Opening a workspace starts a sync.
+		await device.runUseCase(openWorkspace(team));
+		await device.recoverApp();
+		const { rejectedCount } = device.store.getState().sync;
+		await runSteps(world, Array(rejectedCount).fill(buildUserStep(deviceIndex, "discardRejection")));
+	}
+	const { recordCount, photoCount } = await device.store.dispatch(countUnsyncedWork());
+	return recordCount + photoCount;
+}
+
+async function syncUntilQuiescent(world: World): Promise<void> {
+	for (let roundIndex = 0; roundIndex < MAX_ROUND_COUNT; roundIndex++) {
+		const checkpoints = await readCheckpoints(world);
+		let unsyncedCount = 0;
+		for (const deviceIndex of world.devices.keys())
+			unsyncedCount += await syncAllWorkspaces(world, deviceIndex);
+		if (unsyncedCount === 0 && checkpoints === (await readCheckpoints(world))) return;
+	}
+	assert.fail(`Changes are still unsynced after ${MAX_ROUND_COUNT} rounds without faults`);
+}
+
+async function assertInvariants(world: World): Promise<void> {
+	for (const [teamId, log] of world.logsByTeamId) {
+		const { rows } = await pullRecords(world.server.dependencies, teamId, {});
+		const outcome = { teamId, records: rows.sort((left, right) => left.id.localeCompare(right.id)) };
+		assertNoDanglingReference(outcome);
+		assertOnlySavedContent(log, outcome);
+		assertNoWriteLost(log, outcome);
+		assertNoFalseConflict(log, outcome);
+		assertNoPhotoLost(log, outcome);
+		for (const device of world.devices) {
+			const isMember = device.options.teams.some(({ id }) => id === teamId);
+			const expectedOutcome = isMember ? outcome : { teamId, records: [] };
+			await assertRecordsEqual(device, expectedOutcome);
+			await assertBagWeightsAddUp(device, expectedOutcome);
+			await assertPhotosEqual(world, device, expectedOutcome);
+		}
+	}
+}
+
+/** Runs `steps` on new accounts and devices, lets sync finish, and rejects if an invariant does not hold. */
+export async function runHistory(server: TestServer, steps: Step[]): Promise<void> {
+	const world = new World(server);
+	try {
+		await world.createDevices();
+		await runSteps(world, [...SETUP_STEPS, ...steps]);
+		await syncUntilQuiescent(world);
+		if (world.errors.length > 0) throw world.errors[0];
+		await assertInvariants(world);
+	} finally {
+		await world.dispose();
+	}
+}

@@ -1,0 +1,54 @@
+import type { Fetch } from "@/app/adapters/secondary/http/HttpClient";
+import type { User } from "@/contract/api/accounts";
+import type { PushRecord } from "@/contract/api/sync";
+import { createSession } from "@/server/accounts/sessions";
+import { createInjectFetch } from "@/test/support/server/injectFetch";
+import type { TestServer } from "@/test/support/server/testServer";
+
+import { INVALID_TEXT_PREFIX } from "./SimulatedUser";
+import { getText, type WriteLog } from "./WriteLog";
+
+interface ConnectionOptions {
+	server: TestServer;
+	user: User;
+	deviceIndex: number;
+	logsByTeamId: Map<string, WriteLog>;
+	onResponse(url: string, response: Response): void;
+}
+
+/** The app saves no invalid record, so this imitates a server whose rules are stricter than the app's. */
+function invalidateMarkedRecord(record: PushRecord): PushRecord {
+	const isMarked = record.deleted_at === null && getText(record).startsWith(INVALID_TEXT_PREFIX);
+	return isMarked ? { ...record, fields: { ...record.fields, created_at: null } } : record;
+}
+
+/** Connects a device to the real server, and logs the timestamps with which its writes are sent. */
+export function connectToServer({
+	server,
+	user,
+	deviceIndex,
+	logsByTeamId,
+	onResponse,
+}: ConnectionOptions): Fetch {
+	const injectRequest = createInjectFetch(server.app);
+	return async (url, init) => {
+		const { pathname, searchParams } = new URL(url);
+		// Verifying the password would take most of a history's time.
+		if (pathname === "/auth/sign-in")
+			return Response.json(await createSession(server.dependencies, server.database, user));
+
+		const log = logsByTeamId.get(searchParams.get("team") ?? "");
+		const photoTimestamp = searchParams.get("at");
+		if (photoTimestamp) log?.addSentPhoto(deviceIndex, pathname.replace("/photos/", ""), photoTimestamp);
+
+		let { body } = init;
+		if (pathname === "/sync/push") {
+			const records: PushRecord[] = JSON.parse(String(body));
+			for (const record of records) log?.addSentRecord(record);
+			body = JSON.stringify(records.map(invalidateMarkedRecord));
+		}
+		const response = await injectRequest(url, { ...init, body });
+		onResponse(url, response);
+		return response;
+	};
+}

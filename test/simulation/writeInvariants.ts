@@ -1,0 +1,63 @@
+import assert from "node:assert/strict";
+
+import type { ServerRecord } from "@/contract/api/sync";
+
+import type { TeamOutcome } from "./invariants";
+import { getText, getVersionId, type SavedWrite, type WriteLog } from "./WriteLog";
+
+/** A write that is not the final version must have lost to a later one, and been shown in Review. */
+function assertLostVisibly(log: WriteLog, write: SavedWrite, record: ServerRecord): void {
+	const { versionId, content, updatedAt } = write;
+	assert(
+		!log.listLineage(versionId).includes(getVersionId(record)),
+		`Write ${versionId} lost to a version that it edited`,
+	);
+	assert(updatedAt <= record.updated_at, `Write ${versionId} lost to an earlier one`);
+
+	const isInReview = record.conflicts?.some(({ edit_id }) => edit_id === versionId);
+	const hasEqualWrite = log
+		.listWrites(record.id)
+		.some((other) => other !== write && other.content === content);
+	assert(isInReview || log.resolvedIds.has(versionId) || hasEqualWrite, `Write ${versionId} vanished unseen`);
+}
+
+export function assertNoWriteLost(log: WriteLog, { records }: TeamOutcome): void {
+	const keptWrites = [...log.writes.values()].filter(({ versionId }) => !log.discardedIds.has(versionId));
+	const editedIds = keptWrites.flatMap(({ parentId }) => log.listLineage(parentId));
+	for (const write of keptWrites.filter(({ versionId }) => !editedIds.includes(versionId))) {
+		const record = records.find(({ id }) => id === write.recordId);
+		assert(record, `Record ${write.recordId} never reached the server`);
+		const survivingIds = log.listLineage(getVersionId(record));
+		if (!survivingIds.includes(write.versionId)) assertLostVisibly(log, write, record);
+	}
+}
+
+/** Also shows that nothing crossed teams, since each team has a log of its own. */
+export function assertOnlySavedContent(log: WriteLog, { records }: TeamOutcome): void {
+	for (const record of records) {
+		const write = log.writes.get(getVersionId(record));
+		assert(write && log.writes.has(record.id), `No user of this team saved record ${record.id}`);
+		// A deleted record that is in use comes back.
+		if (write.content !== "deleted") assert.equal(record.deleted_at ?? getText(record), write.content);
+	}
+}
+
+export function assertNoFalseConflict(log: WriteLog, { records }: TeamOutcome): void {
+	const openIds = records.flatMap(({ conflicts = [] }) => conflicts.map(({ edit_id }) => edit_id));
+	for (const loserId of [...openIds, ...log.resolvedIds]) {
+		const isConcurrent = ({ versionId }: SavedWrite) =>
+			!log.listLineage(loserId).includes(versionId) && !log.listLineage(versionId).includes(loserId);
+		const writes = log.listWrites(log.writes.get(loserId)!.recordId);
+		assert(writes.some(isConcurrent), `Write ${loserId} is shown as a conflict, but no write was concurrent`);
+	}
+}
+
+export function assertNoPhotoLost(log: WriteLog, { records }: TeamOutcome): void {
+	for (const { shotId, updatedAt } of log.photoWrites.values()) {
+		// The purge and Discard erase a photo with its shot.
+		if (log.discardedIds.has(shotId) || log.listWrites(shotId).some(({ content }) => content === "deleted"))
+			continue;
+		const storedAt = records.find(({ id }) => id === shotId)?.fields.photo_updated_at;
+		assert(typeof storedAt === "string" && storedAt >= updatedAt, `A photo write of shot ${shotId} is lost`);
+	}
+}

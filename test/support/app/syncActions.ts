@@ -1,0 +1,59 @@
+import { setImmediate as waitForNextTick } from "node:timers/promises";
+
+import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
+import { syncNow } from "@/app/core/sync/usecases/syncNow";
+import type { TableName } from "@/contract/records";
+import type { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
+
+import { startTestApp, type TestApp, type TestAppOptions } from "./startTestApp";
+
+/** In-memory SQLite and `InMemorySyncServer` use only microtasks, so their work ends within one tick. */
+export function flushBackgroundWork(): Promise<void> {
+	return waitForNextTick();
+}
+
+/** Resolves after the sync that the app runs at its start. */
+export async function startSyncedApp(server: InMemorySyncServer, options?: TestAppOptions): Promise<TestApp> {
+	const app = await startTestApp({ ...options, gatewayOverrides: { sync: server } });
+	await flushBackgroundWork();
+	return app;
+}
+
+export async function syncInOrder(...apps: TestApp[]): Promise<void> {
+	for (const app of apps) await app.store.dispatch(syncNow());
+	await flushBackgroundWork();
+}
+
+export async function findStoredRecord({ gateways, scope }: TestApp, table: TableName, id: string) {
+	const [record] = await gateways.journal.runTransaction(scope, (transaction) =>
+		transaction.findRecords([{ table, id }]),
+	);
+	return record;
+}
+
+export async function findStoredPhoto({ gateways, scope }: TestApp, shotId: string) {
+	const [photo] = await gateways.journal.runTransaction(scope, (transaction) =>
+		transaction.findPhotos([shotId]),
+	);
+	return photo;
+}
+
+/** Null removes the photo. */
+export function setPhoto(
+	{ gateways, scope, store }: TestApp,
+	shotId: string,
+	jpeg: Uint8Array<ArrayBuffer> | null,
+) {
+	const fileName = `${gateways.ids.createId()}.jpg`;
+	return store.dispatch(
+		writeJournal(async (writer) => {
+			if (jpeg) await gateways.photoFiles.writeFile(scope.accountId, fileName, jpeg);
+			await writer.setPhoto(shotId, jpeg && fileName);
+		}),
+	);
+}
+
+export async function readPhotoFile(app: TestApp, shotId: string) {
+	const photo = await findStoredPhoto(app, shotId);
+	return photo?.fileName ? app.gateways.photoFiles.readFile(app.scope.accountId, photo.fileName) : null;
+}

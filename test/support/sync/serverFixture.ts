@@ -1,0 +1,17 @@
+import { createTestAccount, type TestAccount } from "@/test/support/server/accounts";
+import { startTestServer, type TestServer } from "@/test/support/server/testServer";
+
+/** Runs one real server for a spec file, and hands `setUp` the owner of a new team before each test. */
+export function registerServerHooks(
+	setUp: (fixture: { server: TestServer; owner: TestAccount }) => unknown,
+): void {
+	let server: TestServer;
+	beforeAll(async () => {
+		server = await startTestServer();
+	});
+	afterAll(() => server.stop());
+	beforeEach(async () => {
+		server.clock.reset();
+		await setUp({ server, owner: await createTestAccount(server) });
+	});
+}
