@@ -26,6 +26,7 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
 		max: 10,
 		connectionTimeoutMillis: 10_000,
 		keepAlive: true,
+		keepAliveInitialDelayMillis: 10_000,
 		// Releases the locks of a process that froze or lost its network inside a transaction.
 		idle_in_transaction_session_timeout: 60_000,
 	});

@@ -3,12 +3,14 @@ import { z } from "zod";
 
 import type { RoutePlugin } from "@/server/dependencies";
 import { prepareErrorReply } from "@/server/http/errorHandler";
+import { describeResponse } from "@/server/http/openApi";
 
 import { renderMessagePage } from "./page/messagePage";
 import { renderShotPage } from "./page/shotPage";
 import { findSharedPhoto, findSharedShot } from "./sharedShot";
 
 const tokenParamsSchema = z.object({ token: z.string() });
+const errorResponses = { default: describeResponse("Error page", ["text/html"], z.string()) };
 
 function sendHtml(reply: FastifyReply, html: string): FastifyReply {
 	return reply.type("text/html; charset=utf-8").send(html);
@@ -38,7 +40,14 @@ export const publicPageRoutes: RoutePlugin = async (app, { database, settings })
 
 	app.get(
 		"/:token",
-		{ schema: { summary: "Get a shared shot's page", produces: ["text/html"], params: tokenParamsSchema } },
+		{
+			schema: {
+				summary: "Get a shared shot's page",
+				produces: ["text/html"],
+				params: tokenParamsSchema,
+				response: errorResponses,
+			},
+		},
 		async ({ params }, reply) => {
 			const sharedShot = await findSharedShot(database, params.token);
 			if (!sharedShot) return sendNotSharedPage(reply);
@@ -48,7 +57,14 @@ export const publicPageRoutes: RoutePlugin = async (app, { database, settings })
 
 	app.get(
 		"/:token/photo",
-		{ schema: { summary: "Get a shared shot's photo", produces: ["image/jpeg"], params: tokenParamsSchema } },
+		{
+			schema: {
+				summary: "Get a shared shot's photo",
+				produces: ["image/jpeg"],
+				params: tokenParamsSchema,
+				response: errorResponses,
+			},
+		},
 		async ({ params }, reply) => {
 			const jpeg = await findSharedPhoto(database, params.token);
 			return jpeg ? reply.type("image/jpeg").send(jpeg) : sendNotSharedPage(reply);

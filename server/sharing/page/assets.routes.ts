@@ -45,6 +45,7 @@ export const assetRoutes: RoutePlugin = async (app) => {
 		{
 			schema: {
 				summary: "Get the public page's stylesheet, font or logo",
+				produces: ["text/css", "font/woff2", "image/svg+xml"],
 				params: z.object({ "*": z.string() }),
 			},
 		},

@@ -26,6 +26,13 @@ describe("the OpenAPI document", () => {
 		expect(responses.default.content["application/json"].schema.required).toEqual(["code", "message"]);
 	});
 
+	it("describes bodies that are not JSON", async () => {
+		const { get, put } = (await getPaths())["/photos/{id}"];
+
+		expect(Object.keys(put.requestBody.content)).toEqual(["image/jpeg"]);
+		expect(Object.keys(get.responses[200].content)).toEqual(["image/jpeg"]);
+	});
+
 	it("marks only the routes that need an access token", async () => {
 		const paths = await getPaths();
 
