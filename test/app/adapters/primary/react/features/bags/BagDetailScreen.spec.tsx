@@ -1,0 +1,83 @@
+import { screen } from "@testing-library/react-native";
+
+import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { renderBagDetail, renderBagsTab } from "@/test/support/app/bagScreens";
+import { addBag, addShot, findBag } from "@/test/support/app/journalActions";
+import { pressButton } from "@/test/support/app/screenActions";
+import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+
+let app: TestApp;
+
+beforeEach(async () => {
+	app = await startTestApp();
+	app.device.clock.timeMs = new Date("2026-03-11T12:00").getTime();
+});
+
+it("shows No shots yet for a bag without shots", async () => {
+	await addBag(app);
+	await renderBagDetail(app);
+	expect(await screen.findByText("No shots yet")).toBeOnTheScreen();
+});
+
+it("estimates the shots left from the latest dose", async () => {
+	const bagId = await addBag(app, { weight_g: 250, roast_date: "2026-03-01" });
+	await addShot(app, bagId, { dose_g: 10, pulled_at: "2026-03-09T08:00:00.000Z" });
+	await addShot(app, bagId, { dose_g: 20, pulled_at: "2026-03-10T08:00:00.000Z" });
+	await renderBagDetail(app);
+	expect(await screen.findByText("10 days off roast · about 11 shots left")).toBeOnTheScreen();
+});
+
+it("records today as the freeze date on Freeze", async () => {
+	const bagId = await addBag(app);
+	await renderBagDetail(app);
+	await pressButton("Freeze");
+	await screen.findByRole("button", { name: "Thaw" });
+	expect(await findBag(app, bagId)).toMatchObject({ freeze_date: "2026-03-11", thaw_date: null });
+});
+
+it("records today as the thaw date on Thaw", async () => {
+	const bagId = await addBag(app, { freeze_date: "2026-02-01" });
+	await renderBagDetail(app);
+	await pressButton("Thaw");
+	await screen.findByText("Thawed");
+	expect(await findBag(app, bagId)).toMatchObject({ freeze_date: "2026-02-01", thaw_date: "2026-03-11" });
+});
+
+it("copies the coffee into a full, unopened bag without dates on Buy again", async () => {
+	const dates = { roast_date: "2026-01-01", freeze_date: "2026-01-11" };
+	await addShot(app, await addBag(app, { ...dates, origin: "Ethiopia", adjustment_g: -50 }));
+	await renderBagDetail(app);
+	await pressButton("Buy again");
+	await pressButton("Save bag");
+	await screen.findByRole("tab", { name: "Unopened 1", selected: true });
+	await screen.findByText("No roast date");
+	expect(screen.getByTestId("bag-card")).toHaveTextContent(
+		["Harbour Lane", "Guji Hambela", "No roast date", "Ethiopia", "250 g"].join(""),
+	);
+});
+
+it("deletes a bag without shots after confirmation", async () => {
+	const bagId = await addBag(app);
+	await renderBagDetail(app);
+	await pressButton("Delete");
+	await screen.findByText("Delete Guji Hambela?");
+	await pressButton("Delete");
+	await screen.findByText("No open bags");
+	expect(await findBag(app, bagId)).toBeNull();
+});
+
+it("says why a bag with shots can't be deleted", async () => {
+	await addShot(app, await addBag(app));
+	await renderBagDetail(app);
+	await pressButton("Delete");
+	expect(await screen.findByText(/^It has 1 shot in your journal/)).toBeOnTheScreen();
+});
+
+it("says that the bag was deleted when it no longer exists", async () => {
+	const bagId = await addBag(app);
+	await renderBagsTab(app);
+	await screen.findByTestId("bag-card");
+	await app.store.dispatch(deleteRecord({ table: "bags", id: bagId }));
+	await pressButton("Harbour Lane");
+	expect(await screen.findByText("This bag was deleted")).toBeOnTheScreen();
+});

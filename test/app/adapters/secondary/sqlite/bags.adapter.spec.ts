@@ -1,0 +1,157 @@
+import type { BagFilter } from "@/app/core/bags/bags.gateway";
+import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { BAG_STATUSES } from "@/contract/bag";
+import { addBag, addShot, editRecord, findBag, listShots } from "@/test/support/app/journalActions";
+import { explainQuery } from "@/test/support/app/queryPlans";
+import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+
+const FIRST_PAGE = { cursor: null, limit: 30 };
+
+let app: TestApp;
+
+beforeEach(async () => {
+	app = await startTestApp();
+});
+
+async function listBagNames(filter: BagFilter) {
+	const page = await app.gateways.bags.listBags(app.scope, filter, FIRST_PAGE);
+	return page.items.map((bag) => bag.name);
+}
+
+describe("remaining grams", () => {
+	it("are exactly 195.7 after three 18.1 g shots from 250 g", async () => {
+		const bagId = await addBag(app, { weight_g: 250 });
+		for (const dose_g of [18.1, 18.1, 18.1]) await addShot(app, bagId, { dose_g });
+		expect(await findBag(app, bagId)).toMatchObject({ remainingGrams: 195.7, shotCount: 3 });
+	});
+
+	it("stop at 0 when a dose exceeds them", async () => {
+		const bagId = await addBag(app, { weight_g: 10 });
+		await addShot(app, bagId, { dose_g: 18 });
+		expect(await findBag(app, bagId)).toMatchObject({ remainingGrams: 0 });
+	});
+
+	it("return to 10 when the 18 g shot that exceeded them is deleted", async () => {
+		const bagId = await addBag(app, { weight_g: 10 });
+		const shotId = await addShot(app, bagId, { dose_g: 18 });
+		await app.store.dispatch(deleteRecord({ table: "shots", id: shotId }));
+		expect(await findBag(app, bagId)).toMatchObject({ remainingGrams: 10 });
+	});
+
+	it("change by the difference when a dose is edited", async () => {
+		const bagId = await addBag(app, { weight_g: 250 });
+		await editRecord(app, "shots", await addShot(app, bagId, { dose_g: 18 }), { dose_g: 20 });
+		expect(await findBag(app, bagId)).toMatchObject({ remainingGrams: 230 });
+	});
+
+	it("are corrected in both bags when a shot moves", async () => {
+		const sourceBagId = await addBag(app, { weight_g: 250 });
+		const targetBagId = await addBag(app, { weight_g: 250 });
+		await editRecord(app, "shots", await addShot(app, sourceBagId, { dose_g: 18 }), { bag_id: targetBagId });
+		expect(await findBag(app, sourceBagId)).toMatchObject({ remainingGrams: 250 });
+		expect(await findBag(app, targetBagId)).toMatchObject({ remainingGrams: 232 });
+	});
+});
+
+describe("with a bag of each status", () => {
+	beforeEach(async () => {
+		await addBag(app, { name: "Sealed" });
+		await addBag(app, { name: "Opened by hand", status: "open", created_at: "2026-03-01T08:00:00.000Z" });
+		await addShot(app, await addBag(app, { name: "Opened by a shot" }));
+		await addBag(app, { name: "Nariño", status: "completed" });
+		await app.store.dispatch(deleteRecord({ table: "bags", id: await addBag(app, { name: "Deleted" }) }));
+	});
+
+	it.each([
+		["open", ["Opened by a shot", "Opened by hand"]],
+		["unopened", ["Sealed"]],
+		["completed", ["Nariño"]],
+	] as const)("lists the %s bags, newest first", async (status, expectedNames) => {
+		expect(await listBagNames({ status })).toEqual(expectedNames);
+	});
+
+	it("counts the bags of each status", async () => {
+		expect(await app.gateways.bags.countBagsByStatus(app.scope)).toEqual({
+			open: 2,
+			unopened: 1,
+			completed: 1,
+		});
+	});
+
+	it("searches without case or accents", async () => {
+		expect(await listBagNames({ searchQuery: "NARINO harbour" })).toEqual(["Nariño"]);
+	});
+
+	it("counts only the bags that match a search", async () => {
+		expect(await app.gateways.bags.countBagsByStatus(app.scope, "narino")).toEqual({
+			open: 0,
+			unopened: 0,
+			completed: 1,
+		});
+	});
+
+	it("lists none of them for another team", async () => {
+		const page = await app.gateways.bags.listBags({ ...app.scope, teamId: "other-team" }, {}, FIRST_PAGE);
+		expect(page.items).toEqual([]);
+	});
+});
+
+it("pages through bags with the same created_at without a gap or a repeat", async () => {
+	const bagIds = [await addBag(app), await addBag(app), await addBag(app)];
+	const firstPage = await app.gateways.bags.listBags(app.scope, {}, { cursor: null, limit: 2 });
+	const secondPage = await app.gateways.bags.listBags(
+		app.scope,
+		{},
+		{ cursor: firstPage.nextCursor, limit: 2 },
+	);
+	expect([...firstPage.items, ...secondPage.items].map((bag) => bag.id).sort()).toEqual(bagIds.sort());
+});
+
+describe("the best shot", () => {
+	it("is the bag's own highest-rated shot", async () => {
+		const bagId = await addBag(app);
+		const bestShotId = await addShot(app, bagId, { rating: 4, pulled_at: "2026-03-01T08:00:00.000Z" });
+		await addShot(app, bagId, { rating: 3, pulled_at: "2026-03-02T08:00:00.000Z" });
+		await addShot(app, await addBag(app), { rating: 5 });
+		expect(await app.gateways.bags.findBestShotId(app.scope, bagId)).toBe(bestShotId);
+	});
+
+	it("is the newer of two equally rated shots", async () => {
+		const bagId = await addBag(app);
+		const newerShotId = await addShot(app, bagId, { rating: 5, pulled_at: "2026-03-02T08:00:00.000Z" });
+		await addShot(app, bagId, { rating: 5, pulled_at: "2026-03-01T08:00:00.000Z" });
+		expect(await app.gateways.bags.findBestShotId(app.scope, bagId)).toBe(newerShotId);
+	});
+
+	it("is null when no shot is rated", async () => {
+		const bagId = await addBag(app);
+		await addShot(app, bagId);
+		expect(await app.gateways.bags.findBestShotId(app.scope, bagId)).toBeNull();
+	});
+});
+
+describe("query plans", () => {
+	it.each(BAG_STATUSES)("list the %s bags from the status index", async (status) => {
+		expect(await explainQuery(app, () => listBagNames({ status }))).toContain(
+			"bags_by_status (team_id=? AND status=?)",
+		);
+	});
+
+	it("total a bag's doses without reading a shot row", async () => {
+		const plan = await explainQuery(app, () => findBag(app, "bag-id"));
+		expect(plan).toContain("USING COVERING INDEX shots_by_bag (bag_id=? AND team_id=?)");
+		expect(plan).not.toContain("USING INDEX shots_");
+	});
+
+	it("list a bag's shots from the bag index, without sorting", async () => {
+		const plan = await explainQuery(app, () => listShots(app, { bagId: "bag-id" }));
+		expect(plan).toContain("shots_by_bag (bag_id=? AND team_id=?)");
+		expect(plan).not.toContain("TEMP B-TREE");
+	});
+
+	it("find the best shot from the rating index, without sorting", async () => {
+		const plan = await explainQuery(app, () => app.gateways.bags.findBestShotId(app.scope, "bag-id"));
+		expect(plan).toContain("shots_by_rating (bag_id=? AND team_id=?");
+		expect(plan).not.toContain("TEMP B-TREE");
+	});
+});
