@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
 
+import { InvitationBadge } from "@/app/adapters/primary/react/features/team/components/InvitationBadge";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Icon, type IconName } from "@/app/adapters/primary/react/ui/Icon";
@@ -38,6 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 						<Text variant="captionStrong" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
 							{route.name}
 						</Text>
+						{route.name === "Settings" && <InvitationBadge />}
 					</Touchable>
 				);
 			})}
