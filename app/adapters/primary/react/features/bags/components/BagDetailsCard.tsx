@@ -8,6 +8,13 @@ import type { Bag } from "@/app/core/bags/bags.gateway";
 
 import { BAG_STATUS_LABELS, formatGrams, formatShortDate } from "../bagText";
 
+const MAX_PILL_TEXT_LENGTH = 20;
+
+/** Returns `text` only if its pill on the bag's card may be truncated. */
+function pickLongText(text: string | null): string | null {
+	return text !== null && text.length > MAX_PILL_TEXT_LENGTH ? text : null;
+}
+
 export function BagDetailsCard({ bag, today }: { bag: Bag; today: string }) {
 	const formatOptionalDate = (isoDate: string | null) => isoDate && formatShortDate(isoDate, today);
 	const fields = [
@@ -18,6 +25,8 @@ export function BagDetailsCard({ bag, today }: { bag: Bag; today: string }) {
 		{ label: "Thawed", value: formatOptionalDate(bag.thaw_date) },
 		{ label: "Opened", value: formatOptionalDate(bag.opened_at) },
 		{ label: "Finished", value: formatOptionalDate(bag.completed_at) },
+		{ label: "Origin", value: pickLongText(bag.origin) },
+		{ label: "Process", value: pickLongText(bag.process) },
 	].filter((field) => field.value !== null);
 
 	return (
@@ -44,5 +53,5 @@ export function BagDetailsCard({ bag, today }: { bag: Bag; today: string }) {
 
 const styles = StyleSheet.create({
 	grid: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
-	cell: { minWidth: "25%", gap: 2, paddingRight: spacing.gap },
+	cell: { minWidth: "25%", maxWidth: "100%", gap: 2, paddingRight: spacing.gap },
 });
