@@ -16,11 +16,6 @@ export interface DialInGateway {
 		grinderId: string,
 		page: { cursor: PageCursor; limit: number },
 	): Promise<RecordView<"shots">[]>;
-	findLatestShot(
-		scope: JournalScope,
-		bagId: string,
-		setupId: string | null,
-	): Promise<RecordView<"shots"> | null>;
 	/** Covers the bags recently used on the setup, and bags of any age that may hold `coffee`. */
 	listRecipeCandidates(
 		scope: JournalScope,

@@ -2,21 +2,16 @@ import type { Shot } from "@/app/core/shots/shots.gateway";
 import { createQueryFn, queryApi } from "@/app/store/queryApi";
 
 import type { Suggestion } from "./dialIn.model";
+import type { FormSuggestionRequest } from "./formSuggestionRequest";
 import { readAdvice, readStartingRecipe } from "./readSuggestions";
 
 const CHARTED_SHOT_COUNT = 60;
+const LATEST_SHOT_PAGE = { cursor: null, limit: 1 };
 
 export interface BagDialIn {
 	/** The bag's latest shots, oldest first. */
 	chartedShots: Shot[];
 	suggestion: Suggestion | null;
-}
-
-interface FormSuggestionRequest {
-	bagId: string | null;
-	setupId: string | null;
-	/** The shot whose suggestion opened the form. It need not be the bag's latest. */
-	shotId: string | null;
 }
 
 export const dialInQueries = queryApi.injectEndpoints({
@@ -39,7 +34,7 @@ export const dialInQueries = queryApi.injectEndpoints({
 				const chartedShots = [...items].reverse();
 				if (items[0]) return { chartedShots, suggestion: await readAdvice(gateways, scope, items[0]) };
 
-				const [lastJournalShot] = (await shots.listShots(scope, {}, { cursor: null, limit: 1 })).items;
+				const [lastJournalShot] = (await shots.listShots(scope, {}, LATEST_SHOT_PAGE)).items;
 				const setupId = lastJournalShot?.setup_id ?? null;
 				return { chartedShots, suggestion: await readStartingRecipe(gateways, scope, bagId, setupId) };
 			}),
@@ -53,12 +48,14 @@ export const dialInQueries = queryApi.injectEndpoints({
 					return readAdvice(gateways, scope, requestedShot);
 				}
 				if (bagId === null) return null;
-				const latestShot = await gateways.dialIn.findLatestShot(scope, bagId, setupId);
+				const filter = { bagId, setupId: setupId ?? undefined };
+				const [latestShot] = (await gateways.shots.listShots(scope, filter, LATEST_SHOT_PAGE)).items;
 				return latestShot
 					? readAdvice(gateways, scope, latestShot)
 					: readStartingRecipe(gateways, scope, bagId, setupId);
 			}),
-			keepUnusedDataFor: 0,
+			// In seconds: long enough for the form to subscribe to a preloaded result.
+			keepUnusedDataFor: 1,
 		}),
 		/** The shot before `shotId` in its bag, else the bag's latest other shot. */
 		findComparisonShotId: build.query<string | null, string>({
@@ -68,7 +65,7 @@ export const dialInQueries = queryApi.injectEndpoints({
 				const filter = { bagId: shot.bag_id };
 				const cursor = { sortValue: shot.pulled_at, id: shot.id };
 				const earlierPage = await shots.listShots(scope, filter, { cursor, limit: 1 });
-				const latestPage = await shots.listShots(scope, filter, { cursor: null, limit: 1 });
+				const latestPage = await shots.listShots(scope, filter, LATEST_SHOT_PAGE);
 				return [...earlierPage.items, ...latestPage.items].find(({ id }) => id !== shotId)?.id ?? null;
 			}),
 			providesTags: ["shots"],

@@ -19,11 +19,6 @@ function selectLatestShotRowIds(teamId: string, condition: Sql, limit: number): 
 		ORDER BY shot.sort_value DESC, shot.id DESC LIMIT ${limit}`;
 }
 
-function selectLatestBagShotRowId(teamId: string, bagId: string | Sql, setupId: string | null): Sql {
-	// The unary plus disables the setup index, since the bag index is the more selective one.
-	return selectLatestShotRowIds(teamId, sql`shot.bag_id = ${bagId} AND +shot.setup_id IS ${setupId}`, 1);
-}
-
 export function createDialInAdapter(database: AccountDatabase): DialInGateway {
 	return {
 		async listGrinderShots({ accountId, teamId }, grinderId, { cursor, limit }) {
@@ -45,19 +40,11 @@ export function createDialInAdapter(database: AccountDatabase): DialInGateway {
 			return rows.map(parseRecordView<"shots">);
 		},
 
-		async findLatestShot({ accountId, teamId }, bagId, setupId) {
-			const [row] = await database.executeSql<RecordViewRow>(
-				accountId,
-				sql`
-					SELECT ${RECORD_VIEW_COLUMNS} FROM records record
-					WHERE record.rowid = (${selectLatestBagShotRowId(teamId, bagId, setupId)})`,
-			);
-			return row ? parseRecordView<"shots">(row) : null;
-		},
-
 		async listRecipeCandidates({ accountId, teamId }, { roaster, name }, setupId) {
 			// A bag's search text starts with its roaster and name.
 			const prefix = buildSearchText("bags", { roaster, name });
+			// The unary plus disables the setup index, since the bag index is the more selective one.
+			const isBagShotOnSetup = sql`shot.bag_id = bag.id AND +shot.setup_id IS ${setupId}`;
 			const rows = await database.executeSql<RecordViewRow & Coffee>(
 				accountId,
 				sql`
@@ -77,7 +64,7 @@ export function createDialInAdapter(database: AccountDatabase): DialInGateway {
 						bag.fields ->> '$.roast_level' AS roast_level
 					FROM candidates
 					CROSS JOIN live_bags bag ON bag.id = candidates.id AND bag.team_id = ${teamId}
-					CROSS JOIN records record ON record.rowid = (${selectLatestBagShotRowId(teamId, sql`bag.id`, setupId)})
+					CROSS JOIN records record ON record.rowid = (${selectLatestShotRowIds(teamId, isBagShotOnSetup, 1)})
 					ORDER BY record.sort_value DESC, record.id DESC`,
 			);
 			return rows.map((row) => ({

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { BagStatus } from "@/contract/bag";
+import type { FormSuggestionParams } from "@/app/core/dialIn/formSuggestionRequest";
 import type { ShotFormRequest } from "@/app/core/shots/usecases/openShotForm";
 import type { EquipmentKind } from "@/contract/equipment";
 
@@ -12,7 +13,7 @@ export type TabRoutes = {
 	Settings: undefined;
 };
 
-interface ShotFormParams extends ShotFormRequest {
+interface ShotFormParams extends ShotFormRequest, FormSuggestionParams {
 	createdBagId?: string;
 	createdSetupId?: string;
 }

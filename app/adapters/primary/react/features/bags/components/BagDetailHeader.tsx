@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { BagDialInSection } from "@/app/adapters/primary/react/features/dialIn/components/BagDialInSection";
 import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
@@ -19,6 +20,7 @@ export function BagDetailHeader({ detail, today }: { detail: BagDetail; today: s
 			<BagCard bag={bag} caption={describeAgeAndStock(bag, today, shots[0]?.dose_g)} />
 			<CompleteBagPrompt bagId={bag.id} />
 			<BagRecipes {...detail} />
+			<BagDialInSection bag={bag} {...detail.dialIn} />
 			<BagDetailsCard bag={bag} today={today} />
 			<BagActions bag={bag} today={today} />
 			{bag.shotCount > 0 && <SectionHeading title={formatCount(bag.shotCount, "shot")} />}

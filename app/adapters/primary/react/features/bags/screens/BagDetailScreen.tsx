@@ -1,8 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { describeShotChanges } from "@/app/adapters/primary/react/features/dialIn/shotChanges";
 import { DeletedRecordState } from "@/app/adapters/primary/react/features/records/components/DeletedRecordState";
 import { ShotRow } from "@/app/adapters/primary/react/features/shots/components/ShotRow";
+import { useTemperatureUnit } from "@/app/adapters/primary/react/features/shots/viewModels/useTemperatureUnit";
 import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
@@ -47,17 +49,18 @@ export function BagDetailScreen({ route, navigation }: ScreenProps<"BagDetail">)
 
 function BagShotList({ detail, onEndReached }: { detail: BagDetail; onEndReached: () => void }) {
 	const today = useToday();
+	const temperatureUnit = useTemperatureUnit();
 	const { bottom } = useSafeAreaInsets();
 	return (
 		<FlashList
 			data={detail.shots}
 			extraData={today}
 			keyExtractor={(shot) => shot.id}
-			renderItem={({ item: shot }) => (
+			renderItem={({ item: shot, index }) => (
 				<ShotRow
 					shot={shot}
 					title={formatDayAndTime(shot.pulled_at, today)}
-					caption={`grind ${shot.grind}`}
+					caption={describeShotChanges(detail.shots[index + 1], shot, temperatureUnit)}
 				/>
 			)}
 			ListHeaderComponent={<BagDetailHeader detail={detail} today={today} />}

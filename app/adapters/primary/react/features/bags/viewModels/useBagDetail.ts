@@ -1,6 +1,7 @@
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { bagQueries } from "@/app/core/bags/bags.queries";
+import { type BagDialIn, dialInQueries } from "@/app/core/dialIn/dialIn.queries";
 import type { Setup } from "@/app/core/equipment/equipment.gateway";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import type { Shot } from "@/app/core/shots/shots.gateway";
@@ -12,6 +13,7 @@ export interface BagDetail {
 	shots: Shot[];
 	bestShot: Shot | null;
 	setups: Setup[];
+	dialIn: BagDialIn;
 }
 
 /** `data` is undefined until every query has loaded, so that the layout never shifts. It is null for a deleted bag. */
@@ -20,16 +22,20 @@ export function useBagDetail(bagId: string) {
 	const shotsQuery = shotQueries.useListShotsInfiniteQuery({ bagId });
 	const bestShotQuery = bagQueries.useFindBestShotQuery(bagId);
 	const setupsQuery = equipmentQueries.useListSetupsQuery();
-	const queries = [bagQuery, shotsQuery, bestShotQuery, setupsQuery];
+	const dialInQuery = dialInQueries.useGetBagDialInQuery(bagId);
+	const queries = [bagQuery, shotsQuery, bestShotQuery, setupsQuery, dialInQuery];
 
 	const { items: shots, loadNextPage } = usePagedItems(shotsQuery);
 	const bag = bagQuery.data;
 	const bestShot = bestShotQuery.data;
 	const setups = setupsQuery.data;
+	const dialIn = dialInQuery.data;
 
 	let data: BagDetail | null | undefined;
 	if (bag === null) data = null;
-	else if (bag && shots && setups && bestShot !== undefined) data = { bag, shots, bestShot, setups };
+	else if (bag && shots && setups && dialIn && bestShot !== undefined) {
+		data = { bag, shots, bestShot, setups, dialIn };
+	}
 
 	return {
 		data,

@@ -1,4 +1,6 @@
 import { CompleteBagPrompt } from "@/app/adapters/primary/react/features/bags/components/CompleteBagPrompt";
+import { NextShotCard } from "@/app/adapters/primary/react/features/dialIn/components/NextShotCard";
+import { useShotSuggestion } from "@/app/adapters/primary/react/features/dialIn/viewModels/useShotSuggestion";
 import { ShotPhoto } from "@/app/adapters/primary/react/features/photos/components/ShotPhoto";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
@@ -32,6 +34,18 @@ function ShotDetail({ shot }: { shot: Shot }) {
 			<ShotActions shot={shot} />
 			<CompleteBagPrompt bagId={shot.bag_id} />
 			<TasteCard shot={shot} />
+			<AdviceAndFollowingSections shot={shot} />
+		</>
+	);
+}
+
+/** These render together, so the advice neither delays the summary nor moves the sections below it. */
+function AdviceAndFollowingSections({ shot }: { shot: Shot }) {
+	const { suggestion, isSettled } = useShotSuggestion(shot.id);
+	if (!isSettled) return null;
+	return (
+		<>
+			{suggestion && <NextShotCard bagId={shot.bag_id} suggestion={suggestion} />}
 			{shot.photo && <ShotPhoto shotId={shot.id} photo={shot.photo} />}
 			<ShotLinks shot={shot} />
 		</>

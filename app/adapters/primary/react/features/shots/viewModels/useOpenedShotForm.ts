@@ -1,6 +1,8 @@
 import { useEffect, useState } from "react";
 
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
+import type { FormSuggestionParams } from "@/app/core/dialIn/formSuggestionRequest";
+import { preloadFormSuggestion } from "@/app/core/dialIn/usecases/preloadFormSuggestion";
 import {
 	type OpenedShotForm,
 	openShotForm,
@@ -8,13 +10,18 @@ import {
 } from "@/app/core/shots/usecases/openShotForm";
 
 /** Loads the form's starting state once. It is not a cached query, because a refresh would reset the form. */
-export function useOpenedShotForm(initialRequest: ShotFormRequest) {
+export function useOpenedShotForm(initialRequest: ShotFormRequest & FormSuggestionParams) {
 	const dispatch = useAppDispatch();
 	const [request, setRequest] = useState(initialRequest);
 	const [result, setResult] = useState<{ data?: OpenedShotForm | null; error?: unknown }>({});
 
 	useEffect(() => {
-		dispatch(openShotForm(request)).then(
+		async function loadForm() {
+			const openedForm = await dispatch(openShotForm(request));
+			if (openedForm) await dispatch(preloadFormSuggestion(openedForm.draft, request));
+			return openedForm;
+		}
+		loadForm().then(
 			(data) => setResult({ data }),
 			(error: unknown) => setResult({ error }),
 		);

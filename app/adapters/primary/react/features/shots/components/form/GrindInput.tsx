@@ -10,7 +10,7 @@ import { useRecipeInput } from "../../viewModels/useRecipeInput";
 import type { ShotEditor } from "../../viewModels/useShotEditor";
 import { Stepper } from "./Stepper";
 
-export function GrindInput({ editor }: { editor: ShotEditor }) {
+export function GrindInput({ editor, note }: { editor: ShotEditor; note?: string }) {
 	const { text, error, setText } = useRecipeInput(editor, "grind");
 	const recentGrinds = useRecentGrinds(editor);
 	const isNumeric = parseGrindNumber(text) !== null;
@@ -18,6 +18,7 @@ export function GrindInput({ editor }: { editor: ShotEditor }) {
 		<>
 			<Stepper
 				label="Grind"
+				note={note}
 				text={text}
 				error={error}
 				onChangeText={setText}

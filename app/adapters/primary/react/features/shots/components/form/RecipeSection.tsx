@@ -3,6 +3,7 @@ import { useWatch } from "react-hook-form";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
+import type { Suggestion } from "@/app/core/dialIn/dialIn.model";
 import {
 	getTemperatureScale,
 	RECIPE_SCALES,
@@ -18,16 +19,27 @@ import { GrindInput } from "./GrindInput";
 import { ShotTimer } from "./ShotTimer";
 import { Stepper } from "./Stepper";
 
-export function RecipeSection({ editor }: { editor: ShotEditor }) {
+interface RecipeSectionProps {
+	editor: ShotEditor;
+	inputNotes: Suggestion["inputNotes"];
+}
+
+export function RecipeSection({ editor, inputNotes }: RecipeSectionProps) {
 	const temperatureScale = getTemperatureScale(editor.temperatureUnit);
 	return (
 		<>
 			<RecipeHeading editor={editor} />
 			<Card>
 				<MeasurementInput editor={editor} name="dose_g" label="Dose" scale={RECIPE_SCALES.dose_g} />
-				<MeasurementInput editor={editor} name="yield_g" label="Yield" scale={RECIPE_SCALES.yield_g} />
+				<MeasurementInput
+					editor={editor}
+					name="yield_g"
+					label="Yield"
+					scale={RECIPE_SCALES.yield_g}
+					note={inputNotes.yield_g}
+				/>
 				<MeasurementInput editor={editor} name="time_s" label="Time" scale={RECIPE_SCALES.time_s} />
-				<GrindInput editor={editor} />
+				<GrindInput editor={editor} note={inputNotes.grind} />
 				<MeasurementInput editor={editor} name="temperature" label="Water" scale={temperatureScale} />
 				<ShotTimer editor={editor} />
 			</Card>
@@ -56,13 +68,15 @@ interface MeasurementInputProps {
 	name: RecipeTextInputName;
 	label: string;
 	scale: StepperScale;
+	note?: string;
 }
 
-function MeasurementInput({ editor, name, label, scale }: MeasurementInputProps) {
+function MeasurementInput({ editor, name, label, scale, note }: MeasurementInputProps) {
 	const { text, error, setText } = useRecipeInput(editor, name);
 	return (
 		<Stepper
 			label={label}
+			note={note}
 			unit={scale.unit}
 			text={text}
 			error={error}

@@ -1,5 +1,7 @@
 import { memo } from "react";
 
+import { FormSuggestionCard } from "@/app/adapters/primary/react/features/dialIn/components/FormSuggestionCard";
+import { useFormSuggestion } from "@/app/adapters/primary/react/features/dialIn/viewModels/useFormSuggestion";
 import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
@@ -19,7 +21,7 @@ export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor:
 		<>
 			<DeletedShotBanner editor={editor} />
 			<BagAndSetupSection editor={editor} />
-			<RecipeSection editor={editor} />
+			<RecipeWithSuggestion editor={editor} />
 			<SectionHeading title="Taste" />
 			<CompassInput editor={editor} />
 			<DescriptorInput editor={editor} />
@@ -30,6 +32,16 @@ export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor:
 		</>
 	);
 });
+
+function RecipeWithSuggestion({ editor }: { editor: ShotEditor }) {
+	const formSuggestion = useFormSuggestion(editor);
+	return (
+		<>
+			<FormSuggestionCard {...formSuggestion} />
+			<RecipeSection editor={editor} inputNotes={formSuggestion.inputNotes} />
+		</>
+	);
+}
 
 function DeletedShotBanner({ editor }: { editor: ShotEditor }) {
 	if (useEditedShot(editor) !== null) return null;

@@ -15,6 +15,8 @@ const FIELD_WIDTH = 100;
 
 interface StepperProps {
 	label: string;
+	/** Shown under the label, such as "go finer". It also highlights the field. */
+	note?: string;
 	text: string;
 	/** Without a unit, the field takes free text. */
 	unit?: string;
@@ -25,7 +27,7 @@ interface StepperProps {
 }
 
 /** A figure between − and + that is also a text field. */
-export function Stepper({ label, text, unit, error, onChangeText, onStep }: StepperProps) {
+export function Stepper({ label, note, text, unit, error, onChangeText, onStep }: StepperProps) {
 	const inputRef = useRef<TextInput>(null);
 	const [isFocused, setIsFocused] = useState(false);
 	const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
@@ -38,9 +40,14 @@ export function Stepper({ label, text, unit, error, onChangeText, onStep }: Step
 	return (
 		<View style={styles.container}>
 			<View style={styles.row}>
-				<Text variant="label" style={styles.label}>
-					{label}
-				</Text>
+				<View style={styles.label}>
+					<Text variant="label">{label}</Text>
+					{note && (
+						<Text variant="captionStrong" tone="crema">
+							{note}
+						</Text>
+					)}
+				</View>
 				<View style={styles.controls}>
 					{onStep && <IconButton icon="remove" label={`Decrease ${name}`} onPress={() => onStep(-1)} />}
 					<Pressable
@@ -50,6 +57,7 @@ export function Stepper({ label, text, unit, error, onChangeText, onStep }: Step
 						style={[
 							styles.field,
 							(text === "" || !onStep) && styles.outlined,
+							note !== undefined && styles.highlighted,
 							isFocused && styles.focused,
 							error !== undefined && styles.invalid,
 						]}
@@ -57,7 +65,7 @@ export function Stepper({ label, text, unit, error, onChangeText, onStep }: Step
 						<TextInput
 							ref={inputRef}
 							aria-label={label}
-							accessibilityHint={error}
+							accessibilityHint={error ?? note}
 							value={text}
 							onChangeText={onChangeText}
 							onFocus={() => setIsFocused(true)}
@@ -111,6 +119,7 @@ const styles = StyleSheet.create({
 		borderColor: colors.card,
 	},
 	outlined: { borderColor: colors.fieldEdge },
+	highlighted: { borderColor: colors.accentEdge, backgroundColor: colors.selected },
 	focused: { borderColor: colors.crema },
 	invalid: { borderColor: colors.danger },
 	input: {

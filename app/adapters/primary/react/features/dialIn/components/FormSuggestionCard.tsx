@@ -1,0 +1,44 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { sizes } from "@/app/adapters/primary/react/theme/layout";
+import { Button } from "@/app/adapters/primary/react/ui/Button";
+import { Icon } from "@/app/adapters/primary/react/ui/Icon";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
+
+import type { FormSuggestion } from "../viewModels/useFormSuggestion";
+import { SuggestionCard } from "./SuggestionCard";
+
+/** Fits the button and its replacement, so that applying the suggestion does not reflow the card. */
+const BUTTON_WIDTH = 76;
+
+const TASTE_REQUEST = {
+	kind: "recordTaste",
+	headline: "No advice yet",
+	reason: "Mark this shot's taste on the compass below.",
+} as const;
+
+export function FormSuggestionCard({ suggestion, isApplied, applySuggestion }: FormSuggestion) {
+	const { fontScale } = useWindowDimensions();
+	if (!suggestion) return null;
+	if (suggestion.kind === "recordTaste") return <SuggestionCard isCompact suggestion={TASTE_REQUEST} />;
+	return (
+		<SuggestionCard isCompact suggestion={suggestion}>
+			<View style={{ minWidth: BUTTON_WIDTH * fontScale }}>
+				{isApplied ? (
+					<View style={styles.applied}>
+						<Icon name="checkmark-circle" size={18} tone="crema" />
+						<Text variant="captionStrong" tone="crema">
+							Trying it
+						</Text>
+					</View>
+				) : (
+					<Button variant="accent" size="compact" label="Try it" onPress={applySuggestion} />
+				)}
+			</View>
+		</SuggestionCard>
+	);
+}
+
+const styles = StyleSheet.create({
+	applied: { minHeight: sizes.touchTarget, alignItems: "center", justifyContent: "center" },
+});
