@@ -23,7 +23,7 @@ export function isClockAhead(timestamp: string, serverTimeMs: number): boolean {
 }
 
 /** Lists the edits that a version accounts for, its own last. */
-export function listEditIds({ edit_id, prior_edit_ids = [] }: RecordVersion): string[] {
+export function listEditIds({ edit_id, prior_edit_ids = [] }: Partial<RecordVersion>): string[] {
 	return edit_id === undefined ? prior_edit_ids : [...prior_edit_ids, edit_id];
 }
 

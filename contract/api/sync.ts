@@ -60,8 +60,12 @@ const rejectionSchema = z.object({
 	code: z.string(),
 	/** Shown to the user in Review. */
 	reason: z.string(),
-	/** With `missing_parent`: the records that the server lacks. A purged one has its `updated_at`. */
-	missing: z.array(recordKeySchema.extend({ updated_at: timestampSchema.optional() })).optional(),
+	/** With `missing_parent`: the records that the server lacks. A purged one names its tombstone. */
+	missing: z
+		.array(
+			recordKeySchema.extend({ updated_at: timestampSchema.optional(), edit_id: editIdSchema.optional() }),
+		)
+		.optional(),
 });
 
 const syncPositionSchema = z.object({ checkpoint: z.string(), server_time: timestampSchema });

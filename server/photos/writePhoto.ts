@@ -25,8 +25,9 @@ function writePhoto(
 	return writeTeam(dependencies, caller, async (writer) => {
 		const { transaction, teamId, now } = writer;
 		const shot = await getLiveShot(transaction, teamId, shotId);
-		if (at && isClockAhead(at, now.getTime()))
-			throw new ApiError("invalid_request", "at: More than 5 minutes ahead of the server’s clock");
+		if (at && isClockAhead(at, now.getTime())) {
+			throw new ApiError("clock_ahead", "This phone’s clock is ahead.");
+		}
 
 		let state = photoStateSchema.parse(shot.fields);
 		const updatedAt = at ?? computeEditTimestamp(now.getTime(), state.photo_updated_at);

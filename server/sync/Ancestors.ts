@@ -31,7 +31,8 @@ export class Ancestors {
 	listMissingParents(child: ServerRecord): MissingParent[] {
 		return listStoredParentKeys(child).flatMap((key) => {
 			const parent = this.records.get(formatRecordKey(key));
-			if (!parent || isPurged(parent)) return [{ ...key, updated_at: parent?.updated_at }];
+			if (!parent) return [key];
+			if (isPurged(parent)) return [{ ...key, updated_at: parent.updated_at, edit_id: parent.edit_id }];
 			return parent.deleted_at === null ? [] : this.listMissingParents(parent);
 		});
 	}

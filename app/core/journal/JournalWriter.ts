@@ -85,7 +85,7 @@ export class JournalWriter {
 			{
 				...previous,
 				...content,
-				...(previous && buildEditIds(previous, this.ids.createId())),
+				...(previous && buildEditIds(this.ids.createId(), previous)),
 				updated_at: computeEditTimestamp(this.correctedTimeMs, previous?.updated_at ?? null),
 				syncStatus: "pending",
 				baseUpdatedAt: previous?.baseUpdatedAt ?? null,

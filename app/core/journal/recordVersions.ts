@@ -18,7 +18,10 @@ export function getServerVersion(record: StoredRecord): RecordVersion | null {
 	return record.syncStatus === "synced" ? pickVersion(record) : record.serverVersion;
 }
 
-/** The ids by which the server recognizes that the edit `editId` derives from `previous`. */
-export function buildEditIds(previous: RecordVersion, editId: string) {
-	return { edit_id: editId, prior_edit_ids: listEditIds(previous).slice(-SYNC_LIMITS.priorEditCount) };
+/** The ids by which the server recognizes that the edit `editId` was made with knowledge of `knownVersions`. */
+export function buildEditIds(editId: string, ...knownVersions: Partial<RecordVersion>[]) {
+	return {
+		edit_id: editId,
+		prior_edit_ids: knownVersions.flatMap(listEditIds).slice(-SYNC_LIMITS.priorEditCount),
+	};
 }

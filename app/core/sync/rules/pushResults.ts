@@ -48,7 +48,7 @@ export function reviveParent(
 	const baseUpdatedAt = missing.updated_at ?? local.updated_at;
 	return {
 		...undeleteRecord(local),
-		...buildEditIds(local, editId),
+		...buildEditIds(editId, missing, local),
 		updated_at: computeEditTimestamp(correctedTimeMs, baseUpdatedAt),
 		baseUpdatedAt,
 		syncStatus: "pending",
