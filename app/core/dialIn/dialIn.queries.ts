@@ -8,7 +8,7 @@ import { readAdvice, readStartingRecipe } from "./readSuggestions";
 const CHARTED_SHOT_COUNT = 60;
 const LATEST_SHOT_PAGE = { cursor: null, limit: 1 };
 
-export interface BagDialIn {
+interface BagDialIn {
 	/** The bag's latest shots, oldest first. */
 	chartedShots: Shot[];
 	suggestion: Suggestion | null;

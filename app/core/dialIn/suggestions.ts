@@ -22,7 +22,7 @@ function describeGrindChange(
 	if (setting === null) {
 		return {
 			headline: action,
-			recipeSource: `grind ${direction} than ${grind}`,
+			recipeSource: `set a ${direction} grind`,
 			inputNotes: { grind: `go ${direction}` },
 		};
 	}
@@ -41,7 +41,7 @@ function describeChange(shot: Recipe, change: RecipeChange): ChangeDescription {
 			return {
 				headline: `Pull ${isLonger ? "longer" : "shorter"}: ${previousYield} → ${formatDecimal(change.yield_g)} g`,
 				recipeSource: `with ${isLonger ? "more" : "less"} yield`,
-				inputNotes: { yield_g: `was ${previousYield} g` },
+				inputNotes: { yield_g: `was ${previousYield}` },
 			};
 		}
 		case "grind":

@@ -46,7 +46,7 @@ function omitOverlappingLabels<Label extends Position>(labels: Label[]): Label[]
 
 /**
  * Positions one point per shot; `shots` must not be empty. Where there is no room to label every point,
- * only the highest, lowest and latest get a value, and only the first, middle and latest get a tick.
+ * only the highest and lowest get a value, and only the first, middle and latest get a tick.
  */
 export function computeChartLayout(
 	shots: readonly ShotFields[],
@@ -72,7 +72,7 @@ export function computeChartLayout(
 	const selectPoints = (indexes: number[]) =>
 		isDense ? indexes.flatMap((index) => points[index] ?? []) : points;
 
-	const labels = selectPoints([values.lastIndexOf(maxValue), values.lastIndexOf(minValue), lastIndex]).map(
+	const labels = selectPoints([values.lastIndexOf(maxValue), values.lastIndexOf(minValue)]).map(
 		({ shot, index, x, y }) => {
 			const isBelow = isDense && minValue < maxValue && metric.getValue(shot) === minValue;
 			return {

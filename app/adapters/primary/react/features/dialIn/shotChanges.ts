@@ -3,12 +3,14 @@ import { roundDecimal } from "@/contract/decimal";
 import type { ShotFields } from "@/contract/shot";
 import { convertFromCelsius, type TemperatureUnit } from "@/contract/temperature";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 /** "+4 g" or "−2 s". Null when the values are equal or one is missing. */
 function formatDifference(from: number | null, to: number | null, unit: string): string | null {
 	if (from === null || to === null) return null;
 	const difference = roundDecimal(to - from);
 	if (difference === 0) return null;
-	return `${difference > 0 ? "+" : "−"}${Math.abs(difference)} ${unit}`;
+	return `${difference > 0 ? "+" : "−"}${Math.abs(difference)}${NO_BREAK_SPACE}${unit}`;
 }
 
 export function formatRecipeDifferences(from: ShotFields, to: ShotFields, unit: TemperatureUnit) {

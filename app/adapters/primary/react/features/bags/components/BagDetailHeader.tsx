@@ -20,10 +20,14 @@ export function BagDetailHeader({ detail, today }: { detail: BagDetail; today: s
 			<BagCard bag={bag} caption={describeAgeAndStock(bag, today, shots[0]?.dose_g)} />
 			<CompleteBagPrompt bagId={bag.id} />
 			<BagRecipes {...detail} />
-			<BagDialInSection bag={bag} {...detail.dialIn} />
-			<BagDetailsCard bag={bag} today={today} />
-			<BagActions bag={bag} today={today} />
-			{bag.shotCount > 0 && <SectionHeading title={formatCount(bag.shotCount, "shot")} />}
+			{detail.dialIn.isSettled && (
+				<>
+					<BagDialInSection bag={bag} dialIn={detail.dialIn} />
+					<BagDetailsCard bag={bag} today={today} />
+					<BagActions bag={bag} today={today} />
+					{bag.shotCount > 0 && <SectionHeading title={formatCount(bag.shotCount, "shot")} />}
+				</>
+			)}
 		</View>
 	);
 }

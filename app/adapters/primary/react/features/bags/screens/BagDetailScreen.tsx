@@ -53,7 +53,7 @@ function BagShotList({ detail, onEndReached }: { detail: BagDetail; onEndReached
 	const { bottom } = useSafeAreaInsets();
 	return (
 		<FlashList
-			data={detail.shots}
+			data={detail.dialIn.isSettled ? detail.shots : []}
 			extraData={today}
 			keyExtractor={(shot) => shot.id}
 			renderItem={({ item: shot, index }) => (

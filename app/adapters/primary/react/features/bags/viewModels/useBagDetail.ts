@@ -1,7 +1,10 @@
+import {
+	type BagDialInState,
+	useBagDialIn,
+} from "@/app/adapters/primary/react/features/dialIn/viewModels/useBagDialIn";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { bagQueries } from "@/app/core/bags/bags.queries";
-import { type BagDialIn, dialInQueries } from "@/app/core/dialIn/dialIn.queries";
 import type { Setup } from "@/app/core/equipment/equipment.gateway";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import type { Shot } from "@/app/core/shots/shots.gateway";
@@ -13,7 +16,8 @@ export interface BagDetail {
 	shots: Shot[];
 	bestShot: Shot | null;
 	setups: Setup[];
-	dialIn: BagDialIn;
+	/** Does not delay the cards above it. Those below it render once it has settled. */
+	dialIn: BagDialInState;
 }
 
 /** `data` is undefined until every query has loaded, so that the layout never shifts. It is null for a deleted bag. */
@@ -22,18 +26,17 @@ export function useBagDetail(bagId: string) {
 	const shotsQuery = shotQueries.useListShotsInfiniteQuery({ bagId });
 	const bestShotQuery = bagQueries.useFindBestShotQuery(bagId);
 	const setupsQuery = equipmentQueries.useListSetupsQuery();
-	const dialInQuery = dialInQueries.useGetBagDialInQuery(bagId);
-	const queries = [bagQuery, shotsQuery, bestShotQuery, setupsQuery, dialInQuery];
+	const dialIn = useBagDialIn(bagId);
+	const queries = [bagQuery, shotsQuery, bestShotQuery, setupsQuery];
 
 	const { items: shots, loadNextPage } = usePagedItems(shotsQuery);
 	const bag = bagQuery.data;
 	const bestShot = bestShotQuery.data;
 	const setups = setupsQuery.data;
-	const dialIn = dialInQuery.data;
 
 	let data: BagDetail | null | undefined;
 	if (bag === null) data = null;
-	else if (bag && shots && setups && dialIn && bestShot !== undefined) {
+	else if (bag && shots && setups && bestShot !== undefined) {
 		data = { bag, shots, bestShot, setups, dialIn };
 	}
 

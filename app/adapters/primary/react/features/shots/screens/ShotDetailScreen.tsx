@@ -1,8 +1,11 @@
 import { CompleteBagPrompt } from "@/app/adapters/primary/react/features/bags/components/CompleteBagPrompt";
+import { AdviceErrorBanner } from "@/app/adapters/primary/react/features/dialIn/components/AdviceErrorBanner";
 import { NextShotCard } from "@/app/adapters/primary/react/features/dialIn/components/NextShotCard";
 import { useShotSuggestion } from "@/app/adapters/primary/react/features/dialIn/viewModels/useShotSuggestion";
 import { ShotPhoto } from "@/app/adapters/primary/react/features/photos/components/ShotPhoto";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import type { Shot } from "@/app/core/shots/shots.gateway";
@@ -41,13 +44,21 @@ function ShotDetail({ shot }: { shot: Shot }) {
 
 /** These render together, so the advice neither delays the summary nor moves the sections below it. */
 function AdviceAndFollowingSections({ shot }: { shot: Shot }) {
-	const { suggestion, isSettled } = useShotSuggestion(shot.id);
+	const navigation = useStackNavigation();
+	const { suggestion, hasError, isSettled, refetch } = useShotSuggestion(shot.id);
 	if (!isSettled) return null;
 	return (
 		<>
+			{hasError && <AdviceErrorBanner onRetry={refetch} />}
 			{suggestion && <NextShotCard bagId={shot.bag_id} suggestion={suggestion} />}
 			{shot.photo && <ShotPhoto shotId={shot.id} photo={shot.photo} />}
 			<ShotLinks shot={shot} />
+			<Button
+				variant="secondary"
+				icon="git-compare-outline"
+				label="Compare with another shot"
+				onPress={() => navigation.navigate("CompareShots", { shotId: shot.id })}
+			/>
 		</>
 	);
 }

@@ -1,0 +1,9 @@
+import { dialInQueries } from "@/app/core/dialIn/dialIn.queries";
+
+export function useBagDialIn(bagId: string) {
+	const { currentData, error, refetch } = dialInQueries.useGetBagDialInQuery(bagId);
+	const hasError = error !== undefined;
+	return { ...currentData, hasError, isSettled: currentData !== undefined || hasError, refetch };
+}
+
+export type BagDialInState = ReturnType<typeof useBagDialIn>;

@@ -1,0 +1,67 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+
+import { renderBagDetail } from "@/test/support/app/bagScreens";
+import { addBag, addEquipment, addShot } from "@/test/support/app/journalActions";
+import { renderApp } from "@/test/support/app/renderApp";
+import { fillField, pressButton, pressTab } from "@/test/support/app/screenActions";
+import { startTestApp } from "@/test/support/app/startTestApp";
+import { type ShotOverrides, TASTES } from "@/test/support/dialInShots";
+
+async function startAppWithShot(overrides: ShotOverrides) {
+	const app = await startTestApp();
+	await addShot(app, await addBag(app), { equipment_ids: [await addEquipment(app)], ...overrides });
+	return app;
+}
+
+describe("Bag detail", () => {
+	it("switches its chart from time to ratio", async () => {
+		await renderBagDetail(await startAppWithShot(TASTES.under));
+		await fireEventAsync(await screen.findByTestId("shot-chart"), "layout", {
+			nativeEvent: { layout: { width: 180 } },
+		});
+
+		await pressTab("Ratio");
+
+		expect(screen.getByLabelText("Ratio by shot, ending with 1:2.0")).toBeOnTheScreen();
+	});
+
+	it("asks for a missing taste by opening the shot for editing", async () => {
+		await renderBagDetail(await startAppWithShot({}));
+
+		await pressButton("Add taste");
+
+		expect(await screen.findByRole("heading", { name: "Edit shot" })).toBeOnTheScreen();
+	});
+
+	it("lists the shots when the advice fails to load", async () => {
+		const app = await startAppWithShot(TASTES.under);
+		jest.spyOn(app.gateways.dialIn, "listGrinderShots").mockRejectedValue(new Error("disk I/O error"));
+
+		await renderBagDetail(app);
+
+		expect(await screen.findByText("The advice couldn't be loaded.")).toBeOnTheScreen();
+		expect(screen.getByRole("heading", { name: "1 shot" })).toBeOnTheScreen();
+	});
+});
+
+describe("the shot form", () => {
+	it("keeps a measured time when the advice is applied", async () => {
+		await renderApp(await startAppWithShot(TASTES.under));
+		await pressButton("New shot");
+		await fillField("Time", "31");
+
+		await pressButton("Try it");
+
+		await screen.findByDisplayValue("39");
+		expect(screen.getByLabelText("Time")).toHaveDisplayValue("31");
+	});
+
+	it("gives no advice when the user chose to repeat a recipe", async () => {
+		await renderBagDetail(await startAppWithShot(TASTES.under));
+
+		await pressButton("Pull this again");
+
+		await screen.findByRole("button", { name: "Save shot" });
+		expect(screen.queryByRole("button", { name: "Try it" })).toBeNull();
+	});
+});
