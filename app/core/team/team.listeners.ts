@@ -14,7 +14,8 @@ export function registerTeamListeners(startListening: StartListening): void {
 	startListening({
 		actionCreator: sessionOpened,
 		async effect(_action, { dispatch }) {
-			await dispatch(loadTeamCache());
+			// If the cache cannot be read, the refresh replaces it.
+			await dispatch(loadTeamCache()).catch(() => undefined);
 			await dispatch(tryRefreshTeams());
 		},
 	});

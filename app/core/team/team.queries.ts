@@ -19,7 +19,7 @@ export const teamQueries = queryApi.injectEndpoints({
 		listUnsyncedShots: build.query<Shot[], string>({
 			async queryFn(teamId, { dispatch }) {
 				try {
-					return { data: await dispatch(listUnsyncedShots(teamId)) };
+					return { data: await dispatch<Promise<Shot[]>>(listUnsyncedShots(teamId)) };
 				} catch (error) {
 					return { error: { message: describeError(error) } };
 				}

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { AccountScreen } from "@/app/adapters/primary/react/features/account/screens/AccountScreen";
 import { DeleteAccountScreen } from "@/app/adapters/primary/react/features/account/screens/DeleteAccountScreen";
+import { useIsSessionExpired } from "@/app/adapters/primary/react/features/account/viewModels/useIsSessionExpired";
 import { BagDetailScreen } from "@/app/adapters/primary/react/features/bags/screens/BagDetailScreen";
 import { BagFormScreen } from "@/app/adapters/primary/react/features/bags/screens/BagFormScreen";
 import { CompareShotsScreen } from "@/app/adapters/primary/react/features/dialIn/screens/CompareShotsScreen";
@@ -15,8 +16,6 @@ import { ExportScreen } from "@/app/adapters/primary/react/features/transfer/scr
 import { ImportScreen } from "@/app/adapters/primary/react/features/transfer/screens/ImportScreen";
 import { ShotDetailScreen } from "@/app/adapters/primary/react/features/shots/screens/ShotDetailScreen";
 import { ShotFormScreen } from "@/app/adapters/primary/react/features/shots/screens/ShotFormScreen";
-import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
-import { selectIsSessionExpired } from "@/app/core/account/account.selector";
 import { ReviewScreen } from "@/app/adapters/primary/react/features/sync/screens/ReviewScreen";
 
 import { renderScreenBoundary } from "./renderScreenBoundary";
@@ -27,7 +26,7 @@ import { TabNavigator } from "./TabNavigator";
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function SignedInNavigator() {
-	const isSessionExpired = useAppSelector(selectIsSessionExpired);
+	const isSessionExpired = useIsSessionExpired();
 	return (
 		<Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={{ headerShown: false }}>
 			<Stack.Screen

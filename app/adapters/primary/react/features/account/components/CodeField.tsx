@@ -59,7 +59,8 @@ export function CodeField({ onChange, error }: CodeFieldProps) {
 				onChange={({ nativeEvent: { text } }) => {
 					if (/\W/.test(text)) distributeDigits(text);
 				}}
-				onFocus={clampFocus}
+				// Deferred until the library's own focus handler has run.
+				onFocus={() => queueMicrotask(clampFocus)}
 				tintColor={colors.copper}
 				offTintColor={error ? colors.danger : colors.fieldEdge}
 				containerStyle={styles.cells}

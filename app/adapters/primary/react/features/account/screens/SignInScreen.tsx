@@ -3,12 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
-import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
 import { Mark } from "@/app/adapters/primary/react/ui/Mark";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 
 import { AuthStatus } from "../components/AuthStatus";
-import { CURRENT_PASSWORD_INPUT_PROPS, USERNAME_INPUT_PROPS } from "../components/inputProps";
+import { CredentialFields } from "../components/CredentialFields";
 import { useSignInForm } from "../viewModels/useSignInForm";
 
 export function SignInScreen() {
@@ -26,23 +25,7 @@ export function SignInScreen() {
 						: "Every shot makes the next one better."}
 				</Text>
 			</View>
-			<FormTextField
-				control={form.control}
-				name="email"
-				label="E-mail"
-				{...USERNAME_INPUT_PROPS}
-				returnKeyType="next"
-				submitBehavior="submit"
-				onSubmitEditing={() => form.setFocus("password")}
-			/>
-			<FormTextField
-				control={form.control}
-				name="password"
-				label="Password"
-				{...CURRENT_PASSWORD_INPUT_PROPS}
-				returnKeyType="go"
-				onSubmitEditing={viewModel.submitPassword}
-			/>
+			<CredentialFields form={form} onSubmit={viewModel.submitPassword} />
 			<AuthStatus {...viewModel.status} />
 			<Button
 				label="Sign in"

@@ -14,7 +14,7 @@ export function SignOutRow() {
 				message={
 					unsyncedWork
 						? `${unsyncedWork} waiting to sync will be lost, because signing out erases this phone’s copy of every workspace.`
-						: "Everything is synced. This phone’s copy of your journal is erased, and comes back when you sign in again."
+						: "Everything you’ve saved is synced. This phone’s copy of your journal is erased, and comes back when you sign in again."
 				}
 				confirmLabel={unsyncedWork ? "Sign out anyway" : "Sign out"}
 				isDestructive={unsyncedWork !== null}

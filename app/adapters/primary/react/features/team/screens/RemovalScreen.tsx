@@ -1,6 +1,7 @@
 import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
+import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { FormError } from "@/app/adapters/primary/react/ui/FormError";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
@@ -8,10 +9,20 @@ import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { RemovedTeam } from "@/app/core/team/team.model";
 
+import { InvitationCard } from "../components/InvitationCard";
 import { useRemovalNotice } from "../viewModels/useRemovalNotice";
 
 export function RemovalScreen({ team }: { team: RemovedTeam }) {
-	const { shotsQuery, shotBatches, sendShots, eraseTeam, isErasing, errorMessage } = useRemovalNotice(team);
+	const {
+		newInvitation,
+		shotsQuery,
+		shotBatches,
+		confirmSheetProps,
+		sendShots,
+		eraseTeam,
+		isErasing,
+		errorMessage,
+	} = useRemovalNotice(team);
 	return (
 		<StackScreen leading="none">
 			<QueryState query={shotsQuery} errorMessage="Nothing has been erased. Try again.">
@@ -22,6 +33,7 @@ export function RemovalScreen({ team }: { team: RemovedTeam }) {
 							title={`You’re no longer in “${team.name}”`}
 							message="Its bags, equipment and shots will be erased from this phone. Your own journal isn’t affected."
 						/>
+						{newInvitation && <InvitationCard invitation={newInvitation} />}
 						{shots.length > 0 && (
 							<Card variant="accent">
 								<Text variant="subheading">{formatCount(shots.length, "shot")} never synced</Text>
@@ -45,6 +57,13 @@ export function RemovalScreen({ team }: { team: RemovedTeam }) {
 							label="Erase and continue"
 							isBusy={isErasing}
 							onPress={eraseTeam}
+						/>
+						<ConfirmSheet
+							{...confirmSheetProps}
+							title={`Erase ${formatCount(shots.length, "unsynced shot")}?`}
+							message="Anything you haven’t sent to yourself will be gone for good."
+							confirmLabel="Erase"
+							isDestructive
 						/>
 					</>
 				)}

@@ -1,10 +1,12 @@
 import { useTemperatureUnit } from "@/app/adapters/primary/react/features/shots/viewModels/useTemperatureUnit";
-import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
+import { useConfirmation } from "@/app/adapters/primary/react/hooks/useConfirmation";
 import { shareText } from "@/app/core/device/usecases/shareText";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import type { RemovedTeam } from "@/app/core/team/team.model";
 import { teamQueries } from "@/app/core/team/team.queries";
+import { selectReceivedInvitations } from "@/app/core/team/team.selector";
 import { eraseRemovedTeam } from "@/app/core/team/usecases/eraseRemovedTeam";
 
 import { formatShotsAsText } from "../formatShotsAsText";
@@ -21,18 +23,24 @@ function splitIntoMessages(shots: Shot[]): Shot[][] {
 export function useRemovalNotice(team: RemovedTeam) {
 	const dispatch = useAppDispatch();
 	const unit = useTemperatureUnit();
+	const newInvitation = useAppSelector(selectReceivedInvitations).find(({ team_id }) => team_id === team.id);
 	const shotsQuery = teamQueries.useListUnsyncedShotsQuery(team.id);
 	const sending = useAsyncAction(
 		(shots: Shot[]) => dispatch(shareText(formatShotsAsText(team.name, shots, unit))),
 		"Your shots couldn’t be sent. Try again.",
 	);
 	const erasing = useAsyncAction(() => dispatch(eraseRemovedTeam(team.id)));
+	// The notice appears unannounced, so a tap aimed at the tab bar must not erase unsynced shots.
+	const confirmation = useConfirmation((teamId: string) => dispatch(eraseRemovedTeam(teamId)));
+	const shotBatches = splitIntoMessages(shotsQuery.data ?? []);
 
 	return {
+		newInvitation,
 		shotsQuery,
-		shotBatches: splitIntoMessages(shotsQuery.data ?? []),
+		shotBatches,
+		confirmSheetProps: confirmation.sheetProps,
 		sendShots: sending.runAction,
-		eraseTeam: erasing.runAction,
+		eraseTeam: shotBatches.length > 0 ? () => confirmation.requestConfirmation(team.id) : erasing.runAction,
 		isErasing: erasing.isRunning,
 		errorMessage: erasing.errorMessage ?? sending.errorMessage,
 	};

@@ -1,0 +1,161 @@
+import { randomUUID } from "node:crypto";
+
+import { screen } from "@testing-library/react-native";
+
+import type { Role } from "@/contract/api/accounts";
+import { fillField, pressButton } from "@/test/support/app/screenActions";
+import { addBag, addShot, listShots } from "@/test/support/app/journalActions";
+import { renderApp } from "@/test/support/app/renderApp";
+import { renderSettings } from "@/test/support/app/renderSettings";
+import { setConnection } from "@/test/support/app/setConnection";
+import { buildSession, startTestApp } from "@/test/support/app/startTestApp";
+import {
+	buildAccountResponse,
+	buildInvitation,
+	buildTeamResponse,
+	buildWorkspace,
+	createTeamApi,
+} from "@/test/support/app/teamResponses";
+
+const INVITATION_ID = randomUUID();
+const OWN_TEAM = buildWorkspace({ name: "Own journal" });
+
+/** Starts in "Kitchen counter", a team of two in which the user has `role`. */
+async function startTeamApp(role: Role) {
+	const session = buildSession();
+	session.user.email = "barista@example.com";
+	session.team.role = role;
+	const teammate = {
+		id: randomUUID(),
+		email: "teammate@example.com",
+		role: role === "owner" ? "member" : "owner",
+	} as const;
+	const api = createTeamApi(session, [teammate]);
+	api.setResponse(
+		"GET /account",
+		buildAccountResponse(session, { teams: [OWN_TEAM, buildWorkspace(session.team)] }),
+	);
+	return { ...(await startTestApp({ session, fetch: api.fetch })), api, session, teammate };
+}
+
+describe("the owner", () => {
+	test("renames the team", async () => {
+		const app = await startTeamApp("owner");
+		app.api.setResponse("PATCH /team", buildTeamResponse(app.session));
+		await renderSettings(app);
+		await pressButton(/Kitchen counter/);
+		await fillField("Team name", " Office bar ");
+		await pressButton("Save");
+		await screen.findByRole("heading", { name: "Settings" });
+		expect(app.api.listRequestBodies("PATCH /team")).toEqual([{ name: "Office bar" }]);
+	});
+
+	test("keeps the typed address when an invitation is refused", async () => {
+		const app = await startTeamApp("owner");
+		app.api.setError("POST /team/invitations", "team_full", "The team is full.");
+		await renderSettings(app);
+		await pressButton(/Members/);
+		await fillField("Their e-mail", "guest@example.com");
+		await pressButton("Send invitation");
+		await screen.findByText("The team is full.");
+		expect(screen.getByLabelText("Their e-mail")).toHaveDisplayValue("guest@example.com");
+	});
+
+	test("cannot remove a member offline", async () => {
+		await renderSettings(await startTeamApp("owner"));
+		await pressButton(/2 members/);
+		await setConnection("offline");
+		expect(screen.getByText("Team changes need a connection")).toBeOnTheScreen();
+		expect(screen.getByRole("button", { name: "Remove teammate@example.com" })).toBeDisabled();
+	});
+});
+
+describe("a member", () => {
+	test("sees the team's name read-only", async () => {
+		await renderSettings(await startTeamApp("member"));
+		await pressButton(/Kitchen counter/);
+		await screen.findByText("Only the owner can rename the team");
+		expect(screen.queryByLabelText("Team name")).not.toBeOnTheScreen();
+	});
+
+	test("sees the members read-only", async () => {
+		await renderSettings(await startTeamApp("member"));
+		await pressButton(/Members/);
+		await screen.findByText("teammate@example.com");
+		expect(screen.queryByRole("button", { name: /Remove|Send invitation/ })).not.toBeOnTheScreen();
+	});
+});
+
+test("a switch that cannot sync first asks, and Settings then points to the work left behind", async () => {
+	const app = await startTeamApp("member");
+	await addBag(app);
+	await renderSettings(app);
+	await pressButton(/Switch workspace/);
+	await pressButton(/Own journal/);
+	await pressButton("Switch anyway");
+	await screen.findByText("You’re now in “Own journal”");
+	screen.unmount();
+
+	await renderSettings(app);
+	expect(
+		await screen.findByText("1 change in “Kitchen counter” will sync when you open it"),
+	).toBeOnTheScreen();
+});
+
+describe("the removal notice", () => {
+	async function renderRemovalNotice(shotCount: number, { isInvitedAgain = false } = {}) {
+		const app = await startTeamApp("member");
+		const bagId = await addBag(app);
+		for (let index = 0; index < shotCount; index++) await addShot(app, bagId, { notes: "Sweet finish" });
+		const invitations = isInvitedAgain
+			? [buildInvitation({ id: INVITATION_ID, team_id: app.scope.teamId })]
+			: [];
+		app.api.setResponse(
+			"GET /account",
+			buildAccountResponse(app.session, {
+				teams: [OWN_TEAM],
+				invitations,
+				removed_teams: [app.session.team],
+			}),
+		);
+		await renderApp(app);
+		await screen.findByRole("heading", { name: "You’re no longer in “Kitchen counter”" });
+		return app;
+	}
+
+	test("offers the unsynced shots as text", async () => {
+		const app = await renderRemovalNotice(1);
+		await pressButton("Send as text");
+		expect(app.device.shareSheet.sharedTexts).toEqual([expect.stringContaining("Notes: Sweet finish")]);
+	});
+
+	test("splits more than 100 shots into several messages", async () => {
+		const app = await renderRemovalNotice(101);
+		await pressButton("Send part 1 as text");
+		await pressButton("Send part 2 as text");
+		expect(app.device.shareSheet.sharedTexts.map((text) => text.match(/Grind:/g)?.length)).toEqual([100, 1]);
+	});
+
+	test("lets a member who was invited again rejoin with their unsynced shots", async () => {
+		const app = await renderRemovalNotice(1, { isInvitedAgain: true });
+		app.api.setResponse(`POST /team/invitations/${INVITATION_ID}/accept`);
+		app.api.setResponse("GET /account", buildAccountResponse(app.session));
+		await pressButton("Accept");
+		expect(await screen.findByTestId("shot-row")).toBeOnTheScreen();
+	});
+
+	test("needs no confirmation when every shot has synced", async () => {
+		await renderRemovalNotice(0);
+		await pressButton("Erase and continue");
+		expect(await screen.findByRole("tab", { name: "Shots" })).toBeOnTheScreen();
+	});
+
+	test("erases unsynced shots only after a confirmation", async () => {
+		const app = await renderRemovalNotice(1);
+		await pressButton("Erase and continue");
+		expect(await listShots(app)).toHaveLength(1);
+		await pressButton("Erase");
+		await screen.findByRole("tab", { name: "Shots" });
+		expect(await listShots(app)).toEqual([]);
+	});
+});

@@ -1,0 +1,171 @@
+import type { Account } from "@/dev/backend/account";
+import { createUniqueEmail, type TemporaryBackend } from "@/dev/backend/temporaryBackend";
+import { extractCode } from "@/dev/mail/mailCatcher";
+import { buildBag, buildShot } from "@/dev/sample/records";
+
+import {
+	confirmSheet,
+	expectJournal,
+	fillCredentials,
+	getButton,
+	getTextField,
+	openSettings,
+	pasteCode,
+	signIn,
+} from "./support/accountActions";
+import type { Device } from "./support/Device";
+import { expect, test } from "./support/fixtures";
+import { getShotRows, logShot } from "./support/shotActions";
+
+async function countServerShots(account: Account) {
+	return (await account.pullRecords()).filter(({ table }) => table === "shots").length;
+}
+
+/** Opens a device that is offline, with one synced shot and one pending shot. */
+async function openOfflineDevice(
+	account: Account,
+	openDevice: (options: { account: Account }) => Promise<Device>,
+) {
+	const bag = buildBag();
+	await account.pushRecords([bag, buildShot(bag)]);
+	const device = await openDevice({ account });
+	await expect(getShotRows(device.page)).toHaveCount(1);
+	await device.goOffline();
+	await logShot(device.page);
+	await getButton(device.page, "Back").click();
+	return device;
+}
+
+/** Expires the device's session, which is the account's newest, and reconnects. */
+async function reconnectWithExpiredSession(device: Device, backend: TemporaryBackend, account: Account) {
+	await backend.queryRows(
+		`UPDATE session_tokens SET access_expires_at = '2000-01-01', refresh_expires_at = '2000-01-01'
+		WHERE session_id = (SELECT id FROM sessions WHERE user_id = $1 ORDER BY created_at DESC LIMIT 1)`,
+		[account.session.user.id],
+	);
+	await device.goOnline();
+	await expect(getButton(device.page, "Sign in")).toBeVisible();
+}
+
+test("sign-up with a typed code opens an empty journal", async ({ openDevice, backend }) => {
+	const email = createUniqueEmail();
+	const { page } = await openDevice();
+	await getButton(page, "Create account").click();
+	await fillCredentials(page, { email, password: "eighteen grams in" });
+	await getButton(page, "Create account").click();
+	await expect(page.getByRole("textbox", { name: "6-digit code" }).first()).toBeFocused();
+	await page.keyboard.type(extractCode(await backend.mail.waitForMail(email)));
+	await expect(page.getByText("No shots yet")).toBeVisible();
+});
+
+test("sign-in with a pasted code", async ({ openDevice, backend, account }) => {
+	const { page } = await openDevice();
+	await getTextField(page, "E-mail").fill(account.email);
+	await getButton(page, "E-mail me a code").click();
+	await pasteCode(page, extractCode(await backend.mail.waitForMail(account.email)));
+	await expectJournal(page);
+});
+
+test("tapping a later code cell and pressing Backspace deletes the last digit", async ({ openDevice }) => {
+	const { page } = await openDevice();
+	await getTextField(page, "E-mail").fill(createUniqueEmail());
+	await getButton(page, "E-mail me a code").click();
+	const cells = page.getByRole("textbox", { name: "6-digit code" });
+	await cells.first().pressSequentially("4");
+	await cells.last().click();
+	await expect(cells.nth(1)).toBeFocused();
+	await page.keyboard.press("Backspace");
+	await expect(cells.first()).toHaveValue("");
+});
+
+test("a password reset signs in, and the new password works on another device", async ({
+	openDevice,
+	backend,
+	account,
+}) => {
+	const { page } = await openDevice();
+	await getButton(page, "Forgot password?").click();
+	await getTextField(page, "E-mail").fill(account.email);
+	await getButton(page, "Send code").click();
+	await pasteCode(page, extractCode(await backend.mail.waitForMail(account.email)));
+	await getTextField(page, "New password").fill("thirty-six grams out");
+	await getButton(page, "Set new password").click();
+	await expectJournal(page);
+
+	const otherDevice = await openDevice();
+	await signIn(otherDevice.page, { email: account.email, password: "thirty-six grams out" });
+});
+
+test("after expiry while offline, the journal stays editable and the same account resumes", async ({
+	openDevice,
+	backend,
+	account,
+}) => {
+	const device = await openOfflineDevice(account, openDevice);
+	const { page } = device;
+	await reconnectWithExpiredSession(device, backend, account);
+	await logShot(page);
+	await getButton(page, "Back").click();
+
+	await getButton(page, "Sign in").click();
+	await signIn(page, account);
+	await expect.poll(() => countServerShots(account)).toBe(3);
+});
+
+test("after expiry while offline, a different account neither sees nor destroys the pending work", async ({
+	openDevice,
+	backend,
+	account,
+}) => {
+	const guest = await backend.createAccount();
+	const device = await openOfflineDevice(account, openDevice);
+	const { page } = device;
+	await reconnectWithExpiredSession(device, backend, account);
+
+	await getButton(page, "Sign in").click();
+	await signIn(page, guest);
+	await expect(page.getByText("No shots yet")).toBeVisible();
+	await openSettings(page, "Sign out");
+	await confirmSheet(page, "Sign out");
+
+	await signIn(page, account);
+	await expect.poll(() => countServerShots(account)).toBe(2);
+	expect(await guest.pullRecords()).toEqual([]);
+});
+
+test("an offline sign-out warns of pending work and erases the device's copy", async ({
+	openDevice,
+	account,
+}) => {
+	const device = await openOfflineDevice(account, openDevice);
+	const { page } = device;
+	await openSettings(page, "Sign out");
+	await expect(page.getByRole("dialog")).toContainText("1 change waiting to sync will be lost");
+	await confirmSheet(page, "Sign out anyway");
+	await expect(page.getByText("Connect to sign in")).toBeVisible();
+
+	await device.goOnline();
+	await expect(page.getByText("Connect to sign in")).toBeHidden();
+	await signIn(page, account);
+	await expect(getShotRows(page)).toHaveCount(1);
+});
+
+test("deleting an account passes its shared workspace to the other member", async ({
+	openDevice,
+	backend,
+	account,
+}) => {
+	const member = await backend.createAccount();
+	await member.joinTeam(account);
+	const { page } = await openDevice({ account });
+	await openSettings(page, "Account details");
+	await page.getByRole("button", { name: "Delete account" }).click();
+	await expect(page.getByText(`Passes to ${member.email}`)).toBeVisible();
+	await getTextField(page, "Password").fill(account.password);
+	await getButton(page, "Delete my account").click();
+
+	await fillCredentials(page, account);
+	await getButton(page, "Sign in").click();
+	await expect(page.getByText("That e-mail and password don’t match.")).toBeVisible();
+	expect(await member.sendRequest("GET", "/team")).toMatchObject({ owner_id: member.session.user.id });
+});

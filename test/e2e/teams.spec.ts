@@ -1,0 +1,116 @@
+import { createUniqueEmail } from "@/dev/backend/temporaryBackend";
+import { buildBag, buildShot } from "@/dev/sample/records";
+
+import { confirmSheet, getButton, getTextField, openSettings } from "./support/accountActions";
+import { expect, test } from "./support/fixtures";
+import { getShotRows, logShot } from "./support/shotActions";
+
+test.beforeEach(async ({ account }) => {
+	const bag = buildBag();
+	await account.pushRecords([bag, buildShot(bag)]);
+	await account.sendRequest("PATCH", "/team", { name: "Kitchen counter" });
+});
+
+test("invite, accept, shared shot and removal", async ({ openDevice, backend, account: owner }) => {
+	test.slow();
+	const memberEmail = createUniqueEmail("member");
+	const { page: ownerPage } = await openDevice({ account: owner });
+
+	await test.step("the owner invites an address that has no account yet", async () => {
+		await openSettings(ownerPage, "Members");
+		await getTextField(ownerPage, "Their e-mail").fill(memberEmail);
+		await getButton(ownerPage, "Send invitation").click();
+		expect((await backend.mail.waitForMail(memberEmail)).text).toContain("Kitchen counter");
+		await expect(getTextField(ownerPage, "Their e-mail")).toHaveValue("");
+		await getButton(ownerPage, "Back").click();
+	});
+
+	const memberDevice = await openDevice({ account: await backend.createAccount({ email: memberEmail }) });
+	const memberPage = memberDevice.page;
+
+	await test.step("the member accepts and sees the owner's shot", async () => {
+		await openSettings(memberPage);
+		await getButton(memberPage, "Accept").click();
+		await expect(getShotRows(memberPage)).toHaveCount(1);
+	});
+
+	await test.step("the owner sees who pulled the member's shot", async () => {
+		await logShot(memberPage, { Yield: "40" });
+		await getButton(memberPage, "Back").click();
+		await expect.poll(() => owner.pullRecords()).toHaveLength(3);
+		await getButton(ownerPage, "Sync now").click();
+		await ownerPage.getByRole("tab", { name: "Shots" }).click();
+		await expect(getShotRows(ownerPage).filter({ hasText: "18 → 40 g" })).toContainText(
+			memberEmail.replace("@example.com", ""),
+		);
+	});
+
+	await test.step("the owner removes the member, who has an unsynced shot", async () => {
+		await memberDevice.goOffline();
+		await logShot(memberPage, { Yield: "44" });
+		await getButton(memberPage, "Back").click();
+		await openSettings(ownerPage, "Members");
+		await getButton(ownerPage, `Remove ${memberEmail}`).click();
+		await confirmSheet(ownerPage, "Remove");
+		await expect(ownerPage.getByText("Member removed")).toBeVisible();
+	});
+
+	await test.step("the member is told, also after an offline restart, and sends the shot as text", async () => {
+		await memberDevice.goOnline();
+		await expect(memberPage.getByText("You’re no longer in “Kitchen counter”")).toBeVisible();
+		await memberDevice.goOffline();
+		await memberDevice.launchApp();
+		await getButton(memberPage, "Send as text").click();
+		await expect
+			.poll(() => memberDevice.listSystemCalls())
+			.toEqual([{ name: "shareText", argument: expect.stringContaining("18 → 44 g") }]);
+	});
+
+	await test.step("the member continues in their own journal", async () => {
+		await getButton(memberPage, "Erase and continue").click();
+		await confirmSheet(memberPage, "Erase");
+		await memberDevice.goOnline();
+		await expect(memberPage.getByText("No shots yet")).toBeVisible();
+	});
+});
+
+test("the owner renames the team", async ({ openDevice, account }) => {
+	const { page } = await openDevice({ account });
+	await openSettings(page, "Kitchen counter");
+	await getTextField(page, "Team name").fill("Office bar");
+	await getButton(page, "Save").click();
+	await expect(page.getByRole("button", { name: "Office bar" })).toBeVisible();
+});
+
+test("the owner withdraws an invitation", async ({ openDevice, account }) => {
+	await account.sendRequest("POST", "/team/invitations", { email: createUniqueEmail("guest") });
+	const { page } = await openDevice({ account });
+	await openSettings(page, "1 member · 1 invited");
+	await page.getByRole("button", { name: "Withdraw" }).click();
+	await expect.poll(() => account.sendRequest("GET", "/team")).toMatchObject({ invitations: [] });
+});
+
+test("a member switches to their own workspace and back", async ({ openDevice, backend, account }) => {
+	const member = await backend.createAccount();
+	const ownTeamName = member.session.team.name;
+	await member.joinTeam(account);
+	const { page } = await openDevice({ account: member });
+	await openSettings(page, "Switch workspace");
+	await page.getByRole("button", { name: ownTeamName }).click();
+	await expect(page.getByText("No shots yet")).toBeVisible();
+
+	await openSettings(page, "Switch workspace");
+	await page.getByRole("button", { name: "Kitchen counter" }).click();
+	await expect(getShotRows(page)).toHaveCount(1);
+});
+
+test("a member leaves the team", async ({ openDevice, backend, account }) => {
+	const member = await backend.createAccount();
+	await member.joinTeam(account);
+	const { page } = await openDevice({ account: member });
+	await openSettings(page, "Kitchen counter");
+	await getButton(page, "Leave team").click();
+	await confirmSheet(page, "Leave team");
+	await expect(page.getByText("No shots yet")).toBeVisible();
+	expect(await account.sendRequest("GET", "/team")).toMatchObject({ members: [{ email: account.email }] });
+});

@@ -1,0 +1,96 @@
+import { selectIsSessionExpired } from "@/app/core/account/account.selector";
+import { signOut } from "@/app/core/account/usecases/signOut";
+import { syncNow } from "@/app/core/sync/usecases/syncNow";
+import { refreshTeams } from "@/app/core/team/usecases/refreshTeams";
+import { waitForState } from "@/test/support/app/waitForState";
+import {
+	createTestAccount,
+	createTestMember,
+	refreshAccount,
+	signIn,
+	toTestAccount,
+} from "@/test/support/server/accounts";
+import { startTestServer, type TestServer } from "@/test/support/server/testServer";
+
+import { startPhone } from "./startPhone";
+
+let server: TestServer;
+beforeAll(async () => (server = await startTestServer()));
+afterEach(() => server.clock.reset());
+afterAll(() => server.stop());
+
+test("concurrent requests with an expired access token share one refresh", async () => {
+	const { session } = await createTestAccount(server);
+	server.clock.advance({ hours: 1 });
+	const phone = await startPhone(server, session);
+	await Promise.all([phone.dispatch(syncNow()), phone.dispatch(refreshTeams())]);
+	expect(phone.requestPaths.filter((path) => path === "/auth/refresh")).toHaveLength(1);
+});
+
+test("an expired refresh token marks the session as expired", async () => {
+	const { session } = await createTestAccount(server);
+	server.clock.advance({ days: 91 });
+	const phone = await startPhone(server, session);
+	await expect(phone.dispatch(syncNow())).rejects.toMatchObject({ code: "unauthorized" });
+	expect(selectIsSessionExpired(phone.getState())).toBe(true);
+});
+
+test("a refresh that fails on the network does not expire the session", async () => {
+	const { session } = await createTestAccount(server);
+	server.clock.advance({ hours: 1 });
+	const phone = await startPhone(server, session, {
+		fetch: (url, init) =>
+			url.endsWith("/auth/refresh")
+				? Promise.reject(new TypeError("Network request failed"))
+				: fetch(url, init),
+	});
+	await expect(phone.dispatch(syncNow())).rejects.toMatchObject({ code: "network" });
+	expect(selectIsSessionExpired(phone.getState())).toBe(false);
+});
+
+test("sign-out revokes the session on the server", async () => {
+	const account = await createTestAccount(server);
+	const fetchSpy = jest.fn(fetch);
+	const phone = await startPhone(server, account.session, { fetch: fetchSpy });
+	await phone.dispatch(signOut());
+	await Promise.all(fetchSpy.mock.results.map(({ value }) => value));
+	expect((await account.request("GET", "/account")).statusCode).toBe(401);
+});
+
+describe("with pending work in a team that is no longer the one last used", () => {
+	async function startExpiredPhone() {
+		const owner = await createTestAccount(server);
+		const member = await createTestMember(server, owner);
+		const otherDevice = toTestAccount(server, (await signIn(server, member.email)).json());
+		const [ownTeam] = (await otherDevice.request("GET", "/account")).json().teams;
+		await refreshAccount(server, otherDevice, ownTeam.id);
+		await member.request("POST", "/auth/sign-out");
+
+		const phone = await startPhone(server, member.session);
+		await waitForState(phone.store, selectIsSessionExpired);
+		return { owner, member, phone, shotId: await phone.addBagAndShot() };
+	}
+
+	test("the same account resumes that team and pushes the work", async () => {
+		const { owner, member, phone, shotId } = await startExpiredPhone();
+		await phone.signIn(member.email);
+		await phone.dispatch(syncNow());
+		expect((await owner.request("GET", `/shots/${shotId}`)).statusCode).toBe(200);
+	});
+
+	test("the work is also pushed after another account has signed in and out", async () => {
+		const { owner, member, phone, shotId } = await startExpiredPhone();
+		await phone.signIn((await createTestAccount(server)).email);
+		await phone.dispatch(signOut());
+		await phone.signIn(member.email);
+		await phone.dispatch(syncNow());
+		expect((await owner.request("GET", `/shots/${shotId}`)).statusCode).toBe(200);
+	});
+
+	test("a teammate who signs in on that phone does not see the work", async () => {
+		const { owner, phone } = await startExpiredPhone();
+		await phone.signIn(owner.email);
+		await phone.dispatch(syncNow());
+		expect(await phone.countShots(owner.teamId)).toBe(0);
+	});
+});

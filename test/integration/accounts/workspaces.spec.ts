@@ -1,0 +1,170 @@
+import { syncNow } from "@/app/core/sync/usecases/syncNow";
+import { selectHasLostAccess, selectPendingRemoval, selectWorkspaces } from "@/app/core/team/team.selector";
+import { eraseRemovedTeam } from "@/app/core/team/usecases/eraseRemovedTeam";
+import { leaveTeam } from "@/app/core/team/usecases/leaveTeam";
+import { refreshTeams } from "@/app/core/team/usecases/refreshTeams";
+import { openWorkspace, switchWorkspace } from "@/app/core/team/usecases/switchWorkspace";
+import { rejectRecord } from "@/test/support/app/rejectRecord";
+import { startTestApp } from "@/test/support/app/startTestApp";
+import { waitForState } from "@/test/support/app/waitForState";
+import { createTestAccount, createTestMember } from "@/test/support/server/accounts";
+import { startTestServer, type TestServer } from "@/test/support/server/testServer";
+
+import { startPhone } from "./startPhone";
+
+let server: TestServer;
+beforeAll(async () => (server = await startTestServer()));
+afterEach(() => server.clock.reset());
+afterAll(() => server.stop());
+
+/** A member's phone, open in the owner's team, with one pending shot. */
+async function startMemberPhone() {
+	const owner = await createTestAccount(server);
+	const member = await createTestMember(server, owner);
+	const phone = await startPhone(server, member.session);
+	await phone.dispatch(syncNow());
+	await phone.dispatch(refreshTeams());
+	const shotId = await phone.addBagAndShot();
+	return {
+		phone,
+		member,
+		shotId,
+		sharedTeam: member.session.team,
+		ownTeam: selectWorkspaces(phone.getState())![0]!,
+		removeMember: () => owner.request("DELETE", `/team/members/${member.userId}`),
+		isShotInSharedTeam: async () => (await owner.request("GET", `/shots/${shotId}`)).statusCode === 200,
+		async restartOffline() {
+			const { store } = await startTestApp({ device: phone.device, sqliteDriver: phone.sqliteDriver });
+			await waitForState(store, ({ team }) => team.account !== null);
+			return store;
+		},
+	};
+}
+
+describe("switching workspace", () => {
+	test("pushes pending work first", async () => {
+		const { phone, ownTeam, isShotInSharedTeam } = await startMemberPhone();
+		await phone.dispatch(switchWorkspace(ownTeam));
+		expect(await isShotInSharedTeam()).toBe(true);
+	});
+
+	test("does not happen while pending work cannot sync", async () => {
+		const { phone, ownTeam, sharedTeam } = await startMemberPhone();
+		phone.setOnline(false);
+		await expect(phone.dispatch(switchWorkspace(ownTeam))).rejects.toMatchObject({ code: "network" });
+		expect(phone.scope.teamId).toBe(sharedTeam.id);
+	});
+
+	test("without syncing keeps the work for its own workspace", async () => {
+		const { phone, ownTeam, sharedTeam, isShotInSharedTeam } = await startMemberPhone();
+		await phone.dispatch(openWorkspace(ownTeam));
+		await phone.dispatch(syncNow());
+		expect(await phone.countShots(ownTeam.id)).toBe(0);
+
+		await phone.dispatch(switchWorkspace(sharedTeam));
+		await phone.dispatch(syncNow());
+		expect(await isShotInSharedTeam()).toBe(true);
+	});
+
+	test("decides which workspace a new sign-in opens", async () => {
+		const { phone, member, ownTeam } = await startMemberPhone();
+		await phone.dispatch(switchWorkspace(ownTeam));
+		await waitForState(phone.store, ({ team }) => team.refreshedAtMs !== null);
+		const newPhone = await startPhone(server, null);
+		await newPhone.signIn(member.email);
+		expect(newPhone.scope.teamId).toBe(ownTeam.id);
+	});
+});
+
+describe("a removal", () => {
+	test.each([
+		["valid", 0],
+		["expired", 1],
+	])("is noticed by a sync whose access token is %s, and erases nothing yet", async (_name, hours) => {
+		const { phone, sharedTeam, removeMember } = await startMemberPhone();
+		await removeMember();
+		server.clock.advance({ hours });
+		await expect(phone.dispatch(syncNow())).rejects.toMatchObject({ code: "not_a_member" });
+		await waitForState(phone.store, (state) => selectPendingRemoval(state)?.id === sharedTeam.id);
+		expect(await phone.countShots(sharedTeam.id)).toBe(1);
+	});
+
+	test("once acknowledged erases the team and opens the user's own workspace", async () => {
+		const { phone, ownTeam, sharedTeam, removeMember } = await startMemberPhone();
+		await removeMember();
+		await phone.dispatch(refreshTeams());
+		await phone.dispatch(eraseRemovedTeam(sharedTeam.id));
+		expect(await phone.countShots(sharedTeam.id)).toBe(0);
+		expect(phone.scope.teamId).toBe(ownTeam.id);
+	});
+
+	test("that the server has not recorded erases nothing", async () => {
+		const { phone, member, sharedTeam } = await startMemberPhone();
+		await server.database
+			.deleteFrom("memberships")
+			.where("user_id", "=", member.userId)
+			.where("team_id", "=", sharedTeam.id)
+			.execute();
+		await expect(phone.dispatch(syncNow())).rejects.toMatchObject({ code: "not_a_member" });
+		await waitForState(phone.store, selectHasLostAccess);
+		await phone.dispatch(eraseRemovedTeam(sharedTeam.id));
+		expect(await phone.countShots(sharedTeam.id)).toBe(1);
+	});
+
+	test("gets no notice on a phone that signs in afterwards", async () => {
+		const { member, removeMember } = await startMemberPhone();
+		await removeMember();
+		const newPhone = await startPhone(server, null);
+		await newPhone.signIn(member.email);
+		await waitForState(newPhone.store, ({ team }) => team.account !== null);
+		expect(selectPendingRemoval(newPhone.getState())).toBeNull();
+	});
+});
+
+describe("a removal from a workspace that is not open", () => {
+	async function startRemovedPhone() {
+		const scenario = await startMemberPhone();
+		const { phone, ownTeam, removeMember } = scenario;
+		await phone.dispatch(openWorkspace(ownTeam));
+		await phone.addBagAndShot();
+		await removeMember();
+		await phone.dispatch(refreshTeams());
+		return scenario;
+	}
+
+	test("keeps its notice across a restart", async () => {
+		const { sharedTeam, restartOffline } = await startRemovedPhone();
+		const store = await restartOffline();
+		expect(selectPendingRemoval(store.getState())?.id).toBe(sharedTeam.id);
+	});
+
+	test("erases only that workspace", async () => {
+		const { phone, ownTeam, sharedTeam } = await startRemovedPhone();
+		await phone.dispatch(eraseRemovedTeam(sharedTeam.id));
+		expect([await phone.countShots(sharedTeam.id), await phone.countShots(ownTeam.id)]).toEqual([0, 1]);
+	});
+
+	test("gets no second notice", async () => {
+		const { phone, sharedTeam, restartOffline } = await startRemovedPhone();
+		await phone.dispatch(eraseRemovedTeam(sharedTeam.id));
+		const store = await restartOffline();
+		expect(selectPendingRemoval(store.getState())).toBeNull();
+	});
+});
+
+describe("leaving a team", () => {
+	test("pushes pending work before it erases the device's copy", async () => {
+		const { phone, sharedTeam, isShotInSharedTeam } = await startMemberPhone();
+		await phone.dispatch(leaveTeam());
+		expect(await isShotInSharedTeam()).toBe(true);
+		expect(await phone.countShots(sharedTeam.id)).toBe(0);
+	});
+
+	test("keeps a rejected shot for the removal notice", async () => {
+		const { phone, shotId, sharedTeam } = await startMemberPhone();
+		await rejectRecord(phone, { table: "shots", id: shotId });
+		await phone.dispatch(leaveTeam());
+		expect(selectPendingRemoval(phone.getState())?.id).toBe(sharedTeam.id);
+		expect(await phone.countShots(sharedTeam.id)).toBe(1);
+	});
+});
