@@ -14,6 +14,7 @@ export const IMPORT_LIMITS = {
 	totalTextBytes: 250 * MEGABYTE,
 	rowCount: 100_000,
 	columnCount: 500,
+	rowLength: 1_000_000,
 } as const;
 
 type LimitName = keyof typeof IMPORT_LIMITS;
@@ -30,6 +31,8 @@ const LIMIT_MESSAGES: Record<LimitName, (limit: number) => string> = {
 	totalTextBytes: (limit) => `One import can hold up to ${formatByteCount(limit)} of CSV or JSON, unpacked.`,
 	rowCount: (limit) => `One import can hold up to ${formatCount(limit, "row")}.`,
 	columnCount: (limit) => `A spreadsheet can have up to ${formatCount(limit, "column")}.`,
+	rowLength: (limit) =>
+		`A row can have up to ${formatCount(limit, "character")}. Look for a quotation mark that isn't closed.`,
 };
 
 export function assertWithinLimit(limitName: LimitName, value: number): void {

@@ -6,6 +6,7 @@ import { CellError } from "./log.model";
 
 // More digits than any scale shows, and fewer than the noise of a 32-bit float: 37.900001525879.
 const FRACTION_DIGITS = 4;
+const MAX_NUMBER_LENGTH = 40;
 const FAHRENHEIT_RANGE = getTemperatureRange("°F");
 const GRAMS_PER_UNIT: Record<string, number> = { kg: 1000, oz: 28.3495, lb: 453.592 };
 
@@ -17,6 +18,7 @@ function normalizeNumberText(cell: string): string {
 
 /** For values that never reach 1,000, where "8.125" can only be a fraction. Returns null for other text. */
 export function parseSmallNumber(cell: string, unit?: DecimalUnit): number | null {
+	if (cell.length > MAX_NUMBER_LENGTH) return null;
 	const [, sign, magnitudeText = ""] = /^([-−+]?)(.*)$/.exec(normalizeNumberText(cell)) ?? [];
 	const magnitude = parseDecimal(magnitudeText.replace(/^\d[.,]\d{3}(?!\d)/, "$&0"), unit);
 	if (magnitude === null) return null;

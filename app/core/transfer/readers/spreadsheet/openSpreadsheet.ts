@@ -14,6 +14,7 @@ import { guessColumns, matchOwnColumns, normalizeHeader } from "./guessColumns";
 import { formatColumnName, parseTable, type Table } from "./parseTable";
 
 const SAMPLE_SIZE = 50;
+const MAX_METHOD_COUNT = 50;
 const METHOD_HEADER = /^(brew |brewing )?method$|^brewer$/;
 const SUMMARY_LABEL = /^(?:(?:grand |sub)?totals?|sum|averages?|avg|mean|median):?$/i;
 
@@ -25,6 +26,13 @@ function assertIsShotLog({ headerCells, rows }: Table): void {
 		);
 	}
 	if (rows.length === 0) throw new RuleViolationError("This file has a header but no shots.");
+}
+
+/** Returns -1 when there is none, or when it has too many distinct values for the user to tick. */
+function findMethodColumn({ headerCells, rows }: Table): number {
+	const columnIndex = headerCells.findIndex((header) => METHOD_HEADER.test(normalizeHeader(header)));
+	const methodNames = new Set(rows.map((row) => row.cells[columnIndex]?.toLowerCase()));
+	return methodNames.size <= MAX_METHOD_COUNT ? columnIndex : -1;
 }
 
 function findRejectionReason(cells: string[], headerCells: string[]): string | undefined {
@@ -73,7 +81,7 @@ export async function openSpreadsheet(
 	const headers = table.headerCells.map((cell, index) => cell || formatColumnName(index));
 	const columnKeys = headers.map((header) => header.toLowerCase());
 	const ownColumns = matchOwnColumns(headers);
-	const methodIndex = headers.findIndex((header) => METHOD_HEADER.test(normalizeHeader(header)));
+	const methodIndex = findMethodColumn(table);
 
 	const disambiguateId = createIdDisambiguator();
 	const rows: LogRow[] = [];

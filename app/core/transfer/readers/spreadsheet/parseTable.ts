@@ -64,6 +64,7 @@ function parseRows(
 ): Promise<TableRow[]> {
 	const rows: TableRow[] = [];
 	let rowNumber = 0;
+	let scannedLength = 0;
 
 	async function addChunk({ data, errors, meta }: Papa.ParseResult<string[]>) {
 		// An unbalanced quote merges the rows after it into one cell, so none of them can be trusted.
@@ -73,6 +74,9 @@ function parseRows(
 				`Row ${rowNumber + (quoteError.row ?? 0) + 1} has a quotation mark (") that isn't closed at the end of its cell. Fix it and choose the file again.`,
 			);
 		}
+		// Papa Parse scans an unfinished row again with each chunk, which is quadratic in the row's length.
+		assertWithinLimit("rowLength", scannedLength - meta.cursor);
+		scannedLength += CHUNK_LENGTH;
 		for (const rawCells of data) {
 			rowNumber += 1;
 			assertWithinLimit("columnCount", rawCells.length);

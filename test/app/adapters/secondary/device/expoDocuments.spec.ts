@@ -10,12 +10,10 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 async function pickFile(bytes: Uint8Array) {
 	const cachedCopy = new File(Paths.cache, "picker-copy.csv");
 	cachedCopy.write(bytes);
-	jest
-		.mocked(getDocumentAsync)
-		.mockResolvedValue({
-			canceled: false,
-			assets: [{ name: "log.csv", uri: cachedCopy.uri, lastModified: 0 }],
-		});
+	jest.mocked(getDocumentAsync).mockResolvedValue({
+		canceled: false,
+		assets: [{ name: "log.csv", uri: cachedCopy.uri, lastModified: 0 }],
+	});
 	const [file] = await expoDocuments.pickFiles();
 	return file!;
 }

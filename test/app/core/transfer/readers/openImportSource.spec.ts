@@ -62,6 +62,12 @@ describe("choosing files to import", () => {
 		await expect(previewFiles(app, { name: "backup.zip", content })).rejects.toThrow("up to 50 MB, unpacked");
 	});
 
+	it("refuses a row that never ends", async () => {
+		const file = buildCsvFile("dose,yield", "18,".repeat(IMPORT_LIMITS.rowLength));
+
+		await expect(previewFiles(app, file)).rejects.toThrow("A row can have up to 1,000,000 characters");
+	});
+
 	it("refuses a spreadsheet with too many rows", async () => {
 		const file = buildCsvFile("dose,yield", "18,36\n".repeat(IMPORT_LIMITS.rowCount + 1));
 

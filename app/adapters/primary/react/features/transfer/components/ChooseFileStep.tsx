@@ -12,7 +12,7 @@ import type { CancellableTask } from "../viewModels/useCancellableTask";
 import { TaskButton } from "./TaskButton";
 
 const FORMAT_HINTS: { format: ImportFormat; icon: IconName; hint: string }[] = [
-	{ format: "beanconqueror", icon: "cafe-outline", hint: "The zip or JSON file that its Settings export" },
+	{ format: "beanconqueror", icon: "cafe-outline", hint: "The zip or JSON backup from its Settings" },
 	{ format: "visualizer", icon: "pulse-outline", hint: "Shots downloaded as JSON. Choose many at once" },
 	{ format: "spreadsheet", icon: "grid-outline", hint: "Any CSV or TSV log with one shot in each row" },
 	{ format: "backup", icon: "archive-outline", hint: "The zip file from Export, photos included" },

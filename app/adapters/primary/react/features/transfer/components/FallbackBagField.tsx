@@ -21,7 +21,7 @@ export function FallbackBagField({ rowCount, bagId, onChange }: FallbackBagField
 			<SelectField
 				label="Bag"
 				placeholder="A new bag"
-				hint={`Used for the ${formatCount(rowCount, "row")} without one.`}
+				hint={`Used for ${formatCount(rowCount, "row")}.`}
 				value={bagName}
 				onPress={() => setIsPickerOpen(true)}
 				onClear={() => onChange(null)}

@@ -29,9 +29,7 @@ export function FallbacksSection({ missingCounts, errors, options, onChange }: F
 
 	function formatHint(name: FallbackName, noun: "row" | "bag"): string {
 		const affectedItems = formatCount(missingCounts[name] ?? 0, noun);
-		return fallbacks[name].trim()
-			? `Used for the ${affectedItems} without one.`
-			: `Fill this in to import the ${affectedItems} without one.`;
+		return fallbacks[name].trim() ? `Used for ${affectedItems}.` : `Needed to import ${affectedItems}.`;
 	}
 
 	const getInputProps = (name: FallbackName, noun: "row" | "bag") => ({

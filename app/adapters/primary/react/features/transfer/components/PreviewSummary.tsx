@@ -8,9 +8,17 @@ import type { PickedSource } from "@/app/core/transfer/usecases/pickImportSource
 
 import { FORMAT_NAMES } from "../transferText";
 
+function describeAdditions({ newCounts, existingShotCount, rejectedRows }: ImportPlan): string {
+	const additions = formatJournalCounts(newCounts);
+	if (additions) return `Adds ${additions}.`;
+	const isEveryRowRejected = existingShotCount === 0 && rejectedRows.length > 0;
+	return isEveryRowRejected
+		? "No row can be added yet. See below for what is missing."
+		: "There is nothing new to add.";
+}
+
 export function PreviewSummary({ source, plan }: { source: PickedSource; plan: ImportPlan }) {
 	const { fileNames } = source;
-	const additions = formatJournalCounts(plan.newCounts);
 	const figures = [
 		{ label: "New shots", count: plan.newCounts.shots, tone: "crema" },
 		{ label: "Already here", count: plan.existingShotCount, tone: "ink" },
@@ -30,7 +38,7 @@ export function PreviewSummary({ source, plan }: { source: PickedSource; plan: I
 				}))}
 			/>
 			<Text variant="detail" tone="soft">
-				{additions ? `Adds ${additions}.` : "There is nothing new to add."}
+				{describeAdditions(plan)}
 			</Text>
 		</Card>
 	);

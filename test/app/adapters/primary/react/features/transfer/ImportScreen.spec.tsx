@@ -1,0 +1,70 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+
+import type { TestFile } from "@/test/fakes/InMemoryDocuments";
+import { renderSettings } from "@/test/support/app/renderSettings";
+import { fillField, pressButton } from "@/test/support/app/screenActions";
+import { createTestGateways } from "@/test/support/app/startTestApp";
+import { buildCsvFile } from "@/test/support/transfer/transferActions";
+
+const LOG_WITH_MISSING_DOSE = buildCsvFile("dose,yield,time,grind", "18,36,28,12", ",38,30,12");
+
+async function openPreview(file: TestFile) {
+	const environment = createTestGateways();
+	environment.device.documents.filesToPick = [file];
+	await renderSettings(environment);
+	await pressButton(/^Import/);
+	await pressButton("Choose files");
+	return environment;
+}
+
+describe("the Import screen", () => {
+	it("says why a file cannot be read", async () => {
+		await openPreview({ name: "log.csv", content: Uint8Array.of(0xff) });
+
+		expect(await screen.findByText(/log\.csv isn't UTF-8 text/)).toBeOnTheScreen();
+	});
+
+	it("imports a row once its missing dose is given", async () => {
+		await openPreview(LOG_WITH_MISSING_DOSE);
+
+		await fillField("Dose", "18");
+		await pressButton("Import 2 shots");
+
+		expect(await screen.findByText("Added 2 shots, 1 bag.")).toBeOnTheScreen();
+	});
+
+	it("shows the error of an invalid fallback", async () => {
+		await openPreview(LOG_WITH_MISSING_DOSE);
+
+		await fillField("Dose", "1,2,3");
+
+		expect(await screen.findByText(/Dose must be a plain number/)).toBeOnTheScreen();
+	});
+
+	it("asks about an ambiguous date instead of importing", async () => {
+		await openPreview(buildCsvFile("date,dose,yield,time,grind", "09.02.2024,18,36,28,12"));
+
+		await pressButton("Import 1 shot");
+
+		expect(await screen.findByText("Choose one of the two dates")).toBeOnTheScreen();
+	});
+
+	it("previews the date that the user chooses", async () => {
+		await openPreview(buildCsvFile("date,dose,yield,time,grind", "09.02.2024,18,36,28,12"));
+
+		await fireEventAsync.press(await screen.findByRole("radio", { name: "2 Sep 2024" }));
+
+		expect(await screen.findByText(/2 Sep 2024, 0:00/)).toBeOnTheScreen();
+	});
+
+	it("keeps the user's answers when the write fails", async () => {
+		const { sqliteDriver } = await openPreview(LOG_WITH_MISSING_DOSE);
+		await fillField("Dose", "18");
+		sqliteDriver.failingStatement = /INSERT INTO records/;
+
+		await pressButton("Import 2 shots");
+
+		expect(await screen.findByText(/The import failed, so nothing was added/)).toBeOnTheScreen();
+		expect(screen.getByLabelText("Dose")).toHaveDisplayValue("18");
+	});
+});
