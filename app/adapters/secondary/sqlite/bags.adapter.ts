@@ -43,10 +43,12 @@ const SELECT_BAGS = sql`
 
 function parseBag(row: BagRow): Bag {
 	const bag = parseRecordView<"bags">(row);
+	// A shot can be logged with a time before the stored opened_at.
+	const [openedAt = null] = [bag.opened_at, row.first_pulled_at].filter(Boolean).sort();
 	return {
 		...bag,
 		status: row.effective_status,
-		opened_at: bag.opened_at ?? row.first_pulled_at,
+		opened_at: openedAt,
 		shotCount: row.shot_count,
 		dosedGrams: row.dosed_g,
 		remainingGrams: computeRemainingGrams(bag, row.dosed_g),

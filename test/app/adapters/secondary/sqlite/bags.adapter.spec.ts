@@ -96,6 +96,12 @@ describe("with a bag of each status", () => {
 	});
 });
 
+it("reads a bag as opened no later than its earliest shot", async () => {
+	const bagId = await addBag(app, { status: "open", opened_at: "2026-03-10T08:00:00.000Z" });
+	await addShot(app, bagId, { pulled_at: "2026-03-02T08:00:00.000Z" });
+	expect(await findBag(app, bagId)).toMatchObject({ opened_at: "2026-03-02T08:00:00.000Z" });
+});
+
 it("pages through bags with the same created_at without a gap or a repeat", async () => {
 	const bagIds = [await addBag(app), await addBag(app), await addBag(app)];
 	const firstPage = await app.gateways.bags.listBags(app.scope, {}, { cursor: null, limit: 2 });

@@ -12,7 +12,7 @@ export function CompleteBagPrompt({ bagId }: { bagId: string }) {
 	const { emptyBag, completeBag } = useCompleteBagPrompt(bagId);
 	if (!emptyBag) return null;
 	return (
-		<Card variant="accent" style={styles.card}>
+		<Card variant="accent" aria-label="Empty bag" style={styles.card}>
 			<View style={styles.texts}>
 				<Text variant="subheading">Mark completed?</Text>
 				<Text variant="detail" tone="soft">

@@ -67,7 +67,8 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 			<QueryState query={query} errorTitle="Your bags couldn't be loaded">
 				{(bags) =>
 					bags.length > 0 ? (
-						<BagList key={status} bags={bags} onEndReached={loadNextPage} />
+						// The key resets the scroll position for each segment and search.
+						<BagList key={`${status}:${searchText ?? ""}`} bags={bags} onEndReached={loadNextPage} />
 					) : (
 						<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
 							{searchText ? (

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEventAsync, screen, within } from "@testing-library/react-native";
 
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { renderBagDetail, renderBagsTab } from "@/test/support/app/bagScreens";
@@ -25,6 +25,16 @@ it("estimates the shots left from the latest dose", async () => {
 	await addShot(app, bagId, { dose_g: 20, pulled_at: "2026-03-10T08:00:00.000Z" });
 	await renderBagDetail(app);
 	expect(await screen.findByText("10 days off roast · about 11 shots left")).toBeOnTheScreen();
+});
+
+it("completes a bag at 0 g from its prompt", async () => {
+	const bagId = await addBag(app, { weight_g: 18 });
+	await addShot(app, bagId, { dose_g: 18 });
+	await renderBagDetail(app);
+	const prompt = await screen.findByLabelText("Empty bag");
+	await fireEventAsync.press(within(prompt).getByRole("button", { name: "Mark completed" }));
+	await screen.findByRole("button", { name: "Reopen" });
+	expect(await findBag(app, bagId)).toMatchObject({ status: "completed" });
 });
 
 it("records today as the freeze date on Freeze", async () => {
