@@ -47,7 +47,7 @@ test("a bag is dialled in over four shots through Try it, offline", async ({ acc
 
 	await pressButton(page, "Try it");
 	await expect(getShotField(page, "Yield")).toHaveValue("38");
-	await finishShot(page, "30", { extraction: 1, strength: -1 });
+	await finishShot(page, "30", { extraction: 2, strength: -1 });
 	await expect(getNextShotCard(page)).toContainText("34 g was under-extracted and 38 g over-extracted");
 
 	await pressButton(page, "Try it");

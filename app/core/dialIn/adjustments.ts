@@ -34,7 +34,8 @@ function computeDistance({ extraction, strength }: CompassPoint): number {
 
 function planYieldChange({ shot, taste }: AdviceContext, { direction, isSlight }: Adjustment) {
 	const fraction = YIELD_FRACTION.base + YIELD_FRACTION.perCompassUnit * computeDistance(taste);
-	const grams = Math.max(1, shot.yield_g * fraction * (isSlight ? SLIGHT_FACTOR : 1));
+	const slightFraction = Math.max(YIELD_FRACTION.base, fraction * SLIGHT_FACTOR);
+	const grams = Math.max(1, shot.yield_g * (isSlight ? slightFraction : fraction));
 	if (direction === "longer") {
 		const maxYield = Math.min(SHOT_RANGES.yield_g.max, Math.floor(shot.dose_g * RATIO_LIMITS.max));
 		return maxYield - shot.yield_g < 1 ? null : Math.min(maxYield, Math.round(shot.yield_g + grams));

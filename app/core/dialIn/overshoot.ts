@@ -9,33 +9,37 @@ import { computeLogFlowChange, hasSameGrind } from "./comparability";
 import type { Advice, GrindChange } from "./dialIn.model";
 import { predictLogFlowChange } from "./grinderModel";
 import { formatGrindSetting, inferGrindStep } from "./grindScale";
-import { findOpposedDescriptors, inferTaste, isBalanced } from "./taste";
+import { hasCorrectiveYield, listReferenceShots, type TastedShot } from "./referenceShots";
+import { getFaultAxis, isBalanced } from "./taste";
 
-const MIN_YIELD_GAP_G = 1;
-const YIELD_MIDPOINT_STEP_G = 0.5;
-/** Within these tolerances, a difference in taste is attributed to the other variable. */
+const YIELD_STEP_G = 0.5;
+/** Within this tolerance, a difference in taste is attributed to the grind. */
 const YIELD_TOLERANCE_FRACTION = 0.06;
-const TEMPERATURE_TOLERANCE_C = 1;
 
-/** An earlier shot that was balanced, or on the other side of balanced. */
-interface Reference {
-	shot: ShotFields;
-	taste: CompassPoint;
+/** A yield or setting, and the compass value that it gave on the fault axis. */
+interface FaultSample {
+	value: number;
+	fault: number;
 }
 
-function computeMidpoint(first: number, second: number, step: number): number {
-	return roundDecimal(Math.round((first + second) / 2 / step) * step);
-}
-
-/** Extraction is corrected before strength. */
-function getFaultAxis(taste: CompassPoint): keyof CompassPoint {
-	return taste.extraction === 0 ? "strength" : "extraction";
+/**
+ * The multiple of `step` nearest to where the fault crosses zero, which is the midpoint for equal faults.
+ * Null when no multiple lies strictly between the two values.
+ */
+function interpolateValue(current: FaultSample, earlier: FaultSample, step: number): number | null {
+	const countSteps = (value: number) => roundDecimal(value / step, 6);
+	const minStepCount = Math.floor(countSteps(Math.min(current.value, earlier.value))) + 1;
+	const maxStepCount = Math.ceil(countSteps(Math.max(current.value, earlier.value))) - 1;
+	if (minStepCount > maxStepCount) return null;
+	const fraction = current.fault / (current.fault - earlier.fault);
+	const stepCount = Math.round(countSteps(current.value + fraction * (earlier.value - current.value)));
+	return roundDecimal(Math.min(maxStepCount, Math.max(minStepCount, stepCount)) * step);
 }
 
 /** "34 g was under-extracted and 40 g over-extracted" */
 function describeOvershoot(
 	context: AdviceContext,
-	reference: Reference,
+	reference: TastedShot,
 	formatValue: (shot: ShotFields) => string,
 ) {
 	const axis = getFaultAxis(context.taste);
@@ -45,12 +49,11 @@ function describeOvershoot(
 	return `${earlierResult} and ${formatValue(context.shot)} ${formatFault(context.taste)}`;
 }
 
-function adviseYieldBetween(context: AdviceContext, reference: Reference): Advice | null {
+function adviseYieldBetween(context: AdviceContext, reference: TastedShot): Advice | null {
 	const { shot, taste } = context;
-	const requiredSign = taste.extraction === 0 ? Math.sign(taste.strength) : -Math.sign(taste.extraction);
-	if (roundDecimal(reference.shot.yield_g - shot.yield_g) * requiredSign < MIN_YIELD_GAP_G) return null;
+	if (!hasCorrectiveYield(reference, context)) return null;
 	// When both shots are weak, or both strong, this change would add to the fault that they share.
-	const worsensStrength = taste.strength * requiredSign < 0;
+	const worsensStrength = taste.extraction * taste.strength > 0;
 	if (worsensStrength && taste.strength * reference.taste.strength > 0) return null;
 
 	const formatYield = ({ yield_g }: ShotFields) => `${formatDecimal(yield_g)} g`;
@@ -60,16 +63,17 @@ function adviseYieldBetween(context: AdviceContext, reference: Reference): Advic
 			reason: `This bag was balanced at ${formatYield(reference.shot)}, so go back to it.`,
 		};
 	}
-	return {
-		change: {
-			kind: "yield",
-			yield_g: computeMidpoint(shot.yield_g, reference.shot.yield_g, YIELD_MIDPOINT_STEP_G),
-		},
-		reason: `${describeOvershoot(context, reference, formatYield)}, so go between.`,
-	};
+	const axis = getFaultAxis(taste);
+	const yield_g = interpolateValue(
+		{ value: shot.yield_g, fault: taste[axis] },
+		{ value: reference.shot.yield_g, fault: reference.taste[axis] },
+		YIELD_STEP_G,
+	);
+	const reason = `${describeOvershoot(context, reference, formatYield)}, so go between.`;
+	return yield_g === null ? null : { change: { kind: "yield", yield_g }, reason };
 }
 
-function adviseGrindBetween(context: AdviceContext, reference: Reference): Advice | null {
+function adviseGrindBetween(context: AdviceContext, reference: TastedShot): Advice | null {
 	const { shot, taste, model, grinds } = context;
 	const hasSimilarYield = Math.abs(reference.shot.yield_g / shot.yield_g - 1) <= YIELD_TOLERANCE_FRACTION;
 	if (taste.extraction === 0 || !hasSimilarYield) return null;
@@ -93,50 +97,56 @@ function adviseGrindBetween(context: AdviceContext, reference: Reference): Advic
 		return { change: createChange(reference.shot.grind), reason };
 	}
 
+	// Grind moves strength with extraction, so it cannot correct a shot that is as weak as it is over-extracted.
+	if ((taste.extraction + taste.strength) * taste.extraction <= 0) return null;
+
 	const overshootText = describeOvershoot(context, reference, ({ grind }) => grind);
 	const reason = `${overshootText}, so go between.`;
 	const currentSetting = parseGrindNumber(shot.grind);
 	const referenceSetting = parseGrindNumber(reference.shot.grind);
 	if (currentSetting === null || referenceSetting === null) return { change: createChange(null), reason };
 
-	const midpoint = computeMidpoint(currentSetting, referenceSetting, inferGrindStep(grinds));
-	if (midpoint !== currentSetting && midpoint !== referenceSetting) {
-		return { change: createChange(formatGrindSetting(midpoint, grinds)), reason };
-	}
+	const setting = interpolateValue(
+		{ value: currentSetting, fault: taste.extraction },
+		{ value: referenceSetting, fault: reference.taste.extraction },
+		inferGrindStep(grinds),
+	);
+	if (setting !== null) return { change: createChange(formatGrindSetting(setting, grinds)), reason };
+
 	// The settings are adjacent, and the grinder may have no position between them.
 	const change = planChange(context, { direction: isUnderExtracted ? "longer" : "shorter", isSlight: true });
 	return change && { change, reason: `Grind ${overshootText}, so fine-tune the yield.` };
 }
 
-function hasSimilarTemperature(first: ShotFields, second: ShotFields): boolean {
-	if (first.temp_c === null || second.temp_c === null) return true;
-	return Math.abs(first.temp_c - second.temp_c) <= TEMPERATURE_TOLERANCE_C;
+/** Ends a cycle in which yield only exchanges under-extracted for weak, or over-extracted for strong. */
+function adviseOnYieldTradeOff(context: AdviceContext, reference: TastedShot): Advice | null {
+	const { taste } = context;
+	// Yield moves extraction and strength in opposite directions, so only grind changes their sum.
+	const tasteSum = taste.extraction + taste.strength;
+	const referenceSum = reference.taste.extraction + reference.taste.strength;
+	const callsForYield = taste.extraction * taste.strength <= 0;
+	if (!callsForYield || tasteSum * referenceSum <= 0 || !hasCorrectiveYield(reference, context)) return null;
+
+	const change = planChange(context, { direction: tasteSum < 0 ? "finer" : "coarser", isSlight: true });
+	const faults = tasteSum < 0 ? "under-extracted for weak" : "over-extracted for strong";
+	return change && { change, reason: `Yield only traded ${faults}, so change the grind.` };
 }
 
-function hasSameRecipe(first: ShotFields, second: ShotFields): boolean {
-	return hasSameGrind(first, second) && Math.abs(first.yield_g - second.yield_g) < MIN_YIELD_GAP_G;
+function adviseFromReference(context: AdviceContext, reference: TastedShot): Advice | null {
+	const axis = getFaultAxis(context.taste);
+	const hasSameFault = reference.taste[axis] * context.taste[axis] > 0;
+	if (hasSameFault) return null;
+
+	const isSameGrind = hasSameGrind(reference.shot, context.shot);
+	const hasOnlyOtherFault = reference.taste[axis] === 0 && !isBalanced(reference.taste);
+	if (hasOnlyOtherFault) return isSameGrind ? adviseOnYieldTradeOff(context, reference) : null;
+	return isSameGrind ? adviseYieldBetween(context, reference) : adviseGrindBetween(context, reference);
 }
 
-/** Newest first. Of several shots with one recipe, only the latest tasted one counts. */
-function listReferences({ shot, taste, comparableShots }: AdviceContext): Reference[] {
-	const tastedShots: Reference[] = [];
-	for (const earlierShot of comparableShots) {
-		const earlierTaste = inferTaste(earlierShot);
-		if (!earlierTaste || findOpposedDescriptors(earlierShot) || !hasSimilarTemperature(earlierShot, shot))
-			continue;
-		if (tastedShots.some((later) => hasSameRecipe(later.shot, earlierShot))) continue;
-		tastedShots.push({ shot: earlierShot, taste: earlierTaste });
-	}
-	const axis = getFaultAxis(taste);
-	return tastedShots.filter((earlier) => isBalanced(earlier.taste) || earlier.taste[axis] * taste[axis] < 0);
-}
-
-/** Applies when a single change, of yield or of grind, took the taste past balanced. */
+/** Applies when a shot that differs only in yield, or only in grind, did not have this shot's fault. */
 export function adviseOnOvershoot(context: AdviceContext): Advice | null {
-	for (const reference of listReferences(context)) {
-		const advice = hasSameGrind(reference.shot, context.shot)
-			? adviseYieldBetween(context, reference)
-			: adviseGrindBetween(context, reference);
+	for (const reference of listReferenceShots(context)) {
+		const advice = adviseFromReference(context, reference);
 		if (advice) return advice;
 	}
 	return null;

@@ -29,6 +29,11 @@ export function isBalanced({ extraction, strength }: CompassPoint): boolean {
 	return extraction === 0 && strength === 0;
 }
 
+/** Extraction is corrected before strength. */
+export function getFaultAxis(taste: CompassPoint): keyof CompassPoint {
+	return taste.extraction === 0 ? "strength" : "extraction";
+}
+
 /** The compass reading, else the point that the descriptors imply, else null. */
 export function inferTaste(shot: ShotFields): CompassPoint | null {
 	const compassPoint = getCompassPoint(shot);

@@ -18,6 +18,23 @@ describe("after an overshoot of yield", () => {
 		expect(advice.change).toEqual({ kind: "yield", yield_g: 35 });
 	});
 
+	it("stays nearer the shot that was closer to balanced", () => {
+		const advice = adviseAfter({ ...SHORT_SHOT, extraction: -3 }, { ...LONG_SHOT, extraction: 1 });
+		expect(advice.change).toEqual({ kind: "yield", yield_g: 39 });
+	});
+
+	it("grinds finer when more yield only turned under-extracted into weak", () => {
+		expect(adviseAfter(TASTES.under, { ...TASTES.weak, yield_g: 39 }).change).toMatchObject({
+			direction: "finer",
+		});
+	});
+
+	it("grinds coarser when more yield only turned strong into over-extracted", () => {
+		expect(adviseAfter(TASTES.strong, { ...TASTES.over, yield_g: 38 }).change).toMatchObject({
+			direction: "coarser",
+		});
+	});
+
 	it("uses half a gram between shots that are one gram apart", () => {
 		expect(adviseAfter(SHORT_SHOT, { ...LONG_SHOT, yield_g: 37 }).change).toEqual({
 			kind: "yield",
@@ -91,6 +108,21 @@ describe("after an overshoot of grind", () => {
 			kind: "yield",
 			yield_g: 34,
 		});
+	});
+
+	it("takes yield when a coarser grind would make a weak shot weaker", () => {
+		expect(adviseAfter({ ...FAST_SHOT, grind: "14" }, TASTES.overAndWeak).change).toEqual({
+			kind: "yield",
+			yield_g: 32,
+		});
+	});
+
+	it("moves at least one step from a shot that was nearly balanced", () => {
+		const advice = adviseAfter(
+			{ ...FAST_SHOT, extraction: -5, grind: "14" },
+			{ ...SLOW_SHOT, extraction: 1 },
+		);
+		expect(advice.change).toMatchObject({ setting: "13" });
 	});
 
 	it("returns to a setting that was balanced", () => {

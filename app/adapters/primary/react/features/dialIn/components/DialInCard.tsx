@@ -50,7 +50,11 @@ export const DialInCard = memo(function DialInCard({ shots, bagShotCount }: Dial
 			</View>
 			<View style={styles.row}>
 				<CompassPath size={tileSize} points={shots.flatMap((shot) => getCompassPoint(shot) ?? [])} />
-				<View style={styles.chartColumn} onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}>
+				<View
+					testID="shot-chart"
+					style={styles.chartColumn}
+					onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
+				>
 					{chartWidth > 0 && (
 						<ShotChart
 							shots={shots}
