@@ -1,4 +1,4 @@
-import type { RecordVersion } from "./api/sync";
+import type { RecordVersion, ServerRecord } from "./api/sync";
 import { SYNC_LIMITS } from "./limits";
 import { FIELD_NAMES, TABLE_NAMES, type TableName } from "./records";
 
@@ -35,6 +35,11 @@ export function isSameValue(left: unknown = null, right: unknown = null): boolea
 
 export function listDifferingFields(table: TableName, left: RecordVersion, right: RecordVersion) {
 	return FIELD_NAMES[table].filter((name) => !isSameValue(left.fields[name], right.fields[name]));
+}
+
+export function hasSameContent(record: ServerRecord, version: RecordVersion): boolean {
+	if (record.deleted_at !== null) return version.deleted_at !== null;
+	return version.deleted_at === null && listDifferingFields(record.table, record, version).length === 0;
 }
 
 /** Undoes the deletion of a record that is still in use. Equipment and setups come back retired. */

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 
 import type { LosingVersion, PushRecord, RecordVersion, ServerRecord } from "@/contract/api/sync";
 import { SYNC_LIMITS } from "@/contract/limits";
-import { listDifferingFields, listEditIds } from "@/contract/versions";
+import { hasSameContent, listEditIds } from "@/contract/versions";
 
 /** Stands in for the `edit_id` of a client that sends none. A retry has the same hash. */
 export function hashVersion({ updated_at, deleted_at, fields }: RecordVersion): string {
@@ -34,11 +34,6 @@ export function mergeEditIds(winner: ServerRecord, loser: RecordVersion): Server
 	const editIds = [...new Set([...listEditIds(winner), ...listEditIds(loser)])];
 	const priorEditIds = editIds.filter((editId) => editId !== winner.edit_id);
 	return { ...winner, prior_edit_ids: priorEditIds.slice(-SYNC_LIMITS.priorEditCount) };
-}
-
-function hasSameContent(record: ServerRecord, version: RecordVersion): boolean {
-	if (record.deleted_at !== null) return version.deleted_at !== null;
-	return version.deleted_at === null && listDifferingFields(record.table, record, version).length === 0;
 }
 
 export function addConflict(record: ServerRecord, loser: RecordVersion): ServerRecord {

@@ -38,6 +38,7 @@ function isStoredAsPushed(stored: ServerRecord, pushed: PushRecord | undefined):
 		stored.deleted_at === pushed.deleted_at &&
 		stored.edit_id === pushed.edit_id &&
 		stored.conflicts === undefined &&
+		pushed.conflicts === undefined &&
 		FIELD_COLUMNS[stored.table].every((name) => isSameValue(stored.fields[name], pushed.fields[name]))
 	);
 }

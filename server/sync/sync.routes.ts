@@ -45,6 +45,8 @@ export const syncRoutes: RoutePlugin = async (app, dependencies) => {
 	app.get(
 		"/sync/pull",
 		{
+			// No browser navigates to this route, and the headers for browsers would double the size of an idle sync.
+			helmet: false,
 			schema: {
 				summary: "Pull one page of the records changed since a cursor",
 				querystring: syncQuerySchema,

@@ -3,6 +3,7 @@ import { createHash } from "node:crypto";
 
 import type { ServerRecord } from "@/contract/api/sync";
 import { FIELD_NAMES, listStoredParentKeys } from "@/contract/records";
+import { isClockAhead } from "@/contract/versions";
 import { readPhoto } from "@/server/photos/readPhoto";
 
 import type { SimulatedDevice } from "./SimulatedDevice";
@@ -38,6 +39,12 @@ export function assertNoDanglingReference(outcome: TeamOutcome): void {
 			liveRecords.some(({ id }) => id === parent.id),
 			`The reference to ${parent.table} ${parent.id} dangles`,
 		);
+	}
+}
+
+export function assertNoFutureTimestamp({ timeMs }: World, { records }: TeamOutcome): void {
+	for (const { id, updated_at } of records) {
+		assert(!isClockAhead(updated_at, timeMs), `Record ${id} would win over every edit until ${updated_at}`);
 	}
 }
 

@@ -9,6 +9,7 @@ import { DEVICE_COUNT, type Step, type UserActionName } from "./history";
 import {
 	assertBagWeightsAddUp,
 	assertNoDanglingReference,
+	assertNoFutureTimestamp,
 	assertPhotosEqual,
 	assertRecordsEqual,
 } from "./invariants";
@@ -76,6 +77,7 @@ async function assertInvariants(world: World): Promise<void> {
 		const { rows } = await pullRecords(world.server.dependencies, teamId, {});
 		const outcome = { teamId, records: rows.sort((left, right) => left.id.localeCompare(right.id)) };
 		assertNoDanglingReference(outcome);
+		assertNoFutureTimestamp(world, outcome);
 		assertOnlySavedContent(log, outcome);
 		assertNoWriteLost(log, outcome);
 		assertNoFalseConflict(log, outcome);

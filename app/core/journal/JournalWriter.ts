@@ -1,7 +1,7 @@
 import type { IdGateway } from "@/app/core/device/device.gateway";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { FIELD_SCHEMAS, type FieldsByTable, type RecordKey, type TableName } from "@/contract/records";
-import { computeEditTimestamp } from "@/contract/versions";
+import { computeEditTimestamp, hasSameContent } from "@/contract/versions";
 
 import type { JournalTransaction } from "./journal.gateway";
 import type { StoredRecord } from "./journal.model";
@@ -81,12 +81,14 @@ export class JournalWriter {
 		content: Pick<StoredRecord, "table" | "id" | "fields" | "deleted_at">,
 		previous: StoredRecord | undefined,
 	) {
+		const updated_at = computeEditTimestamp(this.correctedTimeMs, previous?.updated_at ?? null);
+		const version = { ...content, updated_at };
 		await this.transaction.putRecords([
 			{
 				...previous,
-				...content,
+				...version,
 				...(previous && buildEditIds(this.ids.createId(), previous)),
-				updated_at: computeEditTimestamp(this.correctedTimeMs, previous?.updated_at ?? null),
+				conflicts: previous?.conflicts?.filter((loser) => !hasSameContent(version, loser)),
 				syncStatus: "pending",
 				baseUpdatedAt: previous?.baseUpdatedAt ?? null,
 				serverVersion: previous ? getServerVersion(previous) : null,

@@ -1,3 +1,5 @@
+import type { Socket } from "node:net";
+
 import type { Fetch } from "@/app/adapters/secondary/http/HttpClient";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { downloadPhotos } from "@/app/core/photos/usecases/downloadPhotos";
@@ -30,6 +32,7 @@ let bagId: string;
 async function startPhone({ session }: TestAccount, fetch = createInjectFetch(server.app)) {
 	const phone = await startTestApp({
 		session,
+		apiUrl: server.url,
 		fetch,
 		device: { ...createFakeDevice(), clock: new FakeClock(Date.now()) },
 	});
@@ -106,6 +109,22 @@ describe("a server restored from an older backup", () => {
 	it("gets a photo back from a phone that downloaded it", async () => {
 		expect(formatOutcome(await owner.request("GET", `/photos/${shotId}`))).toBe("200");
 	});
+});
+
+it("exchanges under 1 kB, headers included, when there is nothing to sync", async () => {
+	const sockets: Socket[] = [];
+	server.app.server.on("connection", (socket) => sockets.push(socket));
+	const countBytes = () =>
+		sockets.reduce((sum, { bytesRead, bytesWritten }) => sum + bytesRead + bytesWritten, 0);
+	const injectRequest = createInjectFetch(server.app);
+	const phone = await startPhone(owner, (url, init) =>
+		(url.includes("/sync/") ? fetch : injectRequest)(url, init),
+	);
+
+	const initialByteCount = countBytes();
+	await syncInOrder(phone);
+	expect(countBytes()).toBeGreaterThan(initialByteCount);
+	expect(countBytes() - initialByteCount).toBeLessThan(1000);
 });
 
 describe("on the wire", () => {

@@ -12,13 +12,11 @@ import {
 	pullPage,
 	pushRecords,
 } from "@/test/support/server/syncClient";
-import type { TestServer } from "@/test/support/server/testServer";
 import { drawJpeg } from "@/test/support/sync/drawJpeg";
 import { registerServerHooks } from "@/test/support/sync/serverFixture";
 
-let server: TestServer;
 let owner: TestAccount;
-registerServerHooks((fixture) => ({ server, owner } = fixture));
+registerServerHooks((fixture) => ({ owner } = fixture));
 
 const bag = buildBag();
 const shot = buildShot(bag);

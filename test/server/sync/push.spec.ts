@@ -193,6 +193,15 @@ describe("a push that names the device's cursor", () => {
 		expect((await pullPage(owner, { since: changes?.cursor })).rows).toEqual([]);
 	});
 
+	it("returns a record whose conflict the push ended", async () => {
+		await pushSequentially(owner, bag, buildEdit(bag, 1, { origin: "Kenya" }), buildEdit(bag, 2));
+		const { rows, cursor } = await pullPage(owner);
+		const { changes } = await pushRecords(owner, [buildEdit(rows[0]!, 3, { origin: "Kenya" })], {
+			since: cursor,
+		});
+		expect(changes?.rows.map(({ conflicts }) => conflicts)).toEqual([undefined]);
+	});
+
 	it("does not move the cursor past a change that the device has not pulled", async () => {
 		await pushRecords(owner, [buildBag()]);
 		expect((await pushRecords(owner, [bag], { since: INITIAL_CURSOR })).changes).toBeUndefined();

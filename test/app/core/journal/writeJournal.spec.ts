@@ -22,19 +22,19 @@ async function findStoredBag() {
 }
 
 it("marks a new record as pending", async () => {
-	expect((await findBag(app, bagId)).syncStatus).toBe("pending");
+	expect((await findBag(app, bagId))?.syncStatus).toBe("pending");
 });
 
 it("keeps a write across a restart", async () => {
 	const restartedApp = await startTestApp({ device: app.device, sqliteDriver: app.sqliteDriver });
-	expect((await findBag(restartedApp, bagId)).name).toBe("Guji Hambela");
+	expect((await findBag(restartedApp, bagId))?.name).toBe("Guji Hambela");
 });
 
 it("timestamps an edit after the previous version when the clock has gone back", async () => {
-	const previousTimeMs = Date.parse((await findStoredBag()).updated_at);
+	const previousTimeMs = Date.parse((await findStoredBag())!.updated_at);
 	app.device.clock.timeMs -= 60_000;
 	await editRecord(app, "bags", bagId, { origin: "Ethiopia" });
-	expect(Date.parse((await findStoredBag()).updated_at)).toBe(previousTimeMs + 1);
+	expect(Date.parse((await findStoredBag())!.updated_at)).toBe(previousTimeMs + 1);
 });
 
 it("rejects a record that fails validation", async () => {

@@ -23,7 +23,7 @@ export function formatProgressText({ direction, completedCount, totalCount }: Sy
 export function formatReviewText({ rejectedCount, conflictCount }: SyncCounts): string | null {
 	if (conflictCount === 0)
 		return rejectedCount === 0 ? null : `${formatCount(rejectedCount, "change")} couldn’t sync`;
-	if (rejectedCount === 0) return `${formatCount(conflictCount, "change")} clashed with another phone’s`;
+	if (rejectedCount === 0) return formatCount(conflictCount, "conflicting change");
 	return `${formatCount(rejectedCount + conflictCount, "change")} need a look`;
 }
 

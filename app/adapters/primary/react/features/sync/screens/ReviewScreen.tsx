@@ -1,4 +1,5 @@
 import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
@@ -11,7 +12,8 @@ import { RejectionCard } from "../components/RejectionCard";
 import { useReview } from "../viewModels/useReview";
 
 export function ReviewScreen() {
-	const { query, hiddenCount, context, openForm, discard, restoreLoser, dismissLoser } = useReview();
+	const { query, hiddenCount, context, openForm, discard, deletion, restoreLoser, dismissLoser } =
+		useReview();
 	return (
 		<StackScreen title="Review">
 			<QueryState query={query}>
@@ -54,6 +56,13 @@ export function ReviewScreen() {
 				)}
 			</QueryState>
 			<DiscardRejectionSheet {...discard.sheetProps} item={discard.target} context={context} />
+			<ConfirmSheet
+				{...deletion.sheetProps}
+				title="Delete it again?"
+				message="It goes from every phone, together with the later edit."
+				confirmLabel="Delete"
+				isDestructive
+			/>
 		</StackScreen>
 	);
 }

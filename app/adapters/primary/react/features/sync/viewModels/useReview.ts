@@ -17,6 +17,15 @@ export function useReview() {
 	const { rejections = [], conflicts = [], names = {} } = query.data ?? {};
 	const totalCount = useAppSelector(({ sync }) => sync.rejectedCount + sync.conflictCount);
 
+	const deletion = useConfirmation(({ record, loser }: ConflictItem) =>
+		dispatch(restoreConflict(record, loser.edit_id)),
+	);
+
+	function restoreLoser(item: ConflictItem) {
+		if (item.loser.deleted_at) deletion.requestConfirmation(item);
+		else void runWithToast(restoreConflict(item.record, item.loser.edit_id), "Restored");
+	}
+
 	function openForm({ record: { table, id } }: RejectionItem) {
 		if (table === "shots") navigation.navigate("ShotForm", { shotId: id });
 		if (table === "bags") navigation.navigate("BagForm", { bagId: id });
@@ -32,8 +41,8 @@ export function useReview() {
 		discard: useConfirmation(({ kind, record }: RejectionItem) =>
 			dispatch(kind === "rejectedPhoto" ? discardRejectedPhoto(record.id) : discardRejectedRecord(record)),
 		),
-		restoreLoser: ({ record, loser }: ConflictItem) =>
-			runWithToast(restoreConflict(record, loser.edit_id), loser.deleted_at ? "Deleted" : "Restored"),
+		deletion,
+		restoreLoser,
 		dismissLoser: ({ record, loser }: ConflictItem) =>
 			runWithToast(dismissConflict(record, loser.edit_id), "Dismissed"),
 	};

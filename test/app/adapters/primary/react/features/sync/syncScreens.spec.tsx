@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
@@ -97,4 +97,18 @@ describe("Review of an edit that lost", () => {
 		await screen.findByText("Nothing to review");
 		expect((await findBag(app, bagId))?.weight_g).toBe(200);
 	});
+});
+
+it("repeats a delete that lost to a later edit, after a confirmation", async () => {
+	await syncInOrder(app);
+	const otherApp = await startSyncedApp(server);
+	await app.store.dispatch(deleteRecord({ table: "bags", id: bagId }));
+	otherApp.device.clock.advanceTime(1000);
+	await editRecord(otherApp, "bags", bagId, { origin: "Kenya" });
+	await syncInOrder(otherApp, app);
+	await renderApp(app);
+	await pressButton("Review");
+	await pressButton("Delete again");
+	await pressButton("Delete");
+	await waitFor(async () => expect(await findBag(app, bagId)).toBeNull());
 });
