@@ -8,6 +8,7 @@ import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useS
 import { useToast } from "@/app/adapters/primary/react/ui/Toast";
 import { useDiscardGuard } from "@/app/adapters/primary/react/ui/useDiscardGuard";
 import { hasUnsavedChanges, type ShotDraft } from "@/app/core/shots/shotDraft";
+import { shotQueries } from "@/app/core/shots/shots.queries";
 import { saveShot } from "@/app/core/shots/usecases/saveShot";
 import {
 	discardShotDraft,
@@ -25,6 +26,7 @@ export function useShotForm(draft: ShotDraft, { createdBagId, createdSetupId }: 
 	const navigation = useStackNavigation();
 	const { showErrorToast } = useToast();
 	const editor = useShotEditor(draft);
+	const [loadShot] = shotQueries.endpoints.findShot.useLazyQuerySubscription();
 	const [isDirty, setIsDirty] = useState(() => hasUnsavedChanges(draft));
 	// A change that arrives after Save or Discard must not store the draft again.
 	const isClosedRef = useRef(false);
@@ -64,7 +66,8 @@ export function useShotForm(draft: ShotDraft, { createdBagId, createdSetupId }: 
 	async function saveValidShot() {
 		isClosedRef.current = true;
 		try {
-			await dispatch(saveShot(editor.getDraft()));
+			// The database runs requests in order, so Shot detail's read follows the write and precedes every refresh.
+			await Promise.all([dispatch(saveShot(editor.getDraft())), loadShot(draft.shotId)]);
 		} catch (error) {
 			isClosedRef.current = false;
 			throw error;
