@@ -37,6 +37,8 @@ export class ImportBatch {
 	};
 	readonly rejectedRows: RejectedRow[] = [];
 	readonly photosByShotId = new Map<string, SourceFile>();
+	/** The rejected shots whose coffee is part of their bag's `adjustment_g`. */
+	readonly deductedShotIdsByBagId = new Map<string, string[]>();
 	/** Sentences for the user about what was converted or is not imported. */
 	readonly notices: string[] = [];
 	/** How many rows or bags lack each value. */

@@ -124,7 +124,13 @@ export async function openBeanconqueror(
 
 	const disambiguateId = createIdDisambiguator();
 	const beans = backup.BEANS.map((bean): BeanUsage => {
-		return { ...bean, id: disambiguateId(deriveRecordId("bean", bean)), usedGrams: 0, brewTimestamps: [] };
+		return {
+			...bean,
+			id: disambiguateId(deriveRecordId("bean", bean)),
+			usedGrams: 0,
+			weighedShotIds: [],
+			brewTimestamps: [],
+		};
 	});
 	const equipmentItems = listEquipment(backup);
 	const beansByUuid = indexByUuid(beans);
@@ -134,11 +140,12 @@ export async function openBeanconqueror(
 	const rows: LogRow[] = [];
 	await progress.processItems("Identifying brews", backup.BREWS, (brew) => {
 		const bean = beansByUuid.get(brew.bean);
-		if (bean) addBrewToUsage(bean, brew);
+		const shotId = disambiguateId(deriveRecordId("brew", brew));
+		if (bean) addBrewToUsage(bean, brew, shotId);
 		const equipmentUuids = [brew.mill, brew.method_of_preparation, ...brew.method_of_preparation_tools];
 		const equipment = equipmentUuids.flatMap((uuid) => equipmentByUuid.get(uuid) ?? []);
 		rows.push({
-			...buildRow(brew, disambiguateId(deriveRecordId("brew", brew)), bean, equipment),
+			...buildRow(brew, shotId, bean, equipment),
 			...classifyBrew(preparationsByUuid.get(brew.method_of_preparation)),
 		});
 	});

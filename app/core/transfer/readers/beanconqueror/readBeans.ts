@@ -1,6 +1,7 @@
 import { roundDecimal } from "@/contract/decimal";
 import { timestampSchema } from "@/contract/primitives";
 
+import { sumDosesByBagId } from "../../deductedBrews";
 import type { ImportBatch } from "../../ImportBatch";
 import { readCalendarDate } from "../../log/dateCells";
 import { parseBagWeight, parseSmallNumber } from "../../log/numberCells";
@@ -10,11 +11,15 @@ import { type Bean, type Brew, getCreatedAt } from "./beanconquerorSchema";
 export interface BeanUsage extends Bean {
 	id: string;
 	usedGrams: number;
+	/** The shot ids of the brews that make up `usedGrams`. */
+	weighedShotIds: string[];
 	brewTimestamps: string[];
 }
 
-export function addBrewToUsage(bean: BeanUsage, brew: Brew): void {
-	bean.usedGrams += parseSmallNumber(brew.bean_weight_in || brew.grind_weight) ?? 0;
+export function addBrewToUsage(bean: BeanUsage, brew: Brew, shotId: string): void {
+	const grams = parseSmallNumber(brew.bean_weight_in || brew.grind_weight) ?? 0;
+	bean.usedGrams += grams;
+	if (grams > 0) bean.weighedShotIds.push(shotId);
 	const brewedAt = getCreatedAt(brew);
 	if (brewedAt) bean.brewTimestamps.push(brewedAt);
 }
@@ -36,12 +41,12 @@ function readStatusFields(bean: BeanUsage, createdAt: string) {
 
 /** Call it after the shots are in `batch`: the coffee of every other brew becomes the bag's `adjustment_g`. */
 export function readBeans(beans: BeanUsage[], batch: ImportBatch): void {
-	const dosedGramsByBagId = new Map<string, number>();
-	for (const { fields } of batch.records.shots) {
-		dosedGramsByBagId.set(fields.bag_id, (dosedGramsByBagId.get(fields.bag_id) ?? 0) + fields.dose_g);
-	}
+	const dosedGramsByBagId = sumDosesByBagId(batch.records.shots);
+	const rejectedIds = new Set(batch.rejectedRows.map((row) => row.id));
 
 	for (const bean of beans) {
+		const deductedShotIds = bean.weighedShotIds.filter((id) => rejectedIds.has(id));
+		if (deductedShotIds.length > 0) batch.deductedShotIdsByBagId.set(bean.id, deductedShotIds);
 		const createdAt = getCreatedAt(bean) ?? batch.context.currentTimestamp;
 		const fields = {
 			name: batch.applyFallback("coffee", bean.name),

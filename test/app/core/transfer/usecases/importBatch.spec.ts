@@ -1,7 +1,7 @@
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { importBatch } from "@/app/core/transfer/usecases/importBatch";
 import { shareRejectedRows } from "@/app/core/transfer/usecases/shareRejectedRows";
-import { editRecord, listShots } from "@/test/support/app/journalActions";
+import { editRecord, findBag, listShots } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { buildBeanconquerorFile, buildBrew } from "@/test/support/transfer/beanconquerorFixture";
 import {
@@ -178,6 +178,13 @@ describe("the CSV of left-out rows", () => {
 		await importAndFixYield(backup);
 
 		expect(await countRecords(app)).toMatchObject({ shots: 1, bags: 1, equipment: 2 });
+	});
+
+	it("deducts a fixed brew from its bag only once", async () => {
+		await importAndFixYield(backup);
+
+		const [shot] = await listShots(app);
+		expect((await findBag(app, shot!.bag_id))?.remainingGrams).toBe(232);
 	});
 
 	it("makes a fixed brew count as already here when its backup comes again", async () => {
