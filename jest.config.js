@@ -54,6 +54,8 @@ function createPhoneProject(platform) {
 module.exports = {
 	// Generous, because the first test of a screen spec transforms React Native on a cold cache.
 	testTimeout: 120_000,
+	// Restarts a worker that has grown past this size, since every screen spec loads React Native again.
+	workerIdleMemoryLimit: "1GB",
 	projects: [
 		createNodeProject("core", ["contract", "app", "config"]),
 		createNodeProject("server", ["server", "simulation", "integration", "dev"]),
