@@ -1,8 +1,6 @@
-import { parseGrindNumber } from "@/app/core/shots/grindSettings";
-import { formatDecimal, roundDecimal } from "@/contract/decimal";
+import { countFractionDigits, findCommonStep, parseGrindNumber } from "@/app/core/shots/grindSettings";
+import { formatDecimal } from "@/contract/decimal";
 
-const FINEST_STEP = 0.01;
-const SMALL_STEPS = [1, 0.5, 0.25, 0.1, 0.05];
 const LARGE_STEPS = [10, 5];
 
 // A few low settings such as 10, 15 and 20 are round by habit, and do not imply a large step.
@@ -14,14 +12,7 @@ export function inferGrindStep(grinds: readonly string[]): number {
 	const allowsLargeStep =
 		settings.length >= LARGE_STEP_EVIDENCE.settingCount ||
 		Math.min(...settings) >= LARGE_STEP_EVIDENCE.lowestSetting;
-	const steps = allowsLargeStep ? [...LARGE_STEPS, ...SMALL_STEPS] : SMALL_STEPS;
-	const reachesAllSettings = (step: number) =>
-		settings.every((setting) => Number.isInteger(roundDecimal(setting / step, 6)));
-	return steps.find(reachesAllSettings) ?? FINEST_STEP;
-}
-
-function countFractionDigits(numberText: string): number {
-	return numberText.trim().split(/[.,]/)[1]?.length ?? 0;
+	return findCommonStep(settings, allowsLargeStep ? LARGE_STEPS : []);
 }
 
 /** Spells `setting` with the decimal separator and trailing zeros of `grinds`, which are newest first. */

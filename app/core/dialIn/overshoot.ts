@@ -125,7 +125,9 @@ function adviseOnYieldTradeOff(context: AdviceContext, reference: TastedShot): A
 	const tasteSum = taste.extraction + taste.strength;
 	const referenceSum = reference.taste.extraction + reference.taste.strength;
 	const callsForYield = taste.extraction * taste.strength <= 0;
-	if (!callsForYield || tasteSum * referenceSum <= 0 || !hasCorrectiveYield(reference, context)) return null;
+	const fault = taste[getFaultAxis(taste)];
+	const sumsAgreeWithFault = tasteSum * fault > 0 && referenceSum * fault > 0;
+	if (!callsForYield || !sumsAgreeWithFault || !hasCorrectiveYield(reference, context)) return null;
 
 	const change = planChange(context, { direction: tasteSum < 0 ? "finer" : "coarser", isSlight: true });
 	const faults = tasteSum < 0 ? "under-extracted for weak" : "over-extracted for strong";

@@ -14,17 +14,22 @@ export function listRecentGrinds(shotsFromNewest: readonly { grind: string }[]):
 	return [...new Set(shotsFromNewest.map((shot) => shot.grind))].slice(0, RECENT_GRIND_COUNT);
 }
 
-function countFractionDigits(numberText: string): number {
+export function countFractionDigits(numberText: string): number {
 	return numberText.trim().split(/[.,]/)[1]?.length ?? 0;
 }
 
-/** The coarsest step that reaches every setting in use. Without a history, it is the last digit of `grind`. */
+/** The coarsest step that reaches all of `settings`. It is at most 1, unless it is one of `largeSteps`. */
+export function findCommonStep(settings: readonly number[], largeSteps: readonly number[] = []): number {
+	const reachesAllSettings = (step: number) =>
+		settings.every((setting) => Number.isInteger(roundDecimal(setting / step, 6)));
+	return [...largeSteps, ...STEPS_FROM_COARSEST].find(reachesAllSettings) ?? FINEST_STEP;
+}
+
+/** Without a history, the step is the last digit of `grind`. */
 function inferStep(grind: string, recentGrinds: readonly string[]): number {
 	if (recentGrinds.length < 2) return roundDecimal(10 ** -countFractionDigits(grind));
 	const settings = [grind, ...recentGrinds].map(parseGrindNumber).filter((setting) => setting !== null);
-	const reachesAllSettings = (step: number) =>
-		settings.every((setting) => Number.isInteger(roundDecimal(setting / step, 6)));
-	return STEPS_FROM_COARSEST.find(reachesAllSettings) ?? FINEST_STEP;
+	return findCommonStep(settings);
 }
 
 /** Moves a numeric `grind` by one step, in the notation that the user writes it in. */

@@ -35,6 +35,11 @@ describe("after an overshoot of yield", () => {
 		});
 	});
 
+	it("does not grind an over-extracted shot finer, however weak it is", () => {
+		const advice = adviseAfter(TASTES.weak, { extraction: 1, strength: -4, yield_g: 40 });
+		expect(advice.change).toEqual({ kind: "yield", yield_g: 35 });
+	});
+
 	it("uses half a gram between shots that are one gram apart", () => {
 		expect(adviseAfter(SHORT_SHOT, { ...LONG_SHOT, yield_g: 37 }).change).toEqual({
 			kind: "yield",
