@@ -21,6 +21,11 @@
 			#root {
 				display: flex;
 			}
+			/* A phone keeps a covered screen's layout. With display: none, its lists lose their size and offset. */
+			#root [aria-hidden="true"][style*="display: none"] {
+				display: flex !important;
+				visibility: hidden;
+			}
 		</style>
 	</head>
 	<body>
