@@ -12,6 +12,7 @@ import type { Dependencies, RoutePlugin } from "./dependencies";
 import { createClientRateLimitHook } from "./http/clientRateLimit";
 import { handleError, handleUnknownRoute } from "./http/errorHandler";
 import { healthRoutes } from "./http/health.routes";
+import { registerJsonParser } from "./http/jsonParser";
 import { registerOpenApi } from "./http/openApi";
 import { photoRoutes } from "./photos/photo.routes";
 import { assetRoutes } from "./sharing/page/assets.routes";
@@ -73,12 +74,10 @@ export async function buildApp(
 		requestTimeout: REQUEST_TIMEOUT_MS,
 		// During shutdown, requests on open connections are still served, with "Connection: close".
 		return503OnClosing: false,
-		// The default refuses the whole body, which would let one record block the rest of its push.
-		onProtoPoisoning: "remove",
-		onConstructorPoisoning: "remove",
 		routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
 		frameworkErrors: handleError,
 	});
+	registerJsonParser(app);
 	app.setValidatorCompiler(validatorCompiler);
 	app.setSerializerCompiler(serializerCompiler);
 	app.setErrorHandler(handleError);

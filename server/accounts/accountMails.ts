@@ -44,3 +44,14 @@ export function renderAccountExistsMail(): MailContent {
 		footnote: "If this wasn’t you, ignore this message. Nothing about your account has changed.",
 	});
 }
+
+export function renderAccountDeletedMail(): MailContent {
+	return renderMail({
+		subject: "Your Pucknote account has been deleted",
+		heading: "Your account has been deleted",
+		introduction:
+			"We’ve erased your account and every journal that only you used, and the links you shared no longer work. A journal you shared stays with its other members.",
+		instructions: "If a phone still shows your journal, sign out there to erase its copy.",
+		footnote: "You can create a new account with this address at any time.",
+	});
+}

@@ -22,7 +22,7 @@ export interface CodeAttempt {
 }
 
 export function createInvalidCodeError(): ApiError {
-	return new ApiError("invalid_code", "That code is wrong or has expired.");
+	return new ApiError("invalid_code", "That code is wrong or has expired. Check it, or ask for a new one.");
 }
 
 function generateCode(): string {
@@ -66,14 +66,14 @@ export async function createChallenge(
 }
 
 /**
- * Counts one attempt and throws `invalid_code` unless the code is correct.
+ * Counts one attempt, and returns the challenge's address if the code is correct. Otherwise throws `invalid_code`.
  * Runs outside any transaction, so that a rollback cannot revert the count.
  */
 export async function verifyCode(
-	{ database, settings, clock }: Dependencies,
+	{ database, rateLimiter, settings, clock }: Dependencies,
 	{ challenge_id, code }: CodeAttempt,
 	purposes: ChallengePurpose[],
-): Promise<void> {
+): Promise<string> {
 	const challenge = await database
 		.updateTable("challenges")
 		.set((eb) => ({ attempt_count: eb("attempt_count", "+", 1) }))
@@ -81,10 +81,14 @@ export async function verifyCode(
 		.where("purpose", "in", purposes)
 		.where("attempt_count", "<", MAX_CODE_ATTEMPTS)
 		.where("expires_at", ">", clock.now().toISOString())
-		.returning("code_hash")
+		.returning(["email", "code_hash"])
 		.executeTakeFirst();
 	if (challenge?.code_hash !== hashCode(settings.authSecret, challenge_id, code))
 		throw createInvalidCodeError();
+
+	// A correct code is not counted, so one account can sign in on several devices in a row.
+	await rateLimiter.refund("codesPerAddress", challenge.email);
+	return challenge.email;
 }
 
 /** Deletes and returns a verified challenge. Of several concurrent calls, only one succeeds. */
@@ -92,6 +96,6 @@ export function consumeChallenge(transaction: Database, challengeId: string) {
 	return transaction
 		.deleteFrom("challenges")
 		.where("id", "=", challengeId)
-		.returning(["email", "password_hash"])
+		.returning("password_hash")
 		.executeTakeFirstOrThrow(createInvalidCodeError);
 }

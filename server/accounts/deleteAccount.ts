@@ -4,6 +4,7 @@ import { ApiError } from "@/server/http/apiError";
 import { findSuccessor, listMembers, lockTeam } from "@/server/teams/membership";
 import { listTeams } from "@/server/teams/teams";
 
+import { renderAccountDeletedMail } from "./accountMails";
 import type { Caller } from "./authentication";
 import { findUserByCredentials } from "./passwords";
 
@@ -40,4 +41,6 @@ export async function deleteAccount(
 		await transaction.deleteFrom("challenges").where("email", "=", email).execute();
 		await transaction.deleteFrom("users").where("id", "=", userId).execute();
 	});
+	// To the account's other devices, and to this one if the response is lost, a deletion is only a 401.
+	dependencies.mailer.sendInBackground(email, renderAccountDeletedMail());
 }

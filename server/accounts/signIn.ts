@@ -42,9 +42,9 @@ export async function signInWithCode(
 	dependencies: Dependencies,
 	attempt: CodeAttempt,
 ): Promise<SessionResponse> {
-	await verifyCode(dependencies, attempt, ["sign_up", "sign_in"]);
+	const email = await verifyCode(dependencies, attempt, ["sign_up", "sign_in"]);
 	return dependencies.database.transaction().execute(async (transaction) => {
-		const { email, password_hash } = await consumeChallenge(transaction, attempt.challenge_id);
+		const { password_hash } = await consumeChallenge(transaction, attempt.challenge_id);
 		const user = password_hash
 			? await createAccount(transaction, email, password_hash, dependencies.clock.now())
 			: await lockUser(transaction, email);
@@ -59,10 +59,12 @@ export async function resetPassword(
 	attempt: CodeAttempt,
 	password: string,
 ): Promise<SessionResponse> {
-	await verifyCode(dependencies, attempt, ["reset"]);
+	const email = await verifyCode(dependencies, attempt, ["reset"]);
+	// Failed attempts at the old password must not block the new one.
+	await dependencies.rateLimiter.resetCounter("wrongPasswordsPerAddress", email);
 	const passwordHash = await hashPassword(password);
 	return dependencies.database.transaction().execute(async (transaction) => {
-		const { email } = await consumeChallenge(transaction, attempt.challenge_id);
+		await consumeChallenge(transaction, attempt.challenge_id);
 		const user = await transaction
 			.updateTable("users")
 			.set({ password_hash: passwordHash })

@@ -35,6 +35,7 @@ export interface RateLimiter {
 	consume(name: RateLimitName, key: string): Promise<void>;
 	/** Reverts one `consume`. */
 	refund(name: RateLimitName, key: string): Promise<void>;
+	resetCounter(name: RateLimitName, key: string): Promise<void>;
 }
 
 function createRateLimitError({ msBeforeNext }: RateLimiterRes): ApiError {
@@ -81,6 +82,9 @@ export function createRateLimiter(pool: Pool, secret: string, limits: RateLimits
 		},
 		async refund(name, key) {
 			await limiters[name].reward(computeKeyedHash(secret, key));
+		},
+		async resetCounter(name, key) {
+			await limiters[name].delete(computeKeyedHash(secret, key));
 		},
 	};
 }

@@ -31,6 +31,13 @@ describe("deleting an account", () => {
 		expect(formatOutcome(await signIn(server, owner.email))).toBe("200");
 	});
 
+	it("is confirmed by mail", async () => {
+		await deleteAccount(owner);
+
+		const { subject } = await server.mailCatcher.waitForMail(owner.email);
+		expect(subject).toBe("Your Pucknote account has been deleted");
+	});
+
 	it("leaves no row that mentions the user, their address or their team", async () => {
 		await createSharedShot(owner);
 		await server.request("POST", "/auth/reset", { email: owner.email });

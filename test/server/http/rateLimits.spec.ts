@@ -34,6 +34,15 @@ describe("limits by address", () => {
 		expect(formatOutcome(await requestReset("member@example.com"))).toBe("202");
 	});
 
+	it("do not count a code that was entered correctly", async () => {
+		await startWithLimits({ codesPerAddress: 1 });
+		const { email } = await createTestAccount(server);
+		const attempt = await requestCode(server, "/auth/code/request", { email });
+		await server.request("POST", "/auth/code/verify", attempt);
+
+		expect(formatOutcome(await requestReset(email))).toBe("202");
+	});
+
 	it("say how long to wait", async () => {
 		await startWithLimits({ codesPerAddress: 1 });
 		await requestReset("owner@example.com");
@@ -98,6 +107,15 @@ describe("the limit on wrong passwords", () => {
 		expect(formatOutcome(await account.request("DELETE", "/account", { password: TEST_PASSWORD }))).toBe(
 			RATE_LIMITED,
 		);
+	});
+
+	it("is cleared by a password reset", async () => {
+		const { email } = await createTestAccount(server);
+		await signIn(server, email, "a guess");
+		const attempt = await requestCode(server, "/auth/reset", { email });
+		await server.request("POST", "/auth/reset/confirm", { ...attempt, password: "a new password" });
+
+		expect(formatOutcome(await signIn(server, email, "a new password"))).toBe("200");
 	});
 
 	it("leaves sign-in by code available", async () => {
