@@ -31,6 +31,8 @@ export function signIn(request: SignInRequest): AppThunk<Promise<void>> {
 			SUSPENDED_TEAM_KEY,
 			sessionResponseSchema.shape.team,
 		);
+		// A phone restored from a backup has the database without the session, and must not read a stale value.
+		await keyValues.deleteValue({ accountId }, SUSPENDED_TEAM_KEY);
 		dispatch(
 			sessionOpened(suspendedTeam ? await gateways.session.setTeam(accountId, suspendedTeam) : session),
 		);

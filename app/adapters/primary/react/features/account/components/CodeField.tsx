@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import OtpTextInput from "react-native-otp-textinput";
 
@@ -19,10 +19,12 @@ export function CodeField({ onChange, error }: CodeFieldProps) {
 	const inputRef = useRef<OtpTextInput>(null);
 	// A ref, because the library moves the focus before the next render.
 	const codeRef = useRef("");
+	const [digitCount, setDigitCount] = useState(0);
 
 	function handleTextChange(text: string) {
 		if (text === codeRef.current || text.length > CODE_LENGTH || /\D/.test(text)) return;
 		codeRef.current = text;
+		setDigitCount(text.length);
 		onChange(text);
 	}
 
@@ -44,6 +46,8 @@ export function CodeField({ onChange, error }: CodeFieldProps) {
 			<OtpTextInput
 				ref={inputRef}
 				aria-label={LABEL}
+				// The library passes the same props to every cell, so the hint gives the progress and not an index.
+				accessibilityHint={`${digitCount} of ${CODE_LENGTH} digits entered`}
 				autoFocus
 				autoComplete="one-time-code"
 				keyboardType="number-pad"

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 
@@ -12,7 +12,7 @@ import { describeError } from "@/app/core/errors/describeError";
 import { hasErrorCode } from "@/app/core/errors/GatewayError";
 import { CODE_LENGTH, confirmResetRequestSchema } from "@/contract/api/accounts";
 
-import { useAuthAction } from "./useAuthAction";
+import { isRetryableError, useAuthAction } from "./useAuthAction";
 
 const resetFormSchema = confirmResetRequestSchema.omit({ challenge_id: true });
 const codeOnlyFormSchema = resetFormSchema.extend({ password: z.string() });
@@ -30,6 +30,7 @@ export function useCodeForm({ request, initialChallengeId, onSignedIn }: CodeFor
 	const [challengeId, setChallengeId] = useState(initialChallengeId);
 	// The code field is uncontrolled, so a new key clears it.
 	const [codeFieldKey, setCodeFieldKey] = useState(0);
+	const hasUnansweredAttemptRef = useRef(false);
 	const form = useForm({
 		resolver: zodResolver(isReset ? resetFormSchema : codeOnlyFormSchema),
 		defaultValues: { code: "", password: "" },
@@ -41,13 +42,27 @@ export function useCodeForm({ request, initialChallengeId, onSignedIn }: CodeFor
 		setCodeFieldKey((key) => key + 1);
 	}
 
+	/** A sign-up whose response was lost has consumed its code and created the account, so its password works. */
+	async function recoverSignUp(): Promise<boolean> {
+		if (request.purpose !== "signUp" || !hasUnansweredAttemptRef.current) return false;
+		try {
+			await dispatch(signIn({ method: "password", email: request.email, password: request.password }));
+			return true;
+		} catch (error) {
+			if (hasErrorCode(error, "wrong_credentials")) return false;
+			throw error;
+		}
+	}
+
 	const verifying = useAuthAction(async ({ code, password }: z.output<typeof resetFormSchema>) => {
 		const signInRequest: SignInRequest = isReset
 			? { method: "reset", challengeId, code, newPassword: password }
 			: { method: "code", challengeId, code };
 		try {
-			await dispatch(signIn(signInRequest));
+			const isRecovered = await recoverSignUp();
+			if (!isRecovered) await dispatch(signIn(signInRequest));
 		} catch (error) {
+			hasUnansweredAttemptRef.current = isRetryableError(error);
 			if (!hasErrorCode(error, "invalid_code")) throw error;
 			clearCode();
 			form.setError("code", { message: describeError(error) });

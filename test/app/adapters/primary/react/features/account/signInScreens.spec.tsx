@@ -124,6 +124,12 @@ describe("the code screen", () => {
 		expect(await findCodeCell(1)).toHaveDisplayValue("8");
 	});
 
+	test("a screen reader is told how many digits are entered", async () => {
+		await renderCodeScreen();
+		fireEvent.changeText(await findCodeCell(0), "4");
+		expect(await findCodeCell(1)).toHaveProp("accessibilityHint", "1 of 6 digits entered");
+	});
+
 	test("a letter is discarded", async () => {
 		await renderCodeScreen();
 		fireEvent.changeText(await findCodeCell(0), "x");
@@ -156,6 +162,32 @@ describe("Create account", () => {
 		await pressButton("Create account");
 		await submitCredentials("Create account", "short");
 		expect(await screen.findByText("Use at least 8 characters")).toBeOnTheScreen();
+	});
+
+	/** Leaves the code screen at Retry, after a verification with an unknown outcome. */
+	async function renderInterruptedSignUp() {
+		const { api } = await renderSignIn();
+		await pressButton("Create account");
+		await submitCredentials("Create account");
+		api.setError("POST /auth/code/verify", "unavailable");
+		await pasteCode("482913");
+		await screen.findByRole("button", { name: "Retry" });
+		return api;
+	}
+
+	test("Retry signs in with the password if the first attempt created the account", async () => {
+		const api = await renderInterruptedSignUp();
+		api.setError("POST /auth/code/verify", "invalid_code");
+		await pressButton("Retry");
+		expect(await findShotsTab()).toBeOnTheScreen();
+	});
+
+	test("Retry sends the code again if the first attempt created no account", async () => {
+		const api = await renderInterruptedSignUp();
+		api.setError("POST /auth/sign-in", "wrong_credentials");
+		api.setResponse("POST /auth/code/verify", buildSession());
+		await pressButton("Retry");
+		expect(await findShotsTab()).toBeOnTheScreen();
 	});
 
 	test("Back from the code returns to the form with its values", async () => {
