@@ -140,7 +140,7 @@ test("an offline sign-out warns of pending work and erases the device's copy", a
 	const device = await openOfflineDevice(account, openDevice);
 	const { page } = device;
 	await openSettings(page, "Sign out");
-	await expect(page.getByRole("dialog")).toContainText("1 change waiting to sync will be lost");
+	await expect(page.getByRole("dialog")).toContainText("You’ll lose 1 change waiting to sync");
 	await confirmSheet(page, "Sign out anyway");
 	await expect(page.getByText("Connect to sign in")).toBeVisible();
 

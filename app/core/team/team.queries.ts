@@ -5,6 +5,8 @@ import { listUnsyncedShots } from "@/app/core/sync/usecases/listUnsyncedShots";
 import { createQueryFn, queryApi } from "@/app/store/queryApi";
 import { TABLE_NAMES } from "@/contract/records";
 
+import { countLocalWork, type LocalWork } from "./usecases/localWork";
+
 export const teamQueries = queryApi.injectEndpoints({
 	endpoints: (build) => ({
 		countUnsyncedWorkByTeam: build.query<Record<string, UnsyncedWork>, string[]>({
@@ -16,15 +18,17 @@ export const teamQueries = queryApi.injectEndpoints({
 			}),
 			providesTags: TABLE_NAMES,
 		}),
-		listUnsyncedShots: build.query<Shot[], string>({
+		getLocalWork: build.query<LocalWork & { shots: Shot[] }, string>({
 			async queryFn(teamId, { dispatch }) {
 				try {
-					return { data: await dispatch<Promise<Shot[]>>(listUnsyncedShots(teamId)) };
+					const shots = await dispatch<Promise<Shot[]>>(listUnsyncedShots(teamId));
+					const counts = await dispatch<Promise<LocalWork>>(countLocalWork(teamId));
+					return { data: { ...counts, shots } };
 				} catch (error) {
 					return { error: { message: describeError(error) } };
 				}
 			},
-			providesTags: ["shots"],
+			providesTags: [...TABLE_NAMES, "shotDrafts"],
 		}),
 	}),
 });

@@ -1,11 +1,20 @@
+import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
 import { syncNow } from "@/app/core/sync/usecases/syncNow";
-import { selectHasLostAccess, selectPendingRemoval, selectWorkspaces } from "@/app/core/team/team.selector";
+import {
+	selectHasLostAccess,
+	selectPendingRemoval,
+	selectReceivedInvitations,
+	selectWorkspaces,
+} from "@/app/core/team/team.selector";
 import { eraseRemovedTeam } from "@/app/core/team/usecases/eraseRemovedTeam";
 import { leaveTeam } from "@/app/core/team/usecases/leaveTeam";
+import { countLocalWork } from "@/app/core/team/usecases/localWork";
+import { acceptInvitation } from "@/app/core/team/usecases/manageTeam";
 import { refreshTeams } from "@/app/core/team/usecases/refreshTeams";
 import { openWorkspace, switchWorkspace } from "@/app/core/team/usecases/switchWorkspace";
 import { rejectRecord } from "@/test/support/app/rejectRecord";
-import { startTestApp } from "@/test/support/app/startTestApp";
+import { editDraft, openDraft } from "@/test/support/app/shotFormActions";
+import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { waitForState } from "@/test/support/app/waitForState";
 import { createTestAccount, createTestMember } from "@/test/support/server/accounts";
 import { startTestServer, type TestServer } from "@/test/support/server/testServer";
@@ -41,6 +50,32 @@ async function startMemberPhone() {
 	};
 }
 
+async function addDraft(app: TestApp) {
+	await app.store.dispatch(storeShotDraft(editDraft(await openDraft(app), { notes: "Sweet finish" })));
+}
+
+describe("accepting an invitation", () => {
+	async function startInvitedPhone() {
+		const [owner, guest] = await Promise.all([createTestAccount(server), createTestAccount(server)]);
+		await owner.request("POST", "/team/invitations", { email: guest.email });
+		const phone = await startPhone(server, guest.session);
+		await waitForState(phone.store, ({ team }) => team.account !== null);
+		return { owner, guest, phone, invitation: selectReceivedInvitations(phone.getState())[0]! };
+	}
+
+	test("succeeds when it is retried after a lost response", async () => {
+		const { guest, phone, invitation } = await startInvitedPhone();
+		await guest.request("POST", `/team/invitations/${invitation.id}/accept`);
+		await expect(phone.dispatch(acceptInvitation(invitation))).resolves.toBeUndefined();
+	});
+
+	test("fails once the owner has withdrawn it", async () => {
+		const { owner, phone, invitation } = await startInvitedPhone();
+		await owner.request("DELETE", `/team/invitations/${invitation.id}`);
+		await expect(phone.dispatch(acceptInvitation(invitation))).rejects.toMatchObject({ code: "not_found" });
+	});
+});
+
 describe("switching workspace", () => {
 	test("pushes pending work first", async () => {
 		const { phone, ownTeam, isShotInSharedTeam } = await startMemberPhone();
@@ -64,6 +99,24 @@ describe("switching workspace", () => {
 		await phone.dispatch(switchWorkspace(sharedTeam));
 		await phone.dispatch(syncNow());
 		expect(await isShotInSharedTeam()).toBe(true);
+	});
+
+	test("leaves a draft that still counts as local work", async () => {
+		const { phone, ownTeam } = await startMemberPhone();
+		await addDraft(phone);
+		await phone.dispatch(switchWorkspace(ownTeam));
+		await waitForState(phone.store, ({ team }) => team.account !== null);
+		expect(await phone.dispatch(countLocalWork())).toMatchObject({ draftCount: 1 });
+	});
+
+	test("is not reverted by a sign-in on a phone that kept its database but lost its session", async () => {
+		const { phone, member, ownTeam } = await startMemberPhone();
+		await phone.signIn(member.email);
+		await phone.dispatch(switchWorkspace(ownTeam));
+		await waitForState(phone.store, ({ team }) => team.refreshedAtMs !== null);
+		const restoredPhone = await startPhone(server, null, { sqliteDriver: phone.sqliteDriver });
+		await restoredPhone.signIn(member.email);
+		expect(restoredPhone.scope.teamId).toBe(ownTeam.id);
 	});
 
 	test("decides which workspace a new sign-in opens", async () => {
@@ -158,6 +211,13 @@ describe("leaving a team", () => {
 		await phone.dispatch(leaveTeam());
 		expect(await isShotInSharedTeam()).toBe(true);
 		expect(await phone.countShots(sharedTeam.id)).toBe(0);
+	});
+
+	test("shows the removal notice instead of erasing a draft", async () => {
+		const { phone, sharedTeam } = await startMemberPhone();
+		await addDraft(phone);
+		await phone.dispatch(leaveTeam());
+		expect(selectPendingRemoval(phone.getState())?.id).toBe(sharedTeam.id);
 	});
 
 	test("keeps a rejected shot for the removal notice", async () => {

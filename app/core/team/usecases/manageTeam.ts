@@ -4,6 +4,8 @@ import type { JournalScope } from "@/app/core/journal/journal.model";
 import type { AppThunk } from "@/app/store/types";
 
 import type { TeamGateway } from "../team.gateway";
+import type { ReceivedInvitation } from "../team.model";
+import { selectWorkspaces } from "../team.selector";
 import { tryRefreshTeams } from "./refreshTeams";
 
 function changeTeam(
@@ -29,8 +31,16 @@ export function inviteMember(email: string) {
 	return changeTeam((team, scope) => team.createInvitation(scope, email));
 }
 
-export function acceptInvitation(invitationId: string) {
-	return changeTeam((team, scope) => team.acceptInvitation(scope, invitationId));
+export function acceptInvitation(invitation: ReceivedInvitation): AppThunk<Promise<void>> {
+	return async (dispatch, getState) => {
+		try {
+			await dispatch(changeTeam((team, scope) => team.acceptInvitation(scope, invitation.id)));
+		} catch (error) {
+			// A retry gets `not_found` if the first attempt succeeded and its response was lost.
+			const isMember = selectWorkspaces(getState())?.some(({ id }) => id === invitation.team_id);
+			if (!isMember) throw error;
+		}
+	};
 }
 
 /** Declines a received invitation, or withdraws a sent one. */

@@ -1,5 +1,6 @@
 import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import type { UnsyncedWork } from "@/app/core/sync/syncStore.gateway";
+import type { LocalWork } from "@/app/core/team/usecases/localWork";
 import type { Role } from "@/contract/api/accounts";
 import type { TeamResponse } from "@/contract/api/team";
 
@@ -18,4 +19,14 @@ export function describeUnsyncedWork({ recordCount, photoCount }: UnsyncedWork):
 		photoCount > 0 && formatCount(photoCount, "photo"),
 	];
 	return parts.filter(Boolean).join(" and ") || null;
+}
+
+/** "2 changes waiting to sync, and 1 unfinished shot", or null when all counts are zero. */
+export function describeLocalWork(work: LocalWork): string | null {
+	const unsyncedWork = describeUnsyncedWork(work);
+	const parts = [
+		unsyncedWork && `${unsyncedWork} waiting to sync`,
+		work.draftCount > 0 && formatCount(work.draftCount, "unfinished shot"),
+	];
+	return parts.filter(Boolean).join(", and ") || null;
 }

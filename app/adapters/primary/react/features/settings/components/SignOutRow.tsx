@@ -4,7 +4,7 @@ import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { useSignOut } from "../viewModels/useSignOut";
 
 export function SignOutRow() {
-	const { unsyncedWork, requestSignOut, sheetProps } = useSignOut();
+	const { localWork, requestSignOut, sheetProps } = useSignOut();
 	return (
 		<>
 			<ListRow icon="log-out-outline" title="Sign out" chevron="none" onPress={requestSignOut} />
@@ -12,12 +12,12 @@ export function SignOutRow() {
 				{...sheetProps}
 				title="Sign out?"
 				message={
-					unsyncedWork
-						? `${unsyncedWork} waiting to sync will be lost, because signing out erases this phone’s copy of every workspace.`
+					localWork
+						? `You’ll lose ${localWork}. Signing out erases this phone’s copy of every workspace.`
 						: "Everything you’ve saved is synced. This phone’s copy of your journal is erased, and comes back when you sign in again."
 				}
-				confirmLabel={unsyncedWork ? "Sign out anyway" : "Sign out"}
-				isDestructive={unsyncedWork !== null}
+				confirmLabel={localWork ? "Sign out anyway" : "Sign out"}
+				isDestructive={localWork !== null}
 			/>
 		</>
 	);

@@ -30,7 +30,13 @@ export function InviteForm({ disabled }: { disabled: boolean }) {
 				disabled={disabled}
 				onPress={submitForm}
 			/>
-			<DiscardSheet {...discardSheetProps} title="Discard this invitation?" message="It hasn’t been sent." />
+			<DiscardSheet
+				{...discardSheetProps}
+				title="Discard this invitation?"
+				message={
+					isSending ? "It’s being sent, and may arrive even if you leave now." : "It hasn’t been sent."
+				}
+			/>
 		</>
 	);
 }

@@ -1,4 +1,5 @@
 import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
@@ -15,8 +16,9 @@ import { useRemovalNotice } from "../viewModels/useRemovalNotice";
 export function RemovalScreen({ team }: { team: RemovedTeam }) {
 	const {
 		newInvitation,
-		shotsQuery,
+		workQuery,
 		shotBatches,
+		otherWork,
 		confirmSheetProps,
 		sendShots,
 		eraseTeam,
@@ -25,8 +27,8 @@ export function RemovalScreen({ team }: { team: RemovedTeam }) {
 	} = useRemovalNotice(team);
 	return (
 		<StackScreen leading="none">
-			<QueryState query={shotsQuery} errorMessage="Nothing has been erased. Try again.">
-				{(shots) => (
+			<QueryState query={workQuery} errorMessage="Nothing has been erased. Try again.">
+				{({ shots }) => (
 					<>
 						<EmptyState
 							icon="people-outline"
@@ -51,6 +53,13 @@ export function RemovalScreen({ team }: { team: RemovedTeam }) {
 								))}
 							</Card>
 						)}
+						{otherWork && (
+							<Banner
+								tone="danger"
+								icon="alert-circle"
+								text={`You’ll also lose ${otherWork}. If the owner invites you back before you continue, you keep everything.`}
+							/>
+						)}
 						<FormError message={errorMessage} />
 						<Button
 							variant={shots.length > 0 ? "secondary" : "primary"}
@@ -60,7 +69,7 @@ export function RemovalScreen({ team }: { team: RemovedTeam }) {
 						/>
 						<ConfirmSheet
 							{...confirmSheetProps}
-							title={`Erase ${formatCount(shots.length, "unsynced shot")}?`}
+							title="Erase what never synced?"
 							message="Anything you haven’t sent to yourself will be gone for good."
 							confirmLabel="Erase"
 							isDestructive

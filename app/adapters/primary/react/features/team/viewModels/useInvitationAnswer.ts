@@ -7,13 +7,14 @@ import { acceptInvitation, deleteInvitation } from "@/app/core/team/usecases/man
 import { switchWorkspace } from "@/app/core/team/usecases/switchWorkspace";
 
 /** Reports through toasts, because an answered or expired invitation's card unmounts. */
-export function useInvitationAnswer({ id, team_id, team_name }: ReceivedInvitation) {
+export function useInvitationAnswer(invitation: ReceivedInvitation) {
+	const { id, team_id, team_name } = invitation;
 	const dispatch = useAppDispatch();
 	const navigation = useStackNavigation();
 	const runWithToast = useToastAction();
 
 	const accepting = useAsyncAction(async () => {
-		const hasJoined = await runWithToast(acceptInvitation(id), `You’ve joined “${team_name}”`);
+		const hasJoined = await runWithToast(acceptInvitation(invitation), `You’ve joined “${team_name}”`);
 		if (!hasJoined) return;
 		// If pending work cannot sync, the switch is left to the Workspaces screen, which explains that.
 		await dispatch(

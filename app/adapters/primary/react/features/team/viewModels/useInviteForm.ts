@@ -21,6 +21,8 @@ export function useInviteForm() {
 	const { runAction, isRunning, errorMessage } = useAsyncAction(async ({ email }: { email: string }) => {
 		await dispatch(inviteMember(email));
 		form.resetField("email");
+		// Open if the user pressed Back during the request.
+		guard.sheetProps.onClose();
 		showToast("Invitation sent");
 	});
 

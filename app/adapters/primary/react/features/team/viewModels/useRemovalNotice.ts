@@ -10,6 +10,8 @@ import { selectReceivedInvitations } from "@/app/core/team/team.selector";
 import { eraseRemovedTeam } from "@/app/core/team/usecases/eraseRemovedTeam";
 
 import { formatShotsAsText } from "../formatShotsAsText";
+import { describeLocalWork } from "../teamLabels";
+import { useTeamRefresh } from "./useTeamRefresh";
 
 // Android passes shared text through a 1 MB transaction buffer. This many shots fit with the longest notes.
 const SHOTS_PER_MESSAGE = 100;
@@ -23,24 +25,31 @@ function splitIntoMessages(shots: Shot[]): Shot[][] {
 export function useRemovalNotice(team: RemovedTeam) {
 	const dispatch = useAppDispatch();
 	const unit = useTemperatureUnit();
+	useTeamRefresh();
 	const newInvitation = useAppSelector(selectReceivedInvitations).find(({ team_id }) => team_id === team.id);
-	const shotsQuery = teamQueries.useListUnsyncedShotsQuery(team.id);
+	const workQuery = teamQueries.useGetLocalWorkQuery(team.id);
 	const sending = useAsyncAction(
 		(shots: Shot[]) => dispatch(shareText(formatShotsAsText(team.name, shots, unit))),
 		"Your shots couldn’t be sent. Try again.",
 	);
 	const erasing = useAsyncAction(() => dispatch(eraseRemovedTeam(team.id)));
-	// The notice appears unannounced, so a tap aimed at the tab bar must not erase unsynced shots.
+	// The notice appears unannounced, so a tap aimed at the tab bar must not erase local work.
 	const confirmation = useConfirmation((teamId: string) => dispatch(eraseRemovedTeam(teamId)));
-	const shotBatches = splitIntoMessages(shotsQuery.data ?? []);
+	const work = workQuery.data;
+	const shotBatches = splitIntoMessages(work?.shots ?? []);
+	const otherWork = work
+		? describeLocalWork({ ...work, recordCount: work.recordCount - work.shots.length })
+		: null;
+	const hasLocalWork = shotBatches.length > 0 || otherWork !== null;
 
 	return {
 		newInvitation,
-		shotsQuery,
+		workQuery,
 		shotBatches,
+		otherWork,
 		confirmSheetProps: confirmation.sheetProps,
 		sendShots: sending.runAction,
-		eraseTeam: shotBatches.length > 0 ? () => confirmation.requestConfirmation(team.id) : erasing.runAction,
+		eraseTeam: hasLocalWork ? () => confirmation.requestConfirmation(team.id) : erasing.runAction,
 		isErasing: erasing.isRunning,
 		errorMessage: erasing.errorMessage ?? sending.errorMessage,
 	};

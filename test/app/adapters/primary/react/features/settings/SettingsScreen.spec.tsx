@@ -1,11 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
+import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
 import { fillField, pressButton } from "@/test/support/app/screenActions";
 import { addBag } from "@/test/support/app/journalActions";
 import { renderApp } from "@/test/support/app/renderApp";
 import { renderSettings } from "@/test/support/app/renderSettings";
+import { editDraft, openDraft } from "@/test/support/app/shotFormActions";
 import { buildSession, createTestGateways, startTestApp } from "@/test/support/app/startTestApp";
 import { buildAccountResponse, buildInvitation, createTeamApi } from "@/test/support/app/teamResponses";
 
@@ -35,6 +38,17 @@ test("an invitation is announced on the Settings tab", async () => {
 	expect(await screen.findByLabelText("1 invitation")).toBeOnTheScreen();
 });
 
+test("an invitation appears when the user returns from the mail app to Settings", async () => {
+	const session = buildSession();
+	const api = createTeamApi(session);
+	const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+	await renderSettings(createTestGateways({ session, fetch: api.fetch }));
+	await screen.findByText("1 member");
+	api.setResponse("GET /account", buildAccountResponse(session, { invitations: [INVITATION] }));
+	await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener("active")));
+	expect(await screen.findByText("Join “Office bar”")).toBeOnTheScreen();
+});
+
 test("a declined invitation disappears", async () => {
 	const { api, session, gateways } = createInvitedApp();
 	await renderSettings({ gateways });
@@ -51,7 +65,15 @@ test("sign-out warns of pending changes", async () => {
 	await addBag(app);
 	await renderSettings(app);
 	await pressButton("Sign out");
-	expect(await screen.findByText(/^1 change waiting to sync will be lost/)).toBeOnTheScreen();
+	expect(await screen.findByText(/^You’ll lose 1 change waiting to sync/)).toBeOnTheScreen();
+});
+
+test("sign-out warns of a shot draft", async () => {
+	const app = await startTestApp();
+	await app.store.dispatch(storeShotDraft(editDraft(await openDraft(app), { dose_g: "18" })));
+	await renderSettings(app);
+	await pressButton("Sign out");
+	expect(await screen.findByText(/^You’ll lose 1 unfinished shot/)).toBeOnTheScreen();
 });
 
 test("signing in after an expiry returns to the screen that asked for it", async () => {

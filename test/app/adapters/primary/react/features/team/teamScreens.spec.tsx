@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { Role } from "@/contract/api/accounts";
 import { fillField, pressButton } from "@/test/support/app/screenActions";
@@ -61,6 +61,23 @@ describe("the owner", () => {
 		expect(screen.getByLabelText("Their e-mail")).toHaveDisplayValue("guest@example.com");
 	});
 
+	test("is not told on Back that an invitation in progress is unsent", async () => {
+		const app = await startTeamApp("owner");
+		const sendResponse = app.api.deferResponse("POST /team/invitations");
+		await renderSettings(app);
+		await pressButton(/Members/);
+		await fillField("Their e-mail", "guest@example.com");
+		// Not `pressButton`, which would wait for the response.
+		fireEvent.press(screen.getByRole("button", { name: "Send invitation" }));
+		await waitFor(() => expect(app.api.listRequestBodies("POST /team/invitations")).toHaveLength(1));
+		await pressButton("Back");
+		expect(await screen.findByText(/^It’s being sent/)).toBeOnTheScreen();
+
+		await act(async () => sendResponse({ id: INVITATION_ID }));
+		await screen.findByText("Invitation sent");
+		expect(screen.queryByText("It hasn’t been sent.")).not.toBeOnTheScreen();
+	});
+
 	test("cannot remove a member offline", async () => {
 		await renderSettings(await startTeamApp("owner"));
 		await pressButton(/2 members/);
@@ -103,10 +120,15 @@ test("a switch that cannot sync first asks, and Settings then points to the work
 });
 
 describe("the removal notice", () => {
-	async function renderRemovalNotice(shotCount: number, { isInvitedAgain = false } = {}) {
+	async function renderRemovalNotice(
+		shotCount: number,
+		{ isInvitedAgain = false, hasPendingBag = true } = {},
+	) {
 		const app = await startTeamApp("member");
-		const bagId = await addBag(app);
-		for (let index = 0; index < shotCount; index++) await addShot(app, bagId, { notes: "Sweet finish" });
+		if (hasPendingBag) {
+			const bagId = await addBag(app);
+			for (let index = 0; index < shotCount; index++) await addShot(app, bagId, { notes: "Sweet finish" });
+		}
 		const invitations = isInvitedAgain
 			? [buildInvitation({ id: INVITATION_ID, team_id: app.scope.teamId })]
 			: [];
@@ -144,8 +166,31 @@ describe("the removal notice", () => {
 		expect(await screen.findByTestId("shot-row")).toBeOnTheScreen();
 	});
 
-	test("needs no confirmation when every shot has synced", async () => {
+	test("shows an invitation that arrived just before the app reconnected", async () => {
+		const { api, session } = await renderRemovalNotice(1);
+		const invitations = [buildInvitation({ team_id: session.team.id })];
+		api.setResponse(
+			"GET /account",
+			buildAccountResponse(session, { teams: [OWN_TEAM], invitations, removed_teams: [session.team] }),
+		);
+		await setConnection("offline");
+		await setConnection("online");
+		expect(await screen.findByRole("button", { name: "Accept" })).toBeOnTheScreen();
+	});
+
+	test("counts the unsynced changes that the text omits", async () => {
+		await renderRemovalNotice(2);
+		expect(screen.getByText(/^You’ll also lose 1 change waiting to sync/)).toBeOnTheScreen();
+	});
+
+	test("asks before it erases an unsynced bag", async () => {
 		await renderRemovalNotice(0);
+		await pressButton("Erase and continue");
+		expect(await screen.findByText("Erase what never synced?")).toBeOnTheScreen();
+	});
+
+	test("needs no confirmation when everything has synced", async () => {
+		await renderRemovalNotice(0, { hasPendingBag: false });
 		await pressButton("Erase and continue");
 		expect(await screen.findByRole("tab", { name: "Shots" })).toBeOnTheScreen();
 	});

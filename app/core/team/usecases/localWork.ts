@@ -1,0 +1,30 @@
+import { selectJournalScope } from "@/app/core/account/account.selector";
+import type { UnsyncedWork } from "@/app/core/sync/syncStore.gateway";
+import { countUnsyncedWork } from "@/app/core/sync/usecases/countUnsyncedWork";
+import { syncNow } from "@/app/core/sync/usecases/syncNow";
+import type { AppThunk } from "@/app/store/types";
+
+/** Everything that exists only on this device. */
+export interface LocalWork extends UnsyncedWork {
+	draftCount: number;
+}
+
+/** Counts the local work of `teamId`, or of all the account's workspaces. */
+export function countLocalWork(teamId?: string): AppThunk<Promise<LocalWork>> {
+	return async (dispatch, getState, { shots }) => {
+		const scope = selectJournalScope(getState());
+		const teamIds = teamId ? [teamId] : new Set([scope.teamId, ...getState().team.knownTeamIds]);
+		let draftCount = 0;
+		for (const id of teamIds) draftCount += (await shots.listDraftShotIds({ ...scope, teamId: id })).length;
+		return { ...(await dispatch(countUnsyncedWork(teamId))), draftCount };
+	};
+}
+
+/** Syncs the open workspace only if it has something to send, so that it otherwise succeeds offline. */
+export function syncPendingWork(): AppThunk<Promise<void>> {
+	return async (dispatch, getState) => {
+		const { teamId } = selectJournalScope(getState());
+		const { recordCount, photoCount } = await dispatch(countUnsyncedWork(teamId));
+		if (recordCount + photoCount > 0) await dispatch(syncNow());
+	};
+}
