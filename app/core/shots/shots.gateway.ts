@@ -28,4 +28,6 @@ export interface ShotGateway {
 	listFrequentDescriptors(scope: JournalScope, limit: number): Promise<string[]>;
 	/** The ids of the shots that have a draft, most recently changed first. */
 	listDraftShotIds(scope: JournalScope): Promise<string[]>;
+	/** True when a draft in any of the account's teams holds `fileName`, or is picking a photo that may be it. */
+	isDraftPhotoInUse(accountId: string, fileName: string): Promise<boolean>;
 }

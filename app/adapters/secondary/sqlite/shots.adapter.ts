@@ -20,6 +20,8 @@ interface ShotRow extends RecordViewRow {
 // Descriptors are counted over this many of the newest shots, so the cost is the same for any journal.
 const DESCRIPTOR_SAMPLE_SIZE = 300;
 
+const DRAFT_KEY_PATTERN = `${SHOT_DRAFT_KEY_PREFIX}*`;
+
 const SELECT_SHOTS = sql`
 	SELECT ${RECORD_VIEW_COLUMNS},
 		(
@@ -100,10 +102,21 @@ export function createShotAdapter(database: AccountDatabase): ShotGateway {
 			const rows = await database.executeSql<{ key: string }>(
 				accountId,
 				sql`
-					SELECT key FROM key_values WHERE team_id = ${teamId} AND key GLOB ${`${SHOT_DRAFT_KEY_PREFIX}*`}
+					SELECT key FROM key_values WHERE team_id = ${teamId} AND key GLOB ${DRAFT_KEY_PATTERN}
 					ORDER BY value ->> '$.updatedAt' DESC`,
 			);
 			return rows.map((row) => row.key.slice(SHOT_DRAFT_KEY_PREFIX.length));
+		},
+
+		async isDraftPhotoInUse(accountId, fileName) {
+			const rows = await database.executeSql(
+				accountId,
+				sql`
+					SELECT key FROM key_values
+					WHERE key GLOB ${DRAFT_KEY_PATTERN}
+						AND (value ->> '$.values.draftPhotoFileName' = ${fileName} OR value ->> '$.values.isPickingPhoto')`,
+			);
+			return rows.length > 0;
 		},
 	};
 }

@@ -7,9 +7,9 @@ export const DRAFT_FILE_PREFIX = "draft-";
 const LAST_CLEANUP_KEY = "lastPhotoCleanupMs";
 const CLEANUP_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
-/** Deletes the account's photo files that no row refers to, except those of drafts. */
+/** Deletes the account's photo files that no row or draft refers to. */
 export function deleteUnusedPhotoFiles(): AppThunk<Promise<void>> {
-	return async (_dispatch, getState, { photoFiles, syncStore }) => {
+	return async (_dispatch, getState, { photoFiles, shots, syncStore }) => {
 		const scope = selectJournalScope(getState());
 		// Files first: each is written inside the transaction that adds its row, which the read below waits for.
 		const fileNames = await photoFiles.listFileNames(scope.accountId);
@@ -17,8 +17,10 @@ export function deleteUnusedPhotoFiles(): AppThunk<Promise<void>> {
 			await syncStore.runTransaction(scope, (transaction) => transaction.listPhotoFileNames()),
 		);
 		for (const fileName of fileNames) {
-			if (usedNames.has(fileName) || fileName.startsWith(DRAFT_FILE_PREFIX)) continue;
-			await photoFiles.deleteFile(scope.accountId, fileName);
+			const isUsed = fileName.startsWith(DRAFT_FILE_PREFIX)
+				? await shots.isDraftPhotoInUse(scope.accountId, fileName)
+				: usedNames.has(fileName);
+			if (!isUsed) await photoFiles.deleteFile(scope.accountId, fileName);
 		}
 	};
 }
