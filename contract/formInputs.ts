@@ -19,7 +19,7 @@ export function createDecimalInputSchema<Output>(
 	return z
 		.string()
 		.refine((text) => text.trim() === "" || parseDecimal(text, unit) !== null, {
-			error: `${label} must be a plain number, such as 250 or 18.5`,
+			error: `${label} must be a plain number`,
 		})
 		.transform((text): unknown => parseDecimal(text, unit))
 		.pipe(fieldSchema);

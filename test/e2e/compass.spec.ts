@@ -52,6 +52,12 @@ test("Clear resets both axes", async ({ device }) => {
 	await expect(getAxis(device, "Strength")).toHaveAttribute("aria-valuetext", "Not set");
 });
 
+test("a long press sets the compass", async ({ device }) => {
+	await openNewShot(device.page);
+	await device.page.getByTestId("taste-compass").click({ delay: 800 });
+	await expect(getAxis(device, "Extraction")).toHaveAttribute("aria-valuetext", "0. Balanced");
+});
+
 test("a sideways drag sets the compass", async ({ device }) => {
 	await openNewShot(device.page);
 	await dragOnCompass(device, { x: 0.3, y: 0.5 }, { x: 0.9, y: 0.5 });

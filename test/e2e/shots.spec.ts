@@ -146,3 +146,10 @@ test("an open shot says so when another device deletes it", async ({ account, op
 
 	await expect(device.page.getByRole("heading", { name: "This shot was deleted" })).toBeVisible();
 });
+
+test("an empty bag picker shows its message", async ({ account, openDevice }) => {
+	const { page } = await openDevice({ account });
+	await openNewShot(page);
+	await page.getByRole("button", { name: "Bag: Choose a bag" }).click();
+	await expect(page.getByText("You have no open or unopened bags.")).toBeInViewport({ ratio: 1 });
+});

@@ -30,6 +30,11 @@ export function stepMeasurement(text: string, direction: 1 | -1, scale: StepperS
 	return formatDecimal(Math.min(scale.max, Math.max(scale.min, value + direction * scale.step)));
 }
 
+/** True once a timer has run for longer than the longest valid shot. */
+export function isTimerExpired(startedAtMs: number, currentTimeMs: number): boolean {
+	return computeTimedSeconds(startedAtMs, currentTimeMs) > SHOT_RANGES.time_s.max;
+}
+
 /** The value of Time for a timer that ran from `startedAtMs` to `stoppedAtMs`. */
 export function computeTimedSeconds(startedAtMs: number, stoppedAtMs: number): number {
 	return Math.max(SHOT_RANGES.time_s.min, Math.round((stoppedAtMs - startedAtMs) / 1000));

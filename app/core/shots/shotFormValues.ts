@@ -98,6 +98,21 @@ export function buildRecipeValues(recipe: Recipe | null, temperatureUnit: Temper
 	};
 }
 
+/** True when `values` holds the settings of `recipe`. Time is a result, not a setting. */
+export function hasRecipeSettings(
+	values: Pick<ShotFormValues, "dose_g" | "yield_g" | "grind" | "temperature">,
+	recipe: Recipe,
+	temperatureUnit: TemperatureUnit,
+): boolean {
+	const { dose_g, yield_g, grind, temperature } = buildRecipeValues(recipe, temperatureUnit);
+	return (
+		values.dose_g === dose_g &&
+		values.yield_g === yield_g &&
+		values.grind === grind &&
+		values.temperature === temperature
+	);
+}
+
 export function buildShotEditValues(shot: Shot, temperatureUnit: TemperatureUnit): ShotFormValues {
 	return {
 		...BLANK_SHOT_VALUES,

@@ -4,6 +4,7 @@ import type { AppThunk } from "@/app/store/types";
 import type { Recipe } from "@/contract/shot";
 import type { TemperatureUnit } from "@/contract/temperature";
 
+import { isTimerExpired } from "../measurements";
 import { readShotDraft, readShotDrafts, type ShotDraft } from "../shotDraft";
 import { BLANK_SHOT_VALUES, buildShotEditValues, type ShotFormValues } from "../shotFormValues";
 import { deleteDraftPhoto, recoverDraftPhoto } from "./draftPhoto";
@@ -39,9 +40,14 @@ function findStoredDraft(request: ShotFormRequest): AppThunk<Promise<ShotDraft |
 }
 
 function restoreDraft(storedDraft: ShotDraft): AppThunk<Promise<ShotDraft>> {
-	return async (dispatch) => {
+	return async (dispatch, _getState, { clock }) => {
 		const values = { ...storedDraft.values, isPickingPhoto: false };
 		if (storedDraft.isNewShot) values.interruptedAt ??= storedDraft.updatedAt;
+		if (values.timerStartedAtMs !== null && isTimerExpired(values.timerStartedAtMs, clock.getTime())) {
+			// The duration is unknown, and the pre-filled time_s belongs to another shot.
+			values.timerStartedAtMs = null;
+			values.time_s = "";
+		}
 		const draft = { ...storedDraft, values };
 		if (!storedDraft.values.isPickingPhoto) return draft;
 

@@ -1,6 +1,6 @@
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import type { ShotDraft } from "@/app/core/shots/shotDraft";
-import { loadBagChanges } from "@/app/core/shots/usecases/prefillShotForm";
+import { loadBagChanges, loadSetupChanges } from "@/app/core/shots/usecases/prefillShotForm";
 import { addBag, addEquipment, addSetup, addShot } from "@/test/support/app/journalActions";
 import { editDraft, openDraft } from "@/test/support/app/shotFormActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
@@ -92,6 +92,17 @@ describe("a new shot", () => {
 		});
 	});
 
+	it("takes the only setup when it is the journal's first shot", async () => {
+		const setupId = await addSetup(app);
+		expect((await openDraft(app)).values.setup_id).toBe(setupId);
+	});
+
+	it("takes neither of two setups when it is the journal's first shot", async () => {
+		await addSetup(app);
+		await addSetup(app);
+		expect((await openDraft(app)).values.setup_id).toBeNull();
+	});
+
 	it("does not take a retired setup", async () => {
 		await addShot(app, bagId, { setup_id: await addSetup(app, { retired_at: LATER }) });
 		expect((await openDraft(app)).values.setup_id).toBeNull();
@@ -125,5 +136,16 @@ describe("changing the bag", () => {
 			dose_g: "20",
 			grind: "3E",
 		});
+	});
+});
+
+it("keeps a past shot's equipment when its setup is changed and changed back", async () => {
+	const setupId = await addSetup(app, { grinder_id: await addEquipment(app) });
+	const equipment_ids = [await addEquipment(app)];
+	const shotId = await addShot(app, bagId, { setup_id: setupId, equipment_ids });
+	const draft = editDraft(await openDraft(app, { shotId }), { setup_id: null, equipment_ids: [] });
+	expect(await app.store.dispatch(loadSetupChanges(setupId, draft))).toMatchObject({
+		setup_id: setupId,
+		equipment_ids,
 	});
 });

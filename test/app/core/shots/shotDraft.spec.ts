@@ -1,3 +1,5 @@
+import { deleteUnusedPhotoFiles } from "@/app/core/photos/usecases/deleteUnusedPhotoFiles";
+import { getShotDraftKey } from "@/app/core/shots/shotDraft";
 import type { ShotFormValues } from "@/app/core/shots/shotFormValues";
 import { deleteShot } from "@/app/core/shots/usecases/deleteShot";
 import { pickDraftPhoto } from "@/app/core/shots/usecases/draftPhoto";
@@ -32,9 +34,15 @@ async function interruptForm(changes: Partial<ShotFormValues>, request?: ShotFor
 }
 
 it("restores a new shot, invalid text and running timer included", async () => {
-	const changes = { dose_g: "1,2,3", notes: "Half a thought", timerStartedAtMs: 1234 };
+	const changes = { dose_g: "1,2,3", notes: "Half a thought", timerStartedAtMs: app.device.clock.timeMs };
 	await interruptForm(changes);
 	expect((await openDraft(app)).values).toMatchObject(changes);
+});
+
+it("clears Time when a restored timer has run past the longest valid shot", async () => {
+	await interruptForm({ timerStartedAtMs: app.device.clock.timeMs });
+	app.device.clock.timeMs += 121_000;
+	expect((await openDraft(app)).values).toMatchObject({ timerStartedAtMs: null, time_s: "" });
 });
 
 it("restores an edit", async () => {
@@ -109,4 +117,37 @@ it("deletes its photo when it is discarded", async () => {
 	await interruptForm({ draftPhotoFileName: await app.store.dispatch(pickDraftPhoto("library")) });
 	await app.store.dispatch(discardShotDraft(await openDraft(app)));
 	expect(await app.device.photoFiles.listFileNames(app.scope.accountId)).toEqual([]);
+});
+
+describe("the photo clean-up", () => {
+	const FILE_NAME = "draft-1.jpg";
+
+	beforeEach(() => app.device.photoFiles.writeFile(app.scope.accountId, FILE_NAME, PHOTO_BYTES));
+
+	async function listFilesAfterCleanup() {
+		await app.store.dispatch(deleteUnusedPhotoFiles());
+		return app.device.photoFiles.listFileNames(app.scope.accountId);
+	}
+
+	it("deletes a file that no draft holds", async () => {
+		await interruptForm({ draftPhotoFileName: "draft-2.jpg" });
+		expect(await listFilesAfterCleanup()).toEqual([]);
+	});
+
+	it("keeps a draft's file", async () => {
+		await interruptForm({ draftPhotoFileName: FILE_NAME });
+		expect(await listFilesAfterCleanup()).toEqual([FILE_NAME]);
+	});
+
+	it("keeps the file of a draft in another team", async () => {
+		const draft = editDraft(await openDraft(app), { draftPhotoFileName: FILE_NAME });
+		const otherScope = { ...app.scope, teamId: app.gateways.ids.createId() };
+		await app.gateways.keyValues.writeValue(otherScope, getShotDraftKey(draft.shotId), draft);
+		expect(await listFilesAfterCleanup()).toEqual([FILE_NAME]);
+	});
+
+	it("keeps a file while a photo is being picked", async () => {
+		await interruptForm({ isPickingPhoto: true });
+		expect(await listFilesAfterCleanup()).toEqual([FILE_NAME]);
+	});
 });

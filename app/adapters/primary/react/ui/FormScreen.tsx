@@ -31,6 +31,7 @@ export function FormScreen({ children, footer, submitCount = 0, ...headerProps }
 				ref={scrollRef}
 				bottomOffset={CARET_CLEARANCE + (footer ? footerHeight - bottom : 0)}
 				tabIndex={0}
+				keyboardDismissMode="interactive"
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.scrollContent}
 			>

@@ -102,10 +102,13 @@ function PickerList<Value extends string | null>({
 					{isMultiple && addButton}
 				</View>
 			}
-			ListEmptyComponent={
-				<Text tone="soft" align="center" style={styles.empty}>
-					{emptyMessage}
-				</Text>
+			// A ListEmptyComponent would report its layout as the list's, from which the sheet takes its height.
+			ListFooterComponent={
+				options.length > 0 ? null : (
+					<Text tone="soft" align="center" style={styles.empty}>
+						{emptyMessage}
+					</Text>
+				)
 			}
 		/>
 	);

@@ -49,6 +49,8 @@ export function TextField({
 					aria-label={label}
 					accessibilityHint={error ?? hint}
 					secureTextEntry={secureTextEntry && !isRevealed}
+					// The iOS decimal pad has no return key. With this hint, React Native adds a Done button above it.
+					enterKeyHint={inputProps.inputMode === "decimal" ? "done" : undefined}
 					keyboardAppearance="dark"
 					placeholderTextColor={colors.faint}
 					selectionColor={colors.copper}

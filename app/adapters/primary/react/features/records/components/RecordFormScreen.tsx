@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 
-import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { DiscardSheet } from "@/app/adapters/primary/react/ui/DiscardSheet";
 import { FormError } from "@/app/adapters/primary/react/ui/FormError";
 import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
 
 import type { FormSubmission } from "../viewModels/useRecordForm";
+import { DeletedRecordBanner } from "./DeletedRecordBanner";
 
 interface RecordFormScreenProps {
 	noun: string;
@@ -24,12 +24,7 @@ export function RecordFormScreen({ noun, isNew, isDeleted, submission, children 
 			submitCount={submission.submitCount}
 			footer={
 				<>
-					{isDeleted && (
-						<Banner
-							icon="trash-outline"
-							text={`This ${noun} was deleted on another device. Saving adds it back.`}
-						/>
-					)}
+					{isDeleted && <DeletedRecordBanner noun={noun} />}
 					<Button label={`Save ${noun}`} isBusy={submission.isSaving} onPress={submission.submitForm} />
 				</>
 			}

@@ -3,6 +3,7 @@ import { AdviceErrorBanner } from "@/app/adapters/primary/react/features/dialIn/
 import { NextShotCard } from "@/app/adapters/primary/react/features/dialIn/components/NextShotCard";
 import { useShotSuggestion } from "@/app/adapters/primary/react/features/dialIn/viewModels/useShotSuggestion";
 import { ShotPhoto } from "@/app/adapters/primary/react/features/photos/components/ShotPhoto";
+import { DeletedRecordState } from "@/app/adapters/primary/react/features/records/components/DeletedRecordState";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
@@ -14,7 +15,6 @@ import { ShotActions } from "../components/detail/ShotActions";
 import { ShotLinks } from "../components/detail/ShotLinks";
 import { ShotSummaryCard } from "../components/detail/ShotSummaryCard";
 import { TasteCard } from "../components/detail/TasteCard";
-import { MissingShotState } from "../components/MissingShotState";
 import { useShotDetail } from "../viewModels/useShotDetail";
 
 export function ShotDetailScreen({ route }: ScreenProps<"ShotDetail">) {
@@ -24,7 +24,7 @@ export function ShotDetailScreen({ route }: ScreenProps<"ShotDetail">) {
 		// Saving a duplicate returns to this route with another shotId. The key resets the scroll position.
 		<StackScreen key={shotId} title={title}>
 			<QueryState query={shotQuery}>
-				{(shot) => (shot ? <ShotDetail shot={shot} /> : <MissingShotState />)}
+				{(shot) => (shot ? <ShotDetail shot={shot} /> : <DeletedRecordState noun="shot" />)}
 			</QueryState>
 		</StackScreen>
 	);

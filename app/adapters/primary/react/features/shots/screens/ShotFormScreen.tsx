@@ -1,9 +1,9 @@
+import { DeletedRecordState } from "@/app/adapters/primary/react/features/records/components/DeletedRecordState";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 
 import { ShotForm } from "../components/form/ShotForm";
-import { MissingShotState } from "../components/MissingShotState";
 import { useOpenedShotForm } from "../viewModels/useOpenedShotForm";
 
 export function ShotFormScreen({ route: { params } }: ScreenProps<"ShotForm">) {
@@ -12,7 +12,7 @@ export function ShotFormScreen({ route: { params } }: ScreenProps<"ShotForm">) {
 	if (query.data) return <ShotForm {...query.data} title={title} params={params} onReopen={query.refetch} />;
 	return (
 		<StackScreen title={title} leading="close">
-			<QueryState query={query}>{() => <MissingShotState />}</QueryState>
+			<QueryState query={query}>{() => <DeletedRecordState noun="shot" />}</QueryState>
 		</StackScreen>
 	);
 }

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { SyncBanner } from "@/app/adapters/primary/react/features/sync/components/SyncBanner";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { EmptyListView } from "@/app/adapters/primary/react/ui/EmptyListView";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
@@ -28,15 +29,20 @@ export function ShotsScreen() {
 	}
 
 	function renderShots(shots: Shot[]) {
-		if (isJournalEmpty) return <NoShotsState />;
 		if (shots.length > 0) return <ShotList shots={shots} filter={filter} onEndReached={loadNextPage} />;
 		return (
-			<EmptyState
-				icon="search"
-				title="No shots match"
-				message="Try another word, bag or setup."
-				action={{ label: "Show all shots", onPress: clearFilter }}
-			/>
+			<EmptyListView>
+				{isJournalEmpty ? (
+					<NoShotsState />
+				) : (
+					<EmptyState
+						icon="search"
+						title="No shots match"
+						message="Try another word, bag or setup."
+						action={{ label: "Show all shots", onPress: clearFilter }}
+					/>
+				)}
+			</EmptyListView>
 		);
 	}
 

@@ -4,6 +4,7 @@ import { useFormState, useWatch } from "react-hook-form";
 import { formatGrams } from "@/app/adapters/primary/react/features/bags/bagText";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import type { Bag } from "@/app/core/bags/bags.gateway";
+import type { Equipment } from "@/app/core/equipment/equipment.gateway";
 import { formatEquipmentName } from "@/contract/equipment";
 import { computeRoastAge } from "@/contract/roastAge";
 
@@ -23,11 +24,17 @@ function describeBag(bag: Bag, pulledOn: Date): string {
 		.join(" · ");
 }
 
+function describeShotEquipment(equipment: Equipment[]): string {
+	if (equipment.length === 0) return "Grinder, basket and machine";
+	const names = equipment.map(formatEquipmentName).join(" · ");
+	return equipment.some((item) => item.retired_at !== null) ? `${names} · contains retired item` : names;
+}
+
 export function useBagAndSetupInputs({ form: { control } }: ShotEditor) {
 	const today = useToday();
-	const [bag_id, setup_id, equipment_ids, pulledAt] = useWatch({
+	const [bag_id, setup_id, equipment_ids, pulledAt, interruptedAt] = useWatch({
 		control,
-		name: ["bag_id", "setup_id", "equipment_ids", "pulled_at"],
+		name: ["bag_id", "setup_id", "equipment_ids", "pulled_at", "interruptedAt"],
 	});
 	const { errors } = useFormState({ control, name: "bag_id" });
 	const { bag, setup, equipment } = useBagAndSetup({ bag_id, setup_id, equipment_ids });
@@ -36,10 +43,12 @@ export function useBagAndSetupInputs({ form: { control } }: ShotEditor) {
 	return {
 		bagId: bag_id,
 		bagTitle: bag === null ? "Choose a bag" : (bag?.name ?? LOADING_TITLE),
-		bagSubtitle: bag ? describeBag(bag, parseISO(pulledAt ?? today)) : "The coffee in this shot",
+		bagSubtitle: bag
+			? describeBag(bag, parseISO(pulledAt ?? interruptedAt ?? today))
+			: "The coffee in this shot",
 		bagError: errors.bag_id?.message,
 		setupId: setup_id,
 		setupTitle: setup === null ? missingSetupTitle : (setup?.name ?? LOADING_TITLE),
-		setupSubtitle: equipment.map(formatEquipmentName).join(" · ") || "Grinder, basket and machine",
+		setupSubtitle: describeShotEquipment(equipment),
 	};
 }

@@ -14,6 +14,8 @@ export function useRecipeInput({ form }: ShotEditor, name: RecipeTextInputName) 
 		const values = form.getValues();
 		if (!values.touchedInputs.includes(name))
 			form.setValue("touchedInputs", addTouchedInputs(values, [name]));
+		// Save stops a running timer, which would overwrite the time that the user entered.
+		if (name === "time_s" && values.timerStartedAtMs !== null) form.setValue("timerStartedAtMs", null);
 	}
 
 	return { text: field.value, error: fieldState.error?.message, setText };

@@ -13,6 +13,8 @@ import { CompassPlot } from "./CompassPlot";
 
 const DRAG_ACTIVATION_OFFSET = 6;
 const SCROLL_ACTIVATION_OFFSET = 12;
+/** The default of 500 ms drops the tap of a user who rests a finger on the pad. */
+const MAX_TAP_DURATION_MS = 10_000;
 const HANDLE_RADIUS = sizes.touchTarget / 2;
 
 interface CompassPadProps {
@@ -38,7 +40,11 @@ export function CompassPad({ point, onChange }: CompassPadProps) {
 		onChange(nextPoint);
 	}
 
-	const tap = Gesture.Tap().runOnJS(true).maxDistance(SCROLL_ACTIVATION_OFFSET).onStart(moveMarker);
+	const tap = Gesture.Tap()
+		.runOnJS(true)
+		.maxDistance(SCROLL_ACTIVATION_OFFSET)
+		.maxDuration(MAX_TAP_DURATION_MS)
+		.onStart(moveMarker);
 	const sidewaysDrag = Gesture.Pan()
 		.runOnJS(true)
 		.activeOffsetX([-DRAG_ACTIVATION_OFFSET, DRAG_ACTIVATION_OFFSET])

@@ -1,11 +1,20 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 
 import { saveTemperatureUnit } from "@/app/core/preferences/usecases/saveTemperatureUnit";
 import type { ShotDraft } from "@/app/core/shots/shotDraft";
-import { addBag, addShot, listShots } from "@/test/support/app/journalActions";
+import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
+import {
+	addBag,
+	addEquipment,
+	addSetup,
+	addShot,
+	editRecord,
+	listShots,
+} from "@/test/support/app/journalActions";
 import { renderApp } from "@/test/support/app/renderApp";
 import { fillField, pressButton } from "@/test/support/app/screenActions";
-import { createTemporaryPhoto, listDrafts } from "@/test/support/app/shotFormActions";
+import { createTemporaryPhoto, editDraft, listDrafts, openDraft } from "@/test/support/app/shotFormActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 
 let app: TestApp;
@@ -42,8 +51,43 @@ describe("the timer", () => {
 		await openNewShot();
 		await pressButton("Start timer");
 		expect(app.device.screenLock.isPrevented).toBe(true);
+		app.device.clock.timeMs += 30_000;
 		await pressButton("Stop timer");
 		expect(app.device.screenLock.isPrevented).toBe(false);
+	});
+
+	it("lets the screen lock once it has run past the longest valid shot", async () => {
+		await openNewShot();
+		await pressButton("Start timer");
+		await act(async () => app.device.clock.advanceTime(121_000));
+		expect(app.device.screenLock.isPrevented).toBe(false);
+	});
+
+	it("keeps running after a double tap on Start", async () => {
+		await openNewShot();
+		await pressButton("Start timer");
+		app.device.clock.timeMs += 150;
+		await pressButton("Stop timer");
+		expect(screen.getByRole("button", { name: "Stop timer" })).toBeOnTheScreen();
+	});
+
+	it("keeps its result after a double tap on Stop", async () => {
+		await openNewShot();
+		await pressButton("Start timer");
+		app.device.clock.timeMs += 31_000;
+		await pressButton("Stop timer");
+		app.device.clock.timeMs += 150;
+		await pressButton("Start timer");
+		app.device.clock.timeMs += 15_000;
+		expect(await saveAndReadShot()).toMatchObject({ time_s: 31 });
+	});
+
+	it("does not overwrite a time that was typed while it ran", async () => {
+		await openNewShot();
+		await pressButton("Start timer");
+		app.device.clock.timeMs += 75_000;
+		await fillField("Time", "29");
+		expect(await saveAndReadShot()).toMatchObject({ time_s: 29 });
 	});
 
 	it("is stopped by Save", async () => {
@@ -108,8 +152,48 @@ it("updates the ratio as the yield is stepped", async () => {
 it("hides the grind's steppers while it is not a plain number", async () => {
 	await openNewShot();
 	expect(screen.getByRole("button", { name: "Increase grind" })).toBeOnTheScreen();
-	await userEvent.type(screen.getByLabelText("Grind"), "E");
+	await fillField("Grind", "12E");
 	expect(screen.queryByRole("button", { name: "Increase grind" })).not.toBeOnTheScreen();
+});
+
+describe("a stepper", () => {
+	it.each(["Dose", "Grind"])("keeps the size of the %s input during typing", async (label) => {
+		await openNewShot();
+		fireEvent(screen.getByLabelText(label), "focus");
+		const styleOnFocus = screen.getByLabelText(label).props.style;
+		await fillField(label, "");
+		expect(screen.getByLabelText(label)).toHaveDisplayValue("");
+		expect(screen.getByLabelText(label).props.style).toEqual(styleOnFocus);
+	});
+
+	it.each(["Dose", "Grind"])(
+		"sets no textAlign on %s, which would block scrolling on Android",
+		async (label) => {
+			await openNewShot();
+			expect(StyleSheet.flatten(screen.getByLabelText(label).props.style)).not.toHaveProperty("textAlign");
+		},
+	);
+
+	it("has a Done button for its decimal pad", async () => {
+		await openNewShot();
+		expect(screen.getByLabelText("Dose")).toHaveProp("enterKeyHint", "done");
+	});
+});
+
+it("shows the date of a restored shot", async () => {
+	app.device.clock.timeMs = new Date(2026, 2, 11, 7, 42).getTime();
+	await app.store.dispatch(storeShotDraft(editDraft(await openDraft(app), { rating: 3 })));
+	app.device.clock.timeMs = new Date(2026, 2, 12, 8, 0).getTime();
+	await openNewShot();
+	expect(screen.getByText("Unfinished shot · Yesterday, 7:42")).toBeOnTheScreen();
+});
+
+it("flags a pre-filled setup that contains a retired item", async () => {
+	const grinder_id = await addEquipment(app, { retired_at: "2026-03-01T08:00:00.000Z" });
+	const [shot] = await listShots(app);
+	await editRecord(app, "shots", shot!.id, { setup_id: await addSetup(app, { grinder_id }) });
+	await openNewShot();
+	expect(await screen.findByText(/contains retired item/)).toBeOnTheScreen();
 });
 
 it("shows the temperature in the chosen unit", async () => {

@@ -18,6 +18,7 @@ export function GrindInput({ editor, note }: { editor: ShotEditor; note?: string
 		<>
 			<Stepper
 				label="Grind"
+				placeholder="e.g. 12.5"
 				note={note}
 				text={text}
 				error={error}

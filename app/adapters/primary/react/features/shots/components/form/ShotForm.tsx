@@ -1,15 +1,16 @@
-import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
+import { DeletedRecordBanner } from "@/app/adapters/primary/react/features/records/components/DeletedRecordBanner";
 import type { StackRoutes } from "@/app/adapters/primary/react/navigation/routes";
-import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { DiscardSheet } from "@/app/adapters/primary/react/ui/DiscardSheet";
 import { FormError } from "@/app/adapters/primary/react/ui/FormError";
 import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
 import type { OpenedShotForm } from "@/app/core/shots/usecases/openShotForm";
 
+import { useEditedShot } from "../../viewModels/useEditedShot";
 import { useShotForm } from "../../viewModels/useShotForm";
+import { RestoredDraftBanner } from "./RestoredDraftBanner";
 import { ShotFormFields } from "./ShotFormFields";
 
 interface ShotFormProps extends OpenedShotForm {
@@ -21,18 +22,18 @@ interface ShotFormProps extends OpenedShotForm {
 
 export function ShotForm({ title, draft, isRestored, params, onReopen }: ShotFormProps) {
 	const { editor, ...form } = useShotForm(draft, params);
+	const isDeleted = useEditedShot(editor) === null;
 	// Saving before a picked photo has been compressed would lose it.
 	const isPickingPhoto = useWatch({ control: editor.form.control, name: "isPickingPhoto" });
-	const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
 
 	async function restartForm() {
-		setIsConfirmingRestart(false);
 		await form.discardDraft();
 		onReopen();
 	}
 
 	const footer = (
 		<>
+			{isDeleted && <DeletedRecordBanner noun="shot" />}
 			<FormError message={form.saveErrorMessage} />
 			<Button label="Save shot" isBusy={form.isSaving || isPickingPhoto} onPress={form.submitForm} />
 		</>
@@ -40,21 +41,9 @@ export function ShotForm({ title, draft, isRestored, params, onReopen }: ShotFor
 
 	return (
 		<FormScreen title={title} leading="close" footer={footer} submitCount={form.submitCount}>
-			{isRestored && (
-				<Banner
-					icon="time-outline"
-					text={draft.isNewShot ? "Your unfinished shot is back." : "Your unsaved changes are back."}
-					action={{ label: "Start over", onPress: () => setIsConfirmingRestart(true) }}
-				/>
-			)}
+			{isRestored && <RestoredDraftBanner draft={draft} onRestart={restartForm} />}
 			<ShotFormFields editor={editor} />
 			<DiscardSheet {...form.discardSheetProps} />
-			<DiscardSheet
-				title="Start over?"
-				isOpen={isConfirmingRestart}
-				onClose={() => setIsConfirmingRestart(false)}
-				onConfirm={restartForm}
-			/>
 		</FormScreen>
 	);
 }

@@ -2,11 +2,9 @@ import { memo } from "react";
 
 import { FormSuggestionCard } from "@/app/adapters/primary/react/features/dialIn/components/FormSuggestionCard";
 import { useFormSuggestion } from "@/app/adapters/primary/react/features/dialIn/viewModels/useFormSuggestion";
-import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 
-import { useEditedShot } from "../../viewModels/useEditedShot";
 import type { ShotEditor } from "../../viewModels/useShotEditor";
 import { BagAndSetupSection } from "./BagAndSetupSection";
 import { CompassInput } from "./CompassInput";
@@ -19,7 +17,6 @@ import { RecipeSection } from "./RecipeSection";
 export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor: ShotEditor }) {
 	return (
 		<>
-			<DeletedShotBanner editor={editor} />
 			<BagAndSetupSection editor={editor} />
 			<RecipeWithSuggestion editor={editor} />
 			<SectionHeading title="Taste" />
@@ -40,12 +37,5 @@ function RecipeWithSuggestion({ editor }: { editor: ShotEditor }) {
 			<FormSuggestionCard {...formSuggestion} />
 			<RecipeSection editor={editor} inputNotes={formSuggestion.inputNotes} />
 		</>
-	);
-}
-
-function DeletedShotBanner({ editor }: { editor: ShotEditor }) {
-	if (useEditedShot(editor) !== null) return null;
-	return (
-		<Banner icon="trash-outline" text="This shot was deleted on another device. Saving brings it back." />
 	);
 }

@@ -1,5 +1,3 @@
-import { impactAsync } from "expo-haptics";
-import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
 import { colors } from "@/app/adapters/primary/react/theme/colors";
@@ -10,18 +8,13 @@ import { Touchable } from "@/app/adapters/primary/react/ui/Touchable";
 
 import { useRunningTimer } from "../../viewModels/useRunningTimer";
 import type { ShotEditor } from "../../viewModels/useShotEditor";
+import { useTimerButton } from "../../viewModels/useTimerButton";
 
 /** One control for both states, so a screen reader's focus is already on Stop. */
 export function ShotTimer({ editor }: { editor: ShotEditor }) {
-	const startedAtMs = useWatch({ control: editor.form.control, name: "timerStartedAtMs" });
+	const { startedAtMs, toggleTimer } = useTimerButton(editor);
 	const isRunning = startedAtMs !== null;
 	const label = isRunning ? "Stop timer" : "Start timer";
-
-	function toggleTimer() {
-		void impactAsync();
-		if (isRunning) editor.stopTimer();
-		else editor.startTimer();
-	}
 
 	return (
 		<Touchable aria-label={label} onPress={toggleTimer} style={[styles.button, isRunning && styles.running]}>

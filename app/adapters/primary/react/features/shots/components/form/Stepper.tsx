@@ -11,7 +11,14 @@ import { Text } from "@/app/adapters/primary/react/ui/Text";
 const MAX_FONT_SCALE = 1.2;
 /** The width of a tabular digit in `typography.figure`. */
 const DIGIT_WIDTH = 17;
+const SEPARATOR_WIDTH = 8;
 const FIELD_WIDTH = 100;
+const MAX_FIGURE_LENGTH = 4;
+
+function estimateFigureWidth(text: string): number {
+	const digitCount = text.replace(/[.,]/g, "").length;
+	return digitCount * DIGIT_WIDTH + (text.length - digitCount) * SEPARATOR_WIDTH;
+}
 
 interface StepperProps {
 	label: string;
@@ -20,22 +27,25 @@ interface StepperProps {
 	text: string;
 	/** Without a unit, the field takes free text. */
 	unit?: string;
+	placeholder?: string;
 	error: string | undefined;
 	onChangeText: (text: string) => void;
-	/** Without it, the − and + buttons are hidden. */
+	/** Without it, or while free text is being typed, the − and + buttons are hidden. */
 	onStep?: (direction: 1 | -1) => void;
 }
 
 /** A figure between − and + that is also a text field. */
-export function Stepper({ label, note, text, unit, error, onChangeText, onStep }: StepperProps) {
+export function Stepper({ label, note, text, unit, placeholder, error, onChangeText, onStep }: StepperProps) {
 	const inputRef = useRef<TextInput>(null);
 	const [isFocused, setIsFocused] = useState(false);
 	const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 	const name = label.toLowerCase();
-	// A number is as wide as its digits, so that the unit sits beside it.
-	const inputStyle = unit
-		? [styles.number, { width: text.length * DIGIT_WIDTH * fontScale }]
-		: styles.freeText;
+
+	// Typing must not resize the input: with selectTextOnFocus, Android selects all the text again on the
+	// first layout after focus, and the next keystroke would replace it.
+	const areButtonsVisible = onStep !== undefined && (unit !== undefined || !isFocused);
+	const isLongText = !areButtonsVisible || text.length > MAX_FIGURE_LENGTH;
+	const isFullWidth = isFocused || isLongText || text === "";
 
 	return (
 		<View style={styles.container}>
@@ -49,14 +59,16 @@ export function Stepper({ label, note, text, unit, error, onChangeText, onStep }
 					)}
 				</View>
 				<View style={styles.controls}>
-					{onStep && <IconButton icon="remove" label={`Decrease ${name}`} onPress={() => onStep(-1)} />}
+					{areButtonsVisible && (
+						<IconButton icon="remove" label={`Decrease ${name}`} onPress={() => onStep(-1)} />
+					)}
 					<Pressable
 						accessible={false}
 						tabIndex={-1}
 						onPress={() => inputRef.current?.focus()}
 						style={[
 							styles.field,
-							(text === "" || !onStep) && styles.outlined,
+							(text === "" || !areButtonsVisible) && styles.outlined,
 							note !== undefined && styles.highlighted,
 							isFocused && styles.focused,
 							error !== undefined && styles.invalid,
@@ -67,10 +79,12 @@ export function Stepper({ label, note, text, unit, error, onChangeText, onStep }
 							aria-label={label}
 							accessibilityHint={error ?? note}
 							value={text}
+							placeholder={placeholder}
+							placeholderTextColor={colors.faint}
 							onChangeText={onChangeText}
 							onFocus={() => setIsFocused(true)}
 							onBlur={() => setIsFocused(false)}
-							inputMode={unit ? "decimal" : "text"}
+							keyboardType={unit ? "decimal-pad" : "numbers-and-punctuation"}
 							enterKeyHint="done"
 							autoCapitalize="none"
 							autoCorrect={false}
@@ -78,7 +92,11 @@ export function Stepper({ label, note, text, unit, error, onChangeText, onStep }
 							keyboardAppearance="dark"
 							selectionColor={colors.copper}
 							maxFontSizeMultiplier={MAX_FONT_SCALE}
-							style={[styles.input, inputStyle, !onStep && styles.longText]}
+							style={[
+								styles.input,
+								isFullWidth ? styles.fullWidth : { width: estimateFigureWidth(text) * fontScale },
+								isLongText && styles.longText,
+							]}
 						/>
 						{unit && (
 							<Text
@@ -91,7 +109,9 @@ export function Stepper({ label, note, text, unit, error, onChangeText, onStep }
 							</Text>
 						)}
 					</Pressable>
-					{onStep && <IconButton icon="add" label={`Increase ${name}`} onPress={() => onStep(1)} />}
+					{areButtonsVisible && (
+						<IconButton icon="add" label={`Increase ${name}`} onPress={() => onStep(1)} />
+					)}
 				</View>
 			</View>
 			<FieldError message={error} />
@@ -122,8 +142,8 @@ const styles = StyleSheet.create({
 	highlighted: { borderColor: colors.accentEdge, backgroundColor: colors.selected },
 	focused: { borderColor: colors.crema },
 	invalid: { borderColor: colors.danger },
+	// No textAlign: on Android, a centred or right-aligned input consumes the drags that scroll the form.
 	input: {
-		minWidth: sizes.touchTarget,
 		height: sizes.touchTarget,
 		padding: 0,
 		fontFamily: typography.figure.fontFamily,
@@ -134,8 +154,7 @@ const styles = StyleSheet.create({
 		outlineStyle: "solid",
 		outlineWidth: 0,
 	},
-	number: { flexShrink: 1, textAlign: "right" },
-	freeText: { flex: 1, textAlign: "center" },
-	longText: { fontSize: typography.heading.fontSize, paddingHorizontal: spacing.sm },
+	fullWidth: { flex: 1, minWidth: 0, marginLeft: spacing.sm },
+	longText: { fontSize: typography.heading.fontSize },
 	unit: { marginTop: 9, marginLeft: 2, marginRight: spacing.sm },
 });
