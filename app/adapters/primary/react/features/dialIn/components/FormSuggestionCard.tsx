@@ -17,18 +17,18 @@ const TASTE_REQUEST = {
 	reason: "Mark this shot's taste on the compass below.",
 } as const;
 
-export function FormSuggestionCard({ suggestion, isApplied, applySuggestion }: FormSuggestion) {
+export function FormSuggestionCard({ suggestion, isApplied, isRedundant, applySuggestion }: FormSuggestion) {
 	const { fontScale } = useWindowDimensions();
 	if (!suggestion) return null;
 	if (suggestion.kind === "recordTaste") return <SuggestionCard isCompact suggestion={TASTE_REQUEST} />;
 	return (
 		<SuggestionCard isCompact suggestion={suggestion}>
 			<View style={{ minWidth: BUTTON_WIDTH * fontScale }}>
-				{isApplied ? (
+				{isApplied || isRedundant ? (
 					<View style={styles.applied}>
 						<Icon name="checkmark-circle" size={18} tone="crema" />
 						<Text variant="captionStrong" tone="crema">
-							Trying it
+							{isApplied ? "Trying it" : "Already set"}
 						</Text>
 					</View>
 				) : (

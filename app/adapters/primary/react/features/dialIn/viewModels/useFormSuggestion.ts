@@ -7,12 +7,16 @@ import type { ShotEditor } from "@/app/adapters/primary/react/features/shots/vie
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { dialInQueries } from "@/app/core/dialIn/dialIn.queries";
 import { buildFormSuggestionRequest } from "@/app/core/dialIn/formSuggestionRequest";
+import { hasRecipeSettings } from "@/app/core/shots/shotFormValues";
 import { parseDecimal } from "@/contract/decimal";
 
 export function useFormSuggestion(editor: ShotEditor) {
 	const { params } = useRoute<ScreenProps<"ShotForm">["route"]>();
 	const [appliedShotId, setAppliedShotId] = useState(params.suggestionShotId);
-	const [bag_id, setup_id] = useWatch({ control: editor.form.control, name: ["bag_id", "setup_id"] });
+	const [bag_id, setup_id, dose_g, yield_g, grind, temperature] = useWatch({
+		control: editor.form.control,
+		name: ["bag_id", "setup_id", "dose_g", "yield_g", "grind", "temperature"],
+	});
 	const draft = editor.getDraft();
 	const request = buildFormSuggestionRequest(
 		{ ...draft, values: { ...draft.values, bag_id, setup_id } },
@@ -21,6 +25,10 @@ export function useFormSuggestion(editor: ShotEditor) {
 	const { data, isError } = dialInQueries.useFindFormSuggestionQuery(request ?? skipToken);
 	const suggestion = isError ? null : (data ?? null);
 	const isApplied = suggestion !== null && suggestion.shotId === appliedShotId;
+	const isRedundant =
+		suggestion !== null &&
+		Object.keys(suggestion.inputNotes).length === 0 &&
+		hasRecipeSettings({ dose_g, yield_g, grind, temperature }, suggestion.recipe, editor.temperatureUnit);
 
 	function applySuggestion() {
 		if (!suggestion) return;
@@ -32,7 +40,13 @@ export function useFormSuggestion(editor: ShotEditor) {
 		setAppliedShotId(shotId);
 	}
 
-	return { suggestion, isApplied, inputNotes: isApplied ? suggestion.inputNotes : {}, applySuggestion };
+	return {
+		suggestion,
+		isApplied,
+		isRedundant,
+		inputNotes: isApplied ? suggestion.inputNotes : {},
+		applySuggestion,
+	};
 }
 
 export type FormSuggestion = ReturnType<typeof useFormSuggestion>;

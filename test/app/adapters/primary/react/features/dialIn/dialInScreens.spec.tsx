@@ -56,6 +56,24 @@ describe("the shot form", () => {
 		expect(screen.getByLabelText("Time")).toHaveDisplayValue("31");
 	});
 
+	it("has no Try it while the form already holds the advised recipe", async () => {
+		await renderApp(await startAppWithShot({ extraction: 0, strength: 0 }));
+
+		await pressButton("New shot");
+
+		await screen.findByText("Already set");
+		expect(screen.queryByRole("button", { name: "Try it" })).toBeNull();
+	});
+
+	it("offers Try it once the form differs from the advised recipe", async () => {
+		await renderApp(await startAppWithShot({ extraction: 0, strength: 0 }));
+		await pressButton("New shot");
+
+		await pressButton("Increase yield");
+
+		expect(await screen.findByRole("button", { name: "Try it" })).toBeOnTheScreen();
+	});
+
 	it("gives no advice when the user chose to repeat a recipe", async () => {
 		await renderBagDetail(await startAppWithShot(TASTES.under));
 
