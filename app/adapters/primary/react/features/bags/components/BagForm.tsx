@@ -43,10 +43,20 @@ export function BagForm({ isDeleted, ...options }: BagFormOptions & { isDeleted?
 			<BagDateField control={control} name="roast_date" label="Roast date" />
 			<RoastLevelField control={control} />
 			<FieldRow>
-				<FormTextField name="origin" label="Origin" {...buildNameFieldProps("process")} />
-				<FormTextField name="process" label="Process" {...buildNameFieldProps("notes")} />
+				<FormTextField
+					name="origin"
+					label="Origin"
+					placeholder="Optional"
+					{...buildNameFieldProps("process")}
+				/>
+				<FormTextField
+					name="process"
+					label="Process"
+					placeholder="Optional"
+					{...buildNameFieldProps("notes")}
+				/>
 			</FieldRow>
-			<FormTextField control={control} name="notes" label="Notes" multiline />
+			<FormTextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
 
 			<SectionHeading title="Freezer" />
 			<FieldRow>

@@ -1,15 +1,16 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
-import { ScrollView, StyleSheet } from "react-native";
 
 import type { TabRoutes } from "@/app/adapters/primary/react/navigation/routes";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import type { Action } from "@/app/adapters/primary/react/ui/Button";
+import { EmptyListView } from "@/app/adapters/primary/react/ui/EmptyListView";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { SearchField } from "@/app/adapters/primary/react/ui/SearchField";
 import { SegmentedControl } from "@/app/adapters/primary/react/ui/SegmentedControl";
 import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
+import type { BagStatus } from "@/contract/bag";
 
 import { BagList } from "../components/BagList";
 import { useBagList } from "../viewModels/useBagList";
@@ -30,8 +31,10 @@ const NO_MATCH_TEXTS = {
 
 export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, "Bags">) {
 	const stackNavigation = useStackNavigation();
+	const selectStatus = (status: BagStatus) => navigation.setParams({ status });
 	const { status, segments, query, loadNextPage, searchText, setSearchText } = useBagList(
 		route.params?.status,
+		selectStatus,
 	);
 	const isSearching = searchText !== null;
 
@@ -58,32 +61,23 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 			{isSearching && (
 				<SearchField autoFocus label="Search bags" value={searchText} onChangeText={setSearchText} />
 			)}
-			<SegmentedControl
-				label="Bag status"
-				options={segments}
-				value={status}
-				onChange={(nextStatus) => navigation.setParams({ status: nextStatus })}
-			/>
+			<SegmentedControl label="Bag status" options={segments} value={status} onChange={selectStatus} />
 			<QueryState query={query} errorTitle="Your bags couldn't be loaded">
 				{(bags) =>
 					bags.length > 0 ? (
 						// The key resets the scroll position for each segment and search.
 						<BagList key={`${status}:${searchText ?? ""}`} bags={bags} onEndReached={loadNextPage} />
 					) : (
-						<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
+						<EmptyListView>
 							{searchText ? (
 								<EmptyState icon="search" {...NO_MATCH_TEXTS} />
 							) : (
 								<EmptyState icon="bag-outline" {...EMPTY_SEGMENT_TEXTS[status]} action={addAction} />
 							)}
-						</ScrollView>
+						</EmptyListView>
 					)
 				}
 			</QueryState>
 		</TabScreen>
 	);
 }
-
-const styles = StyleSheet.create({
-	emptyContent: { flexGrow: 1 },
-});

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
 import { bagQueries } from "@/app/core/bags/bags.queries";
@@ -6,8 +6,23 @@ import { BAG_STATUSES, type BagStatus } from "@/contract/bag";
 
 import { BAG_STATUS_LABELS } from "../bagText";
 
+/** Calls `onOpened` when the last unopened bag becomes an open one. */
+function useLastBagOpened(onOpened: () => void) {
+	const { data: counts } = bagQueries.useCountBagsByStatusQuery("");
+	const previousCountsRef = useRef(counts);
+	const handleOpened = useEffectEvent(onOpened);
+
+	useEffect(() => {
+		const previousCounts = previousCountsRef.current;
+		previousCountsRef.current = counts;
+		if (!counts || !previousCounts) return;
+		if (previousCounts.unopened > 0 && counts.unopened === 0 && counts.open > previousCounts.open)
+			handleOpened();
+	}, [counts]);
+}
+
 /** Without `selectedStatus` the list shows the open bags, or the unopened ones if none is open. */
-export function useBagList(selectedStatus: BagStatus | undefined) {
+export function useBagList(selectedStatus: BagStatus | undefined, selectStatus: (status: BagStatus) => void) {
 	// Null while the search field is hidden.
 	const [searchText, setSearchText] = useState<string | null>(null);
 	const searchQuery = searchText?.trim() ?? "";
@@ -15,6 +30,9 @@ export function useBagList(selectedStatus: BagStatus | undefined) {
 	const countsQuery = bagQueries.useCountBagsByStatusQuery(searchQuery);
 	const counts = countsQuery.data;
 	const status = selectedStatus ?? (counts?.open === 0 && counts.unopened > 0 ? "unopened" : "open");
+	useLastBagOpened(() => {
+		if (selectedStatus === "unopened") selectStatus("open");
+	});
 
 	const bagsQuery = bagQueries.useListBagsInfiniteQuery({ status, searchQuery });
 	const { items, loadNextPage } = usePagedItems(bagsQuery);

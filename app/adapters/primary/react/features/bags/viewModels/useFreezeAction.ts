@@ -7,7 +7,9 @@ import { isFrozen } from "@/contract/roastAge";
 /** Returns Freeze or Thaw, dated `today`. A bag stores one frozen period, so a thawed bag has neither. */
 export function useFreezeAction(bag: Bag, today: string): ActionTile | null {
 	const runWithToast = useToastAction();
-	if (bag.status === "completed" || bag.thaw_date !== null) return null;
+	// A period of zero days, as a double tap on Freeze records, can be replaced without loss.
+	const hasPastFrozenPeriod = bag.thaw_date !== null && bag.thaw_date !== bag.freeze_date;
+	if (bag.status === "completed" || hasPastFrozenPeriod) return null;
 	if (isFrozen(bag)) {
 		return {
 			label: "Thaw",

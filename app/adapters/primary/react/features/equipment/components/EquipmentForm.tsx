@@ -42,6 +42,7 @@ export function EquipmentForm({ isDeleted, ...options }: EquipmentFormOptions & 
 				control={control}
 				name="brand"
 				label="Brand"
+				placeholder="Optional"
 				autoCapitalize="words"
 				autoCorrect={false}
 				enterKeyHint="next"
@@ -55,7 +56,7 @@ export function EquipmentForm({ isDeleted, ...options }: EquipmentFormOptions & 
 				autoCapitalize="words"
 				autoCorrect={false}
 			/>
-			<FormTextField control={control} name="notes" label="Notes" multiline />
+			<FormTextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
 			{item && !isDeleted && (
 				<RetirementSection
 					recordKey={{ table: "equipment", id: item.id }}

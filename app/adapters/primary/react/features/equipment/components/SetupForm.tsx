@@ -15,7 +15,7 @@ export function SetupForm({ isDeleted, ...options }: SetupFormOptions & { isDele
 
 	return (
 		<RecordFormScreen noun="setup" isNew={!setup} isDeleted={isDeleted} submission={submission}>
-			<FormTextField control={form.control} name="name" label="Name" />
+			<FormTextField control={form.control} name="name" label="Name" placeholder="e.g. Morning bar" />
 			<SingleItemField {...fieldProps} kind="grinder" />
 			<SingleItemField {...fieldProps} kind="basket" />
 			<SingleItemField {...fieldProps} kind="machine" />

@@ -53,6 +53,13 @@ it("records today as the thaw date on Thaw", async () => {
 	expect(await findBag(app, bagId)).toMatchObject({ freeze_date: "2026-02-01", thaw_date: "2026-03-11" });
 });
 
+it("offers Freeze again after a thaw on the day of freezing", async () => {
+	await addBag(app, { freeze_date: "2026-03-11" });
+	await renderBagDetail(app);
+	await pressButton("Thaw");
+	expect(await screen.findByRole("button", { name: "Freeze" })).toBeOnTheScreen();
+});
+
 it("copies the coffee into a full, unopened bag without dates on Buy again", async () => {
 	const dates = { roast_date: "2026-01-01", freeze_date: "2026-01-11" };
 	await addShot(app, await addBag(app, { ...dates, origin: "Ethiopia", adjustment_g: -50 }));

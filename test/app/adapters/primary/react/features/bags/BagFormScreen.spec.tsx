@@ -25,6 +25,10 @@ describe("a new bag", () => {
 		expect(screen.getByLabelText("Remaining")).toHaveDisplayValue("340");
 	});
 
+	it.each(["Weight", "Remaining"])("has a Done button for the decimal pad of %s", (label) => {
+		expect(screen.getByLabelText(label)).toHaveProp("enterKeyHint", "done");
+	});
+
 	it("keeps an edited Remaining when Weight changes", async () => {
 		await fillField("Remaining", "120");
 		await fillField("Weight", "340");

@@ -36,6 +36,16 @@ it("lists only the bags of the selected segment", async () => {
 	expect(screen.queryByText("Huila Decaf")).not.toBeOnTheScreen();
 });
 
+it("switches to Open when the last unopened bag is opened", async () => {
+	await addBag(app);
+	await renderBagsTab(app);
+	await pressTab("Unopened 1");
+	await pressButton(/Guji Hambela/);
+	await pressButton("Open");
+	await pressButton("Back");
+	expect(await screen.findByRole("tab", { name: "Open 1", selected: true })).toBeOnTheScreen();
+});
+
 it("counts a search's matches in each segment", async () => {
 	await addBag(app, { name: "Huila Decaf", status: "open" });
 	await addBag(app, { name: "Nariño", status: "completed" });
