@@ -1,5 +1,7 @@
 import { configure } from "@testing-library/react-native";
 
+import type { AppStore } from "@/app/store/createStore";
+
 configure({ asyncUtilTimeout: 20_000 });
 
 jest.mock("@react-native-community/datetimepicker", () => ({
@@ -28,3 +30,23 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 	measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
 	measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+// The test renderer creates no native views, and a sheet warns about a scroll view without a node handle.
+jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+
+const mockStores: AppStore[] = [];
+
+jest.mock("@/app/store/createStore", () => ({
+	createStore(gateways: unknown) {
+		const store = jest.requireActual("@/app/store/createStore").createStore(gateways);
+		mockStores.push(store);
+		return store;
+	},
+}));
+
+// RTK Query starts a 60 s timer for each query that loses its last subscriber, which would keep Jest running.
+afterAll(() => {
+	for (const store of mockStores) {
+		store.dispatch(jest.requireActual("@/app/store/queryApi").queryApi.util.resetApiState());
+	}
+});
