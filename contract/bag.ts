@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { TEXT_LIMITS } from "./limits";
-import { calendarDateSchema, createRangeSchema, timestampSchema } from "./primitives";
+import { LIST_LIMITS, TEXT_LIMITS } from "./limits";
+import { calendarDateSchema, createRangeSchema, idSchema, timestampSchema } from "./primitives";
 import { createRequiredTextSchema, createTextSchema } from "./text";
 
 export const BAG_STATUSES = ["open", "unopened", "completed"] as const;
@@ -30,6 +30,10 @@ export const bagFieldsSchema = z.object({
 	thaw_date: calendarDateSchema.nullable().default(null),
 	weight_g: createRangeSchema("Weight", BAG_RANGES.weight_g),
 	adjustment_g: createRangeSchema("Adjustment", BAG_RANGES.adjustment_g).default(0),
+	// Parallel lists of the brews that an import left out and deducted through `adjustment_g`.
+	// They keep a brew that is imported later, on any device, from being deducted twice.
+	deducted_shot_ids: z.array(idSchema).max(LIST_LIMITS.deductedBrews).nullable().default(null),
+	deducted_doses_g: z.array(z.number()).max(LIST_LIMITS.deductedBrews).nullable().default(null),
 	status: z.enum(BAG_STATUSES, { error: "A bag must be unopened, open or completed" }).default("unopened"),
 	opened_at: timestampSchema.nullable().default(null),
 	completed_at: timestampSchema.nullable().default(null),

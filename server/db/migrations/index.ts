@@ -5,6 +5,7 @@ import { teamsMigration } from "./002_teams";
 import { journalMigration } from "./003_journal";
 import { ratingAndFreezeDatesMigration } from "./004_rating_and_freeze_dates";
 import { shareLinksMigration } from "./005_share_links";
+import { deductedBrewsMigration } from "./006_deducted_brews";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -13,4 +14,5 @@ export const MIGRATIONS: Record<string, Migration> = {
 	"003_journal": journalMigration,
 	"004_rating_and_freeze_dates": ratingAndFreezeDatesMigration,
 	"005_share_links": shareLinksMigration,
+	"006_deducted_brews": deductedBrewsMigration,
 };
