@@ -27,6 +27,14 @@ export function listEditIds({ edit_id, prior_edit_ids = [] }: Partial<RecordVers
 	return edit_id === undefined ? prior_edit_ids : [...prior_edit_ids, edit_id];
 }
 
+/** Lists the losing versions on a device of which the server has no trace, as after a restore. */
+export function listLostConflicts(
+	{ conflicts = [] }: ServerRecord,
+	serverVersion: RecordVersion | undefined,
+) {
+	return conflicts.filter(({ edit_id }) => !serverVersion?.prior_edit_ids?.includes(edit_id));
+}
+
 /** Compares two field values, each a primitive or an array of primitives. A missing value equals null. */
 export function isSameValue(left: unknown = null, right: unknown = null): boolean {
 	if (!Array.isArray(left) || !Array.isArray(right)) return left === right;

@@ -1,6 +1,6 @@
 import type { PushRecord, Rejection, ServerRecord } from "@/contract/api/sync";
 import { FIELD_SCHEMAS } from "@/contract/records";
-import { isClockAhead } from "@/contract/versions";
+import { isClockAhead, listLostConflicts } from "@/contract/versions";
 
 import {
 	addConflict,
@@ -74,11 +74,9 @@ function chooseWinner(pushed: PushRecord, stored: ServerRecord, context: PushCon
 	return { record: isConflict ? addConflict(winner, loser) : mergeEditIds(winner, loser) };
 }
 
-/** Lists the valid losing versions that the device holds and the server has no trace of, as after a restore. */
-function listLostConflicts(pushed: PushRecord, stored: ServerRecord | undefined, context: PushContext) {
-	const { id, table, conflicts = [] } = pushed;
-	return conflicts
-		.filter(({ edit_id }) => !stored?.prior_edit_ids?.includes(edit_id))
+function validateLostConflicts(pushed: PushRecord, stored: ServerRecord | undefined, context: PushContext) {
+	const { id, table } = pushed;
+	return listLostConflicts(pushed, stored)
 		.map((loser) => buildVersion({ id, table, ...loser }, {}, context))
 		.flatMap((resolution) => ("record" in resolution ? [resolution.record] : []));
 }
@@ -93,6 +91,6 @@ export function resolveRecord(
 	}
 	const resolution = stored ? chooseWinner(pushed, stored, context) : buildVersion(pushed, {}, context);
 	if ("rejection" in resolution) return resolution;
-	const record = listLostConflicts(pushed, stored, context).reduce(addConflict, resolution.record);
+	const record = validateLostConflicts(pushed, stored, context).reduce(addConflict, resolution.record);
 	return { record: dropResolvedConflicts(record, pushed.resolved_edit_ids) };
 }

@@ -1,7 +1,8 @@
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { pickVersion } from "@/app/core/journal/recordVersions";
 import type { ServerRecord } from "@/contract/api/sync";
-import { isPurged } from "@/contract/versions";
+import { SYNC_LIMITS } from "@/contract/limits";
+import { isPurged, listLostConflicts } from "@/contract/versions";
 
 /** Replaces the device's record with the server's. */
 export function adoptServerRecord(local: StoredRecord | undefined, remote: ServerRecord): StoredRecord {
@@ -16,15 +17,21 @@ export function adoptServerRecord(local: StoredRecord | undefined, remote: Serve
 	};
 }
 
+function mergeConflicts(local: StoredRecord, remote: ServerRecord) {
+	return [...listLostConflicts(local, remote), ...(remote.conflicts ?? [])]
+		.filter(({ edit_id }) => !local.resolvedEditIds?.includes(edit_id))
+		.slice(-SYNC_LIMITS.conflictCount);
+}
+
 /** A synced record is replaced without comparing timestamps. Any other keeps the server's version beside it. */
 export function mergeServerRecord(local: StoredRecord | undefined, remote: ServerRecord): StoredRecord {
 	if (!local || local.syncStatus === "synced") return adoptServerRecord(local, remote);
-	const { serverVersion, resolvedEditIds = [] } = local;
+	const { serverVersion } = local;
 	// A restored server can lack a version that it once acknowledged, which Discard would send back.
 	const isRolledBack = serverVersion !== null && serverVersion.updated_at > remote.updated_at;
 	return {
 		...local,
 		serverVersion: isRolledBack ? serverVersion : pickVersion(remote),
-		conflicts: remote.conflicts?.filter(({ edit_id }) => !resolvedEditIds.includes(edit_id)),
+		conflicts: mergeConflicts(local, remote),
 	};
 }

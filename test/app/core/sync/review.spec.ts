@@ -1,4 +1,5 @@
 import { reviewQueries } from "@/app/core/sync/review/review.queries";
+import { mergeServerRecord } from "@/app/core/sync/rules/serverRecords";
 import { discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
 import { dismissConflict, restoreConflict } from "@/app/core/sync/usecases/resolveConflict";
 import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
@@ -12,6 +13,7 @@ import {
 } from "@/test/support/app/journalActions";
 import type { TestApp } from "@/test/support/app/startTestApp";
 import { findStoredRecord, startSyncedApp, syncInOrder } from "@/test/support/app/syncActions";
+import { buildBag } from "@/test/support/server/syncClient";
 
 let server: InMemorySyncServer;
 let app: TestApp;
@@ -156,6 +158,14 @@ describe("a conflict", () => {
 			fields: { origin: "Java" },
 			conflicts: undefined,
 		});
+	});
+
+	it("outlasts a pull from a restored server while its record is unsynced", async () => {
+		await editRecord(app, "bags", bagId, { notes: "Gift" });
+		const restoredBag = { ...buildBag(), id: bagId };
+		expect(mergeServerRecord(await findStoredRecord(app, "bags", bagId), restoredBag).conflicts).toHaveLength(
+			1,
+		);
 	});
 
 	it("outlasts an ordinary edit", async () => {

@@ -75,14 +75,16 @@ describe("pushing", () => {
 		expect(await findBag(app, bagId)).toMatchObject({ origin: "Kenya", syncStatus: "pending" });
 	});
 
-	it("takes the winner when its own edit is earlier", async () => {
+	it("takes the winner from the response, even if no pull follows", async () => {
 		const bagId = await addBag(app);
 		await syncInOrder(app);
 		const otherApp = await startSyncedApp(server);
 		await editRecord(app, "bags", bagId, { origin: "Kenya" });
 		otherApp.device.clock.advanceTime(1000);
 		await editRecord(otherApp, "bags", bagId, { origin: "Peru" });
-		await syncInOrder(otherApp, app);
+		await syncInOrder(otherApp);
+		server.failures = { pull: "network" };
+		await expect(syncInOrder(app)).rejects.toMatchObject({ code: "network" });
 		expect(await findBag(app, bagId)).toMatchObject({ origin: "Peru", syncStatus: "synced" });
 	});
 });

@@ -10,15 +10,18 @@ export interface DisplayContext {
 	temperatureUnit: TemperatureUnit;
 }
 
-export const FIELD_LABELS: Record<FieldName, string> = {
+/** Null for a field that the user does not edit, which Review leaves out. */
+export const FIELD_LABELS: Record<FieldName, string | null> = {
 	accessory_ids: "Accessories",
 	adjustment_g: "Correction to remaining",
-	author_id: "Pulled by",
+	author_id: null,
 	bag_id: "Bag",
 	basket_id: "Basket",
 	brand: "Brand",
 	completed_at: "Completed",
-	created_at: "Added",
+	created_at: null,
+	deducted_doses_g: null,
+	deducted_shot_ids: null,
 	descriptors: "Descriptors",
 	dose_g: "Dose",
 	equipment_ids: "Equipment",

@@ -78,7 +78,7 @@ export function listDifferences({ record, loser }: ConflictItem, context: Displa
 	if (isPurged(loser)) return [];
 	const names = listDifferingFields(record.table, record, loser);
 	return names
-		.filter((name) => name !== "author_id" && name !== "created_at")
+		.filter((name) => FIELD_LABELS[name] !== null)
 		.map((name) => ({
 			label: FIELD_LABELS[name],
 			kept: isPurged(record) ? "Erased" : formatFieldValue(name, record.fields[name], context),
