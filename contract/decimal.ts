@@ -9,6 +9,13 @@ export function formatDecimal(value: number, fractionDigits = 2): string {
 	return String(roundDecimal(value, fractionDigits));
 }
 
+const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
+
+/** Returns "1,200". `toLocaleString` is too slow for list rows, because it loads locale data. */
+export function formatInteger(value: number): string {
+	return String(value).replace(THOUSANDS_BOUNDARY, ",");
+}
+
 const DECIMAL_WITH_UNIT = /^(\d+[.,]?\d*|[.,]\d+)\s*(\D*)$/;
 // "1,000" is one thousand in English and one in German.
 const AMBIGUOUS_GROUPING = /^[1-9][.,]\d{3}$/;

@@ -1,4 +1,4 @@
-import { formatDecimal, parseDecimal } from "@/contract/decimal";
+import { formatDecimal, formatInteger, parseDecimal } from "@/contract/decimal";
 
 describe("parseDecimal", () => {
 	it.each([
@@ -24,5 +24,16 @@ describe("formatDecimal", () => {
 
 	it("never shows a negative zero", () => {
 		expect(formatDecimal(-0.001)).toBe("0");
+	});
+});
+
+describe("formatInteger", () => {
+	it.each([
+		[0, "0"],
+		[999, "999"],
+		[1000, "1,000"],
+		[1_234_567, "1,234,567"],
+	])("formats %d as %j", (value, expected) => {
+		expect(formatInteger(value)).toBe(expected);
 	});
 });

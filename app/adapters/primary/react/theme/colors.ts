@@ -23,17 +23,20 @@ export const colors = {
 } as const;
 
 /** The foreground colours that text and icons may use. */
-export type Tone =
-	| "ink"
-	| "soft"
-	| "faint"
-	| "copper"
-	| "onCopper"
-	| "crema"
-	| "underExtracted"
-	| "overExtracted"
-	| "balanced"
-	| "danger";
+export const TONES = [
+	"ink",
+	"soft",
+	"faint",
+	"copper",
+	"onCopper",
+	"crema",
+	"underExtracted",
+	"overExtracted",
+	"balanced",
+	"danger",
+] as const;
+
+export type Tone = (typeof TONES)[number];
 
 export const opacities = { pressed: 0.7, disabled: 0.45, backdrop: 0.72 } as const;
 

@@ -1,6 +1,6 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import { colors, type Tone } from "@/app/adapters/primary/react/theme/colors";
+import { colors, type Tone, TONES } from "@/app/adapters/primary/react/theme/colors";
 import { typography, type TextVariant } from "@/app/adapters/primary/react/theme/typography";
 
 export type TextProps = NativeTextProps & {
@@ -12,12 +12,24 @@ export type TextProps = NativeTextProps & {
 const LARGE_FONT_SIZE = 20;
 
 export function Text({ variant = "body", tone = "ink", align, style, ...props }: TextProps) {
-	const variantStyle = typography[variant];
+	const variantStyle = variantStyles[variant];
 	return (
 		<NativeText
 			maxFontSizeMultiplier={variantStyle.fontSize > LARGE_FONT_SIZE ? 1.5 : 2}
-			style={[variantStyle, { color: colors[tone], textAlign: align }, style]}
+			style={[variantStyle, toneStyles[tone], align && alignStyles[align], style]}
 			{...props}
 		/>
 	);
 }
+
+const variantStyles = StyleSheet.create(typography);
+
+const toneStyles = StyleSheet.create(
+	Object.fromEntries(TONES.map((tone) => [tone, { color: colors[tone] }])),
+);
+
+const alignStyles = StyleSheet.create({
+	left: { textAlign: "left" },
+	center: { textAlign: "center" },
+	right: { textAlign: "right" },
+});

@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { memo, useEffect, useRef } from "react";
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { memo, useCallback, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
@@ -37,6 +37,12 @@ export function ShotList({ shots, filter, onEndReached }: ShotListProps) {
 	const listRef = useRef<FlashListRef<Shot>>(null);
 	useScrollToTop(listRef);
 	useEffect(() => listRef.current?.scrollToTop(), [filter]);
+	const renderItem = useCallback(
+		({ item, index }: ListRenderItemInfo<Shot>) => (
+			<ShotListItem shot={item} dayHeading={getDayHeading(item, shots[index - 1], today)} />
+		),
+		[shots, today],
+	);
 
 	return (
 		<FlashList
@@ -44,9 +50,7 @@ export function ShotList({ shots, filter, onEndReached }: ShotListProps) {
 			testID="shot-list"
 			data={shots}
 			keyExtractor={(shot) => shot.id}
-			renderItem={({ item, index }) => (
-				<ShotListItem shot={item} dayHeading={getDayHeading(item, shots[index - 1], today)} />
-			)}
+			renderItem={renderItem}
 			onEndReached={onEndReached}
 			onEndReachedThreshold={2}
 			// The default would insert a new shot above the visible area.
