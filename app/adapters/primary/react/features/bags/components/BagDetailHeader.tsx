@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BagDialInSection } from "@/app/adapters/primary/react/features/dialIn/components/BagDialInSection";
@@ -13,7 +14,13 @@ import { BagDetailsCard } from "./BagDetailsCard";
 import { BagRecipes } from "./BagRecipes";
 import { CompleteBagPrompt } from "./CompleteBagPrompt";
 
-export function BagDetailHeader({ detail, today }: { detail: BagDetail; today: string }) {
+export const BagDetailHeader = memo(function BagDetailHeader({
+	detail,
+	today,
+}: {
+	detail: BagDetail;
+	today: string;
+}) {
 	const { bag, shots } = detail;
 	return (
 		<View style={styles.header}>
@@ -30,7 +37,7 @@ export function BagDetailHeader({ detail, today }: { detail: BagDetail; today: s
 			)}
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	header: { gap: spacing.gap, paddingBottom: spacing.gap },

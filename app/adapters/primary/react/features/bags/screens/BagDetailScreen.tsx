@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useDeferredValue } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { describeShotChanges } from "@/app/adapters/primary/react/features/dialIn/shotChanges";
@@ -51,9 +52,11 @@ function BagShotList({ detail, onEndReached }: { detail: BagDetail; onEndReached
 	const today = useToday();
 	const temperatureUnit = useTemperatureUnit();
 	const { bottom } = useSafeAreaInsets();
+	// The rows start below the viewport, so they render after the complete header is on screen.
+	const isHeaderComplete = useDeferredValue(detail.dialIn.isSettled, false);
 	return (
 		<FlashList
-			data={detail.dialIn.isSettled ? detail.shots : []}
+			data={isHeaderComplete ? detail.shots : []}
 			extraData={today}
 			keyExtractor={(shot) => shot.id}
 			renderItem={({ item: shot, index }) => (

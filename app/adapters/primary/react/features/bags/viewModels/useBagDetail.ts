@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import {
 	type BagDialInState,
 	useBagDialIn,
@@ -34,11 +36,11 @@ export function useBagDetail(bagId: string) {
 	const bestShot = bestShotQuery.data;
 	const setups = setupsQuery.data;
 
-	let data: BagDetail | null | undefined;
-	if (bag === null) data = null;
-	else if (bag && shots && setups && bestShot !== undefined) {
-		data = { bag, shots, bestShot, setups, dialIn };
-	}
+	const data = useMemo((): BagDetail | null | undefined => {
+		if (bag === null) return null;
+		if (!bag || !shots || !setups || bestShot === undefined) return undefined;
+		return { bag, shots, bestShot, setups, dialIn };
+	}, [bag, shots, bestShot, setups, dialIn]);
 
 	return {
 		data,
