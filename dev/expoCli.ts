@@ -17,7 +17,8 @@ export function spawnExpo(args: string[], { projectDirectory, environment }: Exp
 	return spawn(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
 		cwd: projectDirectory,
 		env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
-		stdio: ["ignore", "inherit", "inherit"],
+		// Expo's log goes to stderr, which leaves stdout to the benchmark's report.
+		stdio: ["ignore", process.stderr, process.stderr],
 	});
 }
 
