@@ -48,11 +48,16 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
 				control={form.control}
 				name="password"
 				label="Password"
-				hint="Enter your password to confirm"
+				hint="Forgotten it? Go back and choose Change password."
 				{...CURRENT_PASSWORD_INPUT_PROPS}
 				returnKeyType="done"
 			/>
 			<FormError message={errorMessage} />
+			{refresh.isRefreshing && (
+				<Text role="status" variant="detail" tone="faint">
+					Checking your workspaces…
+				</Text>
+			)}
 		</FormScreen>
 	);
 }

@@ -50,6 +50,13 @@ describe("Delete account", () => {
 		expect(screen.getByRole("button", { name: "Delete my account" })).toBeDisabled();
 	});
 
+	test("says what it is waiting for on a slow server", async () => {
+		const { api } = await renderAccountDetails();
+		api.deferResponse("GET /account");
+		await pressButton(/Delete account/);
+		expect(await screen.findByText("Checking your workspaces…")).toBeOnTheScreen();
+	});
+
 	test("reports a wrong password beside its field", async () => {
 		const { api } = await renderAccountDetails();
 		api.setError("DELETE /account", "wrong_credentials", "That password is wrong.");
