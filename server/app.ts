@@ -41,7 +41,7 @@ const CSP_DIRECTIVES = {
 };
 
 /** Routes for a current member of the access token's team. */
-const memberScope: RoutePlugin = async (scope, dependencies) => {
+const memberRoutes: RoutePlugin = async (scope, dependencies) => {
 	scope.addHook("onRequest", requireMembership);
 	await scope.register(teamRoutes, dependencies);
 	await scope.register(syncRoutes, dependencies);
@@ -50,11 +50,11 @@ const memberScope: RoutePlugin = async (scope, dependencies) => {
 };
 
 /** Routes for any valid access token, including one whose user was removed from its team. */
-const signedInScope: RoutePlugin = async (scope, dependencies) => {
+const signedInRoutes: RoutePlugin = async (scope, dependencies) => {
 	requireAccessToken(scope, dependencies);
 	await scope.register(accountRoutes, dependencies);
 	await scope.register(invitationRoutes, dependencies);
-	await scope.register(memberScope, dependencies);
+	await scope.register(memberRoutes, dependencies);
 };
 
 /** Registers plugins or hooks that must run before all of the app's own. */
@@ -96,6 +96,6 @@ export async function buildApp(
 	await app.register(authRoutes, dependencies);
 	await app.register(assetRoutes, dependencies);
 	await app.register(publicPageRoutes, { ...dependencies, prefix: "/s" });
-	await app.register(signedInScope, dependencies);
+	await app.register(signedInRoutes, dependencies);
 	return app;
 }

@@ -18,7 +18,7 @@ const passwordSchema = z.string({ error: "Enter your password" }).max(PASSWORD_L
 	error: `A password can be at most ${PASSWORD_LIMITS.maxLength} characters`,
 });
 const currentPasswordSchema = passwordSchema.min(1, { error: "Enter your password" });
-export const newPasswordSchema = passwordSchema.min(PASSWORD_LIMITS.minLength, {
+const newPasswordSchema = passwordSchema.min(PASSWORD_LIMITS.minLength, {
 	error: `Use at least ${PASSWORD_LIMITS.minLength} characters`,
 });
 

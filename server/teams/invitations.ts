@@ -25,6 +25,15 @@ function getOpenInvitation(database: Database, invitationId: string, now: Date) 
 		.executeTakeFirstOrThrow(createInvitationNotFoundError);
 }
 
+/** Deletes the invitation. Of several concurrent calls, only one succeeds. */
+async function consumeInvitation(database: Database, invitationId: string): Promise<void> {
+	await database
+		.deleteFrom("invitations")
+		.where("id", "=", invitationId)
+		.returning("id")
+		.executeTakeFirstOrThrow(createInvitationNotFoundError);
+}
+
 /** Returns the invitation's id. Inviting an address again renews its invitation and sends another mail. */
 export async function createInvitation(
 	dependencies: Dependencies,
@@ -67,11 +76,7 @@ export async function acceptInvitation(
 	if (email !== caller.email) throw createInvitationNotFoundError();
 	await database.transaction().execute(async (transaction) => {
 		await lockTeam(transaction, team_id);
-		await transaction
-			.deleteFrom("invitations")
-			.where("id", "=", invitationId)
-			.returning("id")
-			.executeTakeFirstOrThrow(createInvitationNotFoundError);
+		await consumeInvitation(transaction, invitationId);
 		await addMember(transaction, { teamId: team_id, userId: caller.userId }, clock.now());
 	});
 }
@@ -88,11 +93,7 @@ export async function deleteInvitation(
 		if (caller.role === null) throw createNotAMemberError();
 		if (caller.role !== "owner") throw createOwnerOnlyError();
 	}
-	await database
-		.deleteFrom("invitations")
-		.where("id", "=", invitationId)
-		.returning("id")
-		.executeTakeFirstOrThrow(createInvitationNotFoundError);
+	await consumeInvitation(database, invitationId);
 }
 
 export async function listReceivedInvitations(

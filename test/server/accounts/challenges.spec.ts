@@ -1,7 +1,7 @@
 import type { CodeAttempt } from "@/server/accounts/challenges";
 import { createTestAccount, generateEmail, TEST_PASSWORD } from "@/test/support/server/accounts";
 import { formatOutcome } from "@/test/support/server/apiClient";
-import { requestCode, withWrongCode } from "@/test/support/server/challenges";
+import { buildWrongAttempt, requestCode } from "@/test/support/server/challenges";
 import { startTestServer, type TestServer } from "@/test/support/server/testServer";
 
 let server: TestServer;
@@ -55,7 +55,7 @@ describe("a one-time code", () => {
 	])("after %i concurrent wrong attempts gets %s", async (attemptCount, expectedOutcome) => {
 		const attempt = await requestSignInCode();
 
-		await verifyConcurrently(withWrongCode(attempt), attemptCount);
+		await verifyConcurrently(buildWrongAttempt(attempt), attemptCount);
 
 		expect(await verifyCode(attempt)).toBe(expectedOutcome);
 	});

@@ -16,6 +16,6 @@ export async function requestCode(
 	return { challenge_id: response.json().challenge_id, code: extractCode(mail) };
 }
 
-export function withWrongCode(attempt: CodeAttempt): CodeAttempt {
+export function buildWrongAttempt(attempt: CodeAttempt): CodeAttempt {
 	return { ...attempt, code: attempt.code === "000000" ? "000001" : "000000" };
 }
