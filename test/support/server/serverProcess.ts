@@ -4,6 +4,7 @@ import path from "node:path";
 import { createInterface } from "node:readline";
 
 const PROJECT_ROOT = path.resolve(__dirname, "../../..");
+const TYPESCRIPT_ARGUMENTS = ["--require", "tsx/cjs"];
 
 export interface ProcessResult {
 	exitCode: number | null;
@@ -17,8 +18,8 @@ export interface ServerProcess {
 	stop(signal?: NodeJS.Signals): Promise<ProcessResult>;
 }
 
-function spawnEntry(entryPath: string, environment: Record<string, string>) {
-	return spawn(process.execPath, ["--require", "tsx/cjs", entryPath], {
+function spawnNode(nodeArguments: string[], environment: Record<string, string>) {
+	return spawn(process.execPath, nodeArguments, {
 		cwd: PROJECT_ROOT,
 		env: { NODE_ENV: "production", ...environment },
 	});
@@ -35,12 +36,15 @@ async function waitForExit(child: ChildProcessWithoutNullStreams): Promise<Proce
 
 /** Runs the TypeScript file `entryPath`, relative to the project root, until it exits. */
 export function runEntry(entryPath: string, environment: Record<string, string>): Promise<ProcessResult> {
-	return waitForExit(spawnEntry(entryPath, environment));
+	return waitForExit(spawnNode([...TYPESCRIPT_ARGUMENTS, entryPath], environment));
 }
 
 /** Starts the production entry in a process of its own. See `createServerEnvironment` for `environment`. */
-export async function startServerProcess(environment: Record<string, string>): Promise<ServerProcess> {
-	const child = spawnEntry("server/main.ts", environment);
+export async function startServerProcess(
+	environment: Record<string, string>,
+	nodeArguments = [...TYPESCRIPT_ARGUMENTS, "server/main.ts"],
+): Promise<ServerProcess> {
+	const child = spawnNode(nodeArguments, environment);
 	const exit = waitForExit(child);
 	const url = await new Promise<string>((resolve, reject) => {
 		createInterface({ input: child.stdout }).on("line", (line) => {
