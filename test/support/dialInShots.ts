@@ -30,7 +30,7 @@ export function buildHistory(shots: ShotOverrides[]): ShotFields[] {
 }
 
 /** Returns the advice for the last of `shots`. */
-export function adviseAfter(...shots: ShotOverrides[]) {
+export function getLatestAdvice(...shots: ShotOverrides[]) {
 	const [shot, ...earlierShots] = buildHistory(shots);
 	return adviseNextShot({ shot: shot!, grinderId: shot!.equipment_ids[0] ?? null, earlierShots });
 }

@@ -16,10 +16,6 @@ export interface Adjustment {
 export const USUAL_TIME_S = { min: 25, max: 35 };
 /** The time that a grind change aims for, after a shot outside `USUAL_TIME_S`. */
 const TARGET_TIME_S = { finer: 28, coarser: 32 };
-/** A faster shot is never ground coarser, and a slower one never finer. */
-export const GRIND_TIME_LIMITS_S = { min: 15, max: 45 };
-/** A yield change never moves away from espresso beyond these ratios. */
-const RATIO_LIMITS = { min: 1, max: 4 };
 
 const YIELD_FRACTION = { base: 0.05, perCompassUnit: 0.02 };
 const LOG_TIME_CHANGE = { perCompassUnit: 0.05, maxPerCompassUnit: 0.15, max: Math.log(2) };
@@ -32,16 +28,18 @@ function computeDistance({ extraction, strength }: CompassPoint): number {
 	return Math.hypot(extraction, strength);
 }
 
-function planYieldChange({ shot, taste }: AdviceContext, { direction, isSlight }: Adjustment) {
+function planYieldChange(
+	{ shot, taste }: AdviceContext,
+	{ direction, isSlight }: Adjustment,
+): RecipeChange | null {
 	const fraction = YIELD_FRACTION.base + YIELD_FRACTION.perCompassUnit * computeDistance(taste);
 	const slightFraction = Math.max(YIELD_FRACTION.base, fraction * SLIGHT_FACTOR);
 	const grams = Math.max(1, shot.yield_g * (isSlight ? slightFraction : fraction));
-	if (direction === "longer") {
-		const maxYield = Math.min(SHOT_RANGES.yield_g.max, Math.floor(shot.dose_g * RATIO_LIMITS.max));
-		return maxYield - shot.yield_g < 1 ? null : Math.min(maxYield, Math.round(shot.yield_g + grams));
-	}
-	const minYield = Math.max(SHOT_RANGES.yield_g.min, Math.ceil(shot.dose_g * RATIO_LIMITS.min));
-	return shot.yield_g - minYield < 1 ? null : Math.max(minYield, Math.round(shot.yield_g - grams));
+	const yield_g =
+		direction === "longer"
+			? Math.min(SHOT_RANGES.yield_g.max, Math.round(shot.yield_g + grams))
+			: Math.max(SHOT_RANGES.yield_g.min, Math.round(shot.yield_g - grams));
+	return yield_g === shot.yield_g ? null : { kind: "yield", yield_g };
 }
 
 /** The magnitude of the change in log time that a grind change aims for. */
@@ -55,6 +53,12 @@ function computeTargetLogChange(
 		direction === "finer" ? shot.time_s < USUAL_TIME_S.min : shot.time_s > USUAL_TIME_S.max;
 	const changeForTime = isTimeUnusual ? Math.abs(Math.log(TARGET_TIME_S[direction] / shot.time_s)) : 0;
 	return Math.max(changeForTaste, Math.min(changeForTime, LOG_TIME_CHANGE.maxPerCompassUnit * distance));
+}
+
+/** Keeps the predicted time within a factor of two of `time_s`, and within `SHOT_RANGES`. */
+function computeMaxLogChange(time_s: number, direction: GrindDirection): number {
+	const timeLimit = direction === "finer" ? SHOT_RANGES.time_s.max : SHOT_RANGES.time_s.min;
+	return Math.min(LOG_TIME_CHANGE.max, Math.abs(Math.log(timeLimit / time_s)));
 }
 
 /** Whether `setting` is far from every other setting in `grinds`, as 125 typed for 12.5 is. */
@@ -72,8 +76,6 @@ function planGrindChange(
 ): GrindChange | null {
 	const { shot, model, grinds } = context;
 	const isFiner = direction === "finer";
-	if (isFiner ? shot.time_s > GRIND_TIME_LIMITS_S.max : shot.time_s < GRIND_TIME_LIMITS_S.min) return null;
-
 	const change: GrindChange = { kind: "grind", direction, isSlight, setting: null, timeChangeSeconds: null };
 	const currentSetting = parseGrindNumber(shot.grind);
 	if (model === null || currentSetting === null) return change;
@@ -84,7 +86,7 @@ function planGrindChange(
 	const stepCount = Math.min(
 		Math.max(1, Math.round(computeTargetLogChange(context, change) / logChangePerStep)),
 		Math.round((MAX_ADJUSTMENT_FACTOR * model.typicalAdjustment) / step),
-		Math.floor(LOG_TIME_CHANGE.max / logChangePerStep),
+		Math.floor(computeMaxLogChange(shot.time_s, direction) / logChangePerStep),
 	);
 	if (stepCount === 0) return change;
 
@@ -105,6 +107,5 @@ function planGrindChange(
 export function planChange(context: AdviceContext, adjustment: Adjustment): RecipeChange | null {
 	const { direction, isSlight } = adjustment;
 	if (direction === "finer" || direction === "coarser") return planGrindChange(context, direction, isSlight);
-	const yield_g = planYieldChange(context, adjustment);
-	return yield_g === null ? null : { kind: "yield", yield_g };
+	return planYieldChange(context, adjustment);
 }

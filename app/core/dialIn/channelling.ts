@@ -1,6 +1,5 @@
 import type { ShotFields } from "@/contract/shot";
 
-import { GRIND_TIME_LIMITS_S } from "./adjustments";
 import type { AdviceContext } from "./adviceContext";
 import { computeLogFlowChange, hasSameGrind } from "./comparability";
 import { selectCompassRule } from "./compassRules";
@@ -19,16 +18,7 @@ export function adviseOnOpposedTastes(shot: ShotFields): Advice | null {
 	const descriptors = findOpposedDescriptors(shot);
 	if (!descriptors) return null;
 	return createPuckAdvice(
-		`Both ${descriptors.join(" and ")} suggests channelling, so stir and tamp level, and don't go finer.`,
-	);
-}
-
-/** The compass calls for a finer grind, which would choke a shot that is already this slow. */
-export function adviseOnSlowWeakShot({ shot, taste }: AdviceContext): Advice | null {
-	const isUnderAndWeak = taste.extraction < 0 && taste.strength < 0;
-	if (!isUnderAndWeak || shot.time_s <= GRIND_TIME_LIMITS_S.max) return null;
-	return createPuckAdvice(
-		"Very slow yet weak suggests channelling, so stir and tamp level, and don't go finer.",
+		`It was both ${descriptors.join(" and ")}, so stir the grounds, tamp level and don't go finer yet.`,
 	);
 }
 
@@ -48,12 +38,14 @@ export function adviseOnFasterFlow({ shot, comparableShots, priorModel }: Advice
 
 	const predictedChange = predictLogFlowChange(priorModel, previousShot, shot);
 	if (predictedChange !== null && predictedChange < 0) {
-		return createPuckAdvice("A finer grind ran faster, so stir and tamp level, and don't go finer.");
+		return createPuckAdvice(
+			"A finer grind ran faster, so stir the grounds, tamp level and don't go finer yet.",
+		);
 	}
 	// The dial's direction is unknown, so the user may have turned it the wrong way.
 	if (predictedChange === null && needsFinerGrind(previousShot)) {
 		return createPuckAdvice(
-			`${shot.grind} ran faster than ${previousShot.grind}, so check which way is finer, then stir and tamp level.`,
+			`Grind ${shot.grind} ran faster than ${previousShot.grind}: if it is finer, stir and tamp level; if not, turn the dial the other way.`,
 		);
 	}
 	return null;

@@ -31,16 +31,16 @@ const RULES = {
 
 /** Keyed by the direction that is at its limit. Each fallback moves extraction the same way. */
 const FALLBACK_RULES: Record<Rule["direction"], Rule> = {
-	longer: createRule("finer", "The shot is already very long, so extract more with the grind."),
-	shorter: createRule("coarser", "The shot is already very short, so extract less with the grind."),
-	finer: createRule("longer", "There is no room to grind finer, so extract more with water."),
-	coarser: createRule("shorter", "There is no room to grind coarser, so stop earlier to extract less."),
+	longer: createRule("finer", "The yield can't go higher, so extract more with the grind."),
+	shorter: createRule("coarser", "The yield can't go lower, so extract less with the grind."),
+	finer: createRule("longer", "The dial is at zero, so extract more with more water."),
+	coarser: createRule("shorter", "The dial is at zero, so stop earlier to extract less."),
 };
 
 /** For a shot whose only fault is its strength. */
 const STRENGTH_FALLBACK_RULES = {
-	strong: createSlightRule("coarser", "The shot is already very long, so lighten it with the grind."),
-	weak: createSlightRule("finer", "The shot is already very short, so add strength with the grind."),
+	strong: createSlightRule("coarser", "The yield can't go higher, so lighten it with the grind."),
+	weak: createSlightRule("finer", "The yield can't go lower, so add strength with the grind."),
 };
 
 /** `taste` must not be balanced. */
@@ -52,8 +52,8 @@ export function selectCompassRule({ extraction, strength }: CompassPoint, time_s
 	}
 	if (extraction > 0) {
 		if (strength < 0) return RULES.overAndWeak;
-		if (time_s > USUAL_TIME_S.max) return RULES.overAndSlow;
-		return strength > 0 ? RULES.overAndStrong : RULES.over;
+		if (strength > 0) return RULES.overAndStrong;
+		return time_s > USUAL_TIME_S.max ? RULES.overAndSlow : RULES.over;
 	}
 	return strength > 0 ? RULES.strong : RULES.weak;
 }

@@ -4,7 +4,7 @@ import type { ShotFields } from "@/contract/shot";
 import { computeLogFlowChange, getSeriesKey, hasSameDose } from "./comparability";
 
 const MIN_AGREEING_PAIR_COUNT = 3;
-/** Three agreeing pairs prove nothing beside three that disagree. */
+/** In a long history, noise alone yields `MIN_AGREEING_PAIR_COUNT` pairs in either direction. */
 const MIN_AGREEING_FRACTION = 0.75;
 
 export interface GrinderModel {
@@ -52,7 +52,7 @@ export function fitGrinderModel(shotsFromNewest: readonly ShotFields[]): Grinder
 	const positiveCount = pairs.filter((pair) => pair.slope > 0).length;
 	const agreeingCount = Math.max(positiveCount, pairs.length - positiveCount);
 	if (agreeingCount < Math.max(MIN_AGREEING_PAIR_COUNT, pairs.length * MIN_AGREEING_FRACTION)) return null;
-	// The median includes the dissenting pairs, since dropping them would overstate the slope.
+	// The median includes the pairs of opposite sign, since dropping them would overstate the slope.
 	return {
 		logFlowSlope: computeMedian(pairs.map((pair) => pair.slope)),
 		typicalAdjustment: computeMedian(pairs.map((pair) => pair.adjustment)),

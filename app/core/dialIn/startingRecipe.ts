@@ -50,6 +50,6 @@ export function suggestStartingRecipe(
 	return buildSuggestion(
 		latest,
 		"from another coffee",
-		`From ${latest.coffee.name}, your last shot of any coffee${setupText}.`,
+		`From ${latest.coffee.name}, the last coffee you pulled${setupText}.`,
 	);
 }

@@ -18,16 +18,15 @@ function describeGrindChange(
 	{ grind }: Recipe,
 	{ direction, isSlight, setting }: GrindChange,
 ): ChangeDescription {
-	const action = `Grind ${isSlight ? "slightly " : ""}${direction}`;
 	if (setting === null) {
 		return {
-			headline: action,
+			headline: `Grind ${isSlight ? "slightly " : ""}${direction}`,
 			recipeSource: `set a ${direction} grind`,
 			inputNotes: { grind: `go ${direction}` },
 		};
 	}
 	return {
-		headline: `${action}: ${grind} → ${setting}`,
+		headline: `Grind ${direction}: ${grind} → ${setting}`,
 		recipeSource: `with a ${direction} grind`,
 		inputNotes: { grind: `was ${grind}` },
 	};

@@ -10,13 +10,16 @@ const DESCRIPTORS = {
 };
 
 const INTENSITY_PREFIX = /^(too|very|quite|slightly|a bit|a little) /;
+const CONJUNCTION = / and | & /;
 
 /** The distance from the centre that a descriptor stands for. */
 const DESCRIPTOR_AXIS_VALUE = 2;
 
 /** Matches whole descriptors, so "sour cherry" and "not bitter" name no fault. */
 function findDescriptor({ descriptors }: ShotFields, candidates: readonly string[]): string | undefined {
-	const words = descriptors.map((descriptor) => descriptor.toLowerCase().replace(INTENSITY_PREFIX, ""));
+	const words = descriptors
+		.flatMap((descriptor) => descriptor.toLowerCase().split(CONJUNCTION))
+		.map((phrase) => phrase.replace(INTENSITY_PREFIX, ""));
 	return candidates.find((candidate) => words.includes(candidate));
 }
 
@@ -32,6 +35,15 @@ export function isBalanced({ extraction, strength }: CompassPoint): boolean {
 /** Extraction is corrected before strength. */
 export function getFaultAxis(taste: CompassPoint): keyof CompassPoint {
 	return taste.extraction === 0 ? "strength" : "extraction";
+}
+
+/**
+ * Negative when the grind was too coarse, positive when too fine. Yield moves extraction and strength in
+ * opposite directions, so only grind changes their sum. Zero when correcting the sum would worsen extraction.
+ */
+export function computeGrindError({ extraction, strength }: CompassPoint): number {
+	const sum = extraction + strength;
+	return sum * extraction < 0 ? 0 : sum;
 }
 
 /** The compass reading, else the point that the descriptors imply, else null. */

@@ -12,27 +12,33 @@ import { BAG_ID, buildHistory, GRINDER_ID, OTHER_BAG_ID, OTHER_GRINDER_ID } from
 
 const RUN_COUNT = 500;
 
-function biasTowards<Value>(usual: fc.Arbitrary<Value>, rare: fc.Arbitrary<Value>) {
+function createWeightedArbitrary<Value>(usual: fc.Arbitrary<Value>, rare: fc.Arbitrary<Value>) {
 	return fc.oneof({ arbitrary: usual, weight: 9 }, { arbitrary: rare, weight: 1 });
 }
 
-function generateTenths(min: number, max: number) {
+function createTenthsArbitrary(min: number, max: number) {
 	return fc.integer({ min: min * 10, max: max * 10 }).map((tenths) => tenths / 10);
 }
 
 const axisArbitrary = fc.integer({ min: -5, max: 5 });
 
 const shotArbitrary = fc.record({
-	bag_id: biasTowards(fc.constant(BAG_ID), fc.constant(OTHER_BAG_ID)),
-	equipment_ids: biasTowards<string[]>(fc.constant([GRINDER_ID]), fc.subarray([OTHER_GRINDER_ID])),
-	dose_g: biasTowards(fc.constant(18), generateTenths(5, 30)),
-	yield_g: biasTowards(generateTenths(34, 40), generateTenths(5, 150)),
-	extraction: biasTowards<number | null>(axisArbitrary, fc.constant(null)),
+	bag_id: createWeightedArbitrary(fc.constant(BAG_ID), fc.constant(OTHER_BAG_ID)),
+	equipment_ids: createWeightedArbitrary<string[]>(
+		fc.constant([GRINDER_ID]),
+		fc.subarray([OTHER_GRINDER_ID]),
+	),
+	dose_g: createWeightedArbitrary(fc.constant(18), createTenthsArbitrary(5, 30)),
+	yield_g: createWeightedArbitrary(createTenthsArbitrary(34, 40), createTenthsArbitrary(5, 150)),
+	extraction: createWeightedArbitrary<number | null>(axisArbitrary, fc.constant(null)),
 	strength: axisArbitrary,
-	descriptors: biasTowards<string[]>(fc.constant([]), fc.subarray(["sour", "bitter", "watery", "sweet"])),
+	descriptors: createWeightedArbitrary<string[]>(
+		fc.constant([]),
+		fc.subarray(["sour", "bitter", "watery", "sweet"]),
+	),
 	dialIndex: fc.integer({ min: 0, max: 8 }),
-	outlierTime: biasTowards<number | null>(fc.constant(null), generateTenths(1, 120)),
-	outlierGrind: biasTowards<string | null>(
+	outlierTime: createWeightedArbitrary<number | null>(fc.constant(null), createTenthsArbitrary(1, 120)),
+	outlierGrind: createWeightedArbitrary<string | null>(
 		fc.constant(null),
 		fc.constantFrom("3E", "0/26", "-1", "1.00", "125"),
 	),
@@ -88,15 +94,20 @@ function countAgreeingPairs({ shot, earlierShots }: ShotHistory, dialSign: numbe
 	}).length;
 }
 
-/** Whether `setting` is that of a balanced shot, or lies strictly between two shots of opposite extraction. */
-function isSupportedByTaste({ shot, earlierShots }: ShotHistory, setting: string): boolean {
+function sumTasteAxes(shot: ShotFields): number {
+	const taste = inferTaste(shot);
+	return taste ? taste.extraction + taste.strength : 0;
+}
+
+/** Whether `setting` lies strictly between a shot that was too coarse and one that was too fine. */
+function isBetweenOvershootSettings({ shot, earlierShots }: ShotHistory, setting: string): boolean {
 	const getOffset = ({ grind }: ShotFields) => parseSetting(grind) - parseSetting(setting);
-	return earlierShots.some((earlier) => {
-		const taste = inferTaste(earlier);
-		if (!taste || !isComparable(earlier, shot)) return false;
-		if (taste.extraction === 0 && taste.strength === 0) return earlier.grind === setting;
-		return taste.extraction * inferTaste(shot)!.extraction < 0 && getOffset(earlier) * getOffset(shot) < 0;
-	});
+	return earlierShots.some(
+		(earlier) =>
+			isComparable(earlier, shot) &&
+			sumTasteAxes(earlier) * sumTasteAxes(shot) < 0 &&
+			getOffset(earlier) * getOffset(shot) < 0,
+	);
 }
 
 describe("the advice for any history", () => {
@@ -117,13 +128,13 @@ describe("the advice for any history", () => {
 		});
 	});
 
-	it("quotes a setting only with three agreeing pairs or the taste of an earlier shot", () => {
+	it("quotes a setting only with three agreeing pairs or an overshoot", () => {
 		assertForAllHistories((change, history) => {
 			fc.pre(change.kind === "grind");
 			if (change.setting === null) return;
 			const dialSign = Math.sign(parseSetting(change.setting) - parseSetting(history.shot.grind));
 			const pairCount = countAgreeingPairs(history, dialSign, change.direction === "finer" ? -1 : 1);
-			expect(pairCount >= 3 || isSupportedByTaste(history, change.setting)).toBe(true);
+			expect(pairCount >= 3 || isBetweenOvershootSettings(history, change.setting)).toBe(true);
 		});
 	});
 

@@ -132,7 +132,7 @@ describe("a new bag's starting recipe", () => {
 		const shotId = await addShotOfNewBag({ name: "House", roast_level: "dark" });
 		expect(await readFormSuggestion()).toMatchObject({
 			shotId,
-			reason: "From House, your last shot of any coffee on Morning bar.",
+			reason: "From House, the last coffee you pulled on Morning bar.",
 		});
 	});
 

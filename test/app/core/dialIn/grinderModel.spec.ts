@@ -1,6 +1,6 @@
 import { fitGrinderModel } from "@/app/core/dialIn/grinderModel";
 import {
-	adviseAfter,
+	getLatestAdvice,
 	BAG_ID,
 	buildCalibrationShots,
 	buildHistory,
@@ -56,17 +56,17 @@ describe("the grinder model", () => {
 
 describe("a quoted setting", () => {
 	it("comes with the predicted change in time", () => {
-		const advice = adviseAfter(...CALIBRATION_SHOTS, { ...TASTES.underAndWeak, grind: "13" });
+		const advice = getLatestAdvice(...CALIBRATION_SHOTS, { ...TASTES.underAndWeak, grind: "13" });
 		expect(advice.change).toMatchObject({ direction: "finer", setting: "12", timeChangeSeconds: 4 });
 	});
 
 	it("predicts a faster shot for a coarser grind", () => {
-		const advice = adviseAfter(...CALIBRATION_SHOTS, { ...TASTES.over, time_s: 42 });
+		const advice = getLatestAdvice(...CALIBRATION_SHOTS, { ...TASTES.over, time_s: 42 });
 		expect(advice.change).toMatchObject({ direction: "coarser", setting: "14", timeChangeSeconds: -10 });
 	});
 
 	it("moves further after a shot that ran fast", () => {
-		const advice = adviseAfter(...CALIBRATION_SHOTS, { ...TASTES.underAndWeak, time_s: 18 });
+		const advice = getLatestAdvice(...CALIBRATION_SHOTS, { ...TASTES.underAndWeak, time_s: 18 });
 		expect(advice.change).toMatchObject({ setting: "9", timeChangeSeconds: 9 });
 	});
 
@@ -77,7 +77,7 @@ describe("a quoted setting", () => {
 		[["1.30", "1.20", "1.10", "1.00"], "0.90"],
 		[["250", "240", "230", "220"], "210"],
 	])("follows the direction, step and spelling of %j with %j", (grinds, setting) => {
-		const advice = adviseAfter(...buildCalibrationShots(grinds), {
+		const advice = getLatestAdvice(...buildCalibrationShots(grinds), {
 			...TASTES.underAndWeak,
 			grind: grinds.at(-1),
 		});
@@ -85,7 +85,7 @@ describe("a quoted setting", () => {
 	});
 
 	it("stops at zero", () => {
-		const advice = adviseAfter(...buildCalibrationShots(["4", "3", "2", "1"]), {
+		const advice = getLatestAdvice(...buildCalibrationShots(["4", "3", "2", "1"]), {
 			...TASTES.underAndWeak,
 			grind: "1",
 			time_s: 15,
@@ -95,16 +95,17 @@ describe("a quoted setting", () => {
 
 	it("stays within three usual adjustments on a grinder that barely responds", () => {
 		const shots = CALIBRATION_SHOTS.map((shot, index) => ({ ...shot, time_s: 28 + index / 10 }));
-		expect(adviseAfter(...shots, TASTES.underAndWeak).change).toMatchObject({ setting: "9" });
+		expect(getLatestAdvice(...shots, TASTES.underAndWeak).change).toMatchObject({ setting: "9" });
 	});
 
 	it.each([
 		["the evidence is from another grinder", { equipment_ids: [OTHER_GRINDER_ID] }, {}],
 		["the evidence is from another bag and names no grinder", { equipment_ids: [] }, { equipment_ids: [] }],
+		["one step would exceed 120 s", {}, { time_s: 110 }],
 		["the current setting is not a number", {}, { grind: "3E" }],
 		["the current setting is far from all others", {}, { grind: "125" }],
 	])("is withheld when %s", (_name, evidenceOverrides, shotOverrides) => {
-		const advice = adviseAfter(...buildCalibrationShots(undefined, evidenceOverrides), {
+		const advice = getLatestAdvice(...buildCalibrationShots(undefined, evidenceOverrides), {
 			...TASTES.underAndWeak,
 			...shotOverrides,
 		});
@@ -113,6 +114,6 @@ describe("a quoted setting", () => {
 
 	it("is learnt within one bag when the shots name no grinder", () => {
 		const shots = buildCalibrationShots(undefined, { ...TASTES.underAndWeak, equipment_ids: [] });
-		expect(adviseAfter(...shots).change).toMatchObject({ setting: "12" });
+		expect(getLatestAdvice(...shots).change).toMatchObject({ setting: "12" });
 	});
 });

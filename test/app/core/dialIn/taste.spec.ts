@@ -1,5 +1,5 @@
 import { inferTaste } from "@/app/core/dialIn/taste";
-import { adviseAfter, BAG_ID, TASTES } from "@/test/support/dialInShots";
+import { getLatestAdvice, BAG_ID, TASTES } from "@/test/support/dialInShots";
 import { buildShotFields } from "@/test/support/recordFields";
 
 describe("a shot's taste", () => {
@@ -23,10 +23,10 @@ describe("a shot's taste", () => {
 	});
 
 	it("gives advice from a descriptor alone", () => {
-		expect(adviseAfter({ descriptors: ["sour"] }).change).toEqual({ kind: "yield", yield_g: 39 });
+		expect(getLatestAdvice({ descriptors: ["sour"] }).change).toEqual({ kind: "yield", yield_g: 39 });
 	});
 
 	it("is requested when none is recorded", () => {
-		expect(adviseAfter(TASTES.under, {}).change).toEqual({ kind: "recordTaste" });
+		expect(getLatestAdvice(TASTES.under, {}).change).toEqual({ kind: "recordTaste" });
 	});
 });
