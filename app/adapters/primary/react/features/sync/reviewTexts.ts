@@ -1,4 +1,4 @@
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { formatCount } from "@/contract/counts";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { getRecordName } from "@/app/core/sync/review/recordNames";
 import type { ConflictItem, RejectionItem } from "@/app/core/sync/review/review.model";

@@ -1,6 +1,6 @@
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { formatCount } from "@/contract/counts";
 import type { SyncProgress } from "@/app/core/sync/sync.reducer";
 import type { SyncCounts } from "@/app/core/sync/syncStore.gateway";
 

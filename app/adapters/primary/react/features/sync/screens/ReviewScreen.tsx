@@ -1,4 +1,4 @@
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { formatCount } from "@/contract/counts";
 import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
