@@ -1,6 +1,7 @@
 import type { Account } from "@/dev/backend/account";
 import { drawCupPhoto } from "@/dev/sample/drawCupPhoto";
 import { buildBag, buildShot } from "@/dev/sample/records";
+import { buildBeanconquerorFile, buildBrew } from "@/test/support/transfer/beanconquerorFixture";
 
 import { expect, test } from "./support/fixtures";
 import {
@@ -65,6 +66,26 @@ test("the same file on a device in another time zone undoes no edit or delete", 
 
 	await expect(offlineDevice.page.getByText("20 → 50 g").first()).toBeVisible();
 	expect(await pullLiveShots(account)).toMatchObject([{ fields: { yield_g: 50 } }]);
+});
+
+test("a left-out brew that is fixed on another device is deducted once", async ({ account, openDevice }) => {
+	const brews = [buildBrew("valid"), buildBrew("typo", { brew_beverage_quantity: 365 })];
+	const { page } = await openDevice({ account });
+	await openTransferScreen(page, "Import");
+	await chooseImportFile(page, buildBeanconquerorFile({ BREWS: brews }));
+	const { name, content } = await receiveSharedFile(
+		page.getByRole("button", { name: /^Save left-out rows/ }),
+	);
+	await confirmImport(page);
+	await expect.poll(() => pullLiveShots(account)).toHaveLength(1);
+
+	const otherDevice = await openDevice({ account });
+	await openTransferScreen(otherDevice.page, "Import");
+	await chooseImportFile(otherDevice.page, { name, content: content.toString().replace(",365,", ",36,") });
+	await confirmImport(otherDevice.page);
+
+	await otherDevice.page.getByRole("tab", { name: "Bags" }).click();
+	await expect(otherDevice.page.getByText(/^214 g/).last()).toBeVisible();
 });
 
 test("a backup carries a shot and its photo into another account", async ({

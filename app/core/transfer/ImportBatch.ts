@@ -11,6 +11,8 @@ import type {
 	RejectedRow,
 	SourceRow,
 } from "./import.model";
+import type { DateOrder } from "./log/dateCells";
+import type { LogField } from "./log/logColumns";
 
 export interface ImportContext {
 	scope: JournalScope;
@@ -37,16 +39,16 @@ export class ImportBatch {
 	};
 	readonly rejectedRows: RejectedRow[] = [];
 	readonly photosByShotId = new Map<string, SourceFile>();
-	/** The rejected shots whose coffee is part of their bag's `adjustment_g`. */
-	readonly deductedShotIdsByBagId = new Map<string, string[]>();
 	/** Sentences for the user about what was converted or is not imported. */
 	readonly notices: string[] = [];
 	/** How many rows or bags lack each value. */
 	readonly missingCounts: Partial<Record<FallbackName | "bag", number>> = {};
 	/** The methods that the source does not classify as espresso or not. */
 	readonly methodsById = new Map<string, BrewMethod>();
-	/** An example date, when the source does not settle the order of day and month. */
-	ambiguousDate: string | null = null;
+	/** The fields that `options.isFillDownEnabled` affects. */
+	readonly fillableFields = new Set<LogField>();
+	/** An example date and its possible orders, when the source does not determine the order. */
+	ambiguousDate: { cell: string; orders: DateOrder[] } | null = null;
 	/** The rating scale in use, when the source has ratings and does not state their scale. */
 	assumedRatingScale: number | null = null;
 

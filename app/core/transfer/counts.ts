@@ -1,12 +1,9 @@
+import { formatCount } from "@/contract/counts";
+
 import type { JournalCounts } from "./snapshot.gateway";
 
 export function createEmptyCounts(): JournalCounts {
 	return { equipment: 0, setups: 0, bags: 0, shots: 0, photos: 0 };
-}
-
-/** "1 shot", "1,200 shots" */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-	return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns phrases such as "46 shots" and "2 bags". Counts of zero are omitted. */

@@ -19,6 +19,8 @@ export interface ImportOptions {
 	fallbackBagId: string | null;
 	dateOrder: DateOrder | null;
 	ratingScale: number | null;
+	/** Whether a spreadsheet's empty cell repeats the value above it. */
+	isFillDownEnabled: boolean;
 	/** Overrides the guess of whether a brew method is espresso. */
 	isEspressoByMethodId: Record<string, boolean>;
 }
@@ -36,6 +38,7 @@ export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
 	fallbackBagId: null,
 	dateOrder: null,
 	ratingScale: null,
+	isFillDownEnabled: false,
 	isEspressoByMethodId: {},
 };
 
@@ -60,6 +63,9 @@ export interface RejectedRow extends RecordKey {
 	/** Shown to the user. */
 	reason: string;
 }
+
+/** The columns that a CSV of rejected rows has before those of the rows' source. */
+export const REJECTED_ROW_HEADERS = { reason: "Left out because", id: "Pucknote row ID" };
 
 export interface BrewMethod {
 	id: string;

@@ -1,6 +1,5 @@
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
-
-import { formatCount } from "./counts";
+import { formatCount } from "@/contract/counts";
 
 const MEGABYTE = 1000 * 1000;
 const GIGABYTE = 1000 * MEGABYTE;

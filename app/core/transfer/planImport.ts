@@ -1,7 +1,15 @@
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
-import { listParentKeys, type RecordContent, type RecordKey, type TableName } from "@/contract/records";
+import { formatCount } from "@/contract/counts";
+import {
+	formatRecordKey,
+	indexByRecordKey,
+	listParentKeys,
+	type RecordContent,
+	type RecordKey,
+	type TableName,
+} from "@/contract/records";
 
-import { createEmptyCounts, formatCount } from "./counts";
+import { createEmptyCounts } from "./counts";
 import type { SourceFile } from "./files/sourceFile";
 import type { ImportRecord, RejectedRow } from "./import.model";
 import type { ImportBatch } from "./ImportBatch";
@@ -28,21 +36,17 @@ export interface ImportPlan {
 	notices: string[];
 }
 
-function formatKey({ table, id }: RecordKey): string {
-	return `${table}/${id}`;
-}
-
 async function findStoredStates(batch: ImportBatch, lookup: JournalLookup, progress: ProgressTracker) {
 	const { equipment, setups, bags, shots } = batch.records;
-	const keys = new Map<string, RecordKey>(batch.rejectedRows.map((key) => [formatKey(key), key]));
+	const keys = indexByRecordKey<RecordKey>(batch.rejectedRows);
 	await progress.processItems(STEP_LABEL, [...equipment, ...setups, ...bags, ...shots], (record) => {
-		for (const key of [record, ...listParentKeys(record)]) keys.set(formatKey(key), key);
+		for (const key of [record, ...listParentKeys(record)]) keys.set(formatRecordKey(key), key);
 	});
 
 	const states: StoredStates = new Map();
 	await progress.processChunks(STEP_LABEL, [...keys.values()], LOOKUP_CHUNK_SIZE, async (chunk) => {
 		for (const record of await lookup.findRecords(chunk)) {
-			states.set(formatKey(record), record.deleted_at === null ? "live" : "deleted");
+			states.set(formatRecordKey(record), record.deleted_at === null ? "live" : "deleted");
 		}
 	});
 	return states;
@@ -75,9 +79,9 @@ function unlinkUnavailableParents(
 
 async function selectNewRecords(batch: ImportBatch, states: StoredStates, progress: ProgressTracker) {
 	const { equipment, setups, bags, shots } = batch.records;
-	const parentKeysInBatch = new Set([...equipment, ...setups, ...bags].map(formatKey));
+	const parentKeysInBatch = new Set([...equipment, ...setups, ...bags].map(formatRecordKey));
 	const isAvailable: IsAvailable = (table, id) => {
-		const key = formatKey({ table, id });
+		const key = formatRecordKey({ table, id });
 		return states.has(key) ? states.get(key) === "live" : parentKeysInBatch.has(key);
 	};
 	const referencedKeys = new Set<string>();
@@ -87,16 +91,16 @@ async function selectNewRecords(batch: ImportBatch, states: StoredStates, progre
 
 	// Children first, so that `referencedKeys` is complete when an implied parent is reached.
 	await progress.processItems(STEP_LABEL, [...shots, ...bags, ...setups, ...equipment], (record) => {
-		const key = formatKey(record);
+		const key = formatRecordKey(record);
 		if (states.has(key) || (record.isImplied && !referencedKeys.has(key))) return;
 		if (record.table === "shots" && !isAvailable("bags", record.fields.bag_id)) {
-			const isBagDeleted = states.has(formatKey({ table: "bags", id: record.fields.bag_id }));
+			const isBagDeleted = states.has(formatRecordKey({ table: "bags", id: record.fields.bag_id }));
 			const reason = isBagDeleted ? "Its bag was deleted from your journal" : "Its bag can't be imported";
 			orphanedRows.push({ ...record, reason });
 			return;
 		}
 		const parentKeys = listParentKeys(record);
-		for (const parentKey of parentKeys) referencedKeys.add(formatKey(parentKey));
+		for (const parentKey of parentKeys) referencedKeys.add(formatRecordKey(parentKey));
 		const needsUnlinking =
 			(record.table === "shots" || record.table === "setups") &&
 			parentKeys.some(({ table, id }) => !isAvailable(table, id));
@@ -135,8 +139,8 @@ export async function planImport(
 	const { newRecords, orphanedRows, hasUnlinkedRecords } = await selectNewRecords(batch, states, progress);
 
 	const shotKeys = [...batch.records.shots, ...batch.rejectedRows].filter((key) => key.table === "shots");
-	const liveShots = shotKeys.filter((key) => states.get(formatKey(key)) === "live");
-	const deletedShotCount = shotKeys.filter((key) => states.get(formatKey(key)) === "deleted").length;
+	const liveShots = shotKeys.filter((key) => states.get(formatRecordKey(key)) === "live");
+	const deletedShotCount = shotKeys.filter((key) => states.get(formatRecordKey(key)) === "deleted").length;
 	const newShots = newRecords.filter((record) => record.table === "shots");
 	const liveShotIds = [...newShots, ...liveShots].map((shot) => shot.id);
 	const newPhotos = await selectNewPhotos(batch, liveShotIds, lookup, progress);
@@ -160,7 +164,7 @@ export async function planImport(
 		newCounts,
 		sampleShots: newShots.slice(0, SAMPLE_SHOT_COUNT),
 		existingShotCount: liveShots.length + deletedShotCount,
-		rejectedRows: [...orphanedRows, ...batch.rejectedRows.filter((key) => !states.has(formatKey(key)))],
+		rejectedRows: [...orphanedRows, ...batch.rejectedRows.filter((key) => !states.has(formatRecordKey(key)))],
 		notices,
 	};
 }

@@ -18,7 +18,7 @@ function deleteIfExists(entry: Directory | File) {
 }
 
 /** Moves the picker's copy into a directory of the app's own, which can be deleted even after a crash. */
-async function adoptAsset(asset: DocumentPickerAsset, index: number): Promise<PickedFile> {
+async function movePickedAsset(asset: DocumentPickerAsset, index: number): Promise<PickedFile> {
 	const file = new File(getImportDirectory(), String(index));
 	await new File(asset.uri).move(file);
 	return {
@@ -43,7 +43,7 @@ export const expoDocuments: DocumentGateway = {
 		if (!assets) return [];
 		deleteIfExists(getImportDirectory());
 		getImportDirectory().create();
-		return Promise.all(assets.map(adoptAsset));
+		return Promise.all(assets.map(movePickedAsset));
 	},
 
 	deletePickedFiles: () => deleteIfExists(getImportDirectory()),

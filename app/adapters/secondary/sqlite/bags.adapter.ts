@@ -4,6 +4,7 @@ import type { BagStatus } from "@/contract/bag";
 import { computeRemainingGrams } from "@/contract/bagStock";
 
 import type { AccountDatabase } from "./AccountDatabase";
+import { ALREADY_DEDUCTED_GRAMS } from "./deductedBrews";
 import {
 	buildPage,
 	buildPageClauses,
@@ -37,7 +38,7 @@ const SELECT_BAGS = sql`
 	SELECT ${RECORD_VIEW_COLUMNS},
 		${EFFECTIVE_STATUS} AS effective_status,
 		(SELECT count(*) ${FROM_BAG_SHOTS}) AS shot_count,
-		(SELECT total(shot.dose_g) ${FROM_BAG_SHOTS}) AS dosed_g,
+		(SELECT total(shot.dose_g) ${FROM_BAG_SHOTS}) - ${ALREADY_DEDUCTED_GRAMS} AS dosed_g,
 		(SELECT min(shot.sort_value) ${FROM_BAG_SHOTS}) AS first_pulled_at
 	FROM live_bags record`;
 

@@ -4,8 +4,9 @@ import type { PickedFile } from "../documents.gateway";
 import { assertWithinLimit, IMPORT_LIMITS } from "../importLimits";
 import { DamagedFileError, type SourceFile } from "./sourceFile";
 
-// This module reads a zip file's central directory itself. fflate's `unzipSync` needs the whole archive in
-// memory, and its streaming `Unzip` ends an entry at any signature-like bytes, which large photo sets contain.
+// This module reads a zip file's central directory itself, because fflate has no random access. Its `unzipSync`
+// needs the whole archive in memory. Its streaming `Zip` writes no size in a local header, and its streaming
+// `Unzip` ends such an entry at any signature-like bytes, which large photo sets contain. Neither checks a CRC.
 // The offsets below are those of PKWARE's APPNOTE.TXT, section 4.3.
 
 const LOCAL_HEADER = { signature: 0x04034b50, byteCount: 30 };

@@ -62,6 +62,7 @@ export class ImpliedBags {
 			this.bagsById.get(fields.bag_id)?.shotTimestamps.push(fields.pulled_at);
 		}
 		let hasCompletedBag = false;
+		let hasUnreadableDetails = false;
 		for (const [id, { row, details, shotTimestamps }] of this.bagsById) {
 			const firstPulledAt = shotTimestamps.sort()[0];
 			const lastPulledAt = shotTimestamps.at(-1);
@@ -69,6 +70,7 @@ export class ImpliedBags {
 			const isCompleted =
 				differenceInDays(this.batch.context.currentTimestamp, lastPulledAt) > COMPLETED_AFTER_DAYS;
 			hasCompletedBag ||= isCompleted;
+			hasUnreadableDetails ||= details.notes !== null;
 			const fields = {
 				...details,
 				status: isCompleted ? "completed" : "open",
@@ -83,7 +85,7 @@ export class ImpliedBags {
 				`A new bag with no shot in the last ${COMPLETED_AFTER_DAYS} days is marked completed.`,
 			);
 		}
-		if ([...this.bagsById.values()].some((bag) => bag.details.notes !== null)) {
+		if (hasUnreadableDetails) {
 			this.batch.notices.push(
 				"A roast date or roast level that Pucknote can't read goes into the bag's notes.",
 			);

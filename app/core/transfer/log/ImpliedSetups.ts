@@ -59,7 +59,7 @@ export class ImpliedSetups {
 				.join(" + ")
 				.slice(0, TEXT_LIMITS.name);
 			const fields = { ...slots, name: name || defaultName, created_at: this.batch.context.currentTimestamp };
-			this.batch.addRecord({ table: "setups", id, fields, row: describePart(row, "setup"), isImplied: true });
+			this.batch.addRecord({ table: "setups", id, fields, row: buildPartRow(row, "setup"), isImplied: true });
 		}
 		return { setup_id: id, equipment_ids: equipmentIds };
 	}
@@ -81,13 +81,13 @@ export class ImpliedSetups {
 			id = deriveId("equipment", key);
 			this.equipmentIdsByKey.set(key, id);
 			const fields = { kind, model: name, created_at: this.batch.context.currentTimestamp };
-			this.batch.addRecord({ table: "equipment", id, fields, row: describePart(row, kind), isImplied: true });
+			this.batch.addRecord({ table: "equipment", id, fields, row: buildPartRow(row, kind), isImplied: true });
 		}
 		return { id, kind, name };
 	}
 }
 
 /** Has no cells, because the row's shot is imported even when its setup or equipment is rejected. */
-function describePart(row: LogRow, partName: string) {
+function buildPartRow(row: LogRow, partName: string) {
 	return { label: `${row.label}, ${partName}`, cells: [] };
 }

@@ -2,19 +2,24 @@ import { isExists } from "date-fns/isExists";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 
-export const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst";
 
 /** The calendar date under each order, or null where that order gives no real date. */
 type DateReadings = Record<DateOrder, string | null>;
 
-export interface ParsedDate extends DateReadings {
+interface ParsedDate extends DateReadings {
 	/** An ISO 8601 time of day, with its UTC offset if the cell has one. */
 	time: string | null;
 }
 
-const MONTH_NAMES =
-	"january february march april may june july august september october november december".split(" ");
+const MONTH_NAMES_BY_LANGUAGE = [
+	"january february march april may june july august september october november december",
+	"januar februar märz april mai juni juli august september oktober november dezember",
+	"janvier février mars avril mai juin juillet août septembre octobre novembre décembre",
+	"enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre",
+	"gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre",
+	"januari februari maart april mei juni juli augustus september oktober november december",
+].map((names) => names.split(" "));
 const MAX_DATE_LENGTH = 60;
 const TIME_SUFFIX =
 	/(?:^|[\sT,]+)(?:at )?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?([+-][01]\d(?::?[0-5]\d)?)?$/i;
@@ -35,18 +40,41 @@ function formatTimeMatch(match: RegExpExecArray): string | null {
 	return `${padNumber(hour)}:${minutes}:${seconds}.${milliseconds}${offset ?? (utcMarker ? "Z" : "")}`;
 }
 
-/** Reads "7:42", "7:42 PM" or "07:42:10+01:00" as an ISO 8601 time. Returns null for other text. */
+/** Rewrites a spreadsheet's count of days in ISO 8601, without a time zone. */
+function formatSerialNumber(cell: string): string {
+	const elapsedSeconds = Math.round(Number(cell.replace(",", ".")) * SECONDS_PER_DAY);
+	return new Date(SPREADSHEET_EPOCH_MS + elapsedSeconds * 1000).toISOString().replace("Z", "");
+}
+
+/**
+ * Reads "7:42", "7.42", "7h42", "7 PM", "07:42:10+01:00" or a spreadsheet's fraction of a day as an ISO 8601 time.
+ * Returns null for other text.
+ */
 export function parseTimeOfDay(cell: string): string | null {
-	const match = cell.length <= MAX_DATE_LENGTH ? TIME_SUFFIX.exec(cell) : null;
+	if (cell.length > MAX_DATE_LENGTH) return null;
+	if (/^0[.,]\d+$/.test(cell)) return formatSerialNumber(cell).replace(/.*T/, "");
+	const text = cell
+		.replace(/ ?uhr$/i, "")
+		.replace(/^(\d{1,2})[.h](?=\d\d)/, "$1:")
+		.replace(/^\d{1,2}(?= ?[ap]m$)/i, "$&:00");
+	const match = TIME_SUFFIX.exec(text);
 	return match?.index === 0 ? formatTimeMatch(match) : null;
+}
+
+/** Reads a month's number, or its name abbreviated to three letters or more. Returns NaN for other text. */
+function parseMonth(text: string): number {
+	if (text.length < 3) return Number(text);
+	for (const names of MONTH_NAMES_BY_LANGUAGE) {
+		const index = names.findIndex((name) => name.startsWith(text));
+		if (index !== -1) return index + 1;
+	}
+	return NaN;
 }
 
 function buildCalendarDate(yearText: string, monthText: string, dayText: string): string | null {
 	if (!/^(?:19|20)?\d\d$/.test(yearText)) return null;
 	const year = Number(yearText.padStart(4, "20"));
-	const monthNameIndex =
-		monthText.length < 3 ? -1 : MONTH_NAMES.findIndex((name) => name.startsWith(monthText));
-	const month = monthNameIndex === -1 ? Number(monthText) : monthNameIndex + 1;
+	const month = parseMonth(monthText);
 	const day = Number(dayText);
 	return isExists(year, month - 1, day) ? `${year}-${padNumber(month)}-${padNumber(day)}` : null;
 }
@@ -57,20 +85,21 @@ function parseDateReadings(text: string): DateReadings {
 		.replace(WEEKDAY_PREFIX, "")
 		.replace(ORDINAL_SUFFIX, "$1")
 		.replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3")
-		.split(/[\s,./-]+/)
-		.filter(Boolean);
+		.split(/[\s,./年月日-]+/)
+		.filter((part) => part !== "" && part !== "de");
 	const [first = "", second = "", third = ""] = parts.length === 3 ? parts : [];
 	if (/^\d{4}$/.test(first)) {
 		const date = buildCalendarDate(first, second, third);
-		return { dayFirst: date, monthFirst: date };
+		return { dayFirst: date, monthFirst: date, yearFirst: date };
 	}
 	const dayFirst = buildCalendarDate(third, second, first);
 	const monthFirst = buildCalendarDate(third, first, second);
-	// A month's name settles its own date, and says nothing about the order of the numeric ones.
-	const hasMonthName = /[a-z]/.test(first + second);
-	return hasMonthName
-		? { dayFirst: dayFirst ?? monthFirst, monthFirst: dayFirst ?? monthFirst }
-		: { dayFirst, monthFirst };
+	// A month's name determines its own date, and says nothing about the order of the numeric ones.
+	if (/[a-z]/.test(first + second)) {
+		const date = dayFirst ?? monthFirst;
+		return { dayFirst: date, monthFirst: date, yearFirst: date };
+	}
+	return { dayFirst, monthFirst, yearFirst: buildCalendarDate(first, second, third) };
 }
 
 /** Rewrites a Unix time, or a spreadsheet's serial number of the years 2009 to 2064, in ISO 8601. */
@@ -78,11 +107,8 @@ function expandNumericDate(cell: string): string {
 	if (/^\d{10}$/.test(cell)) return new Date(Number(cell) * 1000).toISOString();
 	if (/^\d{13}$/.test(cell)) return new Date(Number(cell)).toISOString();
 	if (!/^[45]\d{4}(?:[.,]\d+)?$/.test(cell)) return cell;
-	const elapsedSeconds = Math.round(Number(cell.replace(",", ".")) * SECONDS_PER_DAY);
-	// A serial number has no time zone, and a whole one has no time of day.
-	return new Date(SPREADSHEET_EPOCH_MS + elapsedSeconds * 1000)
-		.toISOString()
-		.replace(/(?:T00:00:00\.000)?Z$/, "");
+	// A whole serial number has no time of day.
+	return formatSerialNumber(cell).replace("T00:00:00.000", "");
 }
 
 /** Returns null unless `cell` is a real date under at least one order. */
@@ -94,31 +120,6 @@ export function parseDateCell(cell: string): ParsedDate | null {
 	if (timeMatch && !time) return null;
 	const readings = parseDateReadings(text.slice(0, timeMatch?.index));
 	return (readings.dayFirst ?? readings.monthFirst) ? { ...readings, time } : null;
-}
-
-/** Infers the order of day and month from all of a source's dates. */
-export class DateOrderDetector {
-	/** The first cell that reads as two different dates. */
-	ambiguousCell: string | null = null;
-	private readonly provenOrders = new Set<DateOrder>();
-
-	get hasProof(): boolean {
-		return this.provenOrders.size > 0;
-	}
-
-	/** Null when no date proves an order, or when two dates prove different ones. */
-	get provenOrder(): DateOrder | null {
-		const [order = null] = this.provenOrders.size === 1 ? this.provenOrders : [];
-		return order;
-	}
-
-	addCell(cell: string): void {
-		const date = parseDateCell(cell);
-		if (!date || date.dayFirst === date.monthFirst) return;
-		if (date.monthFirst === null) this.provenOrders.add("dayFirst");
-		else if (date.dayFirst === null) this.provenOrders.add("monthFirst");
-		else this.ambiguousCell ??= cell;
-	}
 }
 
 /** A date that is real under only one order is read in that order. Returns null when `cell` is no date. */

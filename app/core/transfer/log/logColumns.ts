@@ -40,10 +40,10 @@ export type ColumnMapping = Partial<Record<LogField, number>>;
 
 export const LOG_HEADERS: string[] = LOG_COLUMNS.map((column) => column.header);
 
-const COMPUTED_FIELDS: LogField[] = ["ratio", "bagId", "shotId"];
+const ID_FIELDS: LogField[] = ["bagId", "shotId"];
 
 /** The columns that the user can choose from. */
-export const MAPPABLE_COLUMNS = LOG_COLUMNS.filter((column) => !COMPUTED_FIELDS.includes(column.field));
+export const MAPPABLE_COLUMNS = LOG_COLUMNS.filter((column) => !ID_FIELDS.includes(column.field));
 
 export const STANDARD_COLUMN_MAPPING: ColumnMapping = Object.fromEntries(
 	LOG_COLUMNS.map((column, index) => [column.field, index]),
@@ -60,6 +60,11 @@ export function buildEquipmentCells(items: { kind: EquipmentKind; name: string }
 	const [grinder, basket, machine] = slotItems.map((item) => item?.name);
 	const accessoryNames = items.filter((item) => !slotItems.includes(item)).map((item) => item.name);
 	return { grinder, basket, machine, accessories: formatListCell(accessoryNames) };
+}
+
+/** Yield and time have no fallback, so no row can be imported without their columns. */
+export function hasRequiredColumns(mapping: ColumnMapping): boolean {
+	return (mapping.yield ?? mapping.ratio) !== undefined && mapping.time !== undefined;
 }
 
 export function findMappedColumn(mapping: ColumnMapping, columnIndex: number) {

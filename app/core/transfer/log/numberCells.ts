@@ -8,7 +8,8 @@ import { CellError } from "./log.model";
 const FRACTION_DIGITS = 4;
 const MAX_NUMBER_LENGTH = 40;
 const FAHRENHEIT_RANGE = getTemperatureRange("°F");
-const GRAMS_PER_UNIT: Record<string, number> = { kg: 1000, oz: 28.3495, lb: 453.592 };
+const GRAMS_PER_UNIT: Record<string, number> = { kg: 1000, oz: 28.3495, lb: 453.592, ml: 1 };
+const SECONDS_PER_UNIT: Record<string, number> = { ms: 0.001, min: 60, minute: 60, sek: 1, '"': 1, "”": 1 };
 
 /** Folds full-width digits, "℉" and the ordinal sign that some keyboards offer in place of a degree sign. */
 function normalizeNumberText(cell: string): string {
@@ -25,10 +26,21 @@ export function parseSmallNumber(cell: string, unit?: DecimalUnit): number | nul
 	return roundDecimal(sign === "-" || sign === "−" ? -magnitude : magnitude, FRACTION_DIGITS);
 }
 
-/** Reads "28", "28 s", "0:28" or "00:00:28" as seconds. Returns null for other text. */
+/** Multiplies a number by the factor of its unit, which may be plural. Returns null without such a unit. */
+function convertUnit(cell: string, factorsByUnit: Record<string, number>): number | null {
+	const text = cell.toLowerCase();
+	for (const [unit, factor] of Object.entries(factorsByUnit)) {
+		if (!text.endsWith(unit) && !text.endsWith(`${unit}s`)) continue;
+		const amount = parseSmallNumber(text.slice(0, text.lastIndexOf(unit)));
+		if (amount !== null) return roundDecimal(amount * factor, FRACTION_DIGITS);
+	}
+	return null;
+}
+
+/** Reads "28", "28 s", "0.5 min", "0:28" or "00:00:28" as seconds. Returns null for other text. */
 export function parseDuration(cell: string): number | null {
 	const [, hours = "0", minutes, seconds] = /^(?:(\d{1,2}):)?(\d{1,2}):(\d\d(?:[.,]\d+)?)$/.exec(cell) ?? [];
-	if (seconds === undefined) return parseSmallNumber(cell, "s");
+	if (seconds === undefined) return parseSmallNumber(cell, "s") ?? convertUnit(cell, SECONDS_PER_UNIT);
 	const duration = Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds.replace(",", "."));
 	return roundDecimal(duration, FRACTION_DIGITS);
 }
@@ -42,12 +54,24 @@ function parseTemperature(cell: string): number | null {
 }
 
 export function parseBagWeight(cell: string): number | null {
-	const [, amountText = "", unit = ""] = /^(.*?)(kg|oz|lb)s?$/.exec(cell.toLowerCase()) ?? [];
-	const amount = parseSmallNumber(amountText);
-	const gramsPerUnit = GRAMS_PER_UNIT[unit];
-	if (amount !== null && gramsPerUnit) return Math.round(amount * gramsPerUnit);
+	const grams = convertUnit(cell, GRAMS_PER_UNIT);
+	if (grams !== null) return Math.round(grams);
 	// No bag weighs one gram, so "1,000" and "1.000" are both a thousand.
 	return parseSmallNumber(cell.replace(/^([1-9])[.,'\s](\d{3})(?!\d)/, "$1$2"), "g");
+}
+
+function parseYield(cell: string): number | null {
+	return parseSmallNumber(cell, "g") ?? convertUnit(cell, GRAMS_PER_UNIT);
+}
+
+/** Reads "2.1", "1:2.1" or "2.1:1" as yield ÷ dose. A result below 1 is refused, because it may be dose ÷ yield. */
+export function readRatio(cell: string): number | null {
+	if (cell === "") return null;
+	const terms = cell.split(/[:/]/).map((term) => parseSmallNumber(term));
+	const [first, second = 1] = terms;
+	const ratio = first && second && (second === 1 ? first : second / first);
+	if (!ratio || ratio < 1 || terms.length > 2) throw new CellError("Ratio", cell, "isn't a ratio like 1:2");
+	return ratio;
 }
 
 /** Each reader returns null for an empty cell, and throws a `CellError` for one that it cannot parse. */
@@ -61,7 +85,7 @@ function createNumberReader(label: string, parseCell: (cell: string) => number |
 }
 
 export const readDose = createNumberReader("Dose", (cell) => parseSmallNumber(cell, "g"));
-export const readYield = createNumberReader("Yield", (cell) => parseSmallNumber(cell, "g"));
+export const readYield = createNumberReader("Yield", parseYield);
 export const readDuration = createNumberReader("Time", parseDuration);
 export const readTemperature = createNumberReader("Temperature", parseTemperature);
 export const readCompassAxis = createNumberReader("Compass value", parseSmallNumber);
@@ -73,7 +97,8 @@ const readRatingValue = createNumberReader("Rating", parseSmallNumber);
 export function readRating(cell: string, scale: number): number | null {
 	const starCount = cell.match(/[★⭐]/g)?.length;
 	if (starCount && !/\d/.test(cell)) return starCount;
-	const [, valueText = cell, ownScale] = /^([\d.,]+)\s*(?:\/\s*(\d+)|stars?|[★⭐]\uFE0F?)$/i.exec(cell) ?? [];
+	const [, valueText = cell, ownScale] =
+		/^(-?[\d.,]+)\s*(?:\/\s*(\d+)|stars?|[★⭐]\uFE0F?)$/i.exec(cell) ?? [];
 	const maxValue = ownScale ? Number(ownScale) : scale;
 	const value = readRatingValue(valueText);
 	if (value === null || value <= 0) return null;

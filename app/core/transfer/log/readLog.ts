@@ -1,22 +1,27 @@
-import { formatCount } from "../counts";
+import { formatCount } from "@/contract/counts";
+import { roundDecimal } from "@/contract/decimal";
+import { SHOT_RANGES } from "@/contract/shot";
+
 import { parseListCell } from "../files/csvText";
-import type { RejectedRow } from "../import.model";
+import type { RejectedRow, SourceRow } from "../import.model";
 import type { ImportBatch } from "../ImportBatch";
 import type { ProgressTracker } from "../ProgressTracker";
 import { buildInstant, parseTimeOfDay, readDate } from "./dateCells";
 import { ImpliedBags } from "./ImpliedBags";
 import { ImpliedSetups } from "./ImpliedSetups";
+import { inferConventions } from "./inferConventions";
 import { CellError, createCellReader, type Log, type LogRow, RowError } from "./log.model";
 import {
 	normalizeGrind,
+	parseSmallNumber,
 	readCompassAxis,
 	readDose,
 	readDuration,
 	readRating,
+	readRatio,
 	readTemperature,
 	readYield,
 } from "./numberCells";
-import { surveyLog } from "./surveyLog";
 
 const NON_ESPRESSO_METHOD =
 	/v60|pour|\bfilter|drip|chemex|kalita|aero ?press|french|clever|s[iy]phon|cold ?brew|moka|bialetti|turkish|cupping/i;
@@ -38,10 +43,12 @@ function classifyMethod({ method }: LogRow, batch: ImportBatch): string | undefi
 export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTracker): Promise<void> {
 	const readCell = createCellReader(batch.options.columns, log.isVerbatim);
 	const readableRows = log.rows.filter((row) => row.rejectionReason === undefined);
-	const conventions = await surveyLog({ ...log, rows: readableRows }, readCell, batch, progress);
+	const conventions = await inferConventions({ ...log, rows: readableRows }, readCell, batch, progress);
 	const bags = new ImpliedBags(batch, readCell, conventions.roastDateOrder);
 	const setups = new ImpliedSetups(batch, readCell);
-	const unreadRows: RejectedRow[] = [];
+	const skippedRows: RejectedRow[] = [];
+	const { columns } = batch.options;
+	const isYieldComputed = columns.yield === undefined && columns.ratio !== undefined;
 	let hasUntimedShot = false;
 
 	function readPulledAt(dateCell: string, timeCell: string, rowIndex: number): string {
@@ -57,6 +64,23 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 		return new Date(buildInstant(reading.date, "00:00").getTime() + offsetMs).toISOString();
 	}
 
+	function computeYield(doseCell: string, ratioCell: string): number | null {
+		const dose = readDose(doseCell);
+		const ratio = readRatio(ratioCell);
+		return dose === null || ratio === null ? null : roundDecimal(dose * ratio);
+	}
+
+	/** Writes "4" as "4/10", because a CSV of the rejected rows alone would not show their scale. */
+	function appendRatingScale(row: SourceRow): SourceRow {
+		const { ratingScale } = conventions;
+		const isBareNumber = parseSmallNumber(readCell(row, "rating")) !== null;
+		if (!isBareNumber || ratingScale === SHOT_RANGES.rating.max) return row;
+		const cells = row.cells.map((cell, index) =>
+			index === columns.rating ? `${cell}/${ratingScale}` : cell,
+		);
+		return { label: row.label, cells };
+	}
+
 	function readShotFields(row: LogRow, rowIndex: number) {
 		// The fallbacks come first, so that a row counts as missing them even when another cell rejects it.
 		const dateCell = batch.applyFallback("date", readCell(row, "date"));
@@ -67,7 +91,9 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 			bag_id: row.bagId ?? bags.resolveBagId(row),
 			pulled_at: readPulledAt(dateCell, readCell(row, "timeOfDay"), rowIndex),
 			dose_g: readDose(doseCell),
-			yield_g: readYield(readCell(row, "yield")),
+			yield_g: isYieldComputed
+				? computeYield(doseCell, readCell(row, "ratio"))
+				: readYield(readCell(row, "yield")),
 			time_s: readDuration(readCell(row, "time")),
 			// Apps write 0 for a temperature that was not entered.
 			temp_c: readTemperature(readCell(row, "temperature")) || null,
@@ -82,21 +108,23 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 
 	await progress.processItems("Reading shots", log.rows, (row, rowIndex) => {
 		const key = { table: "shots", id: row.shotId } as const;
+		const sourceRow = appendRatingScale(row);
 		const rejectionReason = row.rejectionReason ?? classifyMethod(row, batch);
-		if (rejectionReason) return unreadRows.push({ ...key, row, reason: rejectionReason });
+		if (rejectionReason) return skippedRows.push({ ...key, row: sourceRow, reason: rejectionReason });
 		try {
 			const shot = readShotFields(row, rowIndex);
 			const fields = { ...shot, created_at: shot.pulled_at, author_id: batch.context.scope.accountId };
-			batch.addRecord({ ...key, fields, row });
+			batch.addRecord({ ...key, fields, row: sourceRow });
 		} catch (error) {
 			if (!(error instanceof RowError)) throw error;
-			batch.rejectRow(key, row, error.message);
+			batch.rejectRow(key, sourceRow, error.message);
 		}
 	});
 
 	// Listed last, so that hundreds of filter brews do not hide the few shots that need fixing.
-	for (const row of unreadRows) batch.rejectedRows.push(row);
+	for (const row of skippedRows) batch.rejectedRows.push(row);
 	bags.addBagsToBatch();
+	if (isYieldComputed) batch.notices.push("No column is the yield, so it is the dose times the ratio.");
 	if (hasUntimedShot)
 		batch.notices.push("Shots with no time of day are listed at 0:00, in the file's order.");
 	const futureShots = batch.records.shots.filter(

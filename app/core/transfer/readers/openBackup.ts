@@ -1,6 +1,7 @@
 import type { z } from "zod";
 
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import { formatCount } from "@/contract/counts";
 import { PHOTO_LIMITS } from "@/contract/limits";
 
 import {
@@ -10,7 +11,6 @@ import {
 	manifestSchema,
 	recordFileSchema,
 } from "../backupFormat";
-import { formatCount } from "../counts";
 import { DamagedFileError, readJson, type SourceFile } from "../files/sourceFile";
 import { DEFAULT_IMPORT_OPTIONS, type ImportSource } from "../import.model";
 

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import { formatCount } from "@/contract/counts";
 import { formatDecimal } from "@/contract/decimal";
 
-import { formatCount } from "../counts";
 import { deriveId } from "../derivedIds";
 import { readJson, type SourceFile } from "../files/sourceFile";
 import { DEFAULT_IMPORT_OPTIONS, type ImportSource } from "../import.model";

@@ -2,11 +2,9 @@ import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { recordsChanged } from "@/app/core/journal/journal.events";
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
 import type { StoredPhoto, StoredRecord } from "@/app/core/journal/journal.model";
-import { JournalWriter } from "@/app/core/journal/JournalWriter";
 import type { AppThunk } from "@/app/store/types";
 import { type RecordContent, TABLE_NAMES } from "@/contract/records";
 
-import { offsetDeductedDoses, rememberDeductedBrews } from "../deductedBrews";
 import { DamagedFileError, type SourceFile } from "../files/sourceFile";
 import type { ImportBatch } from "../ImportBatch";
 import { type ImportPlan, planImport } from "../planImport";
@@ -57,12 +55,11 @@ async function readIntactPhoto(file: SourceFile) {
 
 /** Writes what is new in `batch` in one transaction. A failure or an abort leaves the journal unchanged. */
 export function importBatch(batch: ImportBatch, task?: TaskOptions): AppThunk<Promise<ImportResult>> {
-	return async (dispatch, _getState, { journal, keyValues, photoFiles, ids, clock, screenLock }) => {
+	return async (dispatch, _getState, { journal, photoFiles, ids, clock, screenLock }) => {
 		if (batch.needsDateOrder)
 			throw new RuleViolationError("Choose whether the day or the month comes first.");
 		const { scope } = batch.context;
 		const progress = new ProgressTracker(clock, task);
-		const deductedShotIds = await rememberDeductedBrews(batch, { journal, keyValues });
 		const photoFileNames: string[] = [];
 
 		async function writeNewRecords(transaction: JournalTransaction): Promise<ImportResult> {
@@ -72,9 +69,6 @@ export function importBatch(batch: ImportBatch, task?: TaskOptions): AppThunk<Pr
 				transaction,
 				progress,
 			);
-			// This writer stamps a bag 1 ms after its stored version, so any edit on another device still wins.
-			const writer = new JournalWriter(transaction, Date.parse(IMPORT_TIMESTAMP), ids);
-			await offsetDeductedDoses(writer, newRecords, deductedShotIds);
 			await progress.processChunks("Adding to your journal", newRecords, WRITE_CHUNK_SIZE, (records) =>
 				transaction.putRecords(records.map(buildStoredRecord)),
 			);

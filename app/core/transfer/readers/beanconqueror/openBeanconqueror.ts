@@ -1,8 +1,8 @@
 import { lightFormat } from "date-fns/lightFormat";
 
+import { formatCount } from "@/contract/counts";
 import { formatDecimal } from "@/contract/decimal";
 
-import { formatCount } from "../../counts";
 import { createIdDisambiguator } from "../../derivedIds";
 import { formatListCell } from "../../files/csvText";
 import { DamagedFileError, readJson, type SourceFile } from "../../files/sourceFile";
@@ -54,7 +54,14 @@ function classifyBrew(preparation: Preparation | undefined): Pick<LogRow, "metho
 	return style_type === ESPRESSO_STYLE ? {} : { rejectionReason: describeNonEspresso(name) };
 }
 
-function readDuration({ brew_time, brew_time_milliseconds }: Brew): string {
+function formatYieldCell(brew: Brew): string {
+	const [quantity, unit] = brew.brew_beverage_quantity
+		? [brew.brew_beverage_quantity, brew.brew_beverage_quantity_type]
+		: [brew.brew_quantity, brew.brew_quantity_type];
+	return quantity && unit === "ML" ? `${quantity} ml` : quantity;
+}
+
+function formatDurationCell({ brew_time, brew_time_milliseconds }: Brew): string {
 	if (brew_time_milliseconds === "") return brew_time;
 	return formatDecimal(Number(brew_time) + Number(brew_time_milliseconds) / 1000, 3);
 }
@@ -71,8 +78,8 @@ function buildRow(
 		roaster: bean?.roaster,
 		coffee: bean?.name,
 		dose: brew.grind_weight,
-		yield: brew.brew_beverage_quantity || brew.brew_quantity,
-		time: readDuration(brew),
+		yield: formatYieldCell(brew),
+		time: formatDurationCell(brew),
 		grind: brew.grind_size,
 		temperature: brew.brew_temperature,
 		rating: brew.rating,
@@ -92,17 +99,12 @@ function listNotices({ BREWS, BEANS, MILL, PREPARATION }: Backup, hasPartFiles: 
 		(count, record) => count + record.attachments.length,
 		0,
 	);
-	const hasVolumeYield = BREWS.some(
-		(brew) =>
-			(brew.brew_beverage_quantity ? brew.brew_beverage_quantity_type : brew.brew_quantity_type) === "ML",
-	);
 	const mayBeIncomplete = !hasPartFiles && [BREWS.length, BEANS.length].includes(PART_SIZE);
 	return [
 		mayBeIncomplete &&
 			`This may be only the first ${PART_SIZE} brews or bags. If you have more, choose the whole zip file.`,
 		photoCount > 0 &&
 			`${formatCount(photoCount, "photo stays", "photos stay")} behind: a Beanconqueror backup holds no photos.`,
-		hasVolumeYield && "A yield in millilitres is read as grams.",
 		"Water, graphs, cupping scores and other details that Pucknote has no field for stay behind.",
 	].filter((notice) => notice !== false);
 }
@@ -127,8 +129,7 @@ export async function openBeanconqueror(
 		return {
 			...bean,
 			id: disambiguateId(deriveRecordId("bean", bean)),
-			usedGrams: 0,
-			weighedShotIds: [],
+			gramsByShotId: new Map(),
 			brewTimestamps: [],
 		};
 	});

@@ -1,25 +1,22 @@
 import { roundDecimal } from "@/contract/decimal";
+import { LIST_LIMITS } from "@/contract/limits";
 import { timestampSchema } from "@/contract/primitives";
 
-import { sumDosesByBagId } from "../../deductedBrews";
 import type { ImportBatch } from "../../ImportBatch";
 import { readCalendarDate } from "../../log/dateCells";
 import { parseBagWeight, parseSmallNumber } from "../../log/numberCells";
 import { type Bean, type Brew, getCreatedAt } from "./beanconquerorSchema";
 
-/** A bean with its bag id and its totals over all brews, espresso or not. */
+/** A bean with its bag id and all its brews, espresso or not. */
 export interface BeanUsage extends Bean {
 	id: string;
-	usedGrams: number;
-	/** The shot ids of the brews that make up `usedGrams`. */
-	weighedShotIds: string[];
+	/** The coffee that each brew took from the bag. */
+	gramsByShotId: Map<string, number>;
 	brewTimestamps: string[];
 }
 
 export function addBrewToUsage(bean: BeanUsage, brew: Brew, shotId: string): void {
-	const grams = parseSmallNumber(brew.bean_weight_in || brew.grind_weight) ?? 0;
-	bean.usedGrams += grams;
-	if (grams > 0) bean.weighedShotIds.push(shotId);
+	bean.gramsByShotId.set(shotId, parseSmallNumber(brew.bean_weight_in || brew.grind_weight) ?? 0);
 	const brewedAt = getCreatedAt(brew);
 	if (brewedAt) bean.brewTimestamps.push(brewedAt);
 }
@@ -39,20 +36,31 @@ function readStatusFields(bean: BeanUsage, createdAt: string) {
 	};
 }
 
-/** Call it after the shots are in `batch`: the coffee of every other brew becomes the bag's `adjustment_g`. */
-export function readBeans(beans: BeanUsage[], batch: ImportBatch): void {
-	const dosedGramsByBagId = sumDosesByBagId(batch.records.shots);
-	const rejectedIds = new Set(batch.rejectedRows.map((row) => row.id));
+/** `adjustment_g` deducts all the coffee that is not the dose of an imported shot. */
+function buildStockFields(bean: BeanUsage, dosesByShotId: Map<string, number>) {
+	const brews = Array.from(bean.gramsByShotId, ([shotId, grams]) => ({ shotId, grams }));
+	let adjustmentGrams = 0;
+	for (const { shotId, grams } of brews) adjustmentGrams += (dosesByShotId.get(shotId) ?? 0) - grams;
+	const deductedBrews = brews
+		.filter(({ shotId, grams }) => grams > 0 && !dosesByShotId.has(shotId))
+		.slice(0, LIST_LIMITS.deductedBrews);
+	return {
+		adjustment_g: roundDecimal(adjustmentGrams),
+		deducted_shot_ids: deductedBrews.map((brew) => brew.shotId),
+		deducted_doses_g: deductedBrews.map((brew) => brew.grams),
+	};
+}
 
+/** Call it after the shots are in `batch`, because they determine each bag's `adjustment_g`. */
+export function readBeans(beans: BeanUsage[], batch: ImportBatch): void {
+	const dosesByShotId = new Map(batch.records.shots.map((shot) => [shot.id, shot.fields.dose_g]));
 	for (const bean of beans) {
-		const deductedShotIds = bean.weighedShotIds.filter((id) => rejectedIds.has(id));
-		if (deductedShotIds.length > 0) batch.deductedShotIdsByBagId.set(bean.id, deductedShotIds);
 		const createdAt = getCreatedAt(bean) ?? batch.context.currentTimestamp;
 		const fields = {
 			name: batch.applyFallback("coffee", bean.name),
 			roaster: batch.applyFallback("roaster", bean.roaster),
 			weight_g: parseBagWeight(batch.applyFallback("bagWeight", bean.weight)),
-			adjustment_g: roundDecimal((dosedGramsByBagId.get(bean.id) ?? 0) - bean.usedGrams),
+			...buildStockFields(bean, dosesByShotId),
 			origin: joinDistinct([...bean.bean_information.map((part) => part.country), bean.country]),
 			process: joinDistinct(bean.bean_information.map((part) => part.processing)),
 			roast_date: readCalendarDate(bean.roastingDate, "dayFirst"),

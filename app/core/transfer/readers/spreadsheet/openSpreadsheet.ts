@@ -1,26 +1,25 @@
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
-import { idSchema } from "@/contract/primitives";
+import { formatCount } from "@/contract/counts";
 
-import { formatCount } from "../../counts";
-import { createIdDisambiguator, deriveId } from "../../derivedIds";
 import { DEFAULT_IMPORT_OPTIONS, type ImportSource } from "../../import.model";
-import { readDate } from "../../log/dateCells";
-import { isMissingValue, type LogRow } from "../../log/log.model";
+import type { ImportBatch } from "../../ImportBatch";
+import { isMissingValue, type Log, type LogRow } from "../../log/log.model";
 import { findMappedColumn } from "../../log/logColumns";
-import { parseSmallNumber } from "../../log/numberCells";
 import { readLog } from "../../log/readLog";
 import type { ProgressTracker } from "../../ProgressTracker";
+import { createFillDown } from "./fillDown";
 import { guessColumns, matchOwnColumns, normalizeHeader } from "./guessColumns";
-import { formatColumnName, parseTable, type Table } from "./parseTable";
+import { createUnitAppender, parseHeaderRatingScale } from "./headerUnits";
+import { identifyRows } from "./identifyRows";
+import { parseTable } from "./parseTable";
 
 const SAMPLE_SIZE = 50;
 const MAX_METHOD_COUNT = 50;
 const METHOD_HEADER = /^(brew |brewing )?method$|^brewer$/;
-const SUMMARY_LABEL = /^(?:(?:grand |sub)?totals?|sum|averages?|avg|mean|median):?$/i;
 
-function assertIsShotLog({ headerCells, rows }: Table): void {
-	const headers = headerCells.map(normalizeHeader);
-	if (headers.includes("information type") && headers.includes("elapsed")) {
+function assertIsShotLog(headers: string[], rows: LogRow[]): void {
+	const normalizedHeaders = headers.map(normalizeHeader);
+	if (normalizedHeaders.includes("information type") && normalizedHeaders.includes("elapsed")) {
 		throw new RuleViolationError(
 			"This file is one shot's pressure curve, not a log of shots. In Visualizer, download the shot as JSON instead.",
 		);
@@ -29,34 +28,10 @@ function assertIsShotLog({ headerCells, rows }: Table): void {
 }
 
 /** Returns -1 when there is none, or when it has too many distinct values for the user to tick. */
-function findMethodColumn({ headerCells, rows }: Table): number {
-	const columnIndex = headerCells.findIndex((header) => METHOD_HEADER.test(normalizeHeader(header)));
+function findMethodColumn(headers: string[], rows: LogRow[]): number {
+	const columnIndex = headers.findIndex((header) => METHOD_HEADER.test(normalizeHeader(header)));
 	const methodNames = new Set(rows.map((row) => row.cells[columnIndex]?.toLowerCase()));
 	return methodNames.size <= MAX_METHOD_COUNT ? columnIndex : -1;
-}
-
-function findRejectionReason(cells: string[], headerCells: string[]): string | undefined {
-	// A spreadsheet pads the header to its longest row, so a value under that padding is an extra cell too.
-	const hasExtraCells =
-		cells.length > headerCells.length || cells.findLastIndex(Boolean) > headerCells.findLastIndex(Boolean);
-	if (hasExtraCells) return "It has more cells than the header, so its values may be in the wrong columns";
-	return SUMMARY_LABEL.test(cells.find(Boolean) ?? "") ? "It's a summary, not a shot" : undefined;
-}
-
-/** Spells a value the same way however a spreadsheet saved it: "18,0" as "18", "9.2.2024" as "2024-02-09". */
-function canonicalizeCell(cell: string): string {
-	const number = parseSmallNumber(cell);
-	if (number !== null) return String(number);
-	const reading = readDate(cell, "dayFirst");
-	return reading ? `${reading.date} ${reading.time ?? ""}` : cell.toLowerCase();
-}
-
-/** Depends only on the row's own values: not on its position, the column order or the user's options. */
-function deriveRowId(cells: string[], columnKeys: string[]): string {
-	const values = cells.flatMap((cell, index) =>
-		cell === "" ? [] : `${columnKeys[index]}=${canonicalizeCell(cell)}`,
-	);
-	return deriveId("row", ...values.sort());
 }
 
 function sampleColumns(rows: LogRow[], columnCount: number): string[][] {
@@ -70,6 +45,22 @@ function sampleColumns(rows: LogRow[], columnCount: number): string[][] {
 	return samples;
 }
 
+/** Makes each row self-contained, by copying into it the values and units that it takes from above. */
+async function resolveLog(
+	headers: string[],
+	rows: LogRow[],
+	batch: ImportBatch,
+	progress: ProgressTracker,
+): Promise<Log> {
+	const fillDown = createFillDown(batch);
+	const appendUnits = createUnitAppender(headers, batch.options.columns);
+	const resolvedRows: LogRow[] = [];
+	await progress.processItems("Reading cells", rows, (row) => {
+		resolvedRows.push(row.rejectionReason ? row : { ...row, cells: appendUnits(fillDown(row.cells)) });
+	});
+	return { rows: resolvedRows, ratingScale: parseHeaderRatingScale(headers, batch.options.columns) };
+}
+
 /** `today` is the calendar date that is proposed for a log without a date column. */
 export async function openSpreadsheet(
 	text: string,
@@ -77,37 +68,30 @@ export async function openSpreadsheet(
 	progress: ProgressTracker,
 ): Promise<ImportSource> {
 	const table = await parseTable(text, progress);
-	assertIsShotLog(table);
-	const headers = table.headerCells.map((cell, index) => cell || formatColumnName(index));
-	const columnKeys = headers.map((header) => header.toLowerCase());
-	const ownColumns = matchOwnColumns(headers);
-	const methodIndex = findMethodColumn(table);
+	const { titleRowCount } = table;
+	const { headers, rows } = await identifyRows(table, progress);
+	assertIsShotLog(headers, rows);
 
-	const disambiguateId = createIdDisambiguator();
-	const rows: LogRow[] = [];
-	await progress.processItems("Identifying rows", table.rows, ({ rowNumber, cells }) => {
-		const exportedId = ownColumns && idSchema.safeParse(cells[ownColumns.shotId ?? -1]).data;
-		const methodName = cells[methodIndex];
-		rows.push({
-			label: `Row ${rowNumber}`,
-			cells,
-			shotId: disambiguateId(exportedId ?? deriveRowId(cells, columnKeys)),
-			rejectionReason: findRejectionReason(cells, table.headerCells),
-			method: methodName ? { id: `method/${methodName.toLowerCase()}`, name: methodName } : undefined,
-		});
-	});
+	const methodIndex = findMethodColumn(headers, rows);
+	for (const row of rows) {
+		const name = row.cells[methodIndex];
+		if (name) row.method = { id: `method/${name.toLowerCase()}`, name };
+	}
 
 	const samples = sampleColumns(rows, headers.length);
+	const ownColumns = matchOwnColumns(headers);
 	const columns = ownColumns ?? guessColumns(headers, samples);
 	const fallbacks = { ...DEFAULT_IMPORT_OPTIONS.fallbacks, date: columns.date === undefined ? today : "" };
-	const { titleRowCount } = table;
 	return {
 		format: "spreadsheet",
 		headers,
 		columnExamples: samples.map((values) => values[0] ?? ""),
 		defaultOptions: { ...DEFAULT_IMPORT_OPTIONS, columns, fallbacks },
 		async readRecords(batch, readProgress) {
-			await readLog({ rows, isVerbatim: ownColumns !== null }, batch, readProgress);
+			const log = ownColumns
+				? { rows, isVerbatim: true }
+				: await resolveLog(headers, rows, batch, readProgress);
+			await readLog(log, batch, readProgress);
 			const unusedHeaders = headers.filter(
 				(_, index) =>
 					index !== methodIndex && samples[index]?.length && !findMappedColumn(batch.options.columns, index),

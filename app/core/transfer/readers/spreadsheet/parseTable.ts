@@ -10,6 +10,10 @@ import type { ProgressTracker } from "../../ProgressTracker";
 import { countKnownHeaders } from "./guessColumns";
 
 const DELIMITERS = [",", ";", "\t", "|"];
+// Excel reads a first line such as "sep=;" as the file's delimiter, and does not count it as a row.
+const DELIMITER_LINE = /^"?sep=(.)"?\1*\n/i;
+// TSV files are often written without quoting, so two ditto marks (") parse as one cell that spans their rows.
+const MERGED_TSV_ROWS = /^\t.*\n|^\n.*\t/;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const CHUNK_LENGTH = 256 * 1024;
@@ -28,6 +32,14 @@ export interface Table {
 	titleRowCount: number;
 }
 
+class UnclosedQuoteError extends RuleViolationError {
+	constructor(rowNumber: number) {
+		super(
+			`Row ${rowNumber} has a quotation mark (") that isn't closed at the end of its cell. Fix it and choose the file again.`,
+		);
+	}
+}
+
 export function formatColumnName(columnIndex: number): string {
 	return `Column ${columnIndex + 1}`;
 }
@@ -37,10 +49,10 @@ function countNumbers(cells: string[]): number {
 }
 
 /** Finds the delimiter and the non-empty row that name the most fields. Papa Parse's own guess fails on a title. */
-function locateHeader(text: string): { delimiter: string; rowIndex: number } | null {
+function locateHeader(text: string, delimiters: string[]): { delimiter: string; rowIndex: number } | null {
 	let bestMatch = null;
 	let bestFieldCount = 1;
-	for (const delimiter of DELIMITERS) {
+	for (const delimiter of delimiters) {
 		const { data } = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
 			delimiter,
 			skipEmptyLines: "greedy",
@@ -69,17 +81,15 @@ function parseRows(
 	async function addChunk({ data, errors, meta }: Papa.ParseResult<string[]>) {
 		// An unbalanced quote merges the rows after it into one cell, so none of them can be trusted.
 		const quoteError = errors.find((error) => error.type === "Quotes" && (error.row ?? 0) < data.length);
-		if (quoteError) {
-			throw new RuleViolationError(
-				`Row ${rowNumber + (quoteError.row ?? 0) + 1} has a quotation mark (") that isn't closed at the end of its cell. Fix it and choose the file again.`,
-			);
-		}
+		if (quoteError) throw new UnclosedQuoteError(rowNumber + (quoteError.row ?? 0) + 1);
 		// Papa Parse scans an unfinished row again with each chunk, which is quadratic in the row's length.
 		assertWithinLimit("rowLength", scannedLength - meta.cursor);
 		scannedLength += CHUNK_LENGTH;
 		for (const rawCells of data) {
 			rowNumber += 1;
 			assertWithinLimit("columnCount", rawCells.length);
+			if (meta.delimiter === "\t" && rawCells.some((cell) => MERGED_TSV_ROWS.test(cell)))
+				throw new UnclosedQuoteError(rowNumber);
 			const cells = rawCells.map((cell) => unescapeCell(cell.trim()));
 			if (cells.some(Boolean)) rows.push({ rowNumber, cells });
 		}
@@ -103,9 +113,11 @@ function parseRows(
 }
 
 export async function parseTable(fileText: string, progress: ProgressTracker): Promise<Table> {
-	const text = fileText.replace(/\r\n?/g, "\n");
-	const header = locateHeader(text);
-	const rows = await parseRows(text, header?.delimiter, progress);
+	const fullText = fileText.replace(/\r\n?/g, "\n");
+	const [delimiterLine = "", statedDelimiter] = DELIMITER_LINE.exec(fullText) ?? [];
+	const text = fullText.slice(delimiterLine.length);
+	const header = locateHeader(text, statedDelimiter ? [statedDelimiter] : DELIMITERS);
+	const rows = await parseRows(text, header?.delimiter ?? statedDelimiter, progress);
 
 	const firstIndex = header?.rowIndex ?? rows.findIndex((row) => row.cells.filter(Boolean).length > 1);
 	const firstRow = rows[firstIndex];

@@ -1,4 +1,4 @@
-import { buildInstant, readCalendarDate, readDate } from "@/app/core/transfer/log/dateCells";
+import { buildInstant, parseTimeOfDay, readCalendarDate, readDate } from "@/app/core/transfer/log/dateCells";
 
 describe("date cells", () => {
 	it.each([
@@ -11,6 +11,10 @@ describe("date cells", () => {
 		"Fri, 9 Feb 2024",
 		"2/9/24",
 		"45331",
+		"9. Februar 2024",
+		"9 févr. 2024",
+		"9 de febrero de 2024",
+		"2024年2月9日",
 	])("reads %s as 9 February 2024 when the month comes first", (cell) => {
 		expect(readDate(cell, "monthFirst")).toEqual({ date: "2024-02-09", time: null });
 	});
@@ -38,6 +42,10 @@ describe("date cells", () => {
 		"2.1.3",
 	])("finds no date in %s", (cell) => {
 		expect(readDate(cell, "dayFirst")).toBeNull();
+	});
+
+	it.each(["19.00", "19h00", "19:00 Uhr", "7pm", "0.791666667"])("reads the time of day %s", (cell) => {
+		expect(parseTimeOfDay(cell)).toBe("19:00:00.000");
 	});
 
 	it("keeps the written date of an instant with an offset", () => {

@@ -30,7 +30,25 @@ describe("the order of day and month", () => {
 	])("is asked when %s", async (_description, dates) => {
 		const { batch } = await previewFiles(app, buildDatedLog(...dates));
 
-		expect(batch.ambiguousDate).toBe("09.02.2024");
+		expect(batch.ambiguousDate?.cell).toBe("09.02.2024");
+	});
+
+	it("is asked with the year first when the last part changes more than the first", async () => {
+		const { batch } = await previewFiles(app, buildDatedLog("26/02/09", "26/02/10"));
+
+		expect(batch.ambiguousDate?.orders).toContain("yearFirst");
+	});
+
+	it("is not asked for two-digit years that stay the same", async () => {
+		expect((await previewFiles(app, buildDatedLog("25/02/26", "26/02/26"))).batch.ambiguousDate).toBeNull();
+	});
+
+	it("can have the year first", async () => {
+		const { shots } = await previewFiles(app, buildDatedLog("26/02/09", "26/02/10"), {
+			dateOrder: "yearFirst",
+		});
+
+		expect(shots[0]?.pulled_at).toBe(new Date(2026, 1, 9).toISOString());
 	});
 
 	it("follows the user's answer", async () => {

@@ -78,7 +78,7 @@ describe("Visualizer shots", () => {
 	it("asks about an ambiguous roast date", async () => {
 		const { batch } = await previewFiles(app, buildShotFile("first", { roast_date: "01.02.2026" }));
 
-		expect(batch.ambiguousDate).toBe("01.02.2026");
+		expect(batch.ambiguousDate?.cell).toBe("01.02.2026");
 	});
 
 	it("keeps a free-text roast level and date in the bag's notes", async () => {

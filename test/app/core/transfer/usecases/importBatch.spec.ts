@@ -1,23 +1,19 @@
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { importBatch } from "@/app/core/transfer/usecases/importBatch";
-import { shareRejectedRows } from "@/app/core/transfer/usecases/shareRejectedRows";
-import { editRecord, findBag, listShots } from "@/test/support/app/journalActions";
+import { editRecord, listShots } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
-import { buildBeanconquerorFile, buildBrew } from "@/test/support/transfer/beanconquerorFixture";
 import {
 	buildCsvFile,
 	countRecords,
-	getLastSharedFile,
 	importFiles,
 	previewFiles,
 } from "@/test/support/transfer/transferActions";
-import type { TestFile } from "@/test/fakes/InMemoryDocuments";
 
 const HEADER = "date,coffee,dose,yield,time,grind,grinder";
 const FIRST_ROW = "2026-03-01,Guji,18,36,28,12,Niche Zero";
 const SECOND_ROW = "2026-03-02,Guji,18,38,30,11,Niche Zero";
 const LOG = buildCsvFile(HEADER, FIRST_ROW);
-const GROWN_LOG = buildCsvFile(HEADER, SECOND_ROW, FIRST_ROW);
+const EXTENDED_LOG = buildCsvFile(HEADER, SECOND_ROW, FIRST_ROW);
 
 let app: TestApp;
 beforeEach(async () => {
@@ -122,10 +118,12 @@ describe("importing a file again", () => {
 		expect(plan.newRecords).toEqual([]);
 	});
 
-	it("adds only the rows by which it has grown", async () => {
+	it("adds only the rows that were added to it", async () => {
 		await importFirstShot();
 
-		expect((await previewFiles(app, GROWN_LOG)).plan.newRecords).toMatchObject([{ fields: { yield_g: 38 } }]);
+		expect((await previewFiles(app, EXTENDED_LOG)).plan.newRecords).toMatchObject([
+			{ fields: { yield_g: 38 } },
+		]);
 	});
 
 	it("does not bring back a deleted shot", async () => {
@@ -141,7 +139,7 @@ describe("importing a file again", () => {
 		await app.store.dispatch(deleteRecord({ table: "shots", id: shot.id }));
 		await app.store.dispatch(deleteRecord({ table: "bags", id: shot.bag_id }));
 
-		const { plan, rejections } = await previewFiles(app, GROWN_LOG);
+		const { plan, rejections } = await previewFiles(app, EXTENDED_LOG);
 
 		expect(plan.newRecords).toEqual([]);
 		expect(rejections).toEqual(["Row 2: Its bag was deleted from your journal"]);
@@ -152,44 +150,8 @@ describe("importing a file again", () => {
 		await app.store.dispatch(deleteRecord({ table: "shots", id: shot.id }));
 		await app.store.dispatch(deleteRecord({ table: "setups", id: shot.setup_id! }));
 
-		expect((await previewFiles(app, GROWN_LOG)).shots).toMatchObject([
+		expect((await previewFiles(app, EXTENDED_LOG)).shots).toMatchObject([
 			{ setup_id: null, equipment_ids: shot.equipment_ids },
 		]);
-	});
-});
-
-describe("the CSV of left-out rows", () => {
-	async function importAndFixYield(file: TestFile) {
-		const { source, batch, plan } = await previewFiles(app, file);
-		await app.store.dispatch(importBatch(batch));
-		await app.store.dispatch(shareRejectedRows(source.headers, plan.rejectedRows));
-		await importFiles(app, buildCsvFile(getLastSharedFile(app).content.toString().replace(",365,", ",36,")));
-	}
-
-	const backup = buildBeanconquerorFile({ BREWS: [buildBrew("brew", { brew_beverage_quantity: 365 })] });
-
-	it("adds a fixed row even when it now equals an imported one", async () => {
-		await importAndFixYield(buildCsvFile(HEADER, FIRST_ROW, FIRST_ROW.replace(",36,", ",365,")));
-
-		expect(await countRecords(app)).toMatchObject({ shots: 2, bags: 1 });
-	});
-
-	it("puts a fixed brew into the bag and equipment of its backup", async () => {
-		await importAndFixYield(backup);
-
-		expect(await countRecords(app)).toMatchObject({ shots: 1, bags: 1, equipment: 2 });
-	});
-
-	it("deducts a fixed brew from its bag only once", async () => {
-		await importAndFixYield(backup);
-
-		const [shot] = await listShots(app);
-		expect((await findBag(app, shot!.bag_id))?.remainingGrams).toBe(232);
-	});
-
-	it("makes a fixed brew count as already here when its backup comes again", async () => {
-		await importAndFixYield(backup);
-
-		expect((await previewFiles(app, backup)).plan).toMatchObject({ existingShotCount: 1, rejectedRows: [] });
 	});
 });

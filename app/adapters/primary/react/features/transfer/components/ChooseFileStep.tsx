@@ -3,9 +3,9 @@ import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
-import { formatCount } from "@/app/core/transfer/counts";
 import type { ImportFormat } from "@/app/core/transfer/import.model";
 import { formatByteCount, IMPORT_LIMITS } from "@/app/core/transfer/importLimits";
+import { formatCount } from "@/contract/counts";
 
 import { FORMAT_NAMES } from "../transferText";
 import type { CancellableTask } from "../viewModels/useCancellableTask";

@@ -5,6 +5,7 @@ import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
 import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
+import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { ImportOptions } from "@/app/core/transfer/import.model";
 import { truncateCell } from "@/app/core/transfer/log/log.model";
 import { findMappedColumn, MAPPABLE_COLUMNS, remapColumn } from "@/app/core/transfer/log/logColumns";
@@ -40,6 +41,9 @@ export function ColumnsSection({ headers, examples, options, onChange }: Columns
 	return (
 		<>
 			<SectionHeading title="Columns" />
+			<Text variant="caption" tone="faint">
+				Tap a column to say what it holds. A shot needs a dose, yield, time and grind.
+			</Text>
 			<ListGroup>
 				{headers.map((header, columnIndex) => {
 					const example = examples[columnIndex];

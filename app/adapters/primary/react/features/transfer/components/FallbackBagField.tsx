@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { BagPickerSheet } from "@/app/adapters/primary/react/features/bags/components/BagPickerSheet";
 import { SelectField } from "@/app/adapters/primary/react/ui/SelectField";
-import { formatCount } from "@/app/core/transfer/counts";
+import { formatCount } from "@/contract/counts";
 
 import { useBagName } from "../viewModels/useBagName";
 

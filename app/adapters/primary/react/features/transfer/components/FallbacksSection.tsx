@@ -4,9 +4,9 @@ import { getCalendarDate } from "@/app/adapters/primary/react/format/dates";
 import { DateField } from "@/app/adapters/primary/react/ui/datePicker/DateField";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import { TextField } from "@/app/adapters/primary/react/ui/TextField";
-import { formatCount } from "@/app/core/transfer/counts";
 import type { FallbackName, ImportOptions } from "@/app/core/transfer/import.model";
 import type { ImportBatch } from "@/app/core/transfer/ImportBatch";
+import { formatCount } from "@/contract/counts";
 
 import type { ChangeOptions } from "../viewModels/useImportPreview";
 import { FallbackBagField } from "./FallbackBagField";

@@ -3,8 +3,9 @@ import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
-import { formatCount, formatJournalCounts } from "@/app/core/transfer/counts";
+import { formatJournalCounts } from "@/app/core/transfer/counts";
 import type { ImportResult } from "@/app/core/transfer/usecases/importBatch";
+import { formatCount } from "@/contract/counts";
 
 import { SaveRejectedRowsButton } from "./SaveRejectedRowsButton";
 

@@ -4,10 +4,11 @@ import { FormError } from "@/app/adapters/primary/react/ui/FormError";
 import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
 import { LoadingState } from "@/app/adapters/primary/react/ui/LoadingState";
 import { useDiscardGuard } from "@/app/adapters/primary/react/ui/useDiscardGuard";
-import { formatCount } from "@/app/core/transfer/counts";
+import { hasRequiredColumns } from "@/app/core/transfer/log/logColumns";
 import type { ImportPlan } from "@/app/core/transfer/planImport";
 import type { ImportResult } from "@/app/core/transfer/usecases/importBatch";
 import type { PickedSource } from "@/app/core/transfer/usecases/pickImportSource";
+import { formatCount } from "@/contract/counts";
 
 import { useImportPreview } from "../viewModels/useImportPreview";
 import { ColumnsSection } from "./ColumnsSection";
@@ -41,11 +42,18 @@ export function PreviewStep({ source, onImported, onReset }: PreviewStepProps) {
 	const guard = useDiscardGuard(model.hasChangedOptions || importTask.isRunning);
 	const optionProps = { options: model.options, onChange: model.changeOptions };
 
+	// The columns then come first, so that an unrecognized dose column is not taken for a missing dose.
+	const needsColumnMapping = !hasRequiredColumns(source.defaultOptions.columns);
+	const columnsSection = source.columnExamples && (
+		<ColumnsSection headers={source.headers} examples={source.columnExamples} {...optionProps} />
+	);
+	const isChecking = !model.isPreviewCurrent && !previewError;
+
 	const footer = preview ? (
 		<TaskButton
 			task={importTask}
-			label={formatImportLabel(preview.plan)}
-			isBusy={!model.isPreviewCurrent && !previewError}
+			label={isChecking ? "Checking…" : formatImportLabel(preview.plan)}
+			isBusy={isChecking}
 			disabled={!model.isPreviewCurrent || isEmptyPlan(preview.plan)}
 		/>
 	) : (
@@ -59,15 +67,14 @@ export function PreviewStep({ source, onImported, onReset }: PreviewStepProps) {
 			{preview && <PreviewSummary source={source} plan={preview.plan} />}
 			{preview && !importTask.progress && (
 				<>
+					{needsColumnMapping && columnsSection}
 					<QuestionsSection batch={preview.batch} isSubmitted={model.submitCount > 0} {...optionProps} />
 					<FallbacksSection
 						missingCounts={preview.batch.missingCounts}
 						errors={model.fallbackErrors}
 						{...optionProps}
 					/>
-					{source.columnExamples && (
-						<ColumnsSection headers={source.headers} examples={source.columnExamples} {...optionProps} />
-					)}
+					{!needsColumnMapping && columnsSection}
 					<SampleShotsSection preview={preview} />
 					<NoticesSection notices={preview.plan.notices} />
 					<RejectedRowsSection headers={source.headers} rejectedRows={preview.plan.rejectedRows} />

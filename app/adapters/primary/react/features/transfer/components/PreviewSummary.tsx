@@ -2,9 +2,11 @@ import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { FigureRow } from "@/app/adapters/primary/react/ui/FigureRow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
-import { formatCount, formatJournalCounts } from "@/app/core/transfer/counts";
+import { formatJournalCounts } from "@/app/core/transfer/counts";
 import type { ImportPlan } from "@/app/core/transfer/planImport";
 import type { PickedSource } from "@/app/core/transfer/usecases/pickImportSource";
+import { formatCount } from "@/contract/counts";
+import { formatInteger } from "@/contract/decimal";
 
 import { FORMAT_NAMES } from "../transferText";
 
@@ -33,7 +35,7 @@ export function PreviewSummary({ source, plan }: { source: PickedSource; plan: I
 			<FigureRow
 				figures={figures.map(({ label, count, tone }) => ({
 					label,
-					value: count.toLocaleString("en-US"),
+					value: formatInteger(count),
 					tone: count > 0 ? tone : "faint",
 				}))}
 			/>

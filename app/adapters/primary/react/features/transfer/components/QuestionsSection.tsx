@@ -8,8 +8,9 @@ import { SegmentedControl } from "@/app/adapters/primary/react/ui/SegmentedContr
 import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
 import type { ImportOptions } from "@/app/core/transfer/import.model";
 import type { ImportBatch } from "@/app/core/transfer/ImportBatch";
-import { DATE_ORDERS, readDate } from "@/app/core/transfer/log/dateCells";
-import { RATING_SCALES } from "@/app/core/transfer/log/surveyLog";
+import { type DateOrder, parseDateCell } from "@/app/core/transfer/log/dateCells";
+import { RATING_SCALES } from "@/app/core/transfer/log/inferConventions";
+import { LOG_COLUMNS } from "@/app/core/transfer/log/logColumns";
 
 import type { ChangeOptions } from "../viewModels/useImportPreview";
 
@@ -20,19 +21,28 @@ interface QuestionsSectionProps {
 	isSubmitted: boolean;
 }
 
-function listDateReadings(cell: string) {
-	return DATE_ORDERS.flatMap((order) => {
-		const reading = readDate(cell, order);
-		return reading ? { value: order, label: format(parseISO(reading.date), "d MMM yyyy") } : [];
+const EMPTY_CELL_OPTIONS = [
+	{ value: "missing", label: "Not recorded" },
+	{ value: "repeated", label: "Same as above" },
+] as const;
+
+function listDateReadings(cell: string, orders: DateOrder[]) {
+	return orders.flatMap((order) => {
+		const date = parseDateCell(cell)?.[order];
+		return date ? { value: order, label: format(parseISO(date), "d MMM yyyy") } : [];
 	});
 }
 
 export function QuestionsSection({ batch, options, onChange, isSubmitted }: QuestionsSectionProps) {
 	const { ambiguousDate, assumedRatingScale } = batch;
 	const methods = [...batch.methodsById.values()];
-	if (ambiguousDate === null && assumedRatingScale === null && methods.length === 0) return null;
+	const fillableHeaders = LOG_COLUMNS.filter(({ field }) => batch.fillableFields.has(field)).map(
+		({ header }) => header,
+	);
+	if (!ambiguousDate && !assumedRatingScale && methods.length === 0 && fillableHeaders.length === 0)
+		return null;
 
-	const dateLabel = `Which date is ${ambiguousDate}?`;
+	const dateLabel = `Which date is ${ambiguousDate?.cell}?`;
 	return (
 		<>
 			<SectionHeading title="The file doesn't say" />
@@ -40,14 +50,25 @@ export function QuestionsSection({ batch, options, onChange, isSubmitted }: Ques
 				<Field
 					label={dateLabel}
 					hint="The other dates are read the same way."
-					error={isSubmitted && options.dateOrder === null ? "Choose one of the two dates" : undefined}
+					error={isSubmitted && options.dateOrder === null ? "Choose one of these dates" : undefined}
 				>
 					<SegmentedControl
 						label={dateLabel}
 						optionRole="radio"
-						options={listDateReadings(ambiguousDate)}
+						options={listDateReadings(ambiguousDate.cell, ambiguousDate.orders)}
 						value={options.dateOrder}
 						onChange={(dateOrder) => onChange({ dateOrder })}
+					/>
+				</Field>
+			)}
+			{fillableHeaders.length > 0 && (
+				<Field label="An empty cell means" hint={`For ${fillableHeaders.join(", ")}.`}>
+					<SegmentedControl
+						label="An empty cell means"
+						optionRole="radio"
+						options={EMPTY_CELL_OPTIONS}
+						value={options.isFillDownEnabled ? "repeated" : "missing"}
+						onChange={(meaning) => onChange({ isFillDownEnabled: meaning === "repeated" })}
 					/>
 				</Field>
 			)}

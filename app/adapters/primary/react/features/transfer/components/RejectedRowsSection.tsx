@@ -3,8 +3,8 @@ import { useState } from "react";
 import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
-import { formatCount } from "@/app/core/transfer/counts";
 import type { RejectedRow } from "@/app/core/transfer/import.model";
+import { formatCount } from "@/contract/counts";
 
 import { SaveRejectedRowsButton } from "./SaveRejectedRowsButton";
 

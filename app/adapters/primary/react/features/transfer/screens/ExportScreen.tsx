@@ -7,8 +7,9 @@ import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
-import { formatCount, listCountPhrases } from "@/app/core/transfer/counts";
+import { listCountPhrases } from "@/app/core/transfer/counts";
 import type { JournalCounts } from "@/app/core/transfer/snapshot.gateway";
+import { formatCount } from "@/contract/counts";
 
 import { TaskButton } from "../components/TaskButton";
 import type { CancellableTask } from "../viewModels/useCancellableTask";

@@ -33,6 +33,22 @@ describe("the Import screen", () => {
 		expect(await screen.findByText("Added 2 shots, 1 bag.")).toBeOnTheScreen();
 	});
 
+	it("imports a row once its empty cells are said to repeat the row above", async () => {
+		await openPreview(LOG_WITH_MISSING_DOSE);
+
+		await fireEventAsync.press(await screen.findByRole("radio", { name: "Same as above" }));
+
+		expect(await screen.findByText("Adds 2 shots, 1 bag.")).toBeOnTheScreen();
+	});
+
+	it("asks for unrecognized columns before it asks for missing values", async () => {
+		await openPreview(buildCsvFile("Доза,Выход,Время,Помол", "18,36,28,12"));
+
+		const [firstHeading] = await screen.findAllByText(/^(Columns|Missing from the file)$/);
+
+		expect(firstHeading).toHaveTextContent("Columns");
+	});
+
 	it("shows the error of an invalid fallback", async () => {
 		await openPreview(LOG_WITH_MISSING_DOSE);
 
@@ -46,7 +62,7 @@ describe("the Import screen", () => {
 
 		await pressButton("Import 1 shot");
 
-		expect(await screen.findByText("Choose one of the two dates")).toBeOnTheScreen();
+		expect(await screen.findByText("Choose one of these dates")).toBeOnTheScreen();
 	});
 
 	it("previews the date that the user chooses", async () => {

@@ -2,14 +2,15 @@ import { SHOT_RANGES } from "@/contract/shot";
 
 import type { ImportBatch } from "../ImportBatch";
 import type { ProgressTracker } from "../ProgressTracker";
-import { type DateOrder, DateOrderDetector, parseDateCell } from "./dateCells";
+import { type DateOrder, parseDateCell } from "./dateCells";
+import { DateOrderDetector } from "./DateOrderDetector";
 import type { CellReader, Log } from "./log.model";
 import { parseSmallNumber } from "./numberCells";
 
 export const RATING_SCALES = [5, 10, 100] as const;
 
-/** What a single row cannot tell. */
-export interface LogConventions {
+/** Properties that only whole columns determine. */
+interface LogConventions {
 	shotDateOrder: DateOrder;
 	roastDateOrder: DateOrder;
 	ratingScale: number;
@@ -21,10 +22,17 @@ function resolveDateOrder(
 	otherColumn: DateOrderDetector,
 	batch: ImportBatch,
 ): DateOrder {
-	const { provenOrder } = column.hasProof ? column : otherColumn;
-	if (provenOrder) return provenOrder;
-	batch.ambiguousDate ??= column.ambiguousCell;
-	// Until the user answers, either order serves for the preview's counts.
+	const { requiredOrder } = column.hasRequiredOrder ? column : otherColumn;
+	if (column.yearFirstCell) {
+		batch.ambiguousDate ??= { cell: column.yearFirstCell, orders: ["yearFirst", "dayFirst", "monthFirst"] };
+	} else if (otherColumn.yearFirstCell && batch.options.dateOrder === "yearFirst") {
+		return "yearFirst";
+	} else if (requiredOrder) {
+		return requiredOrder;
+	} else if (column.ambiguousCell) {
+		batch.ambiguousDate ??= { cell: column.ambiguousCell, orders: ["dayFirst", "monthFirst"] };
+	}
+	// Until the user answers, any order gives the same counts in the preview.
 	return batch.options.dateOrder ?? "dayFirst";
 }
 
@@ -39,7 +47,7 @@ function resolveRatingScale(statedScale: number | undefined, maxRating: number, 
 }
 
 /** Reads whole columns, and records in `batch` the questions that they leave open. */
-export async function surveyLog(
+export async function inferConventions(
 	log: Log,
 	readCell: CellReader,
 	batch: ImportBatch,
@@ -51,6 +59,7 @@ export async function surveyLog(
 	let lastDateCell = "";
 	let maxRating = 0;
 	let hasFractionalRating = false;
+	let hasVolumeYield = false;
 	await progress.processItems("Checking dates", log.rows, (row) => {
 		const dateCell = readCell(row, "date");
 		shotDates.addCell(dateCell);
@@ -60,7 +69,9 @@ export async function surveyLog(
 		const ratingCell = readCell(row, "rating");
 		maxRating = Math.max(maxRating, parseSmallNumber(ratingCell) ?? 0);
 		hasFractionalRating ||= /[.,]0*[1-9]|\//.test(ratingCell);
+		hasVolumeYield ||= /ml$/i.test(readCell(row, "yield"));
 	});
+	if (hasVolumeYield) batch.notices.push("A yield in millilitres is read as grams.");
 
 	const ratingScale = resolveRatingScale(log.ratingScale, maxRating, batch);
 	if (ratingScale !== SHOT_RANGES.rating.max) {

@@ -1,0 +1,166 @@
+import { SHOT_RANGES } from "@/contract/shot";
+
+import { parseDateCell, parseTimeOfDay } from "../../log/dateCells";
+import type { LogField } from "../../log/logColumns";
+import { parseDuration, parseSmallNumber } from "../../log/numberCells";
+
+interface ColumnRule {
+	field: LogField;
+	/** Matched against normalized headers, best first. */
+	patterns: RegExp[];
+	exclusion?: RegExp;
+	/** Must hold for at least half of the column's sampled values. */
+	acceptsCell?: (cell: string) => boolean;
+}
+
+const isDate = (cell: string) => parseDateCell(cell) !== null;
+const isTimeOfDay = (cell: string) => parseTimeOfDay(cell) !== null;
+const isShotDuration = (cell: string) => (parseDuration(cell) ?? Infinity) <= SHOT_RANGES.time_s.max;
+const isNumeric = (cell: string) => /^[-−+~]?[.,]?\d/.test(cell);
+const isWeight = (cell: string) => parseSmallNumber(cell, "g") !== null;
+const isName = (cell: string) => !isWeight(cell);
+
+/** Can name a date, a time of day or a duration. */
+const AMBIGUOUS_TIME_HEADER = /^(time|zeit|tijd|tid|tempo|tiempo|temps)$/;
+const OTHER_DURATION_HEADER =
+	/grind|mahl|infusion|preinf|bloom|drip|drop|steam|warm|heat|roast|of day|\b(pi|pre|first|soak|rest|wait|delay|flush)\b/;
+
+/** An earlier rule maps its column first. Headers are in English, German, French, Spanish, Italian or Dutch. */
+export const COLUMN_RULES: ColumnRule[] = [
+	{
+		field: "roastDate",
+		patterns: [/roast(ed|ing)? (date|on|day)|date (of )?roast|^roasted$|rostdatum|branddatum/],
+	},
+	{ field: "roastDate", patterns: [/roast|gerostet|torref|tueste|tosta|gebrand/], acceptsCell: isDate },
+	{ field: "roastLevel", patterns: [/roast (level|degree)|^roast$|rostgrad/] },
+	{
+		field: "roaster",
+		patterns: [
+			/\b(roaster|roastery|bean brand|coffee brand)\b|^brand$/,
+			/\b(roster|rosterei|torrefacteur|tostador|torrefazione|branderij)\b/,
+		],
+		exclusion: /note/,
+	},
+	{ field: "bagWeight", patterns: [/\b(bag|pack|package) (weight|size|g|oz)\b/] },
+	{ field: "origin", patterns: [/\b(origine?|origen|country|herkunft|herkomst)\b/], acceptsCell: isName },
+	{ field: "process", patterns: [/\b(process(ing|o)?|proceso|aufbereitung)\b/], acceptsCell: isName },
+	{
+		field: "date",
+		patterns: [
+			/^(date|datum|fecha|data)$/,
+			/\b(shot|brew) date|\b(pulled|brewed)/,
+			/\b(date|datum|fecha|created)|timestamp/,
+			/\b(time|day|when|zeit|tag|jour|dia|giorno|dag)\b/,
+			// A column without a header, or with a header in another script.
+			/^(column \d+)?$/,
+		],
+		exclusion:
+			/roast|open|purchase|bought|order|receiv|deliver|harvest|froze|freez|thaw|updated|expir|best before/,
+		acceptsCell: isDate,
+	},
+	// A date column that cannot be read is still mapped, so that its rows are reported and not dated today.
+	{ field: "date", patterns: [/^(shot |brew )?(date|datum|fecha|timestamp)( time)?$/] },
+	{
+		field: "timeOfDay",
+		patterns: [/time of day|clock|uhrzeit|^(hour|hora|heure|ora|tijdstip)$/],
+		acceptsCell: isTimeOfDay,
+	},
+	{
+		field: "timeOfDay",
+		patterns: [AMBIGUOUS_TIME_HEADER],
+		acceptsCell: (cell) => isTimeOfDay(cell) && !isShotDuration(cell),
+	},
+	{
+		field: "dose",
+		patterns: [/^dose( g)?$/, /\b(dose|dosis|dosage|einwaage|kaffeemenge|kaffeemehl)\b/],
+		exclusion: /ratio|mode|correction|time|\bout\b/,
+	},
+	{
+		field: "yield",
+		patterns: [
+			/^(yield|out|output)( g)?$/,
+			/\b(yield|ausbeute|auswaage|ausgabe|bezugsmenge|rendement|en tasse|rendimiento|salida|resa|uit)\b/,
+			/\b(out|output|beverage|extracted)\b|\b(shot|drink|cup|espresso|liquid|final|total|brew) (weight|mass|volume|g|grams)\b/,
+		],
+		// An extraction yield is a percentage, unless its header gives a unit of weight.
+		exclusion:
+			/grind|ground|beans? out|milk|ratio|%|percent|\bey\b|^ext\w* yield$|\btime|temp|rating|score|out of|type/,
+	},
+	{ field: "ratio", patterns: [/\b(ratio|rapporto|verhouding)\b|verhaltnis/], exclusion: /milk/ },
+	{
+		field: "dose",
+		patterns: [
+			/^(\w+ )?(in|input)( g| grams)?$/,
+			/\b(coffee|beans?|grounds?|grinds?) (weight|mass|amount|g|grams)\b|grams of (coffee|beans)/,
+			/^(coffee|beans|grounds|kaffee|bohnen|caff?e|koffie)( g)?$/,
+		],
+		exclusion: /water|temp|flow|milk|dial/,
+		acceptsCell: isWeight,
+	},
+	{
+		field: "time",
+		patterns: [
+			/\b(shot|brew|brewing|extraction|pull|total) ?(time|duration|s|secs?|seconds)\b/,
+			/(bezugs|durchlauf|extraktions|bruh)(zeit|dauer)|doorlooptijd/,
+			/^time (in )?(s|secs?|seconds)$|^(duration|seconds|secs?|sekunden|dauer|duree|duracion|durata|duur)\b/,
+			AMBIGUOUS_TIME_HEADER,
+			/\b(time|duration|seconds|secs?|zeit|tijd|tempo|tiempo|temps)\b/,
+		],
+		exclusion: OTHER_DURATION_HEADER,
+		acceptsCell: isNumeric,
+	},
+	// "7.30" is a time of day only when another column holds the duration.
+	{ field: "timeOfDay", patterns: [AMBIGUOUS_TIME_HEADER], acceptsCell: isTimeOfDay },
+	{
+		field: "grind",
+		patterns: [
+			/\bgrind(er)? ?(setting|size|level)|^grind$|mahlgrad|molienda|mouture|macinatura|maalgraad/,
+			/\b(grind|setting|clicks)\b/,
+		],
+		exclusion: /time|duration|\bsecs?\b|seconds| s$|weight|output|rpm|speed|temp|pressure|machine|change/,
+	},
+	{
+		field: "temperature",
+		patterns: [/\btemp\b|temperatu/],
+		exclusion: /room|raum|ambient|milk|milch|steam|outside|bean/,
+		acceptsCell: isNumeric,
+	},
+	{
+		field: "rating",
+		patterns: [
+			/\b(rating|score|stars|enjoyment|bewertung|puntuacion|valoracion|voto|cijfer)\b/,
+			/^not[ae]( sur)?( \d+)*$/,
+		],
+		exclusion: /cupping|\bsca\b/,
+		acceptsCell: (cell) => isNumeric(cell) || /[★⭐]/.test(cell),
+	},
+	{ field: "descriptors", patterns: [/^(descriptors?|flavou?rs|tags)$/], acceptsCell: isName },
+	{
+		field: "notes",
+		patterns: [
+			/^notes?$/,
+			/\b(notes?|notas|remarks?)\b|\b(comment|coment|kommentar|notiz|bemerkung|opmerking)/,
+			/^(taste|tasting|flavou?r|result|geschmack|gout|sabor|gusto|smaak)$/,
+		],
+		exclusion: /private/,
+		acceptsCell: isName,
+	},
+	{ field: "setup", patterns: [/^setup$/] },
+	{
+		field: "grinder",
+		patterns: [/^(grinder|muhle|moulin|molinillo|macinino|molen)( name| model)?$/],
+		acceptsCell: isName,
+	},
+	{ field: "grind", patterns: [/^grinder$/] },
+	{ field: "basket", patterns: [/^(basket|sieb)( name| type| size)?$/] },
+	{ field: "machine", patterns: [/^(espresso )?(mas?chine|maquina|macchina)( name| model)?$/] },
+	{ field: "accessories", patterns: [/^accessor(y|ies)$/] },
+	{
+		field: "coffee",
+		patterns: [
+			/^(coffee|beans?|bag|blend|kaffee|bohnen?|sorte|caff?e|miscela|koffie|bonen)( beans?)?( name| label| type| used)?$/,
+			/^name$/,
+		],
+		acceptsCell: isName,
+	},
+];

@@ -1,0 +1,28 @@
+import type { ColumnMapping } from "../../log/logColumns";
+import { parseSmallNumber } from "../../log/numberCells";
+import { normalizeHeader } from "./guessColumns";
+
+const MEASURED_FIELDS = ["dose", "yield", "time", "bagWeight"] as const;
+// Anchored to the end, so that "Time (min:sec)" has no unit.
+const HEADER_UNIT = /\b(fl oz|oz|lbs?|kg|ml|ms|mins?|minutes)$/;
+const HEADER_RATING_SCALE = /(?:\/|out of|\b[01] ?(?:-|–|to)) ?([1-9]\d{0,2})\b/i;
+
+/** Returns a function that appends a header's unit to its column's numbers: "0.5" under "Time (min)" becomes "0.5 min". */
+export function createUnitAppender(headers: string[], columns: ColumnMapping): (cells: string[]) => string[] {
+	const units = headers.map((header, index) =>
+		MEASURED_FIELDS.some((field) => columns[field] === index)
+			? HEADER_UNIT.exec(normalizeHeader(header.toLowerCase()))?.[0]
+			: undefined,
+	);
+	return (cells) =>
+		cells.map((cell, index) =>
+			units[index] && parseSmallNumber(cell) !== null ? `${cell} ${units[index]}` : cell,
+		);
+}
+
+/** Reads 10 from "Rating (1-10)", "Score /10" or "Score out of 10". */
+export function parseHeaderRatingScale(headers: string[], columns: ColumnMapping): number | undefined {
+	const header = columns.rating === undefined ? undefined : headers[columns.rating];
+	const match = HEADER_RATING_SCALE.exec(header ?? "");
+	return match ? Number(match[1]) : undefined;
+}

@@ -1,0 +1,85 @@
+import { idSchema } from "@/contract/primitives";
+
+import { createIdDisambiguator, deriveId } from "../../derivedIds";
+import { REJECTED_ROW_HEADERS } from "../../import.model";
+import { readDate } from "../../log/dateCells";
+import type { LogRow } from "../../log/log.model";
+import { parseSmallNumber } from "../../log/numberCells";
+import type { ProgressTracker } from "../../ProgressTracker";
+import { matchOwnColumns } from "./guessColumns";
+import { formatColumnName, type Table } from "./parseTable";
+
+const EXTRA_CELLS_REASON = "It has more cells than the header, so its values may be in the wrong columns";
+const SUMMARY_REASON = "It's a summary, not a shot";
+const SUMMARY_LABEL =
+	/^(?:(?:grand |sub)?total[es]?|totaal|sum(?:me|a)?|somme|gesamt|averages?|avg|mean|median?|ø|(?:durch)?schnitt|mittelwert|moyenne|promedio|gemiddelde?|minimum|maximum)(?: shots?| \(.*\))?[.:]*$/i;
+// "Max" can be a person's name, so these count only directly below another summary row.
+const SECONDARY_SUMMARY_LABEL = /^(?:min|max|count|std? ?dev)[.:]*$/i;
+
+/** A spreadsheet pads the header to its longest row, so a value under that padding is an extra cell too. */
+function hasExtraCells(cells: string[], headerCells: string[]): boolean {
+	return (
+		cells.length > headerCells.length || cells.findLastIndex(Boolean) > headerCells.findLastIndex(Boolean)
+	);
+}
+
+function isSummaryRow(cells: string[], previousRow: LogRow | undefined): boolean {
+	const label = cells.find(Boolean) ?? "";
+	const isBelowSummary = previousRow?.rejectionReason === SUMMARY_REASON;
+	return SUMMARY_LABEL.test(label) || (isBelowSummary && SECONDARY_SUMMARY_LABEL.test(label));
+}
+
+/** Spells a value the same way however a spreadsheet saved it: "18,0" as "18", "9.2.2024" as "2024-02-09". */
+function canonicalizeCell(cell: string): string {
+	const number = parseSmallNumber(cell);
+	if (number !== null) return String(number);
+	const reading = readDate(cell, "dayFirst");
+	return reading ? `${reading.date} ${reading.time ?? ""}` : cell.toLowerCase();
+}
+
+/** Depends only on the row's own values: not on its position, the column order or the user's options. */
+function deriveRowId(cells: string[], columnKeys: string[]): string {
+	const values = cells.flatMap((cell, index) =>
+		cell === "" ? [] : `${columnKeys[index]}=${canonicalizeCell(cell)}`,
+	);
+	return deriveId("row", ...values.sort());
+}
+
+function parseIdCell(cell: string | undefined): string | undefined {
+	return cell ? idSchema.safeParse(cell).data : undefined;
+}
+
+/**
+ * Gives each row its shot id, and a reason if it is no shot.
+ * It removes the `REJECTED_ROW_HEADERS` columns, so that a fixed row is read as in its original file.
+ */
+export async function identifyRows(
+	table: Table,
+	progress: ProgressTracker,
+): Promise<{ headers: string[]; rows: LogRow[] }> {
+	const reasonIndex = table.headerCells.indexOf(REJECTED_ROW_HEADERS.reason);
+	const originalIdIndex = table.headerCells.indexOf(REJECTED_ROW_HEADERS.id);
+	const isSourceColumn = (_cell: string, index: number) => index !== reasonIndex && index !== originalIdIndex;
+	const headerCells = table.headerCells.filter(isSourceColumn);
+	const headers = headerCells.map((cell, index) => cell || formatColumnName(index));
+	const columnKeys = headers.map((header) => header.toLowerCase());
+	const exportedIdIndex = matchOwnColumns(headers)?.shotId ?? -1;
+
+	const disambiguateId = createIdDisambiguator();
+	const rows: LogRow[] = [];
+	await progress.processItems("Identifying rows", table.rows, ({ rowNumber, cells: allCells }) => {
+		const cells = allCells.filter(isSourceColumn);
+		if (!cells.some(Boolean)) return;
+		const originalId = parseIdCell(allCells[originalIdIndex]);
+		const id = originalId ?? parseIdCell(cells[exportedIdIndex]) ?? deriveRowId(cells, columnKeys);
+		const row: LogRow = { label: `Row ${rowNumber}`, cells, shotId: disambiguateId(id) };
+
+		// A spreadsheet drops an empty extra cell when it saves, after which an unfixed row would look valid.
+		const isStillShifted =
+			allCells[reasonIndex]?.endsWith(EXTRA_CELLS_REASON) && originalId === deriveRowId(cells, columnKeys);
+		if (isStillShifted || hasExtraCells(cells, headerCells)) row.rejectionReason = EXTRA_CELLS_REASON;
+		else if (isSummaryRow(cells, rows.at(-1))) row.rejectionReason = SUMMARY_REASON;
+		rows.push(row);
+	});
+	return { headers, rows };
+}
