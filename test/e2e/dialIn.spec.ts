@@ -113,3 +113,21 @@ test("a shot is compared with a shot of another bag", async ({ account, openDevi
 
 	await expect(page.getByRole("group", { name: "Yield: 34 g versus 38 g" })).toContainText("+4 g");
 });
+
+test("a shot to compare is chosen by its taste", async ({ account, openDevice }) => {
+	const bag = buildBag();
+	await account.pushRecords([
+		bag,
+		buildShot(bag, { yield_g: 40, extraction: 0, strength: 0, pulled_at: "2026-03-01T08:00:00.000Z" }),
+		buildShot(bag, { yield_g: 34, pulled_at: "2026-03-02T08:00:00.000Z" }),
+		buildShot(bag, { yield_g: 36 }),
+	]);
+	const { page } = await openDevice({ account });
+	await openBagDetail(page);
+	await pressButton(page, "Compare shots");
+
+	await page.getByRole("button", { name: "Left shot" }).click();
+	await page.getByRole("radio", { name: "Balanced" }).click();
+
+	await expect(page.getByRole("group", { name: "Yield: 40 g versus 36 g" })).toBeVisible();
+});

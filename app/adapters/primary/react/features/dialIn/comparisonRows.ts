@@ -18,7 +18,7 @@ export interface ComparisonRow {
 	difference: string | null;
 }
 
-function formatTaste(shot: Shot): string | null {
+export function formatTaste(shot: Shot): string | null {
 	const point = getCompassPoint(shot);
 	return point && formatCompassLabel(point);
 }

@@ -6,6 +6,7 @@ import type { Shot } from "@/app/core/shots/shots.gateway";
 import { formatDecimal } from "@/contract/decimal";
 import { formatRatio } from "@/contract/ratio";
 
+import { formatTaste } from "../comparisonRows";
 import { useShotPicker } from "../viewModels/useShotPicker";
 
 interface ShotPickerSheetProps {
@@ -25,7 +26,7 @@ export function ShotPickerSheet({ selectedShot, onSelect, onClose }: ShotPickerS
 			title="Choose a shot"
 			options={picker.shots.map((shot) => ({
 				value: shot.id,
-				title: formatDayAndTime(shot.pulled_at, today),
+				title: [formatDayAndTime(shot.pulled_at, today), formatTaste(shot)].filter(Boolean).join(" · "),
 				subtitle: `${getBagName(shot)} · ${formatRatio(shot)} · ${formatDecimal(shot.time_s)} s · grind ${shot.grind}`,
 				isSelected: shot.id === selectedShot?.id,
 			}))}

@@ -25,6 +25,18 @@ describe("Bag detail", () => {
 		expect(screen.getByLabelText("Ratio by shot, ending with 1:2.0")).toBeOnTheScreen();
 	});
 
+	it("draws earlier shots with the same taste as one faint point", async () => {
+		const app = await startTestApp();
+		const bagId = await addBag(app);
+		for (let index = 0; index < 9; index++) await addShot(app, bagId, TASTES.under);
+
+		await renderBagDetail(app);
+
+		expect(
+			await screen.findAllByTestId("earlier-compass-point", { includeHiddenElements: true }),
+		).toHaveLength(1);
+	});
+
 	it("asks for a missing taste by opening the shot for editing", async () => {
 		await renderBagDetail(await startAppWithShot({}));
 
