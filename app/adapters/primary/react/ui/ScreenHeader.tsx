@@ -15,19 +15,15 @@ const LEADING_BUTTONS = {
 export type ScreenHeaderProps = {
 	title?: string;
 	leading?: "back" | "close" | "none";
-	/** Defaults to `navigation.goBack`. */
-	onLeadingPress?: () => void;
 	trailing?: ReactNode;
 };
 
-export function ScreenHeader({ title, leading = "back", onLeadingPress, trailing }: ScreenHeaderProps) {
+export function ScreenHeader({ title, leading = "back", trailing }: ScreenHeaderProps) {
 	const navigation = useNavigation();
 	return (
 		<View style={styles.header}>
 			<View style={styles.side}>
-				{leading !== "none" && (
-					<IconButton {...LEADING_BUTTONS[leading]} onPress={onLeadingPress ?? navigation.goBack} />
-				)}
+				{leading !== "none" && <IconButton {...LEADING_BUTTONS[leading]} onPress={navigation.goBack} />}
 			</View>
 			<View style={styles.title}>
 				{title ? (

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
 
-/** Holds back navigation away from a dirty form until the user answers a DiscardSheet. */
+/** Blocks navigation away from a dirty form until the user answers a DiscardSheet. */
 export function useDiscardGuard(isDirty: boolean, { onDiscard }: { onDiscard?: () => void } = {}) {
 	const navigation = useNavigation();
 	const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 
 import { saveTemperatureUnit } from "@/app/core/preferences/usecases/saveTemperatureUnit";
 import type { ShotDraft } from "@/app/core/shots/shotDraft";
@@ -173,6 +173,12 @@ describe("a stepper", () => {
 			expect(StyleSheet.flatten(screen.getByLabelText(label).props.style)).not.toHaveProperty("textAlign");
 		},
 	);
+
+	it("announces its value after a step", async () => {
+		await openNewShot();
+		await pressButton("Decrease dose");
+		expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("17.9 g");
+	});
 
 	it("has a Done button for its decimal pad", async () => {
 		await openNewShot();

@@ -23,7 +23,7 @@ export function GrindInput({ editor, note }: { editor: ShotEditor; note?: string
 				text={text}
 				error={error}
 				onChangeText={setText}
-				onStep={isNumeric ? (direction) => setText(stepGrind(text, direction, recentGrinds)) : undefined}
+				computeStep={isNumeric ? (direction) => stepGrind(text, direction, recentGrinds) : undefined}
 			/>
 			{recentGrinds.length > 0 && (
 				<WrapRow variant="chips">

@@ -81,7 +81,7 @@ function MeasurementInput({ editor, name, label, scale, note }: MeasurementInput
 			text={text}
 			error={error}
 			onChangeText={setText}
-			onStep={(direction) => setText(stepMeasurement(text, direction, scale))}
+			computeStep={(direction) => stepMeasurement(text, direction, scale)}
 		/>
 	);
 }

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { Pressable, StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { AccessibilityInfo, Pressable, StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -30,12 +30,21 @@ interface StepperProps {
 	placeholder?: string;
 	error: string | undefined;
 	onChangeText: (text: string) => void;
-	/** Without it, or while free text is being typed, the − and + buttons are hidden. */
-	onStep?: (direction: 1 | -1) => void;
+	/** Returns the text after one step. Without it, or while free text is being typed, − and + are hidden. */
+	computeStep?: (direction: 1 | -1) => string;
 }
 
 /** A figure between − and + that is also a text field. */
-export function Stepper({ label, note, text, unit, placeholder, error, onChangeText, onStep }: StepperProps) {
+export function Stepper({
+	label,
+	note,
+	text,
+	unit,
+	placeholder,
+	error,
+	onChangeText,
+	computeStep,
+}: StepperProps) {
 	const inputRef = useRef<TextInput>(null);
 	const [isFocused, setIsFocused] = useState(false);
 	const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
@@ -43,9 +52,17 @@ export function Stepper({ label, note, text, unit, placeholder, error, onChangeT
 
 	// Typing must not resize the input: with selectTextOnFocus, Android selects all the text again on the
 	// first layout after focus, and the next keystroke would replace it.
-	const areButtonsVisible = onStep !== undefined && (unit !== undefined || !isFocused);
+	const areButtonsVisible = computeStep !== undefined && (unit !== undefined || !isFocused);
 	const isLongText = !areButtonsVisible || text.length > MAX_FIGURE_LENGTH;
 	const isFullWidth = isFocused || isLongText || text === "";
+
+	function applyStep(direction: 1 | -1) {
+		if (!computeStep) return;
+		const nextText = computeStep(direction);
+		onChangeText(nextText);
+		// A screen reader's focus stays on the button, so it would not read the new value.
+		AccessibilityInfo.announceForAccessibility(unit ? `${nextText} ${unit}` : nextText);
+	}
 
 	return (
 		<View style={styles.container}>
@@ -60,7 +77,7 @@ export function Stepper({ label, note, text, unit, placeholder, error, onChangeT
 				</View>
 				<View style={styles.controls}>
 					{areButtonsVisible && (
-						<IconButton icon="remove" label={`Decrease ${name}`} onPress={() => onStep(-1)} />
+						<IconButton icon="remove" label={`Decrease ${name}`} onPress={() => applyStep(-1)} />
 					)}
 					<Pressable
 						accessible={false}
@@ -110,7 +127,7 @@ export function Stepper({ label, note, text, unit, placeholder, error, onChangeT
 						)}
 					</Pressable>
 					{areButtonsVisible && (
-						<IconButton icon="add" label={`Increase ${name}`} onPress={() => onStep(1)} />
+						<IconButton icon="add" label={`Increase ${name}`} onPress={() => applyStep(1)} />
 					)}
 				</View>
 			</View>
