@@ -19,6 +19,10 @@ export class InMemorySyncServer implements SyncGateway {
 	failures: Partial<Record<RequestName, GatewayErrorCode>> = {};
 	/** By record id. */
 	readonly rejections = new Map<string, Omit<Rejection, "id" | "table">>();
+	/** Uploads and downloads of these shots' photos fail. */
+	readonly failingPhotoShotIds = new Set<string>();
+	/** A push of more records times out, as on a slow connection. */
+	maxPushRecordCount = Infinity;
 	pageSize = 1000;
 	private changeCount = 0;
 	private readonly changeNumbers = new Map<string, number>();
@@ -32,6 +36,9 @@ export class InMemorySyncServer implements SyncGateway {
 
 	pushRecords({ accountId }: JournalScope, records: PushRecord[]) {
 		return this.handleRequest("push", () => {
+			if (records.length > this.maxPushRecordCount) {
+				throw new GatewayError("timeout", `A push of ${records.length} records is set to time out`);
+			}
 			const response: PushResponse = { accepted: [], rejected: [], ...this.getPosition() };
 			const context = { userId: accountId, memberIds: [], serverTimeMs: this.clock.getTime() };
 			for (const pushed of records) {
@@ -75,6 +82,7 @@ export class InMemorySyncServer implements SyncGateway {
 
 	uploadPhoto(_scope: JournalScope, shotId: string, updatedAt: string, jpeg: Uint8Array<ArrayBuffer>) {
 		return this.handleRequest("uploadPhoto", () => {
+			this.assertPhotoAvailable(shotId);
 			const photoPath = `/photos/${shotId}?v=${jpeg.join("-")}`;
 			this.photosByPath.set(photoPath, jpeg);
 			this.setPhotoPath(shotId, updatedAt, photoPath);
@@ -86,10 +94,17 @@ export class InMemorySyncServer implements SyncGateway {
 		return this.handleRequest("deletePhoto", () => this.setPhotoPath(shotId, updatedAt, null));
 	}
 
-	downloadPhoto(_scope: JournalScope, _shotId: string, { path = "", size }: PhotoReadQuery) {
-		return this.handleRequest(size ? "downloadThumbnail" : "downloadPhoto", () =>
-			this.photosByPath.get(path)!,
-		);
+	downloadPhoto(_scope: JournalScope, shotId: string, { path = "", size }: PhotoReadQuery) {
+		return this.handleRequest(size ? "downloadThumbnail" : "downloadPhoto", () => {
+			this.assertPhotoAvailable(shotId);
+			return this.photosByPath.get(path)!;
+		});
+	}
+
+	private assertPhotoAvailable(shotId: string): void {
+		if (this.failingPhotoShotIds.has(shotId)) {
+			throw new GatewayError("internal_error", `The photo of shotId ${shotId} is set to fail`);
+		}
 	}
 
 	private async handleRequest<Response>(

@@ -1,6 +1,7 @@
 import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 export const appForegrounded = createAction("device/appForegrounded");
+export const appBackgrounded = createAction("device/appBackgrounded");
 
 export const deviceSlice = createSlice({
 	name: "device",

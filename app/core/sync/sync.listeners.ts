@@ -2,13 +2,19 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { sessionOpened } from "@/app/core/account/account.reducer";
 import { selectIsSessionExpired, selectSession } from "@/app/core/account/account.selector";
-import { appForegrounded, connectionChanged, selectIsOnline } from "@/app/core/device/device.reducer";
+import {
+	appBackgrounded,
+	appForegrounded,
+	connectionChanged,
+	selectIsOnline,
+} from "@/app/core/device/device.reducer";
 import { recordsChanged } from "@/app/core/journal/journal.events";
 import { deleteUnusedPhotoFilesDaily } from "@/app/core/photos/usecases/deleteUnusedPhotoFiles";
 import { downloadPhotos } from "@/app/core/photos/usecases/downloadPhotos";
 import type { AppThunk, StartListening } from "@/app/store/types";
 
-import { jobFailed, jobSucceeded } from "./sync.reducer";
+import { jobFailed, jobSucceeded, selectIsSyncPaused } from "./sync.reducer";
+import type { SyncJob } from "./syncQueues";
 import { loadSyncSummary } from "./usecases/loadSyncSummary";
 import { syncNow } from "./usecases/syncNow";
 
@@ -17,7 +23,7 @@ const FIRST_RETRY_DELAYS_MS = [5000, 30_000];
 const LATER_RETRY_DELAY_MS = 5 * 60 * 1000;
 
 /** A job reports its own failure through `jobFailed`, so nothing here handles a rejection. */
-function syncInBackground(): AppThunk {
+function triggerSync(): AppThunk {
 	return (dispatch, getState) => {
 		const state = getState();
 		if (!selectSession(state) || selectIsSessionExpired(state) || !selectIsOnline(state)) return;
@@ -27,7 +33,7 @@ function syncInBackground(): AppThunk {
 
 export function registerSyncListeners(startListening: StartListening): void {
 	let cancelDebounce: (() => void) | undefined;
-	let cancelRetry: (() => void) | undefined;
+	const cancelRetryByJob: Partial<Record<SyncJob, () => void>> = {};
 
 	startListening({
 		matcher: isAnyOf(sessionOpened, recordsChanged),
@@ -36,15 +42,24 @@ export function registerSyncListeners(startListening: StartListening): void {
 
 	startListening({
 		matcher: isAnyOf(sessionOpened, appForegrounded),
-		effect: (_action, { dispatch }) => dispatch(syncInBackground()),
+		effect: (_action, { dispatch }) => dispatch(triggerSync()),
+	});
+
+	// The system suspends timers in the background, so the debounce would wait until the app is opened again.
+	startListening({
+		actionCreator: appBackgrounded,
+		async effect(_action, { dispatch, getState }) {
+			await dispatch(loadSyncSummary());
+			if (getState().sync.pendingCount > 0) dispatch(triggerSync());
+		},
 	});
 
 	startListening({
 		actionCreator: connectionChanged,
 		effect(_action, { dispatch, getOriginalState }) {
-			const { device, sync } = getOriginalState();
+			const previousState = getOriginalState();
 			// A change between two networks also counts after a failure: the first may have had no internet.
-			if (!device.isOnline || sync.jobs.records.failureCount > 0) dispatch(syncInBackground());
+			if (!selectIsOnline(previousState) || selectIsSyncPaused(previousState)) dispatch(triggerSync());
 		},
 	});
 
@@ -53,7 +68,7 @@ export function registerSyncListeners(startListening: StartListening): void {
 		effect({ payload }, { dispatch, extra: { clock } }) {
 			if (payload.origin !== "user") return;
 			cancelDebounce?.();
-			cancelDebounce = clock.startTimer(() => dispatch(syncInBackground()), WRITE_DEBOUNCE_MS);
+			cancelDebounce = clock.startTimer(() => dispatch(triggerSync()), WRITE_DEBOUNCE_MS);
 		},
 	});
 
@@ -62,19 +77,19 @@ export function registerSyncListeners(startListening: StartListening): void {
 		effect({ payload: job }, { dispatch, getState, extra: { clock } }) {
 			const delayMs =
 				FIRST_RETRY_DELAYS_MS[getState().sync.jobs[job].failureCount - 1] ?? LATER_RETRY_DELAY_MS;
-			cancelRetry?.();
-			cancelRetry = clock.startTimer(() => dispatch(syncInBackground()), delayMs);
+			cancelRetryByJob[job]?.();
+			cancelRetryByJob[job] = clock.startTimer(() => dispatch(triggerSync()), delayMs);
 		},
 	});
 
 	startListening({
 		actionCreator: jobSucceeded,
-		effect({ payload: job }, { dispatch, getState }) {
-			if (Object.values(getState().sync.jobs).every(({ failureCount }) => failureCount === 0))
-				cancelRetry?.();
-			if (job === "records") dispatch(downloadPhotos()).catch(() => undefined);
+		effect({ payload: job }, { dispatch }) {
+			cancelRetryByJob[job]?.();
+			if (job !== "records") return;
 			// A failed clean-up is still due after the next sync.
-			if (job === "downloads") dispatch(deleteUnusedPhotoFilesDaily()).catch(() => undefined);
+			dispatch(deleteUnusedPhotoFilesDaily()).catch(() => undefined);
+			dispatch(downloadPhotos()).catch(() => undefined);
 		},
 	});
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { sessionClosed, sessionOpened } from "@/app/core/account/account.reducer";
+import { requestFailed, sessionClosed, sessionOpened } from "@/app/core/account/account.reducer";
 
 import type { SyncJob } from "./syncQueues";
 import type { SyncCounts } from "./syncStore.gateway";
@@ -21,6 +21,8 @@ export interface SyncSliceState extends SyncSummary {
 	jobs: Record<SyncJob, { isRunning: boolean; failureCount: number }>;
 	/** Set only during a transfer of several requests. */
 	progress: SyncProgress | null;
+	/** A request has timed out since records last synced. */
+	isConnectionSlow: boolean;
 	/** Distinguishes the database of a session from the one that an earlier sign-out erased. */
 	signOutCount: number;
 }
@@ -34,6 +36,7 @@ const initialState: SyncSliceState = {
 	lastSyncedAt: null,
 	jobs: { records: IDLE_JOB, uploads: IDLE_JOB, downloads: IDLE_JOB },
 	progress: null,
+	isConnectionSlow: false,
 	signOutCount: 0,
 };
 
@@ -50,6 +53,7 @@ export const syncSlice = createSlice({
 		},
 		jobSucceeded(state, { payload: job }: PayloadAction<SyncJob>) {
 			state.jobs[job] = IDLE_JOB;
+			if (job === "records") state.isConnectionSlow = false;
 		},
 		jobFailed(state, { payload: job }: PayloadAction<SyncJob>) {
 			state.jobs[job] = { isRunning: false, failureCount: state.jobs[job].failureCount + 1 };
@@ -57,6 +61,9 @@ export const syncSlice = createSlice({
 	},
 	extraReducers: (builder) =>
 		builder
+			.addCase(requestFailed, (state, { payload }) => {
+				if (payload.code === "timeout") state.isConnectionSlow = true;
+			})
 			.addCase(sessionOpened, ({ signOutCount }) => ({ ...initialState, signOutCount }))
 			.addCase(sessionClosed, ({ signOutCount }) => ({ ...initialState, signOutCount: signOutCount + 1 })),
 	selectors: {

@@ -5,6 +5,8 @@ import { runJob } from "@/app/core/sync/engine/runJob";
 import { SyncRun } from "@/app/core/sync/engine/SyncRun";
 import type { AppThunk } from "@/app/store/types";
 
+import { TransferFailures } from "../TransferFailures";
+
 const CONCURRENT_DOWNLOAD_COUNT = 4;
 
 async function downloadFile(run: SyncRun, { shotId, photoPath }: StoredPhoto, size?: "thumb"): Promise<void> {
@@ -26,14 +28,15 @@ async function downloadFile(run: SyncRun, { shotId, photoPath }: StoredPhoto, si
 /** Downloads every missing thumbnail, and then every missing photo. */
 export function downloadPhotos() {
 	return runJob("downloads", async (run) => {
-		// Their photos changed on the server since the last pull.
+		const failures = new TransferFailures();
 		const skippedShotIds: string[] = [];
 
 		async function downloadNextSize(photo: StoredPhoto) {
 			try {
 				await downloadFile(run, photo, photo.thumbnailFileName === null ? "thumb" : undefined);
 			} catch (error) {
-				if (!hasErrorCode(error, "not_found")) throw error;
+				// `not_found` is no failure: the photo changed on the server since the last pull.
+				if (!hasErrorCode(error, "not_found")) failures.addError(error);
 				skippedShotIds.push(photo.shotId);
 			}
 		}
@@ -45,6 +48,7 @@ export function downloadPhotos() {
 			);
 			await awaitAll(photos.map(downloadNextSize));
 		} while (photos.length > 0);
+		failures.throwIfAny();
 	});
 }
 

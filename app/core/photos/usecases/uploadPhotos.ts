@@ -6,6 +6,8 @@ import { syncRecords } from "@/app/core/sync/usecases/syncRecords";
 import { photoStateSchema } from "@/contract/api/photos";
 import { computeEditTimestamp, isClockAhead } from "@/contract/versions";
 
+import { TransferFailures } from "../TransferFailures";
+
 const PHOTOS_PER_PULL = 20;
 // A second pass sends the photos that a pull of the first found the server to have lost.
 const PASS_COUNT = 2;
@@ -58,16 +60,24 @@ async function uploadPhoto(run: SyncRun, shotId: string): Promise<void> {
 	if (changes.syncStatus) run.reportChanges(["shots"]);
 }
 
+async function runPass(run: SyncRun, shotIds: string[]): Promise<void> {
+	const failures = new TransferFailures();
+	for (let startIndex = 0; startIndex < shotIds.length; startIndex += PHOTOS_PER_PULL) {
+		for (const shotId of shotIds.slice(startIndex, startIndex + PHOTOS_PER_PULL)) {
+			await uploadPhoto(run, shotId).catch((error) => failures.addError(error));
+		}
+		if (run.isJournalOpen) await run.dispatch(syncRecords());
+	}
+	failures.throwIfAny();
+}
+
 /** Sends the pending photos and photo removals of synced shots. The pull that follows marks them as synced. */
 export function uploadPhotos() {
 	return runJob("uploads", async (run) => {
 		for (let passIndex = 0; passIndex < PASS_COUNT; passIndex++) {
 			const shotIds = await run.runTransaction((transaction) => transaction.listPhotoShotIds("pending"));
 			if (shotIds.length === 0) return;
-			while (shotIds.length > 0) {
-				for (const shotId of shotIds.splice(0, PHOTOS_PER_PULL)) await uploadPhoto(run, shotId);
-				await run.dispatch(syncRecords());
-			}
+			await runPass(run, shotIds);
 		}
 	});
 }

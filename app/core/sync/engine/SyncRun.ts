@@ -20,7 +20,7 @@ export class SyncRun {
 
 	constructor(
 		readonly dispatch: AppDispatch,
-		private readonly getState: () => AppState,
+		readonly getState: () => AppState,
 		readonly gateways: Gateways,
 	) {
 		this.scope = selectJournalScope(getState());

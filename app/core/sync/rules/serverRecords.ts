@@ -5,7 +5,7 @@ import { SYNC_LIMITS } from "@/contract/limits";
 import { isPurged, listLostConflicts } from "@/contract/versions";
 
 /** Replaces the device's record with the server's. */
-export function adoptServerRecord(local: StoredRecord | undefined, remote: ServerRecord): StoredRecord {
+function adoptServerRecord(local: StoredRecord | undefined, remote: ServerRecord): StoredRecord {
 	return {
 		...remote,
 		// A shot saved here may still need a purged parent's fields. The device's own purge erases them.

@@ -85,6 +85,39 @@ describe("uploading", () => {
 	});
 });
 
+describe("a photo that always fails", () => {
+	/** Resolves to the id of the newest shot, whose photo is transferred first. */
+	async function addNewerPhotos() {
+		let newestShotId = shotId;
+		for (let index = 0; index < 5; index++) {
+			app.device.clock.timeMs += 1;
+			newestShotId = await addShot(app, bagId);
+			await setPhoto(app, newestShotId, SECOND_JPEG);
+		}
+		return newestShotId;
+	}
+
+	it("blocks no other upload", async () => {
+		server.failingPhotoShotIds.add(await addNewerPhotos());
+		await expect(syncInOrder(app)).rejects.toMatchObject({ code: "internal_error" });
+		expect((await findStoredPhoto(app, shotId))?.syncStatus).toBe("synced");
+	});
+
+	it("blocks no other download", async () => {
+		const newestShotId = await addNewerPhotos();
+		await syncInOrder(app);
+		server.failingPhotoShotIds.add(newestShotId);
+		expect(await readPhotoFile(await startSyncedApp(server), shotId)).toEqual(FIRST_JPEG);
+	});
+
+	it("ends the run when it is the third", async () => {
+		await addNewerPhotos();
+		server.failures = { uploadPhoto: "network" };
+		await expect(syncInOrder(app)).rejects.toMatchObject({ code: "network" });
+		expect(server.requestNames.filter((name) => name === "uploadPhoto")).toHaveLength(3);
+	});
+});
+
 describe("a refused photo", () => {
 	beforeEach(async () => {
 		await syncInOrder(app);
@@ -147,6 +180,16 @@ describe("another device", () => {
 });
 
 describe("the clean-up of files", () => {
+	it("runs while a full disk makes every download fail", async () => {
+		const otherApp = await startSyncedApp(server);
+		const { photoFiles } = otherApp.gateways;
+		await photoFiles.writeFile(otherApp.scope.accountId, "unused.jpg", SECOND_JPEG);
+		jest.spyOn(photoFiles, "writeFile").mockRejectedValue(new Error("No space left on device"));
+		otherApp.device.clock.advanceTime(24 * 60 * 60 * 1000);
+		await syncInOrder(app, otherApp);
+		expect(await listFileNames(otherApp)).toEqual([]);
+	});
+
 	it("deletes a replaced photo after the next day's sync", async () => {
 		await setPhoto(app, shotId, SECOND_JPEG);
 		app.device.clock.advanceTime(24 * 60 * 60 * 1000);

@@ -58,6 +58,14 @@ describe("pushing", () => {
 		expect(server.records.size).toBe(shotCount + 1);
 	});
 
+	it("sends smaller batches after a timeout", async () => {
+		await addManyShots(app, await addBag(app), 199);
+		server.maxPushRecordCount = 60;
+		await expect(syncInOrder(app)).rejects.toMatchObject({ code: "timeout" });
+		await syncInOrder(app);
+		expect(server.records.size).toBe(200);
+	});
+
 	it("reports the progress of a large push", async () => {
 		await addManyShots(app, await addBag(app), 1499);
 		await syncWhile("pull", async () => {

@@ -1,9 +1,9 @@
-import { appForegrounded, connectionChanged } from "@/app/core/device/device.reducer";
+import { appBackgrounded, appForegrounded, connectionChanged } from "@/app/core/device/device.reducer";
 import { selectSyncPhase } from "@/app/core/sync/sync.selector";
 import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
-import { addBag } from "@/test/support/app/journalActions";
+import { addBag, addShot } from "@/test/support/app/journalActions";
 import type { TestApp } from "@/test/support/app/startTestApp";
-import { flushBackgroundWork, startSyncedApp, syncInOrder } from "@/test/support/app/syncActions";
+import { flushBackgroundWork, setPhoto, startSyncedApp, syncInOrder } from "@/test/support/app/syncActions";
 
 let server: InMemorySyncServer;
 let app: TestApp;
@@ -45,6 +45,13 @@ describe("a sync starts", () => {
 		expect(server.requestNames).toEqual(["push", "pull"]);
 	});
 
+	it("when the app goes to the background within those 3 s", async () => {
+		const bagId = await addBag(app);
+		app.store.dispatch(appBackgrounded());
+		await flushBackgroundWork();
+		expect(server.records.has(bagId)).toBe(true);
+	});
+
 	it("when the connection returns, and not before", async () => {
 		await setOnline(false);
 		await addBag(app);
@@ -71,6 +78,27 @@ describe("a sync starts", () => {
 	});
 });
 
+it("sends no request when the app goes to the background with nothing pending", async () => {
+	app.store.dispatch(appBackgrounded());
+	await flushBackgroundWork();
+	expect(server.requestNames).toEqual([]);
+});
+
+it("retries an upload after 5 s although a download has backed off for longer", async () => {
+	const otherApp = await startSyncedApp(server);
+	const bagId = await addBag(otherApp);
+	await setPhoto(otherApp, await addShot(otherApp, bagId), Uint8Array.of(1));
+	await syncInOrder(otherApp);
+	server.failures = { downloadThumbnail: "internal_error", uploadPhoto: "network" };
+	await foregroundApp();
+	await setPhoto(app, await addShot(app, bagId), Uint8Array.of(2));
+	await advanceTime(3000);
+
+	server.requestNames.length = 0;
+	await advanceTime(5000);
+	expect(server.requestNames).toContain("uploadPhoto");
+});
+
 describe("after a failure", () => {
 	beforeEach(async () => {
 		server.failures = { push: "unavailable", pull: "unavailable" };
@@ -95,6 +123,14 @@ describe("after a failure", () => {
 		server.failures = {};
 		await advanceTime(5000);
 		expect(selectSyncPhase(app.store.getState())).toBe("idle");
+	});
+
+	it("a write is sent after 3 s, without waiting for the retry", async () => {
+		await advanceTime(5000);
+		server.failures = {};
+		const bagId = await addBag(app);
+		await advanceTime(3000);
+		expect(server.records.has(bagId)).toBe(true);
 	});
 
 	it("a write stays pending", async () => {
