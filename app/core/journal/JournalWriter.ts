@@ -1,7 +1,8 @@
 import type { IdGateway } from "@/app/core/device/device.gateway";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import { SYNC_LIMITS } from "@/contract/limits";
 import { FIELD_SCHEMAS, type FieldsByTable, type RecordKey, type TableName } from "@/contract/records";
-import { computeEditTimestamp, hasSameContent } from "@/contract/versions";
+import { computeEditTimestamp, hasSameContent, isSameValue } from "@/contract/versions";
 
 import type { JournalTransaction } from "./journal.gateway";
 import type { StoredRecord } from "./journal.model";
@@ -12,6 +13,10 @@ function validateFields(table: TableName, fields: Record<string, unknown>): Reco
 	if (!result.success) throw new RuleViolationError(result.error.issues[0]?.message);
 	// Keeps any field that a newer version of the app added.
 	return { ...fields, ...result.data };
+}
+
+function hasUnseenValue(fieldNames: string[], seenFields: Record<string, unknown>, stored: StoredRecord) {
+	return fieldNames.some((name) => !isSameValue(seenFields[name], stored.fields[name]));
 }
 
 /** The user's writes within one transaction. Each is validated, timestamped and marked pending. */
@@ -53,6 +58,27 @@ export class JournalWriter {
 		if (isUnchanged && previous.syncStatus !== "error") return;
 		const validFields = validateFields(table, { ...previous.fields, ...changes });
 		await this.putPendingRecord({ table, id, fields: validFields, deleted_at: null }, previous);
+	}
+
+	/**
+	 * As `updateRecord`, for a form that loaded `originalFields`. If `changes` overwrite a value that sync stored
+	 * since then, the user has not seen it, so the stored version is kept for Review.
+	 */
+	async saveFormChanges<Table extends TableName>(
+		table: Table,
+		id: string,
+		changes: Partial<FieldsByTable[Table]>,
+		originalFields: Record<string, unknown>,
+	) {
+		const [stored] = await this.transaction.findRecords([{ table, id }]);
+		if (stored?.deleted_at === null && hasUnseenValue(Object.keys(changes), originalFields, stored)) {
+			const { fields, updated_at, deleted_at, conflicts = [] } = stored;
+			const loser = { fields, updated_at, deleted_at, edit_id: this.ids.createId() };
+			await this.transaction.putRecords([
+				{ ...stored, conflicts: [...conflicts, loser].slice(-SYNC_LIMITS.conflictCount) },
+			]);
+		}
+		await this.updateRecord(table, id, changes);
 	}
 
 	async deleteRecord(key: RecordKey) {

@@ -16,6 +16,8 @@ const shotDraftSchema = z.object({
 	isNewShot: z.boolean(),
 	/** The unit of `values.temperature`, fixed when the form opens. */
 	temperatureUnit: z.enum(TEMPERATURE_UNITS),
+	/** The edited shot as the form loaded it, without the rounding of `initialValues`. Empty for a new shot. */
+	originalFields: z.record(z.string(), z.unknown()),
 	initialValues: shotFormValuesSchema,
 	values: shotFormValuesSchema,
 	updatedAt: z.string(),

@@ -38,7 +38,9 @@ export function saveBag(
 		const changes = pickChangedFields<BagFields>(originalBag, fields);
 		const adjustment = buildAdjustmentField({ ...currentBag, ...changes }, remaining_g);
 		return dispatch(
-			writeJournal((writer) => writer.updateRecord("bags", bagId, { ...changes, ...adjustment })),
+			writeJournal((writer) =>
+				writer.saveFormChanges("bags", bagId, { ...changes, ...adjustment }, originalBag),
+			),
 		);
 	};
 }

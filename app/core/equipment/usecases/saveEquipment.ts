@@ -30,6 +30,8 @@ export function saveEquipment(
 			const [setup] = listSetupsContaining(equipmentId, await equipment.listSetups(scope));
 			if (setup) throw new RuleViolationError(`Remove this item from “${setup.name}” to change its kind.`);
 		}
-		return dispatch(writeJournal((writer) => writer.updateRecord("equipment", equipmentId, changes)));
+		return dispatch(
+			writeJournal((writer) => writer.saveFormChanges("equipment", equipmentId, changes, originalItem)),
+		);
 	};
 }

@@ -23,6 +23,8 @@ export function saveSetup(
 		}
 
 		const changes = pickChangedFields<SetupFields>(originalSetup, fields);
-		return dispatch(writeJournal((writer) => writer.updateRecord("setups", setupId, changes)));
+		return dispatch(
+			writeJournal((writer) => writer.saveFormChanges("setups", setupId, changes, originalSetup)),
+		);
 	};
 }

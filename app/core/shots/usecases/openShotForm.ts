@@ -71,16 +71,12 @@ function findInitialBagId({ bagId, recipe }: ShotFormRequest): AppThunk<Promise<
 	};
 }
 
-function loadInitialValues(
+function loadNewShotValues(
 	request: ShotFormRequest,
 	temperatureUnit: TemperatureUnit,
-): AppThunk<Promise<ShotFormValues | null>> {
-	return async (dispatch, getState, { shots }) => {
-		const { shotId, recipe, recipeSource = null } = request;
-		if (shotId) {
-			const shot = await shots.findShot(selectJournalScope(getState()), shotId);
-			return shot && buildShotEditValues(shot, temperatureUnit);
-		}
+): AppThunk<Promise<ShotFormValues>> {
+	return async (dispatch) => {
+		const { recipe, recipeSource = null } = request;
 		const bagId = await dispatch(findInitialBagId(request));
 		const values = { ...BLANK_SHOT_VALUES, bag_id: bagId };
 		const formState = { values, temperatureUnit };
@@ -91,17 +87,22 @@ function loadInitialValues(
 
 /** Resolves to null when the shot to edit no longer exists. */
 export function openShotForm(request: ShotFormRequest): AppThunk<Promise<OpenedShotForm | null>> {
-	return async (dispatch, getState, { keyValues, ids, clock }) => {
+	return async (dispatch, getState, { keyValues, ids, clock, shots }) => {
 		const storedDraft = await dispatch(findStoredDraft(request));
 		if (storedDraft) return { draft: await dispatch(restoreDraft(storedDraft)), isRestored: true };
 
-		const temperatureUnit = await readTemperatureUnit(keyValues, selectJournalScope(getState()).accountId);
-		const values = await dispatch(loadInitialValues(request, temperatureUnit));
-		if (!values) return null;
+		const scope = selectJournalScope(getState());
+		const shot = request.shotId ? await shots.findShot(scope, request.shotId) : null;
+		if (request.shotId && !shot) return null;
+		const temperatureUnit = await readTemperatureUnit(keyValues, scope.accountId);
+		const values = shot
+			? buildShotEditValues(shot, temperatureUnit)
+			: await dispatch(loadNewShotValues(request, temperatureUnit));
 		const draft = {
 			shotId: request.shotId ?? ids.createId(),
 			isNewShot: !request.shotId,
 			temperatureUnit,
+			originalFields: { ...shot },
 			initialValues: values,
 			values,
 			updatedAt: new Date(clock.getTime()).toISOString(),

@@ -39,9 +39,12 @@ export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 				await assertNotDeleted(writer, "bags", fields.bag_id);
 				if (fields.setup_id) await assertNotDeleted(writer, "setups", fields.setup_id);
 
-				if (draft.isNewShot) await writer.createRecord("shots", shotId, { ...fields, author_id: accountId });
-				else
-					await writer.updateRecord("shots", shotId, pickChangedFields(parseFields(initialValues), fields));
+				if (draft.isNewShot) {
+					await writer.createRecord("shots", shotId, { ...fields, author_id: accountId });
+				} else {
+					const changes = pickChangedFields(parseFields(initialValues), fields);
+					await writer.saveFormChanges("shots", shotId, changes, draft.originalFields);
+				}
 
 				if (values.draftPhotoFileName !== null) {
 					// Copied within the transaction, so the clean-up never finds the copy without its row.
