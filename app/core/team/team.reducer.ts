@@ -4,13 +4,15 @@ import { sessionClosed, sessionOpened } from "@/app/core/account/account.reducer
 import type { AccountResponse } from "@/contract/api/accounts";
 import type { TeamResponse } from "@/contract/api/team";
 
+import type { Workspace } from "./team.model";
+
 /** The part of the state that is stored on the device, for use offline. */
 interface TeamCache {
 	account: AccountResponse | null;
 	/** The open workspace's members and invitations. */
 	details: TeamResponse | null;
 	/** Teams whose journal may be on this device. A removal from one of them is due a notice. */
-	knownTeamIds: string[];
+	knownTeams: Workspace[];
 }
 
 export interface TeamState extends TeamCache {
@@ -24,14 +26,14 @@ export interface TeamState extends TeamCache {
 const initialState: TeamState = {
 	account: null,
 	details: null,
-	knownTeamIds: [],
+	knownTeams: [],
 	latestRefreshId: null,
 	refreshedAtMs: null,
 	lookedUpAuthorIds: [],
 };
 
-function addKnownTeams(state: TeamState, teamIds: string[]) {
-	state.knownTeamIds = [...new Set([...state.knownTeamIds, ...teamIds])];
+function mergeTeams(olderTeams: Workspace[], newerTeams: Workspace[]): Workspace[] {
+	return [...new Map([...olderTeams, ...newerTeams].map((team) => [team.id, team])).values()];
 }
 
 // A slice and not an RTK Query endpoint: a query that waits on the network delays every tag invalidation.
@@ -42,7 +44,7 @@ export const teamSlice = createSlice({
 		teamCacheLoaded(state, { payload }: PayloadAction<TeamCache>) {
 			state.account ??= payload.account;
 			state.details ??= payload.details;
-			addKnownTeams(state, payload.knownTeamIds);
+			state.knownTeams = mergeTeams(payload.knownTeams, state.knownTeams);
 		},
 		refreshStarted(state, { payload }: PayloadAction<{ refreshId: string }>) {
 			state.latestRefreshId = payload.refreshId;
@@ -54,13 +56,10 @@ export const teamSlice = createSlice({
 			state.account = payload.account;
 			state.details = payload.details;
 			state.refreshedAtMs = payload.timeMs;
-			addKnownTeams(
-				state,
-				payload.account.teams.map(({ id }) => id),
-			);
+			state.knownTeams = mergeTeams(state.knownTeams, payload.account.teams);
 		},
 		teamErased(state, { payload }: PayloadAction<{ teamId: string }>) {
-			state.knownTeamIds = state.knownTeamIds.filter((id) => id !== payload.teamId);
+			state.knownTeams = state.knownTeams.filter(({ id }) => id !== payload.teamId);
 		},
 		authorLookedUp(state, { payload }: PayloadAction<{ authorId: string }>) {
 			state.lookedUpAuthorIds.push(payload.authorId);

@@ -1,3 +1,5 @@
+import { createSelector } from "@reduxjs/toolkit";
+
 import { selectSession } from "@/app/core/account/account.selector";
 import type { AppState } from "@/app/store/types";
 import type { TeamSummary } from "@/contract/api/accounts";
@@ -11,6 +13,15 @@ const NO_INVITATIONS: ReceivedInvitation[] = [];
 export function selectWorkspaces({ team }: AppState): Workspace[] | null {
 	return team.account?.teams ?? null;
 }
+
+/** Workspaces on this device whose membership the server lost to a restore, and so has no removal for. */
+export const selectUnlistedWorkspaces = createSelector(
+	[({ team }: AppState) => team.knownTeams, ({ team }: AppState) => team.account],
+	(knownTeams, account) => {
+		const listedTeams = account ? [...account.teams, ...account.removed_teams] : knownTeams;
+		return knownTeams.filter((team) => listedTeams.every(({ id }) => id !== team.id));
+	},
+);
 
 export function selectReceivedInvitations({ team }: AppState): ReceivedInvitation[] {
 	return team.account?.invitations ?? NO_INVITATIONS;
@@ -34,7 +45,8 @@ export function selectHasLostAccess(state: AppState): boolean {
 
 /** A team with a recorded removal whose journal has not been erased from this device. */
 export function selectPendingRemoval(state: AppState): RemovedTeam | null {
-	const { account, knownTeamIds } = state.team;
+	const { account, knownTeams } = state.team;
+	const knownTeamIds = knownTeams.map(({ id }) => id);
 	const openTeamId = selectSession(state)?.team.id;
 	return account?.removed_teams.find(({ id }) => id === openTeamId || knownTeamIds.includes(id)) ?? null;
 }

@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import { selectIsCurrentScope, selectJournalScope } from "@/app/core/account/account.selector";
 import type { AppThunk } from "@/app/store/types";
 import { accountResponseSchema } from "@/contract/api/accounts";
@@ -9,19 +7,19 @@ import { teamCacheLoaded } from "../team.reducer";
 
 const ACCOUNT_KEY = "account";
 const DETAILS_KEY = "teamDetails";
-const KNOWN_TEAM_IDS_KEY = "knownTeamIds";
+const KNOWN_TEAMS_KEY = "knownTeams";
 
 export function loadTeamCache(): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { keyValues }) => {
 		const scope = selectJournalScope(getState());
 		const { accountId } = scope;
-		const [account, details, knownTeamIds] = await Promise.all([
+		const [account, details, knownTeams] = await Promise.all([
 			keyValues.readValue({ accountId }, ACCOUNT_KEY, accountResponseSchema),
 			keyValues.readValue(scope, DETAILS_KEY, teamResponseSchema),
-			keyValues.readValue({ accountId }, KNOWN_TEAM_IDS_KEY, z.array(z.string())),
+			keyValues.readValue({ accountId }, KNOWN_TEAMS_KEY, accountResponseSchema.shape.teams),
 		]);
 		if (selectIsCurrentScope(getState(), scope)) {
-			dispatch(teamCacheLoaded({ account, details, knownTeamIds: knownTeamIds ?? [] }));
+			dispatch(teamCacheLoaded({ account, details, knownTeams: knownTeams ?? [] }));
 		}
 	};
 }
@@ -30,9 +28,9 @@ export function saveTeamCache(): AppThunk<Promise<void>> {
 	return async (_dispatch, getState, { keyValues }) => {
 		const scope = selectJournalScope(getState());
 		const { accountId } = scope;
-		const { account, details, knownTeamIds } = getState().team;
+		const { account, details, knownTeams } = getState().team;
 		await Promise.all([
-			keyValues.writeValue({ accountId }, KNOWN_TEAM_IDS_KEY, knownTeamIds),
+			keyValues.writeValue({ accountId }, KNOWN_TEAMS_KEY, knownTeams),
 			keyValues.writeValue({ accountId }, ACCOUNT_KEY, account),
 			details ? keyValues.writeValue(scope, DETAILS_KEY, details) : keyValues.deleteValue(scope, DETAILS_KEY),
 		]);

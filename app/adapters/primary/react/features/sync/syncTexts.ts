@@ -7,6 +7,7 @@ import type { SyncCounts } from "@/app/core/sync/syncStore.gateway";
 const JUST_NOW_MS = 60_000;
 
 export const PAUSED_TEXT = "Sync paused — will retry";
+export const ACCESS_LOST_TEXT = "Not syncing with this team";
 
 export function formatPendingText(pendingCount: number): string {
 	return `${formatCount(pendingCount, "change")} waiting to sync`;

@@ -6,6 +6,7 @@ import { AuthHeading } from "../components/AuthHeading";
 import { AuthStatus } from "../components/AuthStatus";
 import { CodeForm } from "../components/CodeForm";
 import { CredentialFields } from "../components/CredentialFields";
+import { ExportReminder } from "../components/ExportReminder";
 import { useCreateAccountForm } from "../viewModels/useCreateAccountForm";
 
 export function CreateAccountScreen({ route }: ScreenProps<"CreateAccount">) {
@@ -17,6 +18,7 @@ export function CreateAccountScreen({ route }: ScreenProps<"CreateAccount">) {
 				title="Start your journal"
 				message="It’s private, works offline and follows you to every phone you sign in on."
 			/>
+			<ExportReminder />
 			<CredentialFields form={form} isNewAccount onSubmit={submitForm} />
 			<AuthStatus {...status} onRetry={submitForm} />
 			<Button label="Create account" isBusy={isSubmitting} onPress={submitForm} />

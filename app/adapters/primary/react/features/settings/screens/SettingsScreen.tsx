@@ -64,8 +64,9 @@ export function SettingsScreen() {
 				)}
 			</ListGroup>
 			{otherWorkspaces.map(
-				({ id, name, unsyncedWork }) =>
-					unsyncedWork && (
+				({ id, name, unsyncedWork, hasLostAccess }) =>
+					unsyncedWork &&
+					!hasLostAccess && (
 						<Banner
 							key={id}
 							icon="cloud-upload-outline"

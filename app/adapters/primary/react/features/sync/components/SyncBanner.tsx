@@ -5,7 +5,7 @@ import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { ProgressBar } from "@/app/adapters/primary/react/ui/ProgressBar";
 import type { SyncProgress } from "@/app/core/sync/sync.reducer";
 
-import { formatPendingText, formatProgressText, PAUSED_TEXT } from "../syncTexts";
+import { ACCESS_LOST_TEXT, formatPendingText, formatProgressText, PAUSED_TEXT } from "../syncTexts";
 import { type SyncStatusViewModel, useSyncStatus } from "../viewModels/useSyncStatus";
 
 function ProgressBanner({ progress }: { progress: SyncProgress }) {
@@ -30,6 +30,9 @@ function StatusBanner({ phase, pendingCount, progress, openSignIn }: SyncStatusV
 				action={{ label: "Sign in", onPress: openSignIn }}
 			/>
 		);
+	}
+	if (phase === "accessLost") {
+		return <Banner icon="alert-circle-outline" text={`${ACCESS_LOST_TEXT}. See Settings.`} />;
 	}
 	if (phase === "paused") return <Banner icon="time-outline" text={PAUSED_TEXT} />;
 	if (progress) return <ProgressBanner progress={progress} />;

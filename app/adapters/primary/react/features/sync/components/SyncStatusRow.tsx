@@ -3,7 +3,7 @@ import type { IconName } from "@/app/adapters/primary/react/ui/Icon";
 import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 
-import { formatPendingText, formatProgressText, PAUSED_TEXT } from "../syncTexts";
+import { ACCESS_LOST_TEXT, formatPendingText, formatProgressText, PAUSED_TEXT } from "../syncTexts";
 import { useLastSyncText } from "../viewModels/useLastSyncText";
 import { useSyncNow } from "../viewModels/useSyncNow";
 import { type SyncStatusViewModel, useSyncStatus } from "../viewModels/useSyncStatus";
@@ -15,6 +15,7 @@ function describeStatus({ phase, pendingCount, progress }: SyncStatusViewModel):
 	const pendingText = pendingCount > 0 ? formatPendingText(pendingCount) : null;
 	if (phase === "expired") return { icon: "lock-closed-outline", title: pendingText ?? "Sign in to sync" };
 	if (phase === "offline") return { icon: "cloud-offline-outline", title: pendingText ?? "Offline" };
+	if (phase === "accessLost") return { icon: "alert-circle-outline", title: ACCESS_LOST_TEXT };
 	if (phase === "paused") return { icon: "time-outline", title: PAUSED_TEXT };
 	if (phase === "syncing")
 		return { icon: "sync-outline", title: progress ? formatProgressText(progress) : "Syncing…" };

@@ -25,8 +25,9 @@ export function WorkspacesScreen() {
 						icon={workspace.member_count > 1 ? "people-outline" : "person-outline"}
 						title={workspace.name}
 						subtitle={[
-							ROLE_LABELS[workspace.role],
-							formatCount(workspace.member_count, "member"),
+							workspace.hasLostAccess
+								? "On this phone only"
+								: `${ROLE_LABELS[workspace.role]} · ${formatCount(workspace.member_count, "member")}`,
 							workspace.unsyncedWork && `${workspace.unsyncedWork} waiting to sync`,
 						]
 							.filter(Boolean)

@@ -1,0 +1,17 @@
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { Banner } from "@/app/adapters/primary/react/ui/Banner";
+
+import { useIsSessionExpired } from "../viewModels/useIsSessionExpired";
+
+/** If the server lost the expired session's account to a restore, only an export carries its journal over. */
+export function ExportReminder() {
+	const navigation = useStackNavigation();
+	if (!useIsSessionExpired()) return null;
+	return (
+		<Banner
+			icon="alert-circle-outline"
+			text="A new account starts empty. To bring this phone’s journal along, export it first."
+			action={{ label: "Export", onPress: () => navigation.navigate("Export") }}
+		/>
+	);
+}
