@@ -67,7 +67,9 @@ export async function putRecords(executeSql: ExecuteSql, teamId: string, records
 		record.conflicts?.length ? record.conflicts : null,
 	]);
 	// One statement over json_each is about ten times faster than one statement per row.
+	// Without MATERIALIZED, json_each would format the whole row as text again for each column.
 	await executeSql(sql`
+		WITH input_rows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(rows)}))
 		INSERT INTO records (
 			team_id, table_name, id, fields, updated_at, deleted_at, search_text,
 			sync_status, base_updated_at, server_version, rejection_reason,
@@ -77,7 +79,7 @@ export async function putRecords(executeSql: ExecuteSql, teamId: string, records
 			value ->> '$[0]', value ->> '$[1]', value ->> '$[2]', value ->> '$[3]', value ->> '$[4]',
 			value ->> '$[5]', value ->> '$[6]', value ->> '$[7]', value ->> '$[8]', value ->> '$[9]',
 			value ->> '$[10]', value ->> '$[11]', value ->> '$[12]', value ->> '$[13]'
-		FROM json_each(${JSON.stringify(rows)}) WHERE TRUE
+		FROM input_rows WHERE TRUE
 		ON CONFLICT DO UPDATE SET
 			fields = excluded.fields, updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
 			search_text = excluded.search_text, sync_status = excluded.sync_status,
