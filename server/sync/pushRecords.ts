@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import {
 	type PushRecord,
 	pushRecordSchema,
@@ -16,12 +18,14 @@ import { FIELD_COLUMNS } from "./recordRows";
 import { createRejection } from "./rejections";
 import { type TeamWriter, writeTeam } from "./writeTeam";
 
+const compiledRecordSchema = z.compile(pushRecordSchema);
+
 /** Validates each item alone, so that a malformed one blocks no other. */
 function parseRecords(items: unknown[]) {
 	const records: PushRecord[] = [];
 	const rejections: Rejection[] = [];
 	for (const item of items) {
-		const { data, error } = pushRecordSchema.safeParse(item);
+		const { data, error } = compiledRecordSchema.safeParse(item);
 		if (data) records.push(data);
 		else rejections.push(createRejection(item, "invalid", formatFirstIssue(error.issues)));
 	}

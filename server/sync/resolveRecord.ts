@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import type { PushRecord, Rejection, ServerRecord } from "@/contract/api/sync";
 import { FIELD_SCHEMAS } from "@/contract/records";
 import { isClockAhead, listLostConflicts } from "@/contract/versions";
@@ -11,6 +13,9 @@ import {
 	mergeEditIds,
 } from "./conflicts";
 import { createRejection } from "./rejections";
+
+// Nearly every pushed record is a shot, and a compiled schema validates it in less than half the time.
+const SERVER_FIELD_SCHEMAS = { ...FIELD_SCHEMAS, shots: z.compile(FIELD_SCHEMAS.shots) };
 
 type Fields = ServerRecord["fields"];
 
@@ -45,7 +50,7 @@ function getServerOwnedBagFields(fields: Fields, storedFields: Fields): Fields {
 function buildVersion(pushed: PushRecord, storedFields: Fields, context: PushContext): Resolution {
 	const { id, table, updated_at, deleted_at, prior_edit_ids } = pushed;
 	const version = { id, table, updated_at, deleted_at, edit_id: getEditId(pushed), prior_edit_ids };
-	const result = FIELD_SCHEMAS[table].safeParse({
+	const result = SERVER_FIELD_SCHEMAS[table].safeParse({
 		created_at: updated_at,
 		...storedFields,
 		...pushed.fields,
