@@ -8,6 +8,9 @@ import { runInTransaction } from "./transaction";
 /** Append only: `user_version` is the count of applied migrations. */
 export const MIGRATIONS = [CREATE_JOURNAL, ADD_RATING_AND_FREEZE_DATES];
 
+// Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.
+const PAGE_SIZE_BYTES = 16_384;
+
 /** Applies every missing migration in one transaction, so a failure leaves the database as it was. */
 export async function migrateDatabase(connection: SqliteConnection, migrations: string[]): Promise<void> {
 	const [row] = await connection.getAllAsync<{ user_version: number }>("PRAGMA user_version", []);
@@ -20,8 +23,8 @@ export async function migrateDatabase(connection: SqliteConnection, migrations: 
 	}
 	if (storedVersion === migrations.length) return;
 
-	// The journal mode is stored in the file, and cannot change inside a transaction.
-	await connection.execAsync("PRAGMA journal_mode = WAL");
+	// Both settings are stored in the file, and cannot change inside a transaction.
+	await connection.execAsync(`PRAGMA page_size = ${PAGE_SIZE_BYTES}; PRAGMA journal_mode = WAL`);
 	await runInTransaction(connection, async () => {
 		for (const migration of migrations.slice(storedVersion)) await connection.execAsync(migration);
 		await connection.execAsync(`PRAGMA user_version = ${migrations.length}`);

@@ -38,6 +38,10 @@ it("adds the new field to pending shots", async () => {
 	expect(shots).toMatchObject(Array(3).fill({ rating: null, syncStatus: "pending" }));
 });
 
+it("creates the database with 16 KiB pages", async () => {
+	expect(await connection.getAllAsync("PRAGMA page_size", [])).toEqual([{ page_size: 16_384 }]);
+});
+
 describe("a migration that fails midway", () => {
 	const FAILING_MIGRATIONS = [...MIGRATIONS, "DELETE FROM records; SELECT missing_column FROM records"];
 
