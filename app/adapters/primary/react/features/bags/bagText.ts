@@ -2,10 +2,10 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import type { BagStatus, RoastLevel } from "@/contract/bag";
 import { countShotsLeft } from "@/contract/bagStock";
+import { formatCount } from "@/contract/counts";
 import { formatDecimal } from "@/contract/decimal";
 import { type BagDates, computeRoastAge, type RoastAge } from "@/contract/roastAge";
 

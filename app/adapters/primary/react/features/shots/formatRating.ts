@@ -1,4 +1,4 @@
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
+import { formatCount } from "@/contract/counts";
 
 export function formatRating(rating: number): string {
 	return formatCount(rating, "star");

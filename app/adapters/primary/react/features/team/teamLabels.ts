@@ -1,8 +1,8 @@
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import type { UnsyncedWork } from "@/app/core/sync/syncStore.gateway";
 import type { LocalWork } from "@/app/core/team/usecases/localWork";
 import type { Role } from "@/contract/api/accounts";
 import type { TeamResponse } from "@/contract/api/team";
+import { formatCount } from "@/contract/counts";
 
 export const ROLE_LABELS: Record<Role, string> = { owner: "Owner", member: "Member" };
 

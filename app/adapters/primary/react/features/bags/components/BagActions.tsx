@@ -1,12 +1,12 @@
 import { useState } from "react";
 
 import { DeleteRecordSheet } from "@/app/adapters/primary/react/features/records/components/DeleteRecordSheet";
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { type ActionTile, ActionTiles } from "@/app/adapters/primary/react/ui/ActionTiles";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Sheet } from "@/app/adapters/primary/react/ui/Sheet";
 import type { Bag } from "@/app/core/bags/bags.gateway";
+import { formatCount } from "@/contract/counts";
 
 import { useBagStatusActions } from "../viewModels/useBagStatusActions";
 import { useFreezeAction } from "../viewModels/useFreezeAction";

@@ -2,9 +2,9 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BagDialInSection } from "@/app/adapters/primary/react/features/dialIn/components/BagDialInSection";
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
+import { formatCount } from "@/contract/counts";
 
 import { describeAgeAndStock } from "../bagText";
 import type { BagDetail } from "../viewModels/useBagDetail";

@@ -1,11 +1,11 @@
 import { SyncStatusPill } from "@/app/adapters/primary/react/features/sync/components/SyncStatusPill";
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
 import { containsRetiredItem, describeEquipment } from "@/app/core/equipment/equipmentLists";
+import { formatCount } from "@/contract/counts";
 import { formatEquipmentName } from "@/contract/equipment";
 import { listSetupEquipmentIds } from "@/contract/setup";
 

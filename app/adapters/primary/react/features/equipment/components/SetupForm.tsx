@@ -1,7 +1,7 @@
 import { RecordFormScreen } from "@/app/adapters/primary/react/features/records/components/RecordFormScreen";
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { formatCount } from "@/contract/counts";
 
 import { type SetupFormOptions, useSetupForm } from "../viewModels/useSetupForm";
 import { RetirementSection } from "./RetirementSection";

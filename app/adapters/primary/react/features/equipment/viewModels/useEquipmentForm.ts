@@ -1,11 +1,11 @@
 import { useRecordForm } from "@/app/adapters/primary/react/features/records/viewModels/useRecordForm";
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import { buildEquipmentValues, equipmentFormSchema } from "@/app/core/equipment/equipmentForms";
 import { listSetupsContaining } from "@/app/core/equipment/equipmentLists";
 import { saveEquipment } from "@/app/core/equipment/usecases/saveEquipment";
+import { formatCount } from "@/contract/counts";
 import type { EquipmentKind } from "@/contract/equipment";
 
 export interface EquipmentFormOptions {

@@ -3,7 +3,6 @@ import { SyncStatusRow } from "@/app/adapters/primary/react/features/sync/compon
 import { InvitationCard } from "@/app/adapters/primary/react/features/team/components/InvitationCard";
 import { describeMembers } from "@/app/adapters/primary/react/features/team/teamLabels";
 import { TransferRows } from "@/app/adapters/primary/react/features/transfer/components/TransferRows";
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { Avatar } from "@/app/adapters/primary/react/ui/Avatar";
 import { Banner } from "@/app/adapters/primary/react/ui/Banner";
@@ -11,6 +10,7 @@ import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
+import { formatCount } from "@/contract/counts";
 
 import { SignOutRow } from "../components/SignOutRow";
 import { useSettings } from "../viewModels/useSettings";

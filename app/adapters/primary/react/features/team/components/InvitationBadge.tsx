@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { formatCount } from "@/contract/counts";
 
 import { useInvitationCount } from "../viewModels/useInvitationCount";
 

@@ -1,4 +1,3 @@
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
@@ -9,6 +8,7 @@ import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { RemovedTeam } from "@/app/core/team/team.model";
+import { formatCount } from "@/contract/counts";
 
 import { InvitationCard } from "../components/InvitationCard";
 import { useRemovalNotice } from "../viewModels/useRemovalNotice";

@@ -1,6 +1,5 @@
 import { ActivityIndicator } from "react-native";
 
-import { formatCount } from "@/app/adapters/primary/react/format/counts";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
 import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
@@ -8,6 +7,7 @@ import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { formatCount } from "@/contract/counts";
 
 import { ROLE_LABELS } from "../teamLabels";
 import { useWorkspaces } from "../viewModels/useWorkspaces";
