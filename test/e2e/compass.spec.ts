@@ -44,6 +44,12 @@ test("acceptance 4: compass", async ({ device: { page } }) => {
 	await expect(page.getByRole("group", { name: "Taste" })).toContainText("Extraction −4 · strength +4");
 });
 
+test("Add taste opens the form at the compass", async ({ device: { page } }) => {
+	await getShotRows(page).click();
+	await page.getByRole("button", { name: "Add taste" }).click();
+	await expect(page.getByTestId("taste-compass")).toBeInViewport({ ratio: 1 });
+});
+
 test("Clear resets both axes", async ({ device }) => {
 	await openNewShot(device.page);
 	await tapCompass(device.page, { x: 0.8, y: 0.8 });

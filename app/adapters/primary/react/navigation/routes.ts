@@ -14,6 +14,8 @@ export type TabRoutes = {
 };
 
 interface ShotFormParams extends ShotFormRequest, FormSuggestionParams {
+	/** Opens the form scrolled to this section. */
+	initialSection?: "taste";
 	createdBagId?: string;
 	createdSetupId?: string;
 }

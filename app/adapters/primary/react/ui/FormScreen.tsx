@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -15,15 +15,28 @@ type FormScreenProps = ScreenHeaderProps & {
 	footer?: ReactNode;
 	/** react-hook-form's `formState.submitCount`: each increment scrolls to the topmost error. */
 	submitCount?: number;
+	/** Each change scrolls to this offset, without animation. */
+	scrollOffset?: number;
 };
 
 /** Leaves room for the focused field's padding and its error line. */
 const CARET_CLEARANCE = 56;
 
-export function FormScreen({ children, footer, submitCount = 0, ...headerProps }: FormScreenProps) {
+export function FormScreen({
+	children,
+	footer,
+	submitCount = 0,
+	scrollOffset,
+	...headerProps
+}: FormScreenProps) {
 	const { bottom } = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(bottom);
 	const { scrollRef, contentRef, errorViews } = useScrollToFirstError(submitCount);
+
+	useEffect(() => {
+		if (scrollOffset !== undefined) scrollRef.current?.scrollTo({ y: scrollOffset, animated: false });
+	}, [scrollOffset, scrollRef]);
+
 	return (
 		<ScreenFrame>
 			<ScreenHeader {...headerProps} />

@@ -10,6 +10,9 @@ import { buildFormSuggestionRequest } from "@/app/core/dialIn/formSuggestionRequ
 import { hasRecipeSettings } from "@/app/core/shots/shotFormValues";
 import { parseDecimal } from "@/contract/decimal";
 
+/** A stable identity, so that the memoised recipe section does not re-render with the card. */
+const NO_INPUT_NOTES = {};
+
 export function useFormSuggestion(editor: ShotEditor) {
 	const { params } = useRoute<ScreenProps<"ShotForm">["route"]>();
 	const [appliedShotId, setAppliedShotId] = useState(params.suggestionShotId);
@@ -44,7 +47,7 @@ export function useFormSuggestion(editor: ShotEditor) {
 		suggestion,
 		isApplied,
 		isRedundant,
-		inputNotes: isApplied ? suggestion.inputNotes : {},
+		inputNotes: isApplied ? suggestion.inputNotes : NO_INPUT_NOTES,
 		applySuggestion,
 	};
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useWatch } from "react-hook-form";
 
 import { Card } from "@/app/adapters/primary/react/ui/Card";
@@ -24,7 +25,7 @@ interface RecipeSectionProps {
 	inputNotes: Suggestion["inputNotes"];
 }
 
-export function RecipeSection({ editor, inputNotes }: RecipeSectionProps) {
+export const RecipeSection = memo(function RecipeSection({ editor, inputNotes }: RecipeSectionProps) {
 	const temperatureScale = getTemperatureScale(editor.temperatureUnit);
 	return (
 		<>
@@ -45,7 +46,7 @@ export function RecipeSection({ editor, inputNotes }: RecipeSectionProps) {
 			</Card>
 		</>
 	);
-}
+});
 
 function RecipeHeading({ editor }: { editor: ShotEditor }) {
 	const [doseText, yieldText, recipeSource] = useWatch({

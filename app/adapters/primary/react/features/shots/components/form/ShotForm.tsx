@@ -1,3 +1,4 @@
+import { useCallback, useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import { DeletedRecordBanner } from "@/app/adapters/primary/react/features/records/components/DeletedRecordBanner";
@@ -25,6 +26,11 @@ export function ShotForm({ title, draft, isRestored, params, onReopen }: ShotFor
 	const isDeleted = useEditedShot(editor) === null;
 	// Saving before a picked photo has been compressed would lose it.
 	const isPickingPhoto = useWatch({ control: editor.form.control, name: "isPickingPhoto" });
+	const [scrollOffset, setScrollOffset] = useState<number>();
+	const scrollToOffsetOnce = useCallback(
+		(offset: number) => setScrollOffset((current) => current ?? offset),
+		[],
+	);
 
 	async function restartForm() {
 		await form.discardDraft();
@@ -40,9 +46,18 @@ export function ShotForm({ title, draft, isRestored, params, onReopen }: ShotFor
 	);
 
 	return (
-		<FormScreen title={title} leading="close" footer={footer} submitCount={form.submitCount}>
+		<FormScreen
+			title={title}
+			leading="close"
+			footer={footer}
+			submitCount={form.submitCount}
+			scrollOffset={scrollOffset}
+		>
 			{isRestored && <RestoredDraftBanner draft={draft} onRestart={restartForm} />}
-			<ShotFormFields editor={editor} />
+			<ShotFormFields
+				editor={editor}
+				onTasteLayout={params.initialSection === "taste" ? scrollToOffsetOnce : undefined}
+			/>
 			<DiscardSheet {...form.discardSheetProps} />
 		</FormScreen>
 	);

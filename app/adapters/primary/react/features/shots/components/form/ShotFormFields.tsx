@@ -1,4 +1,5 @@
 import { memo } from "react";
+import { View } from "react-native";
 
 import { FormSuggestionCard } from "@/app/adapters/primary/react/features/dialIn/components/FormSuggestionCard";
 import { useFormSuggestion } from "@/app/adapters/primary/react/features/dialIn/viewModels/useFormSuggestion";
@@ -14,12 +15,20 @@ import { PulledAtInput } from "./PulledAtInput";
 import { RatingInput } from "./RatingInput";
 import { RecipeSection } from "./RecipeSection";
 
-export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor: ShotEditor }) {
+interface ShotFormFieldsProps {
+	editor: ShotEditor;
+	/** Receives the Taste section's offset from the top of the form. */
+	onTasteLayout?: (offset: number) => void;
+}
+
+export const ShotFormFields = memo(function ShotFormFields({ editor, onTasteLayout }: ShotFormFieldsProps) {
 	return (
 		<>
 			<BagAndSetupSection editor={editor} />
 			<RecipeWithSuggestion editor={editor} />
-			<SectionHeading title="Taste" />
+			<View onLayout={(event) => onTasteLayout?.(event.nativeEvent.layout.y)}>
+				<SectionHeading title="Taste" />
+			</View>
 			<CompassInput editor={editor} />
 			<DescriptorInput editor={editor} />
 			<RatingInput editor={editor} />
