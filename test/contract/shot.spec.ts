@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { shotFieldsSchema } from "@/contract/shot";
+import { type ShotFields, shotFieldsSchema } from "@/contract/shot";
 import { buildShotFields } from "@/test/support/recordFields";
 
-function parseShot(overrides) {
+function parseShot(overrides: Partial<ShotFields>) {
 	return shotFieldsSchema.safeParse(buildShotFields(randomUUID(), overrides));
 }
 
@@ -21,7 +21,7 @@ it.each([
 	[{ strength: 1.5 }, "Strength must be a whole number"],
 	[{ pulled_at: "0000-01-01T00:00:00.000Z" }, "Not a valid date and time"],
 ])("rejects invalid shot %#", (overrides, expectedMessage) => {
-	expect(parseShot(overrides).error.issues[0].message).toBe(expectedMessage);
+	expect(parseShot(overrides).error?.issues[0]?.message).toBe(expectedMessage);
 });
 
 it.each([
@@ -32,7 +32,7 @@ it.each([
 });
 
 it.each(["4.6@500rpm", "3E", "0/26", "1.00", "0"])("keeps the grind %j as typed", (grind) => {
-	expect(parseShot({ grind }).data.grind).toBe(grind);
+	expect(parseShot({ grind }).data?.grind).toBe(grind);
 });
 
 it("counts an emoji as one character", () => {
@@ -40,11 +40,11 @@ it("counts an emoji as one character", () => {
 });
 
 it("removes NUL and replaces a lone surrogate", () => {
-	expect(parseShot({ notes: "a\0b \ud83c 🍓" }).data.notes).toBe("ab \ufffd 🍓");
+	expect(parseShot({ notes: "a\0b \ud83c 🍓" }).data?.notes).toBe("ab \ufffd 🍓");
 });
 
 it("normalizes a timestamp with an offset to UTC", () => {
-	expect(parseShot({ pulled_at: "2026-03-10T19:30:00-05:00" }).data.pulled_at).toBe(
+	expect(parseShot({ pulled_at: "2026-03-10T19:30:00-05:00" }).data?.pulled_at).toBe(
 		"2026-03-11T00:30:00.000Z",
 	);
 });
