@@ -52,6 +52,11 @@ export const syncQuerySchema = z.object({
 		.optional(),
 });
 
+export const pullQuerySchema = syncQuerySchema.extend({
+	/** The most rows in the page. */
+	limit: z.coerce.number().int().min(1).max(SYNC_LIMITS.pullRowCount).optional(),
+});
+
 export type RejectionCode = "invalid" | "clock_ahead" | "missing_parent";
 
 const rejectionSchema = z.object({
@@ -96,5 +101,6 @@ export type ServerRecord = z.output<typeof serverRecordSchema>;
 export type Rejection = z.output<typeof rejectionSchema>;
 export type MissingParent = NonNullable<Rejection["missing"]>[number];
 export type SyncQuery = z.output<typeof syncQuerySchema>;
+export type PullQuery = z.output<typeof pullQuerySchema>;
 export type PushResponse = z.output<typeof pushResponseSchema>;
 export type PullResponse = z.output<typeof pullResponseSchema>;

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import {
+	pullQuerySchema,
 	pullResponseSchema,
 	pushResponseSchema,
 	serverRecordSchema,
@@ -49,7 +50,7 @@ export const syncRoutes: RoutePlugin = async (app, dependencies) => {
 			helmet: false,
 			schema: {
 				summary: "Pull one page of the records changed since a cursor",
-				querystring: syncQuerySchema,
+				querystring: pullQuerySchema,
 				response: { 200: pullResponseSchema },
 			},
 		},

@@ -7,7 +7,7 @@ export type SyncPosition = Pick<SyncState, "cursor" | "checkpoint">;
 /** The server's copy of a team's journal. */
 export interface SyncGateway {
 	pushRecords(scope: JournalScope, records: PushRecord[], position: SyncPosition): Promise<PushResponse>;
-	pullRecords(scope: JournalScope, position: SyncPosition): Promise<PullResponse>;
+	pullRecords(scope: JournalScope, position: SyncPosition, rowLimit?: number): Promise<PullResponse>;
 	/** Resolves to the `photo_path` of `jpeg`, whether or not this write won. */
 	uploadPhoto(
 		scope: JournalScope,

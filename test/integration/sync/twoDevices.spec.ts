@@ -1,6 +1,7 @@
 import type { Socket } from "node:net";
 
 import type { Fetch } from "@/app/adapters/secondary/http/HttpClient";
+import { requestFailed } from "@/app/core/account/account.reducer";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { downloadPhotos } from "@/app/core/photos/usecases/downloadPhotos";
 import { selectSyncPhase } from "@/app/core/sync/sync.selector";
@@ -109,6 +110,19 @@ describe("a server restored from an older backup", () => {
 	it("gets a photo back from a phone that downloaded it", async () => {
 		expect(formatOutcome(await owner.request("GET", `/photos/${shotId}`))).toBe("200");
 	});
+});
+
+it("pulls smaller pages after a timeout", async () => {
+	const fetch = jest.fn(createInjectFetch(server.app));
+	const slowPhone = await startPhone(await createTestMember(server, owner), fetch);
+	await addManyShots(firstPhone, bagId, 120);
+	await syncInOrder(firstPhone);
+
+	fetch.mockClear();
+	slowPhone.store.dispatch(requestFailed({ code: "timeout" }));
+	await syncInOrder(slowPhone);
+	expect(fetch.mock.calls.filter(([url]) => url.includes("/sync/pull"))).toHaveLength(3);
+	expect((await findBag(slowPhone, bagId))?.shotCount).toBe(120);
 });
 
 it("exchanges under 1 kB, headers included, when there is nothing to sync", async () => {

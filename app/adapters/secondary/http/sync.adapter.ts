@@ -22,11 +22,11 @@ export function createSyncAdapter(sessionClient: SessionClient): SyncGateway {
 				readResponse: createJsonReader(pushResponseSchema),
 			}),
 
-		pullRecords: (scope, { cursor, checkpoint }) =>
+		pullRecords: (scope, { cursor, checkpoint }, rowLimit) =>
 			sessionClient.sendTeamRequest(scope, {
 				method: "GET",
 				path: "/sync/pull",
-				query: { since: cursor, checkpoint },
+				query: { since: cursor, checkpoint, limit: rowLimit?.toString() },
 				timeoutMs: PULL_TIMEOUT_MS,
 				readResponse: createJsonReader(pullResponseSchema),
 			}),

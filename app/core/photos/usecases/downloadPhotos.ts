@@ -28,6 +28,9 @@ async function downloadFile(run: SyncRun, { shotId, photoPath }: StoredPhoto, si
 /** Downloads every missing thumbnail, and then every missing photo. */
 export function downloadPhotos() {
 	return runJob("downloads", async (run) => {
+		// A retry downloads one photo at a time: on a slow connection, concurrent downloads all time out.
+		const concurrentCount =
+			run.getState().sync.jobs.downloads.failureCount > 0 ? 1 : CONCURRENT_DOWNLOAD_COUNT;
 		const failures = new TransferFailures();
 		const skippedShotIds: string[] = [];
 
@@ -44,7 +47,7 @@ export function downloadPhotos() {
 		let photos;
 		do {
 			photos = await run.runTransaction((transaction) =>
-				transaction.listMissingPhotos(skippedShotIds, CONCURRENT_DOWNLOAD_COUNT),
+				transaction.listMissingPhotos(skippedShotIds, concurrentCount),
 			);
 			await awaitAll(photos.map(downloadNextSize));
 		} while (photos.length > 0);

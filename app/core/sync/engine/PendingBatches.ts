@@ -7,13 +7,9 @@ import { getPushRank } from "@/contract/versions";
 import { toPushRecord } from "../rules/pushResults";
 import type { SyncRun } from "./SyncRun";
 
-// About 35 kB of shots, which 5 kbit/s sends within the timeout. A full batch needs about 100 kbit/s.
-const SLOW_CONNECTION_BATCH_SIZE = 50;
-
 /** The records that were pending when a push began, in push order. Only their keys are all held in memory. */
 export class PendingBatches {
 	readonly totalCount: number;
-	private readonly batchSize: number;
 	private bufferedRecords: PushRecord[] = [];
 
 	private constructor(
@@ -21,8 +17,6 @@ export class PendingBatches {
 		private readonly unreadKeys: RecordKey[],
 	) {
 		this.totalCount = unreadKeys.length;
-		const { isConnectionSlow } = run.getState().sync;
-		this.batchSize = isConnectionSlow ? SLOW_CONNECTION_BATCH_SIZE : SYNC_LIMITS.pushRecordCount;
 	}
 
 	static async listPending(run: SyncRun): Promise<PendingBatches> {
@@ -37,7 +31,7 @@ export class PendingBatches {
 	/** Resolves to an empty array after the last batch. */
 	async readBatch(): Promise<PushRecord[]> {
 		while (this.bufferedRecords.length === 0 && this.unreadKeys.length > 0) {
-			const keys = this.unreadKeys.splice(0, this.batchSize);
+			const keys = this.unreadKeys.splice(0, this.run.reducedBatchSize ?? SYNC_LIMITS.pushRecordCount);
 			const records = await this.run.runTransaction((transaction) => transaction.findRecords(keys));
 			this.bufferedRecords = records.map(toPushRecord);
 		}

@@ -10,10 +10,14 @@ import { progressChanged, type SyncProgress } from "../sync.reducer";
 import type { SyncTransaction } from "../syncStore.gateway";
 
 const REFRESH_INTERVAL_MS = 1000;
+// A push of this many shots needs about 5 kbit/s to finish within its timeout, and a full one 100 kbit/s.
+const SLOW_CONNECTION_BATCH_SIZE = 50;
 
 /** One run of a sync job, bound to the journal that was open when it started. */
 export class SyncRun {
 	readonly scope: JournalScope;
+	/** The most records in a push or a pull page after a timeout. Undefined otherwise. */
+	readonly reducedBatchSize: number | undefined;
 	private readonly signOutCount: number;
 	private readonly changedTables = new Set<TableName>();
 	private lastRefreshMs = -Infinity;
@@ -24,6 +28,7 @@ export class SyncRun {
 		readonly gateways: Gateways,
 	) {
 		this.scope = selectJournalScope(getState());
+		this.reducedBatchSize = getState().sync.isConnectionSlow ? SLOW_CONNECTION_BATCH_SIZE : undefined;
 		this.signOutCount = getState().sync.signOutCount;
 	}
 

@@ -6,8 +6,8 @@ import { type Exchange, measureExchange, storePosition } from "./exchange";
 import { storeServerRecords } from "./storeServerRecords";
 import type { SyncRun } from "./SyncRun";
 
-function requestPage({ gateways, scope }: SyncRun, position: SyncPosition) {
-	return measureExchange(gateways.clock, () => gateways.sync.pullRecords(scope, position));
+function requestPage({ gateways, scope, reducedBatchSize }: SyncRun, position: SyncPosition) {
+	return measureExchange(gateways.clock, () => gateways.sync.pullRecords(scope, position, reducedBatchSize));
 }
 
 async function storePage(run: SyncRun, { response, clockOffsetMs }: Exchange<PullResponse>): Promise<void> {

@@ -150,6 +150,18 @@ describe("another device", () => {
 		]);
 	});
 
+	it("fetches one photo at a time after a failure", async () => {
+		await setPhoto(app, await addShot(app, bagId), SECOND_JPEG);
+		await syncInOrder(app);
+		server.failures = { downloadPhoto: "timeout" };
+		const otherApp = await startSyncedApp(server);
+		server.failures = {};
+		server.requestNames.length = 0;
+		void server.delayResponse("downloadPhoto");
+		await syncInOrder(otherApp);
+		expect(server.requestNames).toEqual(["pull", "downloadPhoto"]);
+	});
+
 	it("fetches one photo on demand while the others wait", async () => {
 		await syncInOrder(app);
 		void server.delayResponse("downloadThumbnail");
