@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 
 import { countUnsyncedWork } from "@/app/core/sync/usecases/countUnsyncedWork";
 import { openWorkspace } from "@/app/core/team/usecases/switchWorkspace";
+import { SYNC_LIMITS } from "@/contract/limits";
 import { pullRecords } from "@/server/sync/pullRecords";
 import type { TestServer } from "@/test/support/server/testServer";
 
@@ -23,6 +24,7 @@ import {
 } from "./writeInvariants";
 
 const MAX_ROUND_COUNT = 8;
+const SMALL_BATCH_LIMITS = { pushRecordCount: 3, pullRowCount: 3 };
 
 function buildUserStep(deviceIndex: number, name: UserActionName): Step {
 	return { kind: "user", deviceIndex, name, choice: 0, isInvalid: false };
@@ -92,12 +94,24 @@ async function assertInvariants(world: World): Promise<void> {
 	}
 }
 
+/** No history fills a real batch, so without this no fault would fall between two batches or two pages. */
+async function runWithSmallBatches(work: () => Promise<void>): Promise<void> {
+	const originalLimits = { ...SYNC_LIMITS };
+	Object.assign(SYNC_LIMITS, SMALL_BATCH_LIMITS);
+	try {
+		await work();
+	} finally {
+		Object.assign(SYNC_LIMITS, originalLimits);
+	}
+}
+
 /** Runs `steps` on new accounts and devices, lets sync finish, and rejects if an invariant does not hold. */
 export async function runHistory(server: TestServer, steps: Step[]): Promise<void> {
 	const world = new World(server);
 	try {
 		await world.createDevices();
-		await runSteps(world, [...SETUP_STEPS, ...steps]);
+		await runSteps(world, SETUP_STEPS);
+		await runWithSmallBatches(() => runSteps(world, steps));
 		await syncUntilQuiescent(world);
 		if (world.errors.length > 0) throw world.errors[0];
 		await assertInvariants(world);

@@ -111,6 +111,15 @@ describe("pulling", () => {
 		expect(await listShots(await startSyncedApp(server))).toHaveLength(7);
 	});
 
+	it("keeps a newer server's unknown field through an edit", async () => {
+		const bagId = await addBag(app);
+		await syncInOrder(app);
+		server.records.get(bagId)!.fields.altitude_m = 1900;
+		const otherApp = await startSyncedApp(server);
+		await editRecord(otherApp, "bags", bagId, { origin: "Kenya" });
+		expect((await findStoredRecord(otherApp, "bags", bagId))?.fields.altitude_m).toBe(1900);
+	});
+
 	it("fetches a page again when storing it fails", async () => {
 		const otherApp = await startSyncedApp(server);
 		const bagId = await addBag(otherApp);

@@ -43,6 +43,14 @@ describe("the banner", () => {
 	});
 });
 
+it("offers an export before a new account replaces an expired session", async () => {
+	server.failures = { push: "unauthorized" };
+	await renderApp(app);
+	await pressButton("Sign in");
+	await pressButton("Create account");
+	expect(await screen.findByRole("button", { name: "Export" })).toBeVisible();
+});
+
 it("is up to date after Sync now", async () => {
 	server.failures = { push: "unavailable" };
 	await renderApp(app);
