@@ -32,7 +32,7 @@ test("a spreadsheet with a corrected column is imported offline and syncs later"
 	await device.goOffline();
 
 	await chooseImportFile(page, { ...LOG, content: LOG.content.replace("Yield", "Tasse") });
-	await page.getByRole("button", { name: "Tasse: Not imported" }).click();
+	await page.getByRole("button", { name: /^Tasse .*Not imported/ }).click();
 	await page.getByRole("radio", { name: "Yield (g)" }).click();
 	await confirmImport(page);
 

@@ -4,11 +4,11 @@ import { type DateOrder, parseDateCell } from "./dateCells";
 export class DateOrderDetector {
 	/** The first cell in which day and month could be swapped. */
 	ambiguousCell: string | null = null;
+	private isYearFirstPossible = true;
 	private readonly requiredOrders = new Set<DateOrder>();
 	private readonly leadingYears = new Set<string>();
 	private readonly trailingYears = new Set<string>();
 	private firstYearFirstCell: string | null = null;
-	private isYearFirstPossible = true;
 
 	/** True when some date is real only day first or only month first. */
 	get hasRequiredOrder(): boolean {
@@ -19,6 +19,11 @@ export class DateOrderDetector {
 	get requiredOrder(): DateOrder | null {
 		const [order = null] = this.requiredOrders.size === 1 ? this.requiredOrders : [];
 		return order;
+	}
+
+	/** True when reading the year first gives an unreal date, or dates in more years. */
+	get contradictsYearFirst(): boolean {
+		return !this.isYearFirstPossible || this.leadingYears.size > this.trailingYears.size;
 	}
 
 	/** An example cell, if the dates cover fewer years when read year first: "26/02/09", "26/02/10". */

@@ -23,7 +23,7 @@ function resolveDateOrder(
 	batch: ImportBatch,
 ): DateOrder {
 	const { requiredOrder } = column.hasRequiredOrder ? column : otherColumn;
-	if (column.yearFirstCell) {
+	if (column.yearFirstCell && !otherColumn.contradictsYearFirst) {
 		batch.ambiguousDate ??= { cell: column.yearFirstCell, orders: ["yearFirst", "dayFirst", "monthFirst"] };
 	} else if (otherColumn.yearFirstCell && batch.options.dateOrder === "yearFirst") {
 		return "yearFirst";

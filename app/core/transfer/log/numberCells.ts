@@ -39,6 +39,9 @@ function convertUnit(cell: string, factorsByUnit: Record<string, number>): numbe
 
 /** Reads "28", "28 s", "0.5 min", "0:28" or "00:00:28" as seconds. Returns null for other text. */
 export function parseDuration(cell: string): number | null {
+	// A spreadsheet takes a typed "0:28" for hours and minutes, and saves it as "00:28:00".
+	const [, typedSeconds] = /^0?0:([1-5]\d):00$/.exec(cell) ?? [];
+	if (typedSeconds) return Number(typedSeconds);
 	const [, hours = "0", minutes, seconds] = /^(?:(\d{1,2}):)?(\d{1,2}):(\d\d(?:[.,]\d+)?)$/.exec(cell) ?? [];
 	if (seconds === undefined) return parseSmallNumber(cell, "s") ?? convertUnit(cell, SECONDS_PER_UNIT);
 	const duration = Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds.replace(",", "."));

@@ -131,7 +131,7 @@ export const COLUMN_RULES: ColumnRule[] = [
 			/\b(rating|score|stars|enjoyment|bewertung|puntuacion|valoracion|voto|cijfer)\b/,
 			/^not[ae]( sur)?( \d+)*$/,
 		],
-		exclusion: /cupping|\bsca\b/,
+		exclusion: /cupping|\bsca\b|acid|sweet|bitter|sour|body|crema/,
 		acceptsCell: (cell) => isNumeric(cell) || /[★⭐]/.test(cell),
 	},
 	{ field: "descriptors", patterns: [/^(descriptors?|flavou?rs|tags)$/], acceptsCell: isName },

@@ -3,6 +3,11 @@ import { normalizeSearchText } from "@/app/core/journal/searchText";
 import { type ColumnMapping, LOG_COLUMNS } from "../../log/logColumns";
 import { COLUMN_RULES } from "./columnRules";
 
+// Where several columns match a field, the shot's own measured value wins over a planned or related one.
+const PREFERRED_HEADER = /\b(actual|measured|overall)\b/;
+const SECONDARY_HEADER =
+	/target|desired|planned|expected|recipe|recommended|goal|next|previous|soll|ziel|roaster|^cup weight/;
+
 /** "Dose(g)", "dose_g" and "doseG" all become "dose g". */
 export function normalizeHeader(header: string): string {
 	return normalizeSearchText(header.replace(/([a-z])([A-Z])/g, "$1 $2"))
@@ -48,9 +53,10 @@ export function guessColumns(headers: string[], samples: string[][]): ColumnMapp
 			.filter(({ header }) => !exclusion?.test(header))
 			.filter(({ values }) => !acceptsCell || values.filter(acceptsCell).length * 2 >= values.length);
 		const matches = patterns.flatMap((pattern) => candidates.filter(({ header }) => pattern.test(header)));
-		// A planned value is used only when the log has no measured one.
 		const match =
-			matches.find(({ header }) => !/target|desired|planned|goal|next/.test(header)) ?? matches[0];
+			matches.find(({ header }) => PREFERRED_HEADER.test(header)) ??
+			matches.find(({ header }) => !SECONDARY_HEADER.test(header)) ??
+			matches[0];
 		if (match) mapping[field] = match.index;
 	}
 	return mapping;

@@ -27,6 +27,8 @@ describe("number cells", () => {
 		["0:28", 28],
 		["1:05,5", 65.5],
 		["00:00:28", 28],
+		["00:28:00", 28],
+		["00:03:00", 180],
 	])("reads the time %s", (cell, expected) => {
 		expect(readDuration(cell)).toBe(expected);
 	});

@@ -43,6 +43,12 @@ describe("the order of day and month", () => {
 		expect((await previewFiles(app, buildDatedLog("25/02/26", "26/02/26"))).batch.ambiguousDate).toBeNull();
 	});
 
+	it("is not asked for roast dates when the shots' dates have the year last", async () => {
+		const file = buildCsvFile("date,roast date", "14/03/26,01/12/25", "15/03/26,01/03/26");
+
+		expect((await previewFiles(app, file)).batch.ambiguousDate).toBeNull();
+	});
+
 	it("can have the year first", async () => {
 		const { shots } = await previewFiles(app, buildDatedLog("26/02/09", "26/02/10"), {
 			dateOrder: "yearFirst",

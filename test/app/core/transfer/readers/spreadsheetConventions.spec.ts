@@ -14,6 +14,9 @@ describe("a column that resembles a field", () => {
 		["Extraction yield", "19.5"],
 		["Machine setting", "2"],
 		["Temp", "High"],
+		["Cup weight", "120"],
+		["Previous grind", "13"],
+		["Acidity score", "2"],
 	])("is not mapped: %s", async (header, cell) => {
 		const file = buildCsvFile(`${header},In,Espresso out,Time,Clicks`, `${cell},18,36,28,12`);
 
@@ -28,6 +31,12 @@ describe("a column that resembles a field", () => {
 		expect((await previewFiles(app, file)).shots).toMatchObject([
 			{ time_s: 28, pulled_at: new Date(2026, 2, 1, 7, 30).toISOString() },
 		]);
+	});
+
+	it("prefers an actual value to the recipe's", async () => {
+		const file = buildCsvFile("Dose,Yield,Actual yield,Time,Grind", "18,36,39,28,12");
+
+		expect((await previewFiles(app, file)).shots).toMatchObject([{ yield_g: 39 }]);
 	});
 
 	it("takes a dose out for the yield", async () => {

@@ -55,7 +55,6 @@ export function ColumnsSection({ headers, examples, options, onChange }: Columns
 							key={columnIndex}
 							title={truncateCell(header)}
 							subtitle={truncateCell(example)}
-							aria-label={`${header}: ${fieldLabel}`}
 							trailing={<Pill label={fieldLabel} tone={column ? "crema" : "faint"} />}
 							chevron="down"
 							onPress={() => openPicker(columnIndex)}
