@@ -1,4 +1,4 @@
-import { parseGrindNumber } from "@/app/core/shots/grindSettings";
+import { formatGrindSetting, parseGrindNumber } from "@/app/core/shots/grindSettings";
 import type { CompassPoint } from "@/contract/compass";
 import { roundDecimal } from "@/contract/decimal";
 import { SHOT_RANGES } from "@/contract/shot";
@@ -6,7 +6,7 @@ import { SHOT_RANGES } from "@/contract/shot";
 import type { AdviceContext } from "./adviceContext";
 import type { GrindChange, GrindDirection, RecipeChange } from "./dialIn.model";
 import type { GrinderModel } from "./grinderModel";
-import { formatGrindSetting, inferGrindStep } from "./grindScale";
+import { inferGrindStep } from "./grindScale";
 
 export interface Adjustment {
 	direction: "longer" | "shorter" | GrindDirection;

@@ -1,11 +1,11 @@
-import { parseGrindNumber } from "@/app/core/shots/grindSettings";
+import { formatGrindSetting, parseGrindNumber } from "@/app/core/shots/grindSettings";
 import type { CompassPoint } from "@/contract/compass";
 
 import type { AdviceContext } from "./adviceContext";
 import { computeLogFlowChange, hasSameGrind } from "./comparability";
 import type { Advice, GrindChange, GrindDirection } from "./dialIn.model";
 import { predictLogFlowChange } from "./grinderModel";
-import { formatGrindSetting, inferGrindStep } from "./grindScale";
+import { inferGrindStep } from "./grindScale";
 import { interpolateValue } from "./interpolation";
 import { type TastedShot, YIELD_NOISE_G } from "./referenceShots";
 import { computeGrindError, isBalanced } from "./taste";

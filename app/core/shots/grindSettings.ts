@@ -1,4 +1,4 @@
-import { parseDecimal, roundDecimal } from "@/contract/decimal";
+import { formatDecimal, parseDecimal, roundDecimal } from "@/contract/decimal";
 
 const RECENT_GRIND_COUNT = 3;
 const PLAIN_NUMBER = /^\d{1,6}([.,]\d{1,2})?$/;
@@ -14,7 +14,7 @@ export function listRecentGrinds(shotsFromNewest: readonly { grind: string }[]):
 	return [...new Set(shotsFromNewest.map((shot) => shot.grind))].slice(0, RECENT_GRIND_COUNT);
 }
 
-export function countFractionDigits(numberText: string): number {
+function countFractionDigits(numberText: string): number {
 	return numberText.trim().split(/[.,]/)[1]?.length ?? 0;
 }
 
@@ -23,6 +23,28 @@ export function findCommonStep(settings: readonly number[], largeSteps: readonly
 	const reachesAllSettings = (step: number) =>
 		settings.every((setting) => Number.isInteger(roundDecimal(setting / step, 6)));
 	return [...largeSteps, ...STEPS_FROM_COARSEST].find(reachesAllSettings) ?? FINEST_STEP;
+}
+
+/** Spells `setting` with the decimal separator and trailing zeros of `grinds`, which are newest first. */
+export function formatGrindSetting(
+	setting: number,
+	grinds: readonly string[],
+	minFractionDigits = 0,
+): string {
+	const numericGrinds = grinds.filter((grind) => parseGrindNumber(grind) !== null);
+	const knownSpelling = numericGrinds.find((grind) => parseGrindNumber(grind) === setting);
+	if (knownSpelling) return knownSpelling;
+
+	const decimalGrinds = numericGrinds.filter((grind) => countFractionDigits(grind) > 0);
+	const paddedGrind = decimalGrinds.find((grind) => grind.endsWith("0")) ?? "";
+	const text = setting.toFixed(
+		Math.max(
+			minFractionDigits,
+			countFractionDigits(paddedGrind),
+			countFractionDigits(formatDecimal(setting)),
+		),
+	);
+	return decimalGrinds[0]?.includes(",") ? text.replace(".", ",") : text;
 }
 
 /** Without a history, the step is the last digit of `grind`. */
@@ -38,9 +60,6 @@ export function stepGrind(grind: string, direction: 1 | -1, recentGrinds: readon
 	if (setting === null) return grind;
 	const step = inferStep(grind, recentGrinds);
 	const nextSetting = Math.max(0, roundDecimal(setting + direction * step));
-
-	const recentSpelling = recentGrinds.find((recentGrind) => parseGrindNumber(recentGrind) === nextSetting);
-	if (recentSpelling) return recentSpelling;
-	const text = nextSetting.toFixed(Math.max(countFractionDigits(grind), countFractionDigits(String(step))));
-	return grind.includes(",") ? text.replace(".", ",") : text;
+	const fractionDigits = Math.max(countFractionDigits(grind), countFractionDigits(String(step)));
+	return formatGrindSetting(nextSetting, [grind, ...recentGrinds], fractionDigits);
 }
