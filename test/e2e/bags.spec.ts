@@ -208,7 +208,7 @@ test("a bag that another device deletes during an edit is restored by saving", a
 	const deletedAt = new Date().toISOString();
 	await account.pushRecords([{ ...bag, updated_at: deletedAt, deleted_at: deletedAt }]);
 	await device.goOnline();
-	await expect(page.getByText("This bag was deleted on another device. Saving adds it back.")).toBeVisible();
+	await expect(page.getByText("This bag was deleted on another phone. Saving adds it back.")).toBeVisible();
 	await saveBagForm(page);
 
 	await expect

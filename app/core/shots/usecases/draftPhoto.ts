@@ -42,7 +42,7 @@ export function copyDraftPhoto(draftFileName: string): AppThunk<Promise<string>>
 		const { accountId } = selectJournalScope(getState());
 		const draftUri = await photoFiles.resolveUri(accountId, draftFileName);
 		if (draftUri === null) {
-			throw new RuleViolationError("The photo is no longer on this device. Remove it or add it again.");
+			throw new RuleViolationError("The photo is no longer on this phone. Remove it or add it again.");
 		}
 		const fileName = `${ids.createId()}.jpg`;
 		await photoFiles.importFile(accountId, fileName, draftUri);

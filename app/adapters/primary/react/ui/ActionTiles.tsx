@@ -6,6 +6,7 @@ import { radii } from "@/app/adapters/primary/react/theme/layout";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useHasLargeText } from "./useHasLargeText";
 
 export type ActionTile = {
 	label: string;
@@ -17,14 +18,15 @@ export type ActionTile = {
 };
 
 export function ActionTiles({ actions }: { actions: readonly ActionTile[] }) {
+	const actionStyle = [styles.action, useHasLargeText() && styles.halfWidth];
 	return (
 		<View style={styles.row}>
 			{actions.map(({ label, icon, tone, onPress, ...props }) => (
-				<Touchable key={label} aria-label={label} onPress={() => onPress()} style={styles.action} {...props}>
+				<Touchable key={label} aria-label={label} onPress={() => onPress()} style={actionStyle} {...props}>
 					<View style={styles.tile}>
 						<Icon name={icon} tone={tone} />
 					</View>
-					<Text variant="captionStrong" tone="soft" align="center" maxFontSizeMultiplier={1.2}>
+					<Text variant="captionStrong" tone="soft" align="center">
 						{label}
 					</Text>
 				</Touchable>
@@ -34,8 +36,9 @@ export function ActionTiles({ actions }: { actions: readonly ActionTile[] }) {
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", gap: 10 },
+	row: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
 	action: { flex: 1, gap: 6 },
+	halfWidth: { minWidth: "40%" },
 	tile: {
 		height: 46,
 		alignItems: "center",

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { colors, type Tone } from "@/app/adapters/primary/react/theme/colors";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -7,6 +7,8 @@ import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Button, type Action } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
+
+const MAX_TEXT_WIDTH = 300;
 
 type EmptyStateProps = {
 	icon: IconName;
@@ -18,16 +20,17 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({ icon, title, message, action, iconTone = "crema", children }: EmptyStateProps) {
+	const textStyle = [styles.text, { maxWidth: MAX_TEXT_WIDTH * useWindowDimensions().fontScale }];
 	return (
 		<View style={styles.container}>
 			<View style={styles.badge}>
 				<Icon name={icon} size={30} tone={iconTone} />
 			</View>
-			<Text role="heading" variant="heading" align="center" style={styles.text}>
+			<Text role="heading" variant="heading" align="center" style={textStyle}>
 				{title}
 			</Text>
 			{message ? (
-				<Text tone="soft" align="center" style={styles.text}>
+				<Text tone="soft" align="center" style={textStyle}>
 					{message}
 				</Text>
 			) : null}
@@ -56,6 +59,6 @@ const styles = StyleSheet.create({
 		borderColor: colors.card,
 		backgroundColor: colors.selected,
 	},
-	text: { width: "100%", maxWidth: 300 },
+	text: { width: "100%" },
 	action: { marginTop: spacing.gap, paddingHorizontal: spacing.lg },
 });

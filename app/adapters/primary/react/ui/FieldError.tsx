@@ -22,6 +22,6 @@ export function FieldError({ message, style }: FieldErrorProps) {
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", gap: 6 },
+	row: { flexDirection: "row", alignItems: "center", gap: 6 },
 	message: { flex: 1 },
 });

@@ -7,10 +7,12 @@ import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useHasLargeText } from "./useHasLargeText";
 
 type ListRowProps = {
 	title: string;
 	subtitle?: ReactNode;
+	maxSubtitleLineCount?: number;
 	icon?: IconName;
 	leading?: ReactNode;
 	/** Non-interactive content, such as a pill or a value, inside the row's touch target. */
@@ -28,6 +30,7 @@ type ListRowProps = {
 export function ListRow({
 	title,
 	subtitle,
+	maxSubtitleLineCount,
 	icon,
 	leading,
 	trailing,
@@ -38,16 +41,18 @@ export function ListRow({
 	testID,
 	...buttonProps
 }: ListRowProps) {
+	const hasLargeText = useHasLargeText();
+	const contentStyle = [styles.content, !hasLargeText && styles.fill];
 	const content = (
 		<>
 			{leading}
 			{icon && <Icon name={icon} tone={tone ?? "soft"} />}
 			<View style={styles.texts}>
-				<Text variant="bodyStrong" tone={tone} numberOfLines={2}>
+				<Text variant="bodyStrong" tone={tone} numberOfLines={hasLargeText ? 4 : 2}>
 					{title}
 				</Text>
 				{subtitle ? (
-					<Text variant="caption" tone="faint">
+					<Text variant="caption" tone="faint" numberOfLines={maxSubtitleLineCount}>
 						{subtitle}
 					</Text>
 				) : null}
@@ -57,23 +62,23 @@ export function ListRow({
 		</>
 	);
 	return (
-		<View style={styles.row} testID={testID}>
+		<View style={!hasLargeText && styles.row} testID={testID}>
 			{onPress ? (
-				<Touchable onPress={() => onPress()} style={styles.content} {...buttonProps}>
+				<Touchable onPress={() => onPress()} style={contentStyle} {...buttonProps}>
 					{content}
 				</Touchable>
 			) : (
-				<View style={styles.content}>{content}</View>
+				<View style={contentStyle}>{content}</View>
 			)}
-			{action ? <View style={styles.action}>{action}</View> : null}
+			{action ? <View style={hasLargeText ? styles.stackedAction : styles.action}>{action}</View> : null}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center" },
+	fill: { flex: 1 },
 	content: {
-		flex: 1,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: 10,
@@ -82,4 +87,5 @@ const styles = StyleSheet.create({
 	},
 	texts: { flex: 1, gap: 1 },
 	action: { maxWidth: "50%", paddingRight: spacing.card, paddingVertical: spacing.xs },
+	stackedAction: { alignItems: "flex-end", paddingHorizontal: spacing.card, paddingBottom: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -37,6 +37,7 @@ type PickerSheetProps<Value extends string | null> = {
 
 /** A fixed height keeps the search field still while the results change. */
 const SEARCH_SNAP_POINTS = ["100%"];
+const MIN_TITLE_WIDTH = 130;
 
 export function PickerSheet<Value extends string | null>({ isOpen, ...props }: PickerSheetProps<Value>) {
 	if (!isOpen) return null;
@@ -58,6 +59,7 @@ function PickerList<Value extends string | null>({
 	onEndReached,
 	emptyMessage = "Nothing to choose from.",
 }: Omit<PickerSheetProps<Value>, "isOpen">) {
+	const { fontScale } = useWindowDimensions();
 	const paddingBottom = useSheetBottomPadding();
 	useAnnouncement(title);
 
@@ -93,7 +95,11 @@ function PickerList<Value extends string | null>({
 			ListHeaderComponent={
 				<View style={styles.header}>
 					<View style={styles.titleRow}>
-						<Text role="heading" variant="title" style={styles.title}>
+						<Text
+							role="heading"
+							variant="title"
+							style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+						>
 							{title}
 						</Text>
 						{isMultiple ? <Button size="compact" label="Done" onPress={onClose} /> : addButton}
@@ -128,7 +134,7 @@ function PickerSearchField({ label, value, onChangeText }: PickerSearch) {
 
 const styles = StyleSheet.create({
 	header: { gap: spacing.gap, paddingBottom: spacing.gap, backgroundColor: colors.card },
-	titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.gap },
+	titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
 	title: { flexGrow: 1, maxWidth: "100%" },
 	empty: { paddingVertical: spacing.lg },
 });

@@ -20,6 +20,7 @@ export type ScreenHeaderProps = {
 
 export function ScreenHeader({ title, leading = "back", trailing }: ScreenHeaderProps) {
 	const navigation = useNavigation();
+	if (leading === "none" && !title && !trailing) return null;
 	return (
 		<View style={styles.header}>
 			<View style={styles.side}>
@@ -27,7 +28,13 @@ export function ScreenHeader({ title, leading = "back", trailing }: ScreenHeader
 			</View>
 			<View style={styles.title}>
 				{title ? (
-					<Text role="heading" variant="subheading" align="center" numberOfLines={1}>
+					<Text
+						role="heading"
+						variant="subheading"
+						align="center"
+						numberOfLines={2}
+						maxFontSizeMultiplier={1.5}
+					>
 						{title}
 					</Text>
 				) : null}

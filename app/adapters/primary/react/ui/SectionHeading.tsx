@@ -10,7 +10,7 @@ type SectionHeadingProps = { title: string; trailing?: ReactNode; style?: StyleP
 export function SectionHeading({ title, trailing, style }: SectionHeadingProps) {
 	return (
 		<View style={[styles.row, trailing ? styles.withTrailing : null, style]}>
-			<Eyebrow role="heading" tone="faint" style={styles.title}>
+			<Eyebrow role="heading" tone="faint" style={[styles.title, trailing ? styles.titleWithTrailing : null]}>
 				{title}
 			</Eyebrow>
 			{trailing}
@@ -29,4 +29,5 @@ const styles = StyleSheet.create({
 	// The trailing control's touch target extends into the surrounding gaps, so section spacing stays even.
 	withTrailing: { minHeight: sizes.touchTarget, marginTop: -10, marginBottom: -spacing.gap },
 	title: { flex: 1, paddingLeft: 2 },
+	titleWithTrailing: { paddingVertical: 10 },
 });

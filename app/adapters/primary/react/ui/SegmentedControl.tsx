@@ -59,6 +59,7 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
 	track: {
 		flexDirection: "row",
+		flexWrap: "wrap",
 		paddingHorizontal: spacing.xs,
 		borderRadius: radii.control,
 		borderWidth: 1,

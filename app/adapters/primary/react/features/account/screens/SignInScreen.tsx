@@ -53,7 +53,7 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-	brand: { alignItems: "center", gap: spacing.gap, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+	brand: { alignItems: "center", gap: spacing.gap, marginTop: "auto", paddingBottom: spacing.margin },
 	submit: { marginTop: spacing.sm },
 	links: {
 		flexDirection: "row",

@@ -3,7 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
+import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { useHasLargeText } from "@/app/adapters/primary/react/ui/useHasLargeText";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 
 import { BAG_STATUS_LABELS, formatGrams, formatShortDate } from "../bagText";
@@ -16,25 +18,28 @@ function pickLongText(text: string | null): string | null {
 }
 
 export function BagDetailsCard({ bag, today }: { bag: Bag; today: string }) {
+	const cellStyle = [styles.cell, useHasLargeText() && styles.wideCell];
 	const formatOptionalDate = (isoDate: string | null) => isoDate && formatShortDate(isoDate, today);
 	const fields = [
-		{ label: "Status", value: BAG_STATUS_LABELS[bag.status] },
 		{ label: "Weight", value: formatGrams(bag.weight_g) },
 		{ label: "Roasted", value: formatOptionalDate(bag.roast_date) },
 		{ label: "Frozen", value: formatOptionalDate(bag.freeze_date) },
 		{ label: "Thawed", value: formatOptionalDate(bag.thaw_date) },
 		{ label: "Opened", value: formatOptionalDate(bag.opened_at) },
-		{ label: "Finished", value: formatOptionalDate(bag.completed_at) },
+		{ label: "Completed", value: formatOptionalDate(bag.completed_at) },
 		{ label: "Origin", value: pickLongText(bag.origin) },
 		{ label: "Process", value: pickLongText(bag.process) },
 	].filter((field) => field.value !== null);
 
 	return (
 		<Card aria-label="Details">
-			<Eyebrow role="heading">Details</Eyebrow>
+			<View style={styles.header}>
+				<Eyebrow role="heading">Details</Eyebrow>
+				<Pill label={BAG_STATUS_LABELS[bag.status]} />
+			</View>
 			<View style={styles.grid}>
 				{fields.map(({ label, value }) => (
-					<View key={label} accessible style={styles.cell}>
+					<View key={label} accessible style={cellStyle}>
 						<Text variant="caption" tone="faint">
 							{label}
 						</Text>
@@ -52,6 +57,8 @@ export function BagDetailsCard({ bag, today }: { bag: Bag; today: string }) {
 }
 
 const styles = StyleSheet.create({
+	header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 	grid: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
 	cell: { minWidth: "25%", maxWidth: "100%", gap: 2, paddingRight: spacing.gap },
+	wideCell: { minWidth: "50%" },
 });

@@ -45,5 +45,5 @@ export function RecipeCard({ title, shot, setups, children }: RecipeCardProps) {
 const styles = StyleSheet.create({
 	card: { gap: 10 },
 	header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
-	setupName: { flexGrow: 1, flexBasis: 80 },
+	setupName: { flexGrow: 1, flexBasis: 56 },
 });

@@ -46,5 +46,5 @@ function ComparisonTableRow({ label, left, right, difference }: ComparisonRow) {
 const styles = StyleSheet.create({
 	row: { padding: spacing.sm },
 	values: { flexDirection: "row", gap: spacing.gap + 2 * spacing.sm },
-	value: { flex: 1 },
+	value: { flex: 1, minWidth: 0 },
 });

@@ -48,6 +48,7 @@ export function EquipmentRow({ item }: { item: Equipment }) {
 export function SetupRow({ setup, equipment }: { setup: Setup; equipment: Equipment[] }) {
 	const navigation = useStackNavigation();
 	const isRetired = setup.retired_at !== null;
+	const hasRetiredItem = containsRetiredItem(setup, equipment);
 	return (
 		<ListRow
 			testID="setup-row"
@@ -56,7 +57,7 @@ export function SetupRow({ setup, equipment }: { setup: Setup; equipment: Equipm
 			subtitle={
 				<>
 					{describeEquipment(listSetupEquipmentIds(setup), equipment) || "No equipment yet"}
-					{containsRetiredItem(setup, equipment) && (
+					{hasRetiredItem && (
 						<>
 							{" · "}
 							<Text variant="captionStrong" tone="crema">
@@ -66,6 +67,8 @@ export function SetupRow({ setup, equipment }: { setup: Setup; equipment: Equipm
 					)}
 				</>
 			}
+			// Truncation would hide the notice at the end.
+			maxSubtitleLineCount={hasRetiredItem ? undefined : 3}
 			trailing={setup.syncStatus === "error" && <SyncStatusPill syncStatus={setup.syncStatus} />}
 			action={
 				isRetired && <RestoreButton recordKey={{ table: "setups", id: setup.id }} recordName={setup.name} />

@@ -7,7 +7,7 @@ export function DeletedRecordState({ noun }: { noun: string }) {
 		<EmptyState
 			icon="trash-outline"
 			title={`This ${noun} was deleted`}
-			message="It was removed from your journal, here or on another device."
+			message="It was removed from your journal, here or on another phone."
 			action={{ label: "Go back", onPress: navigation.goBack }}
 		/>
 	);

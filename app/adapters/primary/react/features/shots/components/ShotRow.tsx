@@ -30,16 +30,17 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 	const ratio = formatRatio(shot);
 	const time = `${formatDecimal(shot.time_s)} s`;
 	const isRejected = shot.syncStatus === "error";
+	// Starts with the visible text in its visible order, which voice control matches against.
 	const labelParts = [
 		title,
 		weights,
 		ratio,
 		time,
-		caption,
-		point && formatCompassLabel(point),
-		rating && formatRating(rating),
-		photo && "with photo",
 		isRejected && "needs review",
+		caption,
+		rating && formatRating(rating),
+		point && formatCompassLabel(point),
+		photo && "with photo",
 	];
 
 	return (
@@ -51,7 +52,7 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 		>
 			<CompassDot point={point} />
 			<View style={styles.texts}>
-				<Text variant="subheading" numberOfLines={1}>
+				<Text variant="subheading" numberOfLines={2}>
 					{title}
 				</Text>
 				<View style={styles.recipeLine}>

@@ -22,6 +22,8 @@ export function ShotsScreen() {
 	const { filter, isFiltered, updateFilter, clearFilter, shotsQuery, loadNextPage } = useShotList();
 	const [isSearchOpen, setIsSearchOpen] = useState(false);
 	const isJournalEmpty = shotsQuery.data?.length === 0 && !isFiltered;
+	const hasNoMatches = shotsQuery.data?.length === 0 && isFiltered;
+	const newShotAction = { label: "New shot", onPress: () => navigation.navigate("ShotForm", {}) };
 
 	function toggleSearch() {
 		if (filter.searchQuery) updateFilter({ searchQuery: undefined });
@@ -59,7 +61,7 @@ export function ShotsScreen() {
 			title="Shots"
 			isScrollable={false}
 			trailing={!isJournalEmpty && searchButton}
-			floatingAction={{ label: "New shot", onPress: () => navigation.navigate("ShotForm", {}) }}
+			floatingAction={hasNoMatches ? undefined : newShotAction}
 		>
 			{isSearchOpen && !isJournalEmpty && (
 				<SearchField

@@ -27,7 +27,7 @@ function describeBag(bag: Bag, pulledOn: Date): string {
 function describeShotEquipment(equipment: Equipment[]): string {
 	if (equipment.length === 0) return "Grinder, basket and machine";
 	const names = equipment.map(formatEquipmentName).join(" · ");
-	return equipment.some((item) => item.retired_at !== null) ? `${names} · contains retired item` : names;
+	return equipment.some((item) => item.retired_at !== null) ? `Contains retired item · ${names}` : names;
 }
 
 export function useBagAndSetupInputs({ form: { control } }: ShotEditor) {

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
 	},
 	row: { gap: 2, paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.line },
 	columns: { flexDirection: "row", gap: spacing.gap },
-	cell: { flex: 1 },
+	cell: { flex: 1, minWidth: 0 },
 });

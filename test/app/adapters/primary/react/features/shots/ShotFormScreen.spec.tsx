@@ -27,7 +27,7 @@ beforeEach(async () => {
 async function openNewShot() {
 	await renderApp(app);
 	await pressButton("New shot");
-	await screen.findByRole("button", { name: "Bag: Guji Hambela" });
+	await screen.findByRole("button", { name: /^Bag: Guji Hambela/ });
 }
 
 async function saveAndReadShot() {
@@ -199,7 +199,7 @@ it("flags a pre-filled setup that contains a retired item", async () => {
 	const [shot] = await listShots(app);
 	await editRecord(app, "shots", shot!.id, { setup_id: await addSetup(app, { grinder_id }) });
 	await openNewShot();
-	expect(await screen.findByText(/contains retired item/)).toBeOnTheScreen();
+	expect(await screen.findByText(/^Contains retired item/)).toBeOnTheScreen();
 });
 
 it("shows the temperature in the chosen unit", async () => {

@@ -21,6 +21,7 @@ export function ShotLinks({ shot }: { shot: Shot }) {
 				<ListRow
 					icon="bag-outline"
 					title={bag.name}
+					maxSubtitleLineCount={2}
 					subtitle={[bag.roaster, bag.origin, bag.process].filter(Boolean).join(" · ")}
 					onPress={() => navigation.navigate("BagDetail", { bagId: bag.id }, { pop: true })}
 				/>

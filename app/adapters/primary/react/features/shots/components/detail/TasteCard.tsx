@@ -6,11 +6,13 @@ import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { useHasLargeText } from "@/app/adapters/primary/react/ui/useHasLargeText";
 import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { formatCompassLabel, getCompassPoint } from "@/contract/compass";
 
 export function TasteCard({ shot }: { shot: Shot }) {
+	const hasLargeText = useHasLargeText();
 	const point = getCompassPoint(shot);
 	const hasWords = shot.descriptors.length > 0 || Boolean(shot.notes);
 	const titleWithoutPoint = hasWords ? "Taste" : "No taste recorded";
@@ -18,7 +20,7 @@ export function TasteCard({ shot }: { shot: Shot }) {
 		<Card aria-label="Taste" style={styles.card}>
 			<View style={styles.row}>
 				{point && <CompassPlot size={104} point={point} />}
-				<View style={styles.texts}>
+				<View style={[styles.texts, hasLargeText && styles.fullWidth]}>
 					<View>
 						<Text variant="subheading" tone={point || hasWords ? "ink" : "soft"}>
 							{point ? formatCompassLabel(point) : titleWithoutPoint}
@@ -49,6 +51,7 @@ export function TasteCard({ shot }: { shot: Shot }) {
 
 const styles = StyleSheet.create({
 	card: { gap: spacing.gap },
-	row: { flexDirection: "row", alignItems: "center", gap: spacing.card },
+	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.card },
 	texts: { flex: 1, gap: spacing.sm },
+	fullWidth: { minWidth: "100%" },
 });

@@ -24,7 +24,7 @@ export function BagAndSetupSection({ editor }: { editor: ShotEditor }) {
 					chevron="down"
 					title={inputs.bagTitle}
 					subtitle={inputs.bagSubtitle}
-					aria-label={`Bag: ${inputs.bagTitle}`}
+					aria-label={`Bag: ${inputs.bagTitle}, ${inputs.bagSubtitle}`}
 					tone={inputs.bagError ? "danger" : undefined}
 					onPress={() => setOpenPicker("bag")}
 				/>
@@ -33,7 +33,8 @@ export function BagAndSetupSection({ editor }: { editor: ShotEditor }) {
 					chevron="down"
 					title={inputs.setupTitle}
 					subtitle={inputs.setupSubtitle}
-					aria-label={`Setup: ${inputs.setupTitle}`}
+					maxSubtitleLineCount={1}
+					aria-label={`Setup: ${inputs.setupTitle}, ${inputs.setupSubtitle}`}
 					onPress={() => setOpenPicker("setup")}
 				/>
 			</ListGroup>

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -10,6 +10,8 @@ import { useRunningTimer } from "../../viewModels/useRunningTimer";
 import type { ShotEditor } from "../../viewModels/useShotEditor";
 import { useTimerButton } from "../../viewModels/useTimerButton";
 
+const ELAPSED_TIME_WIDTH = 112;
+
 /** One control for both states, so a screen reader's focus is already on Stop. */
 export function ShotTimer({ editor }: { editor: ShotEditor }) {
 	const { startedAtMs, toggleTimer } = useTimerButton(editor);
@@ -17,22 +19,31 @@ export function ShotTimer({ editor }: { editor: ShotEditor }) {
 	const label = isRunning ? "Stop timer" : "Start timer";
 
 	return (
-		<Touchable aria-label={label} onPress={toggleTimer} style={[styles.button, isRunning && styles.running]}>
-			<Icon name={isRunning ? "stop-circle" : "stopwatch-outline"} tone="crema" />
-			<Text variant="button" style={styles.label}>
-				{label}
-			</Text>
+		<View>
+			<Touchable
+				aria-label={label}
+				onPress={toggleTimer}
+				style={[styles.button, isRunning && styles.running]}
+			>
+				<Icon name={isRunning ? "stop-circle" : "stopwatch-outline"} tone="crema" />
+				<Text variant="button" style={styles.label}>
+					{label}
+				</Text>
+			</Touchable>
 			{isRunning && <ElapsedTime startedAtMs={startedAtMs} />}
-		</Touchable>
+		</View>
 	);
 }
 
+/** Overlays the button, so that a screen reader reads the time without the button's name changing. */
 function ElapsedTime({ startedAtMs }: { startedAtMs: number }) {
 	const elapsedSeconds = useRunningTimer(startedAtMs);
 	return (
-		<Text variant="figure" tone="crema" align="right" style={styles.elapsedTime}>
-			{elapsedSeconds.toFixed(1)} s
-		</Text>
+		<View style={styles.elapsedTime}>
+			<Text variant="figure" tone="crema" maxFontSizeMultiplier={1}>
+				{elapsedSeconds.toFixed(1)} s
+			</Text>
+		</View>
 	);
 }
 
@@ -49,7 +60,19 @@ const styles = StyleSheet.create({
 		borderColor: colors.line,
 		backgroundColor: colors.raised,
 	},
-	running: { borderColor: colors.copper, backgroundColor: colors.selected },
+	running: {
+		justifyContent: "flex-start",
+		paddingRight: ELAPSED_TIME_WIDTH,
+		borderColor: colors.copper,
+		backgroundColor: colors.selected,
+	},
 	label: { flexShrink: 1 },
-	elapsedTime: { flexGrow: 1 },
+	elapsedTime: {
+		position: "absolute",
+		top: 0,
+		bottom: 0,
+		right: spacing.card,
+		justifyContent: "center",
+		pointerEvents: "none",
+	},
 });

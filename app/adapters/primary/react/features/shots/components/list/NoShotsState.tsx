@@ -14,7 +14,9 @@ export function NoShotsState() {
 			icon="cafe-outline"
 			title="No shots yet — add a bag, then pull your first shot."
 			action={
-				isBagNeeded ? { label: "Add bag", onPress: () => navigation.navigate("BagForm", {}) } : undefined
+				isBagNeeded
+					? { label: "Add bag", icon: "add", onPress: () => navigation.navigate("BagForm", {}) }
+					: undefined
 			}
 		/>
 	);
