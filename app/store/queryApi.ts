@@ -43,7 +43,7 @@ export function createQueryFn<Argument, Result>(
 			return { data: await read(api.extra as Gateways, scope, argument) };
 		} catch (error) {
 			if (scope) api.dispatch(reportRequestFailure(scope, error));
-			return { error: { message: describeError(error, "This couldn't be loaded. Nothing has been lost.") } };
+			return { error: { message: describeError(error, "This couldn’t be loaded. Nothing has been lost.") } };
 		}
 	};
 }

@@ -35,11 +35,11 @@ export const bagFormSchema = z
 	})
 	.refine((bag) => bag.remaining_g === null || bag.remaining_g <= bag.weight_g, {
 		path: ["remaining_g"],
-		error: "Remaining can't be more than the weight",
+		error: "Remaining can’t be more than the weight",
 	})
 	.refine((bag) => isInOrder(bag.roast_date, bag.freeze_date), {
 		path: ["freeze_date"],
-		error: "Freeze date can't be before the roast date",
+		error: "Freeze date can’t be before the roast date",
 	})
 	.refine((bag) => bag.thaw_date === null || bag.freeze_date !== null, {
 		path: ["thaw_date"],
@@ -47,7 +47,7 @@ export const bagFormSchema = z
 	})
 	.refine((bag) => isInOrder(bag.freeze_date, bag.thaw_date), {
 		path: ["thaw_date"],
-		error: "Thaw date can't be before the freeze date",
+		error: "Thaw date can’t be before the freeze date",
 	});
 
 export type BagFormValues = z.input<typeof bagFormSchema>;

@@ -18,7 +18,7 @@ export function adviseOnOpposedTastes(shot: ShotFields): Advice | null {
 	const descriptors = findOpposedDescriptors(shot);
 	if (!descriptors) return null;
 	return createPuckAdvice(
-		`It was both ${descriptors.join(" and ")}, so stir the grounds, tamp level and don't go finer yet.`,
+		`It was both ${descriptors.join(" and ")}, so stir the grounds, tamp level and don’t go finer yet.`,
 	);
 }
 
@@ -39,7 +39,7 @@ export function adviseOnFasterFlow({ shot, comparableShots, priorModel }: Advice
 	const predictedChange = predictLogFlowChange(priorModel, previousShot, shot);
 	if (predictedChange !== null && predictedChange < 0) {
 		return createPuckAdvice(
-			"A finer grind ran faster, so stir the grounds, tamp level and don't go finer yet.",
+			"A finer grind ran faster, so stir the grounds, tamp level and don’t go finer yet.",
 		);
 	}
 	// The dial's direction is unknown, so the user may have turned it the wrong way.

@@ -31,16 +31,16 @@ const RULES = {
 
 /** Keyed by the direction that is at its limit. Each fallback moves extraction the same way. */
 const FALLBACK_RULES: Record<Rule["direction"], Rule> = {
-	longer: createRule("finer", "The yield can't go higher, so extract more with the grind."),
-	shorter: createRule("coarser", "The yield can't go lower, so extract less with the grind."),
+	longer: createRule("finer", "The yield can’t go higher, so extract more with the grind."),
+	shorter: createRule("coarser", "The yield can’t go lower, so extract less with the grind."),
 	finer: createRule("longer", "The dial is at zero, so extract more with more water."),
 	coarser: createRule("shorter", "The dial is at zero, so stop earlier to extract less."),
 };
 
 /** For a shot whose only fault is its strength. */
 const STRENGTH_FALLBACK_RULES = {
-	strong: createSlightRule("coarser", "The yield can't go higher, so lighten it with the grind."),
-	weak: createSlightRule("finer", "The yield can't go lower, so add strength with the grind."),
+	strong: createSlightRule("coarser", "The yield can’t go higher, so lighten it with the grind."),
+	weak: createSlightRule("finer", "The yield can’t go lower, so add strength with the grind."),
 };
 
 /** `taste` must not be balanced. */

@@ -82,7 +82,7 @@ function adviseOnYieldCycle(context: AdviceContext, reference: TastedShot): Advi
 	if (grindBetweenAdvice) return grindBetweenAdvice;
 
 	const change = planChange(context, { direction: selectGrindDirection(taste), isSlight: true });
-	const reason = `${describeYieldFaults(context, reference)}, so yield alone won't balance it.`;
+	const reason = `${describeYieldFaults(context, reference)}, so yield alone won’t balance it.`;
 	return change && { change, reason };
 }
 

@@ -1,10 +1,10 @@
 import { GatewayError, type GatewayErrorCode } from "./GatewayError";
 import { RuleViolationError } from "./RuleViolationError";
 
-const SERVER_FAILURE_MESSAGE = "The server isn't answering properly. Try again in a moment.";
+const SERVER_FAILURE_MESSAGE = "The server isn’t answering properly. Try again in a moment.";
 
 const MESSAGES: Partial<Record<GatewayErrorCode, string>> = {
-	network: "Can't reach the server. Check your connection and try again.",
+	network: "Can’t reach the server. Check your connection and try again.",
 	timeout: "The server took too long to answer.",
 	unexpected_response: SERVER_FAILURE_MESSAGE,
 	internal_error: SERVER_FAILURE_MESSAGE,

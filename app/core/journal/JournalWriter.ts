@@ -85,7 +85,7 @@ export class JournalWriter {
 		const [previous] = await this.transaction.findRecords([key]);
 		if (!previous || previous.deleted_at !== null) return;
 		if (await this.transaction.isReferenced(key)) {
-			throw new RuleViolationError("This is in use, so it can't be deleted.");
+			throw new RuleViolationError("This is in use, so it can’t be deleted.");
 		}
 		await this.putPendingRecord(
 			{ ...key, fields: previous.fields, deleted_at: this.currentTimestamp },

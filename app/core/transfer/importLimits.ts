@@ -31,7 +31,7 @@ const LIMIT_MESSAGES: Record<LimitName, (limit: number) => string> = {
 	rowCount: (limit) => `One import can hold up to ${formatCount(limit, "row")}.`,
 	columnCount: (limit) => `A spreadsheet can have up to ${formatCount(limit, "column")}.`,
 	rowLength: (limit) =>
-		`A row can have up to ${formatCount(limit, "character")}. Look for a quotation mark that isn't closed.`,
+		`A row can have up to ${formatCount(limit, "character")}. Look for a quotation mark that isn’t closed.`,
 };
 
 export function assertWithinLimit(limitName: LimitName, value: number): void {

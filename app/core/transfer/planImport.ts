@@ -95,7 +95,7 @@ async function selectNewRecords(batch: ImportBatch, states: StoredStates, progre
 		if (states.has(key) || (record.isImplied && !referencedKeys.has(key))) return;
 		if (record.table === "shots" && !isAvailable("bags", record.fields.bag_id)) {
 			const isBagDeleted = states.has(formatRecordKey({ table: "bags", id: record.fields.bag_id }));
-			const reason = isBagDeleted ? "Its bag was deleted from your journal" : "Its bag can't be imported";
+			const reason = isBagDeleted ? "Its bag was deleted from your journal" : "Its bag can’t be imported";
 			orphanedRows.push({ ...record, reason });
 			return;
 		}
@@ -150,11 +150,11 @@ export async function planImport(
 
 	const notices = [...batch.notices];
 	if (deletedShotCount > 0) {
-		notices.unshift(`${formatCount(deletedShotCount, "shot")} that you deleted won't be brought back.`);
+		notices.unshift(`${formatCount(deletedShotCount, "shot")} that you deleted won’t be brought back.`);
 	}
 	if (hasUnlinkedRecords) {
 		notices.unshift(
-			"Equipment and setups that you deleted, or that can't be imported, are left off new shots.",
+			"Equipment and setups that you deleted, or that can’t be imported, are left off new shots.",
 		);
 	}
 

@@ -23,7 +23,7 @@ export function changeBagStatus(bagId: string, status: BagStatus): AppThunk<Prom
 		if (!bag) throw new RuleViolationError("This bag is no longer in your journal.");
 		if (bag.status === status) return;
 		if (status === "unopened" && bag.shotCount > 0) {
-			throw new RuleViolationError("A bag with shots can't go back to unopened.");
+			throw new RuleViolationError("A bag with shots can’t go back to unopened.");
 		}
 		await dispatch(
 			writeJournal((writer) =>

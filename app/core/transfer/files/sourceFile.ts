@@ -24,7 +24,7 @@ export async function readText(file: SourceFile): Promise<string> {
 	try {
 		return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
 	} catch (cause) {
-		throw new RuleViolationError(`${file.name} isn't UTF-8 text. ${SAVE_AS_CSV_ADVICE}`, { cause });
+		throw new RuleViolationError(`${file.name} isn’t UTF-8 text. ${SAVE_AS_CSV_ADVICE}`, { cause });
 	}
 }
 

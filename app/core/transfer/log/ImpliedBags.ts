@@ -87,7 +87,7 @@ export class ImpliedBags {
 		}
 		if (hasUnreadableDetails) {
 			this.batch.notices.push(
-				"A roast date or roast level that Pucknote can't read goes into the bag's notes.",
+				"A roast date or roast level that Pucknote can’t read goes into the bag’s notes.",
 			);
 		}
 	}

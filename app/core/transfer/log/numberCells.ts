@@ -73,7 +73,7 @@ export function readRatio(cell: string): number | null {
 	const terms = cell.split(/[:/]/).map((term) => parseSmallNumber(term));
 	const [first, second = 1] = terms;
 	const ratio = first && second && (second === 1 ? first : second / first);
-	if (!ratio || ratio < 1 || terms.length > 2) throw new CellError("Ratio", cell, "isn't a ratio like 1:2");
+	if (!ratio || ratio < 1 || terms.length > 2) throw new CellError("Ratio", cell, "isn’t a ratio like 1:2");
 	return ratio;
 }
 
@@ -82,7 +82,7 @@ function createNumberReader(label: string, parseCell: (cell: string) => number |
 	return (cell: string): number | null => {
 		if (cell === "") return null;
 		const value = parseCell(cell);
-		if (value === null) throw new CellError(label, cell, "can't be read as a number");
+		if (value === null) throw new CellError(label, cell, "can’t be read as a number");
 		return value;
 	};
 }

@@ -54,10 +54,10 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 	function readPulledAt(dateCell: string, timeCell: string, rowIndex: number): string {
 		if (dateCell === "") throw new RowError("Date is required");
 		const reading = readDate(dateCell, conventions.shotDateOrder);
-		if (!reading) throw new CellError("Date", dateCell, "isn't a date like 2024-02-09");
+		if (!reading) throw new CellError("Date", dateCell, "isn’t a date like 2024-02-09");
 		const time = timeCell === "" ? reading.time : parseTimeOfDay(timeCell);
 		if (time !== null) return buildInstant(reading.date, time).toISOString();
-		if (timeCell !== "") throw new CellError("Time of day", timeCell, "isn't a time like 7:42");
+		if (timeCell !== "") throw new CellError("Time of day", timeCell, "isn’t a time like 7:42");
 		hasUntimedShot = true;
 		// One millisecond per row keeps a day's shots in the file's order.
 		const offsetMs = conventions.isNewestFirst ? log.rows.length - rowIndex : rowIndex;
@@ -126,7 +126,7 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 	bags.addBagsToBatch();
 	if (isYieldComputed) batch.notices.push("No column is the yield, so it is the dose times the ratio.");
 	if (hasUntimedShot)
-		batch.notices.push("Shots with no time of day are listed at 0:00, in the file's order.");
+		batch.notices.push("Shots with no time of day are listed at 0:00, in the file’s order.");
 	const futureShots = batch.records.shots.filter(
 		(shot) => shot.fields.pulled_at > batch.context.currentTimestamp,
 	);

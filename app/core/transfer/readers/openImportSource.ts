@@ -17,7 +17,7 @@ const TEXT_ENTRY_NAME = /^[^.].*\.(?:json|csv|tsv)$/i;
 const JSON_FILE_NAME = /\.json$/i;
 const JSON_START = /^\s*(?:\{|\[\s*[{\]])/;
 const MIXED_FILES_MESSAGE =
-	"Choose one backup or spreadsheet at a time. Only Visualizer's JSON shots can be imported together.";
+	"Choose one backup or spreadsheet at a time. Only Visualizer’s JSON shots can be imported together.";
 
 /** Replaces a zip file with its entries, and checks every size limit before any content is read. */
 async function unpackFiles(
@@ -49,7 +49,7 @@ export async function openImportSource(
 
 	const partFiles = textFiles.length > 1 ? textFiles.filter((file) => PART_FILE_NAME.test(file.name)) : [];
 	const [mainFile, ...otherFiles] = textFiles.filter((file) => !partFiles.includes(file));
-	if (!mainFile) throw new RuleViolationError(`This isn't a backup or a CSV file. ${SAVE_AS_CSV_ADVICE}`);
+	if (!mainFile) throw new RuleViolationError(`This isn’t a backup or a CSV file. ${SAVE_AS_CSV_ADVICE}`);
 	if (otherFiles.length > 0) {
 		if (!textFiles.every((file) => JSON_FILE_NAME.test(file.name)))
 			throw new RuleViolationError(MIXED_FILES_MESSAGE);

@@ -43,7 +43,7 @@ async function readShot(file: SourceFile): Promise<VisualizerShot> {
 		typeof content === "object" && content !== null && IDENTIFYING_KEYS.some((key) => key in content);
 	if (!isShot)
 		throw new RuleViolationError(
-			`${file.name} isn't a Visualizer shot. For a backup, choose its zip or JSON file on its own.`,
+			`${file.name} isn’t a Visualizer shot. For a backup, choose its zip or JSON file on its own.`,
 		);
 	return shotSchema.parse(content);
 }
@@ -107,7 +107,7 @@ export async function openVisualizer(files: SourceFile[], progress: ProgressTrac
 			}
 			if (copyCount > 0) {
 				batch.notices.push(
-					`${formatCount(copyCount, "file repeats", "files repeat")} another file's shot, which is added once.`,
+					`${formatCount(copyCount, "file repeats", "files repeat")} another file’s shot, which is added once.`,
 				);
 			}
 			batch.notices.push("Graphs, profiles and other details that Pucknote has no field for stay behind.");

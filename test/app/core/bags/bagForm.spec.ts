@@ -45,19 +45,19 @@ it("rejects a weight of 0 g", () => {
 
 it("rejects more remaining than the weight", () => {
 	expect(listErrors({ remaining_g: "1200" })).toEqual([
-		"remaining_g: Remaining can't be more than the weight",
+		"remaining_g: Remaining can’t be more than the weight",
 	]);
 });
 
 it("rejects a freeze date before the roast date", () => {
 	expect(listErrors({ roast_date: "2026-01-11", freeze_date: "2026-01-10" })).toEqual([
-		"freeze_date: Freeze date can't be before the roast date",
+		"freeze_date: Freeze date can’t be before the roast date",
 	]);
 });
 
 it("rejects a thaw date before the freeze date", () => {
 	expect(listErrors({ freeze_date: "2026-01-11", thaw_date: "2026-01-10" })).toEqual([
-		"thaw_date: Thaw date can't be before the freeze date",
+		"thaw_date: Thaw date can’t be before the freeze date",
 	]);
 });
 

@@ -54,7 +54,7 @@ it("refuses to move a bag with shots back to unopened", async () => {
 	const bagId = await addBag(app, { status: "open" });
 	await addShot(app, bagId);
 	await expect(app.store.dispatch(changeBagStatus(bagId, "unopened"))).rejects.toThrow(
-		"A bag with shots can't go back to unopened.",
+		"A bag with shots can’t go back to unopened.",
 	);
 });
 

@@ -6,7 +6,7 @@ const CALIBRATION_SHOTS = buildCalibrationShots();
 describe("puck preparation", () => {
 	it("is advised for a shot that is sour and bitter, whatever its compass reading", () => {
 		const advice = getLatestAdvice({ ...TASTES.underAndWeak, descriptors: ["Bitter", "sour"] });
-		expect(advice).toEqual({ change: PUCK_PREPARATION, reason: expect.stringContaining("don't go finer") });
+		expect(advice).toEqual({ change: PUCK_PREPARATION, reason: expect.stringContaining("don’t go finer") });
 	});
 
 	it("is advised when sour and bitter are typed as one descriptor", () => {

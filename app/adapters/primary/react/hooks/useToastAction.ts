@@ -18,7 +18,7 @@ export function useToastAction() {
 			showToast(successMessage);
 			return true;
 		} catch (error) {
-			showErrorToast(describeError(error, "That change couldn't be saved. Try again."));
+			showErrorToast(describeError(error, "That change couldn’t be saved. Try again."));
 			return false;
 		}
 	};

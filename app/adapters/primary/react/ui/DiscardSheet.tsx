@@ -10,7 +10,7 @@ type DiscardSheetProps = {
 
 export function DiscardSheet({
 	title = "Discard changes?",
-	message = "What you entered here hasn't been saved.",
+	message = "What you entered here hasn’t been saved.",
 	...props
 }: DiscardSheetProps) {
 	return (

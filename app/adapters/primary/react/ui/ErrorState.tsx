@@ -3,7 +3,7 @@ import { EmptyState } from "./EmptyState";
 type ErrorStateProps = { title?: string; message?: string; onRetry?: () => void };
 
 export function ErrorState({
-	title = "Couldn't load this",
+	title = "Couldn’t load this",
 	message = "Something went wrong. Please try again.",
 	onRetry,
 }: ErrorStateProps) {

@@ -10,7 +10,7 @@ import { matchOwnColumns } from "./guessColumns";
 import { formatColumnName, type Table } from "./parseTable";
 
 const EXTRA_CELLS_REASON = "It has more cells than the header, so its values may be in the wrong columns";
-const SUMMARY_REASON = "It's a summary, not a shot";
+const SUMMARY_REASON = "It’s a summary, not a shot";
 const SUMMARY_LABEL =
 	/^(?:(?:grand |sub)?total[es]?|totaal|sum(?:me|a)?|somme|gesamt|averages?|avg|mean|median?|ø|(?:durch)?schnitt|mittelwert|moyenne|promedio|gemiddelde?|minimum|maximum)(?: shots?| \(.*\))?[.:]*$/i;
 // "Max" can be a person's name, so these count only directly below another summary row.

@@ -21,7 +21,7 @@ function assertIsShotLog(headers: string[], rows: LogRow[]): void {
 	const normalizedHeaders = headers.map(normalizeHeader);
 	if (normalizedHeaders.includes("information type") && normalizedHeaders.includes("elapsed")) {
 		throw new RuleViolationError(
-			"This file is one shot's pressure curve, not a log of shots. In Visualizer, download the shot as JSON instead.",
+			"This file is one shot’s pressure curve, not a log of shots. In Visualizer, download the shot as JSON instead.",
 		);
 	}
 	if (rows.length === 0) throw new RuleViolationError("This file has a header but no shots.");
@@ -97,7 +97,7 @@ export async function openSpreadsheet(
 					index !== methodIndex && samples[index]?.length && !findMappedColumn(batch.options.columns, index),
 			);
 			if (unusedHeaders.length > 0)
-				batch.notices.push(`Columns that aren't imported: ${unusedHeaders.join(", ")}.`);
+				batch.notices.push(`Columns that aren’t imported: ${unusedHeaders.join(", ")}.`);
 			if (titleRowCount > 0) {
 				batch.notices.push(
 					`${formatCount(titleRowCount, "row above the table is", "rows above the table are")} skipped.`,

@@ -35,7 +35,7 @@ export interface Table {
 class UnclosedQuoteError extends RuleViolationError {
 	constructor(rowNumber: number) {
 		super(
-			`Row ${rowNumber} has a quotation mark (") that isn't closed at the end of its cell. Fix it and choose the file again.`,
+			`Row ${rowNumber} has a quotation mark (") that isn’t closed at the end of its cell. Fix it and choose the file again.`,
 		);
 	}
 }

@@ -12,7 +12,7 @@ it("reports an unreadable database instead of showing an empty journal", async (
 	const environment = createTestGateways();
 	environment.sqliteDriver.failingStatement = /user_version/;
 	await renderApp(environment);
-	expect(screen.getByText("Your journal couldn't be opened")).toBeOnTheScreen();
+	expect(screen.getByText("Your journal couldn’t be opened")).toBeOnTheScreen();
 });
 
 it("opens the journal on Retry once the database is readable", async () => {

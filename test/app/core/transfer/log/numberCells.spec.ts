@@ -19,7 +19,7 @@ describe("number cells", () => {
 	});
 
 	it.each(["about 18", "1,2,3", "1e1", "18 oz", "17-18"])("refuses the dose %s", (cell) => {
-		expect(() => readDose(cell)).toThrow(`Dose “${cell}” can't be read as a number`);
+		expect(() => readDose(cell)).toThrow(`Dose “${cell}” can’t be read as a number`);
 	});
 
 	it.each([

@@ -34,7 +34,7 @@ describe("choosing files to import", () => {
 
 	it("refuses JSON of an unknown format", async () => {
 		await expect(previewFiles(app, { name: "notes.json", content: "{}" })).rejects.toThrow(
-			"notes.json isn't a Visualizer shot",
+			"notes.json isn’t a Visualizer shot",
 		);
 	});
 

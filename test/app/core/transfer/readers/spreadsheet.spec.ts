@@ -83,7 +83,7 @@ describe("guessing columns", () => {
 	it("names the columns that are not imported", async () => {
 		const { plan } = await previewFiles(app, buildCsvFile("dose,yield,time,grind,tds", "18,36,28,12,9.1"));
 
-		expect(plan.notices).toContain("Columns that aren't imported: tds.");
+		expect(plan.notices).toContain("Columns that aren’t imported: tds.");
 	});
 });
 
@@ -91,9 +91,9 @@ describe("rows that cannot be imported", () => {
 	it.each([
 		["2026-03-01,Guji,18,365,28,12,", "Yield must be between 5 and 150 g"],
 		["2026-03-01,Guji,18,36,n/a,12,", "Time is required"],
-		["2026-03-01,Guji,lots,36,28,12,", "Dose “lots” can't be read as a number"],
-		["someday,Guji,18,36,28,12,", "Date “someday” isn't a date like 2024-02-09"],
-		["Average,,18,36,28,12,", "It's a summary, not a shot"],
+		["2026-03-01,Guji,lots,36,28,12,", "Dose “lots” can’t be read as a number"],
+		["someday,Guji,18,36,28,12,", "Date “someday” isn’t a date like 2024-02-09"],
+		["Average,,18,36,28,12,", "It’s a summary, not a shot"],
 		[
 			"2026-03-01,Guji,18,5,36,28,12,",
 			"It has more cells than the header, so its values may be in the wrong columns",
@@ -125,7 +125,7 @@ describe("rows that cannot be imported", () => {
 			"moment,25.1,9,30",
 		);
 
-		await expect(previewFiles(app, file)).rejects.toThrow("one shot's pressure curve");
+		await expect(previewFiles(app, file)).rejects.toThrow("one shot’s pressure curve");
 	});
 
 	it("leaves out the rows of a filter method", async () => {

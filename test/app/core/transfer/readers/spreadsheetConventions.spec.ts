@@ -126,7 +126,7 @@ describe("a ratio column", () => {
 	it("leaves out a row whose ratio may be inverted", async () => {
 		const { rejections } = await previewFiles(app, buildCsvFile("Dose,Time,Grind,Ratio", "18,28,12,0.5"));
 
-		expect(rejections).toEqual(["Row 2: Ratio “0.5” isn't a ratio like 1:2"]);
+		expect(rejections).toEqual(["Row 2: Ratio “0.5” isn’t a ratio like 1:2"]);
 	});
 
 	it("does not fill an empty cell of a yield column", async () => {

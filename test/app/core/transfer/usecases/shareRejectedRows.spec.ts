@@ -60,7 +60,7 @@ describe("a spreadsheet's CSV of left-out rows", () => {
 	it("leaves a summary row out again", async () => {
 		const fixedFile = await importAndFixYield(buildCsvFile(HEADER, "Average,18,37,29,12,"));
 
-		expect((await previewFiles(app, fixedFile)).rejections).toEqual(["Row 2: It's a summary, not a shot"]);
+		expect((await previewFiles(app, fixedFile)).rejections).toEqual(["Row 2: It’s a summary, not a shot"]);
 	});
 
 	it("leaves a shifted row out again after a spreadsheet dropped its empty last cell", async () => {

@@ -39,7 +39,7 @@ export function BagActions({ bag, today }: { bag: Bag; today: string }) {
 		<>
 			<ActionTiles actions={actions.filter((action) => action !== null)} />
 			{bag.shotCount > 0 ? (
-				<Sheet {...sheetProps} title="This bag can't be deleted" message={describeDeleteRestriction(bag)}>
+				<Sheet {...sheetProps} title="This bag can’t be deleted" message={describeDeleteRestriction(bag)}>
 					<Button variant="secondary" label="OK" onPress={sheetProps.onClose} />
 				</Sheet>
 			) : (

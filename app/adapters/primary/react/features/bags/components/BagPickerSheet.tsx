@@ -21,7 +21,7 @@ function describeStock(bag: Bag): string {
 }
 
 function getEmptyMessage(hasError: boolean, searchQuery: string): string {
-	if (hasError) return "Your bags couldn't be loaded. Close this and try again.";
+	if (hasError) return "Your bags couldn’t be loaded. Close this and try again.";
 	return searchQuery ? "No bag matches your search." : "You have no open or unopened bags.";
 }
 

@@ -35,7 +35,7 @@ export function BagDetailScreen({ route, navigation }: ScreenProps<"BagDetail">)
 				)
 			}
 		>
-			<QueryState query={query} errorTitle="This bag couldn't be loaded">
+			<QueryState query={query} errorTitle="This bag couldn’t be loaded">
 				{(detail) =>
 					detail ? (
 						<BagShotList detail={detail} onEndReached={query.loadNextPage} />

@@ -62,7 +62,7 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 				<SearchField autoFocus label="Search bags" value={searchText} onChangeText={setSearchText} />
 			)}
 			<SegmentedControl label="Bag status" options={segments} value={status} onChange={selectStatus} />
-			<QueryState query={query} errorTitle="Your bags couldn't be loaded">
+			<QueryState query={query} errorTitle="Your bags couldn’t be loaded">
 				{(bags) =>
 					bags.length > 0 ? (
 						// The key resets the scroll position for each segment and search.

@@ -4,7 +4,7 @@ export function AdviceErrorBanner({ onRetry }: { onRetry: () => void }) {
 	return (
 		<Banner
 			icon="alert-circle-outline"
-			text="The advice couldn't be loaded."
+			text="The advice couldn’t be loaded."
 			action={{ label: "Retry", onPress: onRetry }}
 		/>
 	);

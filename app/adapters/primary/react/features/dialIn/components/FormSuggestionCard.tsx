@@ -14,7 +14,7 @@ const BUTTON_WIDTH = 76;
 const TASTE_REQUEST = {
 	kind: "recordTaste",
 	headline: "No advice yet",
-	reason: "Mark this shot's taste on the compass below.",
+	reason: "Mark this shot’s taste on the compass below.",
 } as const;
 
 export function FormSuggestionCard({ suggestion, isApplied, isRedundant, applySuggestion }: FormSuggestion) {

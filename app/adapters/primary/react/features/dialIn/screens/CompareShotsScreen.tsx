@@ -14,7 +14,7 @@ export function CompareShotsScreen({ route }: ScreenProps<"CompareShots">) {
 	const { query, selectLeftShot, selectRightShot } = useShotComparison(route.params.shotId);
 	return (
 		<StackScreen title="Compare shots">
-			<QueryState query={query} errorTitle="These shots couldn't be loaded">
+			<QueryState query={query} errorTitle="These shots couldn’t be loaded">
 				{({ left, right, rows }) => (
 					<>
 						<View style={styles.columns}>

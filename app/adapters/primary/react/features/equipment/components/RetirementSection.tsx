@@ -47,7 +47,7 @@ export function RetirementSection({
 					<ListRow
 						icon="lock-closed-outline"
 						tone="soft"
-						title="Can't be deleted"
+						title="Can’t be deleted"
 						subtitle={deleteRestriction}
 					/>
 				) : (

@@ -53,7 +53,7 @@ function SetupPicker({ onClose, selectedId, onSelect, purpose, onAdd }: SetupPic
 			options={options}
 			onSelect={onSelect}
 			addAction={onAdd && { label: "New setup", onPress: onAdd }}
-			emptyMessage="Your setups couldn't be loaded. Close this and try again."
+			emptyMessage="Your setups couldn’t be loaded. Close this and try again."
 		/>
 	);
 }

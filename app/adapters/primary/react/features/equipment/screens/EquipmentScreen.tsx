@@ -19,7 +19,7 @@ export function EquipmentScreen() {
 
 	return (
 		<TabScreen title="Equipment" floatingAction={hasRecords ? addAction : undefined}>
-			<QueryState query={query} errorTitle="Your equipment couldn't be loaded">
+			<QueryState query={query} errorTitle="Your equipment couldn’t be loaded">
 				{(inventory) =>
 					hasRecords ? (
 						<InventoryList {...inventory} />

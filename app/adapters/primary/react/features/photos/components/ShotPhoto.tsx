@@ -24,12 +24,12 @@ export function ShotPhoto({ shotId, photo }: { shotId: string; photo: Photo }) {
 				style={[styles.photo, { aspectRatio: Math.max(aspectRatio, MIN_ASPECT_RATIO) }]}
 			/>
 			{isMissing && !isOnline && (
-				<Banner icon="cloud-offline-outline" text="The full photo arrives when you're back online." />
+				<Banner icon="cloud-offline-outline" text="The full photo arrives when you’re back online." />
 			)}
 			{isMissing && isOnline && hasFailed && (
 				<Banner
 					icon="image-outline"
-					text="The full photo couldn't be downloaded."
+					text="The full photo couldn’t be downloaded."
 					action={{ label: "Retry", onPress: retryDownload }}
 				/>
 			)}

@@ -34,7 +34,7 @@ export function DeleteRecordSheet({
 			isOpen={isOpen}
 			onClose={cancelDeletion}
 			title={`Delete ${recordName}?`}
-			message="It will be removed from every phone. This can't be undone."
+			message="It will be removed from every phone. This can’t be undone."
 			confirmLabel="Delete"
 			onConfirm={deletion.runAction}
 			isBusy={deletion.isRunning}

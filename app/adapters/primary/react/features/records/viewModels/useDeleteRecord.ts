@@ -8,5 +8,5 @@ export function useDeleteRecord(recordKey: RecordKey, onDeleted: () => void) {
 	return useAsyncAction(async () => {
 		await dispatch(deleteRecord(recordKey));
 		onDeleted();
-	}, "This couldn't be deleted. Try again.");
+	}, "This couldn’t be deleted. Try again.");
 }

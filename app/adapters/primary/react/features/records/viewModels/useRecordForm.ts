@@ -47,7 +47,7 @@ export function useRecordForm<Item extends { id: string }, Values extends FieldV
 		await dispatch(saveRecord(recordId, originalRecord, output));
 		guard.allowLeave();
 		onSaved(recordId);
-	}, "This couldn't be saved. What you entered is still here, so try again.");
+	}, "This couldn’t be saved. What you entered is still here, so try again.");
 
 	/** Leaves without asking about unsaved changes. */
 	function closeForm() {

@@ -76,7 +76,7 @@ export function ShotsScreen() {
 			<SyncBanner />
 			<DraftBanner />
 			{!isJournalEmpty && <ShotFilterChips filter={filter} onChange={updateFilter} />}
-			<QueryState query={shotsQuery} errorTitle="Your shots couldn't be loaded">
+			<QueryState query={shotsQuery} errorTitle="Your shots couldn’t be loaded">
 				{renderShots}
 			</QueryState>
 		</TabScreen>

@@ -40,7 +40,7 @@ export function usePhotoInput(editor: ShotEditor) {
 		} finally {
 			editor.updateValues({ isPickingPhoto: false });
 		}
-	}, "That photo couldn't be added. Try again, or save the shot without it.");
+	}, "That photo couldn’t be added. Try again, or save the shot without it.");
 
 	function removePhoto() {
 		editor.updateValues({ draftPhotoFileName: null, isSavedPhotoRemoved: savedPhoto !== null });

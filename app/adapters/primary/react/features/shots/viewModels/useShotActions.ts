@@ -19,7 +19,7 @@ export function useShotActions(shot: Shot) {
 		setOpenSheet(null);
 		navigation.goBack();
 		showToast("Shot deleted");
-	}, "This shot couldn't be deleted. Try again.");
+	}, "This shot couldn’t be deleted. Try again.");
 
 	return {
 		openSheet,

@@ -37,7 +37,7 @@ export function useShotEditor(draft: ShotDraft) {
 
 		function loadChanges(changesThunk: FormChangesThunk): Promise<void> {
 			return dispatch(changesThunk).then(updateValues, () =>
-				showErrorToast("That couldn't be loaded. Try again."),
+				showErrorToast("That couldn’t be loaded. Try again."),
 			);
 		}
 

@@ -18,7 +18,7 @@ import {
 
 import { useShotEditor } from "./useShotEditor";
 
-const SAVE_FAILURE_MESSAGE = "This shot couldn't be saved. What you entered is still here, so try again.";
+const SAVE_FAILURE_MESSAGE = "This shot couldn’t be saved. What you entered is still here, so try again.";
 
 /** The lifecycle of the shot form: it stores a draft on every change, until the shot is saved or discarded. */
 export function useShotForm(draft: ShotDraft, { createdBagId, createdSetupId }: StackRoutes["ShotForm"]) {
@@ -57,7 +57,7 @@ export function useShotForm(draft: ShotDraft, { createdBagId, createdSetupId }: 
 	async function discardDraft() {
 		isClosedRef.current = true;
 		await dispatch(discardShotDraft(editor.getDraft())).catch(() =>
-			showErrorToast("The unfinished shot couldn't be discarded."),
+			showErrorToast("The unfinished shot couldn’t be discarded."),
 		);
 	}
 

@@ -9,7 +9,7 @@ export function useTemperatureUnitSetting() {
 	const dispatch = useAppDispatch();
 	const { runAction, errorMessage } = useAsyncAction(
 		(unit: TemperatureUnit) => dispatch(saveTemperatureUnit(unit)),
-		"This couldn't be saved. Try again.",
+		"This couldn’t be saved. Try again.",
 	);
 	return { unit: useTemperatureUnit(), selectUnit: runAction, errorMessage };
 }

@@ -7,7 +7,7 @@ export function StartFailedScreen({ message, onRetry }: { message: string; onRet
 	return (
 		<ScreenFrame>
 			<ScreenBody isScrollable paddingBottom={spacing.xl}>
-				<ErrorState title="Your journal couldn't be opened" message={message} onRetry={onRetry} />
+				<ErrorState title="Your journal couldn’t be opened" message={message} onRetry={onRetry} />
 			</ScreenBody>
 		</ScreenFrame>
 	);

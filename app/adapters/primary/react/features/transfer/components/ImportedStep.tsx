@@ -36,7 +36,7 @@ export function ImportedStep({ result, headers, onReset }: ImportedStepProps) {
 				<Banner
 					tone="danger"
 					icon="image-outline"
-					text={`${formatCount(damagedPhotoCount, "damaged photo")} couldn't be imported.`}
+					text={`${formatCount(damagedPhotoCount, "damaged photo")} couldn’t be imported.`}
 				/>
 			)}
 			{rejectedRows.length > 0 && (

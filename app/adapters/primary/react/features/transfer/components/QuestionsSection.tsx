@@ -45,7 +45,7 @@ export function QuestionsSection({ batch, options, onChange, isSubmitted }: Ques
 	const dateLabel = `Which date is ${ambiguousDate?.cell}?`;
 	return (
 		<>
-			<SectionHeading title="The file doesn't say" />
+			<SectionHeading title="The file doesn’t say" />
 			{ambiguousDate !== null && (
 				<Field
 					label={dateLabel}

@@ -85,7 +85,7 @@ export function ExportScreen() {
 				isOpen={model.missingPhotoCount > 0}
 				onClose={model.dismissIncompleteBackup}
 				title={`${formatCount(model.missingPhotoCount, "photo is", "photos are")} missing`}
-				message="Everything else is in the backup. To include photos that couldn't be downloaded, check your connection and export again."
+				message="Everything else is in the backup. To include photos that couldn’t be downloaded, check your connection and export again."
 				confirmLabel="Export anyway"
 				onConfirm={model.incompleteBackupSharing.runAction}
 				isBusy={model.incompleteBackupSharing.isRunning}

@@ -17,7 +17,7 @@ export function useImportFlow() {
 
 	const pickTask = useCancellableTask(
 		async (task) => setSource(await dispatch(pickImportSource(task))),
-		"This file couldn't be read. Check that it's on this phone and try again.",
+		"This file couldn’t be read. Check that it’s on this phone and try again.",
 	);
 
 	useEffect(() => () => dispatch(releasePickedFiles()), [dispatch]);

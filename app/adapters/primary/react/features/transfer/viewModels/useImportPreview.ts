@@ -33,7 +33,7 @@ export function useImportPreview(source: ImportSource, onImported: (result: Impo
 				if (!signal.aborted) setPreview(nextPreview);
 			} catch (error) {
 				if (!signal.aborted)
-					setPreviewError(describeError(error, "This file couldn't be checked. Try again."));
+					setPreviewError(describeError(error, "This file couldn’t be checked. Try again."));
 			}
 		}
 		const timer = setTimeout(refreshPreview, options === source.defaultOptions ? 0 : DEBOUNCE_MS);

@@ -7,6 +7,6 @@ export function useShareRejectedRows(headers: string[], rejectedRows: RejectedRo
 	const dispatch = useAppDispatch();
 	return useAsyncAction(
 		() => dispatch(shareRejectedRows(headers, rejectedRows)),
-		"The file couldn't be saved. Check that your phone has free space and try again.",
+		"The file couldn’t be saved. Check that your phone has free space and try again.",
 	);
 }

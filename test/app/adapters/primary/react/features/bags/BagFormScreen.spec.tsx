@@ -38,7 +38,7 @@ describe("a new bag", () => {
 	it("shows a failed write and keeps the values", async () => {
 		app.sqliteDriver.failingStatement = /INSERT INTO records/;
 		await pressButton("Save bag");
-		expect(await screen.findByText(/couldn't be saved/)).toBeOnTheScreen();
+		expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
 		expect(screen.getByLabelText("Coffee name")).toHaveDisplayValue("Huila Decaf");
 	});
 

@@ -66,7 +66,7 @@ it("offers Retry after a failed read", async () => {
 	await addBag(app, { status: "open" });
 	app.sqliteDriver.failingStatement = /AS effective_status/;
 	await renderBagsTab(app);
-	await screen.findByText("Your bags couldn't be loaded");
+	await screen.findByText("Your bags couldn’t be loaded");
 	app.sqliteDriver.failingStatement = null;
 	await pressButton("Retry");
 	expect(await screen.findByText("Guji Hambela")).toBeOnTheScreen();

@@ -51,7 +51,7 @@ describe("Bag detail", () => {
 
 		await renderBagDetail(app);
 
-		expect(await screen.findByText("The advice couldn't be loaded.")).toBeOnTheScreen();
+		expect(await screen.findByText("The advice couldn’t be loaded.")).toBeOnTheScreen();
 		expect(screen.getByRole("heading", { name: "1 shot" })).toBeOnTheScreen();
 	});
 });

@@ -49,5 +49,5 @@ it("shows a failed delete", async () => {
 	app.sqliteDriver.failingStatement = /INTO records/;
 	await pressButton("Delete");
 	await pressButton("Delete shot");
-	expect(await screen.findByText(/This shot couldn't be deleted/)).toBeOnTheScreen();
+	expect(await screen.findByText(/This shot couldn’t be deleted/)).toBeOnTheScreen();
 });

@@ -104,7 +104,7 @@ describe("Save", () => {
 		await fillField("Yield", "41");
 		app.sqliteDriver.failingStatement = /INTO records/;
 		await pressButton("Save shot");
-		expect(await screen.findByText(/This shot couldn't be saved/)).toBeOnTheScreen();
+		expect(await screen.findByText(/This shot couldn’t be saved/)).toBeOnTheScreen();
 
 		app.sqliteDriver.failingStatement = null;
 		expect(await saveAndReadShot()).toMatchObject({ yield_g: 41 });

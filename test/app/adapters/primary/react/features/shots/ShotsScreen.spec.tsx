@@ -39,5 +39,5 @@ it("offers all shots again when a search matches none", async () => {
 it("reports a failed read instead of showing an empty journal", async () => {
 	app.sqliteDriver.failingStatement = /FROM live_shots record/;
 	await renderApp(app);
-	expect(await screen.findByText("Your shots couldn't be loaded")).toBeOnTheScreen();
+	expect(await screen.findByText("Your shots couldn’t be loaded")).toBeOnTheScreen();
 });

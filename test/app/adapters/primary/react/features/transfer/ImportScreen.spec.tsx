@@ -21,7 +21,7 @@ describe("the Import screen", () => {
 	it("says why a file cannot be read", async () => {
 		await openPreview({ name: "log.csv", content: Uint8Array.of(0xff) });
 
-		expect(await screen.findByText(/log\.csv isn't UTF-8 text/)).toBeOnTheScreen();
+		expect(await screen.findByText(/log\.csv isn’t UTF-8 text/)).toBeOnTheScreen();
 	});
 
 	it("imports a row once its missing dose is given", async () => {
