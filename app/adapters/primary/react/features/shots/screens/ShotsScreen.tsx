@@ -19,7 +19,8 @@ import { useShotList } from "../viewModels/useShotList";
 
 export function ShotsScreen() {
 	const navigation = useStackNavigation();
-	const { filter, isFiltered, updateFilter, clearFilter, shotsQuery, loadNextPage } = useShotList();
+	const { filter, filterLabels, isFiltered, updateFilter, clearFilter, shotsQuery, loadNextPage } =
+		useShotList();
 	const [isSearchOpen, setIsSearchOpen] = useState(false);
 	const isJournalEmpty = shotsQuery.data?.length === 0 && !isFiltered;
 	const hasNoMatches = shotsQuery.data?.length === 0 && isFiltered;
@@ -75,7 +76,7 @@ export function ShotsScreen() {
 			)}
 			<SyncBanner />
 			<DraftBanner />
-			{!isJournalEmpty && <ShotFilterChips filter={filter} onChange={updateFilter} />}
+			{!isJournalEmpty && <ShotFilterChips filter={filter} {...filterLabels} onChange={updateFilter} />}
 			<QueryState query={shotsQuery} errorTitle="Your shots couldn’t be loaded">
 				{renderShots}
 			</QueryState>

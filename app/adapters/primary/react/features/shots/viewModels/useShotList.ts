@@ -15,11 +15,14 @@ export function useShotList() {
 	const searchQuery = filter.searchQuery?.trim() || undefined;
 	const query = shotQueries.useListShotsInfiniteQuery({ ...filter, searchQuery });
 	const { items, loadNextPage } = usePagedItems(query);
+	// The database runs queries in order, so the rows do not wait for the labels.
+	const filterLabels = useFilterLabels(filter);
 	// The rows of the previous filter stay while the next ones load. Its empty state would be wrong.
 	const isPreviousResultUsable = !query.error && items?.length !== 0;
 
 	return {
 		filter,
+		filterLabels,
 		isFiltered: Boolean(filter.bagId ?? filter.setupId ?? searchQuery),
 		updateFilter: (changes: ShotFilter) => setFilter((current) => ({ ...current, ...changes })),
 		clearFilter: () => setFilter({}),
@@ -32,7 +35,7 @@ export function useShotList() {
 	};
 }
 
-export function useFilterLabels({ bagId, setupId }: ShotFilter) {
+function useFilterLabels({ bagId, setupId }: ShotFilter) {
 	const { currentData: bag } = bagQueries.useFindBagQuery(bagId ?? skipToken);
 	const { data: setups } = equipmentQueries.useListSetupsQuery(setupId ? undefined : skipToken);
 	return {
