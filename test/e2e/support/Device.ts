@@ -19,6 +19,7 @@ export class Device {
 	readonly context: BrowserContext;
 	/** The URL of every HTTP request that the app has made. */
 	readonly requestUrls: string[] = [];
+	readonly consoleWarnings: string[] = [];
 	private readonly addresses: DeviceAddresses;
 	private readonly errorMessages: string[] = [];
 	private readonly allowedErrorPatterns: RegExp[] = [];
@@ -103,5 +104,6 @@ export class Device {
 			message.text().startsWith("Failed to load resource") &&
 			message.location().url.startsWith(this.addresses.apiUrl);
 		if (message.type() === "error" && !isFailedApiRequest) this.errorMessages.push(message.text());
+		if (message.type() === "warning") this.consoleWarnings.push(message.text());
 	}
 }

@@ -1,0 +1,64 @@
+import { seedSampleJournal } from "@/dev/sample/seedSampleJournal";
+
+import { getButton } from "../support/accountActions";
+import { getBagCard, openBagDetail, openBagSegment } from "../support/bagActions";
+import { pressButton } from "../support/pageActions";
+import { auditScreen, auditSheet, test } from "./audit";
+
+test.beforeEach(({ account }) => seedSampleJournal(account));
+
+test("the bag list and form are accessible", async ({ account, openDevice }) => {
+	const { page } = await openDevice({ account });
+	await openBagSegment(page, "Open");
+	await auditScreen("Bags", getBagCard(page));
+
+	await pressButton(page, "Add bag");
+	await pressButton(page, "Save bag");
+	await auditScreen("New bag, invalid", page.getByRole("alert"));
+	await pressButton(page, "Close");
+
+	await getBagCard(page).click();
+	await pressButton(page, "Edit bag");
+	await auditScreen("Edit bag", getButton(page, "Save bag"));
+});
+
+test("a bag's detail is accessible in each status", async ({ account, openDevice }) => {
+	const { page } = await openDevice({ account });
+	await openBagDetail(page);
+	await auditScreen("Bag detail, open", getButton(page, "Compare shots"));
+	await pressButton(page, "Delete");
+	await auditSheet(page, "This bag can’t be deleted");
+	await pressButton(page, "Back");
+
+	await openBagDetail(page, "Unopened", "Tarrazú Honey");
+	await auditScreen("Bag detail, frozen", getButton(page, "Pull the first shot"));
+	await pressButton(page, "Delete");
+	await auditSheet(page, "Delete Tarrazú Honey");
+	await pressButton(page, "Back");
+
+	await openBagDetail(page, "Completed", "Antigua Bourbon");
+	await auditScreen("Bag detail, completed", getButton(page, "Compare shots"));
+	await pressButton(page, "Pull this again");
+	await auditSheet(page, "This bag is completed");
+});
+
+test("the equipment screens are accessible", async ({ account, openDevice }) => {
+	const { page } = await openDevice({ account });
+	await page.getByRole("tab", { name: "Equipment" }).click();
+	await auditScreen("Equipment", page.getByText("Travel kit"));
+
+	await pressButton(page, "Add item");
+	await pressButton(page, "Save item");
+	await auditScreen("New item, invalid", page.getByRole("alert"));
+	await pressButton(page, "Close");
+	await page.getByRole("group", { name: "Grinders" }).getByRole("button").click();
+	await auditScreen("Edit item", getButton(page, "Retire"));
+	await pressButton(page, "Close");
+
+	await page.getByRole("button", { name: "Morning bar" }).click();
+	await auditScreen("Edit setup", getButton(page, "Retire"));
+	await page.getByRole("button", { name: /^Grinder:/ }).click();
+	await auditSheet(page, "Choose a grinder");
+	await page.getByRole("button", { name: "Add accessories" }).click();
+	await auditSheet(page, "Choose accessories");
+});

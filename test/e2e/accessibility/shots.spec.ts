@@ -1,0 +1,83 @@
+import { seedSampleJournal } from "@/dev/sample/seedSampleJournal";
+
+import { getButton } from "../support/accountActions";
+import { pressButton } from "../support/pageActions";
+import { getShotField, getShotRows, openNewShot, tapCompass } from "../support/shotActions";
+import { auditScreen, auditSheet, test } from "./audit";
+
+test.beforeEach(({ account }) => seedSampleJournal(account));
+
+test("the shot list is accessible", async ({ account, openDevice }) => {
+	const { page } = await openDevice({ account });
+	await auditScreen("Shots", getShotRows(page).locator("img"));
+
+	await pressButton(page, "Filter by bag: All bags");
+	await auditSheet(page, "Filter by bag");
+	await pressButton(page, "Filter by setup: All setups");
+	await auditSheet(page, "Filter by setup");
+
+	await pressButton(page, "Search");
+	await page.getByLabel("Search shots").fill("robusta");
+	await auditScreen("Shots, no matches", page.getByText("No shots match"));
+});
+
+test("the shot form is accessible", async ({ account, openDevice }) => {
+	const device = await openDevice({ account });
+	const { page } = device;
+	await getShotRows(page).first().waitFor();
+	await openNewShot(page);
+	await auditScreen("New shot", page.getByText("Recent"));
+
+	await page.getByRole("button", { name: /^Bag:/ }).click();
+	await auditSheet(page, "Choose a bag");
+	await page.getByRole("button", { name: /^Setup:/ }).click();
+	await auditSheet(page, "Choose a setup");
+
+	await tapCompass(page, { x: 0.3, y: 0.3 });
+	await pressButton(page, "Your own");
+	await device.setPhotoAccess("denied");
+	await pressButton(page, "Camera");
+	await getShotField(page, "Yield").fill("999");
+	await pressButton(page, "Save shot");
+	await pressButton(page, "Start timer");
+	await auditScreen("New shot, invalid", page.getByText("Yield must be between"));
+	await pressButton(page, "Close");
+	await auditSheet(page, "Discard");
+});
+
+test("a shot's detail and comparison are accessible", async ({ account, openDevice }) => {
+	const { page } = await openDevice({ account });
+	await getShotRows(page).nth(1).click();
+	await auditScreen("Shot detail", page.getByRole("img", { name: "Shot photo" }));
+	await pressButton(page, "Delete");
+	await auditSheet(page, "Delete this shot?");
+
+	await pressButton(page, "Compare with another shot");
+	await auditScreen("Compare shots", page.getByRole("group", { name: /^Yield/ }));
+	await page.getByRole("button", { name: "Left shot" }).click();
+	await auditSheet(page, "Choose a shot");
+});
+
+test("sharing and the public pages are accessible", async ({ account, openDevice }) => {
+	const device = await openDevice({ account });
+	const { page } = device;
+	await getShotRows(page).nth(1).click();
+	await pressButton(page, "Share");
+	await pressButton(page, "Copy");
+	await auditScreen("Share sheet", page.getByText("Link copied"));
+
+	const shareUrl = await device.readClipboard();
+	const viewerPage = await device.context.newPage();
+	await viewerPage.goto(shareUrl);
+	await auditScreen("Share page", viewerPage.getByRole("heading", { name: "Guji Hambela" }));
+
+	await pressButton(page, "Disable");
+	await getButton(page, "Disable").waitFor({ state: "hidden" });
+	await viewerPage.reload();
+	await auditScreen("Share page, disabled", viewerPage.getByText("This shot is no longer shared"));
+	await viewerPage.close();
+
+	await device.goOffline();
+	await pressButton(page, "Share");
+	await auditSheet(page, "Share this shot");
+});

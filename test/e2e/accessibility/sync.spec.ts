@@ -1,0 +1,62 @@
+import { addSeconds } from "date-fns";
+
+import type { ShotFields } from "@/contract/shot";
+import { buildBag, buildShot, type SeedRecord } from "@/dev/sample/records";
+
+import { confirmSheet, getButton, openSettings } from "../support/accountActions";
+import { pressButton } from "../support/pageActions";
+import { getShotRows, logShot } from "../support/shotActions";
+import { auditScreen, auditSheet, test } from "./audit";
+
+/** Two edits of the same `shot` share a base version, so the server records a conflict. */
+function buildEdit(shot: SeedRecord<"shots">, delaySeconds: number, fields: Partial<ShotFields>) {
+	return {
+		...shot,
+		fields: { ...shot.fields, ...fields },
+		base_updated_at: shot.updated_at,
+		updated_at: addSeconds(shot.updated_at, delaySeconds).toISOString(),
+	};
+}
+
+test("paused sync and an expired session are accessible", async ({ account, backend, openDevice }) => {
+	const bag = buildBag();
+	await account.pushRecords([bag, buildShot(bag)]);
+	const { page, context } = await openDevice({ account });
+	await getShotRows(page).waitFor();
+
+	await context.route(`${backend.apiUrl}/sync/**`, (route) => route.fulfill({ status: 503 }));
+	await openSettings(page, "Sync now");
+	await auditScreen("Settings, sync paused", page.getByText("Sync paused"));
+	await page.getByRole("tab", { name: "Shots" }).click();
+	await auditScreen("Shots, sync paused", getShotRows(page));
+
+	await backend.queryRows("DELETE FROM sessions WHERE user_id = $1", [account.session.user.id]);
+	await openSettings(page, "Members");
+	await auditScreen("Members, session expired", getButton(page, "Sign in"));
+});
+
+test("Review is accessible", async ({ account, backend, openDevice }) => {
+	const bag = buildBag();
+	const shot = buildShot(bag);
+	await account.pushRecords([bag, shot]);
+	await account.pushRecords([buildEdit(shot, 1, { yield_g: 38, notes: "Lovely fruit, sharp finish." })]);
+	await account.pushRecords([buildEdit(shot, 2, { yield_g: 42, notes: "Good with milk." })]);
+	const { page, context } = await openDevice({ account });
+	await auditScreen("Shots, needs review", getButton(page, "Review"));
+
+	// The form lets no invalid value through, so the request is altered on its way.
+	await context.route(`${backend.apiUrl}/sync/push*`, (route) =>
+		route.continue({ postData: route.request().postData()?.replace('"yield_g":99', '"yield_g":999') }),
+	);
+	await logShot(page, { Yield: "99" });
+	await pressButton(page, "Back");
+	await pressButton(page, "Review");
+	await auditScreen("Review", getButton(page, "Fix"));
+	await pressButton(page, "Discard");
+	await auditSheet(page, "Discard");
+
+	await pressButton(page, "Restore");
+	await pressButton(page, "Discard");
+	await confirmSheet(page, "Discard");
+	await auditScreen("Review, empty", page.getByText("Nothing to review"));
+});
