@@ -17,7 +17,7 @@ interface BagPickerSheetProps {
 
 function describeStock(bag: Bag): string {
 	if (bag.status === "open") return `${formatGrams(bag.remainingGrams)} left`;
-	return bag.status === "unopened" ? "unopened, opens when you save" : "completed";
+	return bag.status === "unopened" ? "Unopened, opens when you save" : "Completed";
 }
 
 function getEmptyMessage(hasError: boolean, searchQuery: string): string {
@@ -38,7 +38,7 @@ function BagPicker({ onClose, selectedId, onSelect, purpose, onAdd }: BagPickerS
 	const options: PickerOption<string | null>[] = picker.bags.map((bag) => ({
 		value: bag.id,
 		title: bag.name,
-		subtitle: `${bag.roaster} · ${describeStock(bag)}`,
+		subtitle: `${describeStock(bag)} · ${bag.roaster}`,
 		isSelected: bag.id === selectedId,
 	}));
 	if (isFilter && !picker.searchQuery && !picker.hasError) {

@@ -31,6 +31,11 @@ it("offers a shot the open bags, then the unopened ones, and no completed bag", 
 	expect(options[1]).toHaveTextContent(/^Sealed bag/);
 });
 
+it("shows the remaining grams before the roaster, whose name can be truncated", async () => {
+	await openShotBagPicker();
+	expect(screen.getByText("250 g left · Harbour Lane")).toBeOnTheScreen();
+});
+
 it("can be searched once it has eight bags", async () => {
 	for (let index = 0; index < 6; index++) await addBag(app, { name: "Spare bag" });
 	await openShotBagPicker();
