@@ -25,7 +25,7 @@ export interface NumericRange {
 	unit: string;
 }
 
-export function formatRangeMessage(label: string, { min, max, unit }: NumericRange): string {
+function formatRangeMessage(label: string, { min, max, unit }: NumericRange): string {
 	return `${label} must be between ${min} and ${max} ${unit}`.trim();
 }
 

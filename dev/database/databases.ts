@@ -38,7 +38,7 @@ export async function createDatabase(name: string): Promise<string> {
 	return getDatabaseUrl(name);
 }
 
-export async function dropDatabase(name: string): Promise<void> {
+async function dropDatabase(name: string): Promise<void> {
 	await withMaintenanceClient((client) =>
 		client.query(`DROP DATABASE IF EXISTS ${escapeIdentifier(name)} WITH (FORCE)`),
 	);

@@ -3,7 +3,7 @@ import type { ColumnType, Generated, GeneratedAlways } from "kysely";
 import type { JournalTables } from "./journalTables";
 
 /** Read as PostgreSQL's text in UTC, such as `2027-01-07 08:30:00.123456+00`. */
-export type Timestamp = ColumnType<string, Date | string, Date | string>;
+type Timestamp = ColumnType<string, Date | string, Date | string>;
 
 export type ChallengePurpose = "sign_up" | "sign_in" | "reset";
 

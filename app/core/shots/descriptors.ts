@@ -14,7 +14,7 @@ const DEFAULT_DESCRIPTORS = [
 ];
 
 /** Keeps the first spelling of descriptors that differ only in case. */
-export function deduplicateDescriptors(descriptors: readonly string[]): string[] {
+function deduplicateDescriptors(descriptors: readonly string[]): string[] {
 	const keys = descriptors.map((descriptor) => descriptor.toLowerCase());
 	return descriptors.filter((descriptor, index) => keys.indexOf(descriptor.toLowerCase()) === index);
 }

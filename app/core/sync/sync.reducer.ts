@@ -17,7 +17,7 @@ export interface SyncSummary extends SyncCounts {
 	lastSyncedAt: string | null;
 }
 
-export interface SyncSliceState extends SyncSummary {
+interface SyncSliceState extends SyncSummary {
 	jobs: Record<SyncJob, { isRunning: boolean; failureCount: number }>;
 	/** Set only during a transfer of several requests. */
 	progress: SyncProgress | null;

@@ -15,7 +15,7 @@ interface TeamCache {
 	knownTeams: Workspace[];
 }
 
-export interface TeamState extends TeamCache {
+interface TeamState extends TeamCache {
 	/** Only the response to this refresh is applied. */
 	latestRefreshId: string | null;
 	refreshedAtMs: number | null;

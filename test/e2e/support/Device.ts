@@ -20,9 +20,9 @@ export class Device {
 	/** The URL of every HTTP request that the app has made. */
 	readonly requestUrls: string[] = [];
 	readonly consoleWarnings: string[] = [];
+	/** Console errors and uncaught exceptions. */
+	readonly errorMessages: string[] = [];
 	private readonly addresses: DeviceAddresses;
-	private readonly errorMessages: string[] = [];
-	private readonly allowedErrorPatterns: RegExp[] = [];
 
 	constructor(page: Page, addresses: DeviceAddresses) {
 		this.page = page;
@@ -75,17 +75,6 @@ export class Device {
 
 	readClipboard(): Promise<string> {
 		return this.page.evaluate(() => navigator.clipboard.readText());
-	}
-
-	/** Declares that this test provokes console or page errors that match `pattern`. */
-	allowErrors(pattern: RegExp) {
-		this.allowedErrorPatterns.push(pattern);
-	}
-
-	listUnexpectedErrors(): string[] {
-		return this.errorMessages.filter(
-			(message) => !this.allowedErrorPatterns.some((pattern) => pattern.test(message)),
-		);
 	}
 
 	listThirdPartyRequests(): string[] {

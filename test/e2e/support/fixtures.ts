@@ -68,7 +68,7 @@ export const test = baseTest.extend<TestFixtures, { backend: TemporaryBackend }>
 
 		await Promise.all(devices.map((device) => device.close()));
 		expect(
-			devices.flatMap((device) => device.listUnexpectedErrors()),
+			devices.flatMap((device) => device.errorMessages),
 			"console and page errors",
 		).toEqual([]);
 		expect(

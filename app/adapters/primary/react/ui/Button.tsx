@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { colors, type Tone } from "@/app/adapters/primary/react/theme/colors";
+import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
 
 import { Icon, type IconName } from "./Icon";
@@ -24,12 +24,10 @@ export type ButtonProps = {
 	variant?: keyof typeof LABEL_TONES;
 	size?: keyof typeof LABEL_VARIANTS;
 	icon?: IconName;
-	iconTone?: Tone;
 	isBusy?: boolean;
 	disabled?: boolean;
 	"aria-label"?: string;
 	style?: StyleProp<ViewStyle>;
-	testID?: string;
 };
 
 /** A button that another part renders on its caller's behalf. */
@@ -41,7 +39,6 @@ export function Button({
 	variant = "primary",
 	size = "regular",
 	icon,
-	iconTone,
 	isBusy = false,
 	disabled = false,
 	style,
@@ -66,7 +63,7 @@ export function Button({
 		>
 			{!isLink && size === "pill" && <View style={[styles.pillShape, styles[variant]]} />}
 			{isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
-			{!isBusy && icon && <Icon name={icon} size={size === "regular" ? 20 : 16} tone={iconTone ?? tone} />}
+			{!isBusy && icon && <Icon name={icon} size={size === "regular" ? 20 : 16} tone={tone} />}
 			<Text variant={isLink ? "label" : LABEL_VARIANTS[size]} tone={tone} align="center" style={styles.label}>
 				{label}
 			</Text>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { FieldError } from "./FieldError";
 import { Text } from "./Text";
@@ -9,20 +9,12 @@ export type FieldProps = {
 	isLabelHidden?: boolean;
 	hint?: string;
 	error?: string | null;
-	containerStyle?: StyleProp<ViewStyle>;
 };
 
 /** Puts a label above a control, and its error or hint below. */
-export function Field({
-	label,
-	isLabelHidden,
-	hint,
-	error,
-	containerStyle,
-	children,
-}: FieldProps & { children: ReactNode }) {
+export function Field({ label, isLabelHidden, hint, error, children }: FieldProps & { children: ReactNode }) {
 	return (
-		<View style={[styles.field, containerStyle]}>
+		<View style={styles.field}>
 			{!isLabelHidden && (
 				<Text variant="detail" tone="soft">
 					{label}

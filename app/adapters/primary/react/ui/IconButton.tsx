@@ -12,14 +12,12 @@ type IconButtonProps = {
 	onPress: () => void;
 	variant?: "raised" | "plain";
 	tone?: Tone;
-	disabled?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, variant = "raised", tone, disabled }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, variant = "raised", tone }: IconButtonProps) {
 	return (
 		<Touchable
 			aria-label={label}
-			disabled={disabled}
 			onPress={() => onPress()}
 			style={[styles.button, variant === "raised" && styles.raised]}
 		>

@@ -5,23 +5,23 @@ import { colors } from "@/app/adapters/primary/react/theme/colors";
 
 import { Text } from "./Text";
 
+const SIZE = 64;
 const STROKE_WIDTH = 5;
 
 type ProgressRingProps = {
 	/** From 0 to 1. */
 	progress: number;
 	label: string;
-	size?: number;
 };
 
-export function ProgressRing({ progress, label, size = 64 }: ProgressRingProps) {
-	const center = size / 2;
+export function ProgressRing({ progress, label }: ProgressRingProps) {
+	const center = SIZE / 2;
 	const radius = center - STROKE_WIDTH / 2;
 	const circumference = 2 * Math.PI * radius;
 	const circle = { cx: center, cy: center, r: radius, fill: "none", strokeWidth: STROKE_WIDTH };
 	return (
-		<View style={[styles.ring, { width: size, height: size }]}>
-			<Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
+		<View style={styles.ring}>
+			<Svg aria-hidden width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
 				<Circle {...circle} stroke={colors.line} />
 				{progress > 0 && (
 					<Circle
@@ -45,5 +45,5 @@ export function ProgressRing({ progress, label, size = 64 }: ProgressRingProps) 
 }
 
 const styles = StyleSheet.create({
-	ring: { alignItems: "center", justifyContent: "center" },
+	ring: { width: SIZE, height: SIZE, alignItems: "center", justifyContent: "center" },
 });

@@ -15,7 +15,6 @@ export type SelectFieldProps = FieldProps & {
 	onClear?: () => void;
 	placeholder?: string;
 	icon?: IconName;
-	disabled?: boolean;
 };
 
 export function SelectField({
@@ -24,21 +23,15 @@ export function SelectField({
 	onClear,
 	placeholder = "Choose",
 	icon = "chevron-down",
-	disabled,
 	...fieldProps
 }: SelectFieldProps) {
 	const { label, error } = fieldProps;
 	const text = value || placeholder;
-	const isClearable = Boolean(value) && !disabled && onClear !== undefined;
+	const isClearable = Boolean(value) && onClear !== undefined;
 	return (
 		<Field {...fieldProps}>
 			<FieldBox hasError={Boolean(error)}>
-				<Touchable
-					aria-label={`${label}: ${text}`}
-					disabled={disabled}
-					onPress={() => onPress()}
-					style={styles.button}
-				>
+				<Touchable aria-label={`${label}: ${text}`} onPress={() => onPress()} style={styles.button}>
 					<Text tone={value ? "ink" : "faint"} numberOfLines={2} style={styles.value}>
 						{text}
 					</Text>

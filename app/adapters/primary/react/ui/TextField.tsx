@@ -19,7 +19,6 @@ export function TextField({
 	isLabelHidden,
 	hint,
 	error,
-	containerStyle,
 	icon,
 	unit,
 	trailing,
@@ -32,13 +31,7 @@ export function TextField({
 	const [isFocused, setIsFocused] = useState(false);
 	const [isRevealed, setIsRevealed] = useState(false);
 	return (
-		<Field
-			label={label}
-			isLabelHidden={isLabelHidden}
-			hint={hint}
-			error={error}
-			containerStyle={containerStyle}
-		>
+		<Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
 			<FieldBox hasError={Boolean(error)} isFocused={isFocused}>
 				{icon && (
 					<View style={styles.icon}>

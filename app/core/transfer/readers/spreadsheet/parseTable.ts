@@ -18,7 +18,7 @@ const HEADER_SEARCH_LENGTH = 64 * 1024;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const CHUNK_LENGTH = 256 * 1024;
 
-export interface TableRow {
+interface TableRow {
 	/** As a spreadsheet numbers it: from 1, counting empty rows. */
 	rowNumber: number;
 	cells: string[];
