@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { formatInteger } from "./decimal";
+
 // With the `u` flag, this class matches only a surrogate that has no partner.
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
 
@@ -19,7 +21,7 @@ export function createTextSchema(label: string, maxLength: number) {
 		.string({ error: `${label} is required` })
 		.overwrite(sanitizeText)
 		.refine((text) => isWithinLength(text, maxLength), {
-			error: () => `${label} can be at most ${maxLength.toLocaleString("en-US")} characters`,
+			error: () => `${label} can be at most ${formatInteger(maxLength)} characters`,
 		});
 }
 

@@ -1,5 +1,6 @@
 import sharp from "sharp";
 
+import { formatInteger } from "@/contract/decimal";
 import { PHOTO_LIMITS } from "@/contract/limits";
 import { ApiError } from "@/server/http/apiError";
 
@@ -24,10 +25,7 @@ export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
 	const source = sharp(upload, { autoOrient: true, failOn: "error" }).jpeg({ quality: JPEG_QUALITY });
 	const { width, height } = await source.metadata().catch(throwInvalidJpeg);
 	if (width * height > uploadPixelCount) {
-		throw new ApiError(
-			"too_large",
-			`A photo can have at most ${uploadPixelCount.toLocaleString("en-US")} pixels.`,
-		);
+		throw new ApiError("too_large", `A photo can have at most ${formatInteger(uploadPixelCount)} pixels.`);
 	}
 	const resizeSource = (edgePixels: number, fit: "inside" | "cover") =>
 		source.clone().resize(edgePixels, edgePixels, { fit, withoutEnlargement: true }).toBuffer();

@@ -5,13 +5,8 @@ import { computeRemainingGrams } from "@/contract/bagStock";
 
 import type { AccountDatabase } from "./AccountDatabase";
 import { ALREADY_DEDUCTED_GRAMS } from "./deductedBrews";
-import {
-	buildPage,
-	buildPageClauses,
-	parseRecordView,
-	RECORD_VIEW_COLUMNS,
-	type RecordViewRow,
-} from "./recordViews";
+import { createRecordReader } from "./recordReader";
+import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
 import { joinConditions, sql, type Sql } from "./sql";
 
 interface BagRow extends RecordViewRow {
@@ -64,17 +59,12 @@ function buildConditions(teamId: string, { status, searchQuery = "" }: BagFilter
 }
 
 export function createBagAdapter(database: AccountDatabase): BagGateway {
+	const reader = createRecordReader(database, SELECT_BAGS, parseBag);
 	return {
-		async listBags({ accountId, teamId }, filter, page) {
-			const statement = sql`${SELECT_BAGS} ${buildPageClauses(buildConditions(teamId, filter), page)}`;
-			return buildPage(await database.executeSql<BagRow>(accountId, statement), page, parseBag);
-		},
+		listBags: ({ accountId, teamId }, filter, page) =>
+			reader.readPage(accountId, buildConditions(teamId, filter), page),
 
-		async findBag({ accountId, teamId }, id) {
-			const statement = sql`${SELECT_BAGS} WHERE record.team_id = ${teamId} AND record.id = ${id}`;
-			const [row] = await database.executeSql<BagRow>(accountId, statement);
-			return row ? parseBag(row) : null;
-		},
+		findBag: reader.findRecord,
 
 		async countBagsByStatus({ accountId, teamId }, searchQuery) {
 			const selectCount = (status: BagStatus) => sql`

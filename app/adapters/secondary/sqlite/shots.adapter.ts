@@ -3,13 +3,8 @@ import { SHOT_DRAFT_KEY_PREFIX } from "@/app/core/shots/shotDraft";
 import type { Shot, ShotFilter, ShotGateway, ShotPhoto } from "@/app/core/shots/shots.gateway";
 
 import type { AccountDatabase } from "./AccountDatabase";
-import {
-	buildPage,
-	buildPageClauses,
-	parseRecordView,
-	RECORD_VIEW_COLUMNS,
-	type RecordViewRow,
-} from "./recordViews";
+import { createRecordReader } from "./recordReader";
+import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
 import { sql, type Sql } from "./sql";
 
 interface ShotRow extends RecordViewRow {
@@ -55,17 +50,12 @@ function buildConditions(teamId: string, { bagId, setupId, searchQuery = "" }: S
 }
 
 export function createShotAdapter(database: AccountDatabase): ShotGateway {
+	const reader = createRecordReader(database, SELECT_SHOTS, parseShot);
 	return {
-		async listShots({ accountId, teamId }, filter, page) {
-			const statement = sql`${SELECT_SHOTS} ${buildPageClauses(buildConditions(teamId, filter), page)}`;
-			return buildPage(await database.executeSql<ShotRow>(accountId, statement), page, parseShot);
-		},
+		listShots: ({ accountId, teamId }, filter, page) =>
+			reader.readPage(accountId, buildConditions(teamId, filter), page),
 
-		async findShot({ accountId, teamId }, id) {
-			const statement = sql`${SELECT_SHOTS} WHERE record.team_id = ${teamId} AND record.id = ${id}`;
-			const [row] = await database.executeSql<ShotRow>(accountId, statement);
-			return row ? parseShot(row) : null;
-		},
+		findShot: reader.findRecord,
 
 		async findDefaultBagId({ accountId, teamId }) {
 			const [row] = await database.executeSql<{ id: string }>(

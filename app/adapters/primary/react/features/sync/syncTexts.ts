@@ -1,8 +1,9 @@
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 
-import { formatCount } from "@/contract/counts";
 import type { SyncProgress } from "@/app/core/sync/sync.reducer";
 import type { SyncCounts } from "@/app/core/sync/syncStore.gateway";
+import { formatCount } from "@/contract/counts";
+import { formatInteger } from "@/contract/decimal";
 
 const JUST_NOW_MS = 60_000;
 
@@ -15,9 +16,8 @@ export function formatPendingText(pendingCount: number): string {
 
 export function formatProgressText({ direction, completedCount, totalCount }: SyncProgress): string {
 	const activity = direction === "push" ? "Sending your changes" : "Fetching your journal";
-	const outOf =
-		totalCount === null ? "so far" : `of ${Math.max(totalCount, completedCount).toLocaleString("en-US")}`;
-	return `${activity} · ${completedCount.toLocaleString("en-US")} ${outOf}`;
+	const outOf = totalCount === null ? "so far" : `of ${formatInteger(Math.max(totalCount, completedCount))}`;
+	return `${activity} · ${formatInteger(completedCount)} ${outOf}`;
 }
 
 /** Null when there is nothing to review. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { buildShotFigures } from "@/app/adapters/primary/react/features/shots/buildShotFigures";
 import { formatRating } from "@/app/adapters/primary/react/features/shots/formatRating";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
@@ -10,7 +11,6 @@ import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { Setup } from "@/app/core/equipment/equipment.gateway";
 import type { Shot } from "@/app/core/shots/shots.gateway";
-import { formatDecimal } from "@/contract/decimal";
 
 interface RecipeCardProps {
 	title: string;
@@ -20,6 +20,7 @@ interface RecipeCardProps {
 }
 
 export function RecipeCard({ title, shot, setups, children }: RecipeCardProps) {
+	const figures = buildShotFigures(shot);
 	return (
 		<Card aria-label={title} style={styles.card}>
 			<View style={styles.header}>
@@ -29,14 +30,7 @@ export function RecipeCard({ title, shot, setups, children }: RecipeCardProps) {
 					{setups.find((setup) => setup.id === shot.setup_id)?.name ?? "No setup"}
 				</Text>
 			</View>
-			<FigureRow
-				figures={[
-					{ label: "Dose", value: formatDecimal(shot.dose_g), unit: "g" },
-					{ label: "Yield", value: formatDecimal(shot.yield_g), unit: "g" },
-					{ label: "Time", value: formatDecimal(shot.time_s), unit: "s" },
-					{ label: "Grind", value: shot.grind },
-				]}
-			/>
+			<FigureRow figures={[figures.dose, figures.yield, figures.time, figures.grind]} />
 			{children}
 		</Card>
 	);

@@ -4,6 +4,7 @@ import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
 import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import type { RejectionItem } from "@/app/core/sync/review/review.model";
+import { formatInteger } from "@/contract/decimal";
 
 import type { DisplayContext } from "../fieldTexts";
 import { describeRecord, explainDiscard } from "../reviewTexts";
@@ -31,9 +32,7 @@ export function DiscardRejectionSheet({ item, context, ...sheetProps }: DiscardR
 						const { name, label } = describeRecord(dependent, context);
 						return <ListRow key={dependent.id} title={name} subtitle={label} />;
 					})}
-					{unlistedCount > 0 && (
-						<ListRow tone="soft" title={`And ${unlistedCount.toLocaleString("en-US")} more`} />
-					)}
+					{unlistedCount > 0 && <ListRow tone="soft" title={`And ${formatInteger(unlistedCount)} more`} />}
 				</ListGroup>
 			)}
 		</ConfirmSheet>

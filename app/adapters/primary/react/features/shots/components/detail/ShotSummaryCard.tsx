@@ -9,9 +9,8 @@ import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
 import type { Shot } from "@/app/core/shots/shots.gateway";
-import { formatDecimal } from "@/contract/decimal";
-import { formatRatio } from "@/contract/ratio";
 
+import { buildShotFigures } from "../../buildShotFigures";
 import { formatRating } from "../../formatRating";
 import { getBagName } from "../../getBagName";
 import { useShotSummary } from "../../viewModels/useShotSummary";
@@ -21,6 +20,7 @@ const BLANK_LINE = "\u00a0";
 
 export function ShotSummaryCard({ shot }: { shot: Shot }) {
 	const { roaster, context, temperature } = useShotSummary(shot);
+	const figures = buildShotFigures(shot);
 	return (
 		<Card aria-label="Shot summary">
 			<View style={styles.header}>
@@ -32,14 +32,7 @@ export function ShotSummaryCard({ shot }: { shot: Shot }) {
 					{context || BLANK_LINE}
 				</Text>
 			</View>
-			<FigureRow
-				figures={[
-					{ label: "Dose", value: formatDecimal(shot.dose_g), unit: "g" },
-					{ label: "Yield", value: formatDecimal(shot.yield_g), unit: "g" },
-					{ label: "Ratio", value: formatRatio(shot) },
-					{ label: "Time", value: formatDecimal(shot.time_s), unit: "s" },
-				]}
-			/>
+			<FigureRow figures={[figures.dose, figures.yield, figures.ratio, figures.time]} />
 			<WrapRow>
 				<Pill label={`Grind ${shot.grind}`} />
 				{temperature && <Pill label={temperature} />}
