@@ -6,6 +6,8 @@ import { FIELD_SCHEMAS, type FieldsByTable, type TableName } from "@/contract/re
 import { listSetupEquipmentIds, type SetupFields } from "@/contract/setup";
 import type { ShotFields } from "@/contract/shot";
 
+import { DEFAULT_FIELDS } from "./defaultFields";
+
 /** A valid record in the form that `POST /sync/push` accepts. */
 export interface SeedRecord<Table extends TableName = TableName> {
 	id: string;
@@ -20,22 +22,22 @@ function buildRecord<Table extends TableName>(table: Table, fields: object): See
 	return {
 		id: randomUUID(),
 		table,
-		fields: FIELD_SCHEMAS[table].parse({ created_at: now, ...fields }),
+		fields: FIELD_SCHEMAS[table].parse({ ...DEFAULT_FIELDS[table], created_at: now, ...fields }),
 		updated_at: now,
 		deleted_at: null,
 	};
 }
 
 export function buildEquipment(fields: Partial<EquipmentFields> = {}) {
-	return buildRecord("equipment", { kind: "grinder", brand: "Niche", model: "Zero", ...fields });
+	return buildRecord("equipment", fields);
 }
 
 export function buildSetup(fields: Partial<SetupFields> = {}) {
-	return buildRecord("setups", { name: "Morning bar", ...fields });
+	return buildRecord("setups", fields);
 }
 
 export function buildBag(fields: Partial<BagFields> = {}) {
-	return buildRecord("bags", { roaster: "Harbour Lane", name: "Guji Hambela", weight_g: 250, ...fields });
+	return buildRecord("bags", fields);
 }
 
 export function buildShot(
@@ -47,10 +49,6 @@ export function buildShot(
 		bag_id: bag.id,
 		setup_id: setup?.id,
 		equipment_ids: setup && listSetupEquipmentIds(setup.fields),
-		dose_g: 18,
-		yield_g: 36,
-		time_s: 28,
-		grind: "12",
 		pulled_at: new Date().toISOString(),
 		...fields,
 	});

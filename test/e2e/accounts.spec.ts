@@ -7,14 +7,13 @@ import {
 	confirmSheet,
 	expectJournal,
 	fillCredentials,
-	getButton,
-	getTextField,
 	openSettings,
 	pasteCode,
 	signIn,
 } from "./support/accountActions";
 import type { Device } from "./support/Device";
 import { expect, test } from "./support/fixtures";
+import { getButton, getTextField, pressButton } from "./support/pageActions";
 import { getShotRows, logShot } from "./support/shotActions";
 
 async function countServerShots(account: Account) {
@@ -32,7 +31,7 @@ async function openOfflineDevice(
 	await expect(getShotRows(device.page)).toHaveCount(1);
 	await device.goOffline();
 	await logShot(device.page);
-	await getButton(device.page, "Back").click();
+	await pressButton(device.page, "Back");
 	return device;
 }
 
@@ -50,9 +49,9 @@ async function reconnectWithExpiredSession(device: Device, backend: TemporaryBac
 test("sign-up with a typed code opens an empty journal", async ({ openDevice, backend }) => {
 	const email = createUniqueEmail();
 	const { page } = await openDevice();
-	await getButton(page, "Create account").click();
+	await pressButton(page, "Create account");
 	await fillCredentials(page, { email, password: "eighteen grams in" });
-	await getButton(page, "Create account").click();
+	await pressButton(page, "Create account");
 	await expect(page.getByRole("textbox", { name: "6-digit code" }).first()).toBeFocused();
 	await page.keyboard.type(extractCode(await backend.mail.waitForMail(email)));
 	await expect(page.getByText("No shots yet")).toBeVisible();
@@ -61,7 +60,7 @@ test("sign-up with a typed code opens an empty journal", async ({ openDevice, ba
 test("sign-in with a pasted code", async ({ openDevice, backend, account }) => {
 	const { page } = await openDevice();
 	await getTextField(page, "E-mail").fill(account.email);
-	await getButton(page, "E-mail me a code").click();
+	await pressButton(page, "E-mail me a code");
 	await pasteCode(page, extractCode(await backend.mail.waitForMail(account.email)));
 	await expectJournal(page);
 });
@@ -69,7 +68,7 @@ test("sign-in with a pasted code", async ({ openDevice, backend, account }) => {
 test("tapping a later code cell and pressing Backspace deletes the last digit", async ({ openDevice }) => {
 	const { page } = await openDevice();
 	await getTextField(page, "E-mail").fill(createUniqueEmail());
-	await getButton(page, "E-mail me a code").click();
+	await pressButton(page, "E-mail me a code");
 	const cells = page.getByRole("textbox", { name: "6-digit code" });
 	await cells.first().pressSequentially("4");
 	await cells.last().click();
@@ -84,12 +83,12 @@ test("a password reset signs in, and the new password works on another device", 
 	account,
 }) => {
 	const { page } = await openDevice();
-	await getButton(page, "Forgot password?").click();
+	await pressButton(page, "Forgot password?");
 	await getTextField(page, "E-mail").fill(account.email);
-	await getButton(page, "Send code").click();
+	await pressButton(page, "Send code");
 	await pasteCode(page, extractCode(await backend.mail.waitForMail(account.email)));
 	await getTextField(page, "New password").fill("thirty-six grams out");
-	await getButton(page, "Set new password").click();
+	await pressButton(page, "Set new password");
 	await expectJournal(page);
 
 	const otherDevice = await openDevice();
@@ -105,9 +104,9 @@ test("after expiry while offline, the journal stays editable and the same accoun
 	const { page } = device;
 	await reconnectWithExpiredSession(device, backend, account);
 	await logShot(page);
-	await getButton(page, "Back").click();
+	await pressButton(page, "Back");
 
-	await getButton(page, "Sign in").click();
+	await pressButton(page, "Sign in");
 	await signIn(page, account);
 	await expect.poll(() => countServerShots(account)).toBe(3);
 });
@@ -122,7 +121,7 @@ test("after expiry while offline, a different account neither sees nor destroys 
 	const { page } = device;
 	await reconnectWithExpiredSession(device, backend, account);
 
-	await getButton(page, "Sign in").click();
+	await pressButton(page, "Sign in");
 	await signIn(page, guest);
 	await expect(page.getByText("No shots yet")).toBeVisible();
 	await openSettings(page, "Sign out");
@@ -162,10 +161,10 @@ test("deleting an account passes its shared workspace to the other member", asyn
 	await page.getByRole("button", { name: "Delete account" }).click();
 	await expect(page.getByText(`Passes to ${member.email}`)).toBeVisible();
 	await getTextField(page, "Password").fill(account.password);
-	await getButton(page, "Delete my account").click();
+	await pressButton(page, "Delete my account");
 
 	await fillCredentials(page, account);
-	await getButton(page, "Sign in").click();
+	await pressButton(page, "Sign in");
 	await expect(page.getByText("That e-mail and password don’t match.")).toBeVisible();
 	expect(await member.sendRequest("GET", "/team")).toMatchObject({ owner_id: member.session.user.id });
 });

@@ -4,8 +4,8 @@ import { buildBag, buildSetup, buildShot } from "@/dev/sample/records";
 
 import { addBag, getBagCard, openBagDetail, openBagSegment, saveBagForm } from "./support/bagActions";
 import { expect, test } from "./support/fixtures";
-import { pressButton } from "./support/pageActions";
-import { fillRecipe, getShotField, getShotRows, saveShot } from "./support/shotActions";
+import { getTextField, pressButton } from "./support/pageActions";
+import { fillRecipe, getShotRows, saveShot } from "./support/shotActions";
 
 const OLDER_PULLED_AT = "2026-03-01T08:00:00.000Z";
 
@@ -144,7 +144,7 @@ test("the best-rated shot can be repeated beside the latest", async ({ account, 
 	await openBagDetail(page);
 	await pressButton(page, "Repeat best shot");
 
-	await expect(getShotField(page, "Yield")).toHaveValue("41");
+	await expect(getTextField(page, "Yield")).toHaveValue("41");
 });
 
 test.describe("Pull this again on a completed bag", () => {
@@ -175,7 +175,7 @@ test.describe("Pull this again on a completed bag", () => {
 		await page.getByRole("radio", { name: "Huila Decaf" }).click();
 
 		await expect(page.getByRole("button", { name: /^Bag.*Huila Decaf/ })).toBeVisible();
-		await expect(getShotField(page, "Yield")).toHaveValue("41");
+		await expect(getTextField(page, "Yield")).toHaveValue("41");
 	});
 });
 

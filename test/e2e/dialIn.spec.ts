@@ -6,22 +6,15 @@ import { buildBag, buildEquipment, buildSetup, buildShot } from "@/dev/sample/re
 
 import { openBagDetail } from "./support/bagActions";
 import { expect, test } from "./support/fixtures";
-import { pressButton } from "./support/pageActions";
-import {
-	fillRecipe,
-	getShotField,
-	getShotRows,
-	openNewShot,
-	saveShot,
-	tapCompass,
-} from "./support/shotActions";
+import { getTextField, pressButton } from "./support/pageActions";
+import { fillRecipe, getShotRows, openNewShot, saveShot, tapCompass } from "./support/shotActions";
 
 function getNextShotCard(page: Page) {
 	return page.getByRole("group", { name: "Next shot" });
 }
 
 async function finishShot(page: Page, seconds: string, taste: CompassPoint) {
-	await getShotField(page, "Time").fill(seconds);
+	await getTextField(page, "Time").fill(seconds);
 	await tapCompass(page, getPlotPosition(taste, 1));
 	await saveShot(page);
 }
@@ -39,19 +32,19 @@ test("a bag is dialled in over four shots through Try it, offline", async ({ acc
 	await expect(getNextShotCard(page).getByText("Grind finer", { exact: true })).toBeVisible();
 
 	await pressButton(page, "Try it");
-	await expect(getShotField(page, "Grind")).toHaveValue("15");
+	await expect(getTextField(page, "Grind")).toHaveValue("15");
 	await expect(page.getByText("go finer", { exact: true })).toBeInViewport();
-	await getShotField(page, "Grind").fill("13");
+	await getTextField(page, "Grind").fill("13");
 	await finishShot(page, "27", { extraction: -2, strength: 2 });
 	await expect(getNextShotCard(page)).toContainText("Pull longer: 34 → 38 g");
 
 	await pressButton(page, "Try it");
-	await expect(getShotField(page, "Yield")).toHaveValue("38");
+	await expect(getTextField(page, "Yield")).toHaveValue("38");
 	await finishShot(page, "30", { extraction: 2, strength: -1 });
 	await expect(getNextShotCard(page)).toContainText("34 g was under-extracted and 38 g over-extracted");
 
 	await pressButton(page, "Try it");
-	await expect(getShotField(page, "Yield")).toHaveValue("36");
+	await expect(getTextField(page, "Yield")).toHaveValue("36");
 	await finishShot(page, "29", { extraction: 0, strength: 0 });
 	await expect(getNextShotCard(page)).toContainText("Repeat it");
 
@@ -69,13 +62,13 @@ test("the form applies its advice only when asked, and moves no input", async ({
 	const { page } = await openDevice({ account });
 	await expect(getShotRows(page)).toHaveCount(1);
 	await openNewShot(page);
-	const grindBox = await getShotField(page, "Grind").boundingBox();
-	await expect(getShotField(page, "Yield")).toHaveValue("34");
+	const grindBox = await getTextField(page, "Grind").boundingBox();
+	await expect(getTextField(page, "Yield")).toHaveValue("34");
 
 	await pressButton(page, "Try it");
 
-	await expect(getShotField(page, "Yield")).toHaveValue("38");
-	expect(await getShotField(page, "Grind").boundingBox()).toEqual(grindBox);
+	await expect(getTextField(page, "Yield")).toHaveValue("38");
+	expect(await getTextField(page, "Grind").boundingBox()).toEqual(grindBox);
 });
 
 test("a new bag starts from the setup's last shot of the same coffee", async ({ account, openDevice }) => {
@@ -97,7 +90,7 @@ test("a new bag starts from the setup's last shot of the same coffee", async ({ 
 
 	await pressButton(page, "Try it");
 
-	await expect(getShotField(page, "Grind")).toHaveValue("4,5");
+	await expect(getTextField(page, "Grind")).toHaveValue("4,5");
 });
 
 test("a shot is compared with a shot of another bag", async ({ account, openDevice }) => {

@@ -1,8 +1,8 @@
 import { buildBag, buildShot } from "@/dev/sample/records";
 
-import { getButton } from "./support/accountActions";
 import type { Device } from "./support/Device";
 import { expect, test } from "./support/fixtures";
+import { pressButton } from "./support/pageActions";
 import { getShotRows } from "./support/shotActions";
 
 test.beforeEach(async ({ account }) => {
@@ -12,8 +12,8 @@ test.beforeEach(async ({ account }) => {
 
 /** Starts on Shot detail, and leaves the sheet open. */
 async function copyShareLink(device: Device): Promise<string> {
-	await getButton(device.page, "Share").click();
-	await getButton(device.page, "Copy").click();
+	await pressButton(device.page, "Share");
+	await pressButton(device.page, "Copy");
 	await expect(device.page.getByText("Link copied")).toBeVisible();
 	return device.readClipboard();
 }
@@ -24,7 +24,7 @@ test("acceptance 8: disable share link", async ({ openDevice, account, page: vie
 	await viewerPage.goto(await copyShareLink(device));
 	await expect(viewerPage.getByRole("heading", { name: "Guji Hambela" })).toBeVisible();
 
-	await getButton(device.page, "Disable").click();
+	await pressButton(device.page, "Disable");
 	await expect(device.page.getByText("Link disabled")).toBeVisible();
 	await viewerPage.reload();
 	await expect(viewerPage.getByText("This shot is no longer shared")).toBeVisible();
@@ -34,6 +34,6 @@ test("acceptance 9: share offline", async ({ openDevice, account }) => {
 	const device = await openDevice({ account });
 	await getShotRows(device.page).click();
 	await device.goOffline();
-	await getButton(device.page, "Share").click();
+	await pressButton(device.page, "Share");
 	await expect(device.page.getByText("Sharing needs a connection")).toBeVisible();
 });

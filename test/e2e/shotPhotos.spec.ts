@@ -4,7 +4,8 @@ import { drawCupPhoto } from "@/dev/sample/drawCupPhoto";
 
 import type { Device } from "./support/Device";
 import { expect, test } from "./support/oneShotFixture";
-import { getShotField, getShotRows, openNewShot, saveShot } from "./support/shotActions";
+import { getTextField } from "./support/pageActions";
+import { getShotRows, openNewShot, saveShot } from "./support/shotActions";
 
 function getPhoto(page: Page) {
 	return page.getByRole("img", { name: "Shot photo" });
@@ -77,7 +78,7 @@ test("a photo can be replaced and removed offline", async ({ device }) => {
 test("a half-entered shot comes back after a kill, with its timer and its photo", async ({ device }) => {
 	const { page } = device;
 	await openNewShot(page);
-	await getShotField(page, "Notes").fill("Half a thought");
+	await getTextField(page, "Notes").fill("Half a thought");
 	await page.getByRole("button", { name: "Start timer" }).click();
 	await takePhoto(device, { width: 800, height: 600 });
 	await expect(getPhoto(page)).toBeVisible();
@@ -86,7 +87,7 @@ test("a half-entered shot comes back after a kill, with its timer and its photo"
 	await device.launchApp();
 	await page.getByRole("button", { name: "Resume" }).click();
 
-	await expect(getShotField(page, "Notes")).toHaveValue("Half a thought");
+	await expect(getTextField(page, "Notes")).toHaveValue("Half a thought");
 	await expect(page.getByRole("button", { name: "Stop timer" })).toBeVisible();
 	await expect(getPhoto(page)).toHaveJSProperty("naturalWidth", 800);
 });

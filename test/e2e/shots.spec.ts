@@ -2,7 +2,8 @@ import { buildBag, buildSetup, buildShot } from "@/dev/sample/records";
 
 import { getBagCard, openBagSegment, submitBagForm } from "./support/bagActions";
 import { expect, test } from "./support/oneShotFixture";
-import { fillRecipe, getShotField, getShotRows, logShot, openNewShot, saveShot } from "./support/shotActions";
+import { getTextField } from "./support/pageActions";
+import { fillRecipe, getShotRows, logShot, openNewShot, saveShot } from "./support/shotActions";
 
 test("acceptance 2: first shot", async ({ account, openDevice }) => {
 	await account.pushRecords([buildBag()]);
@@ -21,7 +22,7 @@ test("acceptance 2: first shot", async ({ account, openDevice }) => {
 
 test("acceptance 3: dose validation", async ({ device: { page } }) => {
 	await openNewShot(page);
-	await getShotField(page, "Dose").fill("45");
+	await getTextField(page, "Dose").fill("45");
 	await page.getByRole("button", { name: "Save shot" }).click();
 	await expect(page.getByRole("alert")).toContainText("Dose must be between 5 and 30 g");
 
@@ -58,12 +59,12 @@ test("changing the bag fills the untouched fields from its recipe", async ({ acc
 	await expect(getShotRows(page)).toHaveCount(2);
 
 	await openNewShot(page);
-	await getShotField(page, "Dose").fill("19");
+	await getTextField(page, "Dose").fill("19");
 	await page.getByRole("button", { name: "Bag: Guji Hambela" }).click();
 	await page.getByRole("radio", { name: "Huila Decaf" }).click();
 
-	await expect(getShotField(page, "Grind")).toHaveValue("10");
-	await expect(getShotField(page, "Dose")).toHaveValue("19");
+	await expect(getTextField(page, "Grind")).toHaveValue("10");
+	await expect(getTextField(page, "Dose")).toHaveValue("19");
 });
 
 test("emptying a bag offers to complete it, and deleting the shot returns only what was left", async ({

@@ -1,14 +1,14 @@
 import type { Page } from "@playwright/test";
 
 import { expect, test } from "./support/oneShotFixture";
-import { pressButton } from "./support/pageActions";
-import { getShotField, getShotRows, logShot, saveShot } from "./support/shotActions";
+import { getTextField, pressButton } from "./support/pageActions";
+import { getShotRows, logShot, saveShot } from "./support/shotActions";
 
 /** Starts and ends on the Shots tab. */
 async function editYield(page: Page, grams: string) {
 	await getShotRows(page).click();
 	await pressButton(page, "Edit");
-	await getShotField(page, "Yield").fill(grams);
+	await getTextField(page, "Yield").fill(grams);
 	await saveShot(page);
 	await pressButton(page, "Back");
 }

@@ -1,8 +1,9 @@
 import { createUniqueEmail } from "@/dev/backend/temporaryBackend";
 import { buildBag, buildShot } from "@/dev/sample/records";
 
-import { confirmSheet, getButton, getTextField, openSettings } from "./support/accountActions";
+import { confirmSheet, openSettings } from "./support/accountActions";
 import { expect, test } from "./support/fixtures";
+import { getButton, getTextField, pressButton } from "./support/pageActions";
 import { getShotRows, logShot } from "./support/shotActions";
 
 test.beforeEach(async ({ account }) => {
@@ -19,10 +20,10 @@ test("invite, accept, shared shot and removal", async ({ openDevice, backend, ac
 	await test.step("the owner invites an address that has no account yet", async () => {
 		await openSettings(ownerPage, "Members");
 		await getTextField(ownerPage, "Their e-mail").fill(memberEmail);
-		await getButton(ownerPage, "Send invitation").click();
+		await pressButton(ownerPage, "Send invitation");
 		expect((await backend.mail.waitForMail(memberEmail)).text).toContain("Kitchen counter");
 		await expect(getTextField(ownerPage, "Their e-mail")).toHaveValue("");
-		await getButton(ownerPage, "Back").click();
+		await pressButton(ownerPage, "Back");
 	});
 
 	const memberDevice = await openDevice({ account: await backend.createAccount({ email: memberEmail }) });
@@ -30,15 +31,15 @@ test("invite, accept, shared shot and removal", async ({ openDevice, backend, ac
 
 	await test.step("the member accepts and sees the owner's shot", async () => {
 		await openSettings(memberPage);
-		await getButton(memberPage, "Accept").click();
+		await pressButton(memberPage, "Accept");
 		await expect(getShotRows(memberPage)).toHaveCount(1);
 	});
 
 	await test.step("the owner sees who pulled the member's shot", async () => {
 		await logShot(memberPage, { Yield: "40" });
-		await getButton(memberPage, "Back").click();
+		await pressButton(memberPage, "Back");
 		await expect.poll(() => owner.pullRecords()).toHaveLength(3);
-		await getButton(ownerPage, "Sync now").click();
+		await pressButton(ownerPage, "Sync now");
 		await ownerPage.getByRole("tab", { name: "Shots" }).click();
 		await expect(getShotRows(ownerPage).filter({ hasText: "18 → 40 g" })).toContainText(
 			memberEmail.replace("@example.com", ""),
@@ -48,7 +49,7 @@ test("invite, accept, shared shot and removal", async ({ openDevice, backend, ac
 	await test.step("the owner removes the member, who has an unsynced shot", async () => {
 		await memberDevice.goOffline();
 		await logShot(memberPage, { Yield: "44" });
-		await getButton(memberPage, "Back").click();
+		await pressButton(memberPage, "Back");
 		await openSettings(ownerPage, "Members");
 		await getButton(ownerPage, `Remove ${memberEmail}`).click();
 		await confirmSheet(ownerPage, "Remove");
@@ -60,14 +61,14 @@ test("invite, accept, shared shot and removal", async ({ openDevice, backend, ac
 		await expect(memberPage.getByText("You’re no longer in “Kitchen counter”")).toBeVisible();
 		await memberDevice.goOffline();
 		await memberDevice.launchApp();
-		await getButton(memberPage, "Send as text").click();
+		await pressButton(memberPage, "Send as text");
 		await expect
 			.poll(() => memberDevice.listSystemCalls())
 			.toEqual([{ name: "shareText", argument: expect.stringContaining("18 → 44 g") }]);
 	});
 
 	await test.step("the member continues in their own journal", async () => {
-		await getButton(memberPage, "Erase and continue").click();
+		await pressButton(memberPage, "Erase and continue");
 		await confirmSheet(memberPage, "Erase");
 		await memberDevice.goOnline();
 		await expect(memberPage.getByText("No shots yet")).toBeVisible();
@@ -78,7 +79,7 @@ test("the owner renames the team", async ({ openDevice, account }) => {
 	const { page } = await openDevice({ account });
 	await openSettings(page, "Kitchen counter");
 	await getTextField(page, "Team name").fill("Office bar");
-	await getButton(page, "Save").click();
+	await pressButton(page, "Save");
 	await expect(page.getByRole("button", { name: "Office bar" })).toBeVisible();
 });
 
@@ -109,7 +110,7 @@ test("a member leaves the team", async ({ openDevice, backend, account }) => {
 	await member.joinTeam(account);
 	const { page } = await openDevice({ account: member });
 	await openSettings(page, "Kitchen counter");
-	await getButton(page, "Leave team").click();
+	await pressButton(page, "Leave team");
 	await confirmSheet(page, "Leave team");
 	await expect(page.getByText("No shots yet")).toBeVisible();
 	expect(await account.sendRequest("GET", "/team")).toMatchObject({ members: [{ email: account.email }] });

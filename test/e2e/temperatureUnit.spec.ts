@@ -1,8 +1,8 @@
 import { buildBag, buildShot } from "@/dev/sample/records";
 
 import { expect, test } from "./support/fixtures";
-import { pressButton } from "./support/pageActions";
-import { getShotField, getShotRows, saveShot } from "./support/shotActions";
+import { getTextField, pressButton } from "./support/pageActions";
+import { getShotRows, saveShot } from "./support/shotActions";
 
 test("a shot rated while shown in °F syncs with its °C value unchanged", async ({ account, openDevice }) => {
 	const bag = buildBag();
@@ -14,7 +14,7 @@ test("a shot rated while shown in °F syncs with its °C value unchanged", async
 	await page.getByRole("tab", { name: "Shots" }).click();
 	await getShotRows(page).click();
 	await pressButton(page, "Edit");
-	await expect(getShotField(page, "Water")).toHaveValue("199.9");
+	await expect(getTextField(page, "Water")).toHaveValue("199.9");
 
 	await page.getByRole("radio", { name: "4 stars" }).click();
 	await saveShot(page);

@@ -1,7 +1,7 @@
 import { extractCode } from "@/dev/mail/mailCatcher";
 
-import { fillCredentials, getButton, getTextField, openSettings, pasteCode } from "../support/accountActions";
-import { pressButton } from "../support/pageActions";
+import { fillCredentials, openSettings, pasteCode } from "../support/accountActions";
+import { getButton, getTextField, pressButton } from "../support/pageActions";
 import { auditScreen, auditSheet, test } from "./audit";
 
 test("the sign-in screens are accessible", async ({ account, backend, openDevice }) => {

@@ -1,8 +1,7 @@
 import { seedSampleJournal } from "@/dev/sample/seedSampleJournal";
 
-import { getButton } from "../support/accountActions";
 import { getBagCard, openBagDetail, openBagSegment } from "../support/bagActions";
-import { pressButton } from "../support/pageActions";
+import { getButton, pressButton } from "../support/pageActions";
 import { auditScreen, auditSheet, test } from "./audit";
 
 test.beforeEach(({ account }) => seedSampleJournal(account));

@@ -1,8 +1,7 @@
 import { seedSampleJournal } from "@/dev/sample/seedSampleJournal";
 
-import { getButton } from "../support/accountActions";
-import { pressButton } from "../support/pageActions";
-import { getShotField, getShotRows, openNewShot, tapCompass } from "../support/shotActions";
+import { getButton, getTextField, pressButton } from "../support/pageActions";
+import { getShotRows, openNewShot, tapCompass } from "../support/shotActions";
 import { auditScreen, auditSheet, test } from "./audit";
 
 test.beforeEach(({ account }) => seedSampleJournal(account));
@@ -37,7 +36,7 @@ test("the shot form is accessible", async ({ account, openDevice }) => {
 	await pressButton(page, "Your own");
 	await device.setPhotoAccess("denied");
 	await pressButton(page, "Camera");
-	await getShotField(page, "Yield").fill("999");
+	await getTextField(page, "Yield").fill("999");
 	await pressButton(page, "Save shot");
 	await pressButton(page, "Start timer");
 	await auditScreen("New shot, invalid", page.getByText("Yield must be between"));

@@ -3,8 +3,8 @@ import { addSeconds } from "date-fns";
 import type { ShotFields } from "@/contract/shot";
 import { buildBag, buildShot, type SeedRecord } from "@/dev/sample/records";
 
-import { confirmSheet, getButton, openSettings } from "../support/accountActions";
-import { pressButton } from "../support/pageActions";
+import { confirmSheet, openSettings } from "../support/accountActions";
+import { getButton, pressButton } from "../support/pageActions";
 import { getShotRows, logShot } from "../support/shotActions";
 import { auditScreen, auditSheet, test } from "./audit";
 

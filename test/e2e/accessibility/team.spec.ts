@@ -1,8 +1,8 @@
 import { createUniqueEmail } from "@/dev/backend/temporaryBackend";
 import { buildBag, buildShot } from "@/dev/sample/records";
 
-import { getButton, getTextField, openSettings } from "../support/accountActions";
-import { pressButton } from "../support/pageActions";
+import { openSettings } from "../support/accountActions";
+import { getButton, getTextField, pressButton } from "../support/pageActions";
 import { getShotRows, logShot } from "../support/shotActions";
 import { auditScreen, auditSheet, test } from "./audit";
 

@@ -1,5 +1,4 @@
-import { getButton } from "../support/accountActions";
-import { pressButton } from "../support/pageActions";
+import { getButton, pressButton } from "../support/pageActions";
 import { chooseImportFile, openTransferScreen } from "../support/transferActions";
 import { auditScreen, auditSheet, test } from "./audit";
 

@@ -2,13 +2,7 @@ import { expect, type Page } from "@playwright/test";
 
 import type { Credentials } from "@/dev/backend/account";
 
-export function getButton(page: Page, name: string) {
-	return page.getByRole("button", { name, exact: true });
-}
-
-export function getTextField(page: Page, label: string) {
-	return page.getByRole("textbox", { name: label, exact: true });
-}
+import { getTextField, pressButton } from "./pageActions";
 
 export async function fillCredentials(page: Page, { email, password }: Credentials) {
 	await getTextField(page, "E-mail").fill(email);
@@ -22,7 +16,7 @@ export async function expectJournal(page: Page) {
 /** Starts on Sign-in. */
 export async function signIn(page: Page, credentials: Credentials) {
 	await fillCredentials(page, credentials);
-	await getButton(page, "Sign in").click();
+	await pressButton(page, "Sign in");
 	await expectJournal(page);
 }
 

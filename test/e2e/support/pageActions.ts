@@ -1,5 +1,13 @@
 import type { Page } from "@playwright/test";
 
+export function getButton(page: Page, name: string) {
+	return page.getByRole("button", { name, exact: true });
+}
+
 export function pressButton(page: Page, name: string) {
-	return page.getByRole("button", { name, exact: true }).click();
+	return getButton(page, name).click();
+}
+
+export function getTextField(page: Page, label: string) {
+	return page.getByRole("textbox", { name: label, exact: true });
 }

@@ -1,13 +1,11 @@
 import { expect, type Page } from "@playwright/test";
 
+import { getTextField, pressButton } from "./pageActions";
+
 /** Text to type, by field label. */
 type RecipeInput = Partial<Record<"Dose" | "Yield" | "Time" | "Grind" | "Water", string>>;
 
 const DEFAULT_RECIPE: RecipeInput = { Dose: "18", Yield: "36", Time: "28", Grind: "12" };
-
-export function getShotField(page: Page, label: string) {
-	return page.getByRole("textbox", { name: label, exact: true });
-}
 
 export function getShotRows(page: Page) {
 	return page.getByRole("button").and(page.getByTestId("shot-row"));
@@ -15,13 +13,13 @@ export function getShotRows(page: Page) {
 
 /** Starts on the Shots tab. */
 export async function openNewShot(page: Page) {
-	await page.getByRole("button", { name: "New shot", exact: true }).click();
-	await expect(getShotField(page, "Dose")).toBeVisible();
+	await pressButton(page, "New shot");
+	await expect(getTextField(page, "Dose")).toBeVisible();
 }
 
 export async function fillRecipe(page: Page, recipe: RecipeInput = {}) {
 	for (const [label, text] of Object.entries({ ...DEFAULT_RECIPE, ...recipe })) {
-		await getShotField(page, label).fill(text);
+		await getTextField(page, label).fill(text);
 	}
 }
 

@@ -7,8 +7,7 @@ import { SHOT_RANGES } from "@/contract/shot";
 import { sanitizeText } from "@/contract/text";
 import { addBag, addEquipment, addSetup, addShot } from "@/test/support/app/journalActions";
 import type { TestApp } from "@/test/support/app/startTestApp";
-
-import { setPhoto } from "./transferActions";
+import { setPhoto } from "@/test/support/app/syncActions";
 
 const specialCharacter = fc.constantFrom(..."\",;'=+-@\t\n\\/|. 012");
 const character = fc.oneof(specialCharacter, fc.string({ unit: "binary", minLength: 1, maxLength: 1 }));

@@ -1,4 +1,3 @@
-import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import type { ImportOptions } from "@/app/core/transfer/import.model";
 import { exportBackup } from "@/app/core/transfer/usecases/exportBackup";
 import { exportShotsCsv } from "@/app/core/transfer/usecases/exportShotsCsv";
@@ -62,11 +61,4 @@ export async function readPhotoBytes({ gateways, scope }: TestApp, shotId: strin
 
 export function countRecords({ gateways, scope }: TestApp) {
 	return gateways.snapshots.countRecords(scope);
-}
-
-/** Null removes the shot's photo. */
-export async function setPhoto(app: TestApp, shotId: string, bytes: Uint8Array | null) {
-	const fileName = `${app.gateways.ids.createId()}.jpg`;
-	if (bytes) await app.device.photoFiles.writeFile(app.scope.accountId, fileName, Uint8Array.from(bytes));
-	await app.store.dispatch(writeJournal((writer) => writer.setPhoto(shotId, bytes && fileName)));
 }

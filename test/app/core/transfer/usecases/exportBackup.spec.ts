@@ -3,13 +3,13 @@ import { strToU8, unzipSync, zipSync } from "fflate";
 import { GatewayError } from "@/app/core/errors/GatewayError";
 import { addBag, addShot } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { setPhoto } from "@/test/support/app/syncActions";
 import {
 	buildCsvFile,
 	countRecords,
 	importFiles,
 	previewFiles,
 	readPhotoBytes,
-	setPhoto,
 	shareBackup,
 } from "@/test/support/transfer/transferActions";
 

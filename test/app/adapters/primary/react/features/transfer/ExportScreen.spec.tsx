@@ -4,7 +4,7 @@ import { addBag, addShot } from "@/test/support/app/journalActions";
 import { renderSettings } from "@/test/support/app/renderSettings";
 import { pressButton } from "@/test/support/app/screenActions";
 import { startTestApp } from "@/test/support/app/startTestApp";
-import { setPhoto } from "@/test/support/transfer/transferActions";
+import { setPhoto } from "@/test/support/app/syncActions";
 
 async function exportBackupWithMissingPhoto() {
 	const app = await startTestApp();
