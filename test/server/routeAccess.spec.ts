@@ -26,8 +26,8 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 const CALLER_FACTORIES: Record<CallerKind, (fixture: TeamFixture) => Promise<{ request: SendRequest }>> = {
-	stranger: async () => server,
-	outsider: () => createTestAccount(server),
+	anonymous: async () => server,
+	nonMember: () => createTestAccount(server),
 	removedMember: ({ owner }) => createRemovedMember(server, owner),
 	member: ({ owner }) => createTestMember(server, owner),
 	owner: async ({ owner }) => owner,

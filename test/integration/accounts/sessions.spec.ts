@@ -16,12 +16,12 @@ import { startPhone } from "./startPhone";
 
 let server: TestServer;
 beforeAll(async () => (server = await startTestServer()));
-afterEach(() => server.clock.reset());
+afterEach(() => server.clock.resetOffset());
 afterAll(() => server.stop());
 
 test("concurrent requests with an expired access token share one refresh", async () => {
 	const { session } = await createTestAccount(server);
-	server.clock.advance({ hours: 1 });
+	server.clock.advanceTime({ hours: 1 });
 	const phone = await startPhone(server, session);
 	await Promise.all([phone.dispatch(syncNow()), phone.dispatch(refreshTeams())]);
 	expect(phone.requestPaths.filter((path) => path === "/auth/refresh")).toHaveLength(1);
@@ -29,7 +29,7 @@ test("concurrent requests with an expired access token share one refresh", async
 
 test("an expired refresh token marks the session as expired", async () => {
 	const { session } = await createTestAccount(server);
-	server.clock.advance({ days: 91 });
+	server.clock.advanceTime({ days: 91 });
 	const phone = await startPhone(server, session);
 	await expect(phone.dispatch(syncNow())).rejects.toMatchObject({ code: "unauthorized" });
 	expect(selectIsSessionExpired(phone.getState())).toBe(true);
@@ -37,7 +37,7 @@ test("an expired refresh token marks the session as expired", async () => {
 
 test("a refresh that fails on the network does not expire the session", async () => {
 	const { session } = await createTestAccount(server);
-	server.clock.advance({ hours: 1 });
+	server.clock.advanceTime({ hours: 1 });
 	const phone = await startPhone(server, session, {
 		fetch: (url, init) =>
 			url.endsWith("/auth/refresh")

@@ -25,7 +25,7 @@ import { startPhone } from "./startPhone";
 
 let server: TestServer;
 beforeAll(async () => (server = await startTestServer()));
-afterEach(() => server.clock.reset());
+afterEach(() => server.clock.resetOffset());
 afterAll(() => server.stop());
 
 /** A member's phone, open in the owner's team, with one pending shot. */
@@ -171,7 +171,7 @@ describe("a removal", () => {
 	])("is noticed by a sync whose access token is %s, and erases nothing yet", async (_name, hours) => {
 		const { phone, sharedTeam, removeMember } = await startMemberPhone();
 		await removeMember();
-		server.clock.advance({ hours });
+		server.clock.advanceTime({ hours });
 		await expect(phone.dispatch(syncNow())).rejects.toMatchObject({ code: "not_a_member" });
 		await waitForState(phone.store, (state) => selectPendingRemoval(state)?.id === sharedTeam.id);
 		expect(await phone.countShots(sharedTeam.id)).toBe(1);

@@ -74,7 +74,7 @@ describe("a phone that was away while a bag was deleted and purged", () => {
 	beforeEach(async () => {
 		await firstPhone.store.dispatch(deleteRecord({ table: "bags", id: bagId }));
 		await syncInOrder(firstPhone);
-		server.clock.advance({ days: 31 });
+		server.clock.advanceTime({ days: 31 });
 		await purgeTombstones(server.dependencies);
 	});
 

@@ -44,7 +44,7 @@ describe("a one-time code", () => {
 	])("after %i minutes gets %s", async (minutes, expectedOutcome) => {
 		const attempt = await requestSignInCode();
 
-		server.clock.advance({ minutes });
+		server.clock.advanceTime({ minutes });
 
 		expect(await verifyCode(attempt)).toBe(expectedOutcome);
 	});

@@ -33,7 +33,7 @@ describe("tokens", () => {
 	});
 
 	it("stop granting access after 15 minutes", async () => {
-		server.clock.advance({ minutes: 15 });
+		server.clock.advanceTime({ minutes: 15 });
 
 		expect(formatOutcome(await account.request("GET", "/account"))).toBe("401 unauthorized");
 	});
@@ -47,7 +47,7 @@ describe("tokens", () => {
 
 describe("a refresh", () => {
 	it("returns a working access token after 89 days away", async () => {
-		server.clock.advance({ days: 89 });
+		server.clock.advanceTime({ days: 89 });
 
 		const refreshed = toTestAccount(server, (await requestRefresh(account)).json());
 
@@ -55,7 +55,7 @@ describe("a refresh", () => {
 	});
 
 	it("is refused after 91 days away", async () => {
-		server.clock.advance({ days: 91 });
+		server.clock.advanceTime({ days: 91 });
 
 		expect(formatOutcome(await requestRefresh(account))).toBe("401 unauthorized");
 	});
@@ -113,10 +113,10 @@ describe("switching team", () => {
 	});
 
 	it("is refused for another user's team, without ending the session", async () => {
-		const outsider = await createTestAccount(server);
+		const nonMember = await createTestAccount(server);
 
-		expect(formatOutcome(await requestRefresh(outsider, account.teamId))).toBe("403 not_a_member");
-		expect(formatOutcome(await requestRefresh(outsider))).toBe("200");
+		expect(formatOutcome(await requestRefresh(nonMember, account.teamId))).toBe("403 not_a_member");
+		expect(formatOutcome(await requestRefresh(nonMember))).toBe("200");
 	});
 
 	it("makes a request that names the previous team fail with wrong_team", async () => {
@@ -164,7 +164,7 @@ describe("sign-out", () => {
 	});
 
 	it("ends the session of an expired access token", async () => {
-		server.clock.advance({ days: 1 });
+		server.clock.advanceTime({ days: 1 });
 
 		expect(formatOutcome(await account.request("POST", "/auth/sign-out"))).toBe("204");
 		expect(formatOutcome(await requestRefresh(account))).toBe("401 unauthorized");

@@ -33,7 +33,7 @@ describe("deleting expired rows", () => {
 		const owner = await createTestAccount(server);
 		await owner.request("POST", "/team/invitations", { email: generateEmail() });
 		await server.request("POST", "/auth/reset", { email: owner.email });
-		server.clock.advance({ days });
+		server.clock.advanceTime({ days });
 
 		await deleteExpiredRows(server.dependencies);
 

@@ -30,13 +30,13 @@ describe("mail", () => {
 	});
 
 	it("keeps markup in a team name as text", async () => {
-		const teamName = `<a href="https://example.com">Tom & 'Co'</a>`;
+		const teamName = `<a href="https://example.com">Beans & 'Co'</a>`;
 
 		const mail = await receiveInvitation(teamName);
 
 		expect(mail.text).toContain(teamName);
 		expect(mail.html).toContain(
-			"&lt;a href=&quot;https://example.com&quot;&gt;Tom &amp; &#39;Co&#39;&lt;/a&gt;",
+			"&lt;a href=&quot;https://example.com&quot;&gt;Beans &amp; &#39;Co&#39;&lt;/a&gt;",
 		);
 		expect(mail.html).not.toContain("<a ");
 	});

@@ -39,9 +39,9 @@ describe("the cursor", () => {
 	});
 
 	it("misses no change when the server's clock goes back", async () => {
-		server.clock.advance({ minutes: 10 });
+		server.clock.advanceTime({ minutes: 10 });
 		const { checkpoint } = await pushRecords(owner, [buildBag()]);
-		server.clock.reset();
+		server.clock.resetOffset();
 		await pushRecords(owner, [bag]);
 		expect((await pullPage(owner, { since: checkpoint })).rows).toEqual([bag]);
 	});

@@ -85,7 +85,7 @@ describe("an invitation", () => {
 		const email = generateEmail();
 		const id = await createInvitation(email);
 
-		server.clock.advance(duration);
+		server.clock.advanceTime(duration);
 
 		expect(await acceptInvitation(await createTestAccount(server, email), id)).toBe(expectedOutcome);
 	});

@@ -18,28 +18,28 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 let owner: TestAccount;
-let outsider: TestAccount;
+let nonMember: TestAccount;
 let bag: PushRecord;
 let shot: PushRecord;
 let pagePath: string;
 beforeEach(async () => {
 	owner = await createTestAccount(server);
-	outsider = await createTestAccount(server);
+	nonMember = await createTestAccount(server);
 	({ bag, shot, pagePath } = await createSharedShot(owner));
 });
 
 describe("acceptance 11: team isolation", () => {
 	it("returns no row when a user queries another team's shot id", async () => {
 		expect(formatOutcome(await owner.request("GET", `/shots/${shot.id}`))).toBe("200");
-		expect(formatOutcome(await outsider.request("GET", `/shots/${shot.id}`))).toBe("404 not_found");
+		expect(formatOutcome(await nonMember.request("GET", `/shots/${shot.id}`))).toBe("404 not_found");
 	});
 
 	it("pulls none of another team's records", async () => {
-		expect(await pullAllRecords(outsider)).toEqual([]);
+		expect(await pullAllRecords(nonMember)).toEqual([]);
 	});
 
 	it("refuses a pull that names another team", async () => {
-		expect(formatOutcome(await outsider.request("GET", `/sync/pull?team=${owner.teamId}`))).toBe(
+		expect(formatOutcome(await nonMember.request("GET", `/sync/pull?team=${owner.teamId}`))).toBe(
 			"409 wrong_team",
 		);
 	});
@@ -47,7 +47,10 @@ describe("acceptance 11: team isolation", () => {
 
 describe("a shot with the same id in another team", () => {
 	beforeEach(() =>
-		pushRecords(outsider, [bag, buildEdit(shot, 1, { notes: "Another team’s copy", team_id: owner.teamId })]),
+		pushRecords(nonMember, [
+			bag,
+			buildEdit(shot, 1, { notes: "Another team’s copy", team_id: owner.teamId }),
+		]),
 	);
 
 	it("does not overwrite the original", async () => {
@@ -55,19 +58,19 @@ describe("a shot with the same id in another team", () => {
 	});
 
 	it("does not expose the original's photo", async () => {
-		expect(formatOutcome(await outsider.request("GET", `/photos/${shot.id}`))).toBe("404 not_found");
-		expect(formatOutcome(await server.request("GET", `${await shareShot(outsider, shot)}/photo`))).toBe(
+		expect(formatOutcome(await nonMember.request("GET", `/photos/${shot.id}`))).toBe("404 not_found");
+		expect(formatOutcome(await server.request("GET", `${await shareShot(nonMember, shot)}/photo`))).toBe(
 			"404",
 		);
 	});
 
 	it("does not expose the original's link", async () => {
-		expect(formatOutcome(await outsider.request("GET", `/shots/${shot.id}/share`))).toBe("404 not_found");
+		expect(formatOutcome(await nonMember.request("GET", `/shots/${shot.id}/share`))).toBe("404 not_found");
 	});
 
 	it("cannot revoke the original's link", async () => {
-		await outsider.request("DELETE", `/shots/${shot.id}/share`);
-		await pushRecords(outsider, [buildDelete(shot, 2)]);
+		await nonMember.request("DELETE", `/shots/${shot.id}/share`);
+		await pushRecords(nonMember, [buildDelete(shot, 2)]);
 
 		expect(formatOutcome(await server.request("GET", pagePath))).toBe("200");
 	});

@@ -102,9 +102,9 @@ describe("a removal", () => {
 	});
 
 	it("of someone outside the team records nothing", async () => {
-		const outsider = await createTestAccount(server);
+		const nonMember = await createTestAccount(server);
 
-		expect(await removeMember(owner, outsider)).toBe("404 not_found");
-		expect(await listRemovedTeams(outsider)).toEqual([]);
+		expect(await removeMember(owner, nonMember)).toBe("404 not_found");
+		expect(await listRemovedTeams(nonMember)).toEqual([]);
 	});
 });

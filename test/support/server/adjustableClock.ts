@@ -11,11 +11,11 @@ export class AdjustableClock implements Clock {
 		return new Date(Date.now() + this.offsetMs);
 	}
 
-	advance(duration: Duration): void {
+	advanceTime(duration: Duration): void {
 		this.offsetMs += milliseconds(duration);
 	}
 
-	reset(): void {
+	resetOffset(): void {
 		this.offsetMs = 0;
 	}
 }

@@ -5,9 +5,9 @@ import { createSharedShot } from "./sharedShots";
 import { buildEdit } from "./syncClient";
 import type { TestServer } from "./testServer";
 
-export const CALLER_KINDS = ["stranger", "outsider", "removedMember", "member", "owner"] as const;
+export const CALLER_KINDS = ["anonymous", "nonMember", "removedMember", "member", "owner"] as const;
 
-/** A stranger has no access token. An outsider is signed in to another team. */
+/** `anonymous` has no access token. `nonMember` is signed in to another team. */
 export type CallerKind = (typeof CALLER_KINDS)[number];
 
 type Outcomes = Record<CallerKind, string>;
@@ -39,14 +39,14 @@ export function buildRouteUrl({ pattern }: RouteRow, parameter = ""): string {
 }
 
 function allowAnyone(success: string): Outcomes {
-	return { stranger: success, outsider: success, removedMember: success, member: success, owner: success };
+	return { anonymous: success, nonMember: success, removedMember: success, member: success, owner: success };
 }
 
 function allowSignedIn(success: string): Outcomes {
-	return { ...allowAnyone(success), stranger: "401 unauthorized" };
+	return { ...allowAnyone(success), anonymous: "401 unauthorized" };
 }
 
-/** The route acts on the caller's own team, so an outsider succeeds in theirs. */
+/** The route acts on the caller's own team, so `nonMember` succeeds in theirs. */
 function allowAnyMember(success: string): Outcomes {
 	return { ...allowSignedIn(success), removedMember: "403 not_a_member" };
 }
@@ -57,7 +57,7 @@ function allowAnyOwner(success: string): Outcomes {
 
 /** The route names an id that belongs to the fixture's team. */
 function allowTeamMembers(success: string): Outcomes {
-	return { ...allowAnyMember(success), outsider: "404 not_found" };
+	return { ...allowAnyMember(success), nonMember: "404 not_found" };
 }
 
 function allowTeamOwner(success: string): Outcomes {

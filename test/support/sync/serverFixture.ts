@@ -11,7 +11,7 @@ export function registerServerHooks(
 	});
 	afterAll(() => server.stop());
 	beforeEach(async () => {
-		server.clock.reset();
+		server.clock.resetOffset();
 		await setUp({ server, owner: await createTestAccount(server) });
 	});
 }

@@ -22,8 +22,8 @@ export function useScrollToFirstError(submitCount: number) {
 		const frame = requestAnimationFrame(async () => {
 			const content = contentRef.current;
 			if (!content || errorViews.size === 0) return;
-			const tops = await Promise.all([...errorViews].map((view) => measureTop(view, content)));
-			scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - FIELD_CLEARANCE) });
+			const topOffsets = await Promise.all([...errorViews].map((view) => measureTop(view, content)));
+			scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...topOffsets) - FIELD_CLEARANCE) });
 		});
 		return () => cancelAnimationFrame(frame);
 	}, [submitCount, errorViews]);
