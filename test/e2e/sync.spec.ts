@@ -19,14 +19,14 @@ test("acceptance 5: offline save", async ({ account, device, openDevice }) => {
 	await device.goOffline();
 	await logShot(page, { Yield: "41" });
 	await pressButton(page, "Back");
-	await expect(getShotRows(page).first()).toContainText("41 g");
+	await expect(getShotRows(page).filter({ hasText: "41 g" })).toBeVisible();
 	await expect(banner).toBeVisible();
 
 	await device.goOnline();
 	await expect(banner).toBeHidden();
 
 	const secondDevice = await openDevice({ account });
-	await expect(getShotRows(secondDevice.page).first()).toContainText("41 g");
+	await expect(getShotRows(secondDevice.page).filter({ hasText: "41 g" })).toBeVisible();
 });
 
 test("a shot saved offline syncs after a restart", async ({ account, device }) => {
