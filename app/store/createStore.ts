@@ -7,9 +7,9 @@ import { queryCacheMiddleware } from "./queryCacheMiddleware";
 import { stateReducers } from "./state";
 import type { AppDispatch, AppState } from "./types";
 
-export function createStore(gateways: Gateways) {
+export function createStore(gateways: Gateways, registrations = listenerRegistrations) {
 	const listeners = createListenerMiddleware<AppState, AppDispatch, Gateways>({ extra: gateways });
-	for (const registerListeners of listenerRegistrations) registerListeners(listeners.startListening);
+	for (const registerListeners of registrations) registerListeners(listeners.startListening);
 
 	return configureStore({
 		reducer: { ...stateReducers, [queryApi.reducerPath]: queryApi.reducer },

@@ -1,23 +1,29 @@
+import { loadAsync as loadFonts } from "expo-font";
 import { preventAutoHideAsync as holdSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ComponentType, useEffect } from "react";
 import { Provider } from "react-redux";
 
 import { AppNavigation } from "@/app/adapters/primary/react/navigation/AppNavigation";
+import { fontAssets } from "@/app/adapters/primary/react/theme/fonts";
 import type { DatePickerProps } from "@/app/adapters/primary/react/ui/datePicker/DatePickerContext";
 import { UiProviders } from "@/app/adapters/primary/react/ui/UiProviders";
 import { watchConnection } from "@/app/adapters/primary/runtime/watchConnection";
 import { watchForeground } from "@/app/adapters/primary/runtime/watchForeground";
 import { startApp } from "@/app/core/account/usecases/startApp";
+import { registerShotPrefetchListener } from "@/app/core/shots/shots.listeners";
 import { createStore } from "@/app/store/createStore";
 import type { Gateways } from "@/app/store/gateways";
+import { listenerRegistrations } from "@/app/store/listeners";
 
 /** Returns the root component. This function owns the boot order. */
 export function createApp(gateways: Gateways, DatePicker: ComponentType<DatePickerProps>) {
 	void holdSplashScreen();
-	const store = createStore(gateways);
-	// Dispatched before the first render, so the database opens while the fonts load.
+	// The database runs queries in order, so the first screen's read is registered ahead of sync.
+	const store = createStore(gateways, [registerShotPrefetchListener, ...listenerRegistrations]);
+	// Both start before the first render. `useStartup` waits for the fonts and handles their failure.
 	void store.dispatch(startApp());
+	loadFonts(fontAssets).catch(() => undefined);
 
 	return function App() {
 		useEffect(() => watchConnection(store.dispatch), []);

@@ -12,8 +12,10 @@ export function startApp(): AppThunk<Promise<void>> {
 		try {
 			const session = await gateways.session.restoreSession();
 			if (!session) return await dispatch(finishSignOut());
-			await gateways.database.openDatabase(session.user.id);
+			// Queries queue behind the opening, so the screens can render in the meantime.
+			const opening = gateways.database.openDatabase(session.user.id);
 			dispatch(sessionOpened(session));
+			await opening;
 		} catch (error) {
 			dispatch(startFailed({ message: describeError(error, UNREADABLE_MESSAGE) }));
 		}

@@ -12,7 +12,7 @@ it("reports an unreadable database instead of showing an empty journal", async (
 	const environment = createTestGateways();
 	environment.sqliteDriver.failingStatement = /user_version/;
 	await renderApp(environment);
-	expect(screen.getByText("Your journal couldn’t be opened")).toBeOnTheScreen();
+	expect(await screen.findByText("Your journal couldn’t be opened")).toBeOnTheScreen();
 });
 
 it("opens the journal on Retry once the database is readable", async () => {
@@ -20,6 +20,6 @@ it("opens the journal on Retry once the database is readable", async () => {
 	environment.sqliteDriver.failingStatement = /user_version/;
 	await renderApp(environment);
 	environment.sqliteDriver.failingStatement = null;
-	await userEvent.press(screen.getByRole("button", { name: "Retry" }));
+	await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
 	expect(await screen.findByRole("heading", { name: "Shots" })).toBeOnTheScreen();
 });

@@ -19,8 +19,7 @@ import { useShotList } from "../viewModels/useShotList";
 
 export function ShotsScreen() {
 	const navigation = useStackNavigation();
-	const { filter, filterLabels, isFiltered, updateFilter, clearFilter, shotsQuery, loadNextPage } =
-		useShotList();
+	const { filter, isFiltered, updateFilter, clearFilter, shotsQuery, loadNextPage } = useShotList();
 	const [isSearchOpen, setIsSearchOpen] = useState(false);
 	const isJournalEmpty = shotsQuery.data?.length === 0 && !isFiltered;
 	const hasNoMatches = shotsQuery.data?.length === 0 && isFiltered;
@@ -76,7 +75,7 @@ export function ShotsScreen() {
 			)}
 			<SyncBanner />
 			<DraftBanner />
-			{!isJournalEmpty && <ShotFilterChips filter={filter} {...filterLabels} onChange={updateFilter} />}
+			{!isJournalEmpty && <ShotFilterChips filter={filter} onChange={updateFilter} />}
 			<QueryState query={shotsQuery} errorTitle="Your shots couldn’t be loaded">
 				{renderShots}
 			</QueryState>

@@ -1,30 +1,39 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useState } from "react";
 
-import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
 import { bagQueries } from "@/app/core/bags/bags.queries";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import type { ShotFilter } from "@/app/core/shots/shots.gateway";
 import { shotQueries } from "@/app/core/shots/shots.queries";
+import { prefetchShots } from "@/app/core/shots/usecases/prefetchShots";
 import { selectSyncPhase } from "@/app/core/sync/sync.selector";
 
+/** A blank search shares the cache entry of no search. */
+function trimSearchQuery(filter: ShotFilter): ShotFilter {
+	return { ...filter, searchQuery: filter.searchQuery?.trim() || undefined };
+}
+
 export function useShotList() {
+	const dispatch = useAppDispatch();
 	const [filter, setFilter] = useState<ShotFilter>({});
-	// A blank search shares the cache entry of no search.
-	const searchQuery = filter.searchQuery?.trim() || undefined;
-	const query = shotQueries.useListShotsInfiniteQuery({ ...filter, searchQuery });
+	const queryFilter = trimSearchQuery(filter);
+	const query = shotQueries.useListShotsInfiniteQuery(queryFilter);
 	const { items, loadNextPage } = usePagedItems(query);
-	// The database runs queries in order, so the rows do not wait for the labels.
-	const filterLabels = useFilterLabels(filter);
 	// The rows of the previous filter stay while the next ones load. Its empty state would be wrong.
 	const isPreviousResultUsable = !query.error && items?.length !== 0;
 
+	function updateFilter(changes: ShotFilter) {
+		const nextFilter = { ...filter, ...changes };
+		dispatch(prefetchShots(trimSearchQuery(nextFilter)));
+		setFilter(nextFilter);
+	}
+
 	return {
 		filter,
-		filterLabels,
-		isFiltered: Boolean(filter.bagId ?? filter.setupId ?? searchQuery),
-		updateFilter: (changes: ShotFilter) => setFilter((current) => ({ ...current, ...changes })),
+		isFiltered: Boolean(filter.bagId ?? filter.setupId ?? queryFilter.searchQuery),
+		updateFilter,
 		clearFilter: () => setFilter({}),
 		shotsQuery: {
 			data: query.currentData || isPreviousResultUsable ? items : undefined,
@@ -35,7 +44,7 @@ export function useShotList() {
 	};
 }
 
-function useFilterLabels({ bagId, setupId }: ShotFilter) {
+export function useFilterLabels({ bagId, setupId }: ShotFilter) {
 	const { currentData: bag } = bagQueries.useFindBagQuery(bagId ?? skipToken);
 	const { data: setups } = equipmentQueries.useListSetupsQuery(setupId ? undefined : skipToken);
 	return {

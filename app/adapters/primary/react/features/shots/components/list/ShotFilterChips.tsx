@@ -7,14 +7,15 @@ import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Chip } from "@/app/adapters/primary/react/ui/Chip";
 import type { ShotFilter } from "@/app/core/shots/shots.gateway";
 
+import { useFilterLabels } from "../../viewModels/useShotList";
+
 interface ShotFilterChipsProps {
 	filter: ShotFilter;
-	bagLabel: string;
-	setupLabel: string;
 	onChange: (changes: ShotFilter) => void;
 }
 
-export function ShotFilterChips({ filter, bagLabel, setupLabel, onChange }: ShotFilterChipsProps) {
+export function ShotFilterChips({ filter, onChange }: ShotFilterChipsProps) {
+	const { bagLabel, setupLabel } = useFilterLabels(filter);
 	const [openPicker, setOpenPicker] = useState<"bag" | "setup" | null>(null);
 	const closePicker = () => setOpenPicker(null);
 	return (

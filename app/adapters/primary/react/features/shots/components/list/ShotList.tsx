@@ -17,6 +17,9 @@ import type { Shot, ShotFilter } from "@/app/core/shots/shots.gateway";
 import { getBagName } from "../../getBagName";
 import { ShotRow } from "../ShotRow";
 
+/** Points rendered beyond each edge of the viewport. Every rendered row adds to a start or a filter change. */
+const DRAW_DISTANCE = 250;
+
 interface ShotListProps {
 	shots: Shot[];
 	/** A change scrolls the list to its top. */
@@ -51,6 +54,7 @@ export function ShotList({ shots, filter, onEndReached }: ShotListProps) {
 			data={shots}
 			keyExtractor={(shot) => shot.id}
 			renderItem={renderItem}
+			drawDistance={DRAW_DISTANCE}
 			onEndReached={onEndReached}
 			onEndReachedThreshold={2}
 			// The default would insert a new shot above the visible area.
