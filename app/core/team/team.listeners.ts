@@ -1,8 +1,6 @@
-import { isAnyOf } from "@reduxjs/toolkit";
-
 import { requestFailed, sessionOpened } from "@/app/core/account/account.reducer";
 import { selectSession } from "@/app/core/account/account.selector";
-import { appForegrounded, connectionChanged } from "@/app/core/device/device.reducer";
+import { appForegrounded, selectIsOnline } from "@/app/core/device/device.reducer";
 import type { StartListening } from "@/app/store/types";
 
 import { tryRefreshTeams } from "./usecases/refreshTeams";
@@ -21,7 +19,8 @@ export function registerTeamListeners(startListening: StartListening): void {
 	});
 
 	startListening({
-		matcher: isAnyOf(appForegrounded, connectionChanged),
+		predicate: (action, state, previousState) =>
+			appForegrounded.match(action) || (selectIsOnline(state) && !selectIsOnline(previousState)),
 		async effect(_action, { dispatch, getState, extra: { clock } }) {
 			const { refreshedAtMs } = getState().team;
 			const isFresh =

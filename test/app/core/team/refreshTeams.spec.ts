@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate as flushTasks } from "node:timers/promises";
 
-import { appForegrounded } from "@/app/core/device/device.reducer";
+import { appForegrounded, connectionChanged } from "@/app/core/device/device.reducer";
 import type { Member } from "@/app/core/team/team.model";
 import { selectAuthorLabel } from "@/app/core/team/team.selector";
 import { lookUpAuthor } from "@/app/core/team/usecases/refreshTeams";
@@ -35,6 +35,20 @@ test.each([
 		const { store, clock, countRefreshes } = await startTeamApp();
 		clock.advanceTime(minutes * 60_000);
 		store.dispatch(appForegrounded());
+		await flushTasks();
+		expect(countRefreshes()).toBe(expectedCount);
+	},
+);
+
+test.each([
+	{ connectionStates: [true], expectedCount: 1 },
+	{ connectionStates: [false, true], expectedCount: 2 },
+])(
+	"the connection events $connectionStates make $expectedCount refreshes in all",
+	async ({ connectionStates, expectedCount }) => {
+		const { store, clock, countRefreshes } = await startTeamApp();
+		clock.advanceTime(5 * 60_000);
+		for (const isOnline of connectionStates) store.dispatch(connectionChanged({ isOnline }));
 		await flushTasks();
 		expect(countRefreshes()).toBe(expectedCount);
 	},
