@@ -4,11 +4,10 @@ import { SyncBanner } from "@/app/adapters/primary/react/features/sync/component
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { EmptyListView } from "@/app/adapters/primary/react/ui/EmptyListView";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
+import { ErrorState } from "@/app/adapters/primary/react/ui/ErrorState";
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
-import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { SearchField } from "@/app/adapters/primary/react/ui/SearchField";
 import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
-import type { Shot } from "@/app/core/shots/shots.gateway";
 import { TEXT_LIMITS } from "@/contract/limits";
 
 import { DraftBanner } from "../components/list/DraftBanner";
@@ -30,8 +29,10 @@ export function ShotsScreen() {
 		setIsSearchOpen(!isSearchOpen);
 	}
 
-	function renderShots(shots: Shot[]) {
-		if (shots.length > 0) return <ShotList shots={shots} filter={filter} onEndReached={loadNextPage} />;
+	function renderShots() {
+		const { data: shots, error, refetch } = shotsQuery;
+		if (!shots && error) return <ErrorState title="Your shots couldn’t be loaded" onRetry={refetch} />;
+		if (shots?.length !== 0) return <ShotList shots={shots} filter={filter} onEndReached={loadNextPage} />;
 		return (
 			<EmptyListView>
 				{isJournalEmpty ? (
@@ -76,9 +77,7 @@ export function ShotsScreen() {
 			<SyncBanner />
 			<DraftBanner />
 			{!isJournalEmpty && <ShotFilterChips filter={filter} onChange={updateFilter} />}
-			<QueryState query={shotsQuery} errorTitle="Your shots couldn’t be loaded">
-				{renderShots}
-			</QueryState>
+			{renderShots()}
 		</TabScreen>
 	);
 }

@@ -9,8 +9,10 @@ import {
 	formatDayHeading,
 	getCalendarDate,
 } from "@/app/adapters/primary/react/format/dates";
+import { useIsPainted } from "@/app/adapters/primary/react/hooks/useIsPainted";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
+import { LoadingState } from "@/app/adapters/primary/react/ui/LoadingState";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import type { Shot, ShotFilter } from "@/app/core/shots/shots.gateway";
 
@@ -21,7 +23,8 @@ import { ShotRow } from "../ShotRow";
 const DRAW_DISTANCE = 250;
 
 interface ShotListProps {
-	shots: Shot[];
+	/** Undefined while the first page loads, so that the list mounts during the wait. */
+	shots: Shot[] | undefined;
 	/** A change scrolls the list to its top. */
 	filter: ShotFilter;
 	onEndReached: () => void;
@@ -38,11 +41,12 @@ function getDayHeading(shot: Shot, previousShot: Shot | undefined, today: string
 export function ShotList({ shots, filter, onEndReached }: ShotListProps) {
 	const today = useToday();
 	const listRef = useRef<FlashListRef<Shot>>(null);
+	const isFirstPagePainted = useIsPainted(shots !== undefined);
 	useScrollToTop(listRef);
 	useEffect(() => listRef.current?.scrollToTop(), [filter]);
 	const renderItem = useCallback(
 		({ item, index }: ListRenderItemInfo<Shot>) => (
-			<ShotListItem shot={item} dayHeading={getDayHeading(item, shots[index - 1], today)} />
+			<ShotListItem shot={item} dayHeading={getDayHeading(item, shots?.[index - 1], today)} />
 		),
 		[shots, today],
 	);
@@ -54,7 +58,8 @@ export function ShotList({ shots, filter, onEndReached }: ShotListProps) {
 			data={shots}
 			keyExtractor={(shot) => shot.id}
 			renderItem={renderItem}
-			drawDistance={DRAW_DISTANCE}
+			drawDistance={isFirstPagePainted ? DRAW_DISTANCE : 0}
+			ListEmptyComponent={LoadingState}
 			onEndReached={onEndReached}
 			onEndReachedThreshold={2}
 			// The default would insert a new shot above the visible area.
