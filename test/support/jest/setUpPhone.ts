@@ -37,8 +37,8 @@ jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNode
 const mockStores: AppStore[] = [];
 
 jest.mock("@/app/store/createStore", () => ({
-	createStore(gateways: unknown) {
-		const store = jest.requireActual("@/app/store/createStore").createStore(gateways);
+	createStore(...storeArguments: unknown[]) {
+		const store = jest.requireActual("@/app/store/createStore").createStore(...storeArguments);
 		mockStores.push(store);
 		return store;
 	},
