@@ -39,7 +39,7 @@ export interface ValueScope {
 
 /** JSON values that stay on the device: drafts, preferences and cached responses. */
 export interface KeyValueGateway {
-	/** Resolves to null when there is no value or it does not match `schema`. */
+	/** Resolves to null when there is no value, or `parseStoredValue` cannot fit it to `schema`. */
 	readValue<Value>(scope: ValueScope, key: string, schema: z.ZodType<Value>): Promise<Value | null>;
 	writeValue(scope: ValueScope, key: string, value: unknown): Promise<void>;
 	deleteValue(scope: ValueScope, key: string): Promise<void>;

@@ -1,13 +1,17 @@
 import { z } from "zod";
 
+import { addFieldDefaults } from "@/app/core/device/parseStoredValue";
 import { pickChangedFields } from "@/app/core/journal/changedFields";
 import type { JournalScope } from "@/app/core/journal/journal.model";
+import { DEFAULT_TEMPERATURE_UNIT } from "@/app/core/preferences/temperatureUnit";
 import type { Gateways } from "@/app/store/gateways";
 import { TEMPERATURE_UNITS } from "@/contract/temperature";
 
-import { shotFormValuesSchema } from "./shotFormValues";
+import { BLANK_SHOT_VALUES, shotFormValuesSchema } from "./shotFormValues";
 
 export const SHOT_DRAFT_KEY_PREFIX = "shotDraft:";
+
+const storedValuesSchema = addFieldDefaults(shotFormValuesSchema, BLANK_SHOT_VALUES);
 
 /** An open shot form. Each shot has a draft of its own, so starting one shot never replaces another. */
 const shotDraftSchema = z.object({
@@ -15,11 +19,11 @@ const shotDraftSchema = z.object({
 	shotId: z.string(),
 	isNewShot: z.boolean(),
 	/** The unit of `values.temperature`, fixed when the form opens. */
-	temperatureUnit: z.enum(TEMPERATURE_UNITS),
+	temperatureUnit: z.enum(TEMPERATURE_UNITS).default(DEFAULT_TEMPERATURE_UNIT),
 	/** The edited shot as the form loaded it, without the rounding of `initialValues`. Empty for a new shot. */
 	originalFields: z.record(z.string(), z.unknown()),
-	initialValues: shotFormValuesSchema,
-	values: shotFormValuesSchema,
+	initialValues: storedValuesSchema,
+	values: storedValuesSchema,
 	updatedAt: z.string(),
 });
 

@@ -2,13 +2,14 @@ import { z } from "zod";
 
 import type { SessionStorageGateway } from "@/app/core/account/sessionStorage.gateway";
 import { TaskQueue } from "@/app/core/concurrency/TaskQueue";
+import { parseStoredValue } from "@/app/core/device/parseStoredValue";
 import { GatewayError, hasErrorCode } from "@/app/core/errors/GatewayError";
 import type { JournalScope } from "@/app/core/journal/journal.model";
 import { type SessionResponse, sessionResponseSchema, type TeamSummary } from "@/contract/api/accounts";
 
 import { createJsonReader, type HttpClient, type HttpRequest, readNoContent } from "./HttpClient";
 
-const storedValueSchema = z.union([sessionResponseSchema, z.object({ signedOutAccountId: z.string() })]);
+const pendingSignOutSchema = z.object({ signedOutAccountId: z.guid() });
 
 /** Stores the session and sends authenticated requests. */
 export class SessionClient {
@@ -24,8 +25,7 @@ export class SessionClient {
 
 	loadSession(): Promise<SessionResponse | null> {
 		return this.queue.runTask(async () => {
-			const storedValue = await this.readStoredValue();
-			this.session = storedValue && "access_token" in storedValue ? storedValue : null;
+			this.session = await this.readStoredValue(sessionResponseSchema);
 			return this.session;
 		});
 	}
@@ -51,8 +51,8 @@ export class SessionClient {
 	}
 
 	async findPendingSignOut(): Promise<string | null> {
-		const storedValue = await this.queue.runTask(() => this.readStoredValue());
-		return storedValue && "signedOutAccountId" in storedValue ? storedValue.signedOutAccountId : null;
+		const pendingSignOut = await this.queue.runTask(() => this.readStoredValue(pendingSignOutSchema));
+		return pendingSignOut?.signedOutAccountId ?? null;
 	}
 
 	completeSignOut(): Promise<void> {
@@ -108,9 +108,9 @@ export class SessionClient {
 		});
 	}
 
-	private async readStoredValue() {
+	private async readStoredValue<Value>(schema: z.ZodType<Value>): Promise<Value | null> {
 		const serializedValue = await this.storage.readSession();
-		return serializedValue === null ? null : storedValueSchema.parse(JSON.parse(serializedValue));
+		return serializedValue === null ? null : parseStoredValue(schema, serializedValue);
 	}
 
 	private async storeSession(session: SessionResponse): Promise<SessionResponse> {

@@ -1,3 +1,4 @@
+import { parseStoredValue } from "@/app/core/device/parseStoredValue";
 import type { KeyValueGateway, ValueScope } from "@/app/core/journal/journal.gateway";
 
 import type { AccountDatabase } from "./AccountDatabase";
@@ -15,7 +16,7 @@ export function createKeyValueAdapter(database: AccountDatabase): KeyValueGatewa
 		async readValue({ accountId, teamId = NO_TEAM_ID }, key, schema) {
 			const statement = sql`SELECT value FROM key_values WHERE team_id = ${teamId} AND key = ${key}`;
 			const [row] = await database.executeSql<{ value: string }>(accountId, statement);
-			return row ? (schema.safeParse(JSON.parse(row.value)).data ?? null) : null;
+			return row ? parseStoredValue(schema, row.value) : null;
 		},
 
 		async writeValue({ accountId, teamId = NO_TEAM_ID }, key, value) {
