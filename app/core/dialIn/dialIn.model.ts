@@ -41,6 +41,8 @@ export interface Suggestion {
 	headline: string;
 	reason: string;
 	recipe: Recipe;
+	/** The values that the suggestion names. "Try it" applies only these to an open form. */
+	changes: Partial<Pick<Recipe, "dose_g" | "yield_g" | "grind" | "temp_c">>;
 	/** Completes the form's heading "Recipe · …". */
 	recipeSource: string;
 	/** Marks the input that changes, once the suggestion is applied. */

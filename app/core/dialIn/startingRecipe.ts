@@ -19,6 +19,7 @@ function buildSuggestion({ shot }: RecipeCandidate, recipeSource: string, reason
 		headline: `Start with ${formatDecimal(shot.dose_g)} → ${formatDecimal(shot.yield_g)} g, grind ${shot.grind}`,
 		reason,
 		recipe: pickRecipe(shot),
+		changes: { dose_g: shot.dose_g, yield_g: shot.yield_g, grind: shot.grind },
 		recipeSource,
 		inputNotes: {},
 	};

@@ -7,11 +7,13 @@ import type { Advice, GrindChange, RecipeChange, Suggestion } from "./dialIn.mod
 
 type ChangeDescription = Pick<Suggestion, "headline" | "recipeSource" | "inputNotes">;
 
+function getChangedValues(change: RecipeChange): Suggestion["changes"] {
+	if (change.kind === "yield") return { yield_g: change.yield_g };
+	return change.kind === "grind" && change.setting !== null ? { grind: change.setting } : {};
+}
+
 export function applyChange(shot: Recipe, change: RecipeChange): Recipe {
-	const recipe = pickRecipe(shot);
-	if (change.kind === "yield") return { ...recipe, yield_g: change.yield_g };
-	if (change.kind === "grind") return { ...recipe, grind: change.setting ?? recipe.grind };
-	return recipe;
+	return { ...pickRecipe(shot), ...getChangedValues(change) };
 }
 
 function describeGrindChange(
@@ -69,5 +71,6 @@ export function buildAdviceSuggestion(shot: RecordView<"shots">, { change, reaso
 		shotId: shot.id,
 		reason: prediction ? `${reason} ${prediction}` : reason,
 		recipe: applyChange(shot, change),
+		changes: getChangedValues(change),
 	};
 }
