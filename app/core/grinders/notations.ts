@@ -1,0 +1,73 @@
+import { formatDecimal } from "@/contract/decimal";
+
+import type { DialNotation, SettingFormat } from "./dial.model";
+
+export const MAX_FRACTION_DIGITS = 3;
+export const LETTERS = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
+
+export interface ParsedSetting {
+	notation: Exclude<DialNotation, "text">;
+	/** Most significant first: [12.5], [1, 4, 2], or [7, 2] for "7C". */
+	parts: number[];
+	/** Null for a number that is written without a fraction. */
+	separator: string | null;
+	fractionDigits: number;
+	isLowerCase: boolean;
+	/** The text after the setting: " clicks", " (purged)" or "@500rpm". */
+	suffix: string;
+}
+
+// Outside brackets or "@", a digit may be part of the setting, as in "0/26" or "1 turn 5 clicks".
+const SUFFIX = String.raw`(\s*[@(].*|[^\d¼-¾]*)$`;
+const DOTTED_SETTING = new RegExp(String.raw`^(\d{1,2})([.,:/-])(\d{1,2})\2(\d{1,2})${SUFFIX}`);
+const LETTERED_SETTING = new RegExp(String.raw`^(\d{1,2})( ?[./-]? ?)([a-z])(?![a-z])${SUFFIX}`, "i");
+const NUMBER_SETTING = new RegExp(
+	String.raw`^(?=[.,]?\d)(\d{0,4})(?:([.,])(\d{0,${MAX_FRACTION_DIGITS}}))?${SUFFIX}`,
+);
+
+function parseDottedSetting(text: string): ParsedSetting | null {
+	const [, turn, separator = "", number, click, suffix] = DOTTED_SETTING.exec(text) ?? [];
+	if (suffix === undefined) return null;
+	const parts = [turn, number, click].map(Number);
+	return { notation: "dotted", parts, separator, fractionDigits: 0, isLowerCase: false, suffix };
+}
+
+function parseLetteredSetting(text: string): ParsedSetting | null {
+	const [, number, separator = "", letter = "", suffix] = LETTERED_SETTING.exec(text) ?? [];
+	if (suffix === undefined) return null;
+	const parts = [Number(number), LETTERS.indexOf(letter.toUpperCase())];
+	const isLowerCase = !LETTERS.includes(letter);
+	return { notation: "lettered", parts, separator, fractionDigits: 0, isLowerCase, suffix };
+}
+
+function parseNumberSetting(text: string): ParsedSetting | null {
+	const [, integer, separator = "", fraction = "", suffix] = NUMBER_SETTING.exec(text) ?? [];
+	if (suffix === undefined) return null;
+	return {
+		notation: "number",
+		parts: [Number(`${integer}.${fraction}`)],
+		separator: fraction === "" ? null : separator,
+		fractionDigits: fraction.length,
+		isLowerCase: false,
+		suffix,
+	};
+}
+
+/** Returns null for free text. */
+export function parseSetting(setting: string): ParsedSetting | null {
+	const text = setting.trim();
+	return parseDottedSetting(text) ?? parseLetteredSetting(text) ?? parseNumberSetting(text);
+}
+
+/** The inverse of `parseSetting`, without the suffix. */
+export function formatParts(notation: DialNotation, parts: number[], format: SettingFormat): string {
+	const [number = 0, letterIndex = 0] = parts;
+	if (notation === "dotted") return parts.join(format.separator);
+	if (notation === "lettered") {
+		const letter = LETTERS.charAt(letterIndex);
+		return `${number}${format.separator}${format.isLowerCase ? letter.toLowerCase() : letter}`;
+	}
+	const [integer = "", fraction = ""] = formatDecimal(number, MAX_FRACTION_DIGITS).split(".");
+	const paddedFraction = fraction.padEnd(format.minFractionDigits, "0");
+	return paddedFraction === "" ? integer : `${integer}${format.separator}${paddedFraction}`;
+}
