@@ -8,13 +8,13 @@ import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod
 import { accountRoutes } from "./accounts/account.routes";
 import { authRoutes } from "./accounts/auth.routes";
 import { requireAccessToken } from "./accounts/authentication";
+import { attachmentRoutes } from "./attachments/attachment.routes";
 import type { Dependencies, RoutePlugin } from "./dependencies";
 import { createClientRateLimitHook } from "./http/clientRateLimit";
 import { handleError, handleUnknownRoute } from "./http/errorHandler";
 import { healthRoutes } from "./http/health.routes";
 import { registerJsonParser } from "./http/jsonParser";
 import { registerOpenApi } from "./http/openApi";
-import { photoRoutes } from "./photos/photo.routes";
 import { assetRoutes } from "./sharing/page/assets.routes";
 import { publicPageRoutes } from "./sharing/publicPage.routes";
 import { shareLinkRoutes } from "./sharing/shareLink.routes";
@@ -45,7 +45,7 @@ const memberRoutes: RoutePlugin = async (scope, dependencies) => {
 	scope.addHook("onRequest", requireMembership);
 	await scope.register(teamRoutes, dependencies);
 	await scope.register(syncRoutes, dependencies);
-	await scope.register(photoRoutes, dependencies);
+	await scope.register(attachmentRoutes, dependencies);
 	await scope.register(shareLinkRoutes, dependencies);
 };
 

@@ -1,5 +1,6 @@
 import type { PhotoState } from "@/contract/api/photos";
 import type { LosingVersion } from "@/contract/api/sync";
+import type { AttachmentSlot } from "@/contract/attachments";
 import type { FieldsByTable } from "@/contract/records";
 
 /** Timestamps are read as PostgreSQL's text. */
@@ -23,6 +24,14 @@ export interface JournalTables {
 	setups: RecordTable<FieldsByTable["setups"]>;
 	bags: RecordTable<FieldsByTable["bags"]>;
 	shots: RecordTable<FieldsByTable["shots"] & PhotoState>;
-	photos: { team_id: string; shot_id: string; image: Buffer; thumbnail: Buffer };
+	attachments: {
+		team_id: string;
+		table_name: string;
+		record_id: string;
+		slot: AttachmentSlot;
+		path: string;
+		content: Buffer;
+		thumbnail: Buffer | null;
+	};
 	checkpoints: { team_id: string; changed_at: string };
 }

@@ -3,8 +3,8 @@ import type { z } from "zod";
 import { bagFieldsSchema } from "@/contract/bag";
 import { equipmentFieldsSchema } from "@/contract/equipment";
 import { shotFieldsSchema } from "@/contract/shot";
+import { readAttachment } from "@/server/attachments/readAttachments";
 import type { Database } from "@/server/db/database";
-import { readPhoto } from "@/server/photos/readPhoto";
 import { findRecords } from "@/server/sync/recordRows";
 
 const TOKEN_PATTERN = /^[\w-]{43}$/;
@@ -68,5 +68,5 @@ export async function findSharedShot(database: Database, token: string): Promise
 
 export async function findSharedPhoto(database: Database, token: string): Promise<Buffer | undefined> {
 	const link = await findActiveLink(database, token);
-	return link && readPhoto(database, link.team_id, link.shot_id);
+	return link && readAttachment(database, link.team_id, { table: "shots", id: link.shot_id, slot: "photo" });
 }

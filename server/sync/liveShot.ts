@@ -1,12 +1,21 @@
 import type { ServerRecord } from "@/contract/api/sync";
+import type { RecordKey } from "@/contract/records";
 import type { Database } from "@/server/db/database";
 import { ApiError } from "@/server/http/apiError";
 
 import { findRecords } from "./recordRows";
 
-/** Throws the same `not_found` for an unknown shot, a deleted one and another team's. */
-export async function getLiveShot(database: Database, teamId: string, shotId: string): Promise<ServerRecord> {
-	const [shot] = await findRecords(database, teamId, "shots", [shotId]);
-	if (shot?.deleted_at !== null) throw new ApiError("not_found", "This shot is not in the journal.");
-	return shot;
+/** Throws the same `not_found` for an unknown record, a deleted one and another team's. */
+export async function getLiveRecord(
+	database: Database,
+	teamId: string,
+	key: RecordKey,
+): Promise<ServerRecord> {
+	const [record] = await findRecords(database, teamId, key.table, [key.id]);
+	if (record?.deleted_at !== null) throw new ApiError("not_found", "This shot is not in the journal.");
+	return record;
+}
+
+export function getLiveShot(database: Database, teamId: string, shotId: string): Promise<ServerRecord> {
+	return getLiveRecord(database, teamId, { table: "shots", id: shotId });
 }

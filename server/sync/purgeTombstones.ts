@@ -23,16 +23,16 @@ async function purgeBatch(writer: TeamWriter, table: TableName, threshold: strin
 	// Another process purged them during the wait for the lock.
 	if (rows.length === 0) return;
 	await writer.putRecords(rows.map((row) => ({ ...toServerRecord(table, row), fields: {} })));
-	if (table !== "shots") return;
-	const shotIds = rows.map(({ id }) => id);
+	const recordIds = rows.map(({ id }) => id);
 	await transaction
-		.deleteFrom("photos")
+		.deleteFrom("attachments")
 		.where("team_id", "=", teamId)
-		.where("shot_id", "in", shotIds)
+		.where("table_name", "=", table)
+		.where("record_id", "in", recordIds)
 		.execute();
 }
 
-/** Erases the fields and photo of each expired tombstone. Safe to run in several processes at once. */
+/** Erases the fields and attachments of each expired tombstone. Safe to run in several processes at once. */
 export async function purgeTombstones(dependencies: Dependencies): Promise<void> {
 	const threshold = computePurgeThreshold(dependencies.clock.now().getTime());
 	for (const table of TABLE_NAMES) {

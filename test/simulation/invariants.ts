@@ -4,7 +4,7 @@ import { createHash } from "node:crypto";
 import type { ServerRecord } from "@/contract/api/sync";
 import { FIELD_NAMES, listStoredParentKeys } from "@/contract/records";
 import { isClockAhead } from "@/contract/versions";
-import { readPhoto } from "@/server/photos/readPhoto";
+import { readAttachment } from "@/server/attachments/readAttachments";
 
 import type { SimulatedDevice } from "./SimulatedDevice";
 import type { World } from "./World";
@@ -76,7 +76,11 @@ export async function assertPhotosEqual(
 		);
 		assert.equal(photo?.photoPath ?? null, fields.photo_path, `Shot ${id} has the wrong photo`);
 
-		const serverJpeg = await readPhoto(server.database, scope.teamId, id);
+		const serverJpeg = await readAttachment(server.database, scope.teamId, {
+			table: "shots",
+			id,
+			slot: "photo",
+		});
 		const deviceJpeg =
 			photo?.fileName && (await gateways.photoFiles.readFile(scope.accountId, photo.fileName));
 		assert.equal(Boolean(deviceJpeg), Boolean(serverJpeg), `Only one side has a photo file for shot ${id}`);

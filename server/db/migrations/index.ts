@@ -6,6 +6,7 @@ import { journalMigration } from "./003_journal";
 import { ratingAndFreezeDatesMigration } from "./004_rating_and_freeze_dates";
 import { shareLinksMigration } from "./005_share_links";
 import { deductedBrewsMigration } from "./006_deducted_brews";
+import { attachmentsMigration } from "./007_attachments";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -15,4 +16,5 @@ export const MIGRATIONS: Record<string, Migration> = {
 	"004_rating_and_freeze_dates": ratingAndFreezeDatesMigration,
 	"005_share_links": shareLinksMigration,
 	"006_deducted_brews": deductedBrewsMigration,
+	"007_attachments": attachmentsMigration,
 };

@@ -42,7 +42,7 @@ describe("deleting an account", () => {
 		await createSharedShot(owner);
 		await server.request("POST", "/auth/reset", { email: owner.email });
 		await (await createTestAccount(server)).request("POST", "/team/invitations", { email: owner.email });
-		expect(await findTablesContaining(server.database, owner.teamId)).toContain("photos");
+		expect(await findTablesContaining(server.database, owner.teamId)).toContain("attachments");
 
 		await deleteAccount(owner);
 

@@ -140,3 +140,38 @@ describe("a stored photo", () => {
 		expect(formatOutcome(await owner.request("GET", photoUrl))).toBe("404 not_found");
 	});
 });
+
+it("states a download's length, so that a phone can detect a cut-off body", async () => {
+	await uploadPhoto(40, 1);
+	const { headers, rawPayload } = await owner.request("GET", photoUrl);
+	expect(headers["x-byte-counts"]).toBe(String(rawPayload.length));
+});
+
+describe("a request for several thumbnails", () => {
+	const key = { table: "shots", id: shot.id, slot: "photo" };
+
+	it("returns them in order, with a length of 0 for a replaced one", async () => {
+		const replacedPath = (await uploadPhoto(40, 1)).photo_path;
+		const currentPath = (await uploadPhoto(50, 2)).photo_path;
+		const thumbnail = (await owner.request("GET", `${photoUrl}?size=thumb`)).rawPayload;
+
+		const response = await owner.request("POST", "/thumbnails", [
+			{ ...key, path: replacedPath },
+			{ ...key, path: currentPath },
+		]);
+
+		expect(response.headers["x-byte-counts"]).toBe(`0,${thumbnail.length}`);
+		expect(response.rawPayload).toEqual(thumbnail);
+	});
+
+	it("leaves out a deleted shot's", async () => {
+		const path = (await uploadPhoto(40, 1)).photo_path;
+		await pushRecords(owner, [buildDelete(shot, 2)]);
+		expect((await owner.request("POST", "/thumbnails", [{ ...key, path }])).rawPayload).toHaveLength(0);
+	});
+
+	it("is refused above 50", async () => {
+		const response = await owner.request("POST", "/thumbnails", Array(51).fill({ ...key, path: "" }));
+		expect(formatOutcome(response)).toBe("400 invalid_request");
+	});
+});

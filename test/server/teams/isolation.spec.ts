@@ -57,6 +57,12 @@ describe("a shot with the same id in another team", () => {
 		expect((await pullRecord(owner, shot)).fields.notes).toBeNull();
 	});
 
+	it("does not expose the original's thumbnail", async () => {
+		const path = (await pullRecord(owner, shot)).fields.photo_path;
+		const body = [{ table: "shots", id: shot.id, slot: "photo", path }];
+		expect((await nonMember.request("POST", "/thumbnails", body)).rawPayload).toHaveLength(0);
+	});
+
 	it("does not expose the original's photo", async () => {
 		expect(formatOutcome(await nonMember.request("GET", `/photos/${shot.id}`))).toBe("404 not_found");
 		expect(formatOutcome(await server.request("GET", `${await shareShot(nonMember, shot)}/photo`))).toBe(

@@ -15,7 +15,10 @@ export function createInjectFetch(app: FastifyInstance): Fetch {
 		});
 		return new Response(response.statusCode === 204 ? null : new Uint8Array(response.rawPayload), {
 			status: response.statusCode,
-			headers: { "content-type": String(response.headers["content-type"]) },
+			headers: Object.entries(response.headers).map(([name, value]): [string, string] => [
+				name,
+				String(value),
+			]),
 		});
 	};
 }

@@ -156,6 +156,12 @@ export const ROUTE_TABLE: RouteRow[] = [
 	},
 	{ method: "GET", pattern: "/photos/:id", getParameter: getShotId, outcomes: allowTeamMembers("200") },
 	{ method: "DELETE", pattern: "/photos/:id", getParameter: getShotId, outcomes: allowTeamMembers("204") },
+	{
+		method: "POST",
+		pattern: "/thumbnails",
+		getBody: ({ shot }) => [{ table: "shots", id: shot.id, slot: "photo", path: "" }],
+		outcomes: allowAnyMember("200"),
+	},
 	{ method: "POST", pattern: "/shots/:id/share", getParameter: getShotId, outcomes: allowTeamMembers("200") },
 	{ method: "GET", pattern: "/shots/:id/share", getParameter: getShotId, outcomes: allowTeamMembers("200") },
 	{
