@@ -21,6 +21,7 @@ export const ERROR_STATUSES = {
 	rate_limited: 429,
 	internal_error: 500,
 	unavailable: 503,
+	mail_unavailable: 503,
 } as const;
 
 export type ApiErrorCode = keyof typeof ERROR_STATUSES;

@@ -45,6 +45,16 @@ export function renderAccountExistsMail(): MailContent {
 	});
 }
 
+export function renderNoAccountMail(): MailContent {
+	return renderMail({
+		subject: "This address has no Pucknote account",
+		heading: "There’s no account for this address",
+		introduction: "Someone, probably you, asked for a Pucknote code for this address. It has no account.",
+		instructions: "Go back to the app and try the address that you signed up with, or create an account.",
+		footnote: "If this wasn’t you, ignore this message.",
+	});
+}
+
 export function renderAccountDeletedMail(): MailContent {
 	return renderMail({
 		subject: "Your Pucknote account has been deleted",

@@ -9,7 +9,7 @@ import {
 	verifyCodeRequestSchema,
 } from "@/contract/api/accounts";
 import type { RoutePlugin } from "@/server/dependencies";
-import { createClientRateLimitHook } from "@/server/http/clientRateLimit";
+import { createClientRateLimitHook, getClientKey } from "@/server/http/clientRateLimit";
 import { BEARER_SECURITY } from "@/server/http/openApi";
 import { noContentResponses } from "@/server/http/schemas";
 
@@ -23,20 +23,22 @@ const sessionResponses = { 200: sessionResponseSchema };
 
 export const authRoutes: RoutePlugin = async (app, dependencies) => {
 	const limitAuthRequests = createClientRateLimitHook(dependencies.rateLimiter, "authRequestsPerClient");
-	const limitMails = createClientRateLimitHook(dependencies.rateLimiter, "mailsPerClient");
 
 	app.post(
 		"/auth/sign-up",
 		{
-			preHandler: limitMails,
 			schema: {
 				summary: "Mail a code that creates an account",
 				body: signUpRequestSchema,
 				response: challengeResponses,
 			},
 		},
-		async ({ body }, reply) => {
-			const challengeId = await createChallenge(dependencies, { purpose: "sign_up", ...body });
+		async (request, reply) => {
+			const challengeId = await createChallenge(
+				dependencies,
+				{ purpose: "sign_up", ...request.body },
+				getClientKey(request),
+			);
 			return reply.status(202).send({ challenge_id: challengeId });
 		},
 	);
@@ -44,11 +46,14 @@ export const authRoutes: RoutePlugin = async (app, dependencies) => {
 	app.post(
 		"/auth/code/request",
 		{
-			preHandler: limitMails,
 			schema: { summary: "Mail a sign-in code", body: emailRequestSchema, response: challengeResponses },
 		},
-		async ({ body }, reply) => {
-			const challengeId = await createChallenge(dependencies, { purpose: "sign_in", ...body });
+		async (request, reply) => {
+			const challengeId = await createChallenge(
+				dependencies,
+				{ purpose: "sign_in", ...request.body },
+				getClientKey(request),
+			);
 			return reply.status(202).send({ challenge_id: challengeId });
 		},
 	);
@@ -63,7 +68,7 @@ export const authRoutes: RoutePlugin = async (app, dependencies) => {
 				response: sessionResponses,
 			},
 		},
-		({ body }) => signInWithCode(dependencies, body),
+		(request) => signInWithCode(dependencies, request.body, getClientKey(request)),
 	);
 
 	app.post(
@@ -72,21 +77,24 @@ export const authRoutes: RoutePlugin = async (app, dependencies) => {
 			preHandler: limitAuthRequests,
 			schema: { summary: "Sign in with a password", body: signInRequestSchema, response: sessionResponses },
 		},
-		({ body }) => signInWithPassword(dependencies, body.email, body.password),
+		(request) => signInWithPassword(dependencies, request.body, getClientKey(request)),
 	);
 
 	app.post(
 		"/auth/reset",
 		{
-			preHandler: limitMails,
 			schema: {
 				summary: "Mail a password reset code",
 				body: emailRequestSchema,
 				response: challengeResponses,
 			},
 		},
-		async ({ body }, reply) => {
-			const challengeId = await createChallenge(dependencies, { purpose: "reset", ...body });
+		async (request, reply) => {
+			const challengeId = await createChallenge(
+				dependencies,
+				{ purpose: "reset", ...request.body },
+				getClientKey(request),
+			);
 			return reply.status(202).send({ challenge_id: challengeId });
 		},
 	);
@@ -101,7 +109,7 @@ export const authRoutes: RoutePlugin = async (app, dependencies) => {
 				response: sessionResponses,
 			},
 		},
-		({ body }) => resetPassword(dependencies, body, body.password),
+		(request) => resetPassword(dependencies, request.body, getClientKey(request)),
 	);
 
 	app.post(

@@ -7,9 +7,10 @@ import type { Database } from "@/server/db/database";
 import type { ChallengePurpose } from "@/server/db/tables";
 import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
+import { buildAddressKey, type RateCounter, runWithinLimits } from "@/server/http/rateCounters";
 import { computeKeyedHash, generateToken } from "@/server/secrets";
 
-import { renderAccountExistsMail, renderCodeMail } from "./accountMails";
+import { renderAccountExistsMail, renderCodeMail, renderNoAccountMail } from "./accountMails";
 import { CODE_LIFETIME_MINUTES, MAX_CODE_ATTEMPTS } from "./limits";
 import { hashPassword } from "./passwords";
 
@@ -33,20 +34,41 @@ function hashCode(secret: string, challengeId: string, code: string): string {
 	return computeKeyedHash(secret, `${challengeId}:${code}`);
 }
 
-/** Stores a challenge, mails its code and returns its id. Known and unknown addresses run the same queries. */
+/** Mails `email` and returns the code, or a value that no code matches if the address is ineligible for `purpose`. */
+async function sendCode(
+	{ database, mailer }: Dependencies,
+	{ purpose, email }: ChallengeRequest,
+): Promise<string> {
+	const user = await database.selectFrom("users").select("id").where("email", "=", email).executeTakeFirst();
+	const isEligible = purpose === "sign_up" ? user === undefined : user !== undefined;
+	if (!isEligible) {
+		await mailer.sendMail(email, user ? renderAccountExistsMail() : renderNoAccountMail());
+		return generateToken();
+	}
+	const code = generateCode();
+	await mailer.sendMail(email, renderCodeMail(purpose, code));
+	return code;
+}
+
+/**
+ * Mails a code, stores its challenge and returns the challenge's id. Known and unknown addresses run the same
+ * queries and get one mail each, so neither the response time nor an SMTP failure distinguishes them.
+ */
 export async function createChallenge(
 	dependencies: Dependencies,
 	request: ChallengeRequest,
+	clientKey: string,
 ): Promise<string> {
-	const { database, mailer, rateLimiter, settings, clock } = dependencies;
+	const { database, rateLimiter, settings, clock } = dependencies;
 	const { purpose, email } = request;
-	await rateLimiter.consume("codesPerAddress", email);
-	await rateLimiter.consume("dailyCodesPerAddress", email);
+	const counters: RateCounter[] = [
+		["mailsPerClient", clientKey],
+		["codesPerAddressAndClient", buildAddressKey(email, clientKey)],
+		["dailyCodesPerAddressAndClient", buildAddressKey(email, clientKey)],
+		["dailyCodesPerAddress", email],
+	];
+	const code = await runWithinLimits(rateLimiter, counters, () => sendCode(dependencies, request));
 
-	const user = await database.selectFrom("users").select("id").where("email", "=", email).executeTakeFirst();
-	const isEligible = purpose === "sign_up" ? user === undefined : user !== undefined;
-	// An ineligible address gets a challenge that no numeric code can match.
-	const code = isEligible ? generateCode() : generateToken();
 	const id = randomUUID();
 	await database
 		.insertInto("challenges")
@@ -59,9 +81,6 @@ export async function createChallenge(
 			expires_at: addMinutes(clock.now(), CODE_LIFETIME_MINUTES),
 		})
 		.execute();
-
-	if (isEligible) mailer.sendInBackground(email, renderCodeMail(purpose, code));
-	else if (purpose === "sign_up") mailer.sendInBackground(email, renderAccountExistsMail());
 	return id;
 }
 
@@ -73,6 +92,7 @@ export async function verifyCode(
 	{ database, rateLimiter, settings, clock }: Dependencies,
 	{ challenge_id, code }: CodeAttempt,
 	purposes: ChallengePurpose[],
+	clientKey: string,
 ): Promise<string> {
 	const challenge = await database
 		.updateTable("challenges")
@@ -87,7 +107,7 @@ export async function verifyCode(
 		throw createInvalidCodeError();
 
 	// A correct code is not counted, so one account can sign in on several devices in a row.
-	await rateLimiter.refund("codesPerAddress", challenge.email);
+	await rateLimiter.refund("codesPerAddressAndClient", buildAddressKey(challenge.email, clientKey));
 	return challenge.email;
 }
 

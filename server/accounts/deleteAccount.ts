@@ -25,7 +25,10 @@ export async function deleteAccount(
 	{ userId, email }: Caller,
 	password: string,
 ): Promise<void> {
-	const user = await findUserByCredentials(dependencies, email, password);
+	// Counted apart from sign-ins, so that only a signed-in caller can exhaust the limit.
+	const user = await findUserByCredentials(dependencies, { email, password }, [
+		["wrongDeletionPasswordsPerAddress", email],
+	]);
 	if (!user) throw new ApiError("wrong_credentials", "That password is wrong.");
 
 	await dependencies.database.transaction().execute(async (transaction) => {

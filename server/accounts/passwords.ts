@@ -1,6 +1,13 @@
 import { hash, verify } from "@node-rs/argon2";
 
+import type { Database } from "@/server/db/database";
 import type { Dependencies } from "@/server/dependencies";
+import { type RateCounter, refundCounters, runWithinLimits } from "@/server/http/rateCounters";
+
+export interface Credentials {
+	email: string;
+	password: string;
+}
 
 // OWASP's recommended cost for Argon2id, which is the library's default algorithm.
 const ARGON2_OPTIONS = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
@@ -14,14 +21,7 @@ export function hashPassword(password: string): Promise<string> {
 	return hash(normalizePassword(password), ARGON2_OPTIONS);
 }
 
-/** Returns the user with these credentials, or null. Failures count towards the address's rate limit. */
-export async function findUserByCredentials(
-	{ database, rateLimiter }: Dependencies,
-	email: string,
-	password: string,
-) {
-	// Counted before the check and refunded on success, so that concurrent guesses cannot exceed the limit.
-	await rateLimiter.consume("wrongPasswordsPerAddress", email);
+async function verifyCredentials(database: Database, { email, password }: Credentials) {
 	const user = await database
 		.selectFrom("users")
 		.select(["id", "password_hash"])
@@ -32,7 +32,17 @@ export async function findUserByCredentials(
 		await hashPassword(password);
 		return null;
 	}
-	if (!(await verify(user.password_hash, normalizePassword(password)))) return null;
-	await rateLimiter.refund("wrongPasswordsPerAddress", email);
+	return (await verify(user.password_hash, normalizePassword(password))) ? user : null;
+}
+
+/** Returns the user with these credentials, or null. Only wrong credentials count towards `counters`. */
+export async function findUserByCredentials(
+	{ database, rateLimiter }: Dependencies,
+	credentials: Credentials,
+	counters: RateCounter[],
+) {
+	// Counted before the check and refunded on success, so that concurrent guesses cannot exceed a limit.
+	const user = await runWithinLimits(rateLimiter, counters, () => verifyCredentials(database, credentials));
+	if (user) await refundCounters(rateLimiter, counters);
 	return user;
 }

@@ -2,14 +2,22 @@ import type { SessionResponse } from "@/contract/api/accounts";
 import type { Database } from "@/server/db/database";
 import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
+import { buildAddressKey, type RateCounter } from "@/server/http/rateCounters";
 
 import { type CodeAttempt, consumeChallenge, createInvalidCodeError, verifyCode } from "./challenges";
 import { createAccount } from "./createAccount";
-import { findUserByCredentials, hashPassword } from "./passwords";
+import { type Credentials, findUserByCredentials, hashPassword } from "./passwords";
 import { createSession } from "./sessions";
 
 function createWrongCredentialsError(): ApiError {
 	return new ApiError("wrong_credentials", "That e-mail and password don’t match.");
+}
+
+function listPasswordCounters(email: string, clientKey: string): RateCounter[] {
+	return [
+		["wrongPasswordsPerAddressAndClient", buildAddressKey(email, clientKey)],
+		["wrongPasswordsPerAddress", email],
+	];
 }
 
 /** The lock makes a concurrent password reset or account deletion wait, and then end the new session too. */
@@ -24,13 +32,14 @@ function lockUser(transaction: Database, email: string) {
 
 export async function signInWithPassword(
 	dependencies: Dependencies,
-	email: string,
-	password: string,
+	credentials: Credentials,
+	clientKey: string,
 ): Promise<SessionResponse> {
-	const verifiedUser = await findUserByCredentials(dependencies, email, password);
+	const counters = listPasswordCounters(credentials.email, clientKey);
+	const verifiedUser = await findUserByCredentials(dependencies, credentials, counters);
 	if (!verifiedUser) throw createWrongCredentialsError();
 	return dependencies.database.transaction().execute(async (transaction) => {
-		const user = await lockUser(transaction, email);
+		const user = await lockUser(transaction, credentials.email);
 		// The password can be reset while Argon2 verifies the old one.
 		if (user?.password_hash !== verifiedUser.password_hash) throw createWrongCredentialsError();
 		return createSession(dependencies, transaction, user);
@@ -41,8 +50,9 @@ export async function signInWithPassword(
 export async function signInWithCode(
 	dependencies: Dependencies,
 	attempt: CodeAttempt,
+	clientKey: string,
 ): Promise<SessionResponse> {
-	const email = await verifyCode(dependencies, attempt, ["sign_up", "sign_in"]);
+	const email = await verifyCode(dependencies, attempt, ["sign_up", "sign_in"], clientKey);
 	return dependencies.database.transaction().execute(async (transaction) => {
 		const { password_hash } = await consumeChallenge(transaction, attempt.challenge_id);
 		const user = password_hash
@@ -56,12 +66,14 @@ export async function signInWithCode(
 /** Sets the password, ends the account's sessions and outstanding challenges, and opens a new session. */
 export async function resetPassword(
 	dependencies: Dependencies,
-	attempt: CodeAttempt,
-	password: string,
+	{ password, ...attempt }: CodeAttempt & { password: string },
+	clientKey: string,
 ): Promise<SessionResponse> {
-	const email = await verifyCode(dependencies, attempt, ["reset"]);
+	const { rateLimiter } = dependencies;
+	const email = await verifyCode(dependencies, attempt, ["reset"], clientKey);
 	// Failed attempts at the old password must not block the new one.
-	await dependencies.rateLimiter.resetCounter("wrongPasswordsPerAddress", email);
+	for (const counter of listPasswordCounters(email, clientKey)) await rateLimiter.resetCounter(...counter);
+	await rateLimiter.resetCounter("wrongDeletionPasswordsPerAddress", email);
 	const passwordHash = await hashPassword(password);
 	return dependencies.database.transaction().execute(async (transaction) => {
 		await consumeChallenge(transaction, attempt.challenge_id);

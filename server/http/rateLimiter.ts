@@ -20,11 +20,15 @@ export const DEFAULT_RATE_LIMITS = {
 	requestsPerClient: 12_000,
 	authRequestsPerClient: 300,
 	mailsPerClient: 100,
-	codesPerAddress: 5,
-	dailyCodesPerAddress: 20,
-	wrongPasswordsPerAddress: 10,
+	codesPerAddressAndClient: 5,
+	dailyCodesPerAddressAndClient: 20,
+	dailyCodesPerAddress: 100,
+	wrongPasswordsPerAddressAndClient: 10,
+	wrongPasswordsPerAddress: 100,
+	wrongDeletionPasswordsPerAddress: 10,
 	invitationsPerAccount: 50,
-	invitationsPerAddress: 10,
+	invitationsPerAddressAndAccount: 10,
+	invitationsPerAddress: 50,
 };
 
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;
@@ -64,10 +68,20 @@ export function createRateLimiter(pool: Pool, secret: string, limits: RateLimits
 		requestsPerClient: new RateLimiterMemory({ points: limits.requestsPerClient, duration: MINUTE_SECONDS }),
 		authRequestsPerClient: createSharedLimiter("authRequestsPerClient", 15 * MINUTE_SECONDS),
 		mailsPerClient: createSharedLimiter("mailsPerClient", HOUR_SECONDS),
-		codesPerAddress: createSharedLimiter("codesPerAddress", 15 * MINUTE_SECONDS),
+		codesPerAddressAndClient: createSharedLimiter("codesPerAddressAndClient", 15 * MINUTE_SECONDS),
+		dailyCodesPerAddressAndClient: createSharedLimiter("dailyCodesPerAddressAndClient", DAY_SECONDS),
 		dailyCodesPerAddress: createSharedLimiter("dailyCodesPerAddress", DAY_SECONDS),
+		wrongPasswordsPerAddressAndClient: createSharedLimiter(
+			"wrongPasswordsPerAddressAndClient",
+			15 * MINUTE_SECONDS,
+		),
 		wrongPasswordsPerAddress: createSharedLimiter("wrongPasswordsPerAddress", 15 * MINUTE_SECONDS),
+		wrongDeletionPasswordsPerAddress: createSharedLimiter(
+			"wrongDeletionPasswordsPerAddress",
+			15 * MINUTE_SECONDS,
+		),
 		invitationsPerAccount: createSharedLimiter("invitationsPerAccount", DAY_SECONDS),
+		invitationsPerAddressAndAccount: createSharedLimiter("invitationsPerAddressAndAccount", DAY_SECONDS),
 		invitationsPerAddress: createSharedLimiter("invitationsPerAddress", DAY_SECONDS),
 	};
 

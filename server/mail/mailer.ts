@@ -1,11 +1,11 @@
-import { setImmediate } from "node:timers/promises";
-
 import { createTransport } from "nodemailer";
 
+import { ApiError } from "@/server/http/apiError";
 import type { Logger } from "@/server/logger";
 import type { Settings } from "@/server/settings";
 
-const SMTP_TIMEOUT_MS = 15_000;
+/** Below the app's request timeout, so that the app receives the cause of the failure. */
+const SMTP_TIMEOUT_MS = 10_000;
 
 export interface MailContent {
 	subject: string;
@@ -14,7 +14,9 @@ export interface MailContent {
 }
 
 export interface Mailer {
-	/** Returns at once and only logs a failure, so no response reveals whether a mail was sent. */
+	/** Resolves when the SMTP server has accepted the mail. Otherwise throws `mail_unavailable`. */
+	sendMail(recipient: string, content: MailContent): Promise<void>;
+	/** For a notice of a change that has been committed. Returns at once, and only logs a failure. */
 	sendInBackground(recipient: string, content: MailContent): void;
 	/** Resolves when every mail in progress has been delivered or has failed. */
 	flush(): Promise<void>;
@@ -23,15 +25,14 @@ export interface Mailer {
 export function createSmtpMailer({ smtpUrl, mailFrom }: Settings, logger: Logger): Mailer {
 	const transport = createTransport({
 		url: smtpUrl,
+		dnsTimeout: SMTP_TIMEOUT_MS,
 		connectionTimeout: SMTP_TIMEOUT_MS,
 		greetingTimeout: SMTP_TIMEOUT_MS,
 		socketTimeout: SMTP_TIMEOUT_MS,
 	});
 	const deliveries = new Set<Promise<void>>();
 
-	async function deliverMail(recipient: string, content: MailContent): Promise<void> {
-		// Yields first, so that the response is written before the message is encoded.
-		await setImmediate();
+	async function sendMail(recipient: string, content: MailContent): Promise<void> {
 		try {
 			await transport.sendMail({
 				from: mailFrom,
@@ -41,12 +42,19 @@ export function createSmtpMailer({ smtpUrl, mailFrom }: Settings, logger: Logger
 			});
 		} catch (error) {
 			logger.error({ err: error }, "mail delivery failed");
+			throw new ApiError(
+				"mail_unavailable",
+				"The e-mail couldn’t be sent. Check the address, or try again later.",
+			);
 		}
 	}
 
 	return {
+		sendMail,
 		sendInBackground(recipient, content) {
-			const delivery = deliverMail(recipient, content).finally(() => deliveries.delete(delivery));
+			const delivery = sendMail(recipient, content)
+				.catch(() => undefined)
+				.finally(() => deliveries.delete(delivery));
 			deliveries.add(delivery);
 		},
 		async flush() {

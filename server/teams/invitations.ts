@@ -1,10 +1,12 @@
 import { addDays } from "date-fns/addDays";
 
 import type { AccountResponse } from "@/contract/api/accounts";
+import type { TeamResponse } from "@/contract/api/team";
 import type { Caller } from "@/server/accounts/authentication";
 import { type Database, toIsoTimestamp } from "@/server/db/database";
 import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
+import { buildAddressKey, type RateCounter, runWithinLimits } from "@/server/http/rateCounters";
 
 import { createOwnerOnlyError } from "./authorization";
 import { renderInvitationMail } from "./invitationMail";
@@ -34,37 +36,52 @@ async function consumeInvitation(database: Database, invitationId: string): Prom
 		.executeTakeFirstOrThrow(createInvitationNotFoundError);
 }
 
+function assertCanInvite({ members, invitations }: TeamResponse, email: string): void {
+	if (members.some((member) => member.email === email)) {
+		throw new ApiError("already_a_member", "That person is already in this team.");
+	}
+	const otherInvitations = invitations.filter((other) => other.email !== email);
+	if (members.length + otherInvitations.length >= MAX_TEAM_SIZE) {
+		throw new ApiError("team_full", `A team can have up to ${MAX_TEAM_SIZE} members and invitations.`);
+	}
+}
+
+function storeInvitation({ database, clock }: Dependencies, owner: Caller, email: string): Promise<string> {
+	return database.transaction().execute(async (transaction) => {
+		await lockTeamAsMember(transaction, owner);
+		assertCanInvite(await getTeam(transaction, owner.teamId, clock.now()), email);
+		const expiresAt = addDays(clock.now(), INVITATION_LIFETIME_DAYS);
+		const { id } = await transaction
+			.insertInto("invitations")
+			.values({ team_id: owner.teamId, email, expires_at: expiresAt })
+			.onConflict((conflict) => conflict.columns(["team_id", "email"]).doUpdateSet({ expires_at: expiresAt }))
+			.returning("id")
+			.executeTakeFirstOrThrow();
+		return id;
+	});
+}
+
 /** Returns the invitation's id. Inviting an address again renews its invitation and sends another mail. */
 export async function createInvitation(
 	dependencies: Dependencies,
 	owner: Caller,
 	email: string,
+	clientKey: string,
 ): Promise<string> {
 	const { database, mailer, rateLimiter, clock } = dependencies;
-	await rateLimiter.consume("invitationsPerAccount", owner.userId);
-	await rateLimiter.consume("invitationsPerAddress", email);
+	const team = await getTeam(database, owner.teamId, clock.now());
+	assertCanInvite(team, email);
 
-	const invitation = await database.transaction().execute(async (transaction) => {
-		await lockTeamAsMember(transaction, owner);
-		const team = await getTeam(transaction, owner.teamId, clock.now());
-		if (team.members.some((member) => member.email === email)) {
-			throw new ApiError("already_a_member", "That person is already in this team.");
-		}
-		const otherInvitations = team.invitations.filter((other) => other.email !== email);
-		if (team.members.length + otherInvitations.length >= MAX_TEAM_SIZE) {
-			throw new ApiError("team_full", `A team can have up to ${MAX_TEAM_SIZE} members and invitations.`);
-		}
-		const expiresAt = addDays(clock.now(), INVITATION_LIFETIME_DAYS);
-		const { id } = await transaction
-			.insertInto("invitations")
-			.values({ team_id: team.id, email, expires_at: expiresAt })
-			.onConflict((conflict) => conflict.columns(["team_id", "email"]).doUpdateSet({ expires_at: expiresAt }))
-			.returning("id")
-			.executeTakeFirstOrThrow();
-		return { id, teamName: team.name };
-	});
-	mailer.sendInBackground(email, renderInvitationMail(owner.email, invitation.teamName));
-	return invitation.id;
+	const counters: RateCounter[] = [
+		["mailsPerClient", clientKey],
+		["invitationsPerAccount", owner.userId],
+		["invitationsPerAddressAndAccount", buildAddressKey(email, owner.userId)],
+		["invitationsPerAddress", email],
+	];
+	// Sent before the transaction, so that a failure stores nothing and the team's lock never waits for SMTP.
+	const mail = renderInvitationMail(owner.email, team.name);
+	await runWithinLimits(rateLimiter, counters, () => mailer.sendMail(email, mail));
+	return storeInvitation(dependencies, owner, email);
 }
 
 export async function acceptInvitation(

@@ -1,7 +1,7 @@
 import { emailRequestSchema } from "@/contract/api/accounts";
 import { invitationResponseSchema, renameTeamRequestSchema, teamResponseSchema } from "@/contract/api/team";
 import type { RoutePlugin } from "@/server/dependencies";
-import { createClientRateLimitHook } from "@/server/http/clientRateLimit";
+import { getClientKey } from "@/server/http/clientRateLimit";
 import { idParamsSchema, noContentResponses } from "@/server/http/schemas";
 
 import { requireOwner } from "./authorization";
@@ -10,7 +10,7 @@ import { removeMember } from "./removeMember";
 import { getTeam, renameTeam } from "./teams";
 
 export const teamRoutes: RoutePlugin = async (app, dependencies) => {
-	const { database, clock, rateLimiter } = dependencies;
+	const { database, clock } = dependencies;
 
 	app.get(
 		"/team",
@@ -43,14 +43,15 @@ export const teamRoutes: RoutePlugin = async (app, dependencies) => {
 		"/team/invitations",
 		{
 			onRequest: requireOwner,
-			preHandler: createClientRateLimitHook(rateLimiter, "mailsPerClient"),
 			schema: {
 				summary: "Invite an address to the team",
 				body: emailRequestSchema,
 				response: { 200: invitationResponseSchema },
 			},
 		},
-		async ({ caller, body }) => ({ id: await createInvitation(dependencies, caller, body.email) }),
+		async (request) => ({
+			id: await createInvitation(dependencies, request.caller, request.body.email, getClientKey(request)),
+		}),
 	);
 
 	app.delete(

@@ -105,13 +105,14 @@ describe("an unknown address", () => {
 		},
 	);
 
-	it.each(["/auth/code/request", "/auth/reset"])("gets no mail from %s", async (url) => {
+	it.each(["/auth/code/request", "/auth/reset"])("gets a mail without a code from %s", async (url) => {
 		const unknownEmail = generateEmail();
 
 		await server.request("POST", url, { email: unknownEmail });
-		await server.dependencies.mailer.flush();
 
-		expect(server.mailCatcher.mails.map(({ to }) => to)).not.toContain(unknownEmail);
+		const { subject, text } = await server.mailCatcher.waitForMail(unknownEmail);
+		expect(subject).toBe("This address has no Pucknote account");
+		expect(text).not.toMatch(/\d/);
 	});
 
 	it("has its guesses refused like any wrong code", async () => {

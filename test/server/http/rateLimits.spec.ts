@@ -26,16 +26,19 @@ async function requestResetFrom(remoteAddress: string, headers = {}): Promise<st
 }
 
 describe("limits by address", () => {
-	it.each(["codesPerAddress", "dailyCodesPerAddress"])("%s counts each address separately", async (name) => {
-		await startWithLimits({ [name]: 1 });
-		await requestReset("owner@example.com");
+	it.each(["codesPerAddressAndClient", "dailyCodesPerAddressAndClient", "dailyCodesPerAddress"])(
+		"%s counts each address separately",
+		async (name) => {
+			await startWithLimits({ [name]: 1 });
+			await requestReset("owner@example.com");
 
-		expect(formatOutcome(await requestReset(" OWNER@example.com"))).toBe(RATE_LIMITED);
-		expect(formatOutcome(await requestReset("member@example.com"))).toBe("202");
-	});
+			expect(formatOutcome(await requestReset(" OWNER@example.com"))).toBe(RATE_LIMITED);
+			expect(formatOutcome(await requestReset("member@example.com"))).toBe("202");
+		},
+	);
 
 	it("do not count a code that was entered correctly", async () => {
-		await startWithLimits({ codesPerAddress: 1 });
+		await startWithLimits({ codesPerAddressAndClient: 1 });
 		const { email } = await createTestAccount(server);
 		const attempt = await requestCode(server, "/auth/code/request", { email });
 		await server.request("POST", "/auth/code/verify", attempt);
@@ -44,7 +47,7 @@ describe("limits by address", () => {
 	});
 
 	it("say how long to wait", async () => {
-		await startWithLimits({ codesPerAddress: 1 });
+		await startWithLimits({ codesPerAddressAndClient: 1 });
 		await requestReset("owner@example.com");
 
 		const response = await requestReset("owner@example.com");
@@ -54,7 +57,7 @@ describe("limits by address", () => {
 	});
 
 	it("are shared by servers on the same database", async () => {
-		const rateLimits = { codesPerAddress: 1 };
+		const rateLimits = { codesPerAddressAndClient: 1 };
 		await startWithLimits(rateLimits);
 		const otherServer = await startServer(server.settings, {
 			rateLimits,
@@ -77,7 +80,13 @@ describe("limits by address", () => {
 });
 
 describe("the limit on wrong passwords", () => {
-	beforeEach(() => startWithLimits({ wrongPasswordsPerAddress: 1 }));
+	beforeEach(() =>
+		startWithLimits({
+			wrongPasswordsPerAddressAndClient: 1,
+			wrongPasswordsPerAddress: 1,
+			wrongDeletionPasswordsPerAddress: 1,
+		}),
+	);
 
 	it("holds under concurrent guesses", async () => {
 		const { email } = await createTestAccount(server);
