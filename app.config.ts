@@ -77,6 +77,8 @@ export default function createAppConfig(): ExpoConfig {
 			blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
 		},
 		plugins: [
+			// An app built with the iOS 27 SDK crashes at launch unless it adopts the UIScene life cycle.
+			["expo-build-properties", { ios: { enableSceneSupport: true } }],
 			[
 				"expo-image-picker",
 				{

@@ -31,6 +31,10 @@ async function checkIosProject(projectDirectory: string) {
 	assert.deepEqual(new Set(infoPlist.match(/\w+UsageDescription/g)), new Set(EXPECTED_IOS_PERMISSIONS));
 	assert.doesNotMatch(infoPlist, /UIBackgroundModes|<key>NSAllowsArbitraryLoads<\/key>\s*<true\/>/);
 
+	const appDelegate = await readFile(path.join(projectDirectory, "ios/Pucknote/AppDelegate.swift"), "utf8");
+	assert.match(infoPlist, /<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+	assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+
 	const privacyManifest = await readFile(
 		path.join(projectDirectory, "ios/Pucknote/PrivacyInfo.xcprivacy"),
 		"utf8",
@@ -58,7 +62,7 @@ async function checkAndroidProject(projectDirectory: string) {
 	assert.deepEqual(permissions, new Set(EXPECTED_ANDROID_PERMISSIONS));
 }
 
-/** Generates both native projects in `projectDirectory` and asserts that they declare only the expected permissions. */
+/** Generates both native projects in `projectDirectory`, and checks their permissions and the iOS life cycle. */
 export async function checkNativeProjects(projectDirectory: string): Promise<void> {
 	for (const entryName of ["app.config.ts", "assets", "package.json"]) {
 		await cp(path.join(ROOT_DIRECTORY, entryName), path.join(projectDirectory, entryName), {
@@ -70,5 +74,5 @@ export async function checkNativeProjects(projectDirectory: string): Promise<voi
 
 	await checkIosProject(projectDirectory);
 	await checkAndroidProject(projectDirectory);
-	console.log("Info.plist and AndroidManifest.xml declare only the expected permissions.");
+	console.log("Both projects declare only the expected permissions, and iOS adopts the scene life cycle.");
 }
