@@ -1,5 +1,11 @@
 const DEVICE_ADAPTER_SPECS = "<rootDir>/test/app/adapters/secondary/device/";
 
+/** Specs of device adapters and of code that branches on `Platform.OS`. They run for iOS and for Android. */
+const PLATFORM_SPECS = [
+	`${DEVICE_ADAPTER_SPECS}**/*.spec.ts`,
+	"<rootDir>/test/app/**/{NativeDatePicker,Sheet,productionEntry}.spec.tsx",
+];
+
 /** Packages that ship ES modules, JSX or Flow, and therefore need Babel. Each name is a prefix. */
 const UNTRANSPILED_PACKAGES = [
 	"@expo",
@@ -30,7 +36,7 @@ function createNodeProject(displayName, directories) {
 	};
 }
 
-function createPhoneProject(platform) {
+function createPhoneProject(platform, testMatch) {
 	const babel = [
 		"babel-jest",
 		{ presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
@@ -38,7 +44,7 @@ function createPhoneProject(platform) {
 	return {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
-		testMatch: ["<rootDir>/test/app/**/*.spec.tsx", `${DEVICE_ADAPTER_SPECS}**/*.spec.ts`],
+		testMatch,
 		resolver: "react-native-worklets/jest/resolver",
 		setupFiles: ["react-native-gesture-handler/jestSetup"],
 		setupFilesAfterEnv: ["<rootDir>/test/support/jest/setUpPhone.ts"],
@@ -59,7 +65,7 @@ module.exports = {
 	projects: [
 		createNodeProject("core", ["contract", "app", "config"]),
 		createNodeProject("server", ["server", "simulation", "integration", "dev"]),
-		createPhoneProject("ios"),
-		createPhoneProject("android"),
+		createPhoneProject("ios", [...PLATFORM_SPECS, "<rootDir>/test/app/**/*.spec.tsx"]),
+		createPhoneProject("android", PLATFORM_SPECS),
 	],
 };

@@ -6,6 +6,7 @@ export default defineConfig({
 	testDir: "test/e2e",
 	globalSetup: require.resolve("./test/e2e/support/globalSetup"),
 	fullyParallel: true,
+	workers: "100%",
 	forbidOnly: Boolean(process.env.CI),
 	reporter: "list",
 	// These only bound a hang, so they leave room for a slow, busy machine.
