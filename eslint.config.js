@@ -33,6 +33,34 @@ const LAYER_ZONES = [
 	},
 ];
 
+const DEVELOPMENT_BRANCH = {
+	selector: [
+		"Identifier[name='__DEV__']",
+		"MemberExpression[property.name='NODE_ENV']",
+		"BinaryExpression[left.property.name='OS'][right.value='web']",
+		"CallExpression[callee.object.name='Platform'] Property[key.name='web']",
+	].join(", "),
+	message: "Source has no development or browser branch. Pass a stand-in from dev/index.ts.",
+};
+
+const ITERATOR_CALL =
+	"[object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!='Object']";
+
+/** These work in Chromium, and most of them in Node, so no test fails on them. */
+const BUILT_IN_MISSING_FROM_HERMES = {
+	selector: [
+		"MemberExpression[property.name='toSorted']",
+		"MemberExpression[object.name=/^(Map|Object)$/][property.name='groupBy']",
+		"MemberExpression[object.name='Array'][property.name='fromAsync']",
+		"MemberExpression[object.name='AbortSignal'][property.name='abort']",
+		"MemberExpression[object.name='Iterator']",
+		`MemberExpression${ITERATOR_CALL}[property.name!='next']`,
+		"MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/]",
+		"NewExpression[callee.name='FinalizationRegistry']",
+	].join(", "),
+	message: "Hermes does not implement this built-in, so it throws on a phone.",
+};
+
 function restrictImports(files, pattern) {
 	return { files, rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns: [pattern] }] } };
 }
@@ -61,19 +89,12 @@ module.exports = defineConfig([
 			"@typescript-eslint/ban-ts-comment": ["error", { "ts-expect-error": true }],
 			"@typescript-eslint/no-explicit-any": "error",
 			"@typescript-eslint/no-require-imports": "error",
-			"no-restricted-syntax": [
-				"error",
-				{
-					selector: [
-						"Identifier[name='__DEV__']",
-						"MemberExpression[property.name='NODE_ENV']",
-						"BinaryExpression[left.property.name='OS'][right.value='web']",
-						"CallExpression[callee.object.name='Platform'] Property[key.name='web']",
-					].join(", "),
-					message: "Source has no development or browser branch. Pass a stand-in from dev/index.ts.",
-				},
-			],
+			"no-restricted-syntax": ["error", DEVELOPMENT_BRANCH],
 		},
+	},
+	{
+		files: ["index.ts", "{app,contract}/**/*.{ts,tsx}"],
+		rules: { "no-restricted-syntax": ["error", DEVELOPMENT_BRANCH, BUILT_IN_MISSING_FROM_HERMES] },
 	},
 	{
 		files: ["app/{core,store}/**", `${REACT}/**`, "contract/**"],
