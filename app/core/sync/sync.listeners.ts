@@ -7,13 +7,14 @@ import {
 	appForegrounded,
 	connectionChanged,
 	selectIsOnline,
+	serverReached,
 } from "@/app/core/device/device.reducer";
 import { recordsChanged } from "@/app/core/journal/journal.events";
 import { deleteUnusedPhotoFilesDaily } from "@/app/core/photos/usecases/deleteUnusedPhotoFiles";
 import { downloadPhotos } from "@/app/core/photos/usecases/downloadPhotos";
 import type { AppThunk, StartListening } from "@/app/store/types";
 
-import { jobFailed, jobSucceeded, selectIsSyncPaused } from "./sync.reducer";
+import { failuresCleared, jobFailed, jobStarted, jobSucceeded, selectIsSyncPaused } from "./sync.reducer";
 import type { SyncJob } from "./syncQueues";
 import { loadSyncSummary } from "./usecases/loadSyncSummary";
 import { syncNow } from "./usecases/syncNow";
@@ -22,11 +23,16 @@ const WRITE_DEBOUNCE_MS = 3000;
 const FIRST_RETRY_DELAYS_MS = [5000, 30_000];
 const LATER_RETRY_DELAY_MS = 5 * 60 * 1000;
 
-/** A job reports its own failure through `jobFailed`, so nothing here handles a rejection. */
+const isJobOutcome = isAnyOf(jobSucceeded, jobFailed);
+
+/**
+ * Attempts a sync even if the system reports no connection, because that report can be wrong. A job reports
+ * its own failure through `jobFailed`, so nothing here handles a rejection.
+ */
 function triggerSync(): AppThunk {
 	return (dispatch, getState) => {
 		const state = getState();
-		if (!selectSession(state) || selectIsSessionExpired(state) || !selectIsOnline(state)) return;
+		if (!selectSession(state) || selectIsSessionExpired(state)) return;
 		dispatch(syncNow()).catch(() => undefined);
 	};
 }
@@ -56,10 +62,22 @@ export function registerSyncListeners(startListening: StartListening): void {
 
 	startListening({
 		actionCreator: connectionChanged,
-		effect(_action, { dispatch, getOriginalState }) {
+		effect({ payload }, { dispatch, getOriginalState }) {
+			if (!payload.isOnline) return;
 			const previousState = getOriginalState();
+			if (!selectIsOnline(previousState)) dispatch(failuresCleared());
 			// A change between two networks also counts after a failure: the first may have had no internet.
 			if (!selectIsOnline(previousState) || selectIsSyncPaused(previousState)) dispatch(triggerSync());
+		},
+	});
+
+	// Only a sync that starts after an offline report disproves it. An earlier one may have had its response.
+	startListening({
+		actionCreator: jobStarted,
+		async effect({ payload: job }, { dispatch, getState, take }) {
+			if (job !== "records" || selectIsOnline(getState())) return;
+			const [outcome] = await take((action) => isJobOutcome(action) && action.payload === job);
+			if (jobSucceeded.match(outcome)) dispatch(serverReached());
 		},
 	});
 

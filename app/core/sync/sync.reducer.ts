@@ -58,6 +58,10 @@ export const syncSlice = createSlice({
 		jobFailed(state, { payload: job }: PayloadAction<SyncJob>) {
 			state.jobs[job] = { isRunning: false, failureCount: state.jobs[job].failureCount + 1 };
 		},
+		/** Attempts that failed offline neither pause sync nor lengthen its backoff once the connection returns. */
+		failuresCleared(state) {
+			for (const job of Object.values(state.jobs)) job.failureCount = 0;
+		},
 	},
 	extraReducers: (builder) =>
 		builder
@@ -73,5 +77,6 @@ export const syncSlice = createSlice({
 	},
 });
 
-export const { summaryLoaded, progressChanged, jobStarted, jobSucceeded, jobFailed } = syncSlice.actions;
+export const { summaryLoaded, progressChanged, jobStarted, jobSucceeded, jobFailed, failuresCleared } =
+	syncSlice.actions;
 export const { selectIsSyncing, selectIsSyncPaused } = syncSlice.selectors;

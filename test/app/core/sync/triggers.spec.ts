@@ -30,6 +30,15 @@ async function foregroundApp() {
 	await flushBackgroundWork();
 }
 
+async function addBagOffline() {
+	server.failures = { push: "network", pull: "network" };
+	await setOnline(false);
+	await addBag(app);
+	await advanceTime(3000);
+}
+
+const getSyncPhase = () => selectSyncPhase(app.store.getState());
+
 describe("a sync starts", () => {
 	it("when the app comes to the foreground, with one request if there is nothing to do", async () => {
 		await foregroundApp();
@@ -53,11 +62,10 @@ describe("a sync starts", () => {
 		expect(server.records.has(bagId)).toBe(true);
 	});
 
-	it("when the connection returns, and not before", async () => {
-		await setOnline(false);
-		await addBag(app);
-		await advanceTime(3000);
-		expect(server.requestNames).toEqual([]);
+	it("when the connection returns", async () => {
+		await addBagOffline();
+		server.requestNames.length = 0;
+		server.failures = {};
 		await setOnline(true);
 		expect(server.requestNames).toEqual(["push", "pull"]);
 	});
@@ -85,6 +93,52 @@ it("sends no request when the app goes to the background with nothing pending", 
 	expect(server.requestNames).toEqual([]);
 });
 
+describe("while the system reports no connection", () => {
+	it("a sync that cannot connect leaves the app offline", async () => {
+		await addBagOffline();
+		expect(getSyncPhase()).toBe("offline");
+	});
+
+	it("a write reaches a server that can be reached", async () => {
+		await setOnline(false);
+		const bagId = await addBag(app);
+		await advanceTime(3000);
+		expect(server.records.has(bagId)).toBe(true);
+	});
+
+	it("a sync that succeeds puts the app online", async () => {
+		await setOnline(false);
+		await foregroundApp();
+		expect(getSyncPhase()).toBe("idle");
+	});
+
+	it("a later sync that cannot connect puts it offline again", async () => {
+		await setOnline(false);
+		await foregroundApp();
+		server.failures = { pull: "network" };
+		await foregroundApp();
+		expect(getSyncPhase()).toBe("offline");
+	});
+
+	it("a sync that started before the report leaves the app offline", async () => {
+		const delay = server.delayResponse("pull");
+		await foregroundApp();
+		const releaseResponse = await delay;
+		await setOnline(false);
+		releaseResponse();
+		await flushBackgroundWork();
+		expect(getSyncPhase()).toBe("offline");
+	});
+
+	it("a failed attempt does not pause the sync that follows the reconnection", async () => {
+		await addBagOffline();
+		server.failures = {};
+		void server.delayResponse("push");
+		await setOnline(true);
+		expect(getSyncPhase()).toBe("syncing");
+	});
+});
+
 describe("after a failure", () => {
 	beforeEach(async () => {
 		server.failures = { push: "unavailable", pull: "unavailable" };
@@ -92,7 +146,7 @@ describe("after a failure", () => {
 	});
 
 	it("sync is paused", () => {
-		expect(selectSyncPhase(app.store.getState())).toBe("paused");
+		expect(getSyncPhase()).toBe("paused");
 	});
 
 	it("it retries after 5 s, 30 s and then every 5 min", async () => {
@@ -115,7 +169,7 @@ describe("after a failure", () => {
 	it("a successful retry ends the pause", async () => {
 		server.failures = {};
 		await advanceTime(5000);
-		expect(selectSyncPhase(app.store.getState())).toBe("idle");
+		expect(getSyncPhase()).toBe("idle");
 	});
 
 	it("a write is sent after 3 s, without waiting for the retry", async () => {

@@ -7,14 +7,14 @@ export function isRetryableError(error: unknown): boolean {
 	return hasErrorCode(error, "timeout", "network", "unexpected_response", "internal_error", "unavailable");
 }
 
-/** `useAsyncAction` for a sign-in form. It does nothing while offline, when the form says to connect. */
+/** `useAsyncAction` for a sign-in form. It runs even if the system reports no connection. */
 export function useAuthAction<Arguments extends unknown[]>(
 	action: (...actionArguments: Arguments) => Promise<void>,
 ) {
-	const isOnline = useAppSelector(selectIsOnline);
-	const asyncAction = useAsyncAction(async (...actionArguments: Arguments) => {
-		if (isOnline) await action(...actionArguments);
-	});
+	const asyncAction = useAsyncAction(action);
+	const hasServerResponded =
+		asyncAction.error !== null && !hasErrorCode(asyncAction.error, "network", "timeout");
+	const isOnline = useAppSelector(selectIsOnline) || hasServerResponded;
 	const canRetry = isRetryableError(asyncAction.error);
 	return { ...asyncAction, status: { isOnline, errorMessage: asyncAction.errorMessage, canRetry } };
 }

@@ -74,12 +74,26 @@ describe("Sign-in", () => {
 		expect(await screen.findByText("That e-mail and password don’t match.")).toBeOnTheScreen();
 	});
 
-	test("offline, it says to connect and sends no request", async () => {
-		const { api } = await renderSignIn();
+	test("offline, it says to connect", async () => {
+		await renderApp(createTestGateways({ session: null }));
 		await setConnection("offline");
 		await submitCredentials();
 		expect(screen.getByText("Connect to sign in")).toBeOnTheScreen();
-		expect(api.requests).toEqual([]);
+	});
+
+	test("a false offline report does not prevent a sign-in", async () => {
+		await renderSignIn();
+		await setConnection("offline");
+		await submitCredentials();
+		expect(await findShotsTab()).toBeSelected();
+	});
+
+	test("a false offline report does not hide the server's message", async () => {
+		const { api } = await renderSignIn();
+		api.setError("POST /auth/sign-in", "wrong_credentials", "That e-mail and password don’t match.");
+		await setConnection("offline");
+		await submitCredentials();
+		expect(await screen.findByText("That e-mail and password don’t match.")).toBeOnTheScreen();
 	});
 
 	test("a request that times out after 15 s can be retried", async () => {
