@@ -1,5 +1,6 @@
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { formatCount } from "@/contract/counts";
+import type { JsonLimits } from "@/contract/jsonStructure";
 
 const MEGABYTE = 1000 * 1000;
 const GIGABYTE = 1000 * MEGABYTE;
@@ -15,6 +16,8 @@ export const IMPORT_LIMITS = {
 	columnCount: 500,
 	rowLength: 1_000_000,
 } as const;
+
+export const JSON_FILE_LIMITS: JsonLimits = { depth: 64, containerCount: 1_000_000 };
 
 type LimitName = keyof typeof IMPORT_LIMITS;
 

@@ -1,8 +1,15 @@
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import { formatCount } from "@/contract/counts";
+import { findExceededJsonLimit } from "@/contract/jsonStructure";
 
-import { assertWithinLimit } from "../importLimits";
+import { assertWithinLimit, JSON_FILE_LIMITS } from "../importLimits";
 
 export const SAVE_AS_CSV_ADVICE = "In your spreadsheet app, choose Save As or Export, then CSV UTF-8.";
+
+const JSON_LIMIT_MESSAGES = {
+	depth: `is nested too deeply. A JSON file can have up to ${formatCount(JSON_FILE_LIMITS.depth, "level")}.`,
+	containerCount: `is too large. A JSON file can hold up to ${formatCount(JSON_FILE_LIMITS.containerCount, "list")} and objects.`,
+};
 
 /** A picked file, or an entry of a picked zip file. */
 export interface SourceFile {
@@ -29,6 +36,8 @@ export async function readText(file: SourceFile): Promise<string> {
 }
 
 export function parseJson(text: string, fileName: string): unknown {
+	const limitName = findExceededJsonLimit(text, JSON_FILE_LIMITS);
+	if (limitName) throw new RuleViolationError(`${fileName} ${JSON_LIMIT_MESSAGES[limitName]}`);
 	try {
 		return JSON.parse(text);
 	} catch (cause) {

@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from "fflate";
 
-import { IMPORT_LIMITS } from "@/app/core/transfer/importLimits";
+import { IMPORT_LIMITS, JSON_FILE_LIMITS } from "@/app/core/transfer/importLimits";
 import { pickImportSource } from "@/app/core/transfer/usecases/pickImportSource";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { buildCsvFile, previewFiles } from "@/test/support/transfer/transferActions";
@@ -60,6 +60,22 @@ describe("choosing files to import", () => {
 		);
 
 		await expect(previewFiles(app, { name: "backup.zip", content })).rejects.toThrow("up to 50 MB, unpacked");
+	});
+
+	it("refuses a zip file of deeply nested JSON", async () => {
+		const content = zipSync({ "Beanconqueror.json": strToU8("[".repeat(10_000) + "]".repeat(10_000)) });
+
+		await expect(previewFiles(app, { name: "backup.zip", content })).rejects.toThrow(
+			"Beanconqueror.json is nested too deeply. A JSON file can have up to 64 levels.",
+		);
+	});
+
+	it("refuses JSON with too many objects", async () => {
+		const content = `[${Array(JSON_FILE_LIMITS.containerCount).fill("{}")}]`;
+
+		await expect(previewFiles(app, { name: "shots.json", content })).rejects.toThrow(
+			"shots.json is too large. A JSON file can hold up to 1,000,000 lists and objects.",
+		);
 	});
 
 	it("refuses a row that never ends", async () => {
