@@ -1,10 +1,11 @@
-import { createDatabase, createPool } from "./db/database";
+import { createDatabase } from "./db/database";
 import { migrateDatabase } from "./db/migrate";
+import { BATCH_POOL_LIMITS, createPool } from "./db/pool";
 import { revokeAllAccess } from "./db/revokeAllAccess";
 import { runCommand } from "./runCommand";
 
 void runCommand(async (settings, logger) => {
-	const database = createDatabase(createPool(settings.databaseUrl, logger));
+	const database = createDatabase(createPool(settings.databaseUrl, logger, BATCH_POOL_LIMITS));
 	try {
 		await migrateDatabase(database);
 		await revokeAllAccess(database, new Date());

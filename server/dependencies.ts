@@ -10,6 +10,8 @@ import type { Settings } from "./settings";
 export interface Dependencies {
 	settings: Settings;
 	database: Database;
+	/** For statements that can outlast the timeout of `database`, such as the deletion of a whole journal. */
+	batchDatabase: Database;
 	mailer: Mailer;
 	rateLimiter: RateLimiter;
 	clock: Clock;

@@ -2,8 +2,9 @@ import type { FastifyInstance } from "fastify";
 
 import { buildApp, type ConfigureApp } from "./app";
 import { type Clock, systemClock } from "./clock";
-import { createDatabase, createPool } from "./db/database";
+import { createDatabase } from "./db/database";
 import { migrateDatabase } from "./db/migrate";
+import { BATCH_POOL_LIMITS, createPool } from "./db/pool";
 import type { Dependencies } from "./dependencies";
 import { createRateLimiter, DEFAULT_RATE_LIMITS, type RateLimits } from "./http/rateLimiter";
 import { createLogger, type Logger } from "./logger";
@@ -39,17 +40,20 @@ async function closeApp(app: FastifyInstance): Promise<void> {
 export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
 	const { clock = systemClock, logger = createLogger(), rateLimits, configureApp } = options;
 	const pool = createPool(settings.databaseUrl, logger);
+	const batchPool = createPool(settings.databaseUrl, logger, BATCH_POOL_LIMITS);
+	const closePools = () => Promise.all([pool.end(), batchPool.end()]);
 	const dependencies: Dependencies = {
 		settings,
 		clock,
 		logger,
 		database: createDatabase(pool),
+		batchDatabase: createDatabase(batchPool),
 		mailer: createSmtpMailer(settings, logger),
 		rateLimiter: createRateLimiter(pool, settings.authSecret, { ...DEFAULT_RATE_LIMITS, ...rateLimits }),
 	};
 
 	try {
-		const migrations = await migrateDatabase(dependencies.database);
+		const migrations = await migrateDatabase(dependencies.batchDatabase);
 		logger.info({ migrations }, "database schema is up to date");
 		const app = await buildApp(dependencies, configureApp);
 		const url = await app.listen({ host: settings.host, port: settings.port });
@@ -57,11 +61,11 @@ export async function startServer(settings: Settings, options: ServerOptions = {
 		const stop = async () => {
 			await closeApp(app);
 			await Promise.all([stopMaintenance(), dependencies.mailer.flush()]);
-			await pool.end();
+			await closePools();
 		};
 		return { url, app, dependencies, stop };
 	} catch (error) {
-		await pool.end();
+		await closePools();
 		throw error;
 	}
 }

@@ -31,7 +31,7 @@ export async function deleteAccount(
 	]);
 	if (!user) throw new ApiError("wrong_credentials", "That password is wrong.");
 
-	await dependencies.database.transaction().execute(async (transaction) => {
+	await dependencies.batchDatabase.transaction().execute(async (transaction) => {
 		// Sorted, so that two members who delete their accounts concurrently cannot deadlock.
 		const teamIds = (await listTeams(transaction, userId)).map(({ id }) => id).sort();
 		for (const teamId of teamIds) await lockTeam(transaction, teamId);

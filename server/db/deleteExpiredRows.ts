@@ -1,7 +1,7 @@
 import type { Dependencies } from "@/server/dependencies";
 
 /** Reclaims space only: every reader checks expiry itself. Safe to run in several processes at once. */
-export async function deleteExpiredRows({ database, clock }: Dependencies): Promise<void> {
+export async function deleteExpiredRows({ batchDatabase: database, clock }: Dependencies): Promise<void> {
 	const now = clock.now().toISOString();
 	await database.deleteFrom("challenges").where("expires_at", "<=", now).execute();
 	await database.deleteFrom("invitations").where("expires_at", "<=", now).execute();

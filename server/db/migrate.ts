@@ -1,4 +1,4 @@
-import { Migrator } from "kysely";
+import { Migrator, sql } from "kysely";
 
 import type { Database } from "./database";
 import { MIGRATIONS } from "./migrations";
@@ -7,9 +7,15 @@ import { MIGRATIONS } from "./migrations";
  * Applies the pending migrations in one transaction, under a lock that other processes wait for, and returns
  * their names. Throws, and changes nothing, if one fails or if the database has a migration not in `migrations`.
  */
-export async function migrateDatabase(database: Database, migrations = MIGRATIONS): Promise<string[]> {
-	const migrator = new Migrator({ db: database, provider: { getMigrations: async () => migrations } });
-	const { error, results = [] } = await migrator.migrateToLatest();
-	if (error) throw error;
-	return results.map(({ migrationName }) => migrationName);
+export function migrateDatabase(database: Database, migrations = MIGRATIONS): Promise<string[]> {
+	// The migrator accepts a connection, but not a `Transaction`.
+	return database.connection().execute(async (connection) => {
+		await sql`begin; select pg_advisory_xact_lock(hashtext('pucknote migrations'))`.execute(connection);
+		const provider = { getMigrations: async () => migrations };
+		const migrator = new Migrator({ db: connection, provider, disableTransactions: true });
+		const { error, results = [] } = await migrator.migrateToLatest();
+		await (error ? sql`rollback` : sql`commit`).execute(connection);
+		if (error) throw error;
+		return results.map(({ migrationName }) => migrationName);
+	});
 }

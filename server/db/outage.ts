@@ -1,8 +1,8 @@
 import { DatabaseError } from "pg";
 
 // Connection exception, insufficient resources, operator intervention, deadlock or serialization failure,
-// idle transaction timeout, read-only standby, missing database, and a database that accepts no connections.
-const TRANSIENT_SQLSTATE = /^(08|53|57|40|25P03|25006|3D000|55000)/;
+// idle transaction timeout, read-only standby, missing database, one that accepts no connections, lock timeout.
+const TRANSIENT_SQLSTATE = /^(08|53|57|40|25P03|25006|3D000|55000|55P03)/;
 
 const NETWORK_ERROR_CODE =
 	/^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/;

@@ -1,8 +1,9 @@
 import { sql } from "kysely";
 
 import { getDatabaseUrl } from "@/dev/database/databases";
-import { createDatabase, createPool } from "@/server/db/database";
+import { createDatabase } from "@/server/db/database";
 import { isDatabaseOutage } from "@/server/db/outage";
+import { createPool } from "@/server/db/pool";
 import { createLogger } from "@/server/logger";
 import { createTestAccount, signIn, type TestAccount } from "@/test/support/server/accounts";
 import { formatOutcome } from "@/test/support/server/apiClient";
@@ -38,6 +39,37 @@ describe("the database connection", () => {
 		expect((await query.execute(server.database)).rows).toEqual([
 			{ date: "2027-03-01", instant: "2027-03-01 08:00:00.000001+00" },
 		]);
+	});
+
+	it("sends only the startup parameters that PgBouncer accepts", async () => {
+		const query = sql`select name from pg_settings where source = 'client' order by name`;
+
+		expect((await query.execute(server.database)).rows).toEqual([
+			{ name: "application_name" },
+			{ name: "client_encoding" },
+		]);
+	});
+
+	it("changes only the session settings that PgBouncer restores", async () => {
+		const query = sql`select name from pg_settings where source = 'session' order by name`;
+
+		expect((await query.execute(server.database)).rows).toEqual([
+			{ name: "DateStyle" },
+			{ name: "TimeZone" },
+		]);
+	});
+
+	it("reports an outage when a lock times out", async () => {
+		const acquireLock = sql`select pg_advisory_xact_lock(1)`;
+		const transaction = server.database.transaction().execute(async (holder) => {
+			await acquireLock.execute(holder);
+			await server.database.transaction().execute(async (waiter) => {
+				await sql`set local lock_timeout = 1`.execute(waiter);
+				await acquireLock.execute(waiter);
+			});
+		});
+
+		expect(await transaction.catch(isDatabaseOutage)).toBe(true);
 	});
 
 	it("reports an outage when it is cut inside a transaction", async () => {

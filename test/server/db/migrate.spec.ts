@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 
-import { type Migration, sql } from "kysely";
+import { type Kysely, type Migration, sql } from "kysely";
 
 import { createTemporaryDatabase, type TemporaryDatabase } from "@/dev/database/databases";
 import { createAccount } from "@/server/accounts/createAccount";
-import { createDatabase, createPool, type Database } from "@/server/db/database";
+import { createDatabase, type Database } from "@/server/db/database";
 import { migrateDatabase } from "@/server/db/migrate";
 import { MIGRATIONS } from "@/server/db/migrations";
+import { createPool } from "@/server/db/pool";
 import { createLogger } from "@/server/logger";
 
 const FIRST_JOURNAL_MIGRATION = "003_journal";
@@ -43,6 +44,19 @@ describe("migrating an empty database", () => {
 		]);
 
 		expect(appliedNames.flat()).toEqual(MIGRATION_NAMES);
+	});
+
+	it("holds a transaction-level lock, as transaction pooling requires", async () => {
+		let lockCount = 0;
+		async function countTransactionLocks(transaction: Kysely<unknown>) {
+			await sql`select pg_advisory_unlock_all()`.execute(transaction);
+			const query = sql`select from pg_locks where locktype = 'advisory' and pid = pg_backend_pid()`;
+			lockCount = (await query.execute(transaction)).rows.length;
+		}
+
+		await migrateDatabase(database, { "001_count_locks": { up: countTransactionLocks } });
+
+		expect(lockCount).toBe(1);
 	});
 });
 
