@@ -10,6 +10,7 @@ import { authRoutes } from "./accounts/auth.routes";
 import { requireAccessToken } from "./accounts/authentication";
 import { attachmentRoutes } from "./attachments/attachment.routes";
 import type { Dependencies, RoutePlugin } from "./dependencies";
+import { limitAccountConcurrency } from "./http/accountConcurrency";
 import { createClientRateLimitHook } from "./http/clientRateLimit";
 import { handleError, handleUnknownRoute } from "./http/errorHandler";
 import { healthRoutes } from "./http/health.routes";
@@ -26,6 +27,8 @@ import { teamRoutes } from "./teams/team.routes";
 /** Routes that take larger bodies set their own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+/** Above a proxy's own (2 minutes in Caddy), so that it never reuses a connection that the server is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 620_000;
 /** Above the default, so that a share link with text pasted after it still gets a page. */
 const MAX_PARAMETER_LENGTH = 2048;
 
@@ -52,6 +55,7 @@ const memberRoutes: RoutePlugin = async (scope, dependencies) => {
 /** Routes for any valid access token, including one whose user was removed from its team. */
 const signedInRoutes: RoutePlugin = async (scope, dependencies) => {
 	requireAccessToken(scope, dependencies);
+	limitAccountConcurrency(scope);
 	await scope.register(accountRoutes, dependencies);
 	await scope.register(invitationRoutes, dependencies);
 	await scope.register(memberRoutes, dependencies);
@@ -72,6 +76,7 @@ export async function buildApp(
 		trustProxy: settings.trustedProxies,
 		bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
 		requestTimeout: REQUEST_TIMEOUT_MS,
+		keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
 		// During shutdown, requests on open connections are still served, with "Connection: close".
 		return503OnClosing: false,
 		routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
