@@ -2,6 +2,7 @@ import { appBackgrounded, appForegrounded, connectionChanged } from "@/app/core/
 import { jobFailed } from "@/app/core/sync/sync.reducer";
 import { selectSyncPhase } from "@/app/core/sync/sync.selector";
 import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
+import { ScriptedApi } from "@/test/fakes/ScriptedApi";
 import { addBag } from "@/test/support/app/journalActions";
 import type { TestApp } from "@/test/support/app/startTestApp";
 import { flushBackgroundWork, startSyncedApp, syncInOrder } from "@/test/support/app/syncActions";
@@ -11,7 +12,10 @@ let app: TestApp;
 
 beforeEach(async () => {
 	server = new InMemorySyncServer();
-	app = await startSyncedApp(server);
+	// Without a response, the team refresh would fail as if the server could not be reached.
+	const api = new ScriptedApi();
+	api.setError("GET /account", "unavailable");
+	app = await startSyncedApp(server, { fetch: api.fetch });
 	server.requestNames.length = 0;
 });
 
