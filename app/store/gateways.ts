@@ -13,6 +13,7 @@ import type {
 import type { DialInGateway } from "@/app/core/dialIn/dialIn.gateway";
 import type { EquipmentGateway } from "@/app/core/equipment/equipment.gateway";
 import type { DatabaseGateway, JournalGateway, KeyValueGateway } from "@/app/core/journal/journal.gateway";
+import type { LogGateway } from "@/app/core/log/log.gateway";
 import type { PhotoPermissionGateway, PhotoPickerGateway } from "@/app/core/photos/photoCapture.gateway";
 import type { PhotoFilesGateway } from "@/app/core/photos/photoFiles.gateway";
 import type { ShareLinkGateway } from "@/app/core/sharing/shareLinks.gateway";
@@ -47,6 +48,7 @@ export interface Gateways extends DeviceGateways {
 	equipment: EquipmentGateway;
 	journal: JournalGateway;
 	keyValues: KeyValueGateway;
+	log: LogGateway;
 	session: SessionGateway;
 	shareLinks: ShareLinkGateway;
 	shots: ShotGateway;

@@ -4,6 +4,7 @@ import { selectJournalScope } from "@/app/core/account/account.selector";
 import { reportRequestFailure } from "@/app/core/account/usecases/reportRequestFailure";
 import { describeError } from "@/app/core/errors/describeError";
 import type { JournalScope, Page } from "@/app/core/journal/journal.model";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { TABLE_NAMES } from "@/contract/records";
 
 import type { Gateways } from "./gateways";
@@ -42,6 +43,7 @@ export function createQueryFn<Argument, Result>(
 			scope = selectJournalScope(api.getState() as AppState);
 			return { data: await read(api.extra as Gateways, scope, argument) };
 		} catch (error) {
+			api.dispatch(logFailure("query", error));
 			if (scope) api.dispatch(reportRequestFailure(scope, error));
 			return { error: { message: describeError(error, "This couldn’t be loaded. Nothing has been lost.") } };
 		}

@@ -1,6 +1,7 @@
 import { requestFailed, sessionOpened } from "@/app/core/account/account.reducer";
 import { selectSession } from "@/app/core/account/account.selector";
 import { appForegrounded, selectIsOnline } from "@/app/core/device/device.reducer";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import type { StartListening } from "@/app/store/types";
 
 import { tryRefreshTeams } from "./usecases/refreshTeams";
@@ -13,7 +14,7 @@ export function registerTeamListeners(startListening: StartListening): void {
 		actionCreator: sessionOpened,
 		async effect(_action, { dispatch }) {
 			// If the cache cannot be read, the refresh replaces it.
-			await dispatch(loadTeamCache()).catch(() => undefined);
+			await dispatch(loadTeamCache()).catch((error) => dispatch(logFailure("team cache", error)));
 			await dispatch(tryRefreshTeams());
 		},
 	});

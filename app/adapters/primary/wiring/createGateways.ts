@@ -11,6 +11,7 @@ import { createDialInAdapter } from "@/app/adapters/secondary/sqlite/dialIn.adap
 import { createEquipmentAdapter } from "@/app/adapters/secondary/sqlite/equipment.adapter";
 import { createJournalAdapter } from "@/app/adapters/secondary/sqlite/journal.adapter";
 import { createKeyValueAdapter } from "@/app/adapters/secondary/sqlite/keyValues.adapter";
+import { createLogAdapter } from "@/app/adapters/secondary/sqlite/log.adapter";
 import { createShotAdapter } from "@/app/adapters/secondary/sqlite/shots.adapter";
 import { createSnapshotAdapter } from "@/app/adapters/secondary/sqlite/snapshots.adapter";
 import type { SqliteDriver } from "@/app/adapters/secondary/sqlite/sqliteDriver";
@@ -27,6 +28,7 @@ interface GatewayOptions {
 
 export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayOptions): Gateways {
 	const database = new AccountDatabase(sqliteDriver);
+	const keyValues = createKeyValueAdapter(database);
 	const http = new HttpClient({ apiUrl, fetch, clock: device.clock });
 	const sessionClient = new SessionClient(http, device.sessionStorage);
 	return {
@@ -37,7 +39,8 @@ export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayO
 		dialIn: createDialInAdapter(database),
 		equipment: createEquipmentAdapter(database),
 		journal: createJournalAdapter(database),
-		keyValues: createKeyValueAdapter(database),
+		keyValues,
+		log: createLogAdapter(keyValues),
 		session: createSessionAdapter(http, sessionClient),
 		shareLinks: createShareLinkAdapter(sessionClient),
 		shots: createShotAdapter(database),

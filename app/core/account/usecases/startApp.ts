@@ -1,4 +1,5 @@
 import { describeError } from "@/app/core/errors/describeError";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import type { AppThunk } from "@/app/store/types";
 
 import { sessionOpened, startFailed } from "../account.reducer";
@@ -17,6 +18,7 @@ export function startApp(): AppThunk<Promise<void>> {
 			dispatch(sessionOpened(session));
 			await opening;
 		} catch (error) {
+			dispatch(logFailure("start", error));
 			dispatch(startFailed({ message: describeError(error, UNREADABLE_MESSAGE) }));
 		}
 	};

@@ -1,4 +1,5 @@
 import { reportRequestFailure } from "@/app/core/account/usecases/reportRequestFailure";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import type { AppThunk } from "@/app/store/types";
 
 import { jobFailed, jobStarted, jobSucceeded } from "../sync.reducer";
@@ -15,6 +16,7 @@ export function runJob(job: SyncJob, work: (run: SyncRun) => Promise<void>): App
 				await work(run).finally(() => run.flushChanges());
 			} catch (error) {
 				if (run.isJournalOpen) {
+					dispatch(logFailure(`sync ${job}`, error));
 					dispatch(reportRequestFailure(run.scope, error));
 					dispatch(jobFailed(job));
 				}

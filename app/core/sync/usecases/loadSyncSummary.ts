@@ -1,3 +1,4 @@
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import type { AppThunk } from "@/app/store/types";
 
 import { SyncRun } from "../engine/SyncRun";
@@ -13,8 +14,9 @@ export function loadSyncSummary(): AppThunk<Promise<void>> {
 				return { ...(await transaction.readSyncCounts()), lastSyncedAt };
 			});
 			if (run.isJournalOpen) dispatch(summaryLoaded(summary));
-		} catch {
-			// The journal was closed or cannot be read. The previous counts stay until the next change.
+		} catch (error) {
+			// The previous counts stay until the next change.
+			dispatch(logFailure("sync summary", error));
 		}
 	};
 }

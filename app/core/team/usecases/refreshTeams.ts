@@ -3,6 +3,7 @@ import { nanoid } from "@reduxjs/toolkit";
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import { sendRequest } from "@/app/core/account/usecases/sendRequest";
 import { selectIsOnline } from "@/app/core/device/device.reducer";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import type { AppThunk } from "@/app/store/types";
 
 import { authorLookedUp, refreshStarted, refreshSucceeded } from "../team.reducer";
@@ -27,7 +28,8 @@ export function refreshTeams(): AppThunk<Promise<void>> {
 /** Never rejects: after a failure, the cached data stays in use until the next refresh. */
 export function tryRefreshTeams(): AppThunk<Promise<void>> {
 	return async (dispatch, getState) => {
-		if (selectIsOnline(getState())) await dispatch(refreshTeams()).catch(() => undefined);
+		if (!selectIsOnline(getState())) return;
+		await dispatch(refreshTeams()).catch((error) => dispatch(logFailure("team refresh", error)));
 	};
 }
 

@@ -1,6 +1,9 @@
 import { useRef, useState } from "react";
 
 import { describeError } from "@/app/core/errors/describeError";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
+
+import { useAppDispatch } from "./storeHooks";
 
 /**
  * Tracks one user action, such as Save. A call made while the previous one runs is ignored, and a failure
@@ -10,6 +13,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
 	action: (...actionArguments: Arguments) => Promise<void>,
 	fallbackMessage?: string,
 ) {
+	const dispatch = useAppDispatch();
 	// A ref, because a second tap can arrive before the next render.
 	const isRunningRef = useRef(false);
 	const [isRunning, setIsRunning] = useState(false);
@@ -23,6 +27,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
 		try {
 			await action(...actionArguments);
 		} catch (caughtError) {
+			dispatch(logFailure("user action", caughtError));
 			setError(caughtError);
 		}
 		isRunningRef.current = false;

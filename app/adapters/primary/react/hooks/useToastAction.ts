@@ -1,5 +1,6 @@
 import { useToast } from "@/app/adapters/primary/react/ui/Toast";
 import { describeError } from "@/app/core/errors/describeError";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import type { AppThunk } from "@/app/store/types";
 
 import { useAppDispatch } from "./storeHooks";
@@ -12,13 +13,15 @@ export function useToastAction() {
 	return async function runWithToast(
 		write: AppThunk<Promise<void>>,
 		successMessage: string,
+		failureMessage = "That change couldn’t be saved. Try again.",
 	): Promise<boolean> {
 		try {
 			await dispatch(write);
 			showToast(successMessage);
 			return true;
 		} catch (error) {
-			showErrorToast(describeError(error, "That change couldn’t be saved. Try again."));
+			dispatch(logFailure("user action", error));
+			showErrorToast(describeError(error, failureMessage));
 			return false;
 		}
 	};

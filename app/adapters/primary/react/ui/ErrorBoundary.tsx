@@ -7,13 +7,17 @@ import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 
-type ErrorBoundaryProps = { children: ReactNode; onGoBack?: () => void };
+type ErrorBoundaryProps = { children: ReactNode; onError?: (error: Error) => void; onGoBack?: () => void };
 
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
 	override state = { hasError: false };
 
 	static getDerivedStateFromError() {
 		return { hasError: true };
+	}
+
+	override componentDidCatch(error: Error) {
+		this.props.onError?.(error);
 	}
 
 	override render() {

@@ -12,6 +12,7 @@ import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
 import { formatCount } from "@/contract/counts";
 
+import { CopyLogRow } from "../components/CopyLogRow";
 import { SignOutRow } from "../components/SignOutRow";
 import { useSettings } from "../viewModels/useSettings";
 
@@ -85,6 +86,7 @@ export function SettingsScreen() {
 				<TemperatureUnitRow />
 			</ListGroup>
 			<ListGroup>
+				<CopyLogRow />
 				<SignOutRow />
 			</ListGroup>
 		</TabScreen>

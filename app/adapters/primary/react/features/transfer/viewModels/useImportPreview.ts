@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { describeError } from "@/app/core/errors/describeError";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { listFallbackErrors } from "@/app/core/transfer/fallbacks";
 import type { ImportOptions, ImportSource } from "@/app/core/transfer/import.model";
 import type { Progress } from "@/app/core/transfer/ProgressTracker";
@@ -32,8 +33,9 @@ export function useImportPreview(source: ImportSource, onImported: (result: Impo
 				);
 				if (!signal.aborted) setPreview(nextPreview);
 			} catch (error) {
-				if (!signal.aborted)
-					setPreviewError(describeError(error, "This file couldn’t be checked. Try again."));
+				if (signal.aborted) return;
+				dispatch(logFailure("import preview", error));
+				setPreviewError(describeError(error, "This file couldn’t be checked. Try again."));
 			}
 		}
 		const timer = setTimeout(refreshPreview, options === source.defaultOptions ? 0 : DEBOUNCE_MS);

@@ -1,0 +1,12 @@
+import type { StackRoutes, TabRoutes } from "@/app/adapters/primary/react/navigation/routes";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
+
+import { useAppDispatch } from "./storeHooks";
+
+export type ScreenName = keyof StackRoutes | keyof TabRoutes;
+
+/** Returns a function that logs an error thrown while `screenName` rendered. */
+export function useCrashLog(screenName: ScreenName) {
+	const dispatch = useAppDispatch();
+	return (error: Error) => dispatch(logFailure(`screen ${screenName}`, error));
+}
