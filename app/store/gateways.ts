@@ -12,6 +12,7 @@ import type {
 } from "@/app/core/device/device.gateway";
 import type { DialInGateway } from "@/app/core/dialIn/dialIn.gateway";
 import type { EquipmentGateway } from "@/app/core/equipment/equipment.gateway";
+import type { GrinderGateway } from "@/app/core/grinders/grinders.gateway";
 import type { DatabaseGateway, JournalGateway, KeyValueGateway } from "@/app/core/journal/journal.gateway";
 import type { LogGateway } from "@/app/core/log/log.gateway";
 import type { PhotoPermissionGateway, PhotoPickerGateway } from "@/app/core/photos/photoCapture.gateway";
@@ -46,6 +47,7 @@ export interface Gateways extends DeviceGateways {
 	database: DatabaseGateway;
 	dialIn: DialInGateway;
 	equipment: EquipmentGateway;
+	grinders: GrinderGateway;
 	journal: JournalGateway;
 	keyValues: KeyValueGateway;
 	log: LogGateway;

@@ -11,6 +11,14 @@ export function findEquipmentByIds(
 	return equipmentIds.flatMap((id) => equipment.find((item) => item.id === id) ?? []);
 }
 
+/** The grinder among a shot's or a setup's `equipmentIds`. */
+export function findGrinder(
+	equipmentIds: readonly string[],
+	equipment: readonly Equipment[],
+): Equipment | null {
+	return findEquipmentByIds(equipmentIds, equipment).find((item) => item.kind === "grinder") ?? null;
+}
+
 /** Returns text such as "Niche Zero · VST 18 g", retired items included. */
 export function describeEquipment(equipmentIds: readonly string[], equipment: readonly Equipment[]): string {
 	return findEquipmentByIds(equipmentIds, equipment).map(formatEquipmentName).join(" · ");

@@ -9,6 +9,7 @@ import { AccountDatabase } from "@/app/adapters/secondary/sqlite/AccountDatabase
 import { createBagAdapter } from "@/app/adapters/secondary/sqlite/bags.adapter";
 import { createDialInAdapter } from "@/app/adapters/secondary/sqlite/dialIn.adapter";
 import { createEquipmentAdapter } from "@/app/adapters/secondary/sqlite/equipment.adapter";
+import { createGrinderAdapter } from "@/app/adapters/secondary/sqlite/grinders.adapter";
 import { createJournalAdapter } from "@/app/adapters/secondary/sqlite/journal.adapter";
 import { createKeyValueAdapter } from "@/app/adapters/secondary/sqlite/keyValues.adapter";
 import { createLogAdapter } from "@/app/adapters/secondary/sqlite/log.adapter";
@@ -38,6 +39,7 @@ export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayO
 		database,
 		dialIn: createDialInAdapter(database),
 		equipment: createEquipmentAdapter(database),
+		grinders: createGrinderAdapter(database),
 		journal: createJournalAdapter(database),
 		keyValues,
 		log: createLogAdapter(keyValues),

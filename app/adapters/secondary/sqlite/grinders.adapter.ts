@@ -1,0 +1,57 @@
+import type { GrinderGateway } from "@/app/core/grinders/grinders.gateway";
+
+import type { AccountDatabase } from "./AccountDatabase";
+import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
+import { sql, type Sql } from "./sql";
+
+/** Selects each distinct `equipment_ids` that the grinder's shots have. */
+function selectEquipmentLists(teamId: string, grinderId: string | null): Sql {
+	const hasNoGrinder = sql`NOT EXISTS (
+		SELECT 1 FROM live_equipment item
+		WHERE item.team_id = ${teamId} AND instr(equipment_ids, item.id) AND item.fields ->> '$.kind' = 'grinder'
+	)`;
+	return sql`
+		SELECT DISTINCT equipment_ids FROM shot_counts
+		WHERE team_id = ${teamId} AND shot_count > 0
+			AND ${grinderId === null ? hasNoGrinder : sql`instr(equipment_ids, ${grinderId})`}`;
+}
+
+export function createGrinderAdapter(database: AccountDatabase): GrinderGateway {
+	return {
+		async listGrinderShots({ accountId, teamId }, { grinderId, bagId }, { cursor, limit }) {
+			// The unary plus on the left disables the equipment index, since the bag index is the more selective
+			// one. On the right it removes the column's affinity, which would rule out an expression index.
+			const matchesFilter = bagId
+				? sql`shot.bag_id = ${bagId} AND +(shot.fields -> '$.equipment_ids') = lists.equipment_ids`
+				: sql`shot.fields -> '$.equipment_ids' = +lists.equipment_ids`;
+			const isBeforeCursor = cursor
+				? sql`(shot.sort_value, shot.id) < (${cursor.sortValue}, ${cursor.id})`
+				: sql`TRUE`;
+			// A view has no rowid, so the subquery repeats the definition of `live_shots`.
+			const rows = await database.executeSql<RecordViewRow>(
+				accountId,
+				sql`
+					SELECT ${RECORD_VIEW_COLUMNS} FROM (${selectEquipmentLists(teamId, grinderId)}) lists
+					CROSS JOIN records record ON record.rowid IN (
+						SELECT shot.rowid FROM records shot
+						WHERE shot.table_name = 'shots' AND shot.deleted_at IS NULL AND shot.team_id = ${teamId}
+							AND ${matchesFilter} AND ${isBeforeCursor}
+						ORDER BY shot.sort_value DESC, shot.id DESC LIMIT ${limit}
+					)
+					ORDER BY record.sort_value DESC, record.id DESC LIMIT ${limit}`,
+			);
+			return rows.map(parseRecordView<"shots">);
+		},
+
+		async sumDoses({ accountId, teamId }, grinderId) {
+			const [row] = await database.executeSql<{ dose_sum: number }>(
+				accountId,
+				sql`
+					SELECT total(shot.dose_g) AS dose_sum FROM (${selectEquipmentLists(teamId, grinderId)}) lists
+					CROSS JOIN live_shots shot
+						ON shot.fields -> '$.equipment_ids' = +lists.equipment_ids AND shot.team_id = ${teamId}`,
+			);
+			return row?.dose_sum ?? 0;
+		},
+	};
+}
