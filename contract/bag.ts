@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { LIST_LIMITS, TEXT_LIMITS } from "./limits";
 import { calendarDateSchema, createRangeSchema, idSchema, timestampSchema } from "./primitives";
+import { defineRecordKind } from "./recordKind";
 import { createRequiredTextSchema, createTextSchema } from "./text";
 
 export const BAG_STATUSES = ["open", "unopened", "completed"] as const;
@@ -42,3 +43,30 @@ export const bagFieldsSchema = z.object({
 });
 
 export type BagFields = z.output<typeof bagFieldsSchema>;
+
+export const BAG_KIND = defineRecordKind(bagFieldsSchema, {
+	label: "Bag",
+	nouns: { singular: "bag", plural: "bags" },
+	formatName: ({ name }) => name,
+	searchableFields: ["roaster", "name", "origin", "process", "notes"],
+	attachments: [],
+	fields: {
+		roaster: { label: "Roaster", type: "text" },
+		name: { label: "Name", type: "text" },
+		origin: { label: "Origin", type: "text" },
+		process: { label: "Process", type: "text" },
+		roast_level: { label: "Roast level", type: "text" },
+		roast_date: { label: "Roast date", type: "date" },
+		freeze_date: { label: "Frozen", type: "date" },
+		thaw_date: { label: "Thawed", type: "date" },
+		weight_g: { label: "Weight", type: "number", unit: "g" },
+		adjustment_g: { label: "Correction to remaining", type: "number", unit: "g" },
+		deducted_shot_ids: { label: null, type: "text" },
+		deducted_doses_g: { label: null, type: "number", unit: "g" },
+		status: { label: "Status", type: "text" },
+		opened_at: { label: "Opened", type: "timestamp" },
+		completed_at: { label: "Completed", type: "timestamp" },
+		notes: { label: "Notes", type: "text" },
+		created_at: { label: null, type: "timestamp" },
+	},
+});

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { TEXT_LIMITS } from "./limits";
 import { timestampSchema } from "./primitives";
+import { defineRecordKind } from "./recordKind";
 import { createRequiredTextSchema, createTextSchema } from "./text";
 
 export const EQUIPMENT_KINDS = ["grinder", "basket", "machine", "accessory"] as const;
@@ -22,3 +23,19 @@ export type EquipmentFields = z.output<typeof equipmentFieldsSchema>;
 export function formatEquipmentName({ brand, model }: Pick<EquipmentFields, "brand" | "model">): string {
 	return `${brand} ${model}`.trim();
 }
+
+export const EQUIPMENT_KIND = defineRecordKind(equipmentFieldsSchema, {
+	label: "Equipment",
+	nouns: { singular: "item of equipment", plural: "items of equipment" },
+	formatName: formatEquipmentName,
+	searchableFields: [],
+	attachments: [],
+	fields: {
+		kind: { label: "Kind", type: "text" },
+		brand: { label: "Brand", type: "text" },
+		model: { label: "Model", type: "text" },
+		notes: { label: "Notes", type: "text" },
+		retired_at: { label: "Retired", type: "timestamp" },
+		created_at: { label: null, type: "timestamp" },
+	},
+});

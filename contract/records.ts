@@ -1,36 +1,59 @@
 import type { z } from "zod";
 
-import { type BagFields, bagFieldsSchema } from "./bag";
-import { type EquipmentFields, equipmentFieldsSchema } from "./equipment";
-import { listSetupEquipmentIds, type SetupFields, setupFieldsSchema } from "./setup";
-import { type ShotFields, shotFieldsSchema } from "./shot";
+import type { FieldDefinition, RecordKind } from "./recordKind";
+import { RECORD_KINDS } from "./recordKinds";
 
-/** In dependency order: a record refers only to tables listed before its own. */
-export const TABLE_NAMES = ["equipment", "setups", "bags", "shots"] as const;
-export type TableName = (typeof TABLE_NAMES)[number];
+export type TableName = keyof typeof RECORD_KINDS;
 
-export interface FieldsByTable {
-	equipment: EquipmentFields;
-	setups: SetupFields;
-	bags: BagFields;
-	shots: ShotFields;
+export type FieldsByTable = { [Table in TableName]: z.output<(typeof RECORD_KINDS)[Table]["schema"]> };
+
+/** The fields of a record of any kind, including those that a newer version added. */
+export type RecordFields = Record<string, unknown>;
+
+/** Narrows a reference's `table`, so that naming a kind that `RECORD_KINDS` lacks does not compile. */
+type KnownFieldDefinition = FieldDefinition & { table?: TableName };
+
+interface AnyRecordKind extends RecordKind {
+	attachments: readonly (typeof RECORD_KINDS)[TableName]["attachments"][number][];
+	schema: z.ZodObject<Record<string, z.ZodType>>;
+	fields: Record<string, KnownFieldDefinition>;
 }
 
-export const FIELD_SCHEMAS: { [Table in TableName]: z.ZodType<FieldsByTable[Table]> } = {
-	equipment: equipmentFieldsSchema,
-	setups: setupFieldsSchema,
-	bags: bagFieldsSchema,
-	shots: shotFieldsSchema,
+export function getRecordKind(table: TableName): AnyRecordKind {
+	return RECORD_KINDS[table];
+}
+
+export function listFieldDefinitions(table: TableName) {
+	return Object.entries(getRecordKind(table).fields).map(([name, definition]) => ({ name, ...definition }));
+}
+
+function listWithAncestors(table: TableName): TableName[] {
+	const parentTables = listFieldDefinitions(table).flatMap((field) => field.table ?? []);
+	return [...parentTables.flatMap(listWithAncestors), table];
+}
+
+/** In dependency order: a record refers only to tables listed before its own. */
+export const TABLE_NAMES: readonly TableName[] = [
+	...new Set((Object.keys(RECORD_KINDS) as TableName[]).flatMap(listWithAncestors)),
+];
+
+export function mapTables<Value>(getValue: (table: TableName) => Value): Record<TableName, Value> {
+	return Object.fromEntries(TABLE_NAMES.map((table) => [table, getValue(table)])) as Record<TableName, Value>;
+}
+
+export const FIELD_SCHEMAS = mapTables((table): z.ZodType => RECORD_KINDS[table].schema) as {
+	[Table in TableName]: z.ZodType<FieldsByTable[Table]>;
 };
 
-export type FieldName = { [Table in TableName]: keyof FieldsByTable[Table] }[TableName];
+export const FIELD_NAMES = mapTables((table) => Object.keys(getRecordKind(table).schema.shape));
 
-export const FIELD_NAMES: Record<TableName, FieldName[]> = {
-	equipment: equipmentFieldsSchema.keyof().options,
-	setups: setupFieldsSchema.keyof().options,
-	bags: bagFieldsSchema.keyof().options,
-	shots: shotFieldsSchema.keyof().options,
-};
+/** The default of each optional field. A record stored before a field was added reads as having it. */
+export const FIELD_DEFAULTS = mapTables((table): RecordFields => {
+	const entries = Object.entries(getRecordKind(table).schema.shape).map(
+		([name, schema]) => [name, schema.safeParse(undefined).data] as const,
+	);
+	return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+});
 
 export interface RecordKey {
 	table: TableName;
@@ -49,21 +72,3 @@ export function indexByRecordKey<Item extends { table: string; id: string }>(ite
 export type RecordContent<Tables extends TableName = TableName> = {
 	[Table in Tables]: { table: Table; id: string; fields: FieldsByTable[Table] };
 }[Tables];
-
-function toEquipmentKey(id: string): RecordKey {
-	return { table: "equipment", id };
-}
-
-/** Lists the records that `record` refers to. */
-export function listParentKeys(record: RecordContent): RecordKey[] {
-	if (record.table === "setups") return listSetupEquipmentIds(record.fields).map(toEquipmentKey);
-	if (record.table !== "shots") return [];
-	const { bag_id, setup_id, equipment_ids } = record.fields;
-	const setupKeys: RecordKey[] = setup_id === null ? [] : [{ table: "setups", id: setup_id }];
-	return [{ table: "bags", id: bag_id }, ...setupKeys, ...equipment_ids.map(toEquipmentKey)];
-}
-
-/** As `listParentKeys`, for a record whose fields were validated when it was stored. It must not be purged. */
-export function listStoredParentKeys(record: RecordKey & { fields: Record<string, unknown> }): RecordKey[] {
-	return listParentKeys(record as RecordContent);
-}

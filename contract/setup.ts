@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { LIST_LIMITS, TEXT_LIMITS } from "./limits";
 import { idSchema, timestampSchema } from "./primitives";
+import { defineRecordKind } from "./recordKind";
 import { createRequiredTextSchema } from "./text";
 
 export const setupFieldsSchema = z.object({
@@ -26,3 +27,20 @@ export function listSetupEquipmentIds(setup: SetupSlots): string[] {
 		(id) => id !== null,
 	);
 }
+
+export const SETUP_KIND = defineRecordKind(setupFieldsSchema, {
+	label: "Setup",
+	nouns: { singular: "setup", plural: "setups" },
+	formatName: ({ name }) => name,
+	searchableFields: [],
+	attachments: [],
+	fields: {
+		name: { label: "Name", type: "text" },
+		grinder_id: { label: "Grinder", type: "reference", table: "equipment", onDelete: "restrict" },
+		basket_id: { label: "Basket", type: "reference", table: "equipment", onDelete: "restrict" },
+		machine_id: { label: "Machine", type: "reference", table: "equipment", onDelete: "restrict" },
+		accessory_ids: { label: "Accessories", type: "reference", table: "equipment", onDelete: "restrict" },
+		retired_at: { label: "Retired", type: "timestamp" },
+		created_at: { label: null, type: "timestamp" },
+	},
+});

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { COMPASS_EXTENT } from "./compass";
 import { LIST_LIMITS, TEXT_LIMITS } from "./limits";
 import { createRangeSchema, idSchema, timestampSchema } from "./primitives";
+import { defineRecordKind } from "./recordKind";
 import { createRequiredTextSchema, createTextSchema } from "./text";
 
 export const SHOT_RANGES = {
@@ -57,3 +58,28 @@ export type ShotFields = z.output<typeof shotFieldsSchema>;
 
 /** The fields that a new shot copies from an earlier one. */
 export type Recipe = Pick<ShotFields, "setup_id" | "dose_g" | "yield_g" | "time_s" | "grind" | "temp_c">;
+
+export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {
+	label: "Shot",
+	nouns: { singular: "shot", plural: "shots" },
+	searchableFields: ["descriptors", "notes"],
+	attachments: ["photo"],
+	fields: {
+		bag_id: { label: "Bag", type: "reference", table: "bags", onDelete: "restrict" },
+		setup_id: { label: "Setup", type: "reference", table: "setups", onDelete: "restrict" },
+		equipment_ids: { label: "Equipment", type: "reference", table: "equipment", onDelete: "restrict" },
+		dose_g: { label: "Dose", type: "number", unit: "g" },
+		yield_g: { label: "Yield", type: "number", unit: "g" },
+		time_s: { label: "Time", type: "number", unit: "s" },
+		grind: { label: "Grind", type: "text" },
+		temp_c: { label: "Water", type: "temperature" },
+		strength: { label: "Strength", type: "number" },
+		extraction: { label: "Extraction", type: "number" },
+		descriptors: { label: "Descriptors", type: "text" },
+		notes: { label: "Notes", type: "text" },
+		rating: { label: "Rating", type: "number" },
+		pulled_at: { label: "Pulled", type: "timestamp" },
+		author_id: { label: null, type: "text" },
+		created_at: { label: null, type: "timestamp" },
+	},
+});

@@ -1,6 +1,6 @@
 import type { RecordVersion, ServerRecord } from "./api/sync";
 import { SYNC_LIMITS } from "./limits";
-import { FIELD_NAMES, TABLE_NAMES, type TableName } from "./records";
+import { FIELD_DEFAULTS, FIELD_NAMES, TABLE_NAMES, type TableName } from "./records";
 
 /** A purged tombstone keeps only its id and its timestamps. */
 export function isPurged({ fields, deleted_at }: RecordVersion): boolean {
@@ -35,14 +35,25 @@ export function listLostConflicts(
 	return conflicts.filter(({ edit_id }) => !serverVersion?.prior_edit_ids?.includes(edit_id));
 }
 
-/** Compares two field values, each a primitive or an array of primitives. A missing value equals null. */
+function isArrayOrObject(value: unknown): value is Record<string, unknown> {
+	return typeof value === "object" && value !== null;
+}
+
+/** Compares two JSON values at every depth. A missing value equals null, and the order of keys is ignored. */
 export function isSameValue(left: unknown = null, right: unknown = null): boolean {
-	if (!Array.isArray(left) || !Array.isArray(right)) return left === right;
-	return left.length === right.length && left.every((item, index) => item === right[index]);
+	if (!isArrayOrObject(left) || !isArrayOrObject(right)) return left === right;
+	if (Array.isArray(left) && Array.isArray(right)) {
+		return left.length === right.length && left.every((item, index) => isSameValue(item, right[index]));
+	}
+	if (Array.isArray(left) || Array.isArray(right)) return false;
+	return Object.keys({ ...left, ...right }).every((key) => isSameValue(left[key], right[key]));
 }
 
 export function listDifferingFields(table: TableName, left: RecordVersion, right: RecordVersion) {
-	return FIELD_NAMES[table].filter((name) => !isSameValue(left.fields[name], right.fields[name]));
+	const defaults = FIELD_DEFAULTS[table];
+	return FIELD_NAMES[table].filter(
+		(name) => !isSameValue(left.fields[name] ?? defaults[name], right.fields[name] ?? defaults[name]),
+	);
 }
 
 export function hasSameContent(record: ServerRecord, version: RecordVersion): boolean {
@@ -50,12 +61,12 @@ export function hasSameContent(record: ServerRecord, version: RecordVersion): bo
 	return version.deleted_at === null && listDifferingFields(record.table, record, version).length === 0;
 }
 
-/** Undoes the deletion of a record that is still in use. Equipment and setups come back retired. */
+/** Undoes the deletion of a record that is still in use. A kind that can be retired comes back retired. */
 export function undeleteRecord<Version extends RecordVersion & { table: TableName }>(
 	record: Version,
 ): Version {
 	const { table, fields, deleted_at } = record;
-	if (table === "bags") return { ...record, deleted_at: null };
+	if (!FIELD_NAMES[table].includes("retired_at")) return { ...record, deleted_at: null };
 	return { ...record, deleted_at: null, fields: { ...fields, retired_at: fields.retired_at ?? deleted_at } };
 }
 

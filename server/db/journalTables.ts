@@ -1,7 +1,9 @@
 import type { PhotoState } from "@/contract/api/photos";
 import type { LosingVersion } from "@/contract/api/sync";
 import type { AttachmentSlot } from "@/contract/attachments";
-import type { FieldsByTable } from "@/contract/records";
+import type { FieldsByTable, TableName } from "@/contract/records";
+
+import type { MigratedColumn } from "./migratedColumns";
 
 /** Timestamps are read as PostgreSQL's text. */
 export interface RecordColumns {
@@ -19,10 +21,16 @@ export interface RecordColumns {
 /** Every field of a purged tombstone is null. */
 type RecordTable<Fields> = RecordColumns & { [Name in keyof Fields]: Fields[Name] | null };
 
-export interface JournalTables {
-	equipment: RecordTable<FieldsByTable["equipment"]>;
-	setups: RecordTable<FieldsByTable["setups"]>;
-	bags: RecordTable<FieldsByTable["bags"]>;
+type RecordTables = { [Table in TableName]: RecordTable<FieldsByTable[Table]> };
+
+type FieldWithoutColumn = {
+	[Table in TableName]: `${Table}.${Exclude<keyof FieldsByTable[Table] & string, MigratedColumn<Table>>}`;
+}[TableName];
+
+/** Fails to compile, and names the field, until a migration in `MIGRATIONS` adds the field's column. */
+export type AssertColumnsExist<Missing extends never = FieldWithoutColumn> = Missing;
+
+export interface JournalTables extends RecordTables {
 	shots: RecordTable<FieldsByTable["shots"] & PhotoState>;
 	attachments: {
 		team_id: string;

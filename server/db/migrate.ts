@@ -1,4 +1,4 @@
-import { Migrator, sql } from "kysely";
+import { type Migration, Migrator, sql } from "kysely";
 
 import type { Database } from "./database";
 import { MIGRATIONS } from "./migrations";
@@ -7,7 +7,10 @@ import { MIGRATIONS } from "./migrations";
  * Applies the pending migrations in one transaction, under a lock that other processes wait for, and returns
  * their names. Throws, and changes nothing, if one fails or if the database has a migration not in `migrations`.
  */
-export function migrateDatabase(database: Database, migrations = MIGRATIONS): Promise<string[]> {
+export function migrateDatabase(
+	database: Database,
+	migrations: Record<string, Migration> = MIGRATIONS,
+): Promise<string[]> {
 	// The migrator accepts a connection, but not a `Transaction`.
 	return database.connection().execute(async (connection) => {
 		await sql`begin; select pg_advisory_xact_lock(hashtext('pucknote migrations'))`.execute(connection);

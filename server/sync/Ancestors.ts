@@ -1,5 +1,6 @@
 import type { MissingParent, ServerRecord } from "@/contract/api/sync";
-import { formatRecordKey, indexByRecordKey, listStoredParentKeys } from "@/contract/records";
+import { formatRecordKey, indexByRecordKey } from "@/contract/records";
+import { listParentKeys } from "@/contract/references";
 import { isPurged, undeleteRecord } from "@/contract/versions";
 
 import type { TeamWriter } from "./writeTeam";
@@ -21,15 +22,16 @@ export class Ancestors {
 	private constructor(private readonly records: Map<string, ServerRecord>) {}
 
 	static async loadAncestors(writer: TeamWriter, children: ServerRecord[]): Promise<Ancestors> {
-		const parents = await writer.findRecords(children.flatMap(listStoredParentKeys));
+		const parents = await writer.findRecords(children.flatMap(listParentKeys));
 		const deletedParents = parents.filter((parent) => parent.deleted_at !== null && !isPurged(parent));
-		const grandparents = await writer.findRecords(deletedParents.flatMap(listStoredParentKeys));
+		const grandparents = await writer.findRecords(deletedParents.flatMap(listParentKeys));
 		return new Ancestors(indexByRecordKey([...parents, ...grandparents]));
 	}
 
 	/** Lists the records that `child` needs and that are unknown or purged. */
 	listMissingParents(child: ServerRecord): MissingParent[] {
-		return listStoredParentKeys(child).flatMap((key) => {
+		return listParentKeys(child).flatMap(({ table, id }): MissingParent[] => {
+			const key = { table, id };
 			const parent = this.records.get(formatRecordKey(key));
 			if (!parent) return [key];
 			if (isPurged(parent)) return [{ ...key, updated_at: parent.updated_at, edit_id: parent.edit_id }];
@@ -39,7 +41,7 @@ export class Ancestors {
 
 	/** Undeletes what `child` refers to, and opens the bag of a shot. */
 	markParentsUsed(child: ServerRecord): void {
-		for (const key of listStoredParentKeys(child).map(formatRecordKey)) {
+		for (const key of listParentKeys(child).map(formatRecordKey)) {
 			const storedParent = this.records.get(key);
 			if (!storedParent) throw new Error(`Parent ${key} of ${formatRecordKey(child)} is not stored`);
 			let parent = storedParent;

@@ -2,7 +2,13 @@ import { sql } from "kysely";
 
 import { photoStateSchema } from "@/contract/api/photos";
 import type { ServerRecord } from "@/contract/api/sync";
-import { FIELD_NAMES, type TableName } from "@/contract/records";
+import {
+	FIELD_DEFAULTS,
+	FIELD_NAMES,
+	listFieldDefinitions,
+	mapTables,
+	type TableName,
+} from "@/contract/records";
 import { type Database, toIsoTimestamp } from "@/server/db/database";
 import type { RecordColumns } from "@/server/db/journalTables";
 
@@ -11,6 +17,11 @@ export const FIELD_COLUMNS: Record<TableName, string[]> = {
 	...FIELD_NAMES,
 	shots: [...FIELD_NAMES.shots, ...Object.keys(photoStateSchema.shape)],
 };
+
+const TIMESTAMP_COLUMNS = mapTables((table) => {
+	const timestampFields = listFieldDefinitions(table).filter(({ type }) => type === "timestamp");
+	return new Set([...timestampFields.map(({ name }) => name), "photo_updated_at"]);
+});
 
 const VERSION_COLUMNS = ["changed_at", "updated_at", "deleted_at", "edit_id", "prior_edit_ids", "conflicts"];
 
@@ -21,8 +32,10 @@ function readFields(table: TableName, row: RecordRow): Record<string, unknown> {
 	// Only a purged tombstone has no created_at.
 	if (row.created_at === null) return fields;
 	for (const name of FIELD_COLUMNS[table]) {
-		const value = row[name];
-		fields[name] = typeof value === "string" && name.endsWith("_at") ? toIsoTimestamp(value) : value;
+		// A column is null in the rows that were stored before it was added.
+		const value = row[name] ?? FIELD_DEFAULTS[table][name] ?? null;
+		fields[name] =
+			typeof value === "string" && TIMESTAMP_COLUMNS[table].has(name) ? toIsoTimestamp(value) : value;
 	}
 	return fields;
 }

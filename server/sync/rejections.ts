@@ -1,18 +1,12 @@
 import { z } from "zod";
 
 import type { MissingParent, Rejection, RejectionCode } from "@/contract/api/sync";
-import type { RecordKey, TableName } from "@/contract/records";
+import { getRecordKind, type RecordKey } from "@/contract/records";
 
 const echoedTextSchema = z.string().max(64).catch("");
 const echoedKeySchema = z
 	.object({ id: echoedTextSchema, table: echoedTextSchema })
 	.catch({ id: "", table: "" });
-
-const PARENT_NOUNS: Partial<Record<TableName, string>> = {
-	bags: "bag",
-	setups: "setup",
-	equipment: "equipment",
-};
 
 /** `record` may be any JSON value. */
 export function createRejection(
@@ -24,6 +18,6 @@ export function createRejection(
 }
 
 export function createMissingParentRejection(record: RecordKey, missing: MissingParent[]): Rejection {
-	const [noun] = missing.map(({ table }) => PARENT_NOUNS[table]);
+	const [noun] = missing.map(({ table }) => getRecordKind(table).label.toLowerCase());
 	return { ...createRejection(record, "missing_parent", `Its ${noun} is no longer in the journal`), missing };
 }

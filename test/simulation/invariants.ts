@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { createHash } from "node:crypto";
 
 import type { ServerRecord } from "@/contract/api/sync";
-import { FIELD_NAMES, listStoredParentKeys } from "@/contract/records";
+import { FIELD_NAMES } from "@/contract/records";
+import { listParentKeys } from "@/contract/references";
 import { isClockAhead } from "@/contract/versions";
 import { readAttachment } from "@/server/attachments/readAttachments";
 
@@ -34,7 +35,7 @@ function serializeRecord({
 
 export function assertNoDanglingReference(outcome: TeamOutcome): void {
 	const liveRecords = listLiveRecords(outcome);
-	for (const parent of liveRecords.flatMap(listStoredParentKeys)) {
+	for (const parent of liveRecords.flatMap(listParentKeys)) {
 		assert(
 			liveRecords.some(({ id }) => id === parent.id),
 			`The reference to ${parent.table} ${parent.id} dangles`,

@@ -1,5 +1,6 @@
 import { dismissConflict, restoreConflict } from "@/app/core/sync/usecases/resolveConflict";
-import { listStoredParentKeys, type RecordContent } from "@/contract/records";
+import { type RecordContent } from "@/contract/records";
+import { listParentKeys } from "@/contract/references";
 import {
 	buildBagFields,
 	buildEquipmentFields,
@@ -83,7 +84,7 @@ export const USER_ACTIONS: Record<UserActionName, (user: SimulatedUser) => Promi
 	async deleteUnusedRecord(user) {
 		const usedIds = user
 			.listLiveRecords("shots", "setups")
-			.flatMap(listStoredParentKeys)
+			.flatMap(listParentKeys)
 			.map(({ id }) => id);
 		const parents = user.listLiveRecords("bags", "setups", "equipment");
 		const record = user.chooseItem(parents.filter(({ id }) => !usedIds.includes(id)));

@@ -1,3 +1,5 @@
+import { isSameValue } from "@/contract/versions";
+
 /**
  * Returns the entries of `edited` that differ from `original`. A form saves only these, so a field that
  * sync changed while the form was open keeps its newer value.
@@ -8,7 +10,7 @@ export function pickChangedFields<Fields extends object>(
 ): Partial<Fields> {
 	const changes: Partial<Fields> = {};
 	for (const name in edited) {
-		if (JSON.stringify(edited[name]) !== JSON.stringify(original[name])) changes[name] = edited[name];
+		if (!isSameValue(edited[name], original[name])) changes[name] = edited[name];
 	}
 	return changes;
 }

@@ -1,4 +1,4 @@
-import type { TableName } from "@/contract/records";
+import { getRecordKind, type TableName } from "@/contract/records";
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
@@ -15,13 +15,6 @@ const LETTER_FOLDINGS: Record<string, string> = {
 };
 const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDINGS).join("")}]`, "g");
 
-const SEARCHABLE_FIELDS: Record<TableName, string[]> = {
-	equipment: [],
-	setups: [],
-	bags: ["roaster", "name", "origin", "process", "notes"],
-	shots: ["descriptors", "notes"],
-};
-
 /** Removes case and accents. */
 export function normalizeSearchText(text: string): string {
 	return text
@@ -32,7 +25,8 @@ export function normalizeSearchText(text: string): string {
 }
 
 export function buildSearchText(table: TableName, fields: Record<string, unknown>): string {
-	return normalizeSearchText(SEARCHABLE_FIELDS[table].flatMap((name) => fields[name] ?? []).join(" "));
+	const { searchableFields } = getRecordKind(table);
+	return normalizeSearchText(searchableFields.flatMap((name) => fields[name] ?? []).join(" "));
 }
 
 export function splitSearchTerms(query: string): string[] {

@@ -3,11 +3,11 @@ import { formatCount } from "@/contract/counts";
 import {
 	formatRecordKey,
 	indexByRecordKey,
-	listParentKeys,
 	type RecordContent,
 	type RecordKey,
 	type TableName,
 } from "@/contract/records";
+import { listParentKeys } from "@/contract/references";
 
 import { createEmptyCounts } from "./counts";
 import type { SourceFile } from "./files/sourceFile";

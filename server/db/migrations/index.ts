@@ -9,7 +9,7 @@ import { deductedBrewsMigration } from "./006_deducted_brews";
 import { attachmentsMigration } from "./007_attachments";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
-export const MIGRATIONS: Record<string, Migration> = {
+export const MIGRATIONS = {
 	"001_accounts": accountsMigration,
 	"002_teams": teamsMigration,
 	"003_journal": journalMigration,
@@ -17,4 +17,4 @@ export const MIGRATIONS: Record<string, Migration> = {
 	"005_share_links": shareLinksMigration,
 	"006_deducted_brews": deductedBrewsMigration,
 	"007_attachments": attachmentsMigration,
-};
+} satisfies Record<string, Migration>;

@@ -1,9 +1,10 @@
 import type { Page, PageRequest, RecordView, SyncStatus } from "@/app/core/journal/journal.model";
-import type { FieldsByTable, TableName } from "@/contract/records";
+import { FIELD_DEFAULTS, type FieldsByTable, type TableName } from "@/contract/records";
 
 import { joinConditions, sql, type Sql } from "./sql";
 
 export interface RecordViewRow {
+	table_name: TableName;
 	id: string;
 	fields: string;
 	sync_status: SyncStatus;
@@ -11,11 +12,11 @@ export interface RecordViewRow {
 }
 
 /** The columns of `RecordViewRow`, from a view aliased as `record`. */
-export const RECORD_VIEW_COLUMNS = sql`record.id, record.fields, record.sync_status, record.sort_value`;
+export const RECORD_VIEW_COLUMNS = sql`record.table_name, record.id, record.fields, record.sync_status, record.sort_value`;
 
 export function parseRecordView<Table extends TableName>(row: RecordViewRow): RecordView<Table> {
 	const fields = JSON.parse(row.fields) as FieldsByTable[Table];
-	return { ...fields, id: row.id, syncStatus: row.sync_status };
+	return { ...FIELD_DEFAULTS[row.table_name], ...fields, id: row.id, syncStatus: row.sync_status };
 }
 
 /** The WHERE, ORDER BY and LIMIT of a newest-first page. It selects one extra row, for `buildPage`. */

@@ -1,27 +1,32 @@
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
 import type { RecordVersion } from "@/contract/api/sync";
-import { formatEquipmentName } from "@/contract/equipment";
-import { listStoredParentKeys, type RecordKey } from "@/contract/records";
+import { getRecordKind, type RecordKey } from "@/contract/records";
+import { listParentKeys } from "@/contract/references";
 import { isPurged } from "@/contract/versions";
 
 import type { RecordNames } from "./review.model";
 
 type VersionWithKey = RecordKey & RecordVersion;
 
-/** A shot has no name of its own, so it takes its bag's from `names`. */
-export function getRecordName({ table, fields }: VersionWithKey, names: RecordNames = {}): string {
-	if (table === "shots") return names[String(fields.bag_id)] ?? "Deleted bag";
-	if (table === "equipment")
-		return formatEquipmentName({ brand: String(fields.brand), model: String(fields.model) });
-	return String(fields.name);
+/** A record with no name of its own, such as a shot, takes its required parent's from `names`. */
+export function getRecordName(record: VersionWithKey, names: RecordNames = {}): string {
+	const kind = getRecordKind(record.table);
+	if (isPurged(record)) return `Deleted ${kind.label.toLowerCase()}`;
+	if (kind.formatName) return kind.formatName(record.fields);
+	const parent = listParentKeys(record).find(({ reference }) => reference.isRequired);
+	if (!parent) return kind.label;
+	return names[parent.id] ?? `Deleted ${getRecordKind(parent.table).label.toLowerCase()}`;
 }
 
-/** Reads the names of the records that `versions` refer to. */
+/** Reads the names of the records that `versions` refer to, directly or through another record. */
 export async function readParentNames(
 	transaction: JournalTransaction,
 	versions: VersionWithKey[],
 ): Promise<RecordNames> {
-	const hasFields = (version: RecordVersion) => !isPurged(version);
-	const parents = await transaction.findRecords(versions.filter(hasFields).flatMap(listStoredParentKeys));
-	return Object.fromEntries(parents.filter(hasFields).map((parent) => [parent.id, getRecordName(parent)]));
+	const parentKeys = versions.flatMap(listParentKeys);
+	if (parentKeys.length === 0) return {};
+	const parents = (await transaction.findRecords(parentKeys)).filter((parent) => !isPurged(parent));
+	const names = await readParentNames(transaction, parents);
+	for (const parent of parents) names[parent.id] = getRecordName(parent, names);
+	return names;
 }

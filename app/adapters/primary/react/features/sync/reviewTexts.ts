@@ -1,27 +1,22 @@
+import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
 import { formatCount } from "@/contract/counts";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { getRecordName } from "@/app/core/sync/review/recordNames";
 import type { ConflictItem, RejectionItem } from "@/app/core/sync/review/review.model";
-import type { TableName } from "@/contract/records";
+import { getRecordKind, listFieldDefinitions } from "@/contract/records";
 import { isPurged, listDifferingFields } from "@/contract/versions";
 
-import { type DisplayContext, FIELD_LABELS, formatFieldValue } from "./fieldTexts";
-
-const RECORD_LABELS: Record<TableName, string> = {
-	shots: "Shot",
-	bags: "Bag",
-	setups: "Setup",
-	equipment: "Equipment",
-};
+import { type DisplayContext, formatFieldValue } from "./fieldTexts";
 
 function getNoun({ table }: StoredRecord): string {
-	return RECORD_LABELS[table].toLowerCase();
+	return getRecordKind(table).label.toLowerCase();
 }
 
 export function describeRecord(record: StoredRecord, context: DisplayContext) {
 	const { table, fields } = record;
-	const pulledAt = table === "shots" ? ` · ${formatFieldValue("pulled_at", fields.pulled_at, context)}` : "";
-	return { label: RECORD_LABELS[table] + pulledAt, name: getRecordName(record, context.names) };
+	const pulledAt =
+		typeof fields.pulled_at === "string" ? ` · ${formatDayAndTime(fields.pulled_at, context.today)}` : "";
+	return { label: getRecordKind(table).label + pulledAt, name: getRecordName(record, context.names) };
 }
 
 export function explainRejection({ kind, record }: RejectionItem) {
@@ -77,11 +72,11 @@ export function explainConflict({ record, loser }: ConflictItem): string {
 export function listDifferences({ record, loser }: ConflictItem, context: DisplayContext) {
 	if (isPurged(loser)) return [];
 	const names = listDifferingFields(record.table, record, loser);
-	return names
-		.filter((name) => FIELD_LABELS[name] !== null)
-		.map((name) => ({
-			label: FIELD_LABELS[name],
-			kept: isPurged(record) ? "Erased" : formatFieldValue(name, record.fields[name], context),
-			other: formatFieldValue(name, loser.fields[name], context),
+	return listFieldDefinitions(record.table)
+		.filter(({ name, label }) => label !== null && names.includes(name))
+		.map((field) => ({
+			label: field.label,
+			kept: isPurged(record) ? "Erased" : formatFieldValue(field, record.fields[field.name], context),
+			other: formatFieldValue(field, loser.fields[field.name], context),
 		}));
 }

@@ -1,0 +1,12 @@
+import { BAG_KIND } from "./bag";
+import { EQUIPMENT_KIND } from "./equipment";
+import { SETUP_KIND } from "./setup";
+import { SHOT_KIND } from "./shot";
+
+/** Every kind of record in a journal, by table name. Sync, storage, backup and Review derive from it. */
+export const RECORD_KINDS = {
+	equipment: EQUIPMENT_KIND,
+	setups: SETUP_KIND,
+	bags: BAG_KIND,
+	shots: SHOT_KIND,
+};
