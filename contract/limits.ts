@@ -1,4 +1,11 @@
-export const TEXT_LIMITS = { name: 120, grind: 20, descriptor: 24, notes: 2000, email: 254 } as const;
+export const TEXT_LIMITS = {
+	name: 120,
+	displayName: 40,
+	grind: 20,
+	descriptor: 24,
+	notes: 2000,
+	email: 254,
+} as const;
 
 export const LIST_LIMITS = { descriptors: 12, accessories: 30, deductedBrews: 10_000 } as const;
 

@@ -10,6 +10,11 @@ export function sanitizeText(text: string): string {
 	return text.replaceAll("\0", "").replace(LONE_SURROGATE, "\uFFFD").trim();
 }
 
+/** Replaces each run of white space and control characters with one space. */
+export function toSingleLine(text: string): string {
+	return text.replace(/[\s\p{Cc}]+/gu, " ").trim();
+}
+
 /** Counts code points, so an emoji is one character. */
 function isWithinLength(text: string, maxLength: number): boolean {
 	if (text.length <= maxLength) return true;

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { PASSWORD_LIMITS, TEXT_LIMITS } from "../limits";
 import { idSchema } from "../primitives";
+import { createTextSchema, toSingleLine } from "../text";
 
 export const CODE_LENGTH = 6;
 
@@ -36,13 +37,22 @@ export const refreshRequestSchema = z.object({
 	refresh_token: z.string().min(1).max(200),
 	team_id: idSchema.optional(),
 });
+/** A blank name is null. */
+export const updateAccountRequestSchema = z.object({
+	display_name: createTextSchema("Your name", TEXT_LIMITS.displayName)
+		.transform((name) => toSingleLine(name) || null)
+		.nullable(),
+});
 export const deleteAccountRequestSchema = z.object({ password: currentPasswordSchema });
 
 export const roleSchema = z.enum(["owner", "member"]);
-export const userSchema = z.object({ id: z.guid(), email: z.string() });
+const userSchema = z.object({ id: z.guid(), email: z.string() });
+export const profileSchema = userSchema.extend({ display_name: z.string().nullable() });
 const teamSummarySchema = z.object({ id: z.guid(), name: z.string(), role: roleSchema });
 
 export const challengeResponseSchema = z.object({ challenge_id: z.guid() });
+
+export const accountStatusResponseSchema = z.object({ is_deleted: z.boolean() });
 
 export const sessionResponseSchema = z.object({
 	access_token: z.string(),
@@ -54,10 +64,12 @@ export const sessionResponseSchema = z.object({
 });
 
 export const accountResponseSchema = z.object({
-	user: userSchema,
+	user: profileSchema,
 	teams: z.array(
 		teamSummarySchema.extend({
 			member_count: z.number(),
+			/** True if the user owns the team and did not create it. Only then can its owner leave or delete it. */
+			is_inherited: z.boolean(),
 			/** Who becomes owner if this account is deleted. Null unless the user owns a team with other members. */
 			successor_email: z.string().nullable(),
 		}),
@@ -68,6 +80,7 @@ export const accountResponseSchema = z.object({
 			team_id: z.guid(),
 			team_name: z.string(),
 			owner_email: z.string(),
+			owner_display_name: z.string().nullable(),
 			expires_at: z.string(),
 		}),
 	),
@@ -77,6 +90,7 @@ export const accountResponseSchema = z.object({
 
 export type Role = z.output<typeof roleSchema>;
 export type User = z.output<typeof userSchema>;
+export type Profile = z.output<typeof profileSchema>;
 export type TeamSummary = z.output<typeof teamSummarySchema>;
 export type SessionResponse = z.output<typeof sessionResponseSchema>;
 export type AccountResponse = z.output<typeof accountResponseSchema>;

@@ -12,6 +12,7 @@ export const ERROR_STATUSES = {
 	not_found: 404,
 	already_a_member: 409,
 	owner_cannot_leave: 409,
+	cannot_delete_team: 409,
 	team_full: 409,
 	clock_ahead: 409,
 	history_changed: 409,

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { TEXT_LIMITS } from "../limits";
 import { createRequiredTextSchema } from "../text";
-import { roleSchema, userSchema } from "./accounts";
+import { profileSchema, roleSchema } from "./accounts";
 
 export const renameTeamRequestSchema = z.object({
 	name: createRequiredTextSchema("Team name", TEXT_LIMITS.name),
@@ -13,7 +13,9 @@ export const teamResponseSchema = z.object({
 	name: z.string(),
 	owner_id: z.guid(),
 	/** Longest-standing member first. */
-	members: z.array(userSchema.extend({ role: roleSchema })),
+	members: z.array(profileSchema.extend({ role: roleSchema })),
+	/** `name` is null for a deleted account. */
+	former_members: z.array(z.object({ id: z.guid(), name: z.string().nullable() })),
 	invitations: z.array(z.object({ id: z.guid(), email: z.string(), expires_at: z.string() })),
 });
 

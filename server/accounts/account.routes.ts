@@ -1,9 +1,14 @@
-import { accountResponseSchema, deleteAccountRequestSchema } from "@/contract/api/accounts";
+import {
+	accountResponseSchema,
+	deleteAccountRequestSchema,
+	updateAccountRequestSchema,
+} from "@/contract/api/accounts";
 import type { RoutePlugin } from "@/server/dependencies";
 import { noContentResponses } from "@/server/http/schemas";
 
 import { deleteAccount } from "./deleteAccount";
 import { getAccount } from "./getAccount";
+import { setDisplayName } from "./profile";
 
 export const accountRoutes: RoutePlugin = async (app, dependencies) => {
 	app.get(
@@ -15,6 +20,21 @@ export const accountRoutes: RoutePlugin = async (app, dependencies) => {
 			},
 		},
 		({ caller }) => getAccount(dependencies, caller),
+	);
+
+	app.patch(
+		"/account",
+		{
+			schema: {
+				summary: "Set or clear the display name",
+				body: updateAccountRequestSchema,
+				response: noContentResponses,
+			},
+		},
+		async ({ caller, body }, reply) => {
+			await setDisplayName(dependencies.database, caller.userId, body.display_name);
+			return reply.status(204).send();
+		},
 	);
 
 	app.delete(

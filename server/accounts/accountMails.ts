@@ -60,8 +60,8 @@ export function renderAccountDeletedMail(): MailContent {
 		subject: "Your Pucknote account has been deleted",
 		heading: "Your account has been deleted",
 		introduction:
-			"We’ve erased your account and every journal that only you used, and the links you shared no longer work. A journal you shared stays with its other members.",
-		instructions: "If a phone still shows your journal, sign out there to erase its copy.",
+			"We’ve erased your account and every workspace that only you used. Links that you created, and links to your shots, no longer work. A shared workspace stays with its team.",
+		instructions: "Your other phones still have their copy. Open Pucknote on each to export or erase it.",
 		footnote: "You can create a new account with this address at any time.",
 	});
 }

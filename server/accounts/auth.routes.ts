@@ -1,4 +1,5 @@
 import {
+	accountStatusResponseSchema,
 	challengeResponseSchema,
 	confirmResetRequestSchema,
 	emailRequestSchema,
@@ -11,10 +12,11 @@ import {
 import type { RoutePlugin } from "@/server/dependencies";
 import { createClientRateLimitHook, getClientKey } from "@/server/http/clientRateLimit";
 import { BEARER_SECURITY } from "@/server/http/openApi";
-import { noContentResponses } from "@/server/http/schemas";
+import { idParamsSchema, noContentResponses } from "@/server/http/schemas";
 
 import { readBearerToken } from "./authentication";
 import { createChallenge } from "./challenges";
+import { isAccountDeleted } from "./deletedAccounts";
 import { endSession, refreshSession } from "./sessions";
 import { resetPassword, signInWithCode, signInWithPassword } from "./signIn";
 
@@ -122,6 +124,18 @@ export const authRoutes: RoutePlugin = async (app, dependencies) => {
 			},
 		},
 		({ body }) => refreshSession(dependencies, body.refresh_token, body.team_id),
+	);
+
+	app.get(
+		"/auth/accounts/:id",
+		{
+			schema: {
+				summary: "Find out whether an account has been deleted",
+				params: idParamsSchema,
+				response: { 200: accountStatusResponseSchema },
+			},
+		},
+		async ({ params }) => ({ is_deleted: await isAccountDeleted(dependencies.database, params.id) }),
 	);
 
 	app.post(

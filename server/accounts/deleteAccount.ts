@@ -1,22 +1,43 @@
 import type { Database } from "@/server/db/database";
 import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
-import { findSuccessor, listMembers, lockTeam } from "@/server/teams/membership";
+import { revokeAuthorShareLinks } from "@/server/sharing/shareLinks";
+import { lockTeam } from "@/server/teams/membership";
+import { notifySuccessor, type OwnershipTransfer, transferOwnership } from "@/server/teams/ownership";
 import { listTeams } from "@/server/teams/teams";
 
 import { renderAccountDeletedMail } from "./accountMails";
 import type { Caller } from "./authentication";
+import { recordAccountDeletion } from "./deletedAccounts";
 import { findUserByCredentials } from "./passwords";
 
-async function transferOrDeleteTeam(transaction: Database, teamId: string, ownerId: string): Promise<void> {
-	const successor = findSuccessor(await listMembers(transaction, teamId), ownerId);
-	if (successor) {
-		await transaction.updateTable("teams").set({ owner_id: successor.id }).where("id", "=", teamId).execute();
-		// The new owner did not send these invitations.
-		await transaction.deleteFrom("invitations").where("team_id", "=", teamId).execute();
-	} else {
-		await transaction.deleteFrom("teams").where("id", "=", teamId).execute();
+/** Deletes the teams that have no other member, and transfers the others that `userId` owns. */
+async function leaveTeams(transaction: Database, userId: string): Promise<OwnershipTransfer[]> {
+	// Sorted, so that two members who delete their accounts concurrently cannot deadlock.
+	const teamIds = (await listTeams(transaction, userId)).map(({ id }) => id).sort();
+	for (const teamId of teamIds) await lockTeam(transaction, teamId);
+
+	const transfers = [];
+	// Read again, because the user may have inherited a team during the wait for its lock.
+	for (const team of await listTeams(transaction, userId)) {
+		await transaction.insertInto("former_members").values({ team_id: team.id, user_id: userId }).execute();
+		if (team.role !== "owner") continue;
+		const transfer = await transferOwnership(transaction, team, userId);
+		if (transfer) transfers.push(transfer);
+		else await transaction.deleteFrom("teams").where("id", "=", team.id).execute();
 	}
+	return transfers;
+}
+
+/** In every team that `userId` has left, erases the user's name and ends the links to the user's shots. */
+async function anonymizeAuthor(transaction: Database, userId: string, now: Date): Promise<void> {
+	const formerTeams = await transaction
+		.updateTable("former_members")
+		.set({ name: null })
+		.where("user_id", "=", userId)
+		.returning("team_id")
+		.execute();
+	for (const { team_id } of formerTeams) await revokeAuthorShareLinks(transaction, team_id, userId, now);
 }
 
 /** Foreign keys cascade from the user to sessions, memberships and share links, and from a team to its journal. */
@@ -31,19 +52,15 @@ export async function deleteAccount(
 	]);
 	if (!user) throw new ApiError("wrong_credentials", "That password is wrong.");
 
-	await dependencies.batchDatabase.transaction().execute(async (transaction) => {
-		// Sorted, so that two members who delete their accounts concurrently cannot deadlock.
-		const teamIds = (await listTeams(transaction, userId)).map(({ id }) => id).sort();
-		for (const teamId of teamIds) await lockTeam(transaction, teamId);
-
-		// Read again, because the user may have inherited a team during the wait for its lock.
-		for (const team of await listTeams(transaction, userId)) {
-			if (team.role === "owner") await transferOrDeleteTeam(transaction, team.id, userId);
-		}
+	const transfers = await dependencies.batchDatabase.transaction().execute(async (transaction) => {
+		const teamTransfers = await leaveTeams(transaction, userId);
+		await anonymizeAuthor(transaction, userId, dependencies.clock.now());
 		await transaction.deleteFrom("invitations").where("email", "=", email).execute();
 		await transaction.deleteFrom("challenges").where("email", "=", email).execute();
 		await transaction.deleteFrom("users").where("id", "=", userId).execute();
+		await recordAccountDeletion(transaction, userId);
+		return teamTransfers;
 	});
-	// To the account's other devices, and to this one if the response is lost, a deletion is only a 401.
 	dependencies.mailer.sendInBackground(email, renderAccountDeletedMail());
+	for (const transfer of transfers) notifySuccessor(dependencies.mailer, transfer);
 }

@@ -3,16 +3,23 @@ import type { Database } from "@/server/db/database";
 import type { Dependencies } from "@/server/dependencies";
 import { listReceivedInvitations } from "@/server/teams/invitations";
 import { findSuccessor, listMembers } from "@/server/teams/membership";
-import { listTeams } from "@/server/teams/teams";
+import { isInheritedTeam, listTeams } from "@/server/teams/teams";
 
 import type { Caller } from "./authentication";
+import { getProfile } from "./profile";
 
 async function listAccountTeams(database: Database, userId: string): Promise<AccountResponse["teams"]> {
 	const accountTeams = [];
-	for (const team of await listTeams(database, userId)) {
+	const teams = await listTeams(database, userId);
+	for (const team of teams) {
 		const members = await listMembers(database, team.id);
 		const successor = team.role === "owner" ? findSuccessor(members, userId) : undefined;
-		accountTeams.push({ ...team, member_count: members.length, successor_email: successor?.email ?? null });
+		accountTeams.push({
+			...team,
+			member_count: members.length,
+			is_inherited: isInheritedTeam(teams, team.id),
+			successor_email: successor?.email ?? null,
+		});
 	}
 	return accountTeams;
 }
@@ -35,7 +42,7 @@ export function getAccount(
 		.transaction()
 		.setIsolationLevel("repeatable read")
 		.execute(async (transaction) => ({
-			user: { id: userId, email },
+			user: await getProfile(transaction, userId),
 			teams: await listAccountTeams(transaction, userId),
 			invitations: await listReceivedInvitations(transaction, email, clock.now()),
 			removed_teams: await listRemovedTeams(transaction, userId),

@@ -11,8 +11,13 @@ interface UsersTable {
 	id: Generated<string>;
 	email: string;
 	password_hash: string;
+	display_name: string | null;
 	last_team_id: string | null;
 	created_at: Timestamp;
+}
+
+interface DeletedAccountsTable {
+	id_hash: string;
 }
 
 interface ChallengesTable {
@@ -73,6 +78,13 @@ interface RemovalsTable {
 	created_at: Timestamp;
 }
 
+interface FormerMembersTable {
+	team_id: string;
+	user_id: string;
+	/** The name that the team knew the user by. Null once the account is deleted. */
+	name: string | null;
+}
+
 interface ShareLinksTable {
 	token: string;
 	team_id: string;
@@ -91,6 +103,7 @@ interface RateLimitsTable {
 
 export interface Tables extends JournalTables {
 	users: UsersTable;
+	deleted_accounts: DeletedAccountsTable;
 	challenges: ChallengesTable;
 	sessions: SessionsTable;
 	session_tokens: SessionTokensTable;
@@ -98,6 +111,7 @@ export interface Tables extends JournalTables {
 	memberships: MembershipsTable;
 	invitations: InvitationsTable;
 	removals: RemovalsTable;
+	former_members: FormerMembersTable;
 	share_links: ShareLinksTable;
 	rate_limits: RateLimitsTable;
 }

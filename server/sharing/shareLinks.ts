@@ -77,3 +77,22 @@ export async function revokeShareLink(
 		.where("revoked_at", "is", null)
 		.execute();
 }
+
+/** Revokes the links to the shots that `authorId` logged in `teamId`, whoever created them. */
+export async function revokeAuthorShareLinks(
+	transaction: Database,
+	teamId: string,
+	authorId: string,
+	now: Date,
+): Promise<void> {
+	await transaction
+		.updateTable("share_links")
+		.from("shots")
+		.set({ revoked_at: now })
+		.where("share_links.team_id", "=", teamId)
+		.where("revoked_at", "is", null)
+		.whereRef("shots.team_id", "=", "share_links.team_id")
+		.whereRef("shots.id", "=", "share_links.shot_id")
+		.where("shots.author_id", "=", authorId)
+		.execute();
+}

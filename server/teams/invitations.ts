@@ -3,15 +3,16 @@ import { addDays } from "date-fns/addDays";
 import type { AccountResponse } from "@/contract/api/accounts";
 import type { TeamResponse } from "@/contract/api/team";
 import type { Caller } from "@/server/accounts/authentication";
+import { getProfile } from "@/server/accounts/profile";
 import { type Database, toIsoTimestamp } from "@/server/db/database";
 import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
 import { buildAddressKey, type RateCounter, runWithinLimits } from "@/server/http/rateCounters";
 
 import { createOwnerOnlyError } from "./authorization";
-import { renderInvitationMail } from "./invitationMail";
 import { INVITATION_LIFETIME_DAYS, MAX_TEAM_SIZE } from "./limits";
 import { addMember, createNotAMemberError, lockTeam, lockTeamAsMember } from "./membership";
+import { renderInvitationMail } from "./teamMails";
 import { getTeam } from "./teams";
 
 function createInvitationNotFoundError(): ApiError {
@@ -79,7 +80,7 @@ export async function createInvitation(
 		["invitationsPerAddress", email],
 	];
 	// Sent before the transaction, so that a failure stores nothing and the team's lock never waits for SMTP.
-	const mail = renderInvitationMail(owner.email, team.name);
+	const mail = renderInvitationMail(await getProfile(database, owner.userId), team.name);
 	await runWithinLimits(rateLimiter, counters, () => mailer.sendMail(email, mail));
 	return storeInvitation(dependencies, owner, email);
 }
@@ -127,6 +128,7 @@ export async function listReceivedInvitations(
 			"team_id",
 			"teams.name as team_name",
 			"users.email as owner_email",
+			"users.display_name as owner_display_name",
 			"expires_at",
 		])
 		.where("invitations.email", "=", email)

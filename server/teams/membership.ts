@@ -45,11 +45,9 @@ export async function addMember(
 		.insertInto("memberships")
 		.values({ team_id: teamId, user_id: userId, created_at: now })
 		.execute();
-	await transaction
-		.deleteFrom("removals")
-		.where("team_id", "=", teamId)
-		.where("user_id", "=", userId)
-		.execute();
+	for (const table of ["removals", "former_members"] as const) {
+		await transaction.deleteFrom(table).where("team_id", "=", teamId).where("user_id", "=", userId).execute();
+	}
 }
 
 /** Longest-standing member first. */
@@ -57,7 +55,7 @@ export function listMembers(database: Database, teamId: string) {
 	return database
 		.selectFrom("memberships")
 		.innerJoin("users", "users.id", "memberships.user_id")
-		.select(["users.id", "users.email"])
+		.select(["users.id", "users.email", "users.display_name"])
 		.where("team_id", "=", teamId)
 		.orderBy("join_order")
 		.execute();

@@ -5,6 +5,7 @@ import { getClientKey } from "@/server/http/clientRateLimit";
 import { idParamsSchema, noContentResponses } from "@/server/http/schemas";
 
 import { requireOwner } from "./authorization";
+import { deleteTeam } from "./deleteTeam";
 import { createInvitation } from "./invitations";
 import { removeMember } from "./removeMember";
 import { getTeam, renameTeam } from "./teams";
@@ -36,6 +37,18 @@ export const teamRoutes: RoutePlugin = async (app, dependencies) => {
 		async ({ caller, body }) => {
 			await renameTeam(database, caller.teamId, body.name);
 			return getTeam(database, caller.teamId, clock.now());
+		},
+	);
+
+	app.delete(
+		"/team",
+		{
+			onRequest: requireOwner,
+			schema: { summary: "Delete an inherited team that has no other member", response: noContentResponses },
+		},
+		async ({ caller }, reply) => {
+			await deleteTeam(dependencies, caller);
+			return reply.status(204).send();
 		},
 	);
 

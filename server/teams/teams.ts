@@ -34,6 +34,11 @@ export async function listTeams(database: Database, userId: string): Promise<Tea
 	return teams.map(({ id, name, owner_id }) => ({ id, name, role: getRole(userId, owner_id) }));
 }
 
+/** `teams` is the result of `listTeams`. A user can own a team besides the personal one only by inheriting it. */
+export function isInheritedTeam(teams: TeamSummary[], teamId: string): boolean {
+	return teams.slice(1).some(({ id, role }) => id === teamId && role === "owner");
+}
+
 /** Returns the team `preferredTeamId` if the user is a member of it, and otherwise the user's personal team. */
 export async function getPreferredTeam(
 	database: Database,
@@ -53,6 +58,11 @@ export async function getTeam(database: Database, teamId: string, now: Date): Pr
 		.where("id", "=", teamId)
 		.executeTakeFirstOrThrow(createNotAMemberError);
 	const members = await listMembers(database, teamId);
+	const formerMembers = await database
+		.selectFrom("former_members")
+		.select(["user_id as id", "name"])
+		.where("team_id", "=", teamId)
+		.execute();
 	const invitations = await database
 		.selectFrom("invitations")
 		.select(["id", "email", "expires_at"])
@@ -63,6 +73,7 @@ export async function getTeam(database: Database, teamId: string, now: Date): Pr
 	return {
 		...team,
 		members: members.map((member) => ({ ...member, role: getRole(member.id, team.owner_id) })),
+		former_members: formerMembers,
 		invitations: invitations.map(({ id, email, expires_at }) => ({
 			id,
 			email,

@@ -50,24 +50,3 @@ export function selectPendingRemoval(state: AppState): RemovedTeam | null {
 	const openTeamId = selectSession(state)?.team.id;
 	return account?.removed_teams.find(({ id }) => id === openTeamId || knownTeamIds.includes(id)) ?? null;
 }
-
-export function selectIsAuthorLookupDue({ team }: AppState, authorId: string | null): boolean {
-	if (authorId === null || team.details === null || team.lookedUpAuthorIds.includes(authorId)) return false;
-	return team.details.members.every(({ id }) => id !== authorId);
-}
-
-function getLocalPart(email: string): string {
-	return email.slice(0, email.lastIndexOf("@"));
-}
-
-/** Names a shot's author, to follow "by". Null in a team of one. */
-export function selectAuthorLabel(state: AppState, authorId: string | null): string | null {
-	const members = selectTeamDetails(state)?.members;
-	if (authorId === null || !members || members.length < 2) return null;
-	if (authorId === selectSession(state)?.user.id) return "you";
-	const author = members.find(({ id }) => id === authorId);
-	if (!author) return "a teammate";
-	const localPart = getLocalPart(author.email);
-	const isAmbiguous = members.some((member) => member !== author && getLocalPart(member.email) === localPart);
-	return isAmbiguous ? author.email : localPart;
-}

@@ -7,6 +7,7 @@ import { ratingAndFreezeDatesMigration } from "./004_rating_and_freeze_dates";
 import { shareLinksMigration } from "./005_share_links";
 import { deductedBrewsMigration } from "./006_deducted_brews";
 import { attachmentsMigration } from "./007_attachments";
+import { peopleMigration } from "./008_people";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -17,4 +18,5 @@ export const MIGRATIONS = {
 	"005_share_links": shareLinksMigration,
 	"006_deducted_brews": deductedBrewsMigration,
 	"007_attachments": attachmentsMigration,
+	"008_people": peopleMigration,
 } satisfies Record<string, Migration>;

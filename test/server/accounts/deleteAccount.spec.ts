@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import {
 	createTestAccount,
 	createTestMember,
@@ -7,7 +9,7 @@ import {
 } from "@/test/support/server/accounts";
 import { formatOutcome } from "@/test/support/server/apiClient";
 import { findTablesContaining } from "@/test/support/server/databaseContent";
-import { createSharedShot } from "@/test/support/server/sharedShots";
+import { createSharedShot, shareShot } from "@/test/support/server/sharedShots";
 import { startTestServer, type TestServer } from "@/test/support/server/testServer";
 
 let server: TestServer;
@@ -81,6 +83,57 @@ describe("deleting an account", () => {
 		await deleteAccount(member);
 
 		expect(formatOutcome(await server.request("GET", pagePath))).toBe("404");
+	});
+
+	it.each([
+		["a member", false],
+		["a former member", true],
+	])("ends another member's link to a shot of %s", async (_description, hasLeft) => {
+		const author = await createTestMember(server, owner);
+		const { shot } = await createSharedShot(author);
+		await owner.request("DELETE", `/shots/${shot.id}/share`);
+		const pagePath = await shareShot(owner, shot);
+		if (hasLeft) await author.request("DELETE", `/team/members/${author.userId}`);
+
+		await deleteAccount(author);
+
+		expect(formatOutcome(await server.request("GET", pagePath))).toBe("404");
+	});
+
+	it("keeps another member's link to their own shot", async () => {
+		const member = await createTestMember(server, owner);
+		const { pagePath } = await createSharedShot(owner);
+
+		await deleteAccount(member);
+
+		expect(formatOutcome(await server.request("GET", pagePath))).toBe("200");
+	});
+
+	it.each([
+		["a member", false],
+		["a former member", true],
+	])("leaves %s in the team's list without a name", async (_description, hasLeft) => {
+		const member = await createTestMember(server, owner);
+		if (hasLeft) await member.request("DELETE", `/team/members/${member.userId}`);
+
+		await deleteAccount(member);
+
+		expect((await owner.request("GET", "/team")).json().former_members).toEqual([
+			{ id: member.userId, name: null },
+		]);
+	});
+
+	it("is reported for that account's id only", async () => {
+		const otherAccount = await createTestAccount(server);
+
+		await deleteAccount(owner);
+
+		const responses = await Promise.all(
+			[owner.userId, otherAccount.userId, randomUUID()].map((id) =>
+				server.request("GET", `/auth/accounts/${id}`),
+			),
+		);
+		expect(responses.map((response) => response.json().is_deleted)).toEqual([true, false, false]);
 	});
 
 	it("erases a team whose members all delete their accounts concurrently", async () => {

@@ -52,6 +52,7 @@ describe("an invitation", () => {
 				id,
 				team_id: owner.teamId,
 				team_name: "Owner’s journal",
+				owner_display_name: null,
 				owner_email: owner.email,
 				expires_at: expect.stringMatching(/^\d{4}-\d\d-\d\dT[\d:]{8}\.\d{3}Z$/),
 			},

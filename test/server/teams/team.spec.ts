@@ -35,9 +35,10 @@ describe("a team", () => {
 			name: "Barista’s journal",
 			owner_id: owner.userId,
 			members: [
-				{ id: owner.userId, email: owner.email, role: "owner" },
-				{ id: member.userId, email: member.email, role: "member" },
+				{ id: owner.userId, email: owner.email, display_name: null, role: "owner" },
+				{ id: member.userId, email: member.email, display_name: null, role: "member" },
 			],
+			former_members: [],
 			invitations: [],
 		});
 	});
@@ -81,6 +82,26 @@ describe("a removal", () => {
 		await removeMember(member, member);
 
 		expect(await listRemovedTeams(member)).toMatchObject([{ id: owner.teamId }]);
+	});
+
+	it("lists the member as a former one, under the name that the team knew", async () => {
+		await member.request("PATCH", "/account", { display_name: "Flatmate" });
+		await removeMember(owner, member);
+
+		await member.request("PATCH", "/account", { display_name: "A later name" });
+
+		expect((await owner.request("GET", "/team")).json().former_members).toEqual([
+			{ id: member.userId, name: "Flatmate" },
+		]);
+	});
+
+	it("is not listed once the member has rejoined", async () => {
+		await removeMember(owner, member);
+		const invitation = await owner.request("POST", "/team/invitations", { email: member.email });
+
+		await member.request("POST", `/team/invitations/${invitation.json().id}/accept`);
+
+		expect((await owner.request("GET", "/team")).json().former_members).toEqual([]);
 	});
 
 	it("stays recorded after the team is deleted", async () => {

@@ -103,6 +103,18 @@ export const ROUTE_TABLE: RouteRow[] = [
 		outcomes: allowAnyone("200"),
 	},
 	{ method: "POST", pattern: "/auth/sign-out", outcomes: allowSignedIn("204") },
+	{
+		method: "GET",
+		pattern: "/auth/accounts/:id",
+		getParameter: ({ owner }) => owner.userId,
+		outcomes: allowAnyone("200"),
+	},
+	{
+		method: "PATCH",
+		pattern: "/account",
+		getBody: () => ({ display_name: "Barista" }),
+		outcomes: allowSignedIn("204"),
+	},
 	{ method: "GET", pattern: "/account", outcomes: allowSignedIn("200") },
 	{
 		method: "DELETE",
@@ -112,6 +124,8 @@ export const ROUTE_TABLE: RouteRow[] = [
 	},
 
 	{ method: "GET", pattern: "/team", outcomes: allowAnyMember("200") },
+	// Each of these owners is in their personal team.
+	{ method: "DELETE", pattern: "/team", outcomes: allowAnyOwner("409 cannot_delete_team") },
 	{ method: "PATCH", pattern: "/team", getBody: () => ({ name: "Kitchen" }), outcomes: allowAnyOwner("200") },
 	{
 		method: "POST",

@@ -6,8 +6,8 @@ import { selectIsOnline } from "@/app/core/device/device.reducer";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
 import type { AppThunk } from "@/app/store/types";
 
+import { selectIsAuthorLookupDue } from "../author.selector";
 import { authorLookedUp, refreshStarted, refreshSucceeded } from "../team.reducer";
-import { selectIsAuthorLookupDue } from "../team.selector";
 import { saveTeamCache } from "./teamCache";
 
 /** Fetches and caches the account's workspaces, invitations and removals, and the open workspace's members. */

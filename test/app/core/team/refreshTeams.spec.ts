@@ -2,14 +2,14 @@ import { randomUUID } from "node:crypto";
 import { setImmediate as flushTasks } from "node:timers/promises";
 
 import { appForegrounded, connectionChanged } from "@/app/core/device/device.reducer";
+import { selectAuthorLabel } from "@/app/core/team/author.selector";
 import type { Member } from "@/app/core/team/team.model";
-import { selectAuthorLabel } from "@/app/core/team/team.selector";
-import { lookUpAuthor } from "@/app/core/team/usecases/refreshTeams";
+import { lookUpAuthor, refreshTeams } from "@/app/core/team/usecases/refreshTeams";
 import { buildSession, startTestApp } from "@/test/support/app/startTestApp";
-import { buildTeamResponse, createTeamApi } from "@/test/support/app/teamResponses";
+import { buildMember, buildTeamResponse, createTeamApi } from "@/test/support/app/teamResponses";
 import { waitForState } from "@/test/support/app/waitForState";
 
-const MEMBER: Member = { id: randomUUID(), email: "member@example.com", role: "member" };
+const MEMBER = buildMember();
 
 async function startTeamApp(otherMembers: Member[] = []) {
 	const session = buildSession();
@@ -60,7 +60,7 @@ describe("the author label", () => {
 		expect(getAuthorLabel(session.user.id)).toBeNull();
 	});
 
-	test("tells the user, a member and a former member apart", async () => {
+	test("tells the user, a member and an unlisted author apart", async () => {
 		const { session, getAuthorLabel } = await startTeamApp([MEMBER]);
 		expect([session.user.id, MEMBER.id, randomUUID()].map(getAuthorLabel)).toEqual([
 			"you",
@@ -77,6 +77,31 @@ describe("the author label", () => {
 		expect(getAuthorLabel(MEMBER.id)).toBe("member@example.com");
 	});
 
+	test.each([
+		["Early riser", "Early riser"],
+		["Flatmate", "Flatmate (member@example.com)"],
+		["You", "You (member@example.com)"],
+	])("for the display name %j is %j", async (display_name, expectedLabel) => {
+		const { getAuthorLabel } = await startTeamApp([
+			{ ...MEMBER, display_name },
+			buildMember({ email: "flatmate@example.com" }),
+		]);
+		expect(getAuthorLabel(MEMBER.id)).toBe(expectedLabel);
+	});
+
+	test.each([
+		["Flatmate", "Flatmate (former member)"],
+		[null, "a former member"],
+	])("in a team of one, for a former member named %j, is %j", async (name, expectedLabel) => {
+		const { store, api, session, getAuthorLabel } = await startTeamApp();
+		api.setResponse("GET /team", {
+			...buildTeamResponse(session),
+			former_members: [{ id: MEMBER.id, name }],
+		});
+		await store.dispatch(refreshTeams());
+		expect(getAuthorLabel(MEMBER.id)).toBe(expectedLabel);
+	});
+
 	test("names a member who joined after the last refresh", async () => {
 		const { store, api, session, getAuthorLabel } = await startTeamApp();
 		api.setResponse("GET /team", buildTeamResponse(session, [MEMBER]));
@@ -84,7 +109,7 @@ describe("the author label", () => {
 		expect(getAuthorLabel(MEMBER.id)).toBe("member");
 	});
 
-	test("looks a former member up only once", async () => {
+	test("looks an unlisted author up only once", async () => {
 		const { store, countRefreshes } = await startTeamApp();
 		await store.dispatch(lookUpAuthor(MEMBER.id));
 		await store.dispatch(lookUpAuthor(MEMBER.id));

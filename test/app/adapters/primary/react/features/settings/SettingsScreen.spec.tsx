@@ -23,7 +23,9 @@ function createInvitedApp() {
 
 test("the team's members are still shown after a restart without a connection", async () => {
 	const session = buildSession();
-	const api = createTeamApi(session, [{ id: randomUUID(), email: "member@example.com", role: "member" }]);
+	const api = createTeamApi(session, [
+		{ id: randomUUID(), email: "member@example.com", display_name: null, role: "member" },
+	]);
 	const { device, sqliteDriver, gateways } = createTestGateways({ session, fetch: api.fetch });
 	await renderSettings({ gateways });
 	await screen.findByText("2 members");

@@ -28,6 +28,7 @@ async function startTeamApp(role: Role) {
 	const teammate = {
 		id: randomUUID(),
 		email: "teammate@example.com",
+		display_name: null,
 		role: role === "owner" ? "member" : "owner",
 	} as const;
 	const api = createTeamApi(session, [teammate]);

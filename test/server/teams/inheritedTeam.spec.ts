@@ -1,0 +1,83 @@
+import {
+	createTestAccount,
+	createTestMember,
+	TEST_PASSWORD,
+	type TestAccount,
+} from "@/test/support/server/accounts";
+import { formatOutcome } from "@/test/support/server/apiClient";
+import { findTablesContaining } from "@/test/support/server/databaseContent";
+import { createSharedShot } from "@/test/support/server/sharedShots";
+import { startTestServer, type TestServer } from "@/test/support/server/testServer";
+
+let server: TestServer;
+beforeAll(async () => {
+	server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+let heir: TestAccount;
+beforeEach(async () => {
+	const owner = await createTestAccount(server);
+	heir = await createTestMember(server, owner);
+	await owner.request("DELETE", "/account", { password: TEST_PASSWORD });
+});
+
+const leaveTeam = () => heir.request("DELETE", `/team/members/${heir.userId}`);
+
+describe("an heir", () => {
+	it("is told by mail", async () => {
+		const { text } = await server.mailCatcher.waitForMail(heir.email);
+
+		expect(text).toContain("The owner of “Barista’s journal” has left");
+	});
+
+	it("has the team marked as inherited, unlike their personal team", async () => {
+		expect((await heir.request("GET", "/account")).json().teams).toMatchObject([
+			{ role: "owner", is_inherited: false },
+			{ role: "owner", is_inherited: true, id: heir.teamId },
+		]);
+	});
+});
+
+describe("an heir who is the only member", () => {
+	it("can delete the team with its journal", async () => {
+		const { shot } = await createSharedShot(heir);
+
+		expect(formatOutcome(await heir.request("DELETE", "/team"))).toBe("204");
+
+		expect(await findTablesContaining(server.database, shot.id)).toEqual([]);
+	});
+
+	it("has the deletion recorded for their other devices", async () => {
+		await heir.request("DELETE", "/team");
+
+		expect((await heir.request("GET", "/account")).json().removed_teams).toMatchObject([{ id: heir.teamId }]);
+	});
+
+	it("cannot erase the journal by leaving", async () => {
+		expect(formatOutcome(await leaveTeam())).toBe("409 owner_cannot_leave");
+		expect(formatOutcome(await heir.request("GET", "/team"))).toBe("200");
+	});
+});
+
+describe("an heir with another member", () => {
+	let member: TestAccount;
+	beforeEach(async () => {
+		member = await createTestMember(server, heir);
+	});
+
+	it("passes the team on by leaving", async () => {
+		await leaveTeam();
+
+		expect((await member.request("GET", "/team")).json().members).toMatchObject([
+			{ id: member.userId, role: "owner" },
+		]);
+		expect((await server.mailCatcher.waitForMail(member.email)).subject).toBe(
+			"You’re now the owner of a Pucknote team",
+		);
+	});
+
+	it("cannot delete the team", async () => {
+		expect(formatOutcome(await heir.request("DELETE", "/team"))).toBe("409 cannot_delete_team");
+	});
+});
