@@ -56,6 +56,10 @@ export function listParentKeys({ table, fields }: Child): ParentKey[] {
 	);
 }
 
+export function listParentKeysByRule(child: Child, rule: DeleteRule): ParentKey[] {
+	return listParentKeys(child).filter(({ reference }) => reference.onDelete === rule);
+}
+
 /** Returns `child` without its references to `parents`, none of which may be required. */
 export function unlinkParents<Item extends Child>(child: Item, parents: ParentKey[]): Item {
 	if (parents.length === 0) return child;

@@ -2,10 +2,13 @@ import { z } from "zod";
 
 import { SYNC_LIMITS } from "../limits";
 import { idSchema, timestampSchema } from "../primitives";
-import { TABLE_NAMES } from "../records";
+import { TABLE_NAMES, type TableName } from "../records";
 
 /** The cursor before a team's first change, which is also the checkpoint of a team that has none. */
 export const INITIAL_CURSOR = "1970-01-01T00:00:00.000000Z";
+
+/** The tables of a request that names none. It never grows: an installed app cannot read a table that it lacks. */
+export const DEFAULT_SYNC_TABLES: readonly TableName[] = ["equipment", "setups", "bags", "shots"];
 
 const editIdSchema = z.string().regex(/^[\w-]{1,64}$/, { error: "Not a valid edit id" });
 const editIdsSchema = z.array(editIdSchema).max(SYNC_LIMITS.priorEditCount);
@@ -44,6 +47,11 @@ export const pushRecordSchema = serverRecordSchema.extend({
 
 export const syncQuerySchema = z.object({
 	team: idSchema.optional(),
+	tables: z
+		.string()
+		.max(1000)
+		.optional()
+		.describe(`The tables to return, separated by commas. The default is ${DEFAULT_SYNC_TABLES.join(",")}.`),
 	checkpoint: z.string().max(64).optional(),
 	// Not `timestampSchema` itself, whose output has no microseconds.
 	since: z
@@ -56,6 +64,12 @@ export const pullQuerySchema = syncQuerySchema.extend({
 	/** The most rows in the page. */
 	limit: z.coerce.number().int().min(1).max(SYNC_LIMITS.pullRowCount).optional(),
 });
+
+/** Ignores a name that only a newer app knows, since this server holds no record of it. */
+export function listRequestedTables({ tables }: SyncQuery): TableName[] {
+	const requestedNames = tables?.split(",") ?? DEFAULT_SYNC_TABLES;
+	return TABLE_NAMES.filter((table) => requestedNames.includes(table));
+}
 
 export type RejectionCode = "invalid" | "clock_ahead" | "missing_parent";
 

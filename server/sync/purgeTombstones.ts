@@ -4,6 +4,7 @@ import type { Database } from "@/server/db/database";
 import type { Dependencies } from "@/server/dependencies";
 
 import { toServerRecord } from "./recordRows";
+import { detachChildren } from "./references";
 import { type TeamWriter, writeTeam } from "./writeTeam";
 
 // Bounds the time for which one transaction holds a team's lock.
@@ -22,7 +23,9 @@ async function purgeBatch(writer: TeamWriter, table: TableName, threshold: strin
 		.execute();
 	// Another process purged them during the wait for the lock.
 	if (rows.length === 0) return;
-	await writer.putRecords(rows.map((row) => ({ ...toServerRecord(table, row), fields: {} })));
+	const tombstones = rows.map((row) => ({ ...toServerRecord(table, row), fields: {} }));
+	await writer.putRecords(tombstones);
+	await detachChildren(writer, table, tombstones);
 	const recordIds = rows.map(({ id }) => id);
 	await transaction
 		.deleteFrom("attachments")
@@ -35,6 +38,7 @@ async function purgeBatch(writer: TeamWriter, table: TableName, threshold: strin
 /** Erases the fields and attachments of each expired tombstone. Safe to run in several processes at once. */
 export async function purgeTombstones(dependencies: Dependencies): Promise<void> {
 	const threshold = computePurgeThreshold(dependencies.clock.now().getTime());
+	// Parents come first, so one run also purges the records that cascade from them.
 	for (const table of TABLE_NAMES) {
 		const selectNextTeam = selectExpiredTombstones(dependencies.database, table, threshold)
 			.select("team_id")

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import {
+	listRequestedTables,
 	type PushRecord,
 	pushRecordSchema,
 	type PushResponse,
@@ -8,7 +9,7 @@ import {
 	type ServerRecord,
 	type SyncQuery,
 } from "@/contract/api/sync";
-import { formatRecordKey, indexByRecordKey } from "@/contract/records";
+import { formatRecordKey, indexByRecordKey, type TableName } from "@/contract/records";
 import { isSameValue } from "@/contract/versions";
 import type { Dependencies } from "@/server/dependencies";
 import { listMembers, type MembershipKey } from "@/server/teams/membership";
@@ -55,24 +56,42 @@ function listUnseenChanges(writer: TeamWriter, pushedRecords: PushRecord[]): Pus
 	return { rows, cursor: writer.checkpoint };
 }
 
+/** Removes each mention of a table that is not in `tables`, which the client could not parse. */
+function restrictToTables(
+	{ rejected, changes, ...response }: PushResponse,
+	tables: TableName[],
+): PushResponse {
+	const isRequested = ({ table }: { table: TableName }) => tables.includes(table);
+	return {
+		...response,
+		rejected: rejected.map((rejection) => ({
+			...rejection,
+			missing: rejection.missing?.filter(isRequested),
+		})),
+		changes: changes && { ...changes, rows: changes.rows.filter(isRequested) },
+	};
+}
+
 export function pushRecords(
 	dependencies: Dependencies,
 	{ teamId, userId }: MembershipKey,
 	items: unknown[],
-	{ checkpoint, since }: SyncQuery = {},
+	query: SyncQuery = {},
 ): Promise<PushResponse> {
+	const { checkpoint, since } = query;
 	const { records, rejections } = parseRecords(items);
 	return writeTeam(dependencies, { teamId, userId, checkpoint }, async (writer) => {
 		const members = await listMembers(writer.transaction, teamId);
 		const context = { userId, memberIds: members.map(({ id }) => id), serverTimeMs: writer.now.getTime() };
 		const outcomes = [];
 		for (const stage of splitIntoStages(records)) outcomes.push(await applyStage(writer, stage, context));
-		return {
+		const response = {
 			accepted: outcomes.flatMap(({ accepted }) => accepted),
 			rejected: [...rejections, ...outcomes.flatMap(({ rejected }) => rejected)],
 			changes: since === writer.previousCheckpoint ? listUnseenChanges(writer, records) : undefined,
 			checkpoint: writer.checkpoint,
 			server_time: dependencies.clock.now().toISOString(),
 		};
+		return restrictToTables(response, listRequestedTables(query));
 	});
 }

@@ -4,7 +4,7 @@ import { getPushRank, undeleteRecord } from "@/contract/versions";
 
 import { Ancestors } from "./Ancestors";
 import { dropResolvedConflicts } from "./conflicts";
-import { findReferencedIds } from "./references";
+import { findIdsInUse } from "./references";
 import { createMissingParentRejection } from "./rejections";
 import { type PushContext, resolveRecord } from "./resolveRecord";
 import type { TeamWriter } from "./writeTeam";
@@ -30,11 +30,11 @@ export function splitIntoStages(records: PushRecord[]): PushStage[] {
 	return stages;
 }
 
-async function undeleteReferencedRecords(writer: TeamWriter, table: TableName, records: ServerRecord[]) {
+async function undeleteRecordsInUse(writer: TeamWriter, table: TableName, records: ServerRecord[]) {
 	const deletedIds = records.filter(({ deleted_at }) => deleted_at !== null).map(({ id }) => id);
-	const referencedIds = await findReferencedIds(writer, table, deletedIds);
+	const idsInUse = await findIdsInUse(writer, table, deletedIds);
 	return records.map((record) =>
-		referencedIds.has(record.id) ? dropResolvedConflicts(undeleteRecord(record)) : record,
+		idsInUse.has(record.id) ? dropResolvedConflicts(undeleteRecord(record)) : record,
 	);
 }
 
@@ -49,7 +49,9 @@ async function writeWithParents(writer: TeamWriter, records: ServerRecord[]) {
 		else ancestors.markParentsUsed(record);
 	}
 	const rejectedIds = new Set(rejections.map(({ id }) => id));
-	const writtenRecords = records.filter(({ id }) => !rejectedIds.has(id));
+	const writtenRecords = records
+		.filter(({ id }) => !rejectedIds.has(id))
+		.map((record) => ancestors.unlinkPurgedParents(record));
 	await writer.putRecords([...ancestors.listChangedRecords(), ...writtenRecords]);
 	return { writtenRecords, rejections };
 }
@@ -73,7 +75,7 @@ export async function applyStage(
 		else changedRecords.push(resolution.record);
 	}
 
-	const records = await undeleteReferencedRecords(writer, table, changedRecords);
+	const records = await undeleteRecordsInUse(writer, table, changedRecords);
 	const { writtenRecords, rejections } = await writeWithParents(writer, records);
 	outcome.rejected.push(...rejections);
 	for (const record of writtenRecords) {

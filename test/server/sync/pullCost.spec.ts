@@ -2,6 +2,7 @@ import { sql } from "kysely";
 
 import { INITIAL_CURSOR } from "@/contract/api/sync";
 import { SYNC_LIMITS } from "@/contract/limits";
+import { TABLE_NAMES } from "@/contract/records";
 import type { Database } from "@/server/db/database";
 import { findPageEnd } from "@/server/sync/pullRecords";
 import type { TestAccount } from "@/test/support/server/accounts";
@@ -28,7 +29,11 @@ it("reads only one page of a large import that PostgreSQL has no statistics for"
 
 	const readCount = await server.database.transaction().execute(async (transaction) => {
 		const initialCount = await countShotReads(transaction);
-		await findPageEnd(transaction, owner.teamId, INITIAL_CURSOR, SYNC_LIMITS.pullRowCount);
+		await findPageEnd(
+			{ snapshot: transaction, teamId: owner.teamId, tables: TABLE_NAMES },
+			INITIAL_CURSOR,
+			SYNC_LIMITS.pullRowCount,
+		);
 		return (await countShotReads(transaction)) - initialCount;
 	});
 
