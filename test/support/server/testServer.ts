@@ -24,6 +24,9 @@ export interface TestServer extends RunningServer {
 
 interface TestServerOptions extends Omit<ServerOptions, "clock"> {
 	settings?: Partial<Settings>;
+	clock?: AdjustableClock;
+	/** Fills the empty database before the server migrates it. */
+	prepareDatabase?: (databaseUrl: string) => Promise<void>;
 }
 
 /** The environment variables of a server on a free loopback port. */
@@ -45,8 +48,9 @@ export function createServerEnvironment(databaseUrl: string, smtpUrl: string) {
  */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
 	const temporaryDatabase = await createTemporaryDatabase();
+	await options.prepareDatabase?.(temporaryDatabase.url);
 	const mailCatcher = await startMailCatcher();
-	const clock = new AdjustableClock();
+	const clock = options.clock ?? new AdjustableClock();
 	const environment = createServerEnvironment(temporaryDatabase.url, mailCatcher.url);
 	const settings = { ...parseSettings(environment), ...options.settings };
 	const releaseResources = () => Promise.all([mailCatcher.close(), temporaryDatabase.drop()]);
