@@ -102,6 +102,16 @@ module.exports = defineConfig([
 			"no-restricted-globals": ["error", "fetch", "XMLHttpRequest", "localStorage", "document", "navigator"],
 		},
 	},
+	{
+		files: [`${REACT}/**`],
+		ignores: [`${REACT}/ui/RecyclingList.tsx`],
+		rules: {
+			"no-restricted-imports": [
+				"error",
+				{ name: "@shopify/flash-list", importNames: ["FlashList"], message: "Use ui/RecyclingList." },
+			],
+		},
+	},
 	restrictImports(["app/{core,store}/**/*.ts", "contract/**/*.ts"], {
 		regex: "^(react|@react-|expo|@expo|node:|fastify|kysely|pg$)",
 		message: "The core and the contract use no React, Expo, Node or SQL library.",

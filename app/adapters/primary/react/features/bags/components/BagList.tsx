@@ -1,11 +1,12 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { memo, useRef } from "react";
 import { StyleSheet } from "react-native";
 
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { sizes } from "@/app/adapters/primary/react/theme/layout";
+import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 
 import { describeRoastDate } from "../bagText";
@@ -28,7 +29,7 @@ export function BagList({ bags, onEndReached }: { bags: Bag[]; onEndReached: () 
 	const listRef = useRef<FlashListRef<Bag>>(null);
 	useScrollToTop(listRef);
 	return (
-		<FlashList
+		<RecyclingList
 			ref={listRef}
 			data={bags}
 			extraData={today}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useDeferredValue } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -12,6 +11,7 @@ import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
+import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 
 import { BagDetailHeader } from "../components/BagDetailHeader";
@@ -55,7 +55,7 @@ function BagShotList({ detail, onEndReached }: { detail: BagDetail; onEndReached
 	// The rows start below the viewport, so they render after the complete header is on screen.
 	const isHeaderComplete = useDeferredValue(detail.dialIn.isSettled, false);
 	return (
-		<FlashList
+		<RecyclingList
 			data={isHeaderComplete ? detail.shots : []}
 			extraData={today}
 			keyExtractor={(shot) => shot.id}

@@ -1,5 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { memo, useCallback, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -13,6 +13,7 @@ import { useIsPainted } from "@/app/adapters/primary/react/hooks/useIsPainted";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { LoadingState } from "@/app/adapters/primary/react/ui/LoadingState";
+import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import type { Shot, ShotFilter } from "@/app/core/shots/shots.gateway";
 
@@ -52,7 +53,7 @@ export function ShotList({ shots, filter, onEndReached }: ShotListProps) {
 	);
 
 	return (
-		<FlashList
+		<RecyclingList
 			ref={listRef}
 			testID="shot-list"
 			data={shots}
