@@ -13,6 +13,8 @@ const LABEL = `${CODE_LENGTH}-digit code`;
 // A paste or an autofill delivers the whole code, possibly with spaces, to one cell.
 const CELL_MAX_LENGTH = CODE_LENGTH * 2;
 
+const extractDigits = (text: string) => text.replace(/\D/g, "");
+
 type CodeFieldProps = { onChange: (code: string) => void; error?: string };
 
 export function CodeField({ onChange, error }: CodeFieldProps) {
@@ -22,16 +24,24 @@ export function CodeField({ onChange, error }: CodeFieldProps) {
 	const [digitCount, setDigitCount] = useState(0);
 
 	function handleTextChange(text: string) {
-		if (text === codeRef.current || text.length > CODE_LENGTH || /\D/.test(text)) return;
+		const hasOverfilledCell = inputRef.current?.state.otpText.some((cellText) => cellText.length > 1);
+		if (hasOverfilledCell || text === codeRef.current || /\D/.test(text)) return;
 		codeRef.current = text;
 		setDigitCount(text.length);
 		onChange(text);
 	}
 
-	/** Restores one digit per cell after a cell received `cellText`. */
-	function distributeDigits(cellText: string) {
-		const digits = cellText.replace(/\D/g, "");
-		inputRef.current?.setValue(digits.length >= CODE_LENGTH ? digits.slice(-CODE_LENGTH) : codeRef.current);
+	/**
+	 * Writes the digits of `cellText` over the cells from `cellIndex` on, or over all cells if they are a whole
+	 * code. iOS autofill types into one cell faster than the focus moves: "4", "48", "482" and so on.
+	 */
+	function distributeDigits(cellText: string, cellIndex: number) {
+		const digits = extractDigits(cellText);
+		const code = codeRef.current;
+		const editedCode = code.slice(0, cellIndex) + digits + code.slice(cellIndex + digits.length);
+		inputRef.current?.setValue(
+			digits.length >= CODE_LENGTH ? digits.slice(-CODE_LENGTH) : editedCode.slice(0, CODE_LENGTH),
+		);
 	}
 
 	/** The library throws on Backspace in a cell whose predecessor was never filled. */
@@ -56,12 +66,12 @@ export function CodeField({ onChange, error }: CodeFieldProps) {
 				inputCount={CODE_LENGTH}
 				maxLength={CELL_MAX_LENGTH}
 				handleTextChange={handleTextChange}
-				handleCellTextChange={(text) => {
-					if (!/^\d?$/.test(text)) distributeDigits(text);
+				handleCellTextChange={(text, cellIndex) => {
+					if (!/^\d?$/.test(text)) distributeDigits(text, cellIndex);
 				}}
 				// The library discards text that contains a space or punctuation.
 				onChange={({ nativeEvent: { text } }) => {
-					if (/\W/.test(text)) distributeDigits(text);
+					if (/\W/.test(text) && extractDigits(text).length >= CODE_LENGTH) distributeDigits(text, 0);
 				}}
 				// Deferred until the library's own focus handler has run.
 				onFocus={() => queueMicrotask(clampFocus)}
