@@ -7,18 +7,37 @@ import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { Button } from "../Button";
 import { Sheet } from "../Sheet";
 import type { DatePickerProps } from "./DatePickerContext";
+import { createPickerTimeZone } from "./pickerTimeZone";
+
+/** Its dates are read in `timeZoneName`. */
+type PlatformPickerProps = DatePickerProps & { timeZoneName: string };
 
 export function NativeDatePicker(props: DatePickerProps) {
-	if (Platform.OS === "android") return <AndroidDialogs {...props} />;
+	const [timeZone] = useState(createPickerTimeZone);
+	const pickerProps: PlatformPickerProps = {
+		...props,
+		timeZoneName: timeZone.name,
+		value: timeZone.toPickerDate(props.value),
+		maximumDate: props.maximumDate && timeZone.toPickerDate(props.maximumDate),
+		onConfirm: (date) => props.onConfirm(timeZone.toLocalDate(date)),
+	};
+	if (Platform.OS === "android") return <AndroidDialogs {...pickerProps} />;
 	return (
 		<Sheet isOpen isContentDraggable={false} title={props.title} onClose={props.onCancel}>
-			<IosSpinner {...props} />
+			<IosSpinner {...pickerProps} />
 		</Sheet>
 	);
 }
 
 /** Android has no combined dialog, so "datetime" opens the date dialog and then the time dialog. */
-function AndroidDialogs({ mode, value, maximumDate, onConfirm, onCancel }: DatePickerProps) {
+function AndroidDialogs({
+	mode,
+	value,
+	maximumDate,
+	timeZoneName,
+	onConfirm,
+	onCancel,
+}: PlatformPickerProps) {
 	const [dialog, setDialog] = useState<{ mode: "date" | "time"; value: Date; maximumDate?: Date }>({
 		mode: "date",
 		value,
@@ -38,16 +57,17 @@ function AndroidDialogs({ mode, value, maximumDate, onConfirm, onCancel }: DateP
 	useEffect(() => {
 		DateTimePickerAndroid.open({
 			...dialog,
+			timeZoneName,
 			onValueChange: (_event, date) => handleValue(date),
 			onDismiss: () => handleDismiss(),
 		});
 		return () => void DateTimePickerAndroid.dismiss(dialog.mode);
-	}, [dialog]);
+	}, [dialog, timeZoneName]);
 
 	return null;
 }
 
-function IosSpinner({ mode, value, maximumDate, onConfirm, onCancel }: DatePickerProps) {
+function IosSpinner({ mode, value, maximumDate, timeZoneName, onConfirm, onCancel }: PlatformPickerProps) {
 	const [selectedDate, setSelectedDate] = useState(value);
 	return (
 		<>
@@ -58,6 +78,7 @@ function IosSpinner({ mode, value, maximumDate, onConfirm, onCancel }: DatePicke
 				mode={mode}
 				value={selectedDate}
 				maximumDate={maximumDate}
+				timeZoneName={timeZoneName}
 				onValueChange={(_event, date) => setSelectedDate(date)}
 				style={styles.spinner}
 			/>
