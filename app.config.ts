@@ -17,6 +17,7 @@ const ACCESSED_API_REASONS = {
 /** Declared by the project template or by a library, and unused by the app. */
 const BLOCKED_ANDROID_PERMISSIONS = [
 	"ACCESS_WIFI_STATE",
+	"READ_EXTERNAL_STORAGE",
 	"SYSTEM_ALERT_WINDOW",
 	"USE_BIOMETRIC",
 	"USE_FINGERPRINT",

@@ -15,7 +15,7 @@ import type { EquipmentGateway } from "@/app/core/equipment/equipment.gateway";
 import type { GrinderGateway } from "@/app/core/grinders/grinders.gateway";
 import type { DatabaseGateway, JournalGateway, KeyValueGateway } from "@/app/core/journal/journal.gateway";
 import type { LogGateway } from "@/app/core/log/log.gateway";
-import type { PhotoPermissionGateway, PhotoPickerGateway } from "@/app/core/photos/photoCapture.gateway";
+import type { PhotoPickerGateway } from "@/app/core/photos/photoCapture.gateway";
 import type { PhotoFilesGateway } from "@/app/core/photos/photoFiles.gateway";
 import type { ShareLinkGateway } from "@/app/core/sharing/shareLinks.gateway";
 import type { ShotGateway } from "@/app/core/shots/shots.gateway";
@@ -33,7 +33,6 @@ export interface DeviceGateways {
 	documents: DocumentGateway;
 	ids: IdGateway;
 	photoFiles: PhotoFilesGateway;
-	photoPermission: PhotoPermissionGateway;
 	photoPicker: PhotoPickerGateway;
 	screenLock: ScreenLockGateway;
 	sessionStorage: SessionStorageGateway;

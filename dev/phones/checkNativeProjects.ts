@@ -13,6 +13,7 @@ const EXPECTED_IOS_PERMISSIONS = [
 	"NSCameraUsageDescription",
 	// Added by expo-dev-client, whose build phase removes it from a release.
 	"NSLocalNetworkUsageDescription",
+	// Never requested. The App Store requires it because the image libraries link PhotoKit.
 	"NSPhotoLibraryUsageDescription",
 ];
 
@@ -21,8 +22,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 	"android.permission.CAMERA",
 	"android.permission.INTERNET",
 	"android.permission.VIBRATE",
-	// The image picker requests these two up to Android 12.
-	"android.permission.READ_EXTERNAL_STORAGE",
+	// The image picker requests this for the camera up to Android 9.
 	"android.permission.WRITE_EXTERNAL_STORAGE",
 ];
 

@@ -3,6 +3,7 @@ import { expoPhotoPicker } from "@/app/adapters/secondary/device/expoPhotoPicker
 import { expoScreenLock } from "@/app/adapters/secondary/device/expoScreenLock";
 import { randomIds } from "@/app/adapters/secondary/device/randomIds";
 import { systemClock } from "@/app/adapters/secondary/device/systemClock";
+import { PhotoAccessDeniedError } from "@/app/core/photos/photoCapture.gateway";
 import type { DeviceGateways } from "@/app/store/gateways";
 
 import { browserDocuments } from "./browserDocuments";
@@ -16,13 +17,19 @@ export function createBrowserGateways(): DeviceGateways {
 		clipboard: expoClipboard,
 		clock: systemClock,
 		ids: randomIds,
-		photoPicker: expoPhotoPicker,
 		screenLock: expoScreenLock,
 
 		documents: browserDocuments,
 		photoFiles: browserPhotoFiles,
-		photoPermission: {
-			requestAccess: async () => localStorage.getItem(STORAGE_KEYS.photoAccess) !== "denied",
+		photoPicker: {
+			...expoPhotoPicker,
+			async pickPhoto(source) {
+				if (localStorage.getItem(STORAGE_KEYS.photoAccess) === "denied")
+					throw new PhotoAccessDeniedError(source);
+				return expoPhotoPicker.pickPhoto(source);
+			},
+			// A browser holds the picked photo in memory.
+			deleteTemporaryFiles: async () => {},
 		},
 		sessionStorage: {
 			readSession: async () => localStorage.getItem(STORAGE_KEYS.session),

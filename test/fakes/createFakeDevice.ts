@@ -6,21 +6,16 @@ import { InMemoryPhotoFiles } from "./InMemoryPhotoFiles";
 
 /** `DeviceGateways` whose state a test can set and inspect. */
 export function createFakeDevice() {
+	const photoFiles = new InMemoryPhotoFiles();
 	return {
 		clock: new FakeClock(),
 		documents: new InMemoryDocuments(),
 		ids: { createId: (): string => randomUUID() },
-		photoFiles: new InMemoryPhotoFiles(),
+		photoFiles,
 		clipboard: {
 			copiedTexts: [] as string[],
 			async copyText(text: string) {
 				this.copiedTexts.push(text);
-			},
-		},
-		photoPermission: {
-			isGranted: true,
-			async requestAccess() {
-				return this.isGranted;
 			},
 		},
 		photoPicker: {
@@ -31,6 +26,11 @@ export function createFakeDevice() {
 			},
 			async recoverInterruptedPhoto() {
 				return this.interruptedUri;
+			},
+			async deleteTemporaryFiles() {
+				for (const uri of photoFiles.files.keys()) {
+					if (uri.startsWith("file:///cache/")) photoFiles.files.delete(uri);
+				}
 			},
 		},
 		screenLock: {

@@ -3,7 +3,6 @@ import type { DeviceGateways } from "@/app/store/gateways";
 import { expoClipboard } from "./expoClipboard";
 import { expoDocuments } from "./expoDocuments";
 import { expoPhotoFiles } from "./expoPhotoFiles";
-import { expoPhotoPermission } from "./expoPhotoPermission";
 import { expoPhotoPicker } from "./expoPhotoPicker";
 import { expoScreenLock } from "./expoScreenLock";
 import { expoSystemSettings } from "./expoSystemSettings";
@@ -19,7 +18,6 @@ export function createDeviceGateways(): DeviceGateways {
 		documents: expoDocuments,
 		ids: randomIds,
 		photoFiles: expoPhotoFiles,
-		photoPermission: expoPhotoPermission,
 		photoPicker: expoPhotoPicker,
 		screenLock: expoScreenLock,
 		sessionStorage: secureSessionStorage,

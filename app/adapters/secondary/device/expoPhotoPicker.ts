@@ -1,15 +1,37 @@
+import { Directory, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
 	getPendingResultAsync,
 	type ImagePickerResult,
 	launchCameraAsync,
 	launchImageLibraryAsync,
+	requestCameraPermissionsAsync,
 } from "expo-image-picker";
 
-import type { PhotoPickerGateway } from "@/app/core/photos/photoCapture.gateway";
+import {
+	PhotoAccessDeniedError,
+	type PhotoPickerGateway,
+	type PhotoSource,
+} from "@/app/core/photos/photoCapture.gateway";
 import { PHOTO_LIMITS } from "@/contract/limits";
 
+import { deleteIfExists } from "./deleteIfExists";
+
 const { longEdgePixels, jpegQuality } = PHOTO_LIMITS;
+
+/** Where the two libraries write their output, on both platforms. */
+const CACHE_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator"];
+
+/** Up to Android 9 the camera also asks for the storage permission, and rejects with this code without it. */
+const PERMISSION_ERROR_CODE = "ERR_USER_REJECTED_PERMISSIONS";
+
+/** The system's photo picker runs outside the app, so only the camera needs a permission. */
+async function launchPicker(source: PhotoSource): Promise<ImagePickerResult> {
+	if (source === "library") return launchImageLibraryAsync({ mediaTypes: ["images"] });
+	const { granted } = await requestCameraPermissionsAsync();
+	if (!granted) throw new PhotoAccessDeniedError(source);
+	return launchCameraAsync({ mediaTypes: ["images"] });
+}
 
 async function compressPhoto(sourceUri: string): Promise<string> {
 	const context = ImageManipulator.manipulate(sourceUri);
@@ -36,12 +58,18 @@ function compressPickedPhoto(result: ImagePickerResult) {
 
 export const expoPhotoPicker: PhotoPickerGateway = {
 	async pickPhoto(source) {
-		const launchPicker = source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
-		return compressPickedPhoto(await launchPicker({ mediaTypes: ["images"] }));
+		const result = await launchPicker(source).catch((error: { code?: string }) => {
+			throw error.code === PERMISSION_ERROR_CODE ? new PhotoAccessDeniedError(source) : error;
+		});
+		return compressPickedPhoto(result);
 	},
 
 	async recoverInterruptedPhoto() {
 		const result = await getPendingResultAsync();
 		return result && "assets" in result ? compressPickedPhoto(result) : null;
+	},
+
+	async deleteTemporaryFiles() {
+		for (const name of CACHE_DIRECTORY_NAMES) deleteIfExists(new Directory(Paths.cache, name));
 	},
 };

@@ -6,7 +6,7 @@ import { selectJournalScope } from "../account.selector";
 const ERASE_FAILED_MESSAGE =
 	"You’re signed out, but this phone’s copy of your journal couldn’t be erased yet.";
 
-/** Ends the session and erases the account's database, photos and cached exports from the device. */
+/** Ends the session and erases the account's database, photos and temporary files from the device. */
 export function signOut(): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { session }) => {
 		await session.beginSignOut(selectJournalScope(getState()).accountId);
@@ -16,7 +16,7 @@ export function signOut(): AppThunk<Promise<void>> {
 
 /** Also runs at every signed-out start, which completes a sign-out that was interrupted by a kill. */
 export function finishSignOut(): AppThunk<Promise<void>> {
-	return async (dispatch, _getState, { database, documents, photoFiles, session }) => {
+	return async (dispatch, _getState, { database, documents, photoFiles, photoPicker, session }) => {
 		try {
 			const accountId = await session.findPendingSignOut();
 			if (accountId) {
@@ -24,6 +24,7 @@ export function finishSignOut(): AppThunk<Promise<void>> {
 				await database.openDatabase(accountId);
 				await database.deleteDatabase(accountId);
 				await photoFiles.deleteDirectory(accountId);
+				await photoPicker.deleteTemporaryFiles();
 				documents.deleteExportFiles();
 				documents.deletePickedFiles();
 				await session.completeSignOut();

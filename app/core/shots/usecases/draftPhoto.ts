@@ -1,39 +1,41 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import type { PhotoSource } from "@/app/core/photos/photoCapture.gateway";
 import { DRAFT_FILE_PREFIX } from "@/app/core/photos/usecases/deleteUnusedPhotoFiles";
 import type { AppThunk } from "@/app/store/types";
-
-export function requestPhotoAccess(source: PhotoSource): AppThunk<Promise<boolean>> {
-	return (_dispatch, _getState, { photoPermission }) => photoPermission.requestAccess(source);
-}
 
 export function openAppSettings(): AppThunk<Promise<void>> {
 	return (_dispatch, _getState, { systemSettings }) => systemSettings.openAppSettings();
 }
 
-function importDraftPhoto(temporaryUri: string): AppThunk<Promise<string>> {
-	return async (_dispatch, getState, { photoFiles, ids }) => {
-		const fileName = `${DRAFT_FILE_PREFIX}${ids.createId()}.jpg`;
-		await photoFiles.importFile(selectJournalScope(getState()).accountId, fileName, temporaryUri);
-		return fileName;
+function importDraftPhoto(getTemporaryUri: () => Promise<string | null>): AppThunk<Promise<string | null>> {
+	return async (dispatch, getState, { photoFiles, photoPicker, ids }) => {
+		try {
+			const temporaryUri = await getTemporaryUri();
+			if (temporaryUri === null) return null;
+			const fileName = `${DRAFT_FILE_PREFIX}${ids.createId()}.jpg`;
+			await photoFiles.importFile(selectJournalScope(getState()).accountId, fileName, temporaryUri);
+			return fileName;
+		} finally {
+			// After a failure, the next pick or the sign-out deletes them.
+			await photoPicker
+				.deleteTemporaryFiles()
+				.catch((error: unknown) => dispatch(logFailure("photo picker clean-up", error)));
+		}
 	};
 }
 
 /** Resolves to the name of the draft's file, or to null when the user cancels. */
 export function pickDraftPhoto(source: PhotoSource): AppThunk<Promise<string | null>> {
-	return async (dispatch, _getState, { photoPicker }) => {
-		const temporaryUri = await photoPicker.pickPhoto(source);
-		return temporaryUri === null ? null : dispatch(importDraftPhoto(temporaryUri));
-	};
+	return (dispatch, _getState, { photoPicker }) =>
+		dispatch(importDraftPhoto(() => photoPicker.pickPhoto(source)));
 }
 
 /** Like `pickDraftPhoto`, for a picker that finished after the system had killed the app. */
 export function recoverDraftPhoto(): AppThunk<Promise<string | null>> {
-	return async (dispatch, _getState, { photoPicker }) => {
-		const temporaryUri = await photoPicker.recoverInterruptedPhoto();
-		return temporaryUri === null ? null : dispatch(importDraftPhoto(temporaryUri));
-	};
+	return (dispatch, _getState, { photoPicker }) =>
+		dispatch(importDraftPhoto(() => photoPicker.recoverInterruptedPhoto()));
 }
 
 /** Resolves to the name of a permanent copy. The draft keeps its file, in case the save then fails. */

@@ -1,12 +1,17 @@
+import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import {
 	getPendingResultAsync,
 	type ImagePickerResult,
 	launchCameraAsync,
 	launchImageLibraryAsync,
+	type PermissionResponse,
+	requestCameraPermissionsAsync,
+	requestMediaLibraryPermissionsAsync,
 } from "expo-image-picker";
 
 import { expoPhotoPicker } from "@/app/adapters/secondary/device/expoPhotoPicker";
+import { PhotoAccessDeniedError } from "@/app/core/photos/photoCapture.gateway";
 
 jest.mock("expo-image-picker");
 jest.mock("expo-image-manipulator", () => ({
@@ -33,8 +38,13 @@ function stubDecodedImage(width: number, height: number) {
 	return { image, context };
 }
 
+function setCameraPermission(granted: boolean) {
+	jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted } as PermissionResponse);
+}
+
 describe("the photo picker on a phone", () => {
 	beforeEach(() => {
+		setCameraPermission(true);
 		jest.mocked(launchCameraAsync).mockResolvedValue(createPickerResult("file:///camera.heic"));
 		jest.mocked(launchImageLibraryAsync).mockResolvedValue(createPickerResult("file:///library.heic"));
 		stubDecodedImage(800, 600);
@@ -74,6 +84,41 @@ describe("the photo picker on a phone", () => {
 		await expoPhotoPicker.pickPhoto("library");
 
 		expect(image.saveAsync).toHaveBeenCalledWith({ format: "jpeg", compress: 0.7 });
+	});
+
+	it("opens the library without any permission", async () => {
+		setCameraPermission(false);
+
+		expect(await expoPhotoPicker.pickPhoto("library")).toBe(COMPRESSED_URI);
+		expect(requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+	});
+
+	it("reports a denied camera permission", async () => {
+		setCameraPermission(false);
+
+		await expect(expoPhotoPicker.pickPhoto("camera")).rejects.toThrow(PhotoAccessDeniedError);
+	});
+
+	it("reports a picker that the system refuses as denied", async () => {
+		jest.mocked(launchCameraAsync).mockRejectedValue({ code: "ERR_USER_REJECTED_PERMISSIONS" });
+
+		await expect(expoPhotoPicker.pickPhoto("camera")).rejects.toThrow(PhotoAccessDeniedError);
+	});
+
+	it("does not report another failure as denied", async () => {
+		jest.mocked(launchCameraAsync).mockRejectedValue(new Error("No camera"));
+
+		await expect(expoPhotoPicker.pickPhoto("camera")).rejects.toThrow("No camera");
+	});
+
+	it("deletes the originals and the compressed copies from the cache, and nothing else", async () => {
+		for (const directoryName of ["ImagePicker", "ImageManipulator", "exports"]) {
+			new File(Paths.cache, directoryName, "file").create({ intermediates: true });
+		}
+
+		await expoPhotoPicker.deleteTemporaryFiles();
+
+		expect(new Directory(Paths.cache).list().map(({ name }) => name)).toEqual(["exports"]);
 	});
 
 	it("resolves to null when the user cancels", async () => {

@@ -1,15 +1,9 @@
-import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
-import type { PhotoSource } from "@/app/core/photos/photoCapture.gateway";
-import {
-	deleteDraftPhoto,
-	openAppSettings,
-	pickDraftPhoto,
-	requestPhotoAccess,
-} from "@/app/core/shots/usecases/draftPhoto";
+import { PhotoAccessDeniedError, type PhotoSource } from "@/app/core/photos/photoCapture.gateway";
+import { deleteDraftPhoto, openAppSettings, pickDraftPhoto } from "@/app/core/shots/usecases/draftPhoto";
 import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
 
 import { useEditedShot } from "./useEditedShot";
@@ -22,13 +16,8 @@ export function usePhotoInput(editor: ShotEditor) {
 		name: ["draftPhotoFileName", "isSavedPhotoRemoved"],
 	});
 	const savedPhoto = useEditedShot(editor)?.photo ?? null;
-	const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
 	const pick = useAsyncAction(async (source: PhotoSource) => {
-		const isGranted = await dispatch(requestPhotoAccess(source));
-		setDeniedSource(isGranted ? null : source);
-		if (!isGranted) return;
-
 		editor.updateValues({ isPickingPhoto: true });
 		try {
 			// Android can kill the app behind the camera, so the draft must be on disk before it opens.
@@ -41,6 +30,7 @@ export function usePhotoInput(editor: ShotEditor) {
 			editor.updateValues({ isPickingPhoto: false });
 		}
 	}, "That photo couldn’t be added. Try again, or save the shot without it.");
+	const deniedSource = pick.error instanceof PhotoAccessDeniedError ? pick.error.source : null;
 
 	function removePhoto() {
 		editor.updateValues({ draftPhotoFileName: null, isSavedPhotoRemoved: savedPhoto !== null });
@@ -52,7 +42,7 @@ export function usePhotoInput(editor: ShotEditor) {
 		fileName: draftFileName ?? savedPhoto?.fileName ?? savedPhoto?.thumbnailFileName ?? null,
 		deniedSource,
 		isPicking: pick.isRunning,
-		errorMessage: pick.errorMessage,
+		errorMessage: deniedSource ? undefined : pick.errorMessage,
 		pickPhoto: pick.runAction,
 		removePhoto,
 		openSettings: () => dispatch(openAppSettings()),
