@@ -29,24 +29,24 @@ test("a bag is dialled in over four shots through Try it, offline", async ({ acc
 	await pressButton(page, "Pull the first shot");
 	await fillRecipe(page, { Yield: "34", Grind: "15" });
 	await finishShot(page, "19", { extraction: -4, strength: -3 });
-	await expect(getNextShotCard(page).getByText("Grind finer", { exact: true })).toBeVisible();
+	await expect(getNextShotCard(page)).toContainText("Grind finer: 15 → 13");
+	await expect(getNextShotCard(page)).toContainText(/Expect \d+–\d+ s/);
 
 	await pressButton(page, "Try it");
-	await expect(getTextField(page, "Grind")).toHaveValue("15");
-	await expect(page.getByText("go finer", { exact: true })).toBeInViewport();
-	await getTextField(page, "Grind").fill("13");
+	await expect(getTextField(page, "Grind")).toHaveValue("13");
+	await expect(page.getByText("was 15", { exact: true })).toBeInViewport();
 	await finishShot(page, "27", { extraction: -2, strength: 2 });
 	await expect(getNextShotCard(page)).toContainText("Pull longer: 34 → 38 g");
 
 	await pressButton(page, "Try it");
 	await expect(getTextField(page, "Yield")).toHaveValue("38");
 	await finishShot(page, "30", { extraction: 2, strength: -1 });
-	await expect(getNextShotCard(page)).toContainText("34 g was under-extracted and 38 g over-extracted");
+	await expect(getNextShotCard(page)).toContainText("so go between them");
 
 	await pressButton(page, "Try it");
 	await expect(getTextField(page, "Yield")).toHaveValue("36");
 	await finishShot(page, "29", { extraction: 0, strength: 0 });
-	await expect(getNextShotCard(page)).toContainText("Repeat it");
+	await expect(getNextShotCard(page)).toContainText("Keep it");
 
 	await pressButton(page, "Back");
 	await expect(page.getByRole("group", { name: "Dial-in" })).toContainText("Balanced on shot 4");
@@ -71,7 +71,7 @@ test("the form applies its advice only when asked, and moves no input", async ({
 	expect(await getTextField(page, "Grind").boundingBox()).toEqual(grindBox);
 });
 
-test("a new bag starts from the setup's last shot of the same coffee", async ({ account, openDevice }) => {
+test("a new bag starts from what worked for the same coffee", async ({ account, openDevice }) => {
 	const grinder = buildEquipment();
 	const setup = buildSetup({ grinder_id: grinder.id });
 	const earlierBag = buildBag({ status: "completed" });
@@ -85,7 +85,7 @@ test("a new bag starts from the setup's last shot of the same coffee", async ({ 
 	const { page } = await openDevice({ account });
 	await openBagDetail(page, "Unopened");
 	await expect(page.getByRole("group", { name: "Starting recipe" })).toContainText(
-		"same coffee on Morning bar",
+		"What worked for this coffee last time",
 	);
 
 	await pressButton(page, "Try it");

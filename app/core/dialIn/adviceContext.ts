@@ -1,44 +1,67 @@
+import type { Dial } from "@/app/core/grinders/dial.model";
+import type { ShotTimeModel, TimePrediction } from "@/app/core/shotTime/shotTime.model";
 import type { CompassPoint } from "@/contract/compass";
 import type { ShotFields } from "@/contract/shot";
 
-import { getSeriesKey, hasSameDose } from "./comparability";
-import type { ShotHistory } from "./dialIn.model";
-import { fitGrinderModel, type GrinderModel } from "./grinderModel";
-
-/** Coffee changes as it ages, so only this many of the bag's earlier shots are compared by taste. */
-const COMPARED_SHOT_COUNT = 5;
+import type { GrinderHistory, RecipeChanges, Target } from "./dialIn.model";
+import { findFlowFault, findTarget, type FlowFault, hasFlowFault, TIME_TOLERANCES } from "./target";
+import { describeFault, findTasteFault } from "./taste";
+import { convertToTimedShot, fitShots, getBrewerKey, getMeasuredTime } from "./timedShots";
+import { isGoodShot } from "./verdict";
 
 export interface AdviceContext {
 	shot: ShotFields;
-	taste: CompassPoint;
-	/** Recent shots with the bag, equipment and dose of `shot`, newest first. */
-	comparableShots: ShotFields[];
-	/** The settings used on the grinder, starting with that of `shot`. */
-	grinds: string[];
-	model: GrinderModel | null;
-	/** Fitted without `shot`, so that an anomalous shot is judged by independent evidence. */
-	priorModel: GrinderModel | null;
+	/** The bag's earlier shots with the same grinder, basket and machine, newest first. */
+	bagShots: ShotFields[];
+	target: Target;
+	flowFault: FlowFault | null;
+	tasteFault: CompassPoint | null;
+	dial: Dial;
+	model: ShotTimeModel;
+	/** The time of `shot`, pulled again with `changes`. */
+	predictTime(changes: RecipeChanges): TimePrediction;
 }
 
-export function buildAdviceContext(
-	{ shot, grinderId, earlierShots }: ShotHistory,
-	taste: CompassPoint,
-): AdviceContext {
-	const seriesKey = getSeriesKey(shot);
-	const seriesShots = earlierShots.filter((earlierShot) => getSeriesKey(earlierShot) === seriesKey);
-	// Without a grinderId, nothing shows that another bag went through the same grinder.
-	const grinderShots =
-		grinderId === null
-			? seriesShots
-			: earlierShots.filter((earlierShot) => earlierShot.equipment_ids.includes(grinderId));
+/** A time just off target may be noise, unless the taste or the shot before says otherwise. */
+function judgeFlow(shot: ShotFields, lastShot: ShotFields | undefined, target: Target): FlowFault | null {
+	const flowFault = findFlowFault(shot, target, TIME_TOLERANCES.none);
+	if (!flowFault || getMeasuredTime(shot) === null) return null;
+	const extraction = findTasteFault(shot)?.extraction ?? 0;
+	if (extraction !== 0) {
+		const isConfirmedByTaste = flowFault === (extraction < 0 ? "fast" : "slow");
+		return isConfirmedByTaste ? flowFault : findFlowFault(shot, target, TIME_TOLERANCES.wide);
+	}
+	const isSecondMiss = lastShot && hasFlowFault(lastShot, target, TIME_TOLERANCES.none);
+	return isSecondMiss ? flowFault : findFlowFault(shot, target);
+}
+
+export function buildAdviceContext(shot: ShotFields, history: GrinderHistory): AdviceContext {
+	const conditions = convertToTimedShot(shot, history);
+	const setupShots = history.shots.filter((other) => getBrewerKey(other, history) === conditions.brewerKey);
+	const bagShots = setupShots.filter(({ bag_id }) => bag_id === shot.bag_id);
+	const ownShots = setupShots.filter(
+		({ author_id }) => !author_id || !shot.author_id || author_id === shot.author_id,
+	);
+	// A good shot is its own target, whatever its time and ratio.
+	const target = findTarget(isGoodShot(shot) ? [shot] : bagShots, ownShots);
+	const model = fitShots([shot, ...history.shots], history);
 	return {
 		shot,
-		taste,
-		comparableShots: seriesShots
-			.slice(0, COMPARED_SHOT_COUNT)
-			.filter((earlierShot) => hasSameDose(earlierShot, shot)),
-		grinds: [...new Set([shot, ...grinderShots].map(({ grind }) => grind))],
-		model: fitGrinderModel([shot, ...grinderShots]),
-		priorModel: fitGrinderModel(grinderShots),
+		bagShots,
+		target,
+		flowFault: judgeFlow(shot, bagShots[0], target),
+		tasteFault: findTasteFault(shot),
+		dial: history.dial,
+		model,
+		predictTime: (changes) => model.predictTime({ ...conditions, ...changes }),
 	};
+}
+
+/** "It ran fast and tasted sour". A `ratioClause` replaces the taste, which it explains. */
+export function describeFaults({ flowFault, tasteFault }: AdviceContext, ratioClause?: string): string {
+	const clauses = [
+		flowFault && `ran ${flowFault}`,
+		ratioClause ?? (tasteFault && `tasted ${describeFault(tasteFault)}`),
+	];
+	return `It ${clauses.filter(Boolean).join(" and ") || "fell short"}`;
 }

@@ -1,26 +1,29 @@
-import { parseGrindNumber } from "@/app/core/shots/grindSettings";
-import { roundDecimal } from "@/contract/decimal";
-import type { ShotFields } from "@/contract/shot";
+import { parseSetting } from "@/app/core/grinders/notations";
+import type { Recipe } from "@/contract/shot";
 
-/** Weighing noise: 18.0 g and 18.2 g are the same dose. */
-const DOSE_TOLERANCE_G = 0.2;
+import type { RecipeChanges } from "./dialIn.model";
 
-/** Equal for shots of one bag on the same equipment. */
-export function getSeriesKey({ bag_id, setup_id, equipment_ids }: ShotFields): string {
-	return [bag_id, ...(equipment_ids.length > 0 ? equipment_ids : [setup_id])].join();
-}
+/** Two attempts at one recipe differ by less than this. */
+const RECIPE_TOLERANCES = { dose_g: 0.35, yield_g: 2, temp_c: 1 };
 
-export function hasSameDose(first: ShotFields, second: ShotFields): boolean {
-	return roundDecimal(Math.abs(first.dose_g - second.dose_g)) <= DOSE_TOLERANCE_G;
-}
-
-/** "4,5" equals "4.50", and "3e" equals "3E". */
-export function hasSameGrind(first: ShotFields, second: ShotFields): boolean {
-	const normalizeGrind = (grind: string) => parseGrindNumber(grind) ?? grind.toLowerCase();
+/** "4,5" equals "4.50", and "3e" equals "3-E". */
+export function hasSameGrind(first: Pick<Recipe, "grind">, second: Pick<Recipe, "grind">): boolean {
+	const normalizeGrind = (grind: string) => parseSetting(grind)?.parts.join() ?? grind.toLowerCase();
 	return normalizeGrind(first.grind) === normalizeGrind(second.grind);
 }
 
-/** The natural logarithm of the ratio of two mean flows in g/s. Positive when `to` ran faster than `from`. */
-export function computeLogFlowChange(from: ShotFields, to: ShotFields): number {
-	return roundDecimal(Math.log(to.yield_g / to.time_s / (from.yield_g / from.time_s)), 6);
+/** The values of `to` that differ from those of `from` by intent. Both must be from one grinder. */
+export function findRecipeChanges(from: Recipe, to: Recipe): RecipeChanges {
+	const changes: RecipeChanges = hasSameGrind(from, to) ? {} : { grind: to.grind };
+	for (const field of ["dose_g", "yield_g", "temp_c"] as const) {
+		const value = to[field];
+		if (value !== null && Math.abs(value - (from[field] ?? value)) >= RECIPE_TOLERANCES[field]) {
+			changes[field] = value;
+		}
+	}
+	return changes;
+}
+
+export function hasSameRecipe(first: Recipe, second: Recipe): boolean {
+	return Object.keys(findRecipeChanges(first, second)).length === 0;
 }

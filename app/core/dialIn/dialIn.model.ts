@@ -1,50 +1,56 @@
+import type { Dial } from "@/app/core/grinders/dial.model";
+import type { TimePrediction } from "@/app/core/shotTime/shotTime.model";
 import type { Recipe, ShotFields } from "@/contract/shot";
 
 export type GrindDirection = "finer" | "coarser";
 
-export interface GrindChange {
-	kind: "grind";
-	direction: GrindDirection;
-	isSlight: boolean;
-	/** Null when the history supports no particular setting. */
-	setting: string | null;
-	/** Predicted from the grinder model, if there is one. Positive is slower. */
-	timeChangeSeconds: number | null;
+export type RecipeChanges = Partial<Pick<Recipe, "dose_g" | "yield_g" | "grind" | "temp_c">>;
+
+export interface Adjustment {
+	changes: RecipeChanges;
+	/** Given without `changes.grind` when no setting can be named, as on a free-text dial. */
+	grindDirection?: GrindDirection;
 }
 
-export type RecipeChange =
-	| GrindChange
-	| { kind: "yield"; yield_g: number }
-	| { kind: "puckPreparation" }
-	| { kind: "repeat" }
-	| { kind: "recordTaste" };
-
-export interface Advice {
-	change: RecipeChange;
+export interface Advice extends Adjustment {
+	kind: "change" | "keep" | "puckPreparation" | "recordTaste" | "startingRecipe";
 	/** One sentence, shown to the user. */
 	reason: string;
 }
 
-export interface ShotHistory {
-	shot: ShotFields;
-	/** The grinder among `shot.equipment_ids`. */
-	grinderId: string | null;
-	/** Shots pulled before `shot`, newest first. Those that are not comparable with it are ignored. */
-	earlierShots: readonly ShotFields[];
+/** What a shot should come to. */
+export interface Target {
+	ratio: number;
+	low_s: number;
+	high_s: number;
 }
 
-/** The content of a Next shot card: the advice after a shot, or the starting recipe for a bag. */
-export interface Suggestion {
-	kind: RecipeChange["kind"] | "startingRecipe";
+export type HistoryShot = ShotFields & { id: string };
+
+/** The shots that name no grinder have a history too, with a null `grinderId`. */
+export interface GrinderHistory {
+	grinderId: string | null;
+	dial: Dial;
+	/** Newest first. */
+	shots: HistoryShot[];
+	/** The ids of the team's baskets and machines. */
+	brewerIds: string[];
+}
+
+/** The advice after a shot, or the starting recipe for a bag. "Try it" applies only `changes` to an open form. */
+export interface Suggestion extends Advice {
 	/** The shot that `recipe` derives from. */
 	shotId: string;
 	headline: string;
-	reason: string;
+	/** The recipe of `shotId`, with `changes` applied. */
 	recipe: Recipe;
-	/** The values that the suggestion names. "Try it" applies only these to an open form. */
-	changes: Partial<Pick<Recipe, "dose_g" | "yield_g" | "grind" | "temp_c">>;
+	target: Target;
+	/** In whole seconds. Null if no time has been measured, or the new setting is unknown. */
+	expectedTime: TimePrediction | null;
+	/** "Expect 26–32 s, from 41 shots on this grinder." Without `expectedTime`, it gives the target. */
+	expectation: string;
 	/** Completes the form's heading "Recipe · …". */
 	recipeSource: string;
-	/** Marks the input that changes, once the suggestion is applied. */
-	inputNotes: { yield_g?: string; grind?: string };
+	/** Marks the inputs that change, once the suggestion is applied. */
+	inputNotes: { dose_g?: string; yield_g?: string; grind?: string };
 }

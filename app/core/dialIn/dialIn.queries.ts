@@ -1,9 +1,11 @@
+import type { PageCursor } from "@/app/core/journal/journal.model";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { createQueryFn, queryApi } from "@/app/store/queryApi";
 
-import type { Suggestion } from "./dialIn.model";
+import type { GrinderHistory, Suggestion } from "./dialIn.model";
 import type { FormSuggestionRequest } from "./formSuggestionRequest";
-import { readAdvice, readStartingRecipe } from "./readSuggestions";
+import { buildGrinderCurve, type GrinderCurve } from "./grinderCurve";
+import { readAdvice, readBagSuggestion, readGrinderHistory } from "./readSuggestions";
 
 const CHARTED_SHOT_COUNT = 60;
 const LATEST_SHOT_PAGE = { cursor: null, limit: 1 };
@@ -31,12 +33,11 @@ export const dialInQueries = queryApi.injectEndpoints({
 					{ bagId },
 					{ cursor: null, limit: CHARTED_SHOT_COUNT },
 				);
-				const chartedShots = [...items].reverse();
-				if (items[0]) return { chartedShots, suggestion: await readAdvice(gateways, scope, items[0]) };
-
-				const [lastJournalShot] = (await shots.listShots(scope, {}, LATEST_SHOT_PAGE)).items;
-				const setupId = lastJournalShot?.setup_id ?? null;
-				return { chartedShots, suggestion: await readStartingRecipe(gateways, scope, bagId, setupId) };
+				const latestShot = items[0] ?? (await shots.listShots(scope, {}, LATEST_SHOT_PAGE)).items[0];
+				return {
+					chartedShots: [...items].reverse(),
+					suggestion: await readBagSuggestion(gateways, scope, bagId, latestShot?.setup_id ?? null),
+				};
 			}),
 			providesTags: ["shots", "bags", "setups", "equipment"],
 		}),
@@ -47,15 +48,23 @@ export const dialInQueries = queryApi.injectEndpoints({
 				if (requestedShot && (bagId === null || bagId === requestedShot.bag_id)) {
 					return readAdvice(gateways, scope, requestedShot);
 				}
-				if (bagId === null) return null;
-				const filter = { bagId, setupId: setupId ?? undefined };
-				const [latestShot] = (await gateways.shots.listShots(scope, filter, LATEST_SHOT_PAGE)).items;
-				return latestShot
-					? readAdvice(gateways, scope, latestShot)
-					: readStartingRecipe(gateways, scope, bagId, setupId);
+				return bagId === null ? null : readBagSuggestion(gateways, scope, bagId, setupId);
 			}),
 			// In seconds: long enough for the form to subscribe to a preloaded result.
 			keepUnusedDataFor: 1,
+		}),
+		/** The argument of `suggestNextShot`, for a shot that is still being entered. */
+		getGrinderHistory: build.query<GrinderHistory, { equipmentIds: string[]; cursor: PageCursor | null }>({
+			queryFn: createQueryFn((gateways, scope, { equipmentIds, cursor }) =>
+				readGrinderHistory(gateways, scope, equipmentIds, cursor),
+			),
+			providesTags: ["shots", "equipment"],
+		}),
+		getGrinderCurve: build.query<GrinderCurve | null, string>({
+			queryFn: createQueryFn(async (gateways, scope, grinderId) =>
+				buildGrinderCurve(await readGrinderHistory(gateways, scope, [grinderId])),
+			),
+			providesTags: ["shots", "equipment"],
 		}),
 		/** The shot before `shotId` in its bag, else the bag's latest other shot. */
 		findComparisonShotId: build.query<string | null, string>({

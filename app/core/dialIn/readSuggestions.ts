@@ -1,40 +1,98 @@
-import { findEquipmentByIds } from "@/app/core/equipment/equipmentLists";
-import type { JournalScope, RecordView } from "@/app/core/journal/journal.model";
+import { findGrinder } from "@/app/core/equipment/equipmentLists";
+import { readDial } from "@/app/core/grinders/readDial";
+import type { JournalScope, PageCursor } from "@/app/core/journal/journal.model";
+import { MODEL_SHOT_COUNT } from "@/app/core/shotTime/fitShotTimeModel";
 import type { Gateways } from "@/app/store/gateways";
+import { listSetupEquipmentIds } from "@/contract/setup";
 
-import { adviseNextShot } from "./adviseNextShot";
-import type { Suggestion } from "./dialIn.model";
-import { suggestStartingRecipe } from "./startingRecipe";
-import { buildAdviceSuggestion } from "./suggestions";
+import type { GrinderHistory, HistoryShot, Suggestion } from "./dialIn.model";
+import { isSameCoffee, type PlannedShot, suggestStartingRecipe } from "./startingRecipe";
+import { suggestNextShot } from "./suggestNextShot";
 
-/** Bounds the cost of advice, and lets the grinder model follow burr wear and recalibration. */
-const HISTORY_SHOT_COUNT = 120;
+/** How many of a coffee's bags are read from before the grinder's history. */
+const OLDER_BAG_COUNT = 3;
+const BAG_SHOT_PAGE = { cursor: null, limit: 20 };
 
-export async function readAdvice(
-	{ equipment, shots, dialIn }: Gateways,
+/** Reads the shots before `cursor` on the grinder among `equipmentIds`. A null `cursor` reads the latest. */
+export async function readGrinderHistory(
+	gateways: Gateways,
 	scope: JournalScope,
-	shot: RecordView<"shots">,
-): Promise<Suggestion> {
-	const items = findEquipmentByIds(shot.equipment_ids, await equipment.listEquipment(scope));
-	const grinderId = items.find((item) => item.kind === "grinder")?.id ?? null;
-	const page = { cursor: { sortValue: shot.pulled_at, id: shot.id }, limit: HISTORY_SHOT_COUNT };
-	const earlierShots =
-		grinderId === null
-			? (await shots.listShots(scope, { bagId: shot.bag_id }, page)).items
-			: await dialIn.listGrinderShots(scope, grinderId, page);
-	return buildAdviceSuggestion(shot, adviseNextShot({ shot, grinderId, earlierShots }));
+	equipmentIds: readonly string[],
+	cursor: PageCursor | null = null,
+): Promise<GrinderHistory> {
+	const equipment = await gateways.equipment.listEquipment(scope);
+	const grinder = findGrinder(equipmentIds, equipment);
+	const grinderId = grinder?.id ?? null;
+	const [dial, shots] = await Promise.all([
+		readDial(gateways, scope, grinder),
+		gateways.grinders.listGrinderShots(scope, { grinderId }, { cursor, limit: MODEL_SHOT_COUNT }),
+	]);
+	const brewers = equipment.filter(({ kind }) => kind === "basket" || kind === "machine");
+	return { grinderId, dial, shots, brewerIds: brewers.map(({ id }) => id) };
 }
 
-/** A retired or deleted setup counts as no setup, as it does in the shot form. */
-export async function readStartingRecipe(
-	{ bags, equipment, dialIn }: Gateways,
+export async function readAdvice(
+	gateways: Gateways,
+	scope: JournalScope,
+	shot: HistoryShot,
+): Promise<Suggestion> {
+	const cursor = { sortValue: shot.pulled_at, id: shot.id };
+	return suggestNextShot(shot, await readGrinderHistory(gateways, scope, shot.equipment_ids, cursor));
+}
+
+async function readStartingRecipe(
+	gateways: Gateways,
+	scope: JournalScope,
+	plannedShot: PlannedShot,
+): Promise<Suggestion | null> {
+	const bag = await gateways.bags.findBag(scope, plannedShot.bag_id);
+	if (!bag) return null;
+	const history = await readGrinderHistory(gateways, scope, plannedShot.equipment_ids);
+	const recentBagIds = [bag.id, ...history.shots.map((shot) => shot.bag_id)];
+	const coffees = await gateways.dialIn.listBagCoffees(scope, bag, recentBagIds);
+
+	const olderBags = coffees.filter(
+		(coffee) => isSameCoffee(coffee, bag) && !recentBagIds.includes(coffee.id),
+	);
+	const olderShots = await Promise.all(
+		olderBags
+			.slice(0, OLDER_BAG_COUNT)
+			.map(({ id }) =>
+				gateways.grinders.listGrinderShots(scope, { grinderId: history.grinderId, bagId: id }, BAG_SHOT_PAGE),
+			),
+	);
+	const shots = [...history.shots, ...olderShots.flat()].sort(
+		(first, second) => Date.parse(second.pulled_at) - Date.parse(first.pulled_at),
+	);
+	return suggestStartingRecipe(plannedShot, coffees, { ...history, shots });
+}
+
+/**
+ * The advice after the bag's latest shot on the setup's grinder, else a starting recipe.
+ * A retired or deleted setup counts as no setup, as it does in the shot form.
+ */
+export async function readBagSuggestion(
+	gateways: Gateways,
 	scope: JournalScope,
 	bagId: string,
 	setupId: string | null,
 ): Promise<Suggestion | null> {
-	const [bag, setups] = await Promise.all([bags.findBag(scope, bagId), equipment.listSetups(scope)]);
-	if (!bag) return null;
+	const [setups, equipment] = await Promise.all([
+		gateways.equipment.listSetups(scope),
+		gateways.equipment.listEquipment(scope),
+	]);
 	const setup = setups.find(({ id, retired_at }) => id === setupId && retired_at === null);
-	const candidates = await dialIn.listRecipeCandidates(scope, bag, setup?.id ?? null);
-	return suggestStartingRecipe(bag, candidates, setup?.name ?? null);
+	const equipment_ids = setup ? listSetupEquipmentIds(setup) : [];
+	const grinderId = findGrinder(equipment_ids, equipment)?.id ?? null;
+	const bagShots = await gateways.grinders.listGrinderShots(scope, { grinderId, bagId }, BAG_SHOT_PAGE);
+	const latestShot = bagShots.find((shot) => shot.setup_id === setupId) ?? bagShots[0];
+	if (latestShot) return readAdvice(gateways, scope, latestShot);
+
+	const pulled_at = new Date(gateways.clock.getTime()).toISOString();
+	return readStartingRecipe(gateways, scope, {
+		bag_id: bagId,
+		setup_id: setup?.id ?? null,
+		equipment_ids,
+		pulled_at,
+	});
 }

@@ -32,20 +32,6 @@ export function isBalanced({ extraction, strength }: CompassPoint): boolean {
 	return extraction === 0 && strength === 0;
 }
 
-/** Extraction is corrected before strength. */
-export function getFaultAxis(taste: CompassPoint): keyof CompassPoint {
-	return taste.extraction === 0 ? "strength" : "extraction";
-}
-
-/**
- * Negative when the grind was too coarse, positive when too fine. Yield moves extraction and strength in
- * opposite directions, so only grind changes their sum. Zero when correcting the sum would worsen extraction.
- */
-export function computeGrindError({ extraction, strength }: CompassPoint): number {
-	const sum = extraction + strength;
-	return sum * extraction < 0 ? 0 : sum;
-}
-
 /** The compass reading, else the point that the descriptors imply, else null. */
 export function inferTaste(shot: ShotFields): CompassPoint | null {
 	const compassPoint = getCompassPoint(shot);
@@ -62,4 +48,21 @@ export function findOpposedDescriptors(shot: ShotFields): [string, string] | nul
 	const underDescriptor = findDescriptor(shot, DESCRIPTORS.under);
 	const overDescriptor = findDescriptor(shot, DESCRIPTORS.over);
 	return underDescriptor && overDescriptor ? [underDescriptor, overDescriptor] : null;
+}
+
+/** Null if the shot was balanced, or has no taste. */
+export function findTasteFault(shot: ShotFields): CompassPoint | null {
+	const taste = inferTaste(shot);
+	return taste && !isBalanced(taste) ? taste : null;
+}
+
+/** "sour and weak" */
+export function describeFault({ extraction, strength }: CompassPoint): string {
+	const words = [
+		extraction < 0 && "sour",
+		extraction > 0 && "bitter",
+		strength < 0 && "weak",
+		strength > 0 && "strong",
+	];
+	return words.filter(Boolean).join(" and ");
 }

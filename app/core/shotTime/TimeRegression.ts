@@ -1,14 +1,14 @@
 import { millisecondsInDay } from "date-fns/constants";
 
 import { KalmanFilter, type State, type Terms } from "./KalmanFilter";
-import { convertToLogTime } from "./logTime";
+import { convertToLogTime, USUAL_TIME_S } from "./logTime";
 import type { DialScale, ShotConditions } from "./shotTime.model";
 import type { Gaussian } from "./statistics";
 
-const REFERENCE_SHOT = { dose_g: 18, yield_g: 36, time_s: 28 };
+const REFERENCE_SHOT = { dose_g: 18, yield_g: 36 };
 
 const PRIORS = {
-	grinderLevel: { mean: convertToLogTime(REFERENCE_SHOT.time_s), variance: 0.5 ** 2 },
+	grinderLevel: { mean: convertToLogTime(USUAL_TIME_S), variance: 0.5 ** 2 },
 	// Flow speeds up as the puck dissolves, so twice the yield takes far less than twice the time.
 	yieldExponent: { mean: 0.5, variance: 0.25 ** 2 },
 	// A deeper puck resists in proportion, and is also packed tighter.

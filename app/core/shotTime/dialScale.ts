@@ -1,7 +1,8 @@
 import type { Dial } from "@/app/core/grinders/dial.model";
 import { isPositionInRange, parsePosition } from "@/app/core/grinders/dialPositions";
 
-import type { DialScale, ShotConditions } from "./shotTime.model";
+import { convertToLogTime, USUAL_TIME_S } from "./logTime";
+import type { DialScale, TimedShot } from "./shotTime.model";
 import { clamp, findMedian } from "./statistics";
 
 /** Most dials count from near the point where the burrs touch, so adjustments scale with the setting. */
@@ -11,21 +12,28 @@ const TYPO_DISTANCE = { factor: 4, adjustmentCount: 6 };
 /** A setting is no typo if more shots than this were pulled near it. */
 const MAX_TYPO_SHOT_COUNT = 2;
 
-/** The distances between consecutive settings of each bag. */
-function listAdjustments(shots: readonly { bag_id: string; position: number }[]): number[] {
-	const lastPositions = new Map<string, number>();
-	return shots.flatMap(({ bag_id, position }) => {
-		const distance = Math.abs(position - (lastPositions.get(bag_id) ?? position));
-		lastPositions.set(bag_id, position);
-		return distance > 0 ? [distance] : [];
+/** A shot that misses the usual time by more than this, in log time, gets more than an ordinary adjustment. */
+const ORDINARY_MISS = 0.3;
+
+type PositionedShot = Pick<TimedShot, "bag_id" | "measuredTime_s"> & { position: number };
+
+/** The distances between consecutive settings of each bag, scaled down where they corrected a large miss. */
+function listAdjustments(shots: readonly PositionedShot[]): number[] {
+	const lastShots = new Map<string, PositionedShot>();
+	return shots.flatMap((shot) => {
+		const { position, measuredTime_s } = lastShots.get(shot.bag_id) ?? shot;
+		lastShots.set(shot.bag_id, shot);
+		if (position === shot.position) return [];
+		const miss = Math.abs(convertToLogTime(measuredTime_s ?? USUAL_TIME_S) - convertToLogTime(USUAL_TIME_S));
+		return [Math.abs(shot.position - position) / Math.max(1, miss / ORDINARY_MISS)];
 	});
 }
 
 /** Finds the scale of a dial from how it has been used, since one unit can be a micron or a full turn. */
-export function inferDialScale(shots: readonly ShotConditions[], dial: Dial): DialScale {
-	const positionedShots = shots.flatMap(({ bag_id, grind }) => {
+export function inferDialScale(shots: readonly TimedShot[], dial: Dial): DialScale {
+	const positionedShots = shots.flatMap(({ bag_id, grind, measuredTime_s }) => {
 		const position = parsePosition(dial, grind);
-		return position === null ? [] : [{ bag_id, position }];
+		return position === null ? [] : [{ bag_id, measuredTime_s, position }];
 	});
 	const positions = positionedShots.map(({ position }) => position);
 	const medianPosition = findMedian(positions) ?? 0;

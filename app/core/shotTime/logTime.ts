@@ -2,12 +2,14 @@ import { SHOT_RANGES } from "@/contract/shot";
 
 import { clamp } from "./statistics";
 
-/** The pump needs about this long to fill the basket, at any grind. */
+export const USUAL_TIME_S = 28;
+
+/** The pump needs about this long to fill the basket, however coarse the grind. */
 const FILL_TIME_S = 4;
 /** The least share of a very short shot that counts as flow. */
 const MIN_FLOW_FRACTION = 1 / 3;
 
-/** The logarithm of the time that water flows through the puck. Effects on a shot add up on this scale. */
+/** The logarithm of the time that the puck's resistance adds. Effects on a shot add up on this scale. */
 export function convertToLogTime(time_s: number): number {
 	return Math.log(Math.max(time_s - FILL_TIME_S, time_s * MIN_FLOW_FRACTION));
 }

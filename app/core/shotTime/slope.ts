@@ -5,7 +5,7 @@ import type { Gaussian } from "./statistics";
 
 /** An ordinary adjustment changes the time by about 15%, give or take a factor of 2.5. */
 const ADJUSTMENT_EFFECT = { median: 0.15, logDeviation: Math.log(2.5) };
-const LOWER_IS_FINER_PROBABILITY = 0.95;
+const LOWER_IS_FINER_PROBABILITY = 0.9;
 const KNOWN_DIRECTION_PROBABILITY = 0.99;
 /** The prior is evaluated from -4 to +4 standard deviations. */
 const GRID_SCORES = Array.from({ length: 129 }, (_, index) => index / 16 - 4);

@@ -11,8 +11,8 @@ import type { Suggestion } from "@/app/core/dialIn/dialIn.model";
 const MIN_TEXT_WIDTH = 150;
 
 interface SuggestionCardProps {
-	suggestion: Pick<Suggestion, "kind" | "headline" | "reason">;
-	/** Drops the eyebrow, so that the form's timer stays in view. */
+	suggestion: Pick<Suggestion, "kind" | "headline" | "reason"> & Partial<Pick<Suggestion, "expectation">>;
+	/** Drops the eyebrow and the expected time, so that the form's timer stays in view. */
 	isCompact?: boolean;
 	/** The card's button. */
 	children?: ReactNode;
@@ -29,6 +29,11 @@ export function SuggestionCard({ suggestion, isCompact = false, children }: Sugg
 				<Text variant={isCompact ? "caption" : "detail"} tone="soft">
 					{suggestion.reason}
 				</Text>
+				{!isCompact && suggestion.kind !== "recordTaste" && (
+					<Text variant="detail" tone="soft">
+						{suggestion.expectation}
+					</Text>
+				)}
 			</View>
 			{children}
 		</Card>

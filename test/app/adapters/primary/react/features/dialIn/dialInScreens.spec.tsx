@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { renderBagDetail } from "@/test/support/app/bagScreens";
-import { addBag, addEquipment, addShot } from "@/test/support/app/journalActions";
+import { addBag, addShot } from "@/test/support/app/journalActions";
 import { renderApp } from "@/test/support/app/renderApp";
 import { fillField, pressButton, pressTab } from "@/test/support/app/screenActions";
 import { startTestApp } from "@/test/support/app/startTestApp";
@@ -9,7 +9,7 @@ import { type ShotOverrides, TASTES } from "@/test/support/dialInShots";
 
 async function startAppWithShot(overrides: ShotOverrides) {
 	const app = await startTestApp();
-	await addShot(app, await addBag(app), { equipment_ids: [await addEquipment(app)], ...overrides });
+	await addShot(app, await addBag(app), overrides);
 	return app;
 }
 
@@ -47,7 +47,7 @@ describe("Bag detail", () => {
 
 	it("lists the shots when the advice fails to load", async () => {
 		const app = await startAppWithShot(TASTES.under);
-		jest.spyOn(app.gateways.dialIn, "listGrinderShots").mockRejectedValue(new Error("disk I/O error"));
+		jest.spyOn(app.gateways.grinders, "listGrinderShots").mockRejectedValue(new Error("disk I/O error"));
 
 		await renderBagDetail(app);
 

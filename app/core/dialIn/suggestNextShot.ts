@@ -1,0 +1,46 @@
+import { pickRecipe } from "@/app/core/shots/recipe";
+
+import { type AdviceContext, buildAdviceContext } from "./adviceContext";
+import { adviseBestShot } from "./bestShotAdvice";
+import type { Advice, GrinderHistory, HistoryShot, Suggestion } from "./dialIn.model";
+import { adviseOnFlowAndRatio } from "./flowAdvice";
+import { findGrindDirection } from "./grindMove";
+import { describeAdvice, describeExpectation } from "./suggestionText";
+import { adviseOnTaste } from "./tasteAdvice";
+import { getMeasuredTime } from "./timedShots";
+import { getVerdict } from "./verdict";
+
+function adviseKeeping({ shot }: AdviceContext): Advice | null {
+	if (getVerdict(shot) !== "loved") return null;
+	return { kind: "keep", changes: {}, reason: "You liked this one, so change nothing." };
+}
+
+function requestTaste({ shot }: AdviceContext): Advice {
+	const finding = getMeasuredTime(shot) === null ? "It wasn’t timed" : "Its time and yield look fine";
+	return { kind: "recordTaste", changes: {}, reason: `${finding}, so the taste decides what to change.` };
+}
+
+/** Suggests the shot to pull after `shot`. `history` holds the shots before it. */
+export function suggestNextShot(shot: HistoryShot, history: GrinderHistory): Suggestion {
+	const context = buildAdviceContext(shot, history);
+	const advice =
+		adviseKeeping(context) ??
+		adviseBestShot(context) ??
+		adviseOnFlowAndRatio(context) ??
+		adviseOnTaste(context) ??
+		requestTaste(context);
+
+	const { target, model, bagShots, predictTime } = context;
+	const { changes, grindDirection } = advice;
+	const isMoveModelled =
+		grindDirection === (changes.grind && findGrindDirection(model, shot.grind, changes.grind));
+	const isBagTimed = [shot, ...bagShots].some((bagShot) => getMeasuredTime(bagShot) !== null);
+	const prediction = isMoveModelled && isBagTimed ? predictTime(changes) : null;
+	return {
+		...advice,
+		...describeAdvice(shot, advice),
+		...describeExpectation({ prediction, target, model, grindDirection, grinderId: history.grinderId }),
+		shotId: shot.id,
+		recipe: { ...pickRecipe(shot), ...changes },
+	};
+}

@@ -1,0 +1,27 @@
+import { fitShotTimeModel } from "@/app/core/shotTime/fitShotTimeModel";
+import type { ShotTimeModel, TimedShot } from "@/app/core/shotTime/shotTime.model";
+import type { ShotFields } from "@/contract/shot";
+
+import type { GrinderHistory } from "./dialIn.model";
+
+/** Null if the time was carried over from another shot. */
+export function getMeasuredTime(shot: ShotFields): number | null {
+	return shot.time_s;
+}
+
+/** Equal for shots with the same basket and machine, whatever their accessories. */
+export function getBrewerKey(
+	{ equipment_ids }: Pick<ShotFields, "equipment_ids">,
+	{ brewerIds }: GrinderHistory,
+): string {
+	return brewerIds.filter((id) => equipment_ids.includes(id)).join();
+}
+
+export function convertToTimedShot(shot: ShotFields, history: GrinderHistory): TimedShot {
+	return { ...shot, brewerKey: getBrewerKey(shot, history), measuredTime_s: getMeasuredTime(shot) };
+}
+
+export function fitShots(shotsFromNewest: readonly ShotFields[], history: GrinderHistory): ShotTimeModel {
+	const timedShots = shotsFromNewest.map((shot) => convertToTimedShot(shot, history));
+	return fitShotTimeModel(timedShots, history.dial);
+}

@@ -1,0 +1,30 @@
+import { parseArgs } from "node:util";
+
+import { z } from "zod";
+
+import { formatTimeRange } from "@/app/core/dialIn/suggestionText";
+import { CONVENTIONAL_TARGET } from "@/app/core/dialIn/target";
+
+import { computeHitRate, SCENARIOS, simulateDialIns, TOLERATED_WINDOW } from "./simulation";
+
+const optionsSchema = z.object({
+	seed: z.coerce.number().int().default(1),
+	count: z.coerce.number().int().positive().default(1400),
+});
+
+const { values } = parseArgs({ options: { seed: { type: "string" }, count: { type: "string" } } });
+const { seed, count } = optionsSchema.parse(values);
+
+for (const [name, scenario] of Object.entries(SCENARIOS)) {
+	const runs = simulateDialIns(scenario, seed, count);
+	console.log(`A ${name}, by shot ${scenario.shotCount}, in ${count} runs with seed ${seed}:`);
+	for (const [label, measure, window] of [
+		["a shot timed at", "time_s", TOLERATED_WINDOW],
+		["a shot timed at", "time_s", CONVENTIONAL_TARGET],
+		["a setting that, without noise, gives", "trueTime_s", CONVENTIONAL_TARGET],
+	] as const) {
+		console.log(
+			`  ${label} ${formatTimeRange(window)}: ${(100 * computeHitRate(runs, measure, window)).toFixed(1)}%`,
+		);
+	}
+}

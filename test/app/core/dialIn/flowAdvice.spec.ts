@@ -1,0 +1,183 @@
+import {
+	BASKET_ID,
+	buildCalibrationShots,
+	GRINDER_ID,
+	OTHER_BAG_ID,
+	type ShotOverrides,
+	suggestAfter,
+	TASTES,
+} from "@/test/support/dialInShots";
+
+const KNOWN_GRINDER = buildCalibrationShots();
+
+function buildTimes(times: number[], overrides: ShotOverrides = {}): ShotOverrides[] {
+	return times.map((time_s) => ({ time_s, ...overrides }));
+}
+
+describe.each([
+	["a new grinder", []],
+	["a known grinder", KNOWN_GRINDER],
+])("18 g at grind 12 on %s", (_name, earlierShots) => {
+	it.each<[string, ShotOverrides, RegExp]>([
+		[
+			"36 g, 55 s, under-extracted and weak",
+			{ time_s: 55, ...TASTES.underAndWeak },
+			/^Grind coarser: 12 → 1[3-7]$/,
+		],
+		[
+			"20 g, 55 s, sour and strong",
+			{ yield_g: 20, time_s: 55, ...TASTES.underAndStrong },
+			/^Grind coarser: 12 → 1[3-9], stop at 36 g$/,
+		],
+		["20 g, 55 s, bitter", { yield_g: 20, time_s: 55, descriptors: ["bitter"] }, /^Grind coarser/],
+		[
+			"36 g, 14 s, sour and slightly strong",
+			{ time_s: 14, extraction: -3, strength: 1 },
+			/^Grind finer: 12 → [6-9]$/,
+		],
+		["36 g, 14 s, sour and astringent", { time_s: 14, descriptors: ["sour", "astringent"] }, /^Grind finer/],
+		["60 g, 12 s, no taste", { yield_g: 60, time_s: 12 }, /^Grind finer: 12 → [5-9], stop at 36 g$/],
+		["36 g, 28 s, five stars", { rating: 5 }, /^Keep it$/],
+		["45 g, 15 s, five stars", { yield_g: 45, time_s: 15, rating: 5 }, /^Keep it$/],
+		["36 g, 60 s, balanced", { time_s: 60, ...TASTES.balanced }, /^Keep it$/],
+		["36 g, 14 s, one star", { time_s: 14, rating: 1 }, /^Grind finer/],
+		["36 g, 14 s, bitter", { time_s: 14, ...TASTES.over }, /^Grind finer/],
+		["36 g, 21 s, bitter", { time_s: 21, ...TASTES.over }, /^Pull shorter/],
+		["36 g, 24 s, sour", { time_s: 24, ...TASTES.under }, /^Grind finer: 12 → 11$/],
+		["36 g, 24 s, no taste", { time_s: 24 }, /^How did it taste\?$/],
+		["36 g, 28 s, two stars", { rating: 2 }, /^How did it taste\?$/],
+		["64 g, 37 s, no taste", { yield_g: 64, time_s: 37 }, /^Pull shorter: 64 → 36 g$/],
+	])("gets the right advice for %s", (_shotName, shot, expected) => {
+		expect(suggestAfter([...earlierShots, shot]).headline).toMatch(expected);
+	});
+
+	it("goes one step finer when the bag drifts from 25 s to 18 s", () => {
+		expect(suggestAfter([...earlierShots, ...buildTimes([25, 24, 22, 21, 19, 18])])).toMatchObject({
+			headline: "Grind finer: 12 → 11",
+			reason: "This bag has drifted from 25 s to 18 s at this setting.",
+		});
+	});
+
+	it("blames the puck for one gusher among steady shots", () => {
+		expect(suggestAfter([...earlierShots, ...buildTimes([28, 29, 13])]).kind).toBe("puckPreparation");
+	});
+
+	it("grinds finer when the gusher repeats", () => {
+		expect(suggestAfter([...earlierShots, ...buildTimes([28, 29, 13, 14])]).grindDirection).toBe("finer");
+	});
+});
+
+describe("the advice for a fast shot", () => {
+	it("gives the setting, the reason and the range", () => {
+		expect(suggestAfter([...KNOWN_GRINDER, { grind: "14", time_s: 21, ...TASTES.under }])).toMatchObject({
+			headline: "Grind finer: 14 → 12",
+			reason: "It ran fast and tasted sour.",
+			expectation: expect.stringMatching(/^Expect 2\d–3\d s, from 9 shots on this grinder\.$/),
+		});
+	});
+
+	it("changes nothing but the grind", () => {
+		expect(Object.keys(suggestAfter([{ time_s: 18, temp_c: 93 }]).changes)).toEqual(["grind"]);
+	});
+
+	it("says that the direction is assumed on a new grinder", () => {
+		expect(suggestAfter([{ time_s: 18 }]).expectation).toContain("if lower is finer on your grinder");
+	});
+
+	it.each([
+		[["5", "6", "7", "8"], "7"],
+		[["1,6", "1,5", "1,4", "1,3"], "1,4"],
+		[["1.4.0", "1.3.2", "1.3.0", "1.2.2"], "1.3.0"],
+		[["4-B", "4-A", "3-I", "3-H"], "3-I"],
+	])("follows the dial %j, from coarse to fine", (settings, expected) => {
+		const shots = [...buildCalibrationShots(settings), { grind: settings[0], time_s: 22 }];
+		expect(suggestAfter(shots).changes).toEqual({ grind: expected });
+	});
+
+	it("follows a stated direction from the first shot", () => {
+		expect(suggestAfter([{ time_s: 20 }], { dial_finer: "higher" }).headline).toBe("Grind finer: 12 → 14");
+	});
+
+	it("turns the other way when a clear turn did not help", () => {
+		expect(suggestAfter([{ time_s: 16 }, { grind: "9", time_s: 14 }]).headline).toBe("Grind finer: 9 → 15");
+	});
+
+	it.each([
+		["free text", [{ grind: "a bit past the dot", time_s: 16 }]],
+		["a typo", [...KNOWN_GRINDER, { grind: "135", time_s: 16 }]],
+	])("gives a direction and the target, but no setting, after %s", (_name, shots) => {
+		expect(suggestAfter(shots)).toMatchObject({ headline: "Grind finer", expectation: "Aim for 25–32 s." });
+	});
+});
+
+describe("at 1.0 on a dial of 1.0 to 3.0", () => {
+	const earlierShots = buildCalibrationShots(["1.6", "1.4", "1.2", "1.0"]);
+	const fastShot = { grind: "1.0", time_s: 18, ...TASTES.underAndWeak };
+
+	it.each([
+		["stated", { dial_min: "1.0", dial_max: "3.0" }],
+		["inferred", {}],
+	])("a fast shot gets more coffee when the range is %s", (_name, corrections) => {
+		expect(suggestAfter([...earlierShots, fastShot], corrections)).toMatchObject({
+			headline: "Use more coffee: 18 → 19 g",
+			reason: "It ran fast and tasted sour and weak, but the dial goes no finer.",
+		});
+	});
+
+	it("the dose does not rise again", () => {
+		expect(
+			suggestAfter([...earlierShots, fastShot, { ...fastShot, dose_g: 19 }]).changes.dose_g,
+		).toBeUndefined();
+	});
+});
+
+it("changes the dose when the target lies between two clicks", () => {
+	const clicks = [
+		{ grind: "4", time_s: 48 },
+		{ grind: "5", time_s: 22 },
+	];
+	expect(suggestAfter([...clicks, ...clicks, ...clicks]).headline).toBe("Use more coffee: 18 → 19 g");
+});
+
+describe("the target", () => {
+	const slowGoodShots = buildTimes([44, 46, 48], { bag_id: OTHER_BAG_ID, rating: 5 });
+
+	it("comes from the user's good shots on the setup", () => {
+		expect(suggestAfter([...slowGoodShots, {}])).toMatchObject({
+			target: { low_s: 41, high_s: 52 },
+			grindDirection: "finer",
+		});
+	});
+
+	it.each<[string, ShotOverrides]>([
+		["with another basket", { equipment_ids: [GRINDER_ID, BASKET_ID] }],
+		["of a teammate", { author_id: "teammate" }],
+	])("ignores good shots %s", (_name, overrides) => {
+		const shots = [...slowGoodShots.map((shot) => ({ ...shot, ...overrides })), { author_id: "user" }];
+		expect(suggestAfter(shots).target).toMatchObject({ low_s: 25, high_s: 32 });
+	});
+
+	it("follows a loved turbo shot in its own bag", () => {
+		const turboShot = { yield_g: 48, time_s: 15 };
+		expect(suggestAfter([{ ...turboShot, rating: 5 }, turboShot]).changes).toEqual({});
+	});
+
+	it("does not follow one loved turbo shot in another bag", () => {
+		expect(suggestAfter([{ bag_id: OTHER_BAG_ID, time_s: 15, rating: 5 }, {}]).changes).toEqual({});
+	});
+
+	describe.each([
+		["ristretto", 20],
+		["lungo", 60],
+	])("of a %s habit", (_name, yield_g) => {
+		const habit = buildTimes([27, 29, 28], { bag_id: OTHER_BAG_ID, yield_g });
+
+		it("accepts that ratio", () => {
+			expect(suggestAfter([...habit, { yield_g }]).changes).toEqual({});
+		});
+
+		it("is where an overflowing gusher returns to", () => {
+			expect(suggestAfter([...habit, { yield_g: 90, time_s: 12 }]).changes.yield_g).toBe(yield_g);
+		});
+	});
+});
