@@ -26,7 +26,9 @@ import { teamRoutes } from "./teams/team.routes";
 
 /** Routes that take larger bodies set their own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
-const REQUEST_TIMEOUT_MS = 120_000;
+/** A photo takes minutes on the slowest connections. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+const STALLED_REQUEST_TIMEOUT_MS = 120_000;
 /** Above a proxy's own (2 minutes in Caddy), so that it never reuses a connection that the server is closing. */
 const KEEP_ALIVE_TIMEOUT_MS = 620_000;
 /** Above the default, so that a share link with text pasted after it still gets a page. */
@@ -76,6 +78,7 @@ export async function buildApp(
 		trustProxy: settings.trustedProxies,
 		bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
 		requestTimeout: REQUEST_TIMEOUT_MS,
+		connectionTimeout: STALLED_REQUEST_TIMEOUT_MS,
 		keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
 		// During shutdown, requests on open connections are still served, with "Connection: close".
 		return503OnClosing: false,
