@@ -16,6 +16,15 @@ export interface Credentials {
 
 type HttpMethod = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 
+export class ResponseError extends Error {
+	readonly status: number;
+
+	constructor(status: number, message: string) {
+		super(message);
+		this.status = status;
+	}
+}
+
 function encodeBody(body: object) {
 	return Buffer.isBuffer(body)
 		? { contentType: "image/jpeg", content: new Uint8Array(body) }
@@ -35,8 +44,9 @@ async function sendRequest(
 		headers: { ...headers, ...(encodedBody && { "content-type": encodedBody.contentType }) },
 		body: encodedBody?.content,
 	});
-	if (!response.ok) throw new Error(`${method} ${url} returned ${response.status}: ${await response.text()}`);
-	return response.status === 204 ? null : response.json();
+	const { ok, status } = response;
+	if (!ok) throw new ResponseError(status, `${method} ${url} returned ${status}: ${await response.text()}`);
+	return status === 204 ? null : response.json();
 }
 
 /** An API client that is signed in to one account. */
@@ -44,7 +54,7 @@ export class Account {
 	readonly email: string;
 	readonly password: string;
 	session: SessionResponse;
-	private readonly apiUrl: string;
+	readonly apiUrl: string;
 
 	constructor(apiUrl: string, credentials: Credentials, session: SessionResponse) {
 		this.apiUrl = apiUrl;

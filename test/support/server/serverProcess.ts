@@ -14,6 +14,7 @@ export interface ProcessResult {
 
 export interface ServerProcess {
 	url: string;
+	processId: number;
 	/** Sends `signal`, and resolves when the process has exited. */
 	stop(signal?: NodeJS.Signals): Promise<ProcessResult>;
 }
@@ -58,6 +59,7 @@ export async function startServerProcess(
 	});
 	return {
 		url,
+		processId: child.pid!,
 		stop(signal = "SIGTERM") {
 			child.kill(signal);
 			return exit;
