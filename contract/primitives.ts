@@ -2,6 +2,9 @@ import { z } from "zod";
 
 export const idSchema = z.guid({ error: "Not a valid id" }).toLowerCase();
 
+/** The server accepts new dates in these years. The schemas are wider, because stored records have later ones. */
+export const PLAUSIBLE_YEARS = { min: 1900, max: 2099 } as const;
+
 const CANONICAL_TIMESTAMP = /^(19|[2-9]\d)\d\d-.{14}\.\d{3}Z$/;
 
 function normalizeTimestamp(timestamp: string): string {

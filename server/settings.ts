@@ -2,6 +2,10 @@ import ipaddr from "ipaddr.js";
 import addressparser from "nodemailer/lib/addressparser";
 import { z } from "zod";
 
+import { MEGABYTE } from "@/contract/byteCounts";
+
+import type { QuotaName } from "./db/storageUsageTriggers";
+
 const MIN_SECRET_LENGTH = 32;
 const PROXY_RANGE_NAMES = ["loopback", "linklocal", "uniquelocal"];
 
@@ -16,6 +20,8 @@ export interface Settings {
 	port: number;
 	/** The addresses and ranges whose `X-Forwarded-For` header is trusted. */
 	trustedProxies: string[];
+	/** What each team can store. */
+	quotaBytes: Record<QuotaName, number>;
 }
 
 /** `message` has one line for each invalid setting, and never includes a setting's value. */
@@ -39,6 +45,11 @@ function createUrlSchema(protocols: string[], error: string) {
 		abort: true,
 	});
 }
+
+const megabytesSchema = z
+	.string()
+	.regex(/^[1-9]\d{0,8}$/, "must be a whole number of megabytes, such as 250")
+	.transform(Number);
 
 const environmentSchema = z.object({
 	DATABASE_URL: createUrlSchema(
@@ -66,6 +77,8 @@ const environmentSchema = z.object({
 			"must be a comma-separated list of IP addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8",
 		)
 		.default([]),
+	RECORD_QUOTA_MB: megabytesSchema.default(250),
+	ATTACHMENT_QUOTA_MB: megabytesSchema.default(10_000),
 });
 
 export function parseSettings(environment: Record<string, string | undefined>): Settings {
@@ -85,5 +98,9 @@ export function parseSettings(environment: Record<string, string | undefined>): 
 		host: data.HOST,
 		port: data.PORT,
 		trustedProxies: data.TRUST_PROXY,
+		quotaBytes: {
+			records: data.RECORD_QUOTA_MB * MEGABYTE,
+			attachments: data.ATTACHMENT_QUOTA_MB * MEGABYTE,
+		},
 	};
 }

@@ -14,6 +14,7 @@ export const ERROR_STATUSES = {
 	owner_cannot_leave: 409,
 	cannot_delete_team: 409,
 	team_full: 409,
+	quota_exceeded: 409,
 	clock_ahead: 409,
 	history_changed: 409,
 	wrong_team: 409,

@@ -71,7 +71,7 @@ export function listRequestedTables({ tables }: SyncQuery): TableName[] {
 	return TABLE_NAMES.filter((table) => requestedNames.includes(table));
 }
 
-export type RejectionCode = "invalid" | "clock_ahead" | "missing_parent";
+export type RejectionCode = "invalid" | "clock_ahead" | "missing_parent" | "quota_exceeded";
 
 const rejectionSchema = z.object({
 	id: z.string(),

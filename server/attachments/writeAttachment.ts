@@ -13,6 +13,7 @@ import type { Database } from "@/server/db/database";
 import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
 import { encodePhoto } from "@/server/photos/encodePhoto";
+import { findQuotaMessage } from "@/server/quotas";
 import { getLiveRecord } from "@/server/sync/liveShot";
 import { writeTeam } from "@/server/sync/writeTeam";
 import type { MembershipKey } from "@/server/teams/membership";
@@ -51,9 +52,10 @@ async function replaceFile(
 		.where((builder) => builder.and(keyColumns))
 		.execute();
 	if (!file) return;
+	const byte_count = file.content.length + (file.thumbnail?.length ?? 0);
 	await transaction
 		.insertInto("attachments")
-		.values({ ...keyColumns, ...file })
+		.values({ ...keyColumns, ...file, byte_count })
 		.execute();
 }
 
@@ -85,8 +87,11 @@ function writeAttachment(
 
 export async function storeAttachment(dependencies: Dependencies, write: AttachmentWrite, upload: Buffer) {
 	const { caller, key } = write;
-	// Refuses an unknown record before the cost of decoding.
-	await getLiveRecord(dependencies.database, caller.teamId, key);
+	const { database, settings } = dependencies;
+	// Refuses an unknown record or a full team before the cost of decoding.
+	await getLiveRecord(database, caller.teamId, key);
+	const quotaMessage = await findQuotaMessage(database, settings, caller.teamId, "attachments");
+	if (quotaMessage) throw new ApiError("quota_exceeded", quotaMessage);
 	const contentHash = createHash("sha256").update(upload).digest("hex").slice(0, 32);
 	const path = `${buildAttachmentRoute(key)}?v=${contentHash}`;
 	const state = await writeAttachment(dependencies, write, { ...(await ENCODERS[key.slot](upload)), path });

@@ -4,6 +4,7 @@ import type { AttachmentSlot } from "@/contract/attachments";
 import type { FieldsByTable, TableName } from "@/contract/records";
 
 import type { MigratedColumn } from "./migratedColumns";
+import type { QuotaName } from "./storageUsageTriggers";
 
 /** Timestamps are read as PostgreSQL's text. */
 export interface RecordColumns {
@@ -16,6 +17,8 @@ export interface RecordColumns {
 	edit_id: string | null;
 	prior_edit_ids: string[] | null;
 	conflicts: LosingVersion[] | null;
+	/** The size of the row as JSON. */
+	byte_count: number;
 }
 
 /** Every field of a purged tombstone is null. */
@@ -40,6 +43,8 @@ export interface JournalTables extends RecordTables {
 		path: string;
 		content: Buffer;
 		thumbnail: Buffer | null;
+		byte_count: number;
 	};
+	storage_usage: { team_id: string; quota_name: QuotaName; byte_count: string };
 	checkpoints: { team_id: string; changed_at: string };
 }

@@ -1,5 +1,7 @@
 import { type Migration, sql } from "kysely";
 
+import { buildStorageUsageTriggers } from "./storageUsageTriggers";
+
 /** The SQL type of each column, by table. Every column is nullable, because the purge erases fields. */
 type RecordColumnTypes = Record<string, Record<string, string>>;
 
@@ -15,11 +17,13 @@ function buildCreateTable(table: string): string {
 			edit_id text,
 			prior_edit_ids text[],
 			conflicts jsonb,
+			byte_count integer not null default 0,
 			primary key (id, team_id)
 		);
 		create index on ${table} (team_id, changed_at);
 		create index ${table}_unpurged_tombstones on ${table} (deleted_at)
-			where deleted_at is not null and created_at is not null;`;
+			where deleted_at is not null and created_at is not null;
+		${buildStorageUsageTriggers(table, "records")}`;
 }
 
 interface RecordSchemaChange<Columns> {

@@ -5,6 +5,7 @@ import type { Dependencies } from "@/server/dependencies";
 
 import { toServerRecord } from "./recordRows";
 import { detachChildren } from "./references";
+import { readRowsUpToBytes } from "./rowBytes";
 import { type TeamWriter, writeTeam } from "./writeTeam";
 
 // Bounds the time for which one transaction holds a team's lock.
@@ -16,11 +17,11 @@ function selectExpiredTombstones(database: Database, table: TableName, threshold
 
 async function purgeBatch(writer: TeamWriter, table: TableName, threshold: string): Promise<void> {
 	const { transaction, teamId } = writer;
-	const rows = await selectExpiredTombstones(transaction, table, threshold)
+	const selectBatch = selectExpiredTombstones(transaction, table, threshold)
 		.selectAll()
 		.where("team_id", "=", teamId)
-		.limit(PURGE_BATCH_SIZE)
-		.execute();
+		.limit(PURGE_BATCH_SIZE);
+	const rows = await readRowsUpToBytes(transaction, selectBatch);
 	// Another process purged them during the wait for the lock.
 	if (rows.length === 0) return;
 	const tombstones = rows.map((row) => ({ ...toServerRecord(table, row), fields: {} }));

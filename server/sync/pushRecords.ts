@@ -12,6 +12,7 @@ import {
 import { formatRecordKey, indexByRecordKey, type TableName } from "@/contract/records";
 import { isSameValue } from "@/contract/versions";
 import type { Dependencies } from "@/server/dependencies";
+import { findQuotaMessage } from "@/server/quotas";
 import { listMembers, type MembershipKey } from "@/server/teams/membership";
 
 import { applyStage, splitIntoStages } from "./pushStages";
@@ -82,7 +83,13 @@ export function pushRecords(
 	const { records, rejections } = parseRecords(items);
 	return writeTeam(dependencies, { teamId, userId, checkpoint }, async (writer) => {
 		const members = await listMembers(writer.transaction, teamId);
-		const context = { userId, memberIds: members.map(({ id }) => id), serverTimeMs: writer.now.getTime() };
+		const quotaMessage = await findQuotaMessage(writer.transaction, dependencies.settings, teamId, "records");
+		const context = {
+			userId,
+			memberIds: members.map(({ id }) => id),
+			serverTimeMs: writer.now.getTime(),
+			quotaMessage,
+		};
 		const outcomes = [];
 		for (const stage of splitIntoStages(records)) outcomes.push(await applyStage(writer, stage, context));
 		const response = {

@@ -7,6 +7,7 @@ import { dropResolvedConflicts } from "./conflicts";
 import { findIdsInUse } from "./references";
 import { createMissingParentRejection } from "./rejections";
 import { type PushContext, resolveRecord } from "./resolveRecord";
+import { validateChange } from "./validateChange";
 import type { TeamWriter } from "./writeTeam";
 
 export type PushOutcome = Pick<PushResponse, "accepted" | "rejected">;
@@ -59,7 +60,7 @@ async function writeWithParents(writer: TeamWriter, records: ServerRecord[]) {
 export async function applyStage(
 	writer: TeamWriter,
 	stage: PushStage,
-	context: PushContext,
+	context: PushContext & { quotaMessage: string | null },
 ): Promise<PushOutcome> {
 	const { table } = stage;
 	const outcome: PushOutcome = { accepted: [], rejected: [] };
@@ -72,7 +73,11 @@ export async function applyStage(
 		const resolution = resolveRecord(pushed, stored, context);
 		if ("rejection" in resolution) outcome.rejected.push(resolution.rejection);
 		else if (resolution.record === stored) outcome.accepted.push({ id, table, winner: stored });
-		else changedRecords.push(resolution.record);
+		else {
+			const rejection = validateChange(resolution.record, stored, context.quotaMessage);
+			if (rejection) outcome.rejected.push(rejection);
+			else changedRecords.push(resolution.record);
+		}
 	}
 
 	const records = await undeleteRecordsInUse(writer, table, changedRecords);

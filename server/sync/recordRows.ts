@@ -10,7 +10,8 @@ import {
 	type TableName,
 } from "@/contract/records";
 import { type Database, toIsoTimestamp } from "@/server/db/database";
-import type { RecordColumns } from "@/server/db/journalTables";
+
+import { readRowsUpToBytes, type RecordRow } from "./rowBytes";
 
 /** Each table's columns that appear in a record's `fields`. */
 export const FIELD_COLUMNS: Record<TableName, string[]> = {
@@ -24,8 +25,6 @@ const TIMESTAMP_COLUMNS = mapTables((table) => {
 });
 
 const VERSION_COLUMNS = ["changed_at", "updated_at", "deleted_at", "edit_id", "prior_edit_ids", "conflicts"];
-
-type RecordRow = RecordColumns & Record<string, unknown>;
 
 function readFields(table: TableName, row: RecordRow): Record<string, unknown> {
 	const fields: Record<string, unknown> = {};
@@ -57,14 +56,24 @@ export function selectTeamRows(database: Database, teamId: string, table: TableN
 	return database.selectFrom(table).where("team_id", "=", teamId);
 }
 
-/** Returns live records and tombstones, in no particular order. */
-export async function findRecords(database: Database, teamId: string, table: TableName, ids: string[]) {
+/** Returns live rows and tombstones in no particular order, up to the one that reaches `byteLimit`. */
+export async function findRows(
+	database: Database,
+	{ teamId, table, ids }: { teamId: string; table: TableName; ids: string[] },
+	byteLimit: number,
+): Promise<RecordRow[]> {
 	if (ids.length === 0) return [];
 	// The LIMIT keeps this at one primary-key lookup per id, however few rows the statistics give the team.
-	const { rows } = await sql<RecordRow>`
+	const query = sql`
 		select record.* from unnest(${[...new Set(ids)]}::uuid[]) as requested_id,
 			lateral (select * from ${sql.table(table)} where id = requested_id and team_id = ${teamId} limit 1) record
-	`.execute(database);
+	`;
+	return readRowsUpToBytes(database, query, byteLimit);
+}
+
+/** Reads every record whole, so `ids` must be a short list. */
+export async function findRecords(database: Database, teamId: string, table: TableName, ids: string[]) {
+	const rows = await findRows(database, { teamId, table, ids }, Number.MAX_SAFE_INTEGER);
 	return rows.map((row) => toServerRecord(table, row));
 }
 
@@ -75,7 +84,8 @@ interface RecordChange {
 
 function toRecordRow({ record, changed_at }: RecordChange) {
 	const { id, updated_at, deleted_at, edit_id, prior_edit_ids, conflicts, fields } = record;
-	return { id, changed_at, updated_at, deleted_at, edit_id, prior_edit_ids, conflicts, ...fields };
+	const row = { id, changed_at, updated_at, deleted_at, edit_id, prior_edit_ids, conflicts, ...fields };
+	return Object.assign(row, { byte_count: Buffer.byteLength(JSON.stringify(row)) });
 }
 
 /** For `TeamWriter` only, which assigns `changed_at`. */
@@ -86,7 +96,7 @@ export async function upsertRecords(
 	changes: RecordChange[],
 ): Promise<void> {
 	const rows = JSON.stringify(changes.map(toRecordRow));
-	const columns = [...VERSION_COLUMNS, ...FIELD_COLUMNS[table]].map((name) => sql.id(name));
+	const columns = [...VERSION_COLUMNS, "byte_count", ...FIELD_COLUMNS[table]].map((name) => sql.id(name));
 	await sql`
 		insert into ${sql.table(table)} (team_id, id, ${sql.join(columns)})
 		select ${teamId}, id, ${sql.join(columns)} from json_populate_recordset(null::${sql.table(table)}, ${rows})

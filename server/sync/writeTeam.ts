@@ -2,17 +2,22 @@ import type { ServerRecord } from "@/contract/api/sync";
 import { formatRecordKey, type RecordKey, TABLE_NAMES } from "@/contract/records";
 import type { Database } from "@/server/db/database";
 import type { Dependencies } from "@/server/dependencies";
+import { ApiError } from "@/server/http/apiError";
 import { lockTeam, lockTeamAsMember } from "@/server/teams/membership";
 
 import { formatChangeTimestamp, parseMicroseconds } from "./changeTimestamp";
 import { readLatestCheckpoint } from "./checkpoints";
-import { findRecords, upsertRecords } from "./recordRows";
+import { findRows, toServerRecord, upsertRecords } from "./recordRows";
+
+/** A small push can name many large records, each of which is read whole. */
+export const MAX_READ_BYTES = 16 * 1024 * 1024;
 
 /** One team's records, inside a transaction that holds the team's lock. */
 export class TeamWriter {
 	/** The last version of each record written in this transaction, by `formatRecordKey`. */
 	readonly writtenRecords = new Map<string, ServerRecord>();
 	private lastChangeMicroseconds: number;
+	private remainingReadBytes = MAX_READ_BYTES;
 
 	constructor(
 		readonly transaction: Database,
@@ -31,7 +36,19 @@ export class TeamWriter {
 		const recordsByTable = [];
 		for (const table of TABLE_NAMES) {
 			const ids = keys.filter((key) => key.table === table).map(({ id }) => id);
-			recordsByTable.push(await findRecords(this.transaction, this.teamId, table, ids));
+			const rows = await findRows(
+				this.transaction,
+				{ teamId: this.teamId, table, ids },
+				this.remainingReadBytes,
+			);
+			for (const row of rows) this.remainingReadBytes -= row.byte_count;
+			if (this.remainingReadBytes <= 0) {
+				throw new ApiError(
+					"too_large",
+					"This push refers to too much stored data. Push fewer records at a time.",
+				);
+			}
+			recordsByTable.push(rows.map((row) => toServerRecord(table, row)));
 		}
 		return recordsByTable.flat();
 	}

@@ -14,6 +14,7 @@ describe("settings", () => {
 			host: "0.0.0.0",
 			port: 3000,
 			trustedProxies: [],
+			quotaBytes: { records: 250_000_000, attachments: 10_000_000_000 },
 		});
 	});
 
@@ -34,6 +35,8 @@ describe("settings", () => {
 		["PORT", "65536"],
 		["TRUST_PROXY", "true"],
 		["TRUST_PROXY", "1"],
+		["RECORD_QUOTA_MB", "0"],
+		["ATTACHMENT_QUOTA_MB", "10GB"],
 	])("refuse %s=%s in one line", (name, value) => {
 		expect(() => parseSettings({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(
 			new RegExp(`^${name} must .+$`),

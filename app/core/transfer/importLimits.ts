@@ -1,9 +1,7 @@
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import { formatByteCount, GIGABYTE, MEGABYTE } from "@/contract/byteCounts";
 import { formatCount } from "@/contract/counts";
 import type { JsonLimits } from "@/contract/jsonStructure";
-
-const MEGABYTE = 1000 * 1000;
-const GIGABYTE = 1000 * MEGABYTE;
 
 export const IMPORT_LIMITS = {
 	fileCount: 5000,
@@ -20,10 +18,6 @@ export const IMPORT_LIMITS = {
 export const JSON_FILE_LIMITS: JsonLimits = { depth: 64, containerCount: 1_000_000 };
 
 type LimitName = keyof typeof IMPORT_LIMITS;
-
-export function formatByteCount(byteCount: number): string {
-	return byteCount >= GIGABYTE ? `${byteCount / GIGABYTE} GB` : `${byteCount / MEGABYTE} MB`;
-}
 
 const LIMIT_MESSAGES: Record<LimitName, (limit: number) => string> = {
 	fileCount: (limit) => `Choose up to ${formatCount(limit, "file")} at a time.`,

@@ -8,6 +8,7 @@ import { shareLinksMigration } from "./005_share_links";
 import { deductedBrewsMigration } from "./006_deducted_brews";
 import { attachmentsMigration } from "./007_attachments";
 import { peopleMigration } from "./008_people";
+import { storageUsageMigration } from "./009_storage_usage";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -19,4 +20,5 @@ export const MIGRATIONS = {
 	"006_deducted_brews": deductedBrewsMigration,
 	"007_attachments": attachmentsMigration,
 	"008_people": peopleMigration,
+	"009_storage_usage": storageUsageMigration,
 } satisfies Record<string, Migration>;

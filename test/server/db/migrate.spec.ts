@@ -3,7 +3,6 @@ import { randomUUID } from "node:crypto";
 import { type Kysely, type Migration, sql } from "kysely";
 
 import { createTemporaryDatabase, type TemporaryDatabase } from "@/dev/database/databases";
-import { createAccount } from "@/server/accounts/createAccount";
 import { createDatabase, type Database } from "@/server/db/database";
 import { migrateDatabase } from "@/server/db/migrate";
 import { MIGRATIONS } from "@/server/db/migrations";
@@ -64,7 +63,10 @@ describe("migrating an older database with shots in it", () => {
 	beforeEach(async () => {
 		const olderMigrations = Object.entries(MIGRATIONS).filter(([name]) => name <= FIRST_JOURNAL_MIGRATION);
 		await migrateDatabase(database, Object.fromEntries(olderMigrations));
-		await createAccount(database, "owner@example.com", "unused hash", new Date());
+		await sql`
+			insert into users (email, password_hash, created_at) values ('owner@example.com', 'unused hash', now());
+			insert into teams (name, owner_id, created_at) select 'Kitchen', id, now() from users
+		`.execute(database);
 		for (const { dose_g } of SHOTS) {
 			await sql`
 				insert into shots (team_id, id, changed_at, updated_at, dose_g)
@@ -76,6 +78,17 @@ describe("migrating an older database with shots in it", () => {
 	it("applies the pending migrations and keeps every shot", async () => {
 		expect(await migrateDatabase(database)).toEqual(LATER_MIGRATION_NAMES);
 		expect(await listShots()).toEqual(SHOTS);
+	});
+
+	it("counts the stored shots towards the team's quota", async () => {
+		await migrateDatabase(database);
+
+		const shots = await database.selectFrom("shots").select("byte_count").execute();
+		const shotBytes = shots.reduce((sum, { byte_count }) => sum + byte_count, 0);
+		expect(shotBytes).toBeGreaterThan(0);
+		expect(await database.selectFrom("storage_usage").selectAll().execute()).toMatchObject([
+			{ quota_name: "records", byte_count: String(shotBytes) },
+		]);
 	});
 
 	it("changes nothing when a migration fails midway", async () => {

@@ -4,7 +4,8 @@ import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { ImportFormat } from "@/app/core/transfer/import.model";
-import { formatByteCount, IMPORT_LIMITS } from "@/app/core/transfer/importLimits";
+import { IMPORT_LIMITS } from "@/app/core/transfer/importLimits";
+import { formatByteCount } from "@/contract/byteCounts";
 import { formatCount } from "@/contract/counts";
 
 import { FORMAT_NAMES } from "../transferText";
