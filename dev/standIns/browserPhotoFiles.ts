@@ -39,6 +39,15 @@ export const browserPhotoFiles: PhotoFilesGateway = {
 		return objectUrl;
 	},
 
+	async readFileSize(accountId, fileName) {
+		return (await browserPhotoFiles.readFile(accountId, fileName))?.length ?? null;
+	},
+
+	async readFreeBytes() {
+		const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+		return quota - usage;
+	},
+
 	async listFileNames(accountId) {
 		const directory = getPath(accountId, "");
 		const cache = await openCache();

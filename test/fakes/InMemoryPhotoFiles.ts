@@ -3,6 +3,7 @@ import type { PhotoFilesGateway } from "@/app/core/photos/photoFiles.gateway";
 export class InMemoryPhotoFiles implements PhotoFilesGateway {
 	/** File contents by URI. A test adds the picker's temporary files here too. */
 	readonly files = new Map<string, Uint8Array<ArrayBuffer>>();
+	capacityBytes = Infinity;
 
 	async importFile(accountId: string, fileName: string, sourceUri: string) {
 		const bytes = this.files.get(sourceUri);
@@ -21,6 +22,14 @@ export class InMemoryPhotoFiles implements PhotoFilesGateway {
 	async resolveUri(accountId: string, fileName: string) {
 		const uri = buildUri(accountId, fileName);
 		return this.files.has(uri) ? uri : null;
+	}
+
+	async readFileSize(accountId: string, fileName: string) {
+		return this.files.get(buildUri(accountId, fileName))?.length ?? null;
+	}
+
+	async readFreeBytes() {
+		return [...this.files.values()].reduce((freeBytes, file) => freeBytes - file.length, this.capacityBytes);
 	}
 
 	async listFileNames(accountId: string) {

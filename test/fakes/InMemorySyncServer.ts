@@ -1,13 +1,15 @@
 import { GatewayError, type GatewayErrorCode } from "@/app/core/errors/GatewayError";
 import type { JournalScope } from "@/app/core/journal/journal.model";
 import type { SyncGateway, SyncPosition } from "@/app/core/sync/sync.gateway";
-import type { PhotoReadQuery } from "@/contract/api/photos";
+import { type AttachmentVersion, buildAttachmentRoute } from "@/contract/api/attachments";
 import type { PushRecord, PushResponse, Rejection, ServerRecord } from "@/contract/api/sync";
+import { type AttachmentKey, buildAttachmentFields, readAttachmentState } from "@/contract/attachments";
 import { resolveRecord } from "@/server/sync/resolveRecord";
 
 import { FakeClock } from "./FakeClock";
 
-type RequestName = "push" | "pull" | "uploadPhoto" | "deletePhoto" | "downloadThumbnail" | "downloadPhoto";
+type RequestName =
+	"push" | "pull" | "uploadAttachment" | "deleteAttachment" | "downloadThumbnails" | "downloadAttachment";
 
 /** One team's journal in memory. It can be set to fail, delay or reject, and it does not check references. */
 export class InMemorySyncServer implements SyncGateway {
@@ -19,14 +21,14 @@ export class InMemorySyncServer implements SyncGateway {
 	failures: Partial<Record<RequestName, GatewayErrorCode>> = {};
 	/** By record id. */
 	readonly rejections = new Map<string, Omit<Rejection, "id" | "table">>();
-	/** Uploads and downloads of these shots' photos fail. */
-	readonly failingPhotoShotIds = new Set<string>();
+	/** Uploads and downloads of these records' attachments fail. */
+	readonly failingAttachmentIds = new Set<string>();
 	/** A push of more records times out, as on a slow connection. */
 	maxPushRecordCount = Infinity;
 	pageSize = 1000;
 	private changeCount = 0;
 	private readonly changeNumbers = new Map<string, number>();
-	private readonly photosByPath = new Map<string, Uint8Array<ArrayBuffer>>();
+	private readonly filesByPath = new Map<string, Uint8Array<ArrayBuffer>>();
 	private readonly delays = new Map<RequestName, (releaseResponse: () => void) => void>();
 
 	/** Resolves once the next request of `name` has taken effect, to a function that delivers its response. */
@@ -80,30 +82,44 @@ export class InMemorySyncServer implements SyncGateway {
 		});
 	}
 
-	uploadPhoto(_scope: JournalScope, shotId: string, updatedAt: string, jpeg: Uint8Array<ArrayBuffer>) {
-		return this.handleRequest("uploadPhoto", () => {
-			this.assertPhotoAvailable(shotId);
-			const photoPath = `/photos/${shotId}?v=${jpeg.join("-")}`;
-			this.photosByPath.set(photoPath, jpeg);
-			this.setPhotoPath(shotId, updatedAt, photoPath);
-			return photoPath;
+	uploadAttachment(
+		_scope: JournalScope,
+		key: AttachmentKey,
+		updatedAt: string,
+		bytes: Uint8Array<ArrayBuffer>,
+	) {
+		return this.handleRequest("uploadAttachment", () => {
+			this.assertAvailable(key);
+			const path = `${buildAttachmentRoute(key)}?v=${bytes.join("-")}`;
+			this.filesByPath.set(path, bytes);
+			this.setAttachmentPath(key, updatedAt, path);
+			return path;
 		});
 	}
 
-	deletePhoto(_scope: JournalScope, shotId: string, updatedAt: string) {
-		return this.handleRequest("deletePhoto", () => this.setPhotoPath(shotId, updatedAt, null));
+	deleteAttachment(_scope: JournalScope, key: AttachmentKey, updatedAt: string) {
+		return this.handleRequest("deleteAttachment", () => this.setAttachmentPath(key, updatedAt, null));
 	}
 
-	downloadPhoto(_scope: JournalScope, shotId: string, { path = "", size }: PhotoReadQuery) {
-		return this.handleRequest(size ? "downloadThumbnail" : "downloadPhoto", () => {
-			this.assertPhotoAvailable(shotId);
-			return this.photosByPath.get(path)!;
-		});
+	downloadAttachment(_scope: JournalScope, version: AttachmentVersion) {
+		return this.handleRequest("downloadAttachment", () => this.readFile(version));
 	}
 
-	private assertPhotoAvailable(shotId: string): void {
-		if (this.failingPhotoShotIds.has(shotId)) {
-			throw new GatewayError("internal_error", `The photo of shotId ${shotId} is set to fail`);
+	/** A thumbnail is the first byte of its file. */
+	downloadThumbnails(_scope: JournalScope, versions: AttachmentVersion[]) {
+		return this.handleRequest("downloadThumbnails", () =>
+			versions.map((version) => this.readFile(version).slice(0, 1)),
+		);
+	}
+
+	private readFile(version: AttachmentVersion) {
+		this.assertAvailable(version);
+		return this.filesByPath.get(version.path)!;
+	}
+
+	private assertAvailable({ id }: AttachmentKey): void {
+		if (this.failingAttachmentIds.has(id)) {
+			throw new GatewayError("internal_error", `The attachments of record ${id} are set to fail`);
 		}
 	}
 
@@ -134,10 +150,11 @@ export class InMemorySyncServer implements SyncGateway {
 		this.changeNumbers.set(record.id, ++this.changeCount);
 	}
 
-	private setPhotoPath(shotId: string, photo_updated_at: string, photo_path: string | null): void {
-		const shot = this.records.get(shotId);
-		if (shot?.deleted_at !== null) throw new GatewayError("not_found", `No live shot has id ${shotId}`);
-		const isLater = photo_updated_at > String(shot.fields.photo_updated_at ?? "");
-		this.putRecord(isLater ? { ...shot, fields: { ...shot.fields, photo_path, photo_updated_at } } : shot);
+	private setAttachmentPath({ id, slot }: AttachmentKey, updatedAt: string, path: string | null): void {
+		const record = this.records.get(id);
+		if (record?.deleted_at !== null) throw new GatewayError("not_found", `No live record has id ${id}`);
+		const isLater = updatedAt > (readAttachmentState(record.fields, slot).updatedAt ?? "");
+		const fields = { ...record.fields, ...buildAttachmentFields(slot, { path, updatedAt }) };
+		this.putRecord(isLater ? { ...record, fields } : record);
 	}
 }

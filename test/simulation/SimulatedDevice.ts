@@ -8,7 +8,9 @@ import {
 } from "@/app/core/account/account.selector";
 import { signIn } from "@/app/core/account/usecases/signIn";
 import { startApp } from "@/app/core/account/usecases/startApp";
+import { CACHE_LIMITS } from "@/app/core/attachments/attachmentCache";
 import type { IdGateway } from "@/app/core/device/device.gateway";
+import { meteringChanged } from "@/app/core/device/device.reducer";
 import { GatewayError } from "@/app/core/errors/GatewayError";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { type AppStore, createStore } from "@/app/store/createStore";
@@ -34,6 +36,8 @@ interface DeviceOptions {
 /** A phone that runs the real core on real SQLite. Its storage outlives each launch of the app. */
 export class SimulatedDevice {
 	clockErrorMs = 0;
+	isMetered = true;
+	wasDiskFull = false;
 	process = new AppProcess();
 	gateways!: Gateways;
 	store!: AppStore;
@@ -73,7 +77,23 @@ export class SimulatedDevice {
 			},
 		});
 		this.store = createStore(this.gateways);
+		this.setMetering(this.isMetered);
 		await this.store.dispatch(startApp());
+	}
+
+	setMetering(isMetered: boolean): void {
+		this.isMetered = isMetered;
+		this.store.dispatch(meteringChanged({ isMetered }));
+	}
+
+	/** Leaves too little free space for the cache, which then evicts every file that it may. */
+	fillDisk(): void {
+		this.hardware.photoFiles.capacityBytes = CACHE_LIMITS.minFreeBytes;
+		this.wasDiskFull = true;
+	}
+
+	freeDisk(): void {
+		this.hardware.photoFiles.capacityBytes = Infinity;
 	}
 
 	/** Resolves to false when the use case fails in a way that the history can cause. Any other error is a defect. */

@@ -1,9 +1,12 @@
+import { selectJournalScope } from "@/app/core/account/account.selector";
+import { openAttachment } from "@/app/core/attachments/usecases/downloadAttachments";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import type { JournalWriter } from "@/app/core/journal/JournalWriter";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import { discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
 import type { dismissConflict } from "@/app/core/sync/usecases/resolveConflict";
 import type { FieldsByTable, RecordKey, TableName } from "@/contract/records";
+import { getPhotoKey } from "@/test/support/app/syncActions";
 
 import type { UserStep } from "./history";
 import type { SimulatedDevice } from "./SimulatedDevice";
@@ -73,11 +76,28 @@ export class SimulatedUser {
 		const isSaved = await this.device.runUseCase(
 			writeJournal(async (writer) => {
 				if (jpeg) await photoFiles.writeFile(this.device.options.session.user.id, fileName, jpeg);
-				await writer.setPhoto(shotId, jpeg && fileName);
-				updatedAt = (await writer.transaction.findPhotos([shotId]))[0]!.updatedAt;
+				await writer.setAttachment(getPhotoKey(shotId), jpeg && fileName);
+				updatedAt = (await writer.transaction.findAttachments([getPhotoKey(shotId)]))[0]!.updatedAt;
 			}),
 		);
 		if (isSaved) this.log.addPhotoWrite(this.step.deviceIndex, shotId, updatedAt);
+	}
+
+	async openPhoto() {
+		const shotId = this.chooseId("shots");
+		if (shotId) await this.device.runUseCase(openAttachment(getPhotoKey(shotId)));
+	}
+
+	/** Saves the unchanged form of each record whose attachment is in Review. */
+	async resendAttachments() {
+		await this.device.runUseCase(async (dispatch, getState, { syncStore }) => {
+			const attachments = await syncStore.runTransaction(selectJournalScope(getState()), (transaction) =>
+				transaction.listRejectedAttachments(this.records.length),
+			);
+			for (const { table, id } of attachments) {
+				await dispatch(writeJournal((writer) => writer.saveFormChanges(table, id, {}, {})));
+			}
+		});
 	}
 
 	async resolveConflict(createUseCase: typeof dismissConflict) {

@@ -1,5 +1,12 @@
 import type { ServerRecord } from "@/contract/api/sync";
 
+interface PhotoWrite {
+	deviceIndex: number;
+	shotId: string;
+	updatedAt: string;
+	state: "unsent" | "sent" | "sentBeforeRestore";
+}
+
 export interface SavedWrite {
 	versionId: string;
 	recordId: string;
@@ -29,7 +36,7 @@ export class WriteLog {
 	/** Purged records that a device brought back because it used them. That undoes a delete without a notice. */
 	readonly revivedIds = new Set<string>();
 	/** Each device's last photo write for each shot. */
-	readonly photoWrites = new Map<string, { shotId: string; updatedAt: string }>();
+	readonly photoWrites = new Map<string, PhotoWrite>();
 
 	addWrite(record: ServerRecord, parentId: string | undefined): void {
 		const versionId = getVersionId(record);
@@ -53,12 +60,18 @@ export class WriteLog {
 	}
 
 	addPhotoWrite(deviceIndex: number, shotId: string, updatedAt: string): void {
-		this.photoWrites.set(`${deviceIndex}/${shotId}`, { shotId, updatedAt });
+		this.photoWrites.set(`${deviceIndex}/${shotId}`, { deviceIndex, shotId, updatedAt, state: "unsent" });
 	}
 
 	addSentPhoto(deviceIndex: number, shotId: string, updatedAt: string): void {
 		const write = this.photoWrites.get(`${deviceIndex}/${shotId}`);
 		if (write && updatedAt < write.updatedAt) write.updatedAt = updatedAt;
+		if (write?.state === "unsent") write.state = "sent";
+	}
+
+	addRestore(): void {
+		for (const write of this.photoWrites.values())
+			if (write.state === "sent") write.state = "sentBeforeRestore";
 	}
 
 	/** Lists `versionId` and then the versions that it derives from. */

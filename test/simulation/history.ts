@@ -18,6 +18,8 @@ const USER_ACTION_WEIGHTS = {
 	deleteBagWithShots: 1,
 	setPhoto: 3,
 	removePhoto: 1,
+	openPhoto: 1,
+	resendPhotos: 1,
 	importFile: 1,
 	restoreConflict: 1,
 	dismissConflict: 1,
@@ -34,6 +36,8 @@ const NETWORK_FAULT_WEIGHTS = {
 	captivePortal: 1,
 };
 
+const ATTACHMENT_FAULT_WEIGHTS = { none: 6, serverError: 2, proxyRefusal: 1, cutOffBody: 1 };
+
 const DEVICE_EVENT_WEIGHTS = {
 	restartApp: 1,
 	switchWorkspace: 2,
@@ -41,6 +45,8 @@ const DEVICE_EVENT_WEIGHTS = {
 	setClockAhead: 2,
 	setClockBehind: 2,
 	correctClock: 1,
+	toggleMetering: 3,
+	fillDisk: 1,
 };
 
 const SERVER_EVENT_WEIGHTS = {
@@ -54,6 +60,7 @@ const SERVER_EVENT_WEIGHTS = {
 
 export type UserActionName = keyof typeof USER_ACTION_WEIGHTS;
 export type NetworkFault = keyof typeof NETWORK_FAULT_WEIGHTS;
+export type AttachmentFault = keyof typeof ATTACHMENT_FAULT_WEIGHTS;
 export type DeviceEventName = keyof typeof DEVICE_EVENT_WEIGHTS;
 export type ServerEventName = keyof typeof SERVER_EVENT_WEIGHTS;
 
@@ -72,6 +79,8 @@ export interface SyncStep {
 	deviceIndex: number;
 	/** One for each request, in order. */
 	faults: NetworkFault[];
+	/** Applies to every upload and download. */
+	attachmentFault: AttachmentFault;
 	/** They run while the first late response is on its way. */
 	concurrentSteps: Step[];
 }
@@ -100,7 +109,13 @@ function createStepArbitrary(concurrentSteps: fc.Arbitrary<Step[]>): fc.Arbitrar
 		isInvalid: fc.nat(11).map((value) => value === 11),
 	});
 	const faults = fc.array(pickWeighted(NETWORK_FAULT_WEIGHTS), { maxLength: 4 });
-	const syncStep = fc.record({ kind: fc.constant("sync"), deviceIndex, faults, concurrentSteps });
+	const syncStep = fc.record({
+		kind: fc.constant("sync"),
+		deviceIndex,
+		faults,
+		attachmentFault: pickWeighted(ATTACHMENT_FAULT_WEIGHTS),
+		concurrentSteps,
+	});
 	const deviceStep = fc.record({
 		kind: fc.constant("device"),
 		deviceIndex,
@@ -111,7 +126,7 @@ function createStepArbitrary(concurrentSteps: fc.Arbitrary<Step[]>): fc.Arbitrar
 	return fc.oneof(
 		{ arbitrary: userStep, weight: 12 },
 		{ arbitrary: syncStep, weight: 8 },
-		{ arbitrary: deviceStep, weight: 2 },
+		{ arbitrary: deviceStep, weight: 3 },
 		{ arbitrary: killStep, weight: 1 },
 		{ arbitrary: serverStep, weight: 3 },
 	);

@@ -72,16 +72,13 @@ export async function assertPhotosEqual(
 ) {
 	const scope = { accountId: options.session.user.id, teamId: outcome.teamId };
 	for (const { id, fields } of listLiveRecords(outcome, "shots")) {
+		const key = { table: "shots", id, slot: "photo" } as const;
 		const [photo] = await gateways.journal.runTransaction(scope, (transaction) =>
-			transaction.findPhotos([id]),
+			transaction.findAttachments([key]),
 		);
-		assert.equal(photo?.photoPath ?? null, fields.photo_path, `Shot ${id} has the wrong photo`);
+		assert.equal(photo?.path ?? null, fields.photo_path, `Shot ${id} has the wrong photo`);
 
-		const serverJpeg = await readAttachment(server.database, scope.teamId, {
-			table: "shots",
-			id,
-			slot: "photo",
-		});
+		const serverJpeg = await readAttachment(server.database, scope.teamId, key);
 		const deviceJpeg =
 			photo?.fileName && (await gateways.photoFiles.readFile(scope.accountId, photo.fileName));
 		assert.equal(Boolean(deviceJpeg), Boolean(serverJpeg), `Only one side has a photo file for shot ${id}`);
@@ -89,5 +86,12 @@ export async function assertPhotosEqual(
 		const uploadHash = createHash("sha256").update(deviceJpeg).digest("hex").slice(0, 32);
 		const isSamePhoto = serverJpeg.equals(deviceJpeg) || String(fields.photo_path).endsWith(uploadHash);
 		assert(isSamePhoto, `The photo file of shot ${id} is neither the upload nor the download`);
+
+		const serverThumbnail = await readAttachment(server.database, scope.teamId, key, "thumb");
+		const deviceThumbnail = await gateways.photoFiles.readFile(
+			scope.accountId,
+			photo.thumbnailFileName ?? "",
+		);
+		assert(deviceThumbnail && serverThumbnail?.equals(deviceThumbnail), `Shot ${id} has the wrong thumbnail`);
 	}
 }

@@ -31,7 +31,7 @@ function buildUserStep(deviceIndex: number, name: UserActionName): Step {
 }
 
 function buildSyncStep(deviceIndex: number): Step {
-	return { kind: "sync", deviceIndex, faults: [], concurrentSteps: [] };
+	return { kind: "sync", deviceIndex, faults: [], attachmentFault: "none", concurrentSteps: [] };
 }
 
 /** Gives all devices a few records in common, so that even a short history has concurrent edits. */
@@ -52,12 +52,16 @@ async function readCheckpoints({ server }: World): Promise<string> {
 async function syncAllWorkspaces(world: World, deviceIndex: number): Promise<number> {
 	const device = world.devices[deviceIndex]!;
 	device.process.remainingOperationCount = Infinity;
+	device.freeDisk();
+	device.setMetering(false);
+	await device.recoverApp();
 	for (const team of device.options.teams) {
 		// Opening a workspace starts a sync.
 		await device.runUseCase(openWorkspace(team));
 		await device.recoverApp();
 		const { rejectedCount } = device.store.getState().sync;
 		await runSteps(world, Array(rejectedCount).fill(buildUserStep(deviceIndex, "discardRejection")));
+		await runSteps(world, [buildUserStep(deviceIndex, "resendPhotos")]);
 	}
 	const { recordCount, photoCount } = await device.store.dispatch(countUnsyncedWork());
 	return recordCount + photoCount;
@@ -83,7 +87,7 @@ async function assertInvariants(world: World): Promise<void> {
 		assertOnlySavedContent(log, outcome);
 		assertNoWriteLost(log, outcome);
 		assertNoFalseConflict(log, outcome);
-		assertNoPhotoLost(log, outcome);
+		assertNoPhotoLost(world, log, outcome);
 		for (const device of world.devices) {
 			const isMember = device.options.teams.some(({ id }) => id === teamId);
 			const expectedOutcome = isMember ? outcome : { teamId, records: [] };

@@ -23,6 +23,7 @@ const SERVER_EVENTS: Record<ServerEventName, (world: World) => unknown> = {
 	async restoreBackup(world) {
 		world.timeMs += milliseconds({ minutes: 1 });
 		await world.restoreBackup();
+		for (const log of world.logsByTeamId.values()) log.addRestore();
 		await SERVER_EVENTS.endSessions(world);
 	},
 
@@ -41,6 +42,8 @@ const DEVICE_EVENTS: Record<DeviceEventName, (device: SimulatedDevice, world: Wo
 	setClockAhead: (device) => (device.clockErrorMs = DAY_MS),
 	setClockBehind: (device) => (device.clockErrorMs = -DAY_MS),
 	correctClock: (device) => (device.clockErrorMs = 0),
+	toggleMetering: (device) => device.setMetering(!device.isMetered),
+	fillDisk: (device) => device.fillDisk(),
 
 	async switchWorkspace(device) {
 		const otherTeam = device.options.teams.find(({ id }) => id !== device.teamId);
@@ -76,6 +79,7 @@ async function runSyncStep(world: World, device: SimulatedDevice, step: SyncStep
 	}
 	const { network } = device.options;
 	network.faults = [...step.faults];
+	network.attachmentFault = step.attachmentFault;
 	network.onLateResponse = () =>
 		runSteps(world, step.concurrentSteps).catch((error) => void world.errors.push(error));
 	world.syncingDevices.add(device);
@@ -83,6 +87,7 @@ async function runSyncStep(world: World, device: SimulatedDevice, step: SyncStep
 	await device.process.waitUntilIdle();
 	world.syncingDevices.delete(device);
 	network.faults = [];
+	network.attachmentFault = "none";
 }
 
 async function runStep(world: World, step: Step): Promise<unknown> {

@@ -102,6 +102,10 @@ export const USER_ACTIONS: Record<UserActionName, (user: SimulatedUser) => Promi
 
 	removePhoto: (user) => user.setPhoto(null),
 
+	openPhoto: (user) => user.openPhoto(),
+
+	resendPhotos: (user) => user.resendAttachments(),
+
 	async importFile(user) {
 		for (const record of IMPORTED_RECORDS) {
 			await user.saveRecord(record, async ({ transaction }, previous) => {

@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import type { ServerRecord } from "@/contract/api/sync";
 
 import type { TeamOutcome } from "./invariants";
+import type { World } from "./World";
 import { getText, getVersionId, type SavedWrite, type WriteLog } from "./WriteLog";
 
 /** A write that is not the final version must have lost to a later one, and been shown in Review. */
@@ -53,8 +54,10 @@ export function assertNoFalseConflict(log: WriteLog, { records }: TeamOutcome): 
 	}
 }
 
-export function assertNoPhotoLost(log: WriteLog, { records }: TeamOutcome): void {
-	for (const { shotId, updatedAt } of log.photoWrites.values()) {
+export function assertNoPhotoLost({ devices }: World, log: WriteLog, { records }: TeamOutcome): void {
+	for (const { deviceIndex, shotId, updatedAt, state } of log.photoWrites.values()) {
+		// A restored server cannot get back a photo that the cache has evicted.
+		if (state === "sentBeforeRestore" && devices[deviceIndex]?.wasDiskFull) continue;
 		// The purge and Discard erase a photo with its shot.
 		if (log.discardedIds.has(shotId) || log.listWrites(shotId).some(({ content }) => content === "deleted"))
 			continue;

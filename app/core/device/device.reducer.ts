@@ -12,11 +12,16 @@ export const deviceSlice = createSlice({
 		isReportedOnline: true,
 		/** A sync succeeded although `isReportedOnline` is false. */
 		isServerReachable: false,
+		/** True unless the system reports an unmetered connection. */
+		isMetered: true,
 	},
 	reducers: {
 		connectionChanged(state, action: PayloadAction<{ isOnline: boolean }>) {
 			state.isReportedOnline = action.payload.isOnline;
 			if (action.payload.isOnline) state.isServerReachable = false;
+		},
+		meteringChanged(state, action: PayloadAction<{ isMetered: boolean }>) {
+			state.isMetered = action.payload.isMetered;
 		},
 		serverReached(state) {
 			state.isServerReachable = !state.isReportedOnline;
@@ -26,8 +31,11 @@ export const deviceSlice = createSlice({
 		builder.addCase(requestFailed, (state, { payload }) => {
 			if (payload.code === "network") state.isServerReachable = false;
 		}),
-	selectors: { selectIsOnline: (state) => state.isReportedOnline || state.isServerReachable },
+	selectors: {
+		selectIsOnline: (state) => state.isReportedOnline || state.isServerReachable,
+		selectIsMetered: (state) => state.isMetered,
+	},
 });
 
-export const { connectionChanged, serverReached } = deviceSlice.actions;
-export const { selectIsOnline } = deviceSlice.selectors;
+export const { connectionChanged, meteringChanged, serverReached } = deviceSlice.actions;
+export const { selectIsOnline, selectIsMetered } = deviceSlice.selectors;

@@ -1,5 +1,7 @@
+import { buildPendingAttachment, NO_FAILURES } from "@/app/core/attachments/attachment.model";
 import type { IdGateway } from "@/app/core/device/device.gateway";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import { type AttachmentKey, listAttachmentKeys } from "@/contract/attachments";
 import { SYNC_LIMITS } from "@/contract/limits";
 import { FIELD_SCHEMAS, type FieldsByTable, type RecordKey, type TableName } from "@/contract/records";
 import { computeEditTimestamp, hasSameContent, isSameValue } from "@/contract/versions";
@@ -79,6 +81,7 @@ export class JournalWriter {
 			]);
 		}
 		await this.updateRecord(table, id, changes);
+		await this.resubmitRejectedAttachments({ table, id });
 	}
 
 	async deleteRecord(key: RecordKey) {
@@ -93,14 +96,20 @@ export class JournalWriter {
 		);
 	}
 
-	/** `fileName` names a file that `PhotoFilesGateway` already holds. Null removes the shot's photo. */
-	async setPhoto(shotId: string, fileName: string | null) {
-		const [previous] = await this.transaction.findPhotos([shotId]);
+	/** `fileName` names a file that `PhotoFilesGateway` already holds. Null removes the attachment. */
+	async setAttachment(key: AttachmentKey, fileName: string | null) {
+		const [previous] = await this.transaction.findAttachments([key]);
 		const updatedAt = computeEditTimestamp(this.correctedTimeMs, previous?.updatedAt ?? null);
-		await this.transaction.putPhotos([
-			{ shotId, fileName, thumbnailFileName: null, photoPath: null, updatedAt, syncStatus: "pending" },
-		]);
-		this.changedTables.add("shots");
+		await this.transaction.putAttachments([buildPendingAttachment(key, fileName, updatedAt)]);
+		this.changedTables.add(key.table);
+	}
+
+	private async resubmitRejectedAttachments(key: RecordKey) {
+		for (const attachment of await this.transaction.findAttachments(listAttachmentKeys(key))) {
+			if (attachment.syncStatus !== "error") continue;
+			await this.transaction.putAttachments([{ ...attachment, ...NO_FAILURES, syncStatus: "pending" }]);
+			this.changedTables.add(key.table);
+		}
 	}
 
 	private async putPendingRecord(

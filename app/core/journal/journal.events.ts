@@ -2,7 +2,7 @@ import { createAction } from "@reduxjs/toolkit";
 
 import type { TableName } from "@/contract/records";
 
-/** Stored records or photos changed. Queries over `tables` refresh, and a "user" change schedules a sync. */
+/** Stored records or attachments changed. Queries over `tables` refresh, and a "user" change schedules a sync. */
 export const recordsChanged = createAction<{ tables: readonly TableName[]; origin: "user" | "sync" }>(
 	"journal/recordsChanged",
 );

@@ -1,8 +1,10 @@
 import type { z } from "zod";
 
+import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
+import type { AttachmentKey } from "@/contract/attachments";
 import type { RecordKey } from "@/contract/records";
 
-import type { JournalScope, StoredPhoto, StoredRecord, SyncState } from "./journal.model";
+import type { JournalScope, StoredRecord, SyncState } from "./journal.model";
 
 /** One account's database is open at a time. An operation on any other fails with `session_changed`. */
 export interface DatabaseGateway {
@@ -16,8 +18,8 @@ export interface JournalTransaction {
 	putRecords(records: StoredRecord[]): Promise<void>;
 	/** True when a live shot or setup refers to the record. */
 	isReferenced(key: RecordKey): Promise<boolean>;
-	findPhotos(shotIds: string[]): Promise<StoredPhoto[]>;
-	putPhotos(photos: StoredPhoto[]): Promise<void>;
+	findAttachments(keys: AttachmentKey[]): Promise<StoredAttachment[]>;
+	putAttachments(attachments: StoredAttachment[]): Promise<void>;
 	readSyncState(): Promise<SyncState>;
 	/** Deletes an entry of `KeyValueGateway`, such as the draft of the record being saved. */
 	deleteValue(key: string): Promise<void>;

@@ -30,18 +30,6 @@ export type RecordView<Table extends TableName> = FieldsByTable[Table] & {
 	syncStatus: SyncStatus;
 };
 
-export interface StoredPhoto {
-	shotId: string;
-	/** Null when the photo was removed or is not downloaded yet. */
-	fileName: string | null;
-	thumbnailFileName: string | null;
-	/** The server's `photo_path` for this photo. Null until it is uploaded. */
-	photoPath: string | null;
-	updatedAt: string;
-	/** "pending" covers both an upload and a removal that no pull has confirmed yet. */
-	syncStatus: SyncStatus;
-}
-
 export interface SyncState {
 	cursor: string | null;
 	checkpoint: string | null;

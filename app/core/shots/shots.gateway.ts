@@ -1,15 +1,7 @@
-import type {
-	JournalScope,
-	Page,
-	PageRequest,
-	RecordView,
-	StoredPhoto,
-} from "@/app/core/journal/journal.model";
+import type { AttachmentView } from "@/app/core/attachments/attachment.model";
+import type { JournalScope, Page, PageRequest, RecordView } from "@/app/core/journal/journal.model";
 
-/** Both file names are null while the photo exists only on the server. */
-export type ShotPhoto = Pick<StoredPhoto, "fileName" | "thumbnailFileName" | "syncStatus">;
-
-export type Shot = RecordView<"shots"> & { bagName: string | null; photo: ShotPhoto | null };
+export type Shot = RecordView<"shots"> & { bagName: string | null; photo: AttachmentView | null };
 
 export interface ShotFilter {
 	bagId?: string;

@@ -1,6 +1,7 @@
 import type { JournalScope, SyncState } from "@/app/core/journal/journal.model";
-import type { PhotoReadQuery } from "@/contract/api/photos";
+import type { AttachmentVersion } from "@/contract/api/attachments";
 import type { PullResponse, PushRecord, PushResponse } from "@/contract/api/sync";
+import type { AttachmentKey } from "@/contract/attachments";
 
 export type SyncPosition = Pick<SyncState, "cursor" | "checkpoint">;
 
@@ -8,13 +9,18 @@ export type SyncPosition = Pick<SyncState, "cursor" | "checkpoint">;
 export interface SyncGateway {
 	pushRecords(scope: JournalScope, records: PushRecord[], position: SyncPosition): Promise<PushResponse>;
 	pullRecords(scope: JournalScope, position: SyncPosition, rowLimit?: number): Promise<PullResponse>;
-	/** Resolves to the `photo_path` of `jpeg`, whether or not this write won. */
-	uploadPhoto(
+	/** Resolves to the path of `bytes`, whether or not this write won. */
+	uploadAttachment(
 		scope: JournalScope,
-		shotId: string,
+		key: AttachmentKey,
 		updatedAt: string,
-		jpeg: Uint8Array<ArrayBuffer>,
+		bytes: Uint8Array<ArrayBuffer>,
 	): Promise<string>;
-	deletePhoto(scope: JournalScope, shotId: string, updatedAt: string): Promise<void>;
-	downloadPhoto(scope: JournalScope, shotId: string, query: PhotoReadQuery): Promise<Uint8Array<ArrayBuffer>>;
+	deleteAttachment(scope: JournalScope, key: AttachmentKey, updatedAt: string): Promise<void>;
+	downloadAttachment(scope: JournalScope, version: AttachmentVersion): Promise<Uint8Array<ArrayBuffer>>;
+	/** Resolves to a thumbnail for each of `versions`, or null where the server has none. */
+	downloadThumbnails(
+		scope: JournalScope,
+		versions: AttachmentVersion[],
+	): Promise<(Uint8Array<ArrayBuffer> | null)[]>;
 }

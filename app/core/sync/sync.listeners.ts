@@ -2,16 +2,19 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { sessionOpened } from "@/app/core/account/account.reducer";
 import { selectIsSessionExpired, selectSession } from "@/app/core/account/account.selector";
+import { downloadAttachments } from "@/app/core/attachments/usecases/downloadAttachments";
 import {
 	appBackgrounded,
 	appForegrounded,
 	connectionChanged,
+	meteringChanged,
+	selectIsMetered,
 	selectIsOnline,
 	serverReached,
 } from "@/app/core/device/device.reducer";
 import { recordsChanged } from "@/app/core/journal/journal.events";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { deleteUnusedPhotoFilesDaily } from "@/app/core/photos/usecases/deleteUnusedPhotoFiles";
-import { downloadPhotos } from "@/app/core/photos/usecases/downloadPhotos";
 import type { AppThunk, StartListening } from "@/app/store/types";
 
 import { failuresCleared, jobFailed, jobStarted, jobSucceeded, selectIsSyncPaused } from "./sync.reducer";
@@ -71,6 +74,16 @@ export function registerSyncListeners(startListening: StartListening): void {
 		},
 	});
 
+	startListening({
+		actionCreator: meteringChanged,
+		effect({ payload }, { dispatch, getState, getOriginalState }) {
+			const isNewlyUnmetered = !payload.isMetered && selectIsMetered(getOriginalState());
+			// Downloads follow each sync of records, so one that is running or about to start is enough.
+			const isSyncExpected = getState().sync.jobs.records.isRunning || !selectIsOnline(getState());
+			if (isNewlyUnmetered && !isSyncExpected) dispatch(triggerSync());
+		},
+	});
+
 	// Only a sync that starts after an offline report disproves it. An earlier one may have had its response.
 	startListening({
 		actionCreator: jobStarted,
@@ -106,8 +119,8 @@ export function registerSyncListeners(startListening: StartListening): void {
 			cancelRetryByJob[job]?.();
 			if (job !== "records") return;
 			// A failed clean-up is still due after the next sync.
-			dispatch(deleteUnusedPhotoFilesDaily()).catch(() => undefined);
-			dispatch(downloadPhotos()).catch(() => undefined);
+			dispatch(deleteUnusedPhotoFilesDaily()).catch((error) => dispatch(logFailure("file clean-up", error)));
+			dispatch(downloadAttachments()).catch(() => undefined);
 		},
 	});
 }

@@ -38,7 +38,8 @@ export class ImportBatch {
 		shots: [],
 	};
 	readonly rejectedRows: RejectedRow[] = [];
-	readonly photosByShotId = new Map<string, SourceFile>();
+	/** By `formatAttachmentKey`. */
+	readonly attachmentFiles = new Map<string, SourceFile>();
 	/** Sentences for the user about what was converted or is not imported. */
 	readonly notices: string[] = [];
 	/** How many rows or bags lack each value. */

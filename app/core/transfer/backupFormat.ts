@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { buildFileName } from "@/app/core/attachments/attachment.model";
+import type { AttachmentKey, AttachmentSlot } from "@/contract/attachments";
 import { idSchema } from "@/contract/primitives";
 import { TABLE_NAMES } from "@/contract/records";
 
@@ -11,18 +13,23 @@ export const MANIFEST_FILE_NAME = "pucknote.json";
 
 export const backupVersionSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
 
-export const manifestSchema = backupVersionSchema.extend({
-	exported_at: z.string(),
-	record_files: z.array(z.string()),
-	missing_photo_count: z.int(),
-});
-
-export type Manifest = z.output<typeof manifestSchema>;
+/** The other properties are named by `getMissingCountName`. */
+export const manifestSchema = backupVersionSchema
+	.extend({
+		exported_at: z.string(),
+		record_files: z.array(z.string()),
+	})
+	.catchall(z.int().catch(0));
 
 export const recordFileSchema = z.array(
 	z.object({ table: z.enum(TABLE_NAMES), id: idSchema, fields: z.record(z.string(), z.unknown()) }),
 );
 
-export function getBackupPhotoName(shotId: string): string {
-	return `${shotId}.jpg`;
+export function getBackupFileName({ id, slot }: AttachmentKey): string {
+	return buildFileName(id, slot);
+}
+
+/** The manifest's count of the attachments in `slot` that the export could not get. */
+export function getMissingCountName(slot: AttachmentSlot) {
+	return `missing_${slot}_count` as const;
 }

@@ -1,4 +1,5 @@
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
+import { type AttachmentKey, formatAttachmentKey, listAttachmentKeys } from "@/contract/attachments";
 import { formatCount } from "@/contract/counts";
 import {
 	formatRecordKey,
@@ -9,7 +10,7 @@ import {
 } from "@/contract/records";
 import { listParentKeys } from "@/contract/references";
 
-import { createEmptyCounts } from "./counts";
+import { countAttachments, createEmptyCounts } from "./counts";
 import type { SourceFile } from "./files/sourceFile";
 import type { ImportRecord, RejectedRow } from "./import.model";
 import type { ImportBatch } from "./ImportBatch";
@@ -20,14 +21,14 @@ const LOOKUP_CHUNK_SIZE = 1000;
 const SAMPLE_SHOT_COUNT = 3;
 const STEP_LABEL = "Comparing with your journal";
 
-export type JournalLookup = Pick<JournalTransaction, "findRecords" | "findPhotos">;
+export type JournalLookup = Pick<JournalTransaction, "findRecords" | "findAttachments">;
 type StoredStates = Map<string, "live" | "deleted">;
 type IsAvailable = (table: TableName, id: string) => boolean;
 
 /** What importing a batch changes in one journal. */
 export interface ImportPlan {
 	newRecords: RecordContent[];
-	newPhotos: { shotId: string; file: SourceFile }[];
+	newAttachments: (AttachmentKey & { file: SourceFile })[];
 	newCounts: JournalCounts;
 	sampleShots: RecordContent<"shots">[];
 	/** The batch's shots that the journal has, or had until the user deleted them. */
@@ -110,23 +111,22 @@ async function selectNewRecords(batch: ImportBatch, states: StoredStates, progre
 	return { newRecords, orphanedRows, hasUnlinkedRecords };
 }
 
-async function selectNewPhotos(
+async function selectNewAttachments(
 	batch: ImportBatch,
-	liveShotIds: string[],
+	liveKeys: RecordKey[],
 	lookup: JournalLookup,
 	progress: ProgressTracker,
-): Promise<ImportPlan["newPhotos"]> {
-	const photos = liveShotIds.flatMap((shotId) => {
-		const file = batch.photosByShotId.get(shotId);
-		return file ? [{ shotId, file }] : [];
+): Promise<ImportPlan["newAttachments"]> {
+	const attachments = liveKeys.flatMap(listAttachmentKeys).flatMap((key) => {
+		const file = batch.attachmentFiles.get(formatAttachmentKey(key));
+		return file ? [{ ...key, file }] : [];
 	});
-	// A stored row also records a removal, so a photo that the user removed stays removed.
-	const storedShotIds = new Set<string>();
-	await progress.processChunks(STEP_LABEL, photos, LOOKUP_CHUNK_SIZE, async (chunk) => {
-		const storedPhotos = await lookup.findPhotos(chunk.map((photo) => photo.shotId));
-		for (const { shotId } of storedPhotos) storedShotIds.add(shotId);
+	// A stored row also records a removal, so an attachment that the user removed stays removed.
+	const storedKeys = new Set<string>();
+	await progress.processChunks(STEP_LABEL, attachments, LOOKUP_CHUNK_SIZE, async (chunk) => {
+		for (const stored of await lookup.findAttachments(chunk)) storedKeys.add(formatAttachmentKey(stored));
 	});
-	return photos.filter((photo) => !storedShotIds.has(photo.shotId));
+	return attachments.filter((attachment) => !storedKeys.has(formatAttachmentKey(attachment)));
 }
 
 /** An id that the journal already stores, even as a tombstone, is never written again. */
@@ -142,10 +142,11 @@ export async function planImport(
 	const liveShots = shotKeys.filter((key) => states.get(formatRecordKey(key)) === "live");
 	const deletedShotCount = shotKeys.filter((key) => states.get(formatRecordKey(key)) === "deleted").length;
 	const newShots = newRecords.filter((record) => record.table === "shots");
-	const liveShotIds = [...newShots, ...liveShots].map((shot) => shot.id);
-	const newPhotos = await selectNewPhotos(batch, liveShotIds, lookup, progress);
+	const batchKeys = [...Object.values(batch.records).flat(), ...batch.rejectedRows];
+	const liveKeys = batchKeys.filter((key) => states.get(formatRecordKey(key)) === "live");
+	const newAttachments = await selectNewAttachments(batch, [...newRecords, ...liveKeys], lookup, progress);
 
-	const newCounts = { ...createEmptyCounts(), photos: newPhotos.length };
+	const newCounts = { ...createEmptyCounts(), ...countAttachments(newAttachments) };
 	for (const { table } of newRecords) newCounts[table] += 1;
 
 	const notices = [...batch.notices];
@@ -160,7 +161,7 @@ export async function planImport(
 
 	return {
 		newRecords,
-		newPhotos,
+		newAttachments,
 		newCounts,
 		sampleShots: newShots.slice(0, SAMPLE_SHOT_COUNT),
 		existingShotCount: liveShots.length + deletedShotCount,

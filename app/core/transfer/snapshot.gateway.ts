@@ -1,9 +1,11 @@
 import type { JournalScope } from "@/app/core/journal/journal.model";
+import type { AttachmentSlot } from "@/contract/attachments";
 import type { RecordContent, TableName } from "@/contract/records";
 
-export type SnapshotRecord = RecordContent & { hasPhoto: boolean };
+/** `slots` lists those that hold an attachment. */
+export type SnapshotRecord = RecordContent & { slots: AttachmentSlot[] };
 
-export type JournalCounts = Record<TableName | "photos", number>;
+export type JournalCounts = Record<TableName | `${AttachmentSlot}s`, number>;
 
 export interface SnapshotGateway {
 	countRecords(scope: JournalScope): Promise<JournalCounts>;

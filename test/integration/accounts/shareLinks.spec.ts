@@ -34,7 +34,9 @@ test("a pending shot and its photo are synced before the link is created", async
 		"cup.jpg",
 		new Uint8Array(await drawCupPhoto()),
 	);
-	await phone.dispatch(writeJournal((writer) => writer.setPhoto(shotId, "cup.jpg")));
+	await phone.dispatch(
+		writeJournal((writer) => writer.setAttachment({ table: "shots", id: shotId, slot: "photo" }, "cup.jpg")),
+	);
 	const response = await server.request("GET", `${await shareShot()}/photo`);
 	expect(response.headers["content-type"]).toBe("image/jpeg");
 });

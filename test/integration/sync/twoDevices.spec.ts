@@ -2,8 +2,8 @@ import type { Socket } from "node:net";
 
 import type { Fetch } from "@/app/adapters/secondary/http/HttpClient";
 import { requestFailed } from "@/app/core/account/account.reducer";
+import { openAttachment } from "@/app/core/attachments/usecases/downloadAttachments";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
-import { downloadPhotos } from "@/app/core/photos/usecases/downloadPhotos";
 import { selectSyncPhase } from "@/app/core/sync/sync.selector";
 import { SYNC_LIMITS } from "@/contract/limits";
 import { purgeTombstones } from "@/server/sync/purgeTombstones";
@@ -11,7 +11,7 @@ import { createFakeDevice } from "@/test/fakes/createFakeDevice";
 import { FakeClock } from "@/test/fakes/FakeClock";
 import { addBag, addShot, editRecord, findBag } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
-import { findStoredRecord, setPhoto, syncInOrder } from "@/test/support/app/syncActions";
+import { findStoredRecord, getPhotoKey, setPhoto, syncInOrder } from "@/test/support/app/syncActions";
 import { createTestMember, type TestAccount } from "@/test/support/server/accounts";
 import { formatOutcome } from "@/test/support/server/apiClient";
 import { createInjectFetch } from "@/test/support/server/injectFetch";
@@ -98,7 +98,7 @@ describe("a server restored from an older backup", () => {
 		shotId = await addShot(firstPhone, bagId);
 		await setPhoto(firstPhone, shotId, await drawJpeg(8));
 		await syncInOrder(firstPhone, secondPhone);
-		await secondPhone.store.dispatch(downloadPhotos());
+		await secondPhone.store.dispatch(openAttachment(getPhotoKey(shotId)));
 		await restoreBackup();
 		await syncInOrder(secondPhone);
 	});

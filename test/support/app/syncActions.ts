@@ -1,5 +1,6 @@
 import { setImmediate as waitForNextTick } from "node:timers/promises";
 
+import { meteringChanged } from "@/app/core/device/device.reducer";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import { syncNow } from "@/app/core/sync/usecases/syncNow";
 import type { TableName } from "@/contract/records";
@@ -19,6 +20,14 @@ export async function startSyncedApp(server: InMemorySyncServer, options?: TestA
 	return app;
 }
 
+/** As `startSyncedApp`, on a connection that also downloads full photos in the background. */
+export async function startUnmeteredApp(server: InMemorySyncServer, options?: TestAppOptions) {
+	const app = await startSyncedApp(server, options);
+	app.store.dispatch(meteringChanged({ isMetered: false }));
+	await flushBackgroundWork();
+	return app;
+}
+
 export async function syncInOrder(...apps: TestApp[]): Promise<void> {
 	for (const app of apps) await app.store.dispatch(syncNow());
 	await flushBackgroundWork();
@@ -31,9 +40,13 @@ export async function findStoredRecord({ gateways, scope }: TestApp, table: Tabl
 	return record;
 }
 
+export function getPhotoKey(shotId: string) {
+	return { table: "shots", id: shotId, slot: "photo" } as const;
+}
+
 export async function findStoredPhoto({ gateways, scope }: TestApp, shotId: string) {
 	const [photo] = await gateways.journal.runTransaction(scope, (transaction) =>
-		transaction.findPhotos([shotId]),
+		transaction.findAttachments([getPhotoKey(shotId)]),
 	);
 	return photo;
 }
@@ -48,7 +61,7 @@ export function setPhoto(
 	return store.dispatch(
 		writeJournal(async (writer) => {
 			if (jpeg) await gateways.photoFiles.writeFile(scope.accountId, fileName, jpeg);
-			await writer.setPhoto(shotId, jpeg && fileName);
+			await writer.setAttachment(getPhotoKey(shotId), jpeg && fileName);
 		}),
 	);
 }

@@ -49,9 +49,9 @@ export async function shareCsv(app: TestApp) {
 }
 
 export async function shareBackup(app: TestApp) {
-	const { file, missingPhotoCount } = await app.store.dispatch(exportBackup());
+	const { file, missingAttachments } = await app.store.dispatch(exportBackup());
 	await file.openShareSheet();
-	return { ...getLastSharedFile(app), missingPhotoCount };
+	return { ...getLastSharedFile(app), missingAttachments };
 }
 
 export async function readPhotoBytes({ gateways, scope }: TestApp, shotId: string) {

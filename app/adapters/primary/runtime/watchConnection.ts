@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 
-import { connectionChanged } from "@/app/core/device/device.reducer";
+import { connectionChanged, meteringChanged } from "@/app/core/device/device.reducer";
 import type { AppDispatch } from "@/app/store/types";
 
 /**
@@ -10,7 +10,8 @@ import type { AppDispatch } from "@/app/store/types";
 export function watchConnection(dispatch: AppDispatch): () => void {
 	// By default NetInfo tests reachability against a Google address on iOS.
 	NetInfo.configure({ reachabilityShouldRun: () => false });
-	return NetInfo.addEventListener(({ isConnected }) => {
+	return NetInfo.addEventListener(({ isConnected, details }) => {
+		dispatch(meteringChanged({ isMetered: details?.isConnectionExpensive !== false }));
 		dispatch(connectionChanged({ isOnline: isConnected !== false }));
 	});
 }

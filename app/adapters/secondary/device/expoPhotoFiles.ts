@@ -40,6 +40,13 @@ export const expoPhotoFiles: PhotoFilesGateway = {
 		return file.exists ? file.uri : null;
 	},
 
+	async readFileSize(accountId, fileName) {
+		const file = getFile(accountId, fileName);
+		return file.exists ? file.size : null;
+	},
+
+	readFreeBytes: async () => Paths.availableDiskSpace,
+
 	async listFileNames(accountId) {
 		const directory = getDirectory(accountId);
 		return directory.exists ? directory.list().map((entry) => entry.name) : [];

@@ -14,14 +14,14 @@ export interface HttpRequest<Result> {
 	/** A null or undefined parameter is left out. */
 	query?: Record<string, string | null | undefined>;
 	json?: unknown;
-	jpeg?: Uint8Array<ArrayBuffer>;
+	file?: { contentType: string; bytes: Uint8Array<ArrayBuffer> };
 	accessToken?: string;
-	/** Covers the whole exchange, the response body included. */
+	/** Covers the whole exchange, the response body included. Each call of `onProgress` restarts it. */
 	timeoutMs?: number;
-	readResponse: (response: Response) => Promise<Result>;
+	readResponse: (response: Response, onProgress: () => void) => Promise<Result>;
 }
 
-function createUnexpectedResponseError(response: Response): GatewayError {
+export function createUnexpectedResponseError(response: Response): GatewayError {
 	const contentType = response.headers.get("content-type");
 	return new GatewayError(
 		"unexpected_response",
@@ -29,23 +29,17 @@ function createUnexpectedResponseError(response: Response): GatewayError {
 	);
 }
 
-function assertContentType(response: Response, expectedType: string): void {
-	if (!response.headers.get("content-type")?.startsWith(expectedType))
-		throw createUnexpectedResponseError(response);
+function isJson(response: Response): boolean {
+	return response.headers.get("content-type")?.startsWith("application/json") ?? false;
 }
 
 export function createJsonReader<Result>(schema: z.ZodType<Result>) {
 	return async (response: Response): Promise<Result> => {
-		assertContentType(response, "application/json");
+		if (!isJson(response)) throw createUnexpectedResponseError(response);
 		const result = schema.safeParse(await response.json());
 		if (!result.success) throw createUnexpectedResponseError(response);
 		return result.data;
 	};
-}
-
-export async function readJpeg(response: Response): Promise<Uint8Array<ArrayBuffer>> {
-	assertContentType(response, "image/jpeg");
-	return new Uint8Array(await response.arrayBuffer());
 }
 
 export async function readNoContent(response: Response): Promise<void> {
@@ -57,6 +51,10 @@ function isApiErrorCode(code: string): code is ApiErrorCode {
 }
 
 async function readError(response: Response): Promise<GatewayError> {
+	if (response.status === ERROR_STATUSES.too_large && !isJson(response)) {
+		// A proxy in front of the API has a lower limit of its own.
+		return new GatewayError("too_large", "This is too large for the server.");
+	}
 	const { code, message } = await createJsonReader(apiErrorSchema)(response);
 	return isApiErrorCode(code) ? new GatewayError(code, message) : createUnexpectedResponseError(response);
 }
@@ -68,9 +66,9 @@ function buildUrl(apiUrl: string, { path, query = {} }: HttpRequest<unknown>): s
 	return apiUrl.replace(/\/$/, "") + path + (queryString && `?${queryString}`);
 }
 
-function buildRequestInit({ method, json, jpeg, accessToken }: HttpRequest<unknown>): RequestInit {
+function buildRequestInit({ method, json, file, accessToken }: HttpRequest<unknown>): RequestInit {
 	const headers: Record<string, string> = accessToken ? { authorization: `Bearer ${accessToken}` } : {};
-	if (jpeg) return { method, headers: { ...headers, "content-type": "image/jpeg" }, body: jpeg };
+	if (file) return { method, headers: { ...headers, "content-type": file.contentType }, body: file.bytes };
 	if (json === undefined) return { method, headers };
 	return { method, headers: { ...headers, "content-type": "application/json" }, body: JSON.stringify(json) };
 }
@@ -82,14 +80,20 @@ export class HttpClient {
 	async sendRequest<Result>(request: HttpRequest<Result>): Promise<Result> {
 		const { apiUrl, fetch, clock } = this.options;
 		const controller = new AbortController();
-		const cancelTimeout = clock.startTimer(() => controller.abort(), request.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+		const startTimeout = () =>
+			clock.startTimer(() => controller.abort(), request.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+		let cancelTimeout = startTimeout();
+		function restartTimeout() {
+			cancelTimeout();
+			cancelTimeout = startTimeout();
+		}
 		try {
 			const response = await fetch(buildUrl(apiUrl, request), {
 				...buildRequestInit(request),
 				signal: controller.signal,
 			});
 			if (!response.ok) throw await readError(response);
-			return await request.readResponse(response);
+			return await request.readResponse(response, restartTimeout);
 		} catch (error) {
 			if (error instanceof GatewayError) throw error;
 			const code = controller.signal.aborted ? "timeout" : "network";

@@ -1,14 +1,21 @@
 import type { SyncGateway } from "@/app/core/sync/sync.gateway";
-import { photoUploadResponseSchema } from "@/contract/api/photos";
+import { buildAttachmentRoute, uploadResponseSchema } from "@/contract/api/attachments";
 import { INITIAL_CURSOR, pullResponseSchema, pushResponseSchema } from "@/contract/api/sync";
+import { ATTACHMENT_SLOTS } from "@/contract/attachments";
 
-import { createJsonReader, readJpeg, readNoContent } from "./HttpClient";
+import { createJsonReader, readNoContent } from "./HttpClient";
+import { readFiles } from "./readFiles";
 import type { SessionClient } from "./SessionClient";
 
 // Each allows the largest usual body at about 100 kbit/s.
 const PULL_TIMEOUT_MS = 30_000;
 const PUSH_TIMEOUT_MS = 60_000;
-const PHOTO_TIMEOUT_MS = 120_000;
+
+// A download times out only after this long without a byte.
+const IDLE_TIMEOUT_MS = 30_000;
+// An upload gets the time that it needs at 4 kbit/s, because its progress cannot be observed: fetch reports none,
+// and the native upload APIs count the bytes given to the socket, whose buffer can hold a whole photo.
+const UPLOAD_MS_PER_BYTE = 2;
 
 export function createSyncAdapter(sessionClient: SessionClient): SyncGateway {
 	return {
@@ -31,33 +38,50 @@ export function createSyncAdapter(sessionClient: SessionClient): SyncGateway {
 				readResponse: createJsonReader(pullResponseSchema),
 			}),
 
-		async uploadPhoto(scope, shotId, updatedAt, jpeg) {
+		async uploadAttachment(scope, key, updatedAt, bytes) {
 			const response = await sessionClient.sendTeamRequest(scope, {
 				method: "PUT",
-				path: `/photos/${shotId}`,
+				path: buildAttachmentRoute(key),
 				query: { at: updatedAt },
-				jpeg,
-				timeoutMs: PHOTO_TIMEOUT_MS,
-				readResponse: createJsonReader(photoUploadResponseSchema),
+				file: { contentType: ATTACHMENT_SLOTS[key.slot].contentType, bytes },
+				timeoutMs: IDLE_TIMEOUT_MS + bytes.length * UPLOAD_MS_PER_BYTE,
+				readResponse: createJsonReader(uploadResponseSchema),
 			});
 			return response.upload_path;
 		},
 
-		deletePhoto: (scope, shotId, updatedAt) =>
+		deleteAttachment: (scope, key, updatedAt) =>
 			sessionClient.sendTeamRequest(scope, {
 				method: "DELETE",
-				path: `/photos/${shotId}`,
+				path: buildAttachmentRoute(key),
 				query: { at: updatedAt },
 				readResponse: readNoContent,
 			}),
 
-		downloadPhoto: (scope, shotId, query) =>
-			sessionClient.sendTeamRequest(scope, {
+		async downloadAttachment(scope, version) {
+			const { body } = await sessionClient.sendTeamRequest(scope, {
 				method: "GET",
-				path: `/photos/${shotId}`,
-				query,
-				timeoutMs: PHOTO_TIMEOUT_MS,
-				readResponse: readJpeg,
-			}),
+				path: buildAttachmentRoute(version),
+				query: { path: version.path },
+				timeoutMs: IDLE_TIMEOUT_MS,
+				readResponse: readFiles,
+			});
+			return body;
+		},
+
+		async downloadThumbnails(scope, versions) {
+			const { body, byteCounts } = await sessionClient.sendTeamRequest(scope, {
+				method: "POST",
+				path: "/thumbnails",
+				json: versions.map(({ table, id, slot, path }) => ({ table, id, slot, path })),
+				timeoutMs: IDLE_TIMEOUT_MS,
+				readResponse: readFiles,
+			});
+			let endOffset = 0;
+			return byteCounts.map((byteCount) => {
+				endOffset += byteCount;
+				return byteCount === 0 ? null : body.slice(endOffset - byteCount, endOffset);
+			});
+		},
 	};
 }

@@ -4,7 +4,7 @@ import type { JournalScope } from "@/app/core/journal/journal.model";
 import type { AccountDatabase } from "./AccountDatabase";
 import { buildDeleteValueStatement } from "./keyValues.adapter";
 import type { ExecuteSql } from "./sql";
-import { findPhotos, putPhotos } from "./tables/photos";
+import { findAttachments, putAttachments } from "./tables/attachments";
 import { findRecords, isReferenced, putRecords } from "./tables/records";
 import { readSyncState } from "./tables/syncStates";
 
@@ -14,8 +14,8 @@ export function createJournalTransaction(executeSql: ExecuteSql, scope: JournalS
 		findRecords: (keys) => findRecords(executeSql, teamId, keys),
 		putRecords: (records) => putRecords(executeSql, teamId, records),
 		isReferenced: (key) => isReferenced(executeSql, teamId, key),
-		findPhotos: (shotIds) => findPhotos(executeSql, teamId, shotIds),
-		putPhotos: (photos) => putPhotos(executeSql, teamId, photos),
+		findAttachments: (keys) => findAttachments(executeSql, teamId, keys),
+		putAttachments: (attachments) => putAttachments(executeSql, teamId, attachments),
 		readSyncState: () => readSyncState(executeSql, teamId),
 		async deleteValue(key) {
 			await executeSql(buildDeleteValueStatement(scope, key));

@@ -2,11 +2,12 @@ import { GatewayError } from "@/app/core/errors/GatewayError";
 
 import { CREATE_JOURNAL } from "./migrations/001-createJournal";
 import { ADD_RATING_AND_FREEZE_DATES } from "./migrations/002-addRatingAndFreezeDates";
+import { CREATE_ATTACHMENTS } from "./migrations/003-createAttachments";
 import type { SqliteConnection } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
 /** Append only: `user_version` is the count of applied migrations. */
-export const MIGRATIONS = [CREATE_JOURNAL, ADD_RATING_AND_FREEZE_DATES];
+export const MIGRATIONS = [CREATE_JOURNAL, ADD_RATING_AND_FREEZE_DATES, CREATE_ATTACHMENTS];
 
 // Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.
 const PAGE_SIZE_BYTES = 16_384;

@@ -1,11 +1,12 @@
 import { splitSearchTerms } from "@/app/core/journal/searchText";
 import { SHOT_DRAFT_KEY_PREFIX } from "@/app/core/shots/shotDraft";
-import type { Shot, ShotFilter, ShotGateway, ShotPhoto } from "@/app/core/shots/shots.gateway";
+import type { Shot, ShotFilter, ShotGateway } from "@/app/core/shots/shots.gateway";
 
 import type { AccountDatabase } from "./AccountDatabase";
 import { createRecordReader } from "./recordReader";
 import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
 import { sql, type Sql } from "./sql";
+import { buildAttachmentViewColumn, parseAttachmentView } from "./tables/attachments";
 
 interface ShotRow extends RecordViewRow {
 	bag_name: string | null;
@@ -23,15 +24,11 @@ const SELECT_SHOTS = sql`
 			SELECT bag.fields ->> '$.name' FROM records bag
 			WHERE bag.id = record.bag_id AND bag.table_name = 'bags' AND bag.team_id = record.team_id
 		) AS bag_name,
-		(
-			SELECT json_object('fileName', file_name, 'thumbnailFileName', thumbnail_file_name, 'syncStatus', photo.sync_status)
-			FROM photos photo
-			WHERE photo.team_id = record.team_id AND shot_id = record.id AND coalesce(file_name, photo_path) IS NOT NULL
-		) AS photo
+		${buildAttachmentViewColumn("photo")} AS photo
 	FROM live_shots record`;
 
 function parseShot(row: ShotRow): Shot {
-	const photo = row.photo === null ? null : (JSON.parse(row.photo) as ShotPhoto);
+	const photo = parseAttachmentView(row.photo);
 	return { ...parseRecordView<"shots">(row), bagName: row.bag_name, photo };
 }
 

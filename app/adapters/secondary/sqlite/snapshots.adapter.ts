@@ -6,6 +6,7 @@ import { TABLE_NAMES, type TableName } from "@/contract/records";
 import type { AccountDatabase } from "./AccountDatabase";
 import { buildPage, buildPageClauses, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
 import { type ExecuteSql, sql, type Sql } from "./sql";
+import { ATTACHMENTS_OF_LIVE_RECORDS } from "./tables/attachments";
 
 const PAGE_SIZE = 500;
 
@@ -16,11 +17,13 @@ const LIVE_VIEWS: Record<TableName, Sql> = {
 	shots: sql`live_shots`,
 };
 
-const HAS_PHOTO = sql`
-	EXISTS (
-		SELECT 1 FROM photos photo
-		WHERE photo.team_id = record.team_id AND shot_id = record.id AND coalesce(file_name, photo_path) IS NOT NULL
-	)`;
+const HAS_CONTENT = sql`coalesce(file_name, path) IS NOT NULL`;
+
+const FILLED_SLOTS = sql`(
+	SELECT json_group_array(slot) FROM attachments attachment
+	WHERE record_id = record.id AND attachment.table_name = record.table_name
+		AND attachment.team_id = record.team_id AND ${HAS_CONTENT}
+)`;
 
 async function readPage(
 	executeSql: ExecuteSql,
@@ -28,11 +31,11 @@ async function readPage(
 	table: TableName,
 	page: PageRequest,
 ): Promise<Page<SnapshotRecord>> {
-	const rows = await executeSql<RecordViewRow & { has_photo: number }>(sql`
-		SELECT ${RECORD_VIEW_COLUMNS}, ${HAS_PHOTO} AS has_photo FROM ${LIVE_VIEWS[table]} record
+	const rows = await executeSql<RecordViewRow & { slots: string }>(sql`
+		SELECT ${RECORD_VIEW_COLUMNS}, ${FILLED_SLOTS} AS slots FROM ${LIVE_VIEWS[table]} record
 		${buildPageClauses([sql`record.team_id = ${teamId}`], page)}`);
-	return buildPage(rows, page, ({ id, fields, has_photo }) => {
-		return { table, id, fields: JSON.parse(fields), hasPhoto: has_photo === 1 } as SnapshotRecord;
+	return buildPage(rows, page, ({ id, fields, slots }) => {
+		return { table, id, fields: JSON.parse(fields), slots: JSON.parse(slots) } as SnapshotRecord;
 	});
 }
 
@@ -46,7 +49,8 @@ export function createSnapshotAdapter(database: AccountDatabase): SnapshotGatewa
 					UNION ALL SELECT 'setups', count(*) FROM live_setups WHERE team_id = ${teamId}
 					UNION ALL SELECT 'bags', count(*) FROM live_bags WHERE team_id = ${teamId}
 					UNION ALL SELECT 'shots', count(*) FROM live_shots WHERE team_id = ${teamId}
-					UNION ALL SELECT 'photos', count(*) FROM live_shots record WHERE team_id = ${teamId} AND ${HAS_PHOTO}`,
+					UNION ALL SELECT slot || 's', count(*) FROM ${ATTACHMENTS_OF_LIVE_RECORDS}
+						WHERE attachment.team_id = ${teamId} AND ${HAS_CONTENT} GROUP BY slot`,
 			);
 			const counts = createEmptyCounts();
 			for (const row of rows) counts[row.name] = row.row_count;

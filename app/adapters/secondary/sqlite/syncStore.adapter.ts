@@ -4,18 +4,19 @@ import type { SyncStoreGateway, SyncTransaction } from "@/app/core/sync/syncStor
 import type { AccountDatabase } from "./AccountDatabase";
 import { createJournalTransaction } from "./journal.adapter";
 import { type ExecuteSql, sql } from "./sql";
-import * as photos from "./tables/photos";
+import { createAttachmentTransaction, markAttachmentsPending } from "./tables/attachments";
 import * as recordSync from "./tables/recordSync";
 import { countUnsyncedWork, readSyncCounts } from "./tables/syncCounts";
 import { writeSyncState } from "./tables/syncStates";
 
 // shot_counts follows records, whose delete trigger writes to it.
-const TEAM_TABLES = [sql`records`, sql`shot_counts`, sql`photos`, sql`sync_states`, sql`key_values`];
+const TEAM_TABLES = [sql`records`, sql`shot_counts`, sql`attachments`, sql`sync_states`, sql`key_values`];
 
 function createSyncTransaction(executeSql: ExecuteSql, scope: JournalScope): SyncTransaction {
 	const { teamId } = scope;
 	return {
 		...createJournalTransaction(executeSql, scope),
+		...createAttachmentTransaction(executeSql, teamId),
 		writeSyncState: (state) => writeSyncState(executeSql, teamId, state),
 		readSyncCounts: () => readSyncCounts(executeSql, teamId),
 		listUnsyncedKeys: () => recordSync.listUnsyncedKeys(executeSql, teamId),
@@ -25,14 +26,9 @@ function createSyncTransaction(executeSql: ExecuteSql, scope: JournalScope): Syn
 		listExpiredTombstones: (threshold, limit) =>
 			recordSync.listExpiredTombstones(executeSql, teamId, threshold, limit),
 		eraseRecords: (keys) => recordSync.eraseRecords(executeSql, teamId, keys),
-		erasePhotos: (shotIds) => photos.erasePhotos(executeSql, teamId, shotIds),
-		listPhotoShotIds: (syncStatus) => photos.listPhotoShotIds(executeSql, teamId, syncStatus),
-		listMissingPhotos: (excludedShotIds, limit) =>
-			photos.listMissingPhotos(executeSql, teamId, excludedShotIds, limit),
-		listPhotoFileNames: () => photos.listPhotoFileNames(executeSql),
 		async markAllPending() {
 			await recordSync.markRecordsPending(executeSql, teamId);
-			await photos.markPhotosPending(executeSql, teamId);
+			await markAttachmentsPending(executeSql, teamId);
 		},
 		async eraseTeam() {
 			for (const table of TEAM_TABLES) await executeSql(sql`DELETE FROM ${table} WHERE team_id = ${teamId}`);

@@ -14,7 +14,7 @@ export function deleteUnusedPhotoFiles(): AppThunk<Promise<void>> {
 		// Files first: each is written inside the transaction that adds its row, which the read below waits for.
 		const fileNames = await photoFiles.listFileNames(scope.accountId);
 		const usedNames = new Set(
-			await syncStore.runTransaction(scope, (transaction) => transaction.listPhotoFileNames()),
+			await syncStore.runTransaction(scope, (transaction) => transaction.listAttachmentFileNames()),
 		);
 		for (const fileName of fileNames) {
 			const isUsed = fileName.startsWith(DRAFT_FILE_PREFIX)

@@ -46,11 +46,12 @@ export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 					await writer.saveFormChanges("shots", shotId, changes, draft.originalFields);
 				}
 
+				const photoKey = { table: "shots", id: shotId, slot: "photo" } as const;
 				if (values.draftPhotoFileName !== null) {
 					// Copied within the transaction, so the clean-up never finds the copy without its row.
-					await writer.setPhoto(shotId, await dispatch(copyDraftPhoto(values.draftPhotoFileName)));
+					await writer.setAttachment(photoKey, await dispatch(copyDraftPhoto(values.draftPhotoFileName)));
 				} else if (values.isSavedPhotoRemoved) {
-					await writer.setPhoto(shotId, null);
+					await writer.setAttachment(photoKey, null);
 				}
 				await writer.transaction.deleteValue(getShotDraftKey(shotId));
 			}),

@@ -1,3 +1,4 @@
+import { listAttachmentKeys } from "@/contract/attachments";
 import { computePurgeThreshold } from "@/contract/versions";
 
 import type { SyncTransaction } from "../syncStore.gateway";
@@ -5,7 +6,7 @@ import type { SyncTransaction } from "../syncStore.gateway";
 // Keeps the transaction short. Each sync purges another batch.
 const PURGE_BATCH_SIZE = 500;
 
-/** Erases the fields and photos of expired tombstones. Their ids stay, so that an import cannot bring them back. */
+/** Erases the fields and attachments of expired tombstones. Their ids stay, so that an import cannot bring them back. */
 export async function purgeTombstones(transaction: SyncTransaction, correctedTimeMs: number): Promise<void> {
 	const tombstones = await transaction.listExpiredTombstones(
 		computePurgeThreshold(correctedTimeMs),
@@ -16,5 +17,5 @@ export async function purgeTombstones(transaction: SyncTransaction, correctedTim
 		if (!(await transaction.isReferenced(tombstone))) purgedRecords.push({ ...tombstone, fields: {} });
 	}
 	await transaction.putRecords(purgedRecords);
-	await transaction.erasePhotos(purgedRecords.filter(({ table }) => table === "shots").map(({ id }) => id));
+	await transaction.eraseAttachments(purgedRecords.flatMap(listAttachmentKeys));
 }

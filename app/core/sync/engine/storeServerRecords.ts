@@ -1,27 +1,26 @@
-import { photoStateSchema } from "@/contract/api/photos";
 import type { ServerRecord } from "@/contract/api/sync";
+import { formatAttachmentKey, listAttachmentKeys, readAttachmentState } from "@/contract/attachments";
 import { formatRecordKey, indexByRecordKey } from "@/contract/records";
 
-import { mergeServerPhoto } from "../rules/serverPhotos";
+import { mergeServerAttachment } from "../rules/serverAttachments";
 import { mergeServerRecord } from "../rules/serverRecords";
 import type { SyncTransaction } from "../syncStore.gateway";
 
-export async function storeServerPhotos(
-	transaction: SyncTransaction,
-	shots: Pick<ServerRecord, "id" | "fields">[],
-) {
-	const localPhotos = await transaction.findPhotos(shots.map(({ id }) => id));
-	const localByShotId = new Map(localPhotos.map((photo) => [photo.shotId, photo]));
-	const changedPhotos = [];
-	const erasedShotIds = [];
-	for (const { id, fields } of shots) {
-		const local = localByShotId.get(id);
-		const photo = mergeServerPhoto(id, local, photoStateSchema.parse(fields));
-		if (photo && photo !== local) changedPhotos.push(photo);
-		if (!photo && local) erasedShotIds.push(id);
+export async function storeServerAttachments(transaction: SyncTransaction, remoteRecords: ServerRecord[]) {
+	const localAttachments = await transaction.findAttachments(remoteRecords.flatMap(listAttachmentKeys));
+	const localByKey = new Map(localAttachments.map((local) => [formatAttachmentKey(local), local]));
+	const changedAttachments = [];
+	const erasedKeys = [];
+	for (const record of remoteRecords) {
+		for (const key of listAttachmentKeys(record)) {
+			const local = localByKey.get(formatAttachmentKey(key));
+			const merged = mergeServerAttachment(key, local, readAttachmentState(record.fields, key.slot));
+			if (merged && merged !== local) changedAttachments.push(merged);
+			if (!merged && local) erasedKeys.push(key);
+		}
 	}
-	await transaction.putPhotos(changedPhotos);
-	await transaction.erasePhotos(erasedShotIds);
+	await transaction.putAttachments(changedAttachments);
+	await transaction.eraseAttachments(erasedKeys);
 }
 
 export async function storeServerRecords(transaction: SyncTransaction, remoteRecords: ServerRecord[]) {
@@ -30,6 +29,5 @@ export async function storeServerRecords(transaction: SyncTransaction, remoteRec
 	await transaction.putRecords(
 		remoteRecords.map((remote) => mergeServerRecord(localByKey.get(formatRecordKey(remote)), remote)),
 	);
-	const remoteShots = remoteRecords.filter(({ table }) => table === "shots");
-	await storeServerPhotos(transaction, remoteShots);
+	await storeServerAttachments(transaction, remoteRecords);
 }

@@ -1,10 +1,11 @@
+import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import type { LosingVersion } from "@/contract/api/sync";
 
 export interface RejectionItem {
-	/** With "rejectedPhoto", `record` is the photo's shot. */
-	kind: "rejectedRecord" | "rejectedPhoto";
 	record: StoredRecord;
+	/** Set when the record itself is synced, and this attachment of it is not. */
+	attachment?: StoredAttachment;
 	/** The unsynced records that Discard would change too. */
 	dependents: StoredRecord[];
 }

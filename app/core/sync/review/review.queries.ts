@@ -11,25 +11,25 @@ const REVIEW_RECORD_LIMIT = 30;
 
 async function readReview(transaction: SyncTransaction): Promise<Review> {
 	const records = await transaction.listRecordsToReview(REVIEW_RECORD_LIMIT);
-	const photoShotIds = (await transaction.listPhotoShotIds("error")).slice(0, REVIEW_RECORD_LIMIT);
-	const photoShots = await transaction.findRecords(photoShotIds.map((id) => ({ table: "shots", id })));
+	const attachments = await transaction.listRejectedAttachments(REVIEW_RECORD_LIMIT);
 
 	const rejections: RejectionItem[] = [];
 	for (const record of records.filter(({ syncStatus }) => syncStatus === "error")) {
 		rejections.push({
-			kind: "rejectedRecord",
 			record,
 			dependents: await listDependents(transaction, record),
 		});
 	}
-	for (const record of photoShots) rejections.push({ kind: "rejectedPhoto", record, dependents: [] });
+	for (const attachment of attachments) {
+		const [record] = await transaction.findRecords([attachment]);
+		if (record) rejections.push({ record, attachment, dependents: [] });
+	}
 	const conflicts = records.flatMap((record) => (record.conflicts ?? []).map((loser) => ({ record, loser })));
 	const losers = conflicts.map(({ record, loser }) => ({ ...record, ...loser }));
 	const shownVersions = [
 		...records,
-		...photoShots,
 		...losers,
-		...rejections.flatMap(({ dependents }) => dependents),
+		...rejections.flatMap(({ record, dependents }) => [record, ...dependents]),
 	];
 	return { rejections, conflicts, names: await readParentNames(transaction, shownVersions) };
 }

@@ -3,9 +3,10 @@ import { recordsChanged } from "@/app/core/journal/journal.events";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { pickVersion } from "@/app/core/journal/recordVersions";
 import type { AppThunk } from "@/app/store/types";
+import { type AttachmentKey, listAttachmentKeys } from "@/contract/attachments";
 import { type RecordKey, TABLE_NAMES } from "@/contract/records";
 
-import { storeServerPhotos } from "../engine/storeServerRecords";
+import { storeServerAttachments } from "../engine/storeServerRecords";
 import { listDependents, removeReference } from "../review/dependents";
 import type { SyncTransaction } from "../syncStore.gateway";
 
@@ -24,7 +25,7 @@ async function revertRecords(transaction: SyncTransaction, records: StoredRecord
 	const newRecords = records.filter(({ serverVersion }) => serverVersion === null);
 	await transaction.putRecords(revertedRecords);
 	await transaction.eraseRecords(newRecords);
-	await transaction.erasePhotos(newRecords.filter(({ table }) => table === "shots").map(({ id }) => id));
+	await transaction.eraseAttachments(newRecords.flatMap(listAttachmentKeys));
 }
 
 function runDiscard(discard: (transaction: SyncTransaction) => Promise<void>): AppThunk<Promise<void>> {
@@ -48,11 +49,11 @@ export function discardRejectedRecord(key: RecordKey) {
 	});
 }
 
-export function discardRejectedPhoto(shotId: string) {
+export function discardRejectedAttachment(key: AttachmentKey) {
 	return runDiscard(async (transaction) => {
-		const [photo] = await transaction.findPhotos([shotId]);
-		if (photo?.syncStatus !== "error") return;
-		await transaction.erasePhotos([shotId]);
-		await storeServerPhotos(transaction, await transaction.findRecords([{ table: "shots", id: shotId }]));
+		const [attachment] = await transaction.findAttachments([key]);
+		if (attachment?.syncStatus !== "error") return;
+		await transaction.eraseAttachments([key]);
+		await storeServerAttachments(transaction, await transaction.findRecords([key]));
 	});
 }

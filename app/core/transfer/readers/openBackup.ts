@@ -1,13 +1,20 @@
 import type { z } from "zod";
 
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import {
+	ATTACHMENT_SLOTS,
+	type AttachmentKey,
+	formatAttachmentKey,
+	listAttachmentKeys,
+	SLOT_NAMES,
+} from "@/contract/attachments";
 import { formatCount } from "@/contract/counts";
-import { PHOTO_LIMITS } from "@/contract/limits";
 
 import {
 	BACKUP_VERSION,
 	backupVersionSchema,
-	getBackupPhotoName,
+	getBackupFileName,
+	getMissingCountName,
 	manifestSchema,
 	recordFileSchema,
 } from "../backupFormat";
@@ -37,7 +44,14 @@ export async function openBackup(manifestFile: SourceFile, files: SourceFile[]):
 		headers: [],
 		defaultOptions: DEFAULT_IMPORT_OPTIONS,
 		async readRecords(batch, progress) {
-			let missingPhotoCount = manifest.missing_photo_count;
+			const oversizedKeys: AttachmentKey[] = [];
+			function addAttachment(key: AttachmentKey) {
+				const file = filesByName.get(getBackupFileName(key));
+				if (!file) return;
+				if (file.byteCount > ATTACHMENT_SLOTS[key.slot].maxBytes) oversizedKeys.push(key);
+				else batch.attachmentFiles.set(formatAttachmentKey(key), file);
+			}
+
 			await progress.processItems(
 				"Reading the backup",
 				[...new Set(manifest.record_files)],
@@ -49,16 +63,16 @@ export async function openBackup(manifestFile: SourceFile, files: SourceFile[]):
 							...record,
 							row: { label: `${RECORD_NOUNS[record.table]} ${record.id}`, cells: [] },
 						});
-						const photo = record.table === "shots" && filesByName.get(getBackupPhotoName(record.id));
-						if (!photo) continue;
-						if (photo.byteCount <= PHOTO_LIMITS.uploadBytes) batch.photosByShotId.set(record.id, photo);
-						else missingPhotoCount += 1;
+						for (const key of listAttachmentKeys(record)) addAttachment(key);
 					}
 				},
 			);
-			if (missingPhotoCount > 0) {
+			for (const slot of SLOT_NAMES) {
+				const oversizedCount = oversizedKeys.filter((key) => key.slot === slot).length;
+				const missingCount = (manifest[getMissingCountName(slot)] ?? 0) + oversizedCount;
+				if (missingCount === 0) continue;
 				batch.notices.push(
-					`${formatCount(missingPhotoCount, "photo is", "photos are")} missing from this backup, or too large to import.`,
+					`${formatCount(missingCount, `${slot} is`, `${slot}s are`)} missing from this backup, or too large to import.`,
 				);
 			}
 		},

@@ -1,10 +1,13 @@
+import { buildFileName, buildPendingAttachment } from "@/app/core/attachments/attachment.model";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { recordsChanged } from "@/app/core/journal/journal.events";
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
-import type { StoredPhoto, StoredRecord } from "@/app/core/journal/journal.model";
+import type { StoredRecord } from "@/app/core/journal/journal.model";
 import type { AppThunk } from "@/app/store/types";
+import type { AttachmentKey } from "@/contract/attachments";
 import { type RecordContent, TABLE_NAMES } from "@/contract/records";
 
+import { countAttachments } from "../counts";
 import { DamagedFileError, type SourceFile } from "../files/sourceFile";
 import type { ImportBatch } from "../ImportBatch";
 import { type ImportPlan, planImport } from "../planImport";
@@ -15,7 +18,7 @@ const IMPORT_TIMESTAMP = "2000-01-01T00:00:00.000Z";
 const WRITE_CHUNK_SIZE = 500;
 
 export interface ImportResult extends Pick<ImportPlan, "newCounts" | "rejectedRows"> {
-	damagedPhotoCount: number;
+	damagedAttachments: AttachmentKey[];
 }
 
 function buildStoredRecord({ table, id, fields }: RecordContent): StoredRecord {
@@ -32,19 +35,8 @@ function buildStoredRecord({ table, id, fields }: RecordContent): StoredRecord {
 	};
 }
 
-function buildStoredPhoto(shotId: string, fileName: string): StoredPhoto {
-	return {
-		shotId,
-		fileName,
-		thumbnailFileName: null,
-		photoPath: null,
-		updatedAt: IMPORT_TIMESTAMP,
-		syncStatus: "pending",
-	};
-}
-
-/** Resolves to null for a damaged photo, which must not make the rest of a backup impossible to restore. */
-async function readIntactPhoto(file: SourceFile) {
+/** Resolves to null for a damaged attachment, which must not make the rest of a backup impossible to restore. */
+async function readIntactFile(file: SourceFile) {
 	try {
 		return await file.readContent();
 	} catch (error) {
@@ -60,11 +52,11 @@ export function importBatch(batch: ImportBatch, task?: TaskOptions): AppThunk<Pr
 			throw new RuleViolationError("Choose whether the day or the month comes first.");
 		const { scope } = batch.context;
 		const progress = new ProgressTracker(clock, task);
-		const photoFileNames: string[] = [];
+		const writtenFileNames: string[] = [];
 
 		async function writeNewRecords(transaction: JournalTransaction): Promise<ImportResult> {
 			// Planned again, because sync may have pulled some of these records since the preview.
-			const { newRecords, newPhotos, newCounts, rejectedRows } = await planImport(
+			const { newRecords, newAttachments, newCounts, rejectedRows } = await planImport(
 				batch,
 				transaction,
 				progress,
@@ -72,18 +64,21 @@ export function importBatch(batch: ImportBatch, task?: TaskOptions): AppThunk<Pr
 			await progress.processChunks("Adding to your journal", newRecords, WRITE_CHUNK_SIZE, (records) =>
 				transaction.putRecords(records.map(buildStoredRecord)),
 			);
-			await progress.processItems("Adding photos", newPhotos, async ({ shotId, file }) => {
-				const bytes = await readIntactPhoto(file);
+			const addedKeys: AttachmentKey[] = [];
+			const damagedAttachments: AttachmentKey[] = [];
+			await progress.processItems("Adding photos", newAttachments, async ({ file, ...key }) => {
+				const bytes = await readIntactFile(file);
+				(bytes ? addedKeys : damagedAttachments).push(key);
 				if (!bytes) return;
-				const fileName = `${ids.createId()}.jpg`;
-				photoFileNames.push(fileName);
+				const fileName = buildFileName(ids.createId(), key.slot);
+				writtenFileNames.push(fileName);
 				await photoFiles.writeFile(scope.accountId, fileName, bytes);
-				await transaction.putPhotos([buildStoredPhoto(shotId, fileName)]);
+				await transaction.putAttachments([buildPendingAttachment(key, fileName, IMPORT_TIMESTAMP)]);
 			});
 			return {
-				newCounts: { ...newCounts, photos: photoFileNames.length },
+				newCounts: { ...newCounts, ...countAttachments(addedKeys) },
 				rejectedRows,
-				damagedPhotoCount: newPhotos.length - photoFileNames.length,
+				damagedAttachments,
 			};
 		}
 
@@ -91,7 +86,7 @@ export function importBatch(batch: ImportBatch, task?: TaskOptions): AppThunk<Pr
 		const result = await journal
 			.runTransaction(scope, writeNewRecords)
 			.catch(async (error: unknown) => {
-				for (const fileName of photoFileNames) await photoFiles.deleteFile(scope.accountId, fileName);
+				for (const fileName of writtenFileNames) await photoFiles.deleteFile(scope.accountId, fileName);
 				throw error;
 			})
 			.finally(allowScreenLock);

@@ -31,8 +31,8 @@ export function previewImport(
 		// One transaction per lookup, so that a long preview does not block sync or other screens.
 		const lookup: JournalLookup = {
 			findRecords: (keys) => journal.runTransaction(scope, (transaction) => transaction.findRecords(keys)),
-			findPhotos: (shotIds) =>
-				journal.runTransaction(scope, (transaction) => transaction.findPhotos(shotIds)),
+			findAttachments: (keys) =>
+				journal.runTransaction(scope, (transaction) => transaction.findAttachments(keys)),
 		};
 		return { batch, plan: await planImport(batch, lookup, progress) };
 	};

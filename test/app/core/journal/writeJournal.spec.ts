@@ -43,10 +43,10 @@ it("rejects a record that fails validation", async () => {
 
 it("rolls back the shot when writing its photo fails", async () => {
 	const shotId = app.device.ids.createId();
-	app.sqliteDriver.failingStatement = /INTO photos/;
+	app.sqliteDriver.failingStatement = /INTO attachments/;
 	const write = writeJournal(async (writer) => {
 		await writer.createRecord("shots", shotId, buildShotFields(bagId));
-		await writer.setPhoto(shotId, "photo.jpg");
+		await writer.setAttachment({ table: "shots", id: shotId, slot: "photo" }, "photo.jpg");
 	});
 	await expect(app.store.dispatch(write)).rejects.toThrow("SQLITE_FULL");
 	expect(await listShots(app)).toEqual([]);

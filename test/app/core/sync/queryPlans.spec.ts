@@ -1,11 +1,13 @@
 import { reviewQueries } from "@/app/core/sync/review/review.queries";
+import type { SyncTransaction } from "@/app/core/sync/syncStore.gateway";
 import { countUnsyncedWork } from "@/app/core/sync/usecases/countUnsyncedWork";
 import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
 import { addBag, addShot } from "@/test/support/app/journalActions";
-import { setPhoto, startSyncedApp, syncInOrder } from "@/test/support/app/syncActions";
+import { explainQuery } from "@/test/support/app/queryPlans";
+import { setPhoto, startUnmeteredApp, syncInOrder } from "@/test/support/app/syncActions";
 
 it("syncs a shot and its photo without scanning all records or photos", async () => {
-	const app = await startSyncedApp(new InMemorySyncServer());
+	const app = await startUnmeteredApp(new InMemorySyncServer());
 	const database = app.sqliteDriver.files.get(`${app.scope.accountId}.db`)!;
 	await setPhoto(app, await addShot(app, await addBag(app)), Uint8Array.of(1));
 
@@ -17,9 +19,20 @@ it("syncs a shot and its photo without scanning all records or photos", async ()
 		database.all(`EXPLAIN QUERY PLAN ${statement}`, parameters).map(({ detail }) => String(detail)),
 	);
 
-	const tableSteps = planSteps.filter((step) => /^(SCAN|SEARCH) (record|photo)/.test(step));
+	const tableSteps = planSteps.filter((step) => /^(SCAN|SEARCH) (record|attachment)/.test(step));
 	expect(tableSteps).not.toEqual([]);
 	expect(tableSteps.filter((step) => step.startsWith("SCAN") && !step.includes("INDEX unsynced_"))).toEqual(
 		[],
 	);
+});
+
+it.each<[string, (transaction: SyncTransaction) => Promise<unknown>]>([
+	["missing_thumbnails", (transaction) => transaction.listMissingThumbnails("photo", [], 1)],
+	["missing_attachments", (transaction) => transaction.findMissingAttachment([])],
+	["cached_attachments", (transaction) => transaction.listCachedAttachments("", 1)],
+])("reads the index %s in order", async (indexName, runQuery) => {
+	const app = await startUnmeteredApp(new InMemorySyncServer());
+	const plan = await explainQuery(app, () => app.gateways.syncStore.runTransaction(app.scope, runQuery));
+	expect(plan).toContain(`INDEX ${indexName}`);
+	expect(plan).not.toContain("TEMP B-TREE");
 });

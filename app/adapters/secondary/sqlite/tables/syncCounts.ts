@@ -1,16 +1,16 @@
 import type { SyncCounts, UnsyncedWork } from "@/app/core/sync/syncStore.gateway";
 
 import { type ExecuteSql, sql, type Sql } from "../sql";
-import { PHOTOS_OF_LIVE_SHOTS } from "./photos";
+import { ATTACHMENTS_OF_LIVE_RECORDS } from "./attachments";
 
 const COUNT_UNSYNCED_RECORDS = sql`SELECT count(*) FROM records WHERE sync_status <> 'synced'`;
-const COUNT_UNSYNCED_PHOTOS = sql`SELECT count(*) FROM ${PHOTOS_OF_LIVE_SHOTS} WHERE photo.sync_status <> 'synced'`;
+const COUNT_UNSYNCED_ATTACHMENTS = sql`SELECT count(*) FROM ${ATTACHMENTS_OF_LIVE_RECORDS} WHERE attachment.sync_status <> 'synced'`;
 
 function buildChangeCount(teamId: string, syncStatus: "pending" | "error"): Sql {
 	return sql`
 		(${COUNT_UNSYNCED_RECORDS} AND team_id = ${teamId} AND sync_status = ${syncStatus}) +
-		(${COUNT_UNSYNCED_PHOTOS} AND photo.team_id = ${teamId} AND photo.sync_status = ${syncStatus}
-			AND shot.sync_status = 'synced')`;
+		(${COUNT_UNSYNCED_ATTACHMENTS} AND attachment.team_id = ${teamId} AND attachment.sync_status = ${syncStatus}
+			AND record.sync_status = 'synced')`;
 }
 
 export async function readSyncCounts(executeSql: ExecuteSql, teamId: string): Promise<SyncCounts> {
@@ -28,6 +28,6 @@ export async function countUnsyncedWork(
 ): Promise<UnsyncedWork> {
 	const [counts] = await executeSql<UnsyncedWork>(sql`
 		SELECT (${COUNT_UNSYNCED_RECORDS} AND team_id = coalesce(${teamId}, team_id)) AS recordCount,
-			(${COUNT_UNSYNCED_PHOTOS} AND photo.team_id = coalesce(${teamId}, photo.team_id)) AS photoCount`);
+			(${COUNT_UNSYNCED_ATTACHMENTS} AND attachment.team_id = coalesce(${teamId}, attachment.team_id)) AS photoCount`);
 	return counts as UnsyncedWork;
 }

@@ -19,11 +19,11 @@ export function describeRecord(record: StoredRecord, context: DisplayContext) {
 	return { label: getRecordKind(table).label + pulledAt, name: getRecordName(record, context.names) };
 }
 
-export function explainRejection({ kind, record }: RejectionItem) {
-	if (kind === "rejectedPhoto") {
+export function explainRejection({ attachment, record }: RejectionItem) {
+	if (attachment) {
 		return {
-			reason: "Its photo couldn’t be read",
-			hint: "The shot itself is synced. Add the photo again, or discard it.",
+			reason: attachment.rejectionReason,
+			hint: `The ${getNoun(record)} itself is synced. The ${attachment.slot} stays on this phone and will be tried again. To send it now or replace it, tap Fix and save.`,
 		};
 	}
 	const subject = record.serverVersion ? "Your change" : `This ${getNoun(record)}`;
@@ -33,11 +33,11 @@ export function explainRejection({ kind, record }: RejectionItem) {
 	};
 }
 
-export function explainDiscard({ kind, record, dependents }: RejectionItem) {
-	if (kind === "rejectedPhoto") {
+export function explainDiscard({ attachment, record, dependents }: RejectionItem) {
+	if (attachment) {
 		return {
-			title: "Discard this photo?",
-			message: "The shot goes back to the photo it had before, if any.",
+			title: `Discard this ${attachment.slot}?`,
+			message: `The ${getNoun(record)} goes back to the ${attachment.slot} it had before, if any.`,
 		};
 	}
 	const noun = getNoun(record);

@@ -2,7 +2,7 @@ import { CompleteBagPrompt } from "@/app/adapters/primary/react/features/bags/co
 import { AdviceErrorBanner } from "@/app/adapters/primary/react/features/dialIn/components/AdviceErrorBanner";
 import { NextShotCard } from "@/app/adapters/primary/react/features/dialIn/components/NextShotCard";
 import { useShotSuggestion } from "@/app/adapters/primary/react/features/dialIn/viewModels/useShotSuggestion";
-import { ShotPhoto } from "@/app/adapters/primary/react/features/photos/components/ShotPhoto";
+import { RecordPhoto } from "@/app/adapters/primary/react/features/photos/components/RecordPhoto";
 import { DeletedRecordState } from "@/app/adapters/primary/react/features/records/components/DeletedRecordState";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
@@ -51,7 +51,7 @@ function AdviceAndFollowingSections({ shot }: { shot: Shot }) {
 		<>
 			{hasError && <AdviceErrorBanner onRetry={refetch} />}
 			{suggestion && <NextShotCard bagId={shot.bag_id} suggestion={suggestion} />}
-			{shot.photo && <ShotPhoto shotId={shot.id} photo={shot.photo} />}
+			{shot.photo && <RecordPhoto label="Shot photo" photo={shot.photo} />}
 			<ShotLinks shot={shot} />
 			<Button
 				variant="secondary"

@@ -30,7 +30,7 @@ export function ReviewScreen() {
 						{rejections.length > 0 && <SectionHeading title="Couldn’t sync" />}
 						{rejections.map((item) => (
 							<RejectionCard
-								key={item.record.id}
+								key={item.record.id + (item.attachment?.slot ?? "")}
 								item={item}
 								context={context}
 								onFix={() => openForm(item)}

@@ -6,7 +6,7 @@ import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import type { ConflictItem, RejectionItem } from "@/app/core/sync/review/review.model";
 import { reviewQueries } from "@/app/core/sync/review/review.queries";
-import { discardRejectedPhoto, discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
+import { discardRejectedAttachment, discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
 import { dismissConflict, restoreConflict } from "@/app/core/sync/usecases/resolveConflict";
 
 export function useReview() {
@@ -38,8 +38,8 @@ export function useReview() {
 		hiddenCount: totalCount - rejections.length - conflicts.length,
 		context: { names, today: useToday(), temperatureUnit: useTemperatureUnit() },
 		openForm,
-		discard: useConfirmation(({ kind, record }: RejectionItem) =>
-			dispatch(kind === "rejectedPhoto" ? discardRejectedPhoto(record.id) : discardRejectedRecord(record)),
+		discard: useConfirmation(({ attachment, record }: RejectionItem) =>
+			dispatch(attachment ? discardRejectedAttachment(attachment) : discardRejectedRecord(record)),
 		),
 		deletion,
 		restoreLoser,

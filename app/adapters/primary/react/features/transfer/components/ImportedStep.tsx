@@ -3,7 +3,7 @@ import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
-import { formatJournalCounts } from "@/app/core/transfer/counts";
+import { formatAttachmentCounts, formatJournalCounts } from "@/app/core/transfer/counts";
 import type { ImportResult } from "@/app/core/transfer/usecases/importBatch";
 import { formatCount } from "@/contract/counts";
 
@@ -17,7 +17,7 @@ interface ImportedStepProps {
 
 export function ImportedStep({ result, headers, onReset }: ImportedStepProps) {
 	const navigation = useStackNavigation();
-	const { rejectedRows, damagedPhotoCount } = result;
+	const { rejectedRows, damagedAttachments } = result;
 	const additions = formatJournalCounts(result.newCounts);
 	return (
 		<StackScreen
@@ -32,11 +32,11 @@ export function ImportedStep({ result, headers, onReset }: ImportedStepProps) {
 			>
 				<Button variant="link" label="Import another file" onPress={onReset} />
 			</EmptyState>
-			{damagedPhotoCount > 0 && (
+			{damagedAttachments.length > 0 && (
 				<Banner
 					tone="danger"
 					icon="image-outline"
-					text={`${formatCount(damagedPhotoCount, "damaged photo")} couldn’t be imported.`}
+					text={`The backup is partly damaged, so ${formatAttachmentCounts(damagedAttachments)} couldn’t be imported.`}
 				/>
 			)}
 			{rejectedRows.length > 0 && (

@@ -27,8 +27,8 @@ interface PreviewStepProps {
 	onReset: () => void;
 }
 
-function isEmptyPlan({ newRecords, newPhotos }: ImportPlan): boolean {
-	return newRecords.length === 0 && newPhotos.length === 0;
+function isEmptyPlan({ newRecords, newAttachments }: ImportPlan): boolean {
+	return newRecords.length === 0 && newAttachments.length === 0;
 }
 
 function formatImportLabel(plan: ImportPlan): string {

@@ -7,7 +7,7 @@ import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
-import { listCountPhrases } from "@/app/core/transfer/counts";
+import { formatAttachmentCounts, listCountPhrases } from "@/app/core/transfer/counts";
 import type { JournalCounts } from "@/app/core/transfer/snapshot.gateway";
 import { formatCount } from "@/contract/counts";
 
@@ -82,10 +82,10 @@ export function ExportScreen() {
 				{(counts) => <ExportCards counts={counts} backupTask={model.backupTask} csvTask={model.csvTask} />}
 			</QueryState>
 			<ConfirmSheet
-				isOpen={model.missingPhotoCount > 0}
+				isOpen={model.missingAttachments.length > 0}
 				onClose={model.dismissIncompleteBackup}
-				title={`${formatCount(model.missingPhotoCount, "photo is", "photos are")} missing`}
-				message="Everything else is in the backup. To include photos that couldn’t be downloaded, check your connection and export again."
+				title={`${formatAttachmentCounts(model.missingAttachments)} ${model.missingAttachments.length === 1 ? "is" : "are"} missing`}
+				message="Everything else is in the backup. To include what couldn’t be downloaded, check your connection and export again."
 				confirmLabel="Export anyway"
 				onConfirm={model.incompleteBackupSharing.runAction}
 				isBusy={model.incompleteBackupSharing.isRunning}

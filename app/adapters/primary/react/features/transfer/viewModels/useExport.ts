@@ -22,7 +22,7 @@ export function useExport() {
 
 	const backupTask = useCancellableTask(async (task) => {
 		const backup = await dispatch(exportBackup(task));
-		if (backup.missingPhotoCount > 0) setIncompleteBackup(backup);
+		if (backup.missingAttachments.length > 0) setIncompleteBackup(backup);
 		else await backup.file.openShareSheet();
 	}, FAILURE_MESSAGE);
 
@@ -35,7 +35,7 @@ export function useExport() {
 		countsQuery,
 		csvTask,
 		backupTask,
-		missingPhotoCount: incompleteBackup?.missingPhotoCount ?? 0,
+		missingAttachments: incompleteBackup?.missingAttachments ?? [],
 		incompleteBackupSharing,
 		dismissIncompleteBackup: () => setIncompleteBackup(null),
 	};

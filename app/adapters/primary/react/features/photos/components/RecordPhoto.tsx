@@ -3,22 +3,22 @@ import { StyleSheet } from "react-native";
 
 import { radii } from "@/app/adapters/primary/react/theme/layout";
 import { Banner } from "@/app/adapters/primary/react/ui/Banner";
-import type { ShotPhoto as Photo } from "@/app/core/shots/shots.gateway";
+import type { AttachmentView } from "@/app/core/attachments/attachment.model";
 
-import { usePhotoDownload } from "../viewModels/usePhotoDownload";
+import { useOpenAttachment } from "../viewModels/useOpenAttachment";
 import { PhotoImage } from "./PhotoImage";
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 const MIN_ASPECT_RATIO = 9 / 16;
 
-export function ShotPhoto({ shotId, photo }: { shotId: string; photo: Photo }) {
-	const { isOnline, hasFailed, retryDownload } = usePhotoDownload(shotId, photo);
+export function RecordPhoto({ photo, label }: { photo: AttachmentView; label: string }) {
+	const { isOnline, hasFailed, retryDownload } = useOpenAttachment(photo);
 	const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
 	const isMissing = photo.fileName === null;
 	return (
 		<>
 			<PhotoImage
-				label="Shot photo"
+				label={label}
 				fileName={photo.fileName ?? photo.thumbnailFileName}
 				onAspectRatioChange={isMissing ? undefined : setAspectRatio}
 				style={[styles.photo, { aspectRatio: Math.max(aspectRatio, MIN_ASPECT_RATIO) }]}

@@ -1,0 +1,95 @@
+import type { SyncRun } from "@/app/core/sync/engine/SyncRun";
+import { ATTACHMENT_SLOTS } from "@/contract/attachments";
+
+import type { UploadedAttachment } from "./attachmentStore.gateway";
+
+/** The cache is a workspace's full files that the server also holds. Unsynced files are never part of it. */
+export const CACHE_LIMITS = {
+	maxBytes: 250_000_000,
+	/** The cache shrinks to leave this much of the disk free. */
+	minFreeBytes: 500_000_000,
+	/** Thumbnails are never evicted, and stop downloading below this much free space. */
+	minFreeBytesForThumbnails: 50_000_000,
+};
+
+// A file that was opened within this time may be on screen.
+const EVICTION_DELAY_MS = 10 * 60 * 1000;
+const BATCH_SIZE = 100;
+
+/** Also drops the name of a file that does not exist, so that it is downloaded again. */
+async function measureFiles(run: SyncRun): Promise<void> {
+	for (;;) {
+		const measuredCount = await run.runTransaction(async (transaction) => {
+			const attachments = [];
+			for (const attachment of await transaction.listUnmeasuredAttachments(BATCH_SIZE)) {
+				const byteCount = await run.gateways.photoFiles.readFileSize(
+					run.scope.accountId,
+					attachment.fileName,
+				);
+				attachments.push({
+					...attachment,
+					byteCount,
+					fileName: byteCount === null ? null : attachment.fileName,
+				});
+			}
+			await transaction.putAttachments(attachments);
+			return attachments.length;
+		});
+		if (measuredCount < BATCH_SIZE) return;
+	}
+}
+
+/** Negative when the cache exceeds a limit. */
+async function measureSpareBytes(run: SyncRun): Promise<number> {
+	const cachedBytes = await run.runTransaction((transaction) => transaction.sumCachedBytes());
+	const freeBytes = await run.gateways.photoFiles.readFreeBytes();
+	return Math.min(CACHE_LIMITS.maxBytes - cachedBytes, freeBytes - CACHE_LIMITS.minFreeBytes);
+}
+
+function computeEvictionThreshold({ gateways }: SyncRun): string {
+	return new Date(gateways.clock.getTime() - EVICTION_DELAY_MS).toISOString();
+}
+
+/** Evicts the least recently used files until `excessBytes` or a batch is reached. Resolves to their size. */
+async function evictBatch(run: SyncRun, excessBytes: number): Promise<number> {
+	const evicted: UploadedAttachment[] = [];
+	let evictedBytes = 0;
+	await run.runTransaction(async (transaction) => {
+		for (const attachment of await transaction.listCachedAttachments(
+			computeEvictionThreshold(run),
+			BATCH_SIZE,
+		)) {
+			if (evictedBytes >= excessBytes) break;
+			evicted.push(attachment);
+			evictedBytes += attachment.byteCount ?? 0;
+		}
+		await transaction.putAttachments(evicted.map((row) => ({ ...row, fileName: null, byteCount: null })));
+	});
+	for (const { fileName } of evicted) {
+		if (fileName) await run.gateways.photoFiles.deleteFile(run.scope.accountId, fileName);
+	}
+	run.reportChanges(evicted.map(({ table }) => table));
+	return evictedBytes;
+}
+
+/** Brings the cache within `CACHE_LIMITS` as far as it can. Resolves to the bytes that it may still grow by. */
+export async function trimCache(run: SyncRun): Promise<number> {
+	await measureFiles(run);
+	let spareBytes = await measureSpareBytes(run);
+	while (spareBytes < 0) {
+		const evictedBytes = await evictBatch(run, -spareBytes);
+		if (evictedBytes === 0) break;
+		spareBytes += evictedBytes;
+	}
+	return spareBytes;
+}
+
+/** A full cache takes only a file that is newer than one it would evict, so no file is downloaded in a cycle. */
+export async function canCacheFile(run: SyncRun, attachment: UploadedAttachment, spareBytes: number) {
+	if (spareBytes < 0) return false;
+	if (spareBytes >= ATTACHMENT_SLOTS[attachment.slot].maxBytes) return true;
+	const [oldest] = await run.runTransaction((transaction) =>
+		transaction.listCachedAttachments(computeEvictionThreshold(run), 1),
+	);
+	return oldest !== undefined && oldest.usedAt < attachment.usedAt;
+}

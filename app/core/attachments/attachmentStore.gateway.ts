@@ -1,0 +1,34 @@
+import type { AttachmentKey, AttachmentSlot } from "@/contract/attachments";
+
+import type { StoredAttachment } from "./attachment.model";
+
+/** A synced attachment whose content the server holds. */
+export interface UploadedAttachment extends StoredAttachment {
+	path: string;
+	/** The latest of its record's date, `updatedAt` and `openedAt`. */
+	usedAt: string;
+}
+
+/** Except for `listCachedAttachments` and `listUnmeasuredAttachments`, each list covers live records only. */
+export interface AttachmentTransaction {
+	eraseAttachments(keys: AttachmentKey[]): Promise<void>;
+	/** The unsynced attachments of synced records whose `retryAt` has passed: fewest failures, then newest. */
+	listDueUploads(currentTimestamp: string): Promise<AttachmentKey[]>;
+	/** The attachments of synced records that have the status "error", newest first. */
+	listRejectedAttachments(limit: number): Promise<StoredAttachment[]>;
+	/** Fewest failures first, then by descending date of the record. */
+	listMissingThumbnails(
+		slot: AttachmentSlot,
+		excludedPaths: string[],
+		limit: number,
+	): Promise<UploadedAttachment[]>;
+	/** Of those without their full file, the one with the fewest failures and then the latest `usedAt`. */
+	findMissingAttachment(excludedPaths: string[]): Promise<UploadedAttachment | undefined>;
+	/** The synced attachments that have their full file and were not opened since `timestamp`, by `usedAt`. */
+	listCachedAttachments(timestamp: string, limit: number): Promise<UploadedAttachment[]>;
+	/** The synced attachments that have their full file and no `byteCount`. */
+	listUnmeasuredAttachments(limit: number): Promise<(UploadedAttachment & { fileName: string })[]>;
+	sumCachedBytes(): Promise<number>;
+	/** The file names in the attachment rows of all the account's teams. */
+	listAttachmentFileNames(): Promise<string[]>;
+}

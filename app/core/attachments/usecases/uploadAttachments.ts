@@ -1,0 +1,134 @@
+import { GatewayError, type GatewayErrorCode, hasErrorCode } from "@/app/core/errors/GatewayError";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
+import { runJob } from "@/app/core/sync/engine/runJob";
+import type { SyncRun } from "@/app/core/sync/engine/SyncRun";
+import { syncRecords } from "@/app/core/sync/usecases/syncRecords";
+import { type AttachmentKey, readAttachmentState } from "@/contract/attachments";
+import { computeEditTimestamp, isClockAhead } from "@/contract/versions";
+
+import { NO_FAILURES, type StoredAttachment } from "../attachment.model";
+import { TransferFailures } from "../TransferFailures";
+
+const UPLOADS_PER_PULL = 20;
+// A second pass sends the attachments that a pull of the first found the server to have lost.
+const PASS_COUNT = 2;
+const REVIEW_FAILURE_COUNT = 3;
+const HOUR_MS = 60 * 60 * 1000;
+const RETRY_DELAYS_MS = { afterFailures: HOUR_MS, afterRefusal: 24 * HOUR_MS };
+
+/** Each completes a sentence such as "Its photo …". */
+const REFUSAL_TEXTS: Partial<Record<GatewayErrorCode, string>> = {
+	invalid_photo: "couldn’t be read",
+	invalid_request: "couldn’t be read",
+	unsupported_media_type: "couldn’t be read",
+	too_large: "is too large for the server",
+};
+
+type Changes = Partial<StoredAttachment>;
+
+function buildRejection(run: SyncRun, { slot }: AttachmentKey, text: string, retryDelayMs: number): Changes {
+	const retryAt = new Date(run.gateways.clock.getTime() + retryDelayMs).toISOString();
+	return { syncStatus: "error", rejectionReason: `Its ${slot} ${text}`, retryAt };
+}
+
+/** Returns the unsynced attachment, restamped if the server would refuse its timestamp. */
+function prepareAttachment(run: SyncRun, key: AttachmentKey): Promise<StoredAttachment | null> {
+	return run.runTransaction(async (transaction) => {
+		const [attachment] = await transaction.findAttachments([key]);
+		const [record] = await transaction.findRecords([key]);
+		if (!record || !attachment || attachment.syncStatus === "synced") return null;
+		const correctedTimeMs = run.gateways.clock.getTime() + (await transaction.readSyncState()).clockOffsetMs;
+		if (!isClockAhead(attachment.updatedAt, correctedTimeMs)) return attachment;
+
+		const serverState = readAttachmentState(record.fields, key.slot);
+		const restamped = {
+			...attachment,
+			updatedAt: computeEditTimestamp(correctedTimeMs, serverState.updatedAt),
+		};
+		await transaction.putAttachments([restamped]);
+		return restamped;
+	});
+}
+
+/** Resolves to the changes that the server's acceptance or refusal makes to the attachment's row. */
+async function sendAttachment(run: SyncRun, attachment: StoredAttachment): Promise<Changes> {
+	const { sync, photoFiles } = run.gateways;
+	const { fileName, updatedAt } = attachment;
+	const accepted = { ...NO_FAILURES, syncStatus: "pending" } as const;
+	try {
+		if (fileName === null) {
+			await sync.deleteAttachment(run.scope, attachment, updatedAt);
+			return accepted;
+		}
+		const bytes = await photoFiles.readFile(run.scope.accountId, fileName);
+		if (!bytes) return buildRejection(run, attachment, "couldn’t be read", RETRY_DELAYS_MS.afterRefusal);
+		return { ...accepted, path: await sync.uploadAttachment(run.scope, attachment, updatedAt, bytes) };
+	} catch (error) {
+		run.dispatch(logFailure("attachment upload", error));
+		const refusalText = error instanceof GatewayError && REFUSAL_TEXTS[error.code];
+		if (refusalText) return buildRejection(run, attachment, refusalText, RETRY_DELAYS_MS.afterRefusal);
+		// Another device deleted the record. The attachment stays unsynced, in case the record is restored.
+		if (hasErrorCode(error, "not_found")) return {};
+		throw error;
+	}
+}
+
+/** Does nothing if the user has replaced the attachment, or a pull has confirmed it, since it was sent. */
+async function storeOutcome(run: SyncRun, sent: StoredAttachment, changes: Changes): Promise<void> {
+	await run.runTransaction(async (transaction) => {
+		const [stored] = await transaction.findAttachments([sent]);
+		const isUnchanged = stored?.updatedAt === sent.updatedAt && stored.fileName === sent.fileName;
+		if (isUnchanged && stored.syncStatus !== "synced")
+			await transaction.putAttachments([{ ...stored, ...changes }]);
+	});
+	if (changes.syncStatus === "error") run.reportChanges([sent.table]);
+}
+
+async function pullOutcomes(run: SyncRun): Promise<void> {
+	if (run.isJournalOpen) await run.dispatch(syncRecords());
+}
+
+async function uploadAttachment(run: SyncRun, failures: TransferFailures, key: AttachmentKey): Promise<void> {
+	const sent = await prepareAttachment(run, key);
+	if (!sent) return;
+	try {
+		await storeOutcome(run, sent, await sendAttachment(run, sent));
+		failures.addSuccess();
+	} catch (error) {
+		if (hasErrorCode(error, "rate_limited")) throw error;
+		// If records cannot sync either, the attachment is not the cause, and this ends the run.
+		await pullOutcomes(run);
+		const failureCount = sent.failureCount + 1;
+		const rejection = buildRejection(run, sent, "keeps failing to sync", RETRY_DELAYS_MS.afterFailures);
+		await storeOutcome(run, sent, { failureCount, ...(failureCount >= REVIEW_FAILURE_COUNT && rejection) });
+		failures.addError(error);
+	}
+}
+
+async function runPass(run: SyncRun, keys: AttachmentKey[]): Promise<void> {
+	const failures = new TransferFailures();
+	for (let startIndex = 0; startIndex < keys.length; startIndex += UPLOADS_PER_PULL) {
+		for (const key of keys.slice(startIndex, startIndex + UPLOADS_PER_PULL)) {
+			await uploadAttachment(run, failures, key);
+		}
+		await pullOutcomes(run);
+	}
+	// An attachment that went to Review has its own retry time, and must not show sync as paused.
+	if ((await listDueUploads(run)).length > 0) failures.throwIfAny();
+}
+
+function listDueUploads(run: SyncRun): Promise<AttachmentKey[]> {
+	const currentTimestamp = new Date(run.gateways.clock.getTime()).toISOString();
+	return run.runTransaction((transaction) => transaction.listDueUploads(currentTimestamp));
+}
+
+/** Sends the unsynced attachments and removals of synced records. The pull that follows marks them as synced. */
+export function uploadAttachments() {
+	return runJob("uploads", async (run) => {
+		for (let passIndex = 0; passIndex < PASS_COUNT; passIndex++) {
+			const keys = await listDueUploads(run);
+			if (keys.length === 0) return;
+			await runPass(run, keys);
+		}
+	});
+}
