@@ -3,7 +3,7 @@ const DEVICE_ADAPTER_SPECS = "<rootDir>/test/app/adapters/secondary/device/";
 /** Specs of device adapters and of code that branches on `Platform.OS`. They run for iOS and for Android. */
 const PLATFORM_SPECS = [
 	`${DEVICE_ADAPTER_SPECS}**/*.spec.ts`,
-	"<rootDir>/test/app/**/{NativeDatePicker,Sheet,productionEntry}.spec.tsx",
+	"<rootDir>/test/app/**/{GrindInput,NativeDatePicker,Sheet,productionEntry}.spec.tsx",
 ];
 
 /** Packages that ship ES modules, JSX or Flow, and therefore need Babel. Each name is a prefix. */

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { DIAL_FIELD_DEFINITIONS, dialFieldsSchema } from "./dial";
 import { TEXT_LIMITS } from "./limits";
 import { timestampSchema } from "./primitives";
 import { defineRecordKind } from "./recordKind";
@@ -14,6 +15,7 @@ export const equipmentFieldsSchema = z.object({
 	brand: createTextSchema("Brand", TEXT_LIMITS.name).default(""),
 	model: createRequiredTextSchema("Model", TEXT_LIMITS.name),
 	notes: createTextSchema("Notes", TEXT_LIMITS.notes).nullable().default(null),
+	...dialFieldsSchema.shape,
 	retired_at: timestampSchema.nullable().default(null),
 	created_at: timestampSchema,
 });
@@ -35,6 +37,7 @@ export const EQUIPMENT_KIND = defineRecordKind(equipmentFieldsSchema, {
 		brand: { label: "Brand", type: "text" },
 		model: { label: "Model", type: "text" },
 		notes: { label: "Notes", type: "text" },
+		...DIAL_FIELD_DEFINITIONS,
 		retired_at: { label: "Retired", type: "timestamp" },
 		created_at: { label: null, type: "timestamp" },
 	},

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { COMPASS_EXTENT } from "./compass";
 import { LIST_LIMITS, TEXT_LIMITS } from "./limits";
+import { defineOpenEnum } from "./openEnum";
 import { createRangeSchema, idSchema, timestampSchema } from "./primitives";
 import { defineRecordKind } from "./recordKind";
 import { createRequiredTextSchema, createTextSchema } from "./text";
@@ -13,6 +14,13 @@ export const SHOT_RANGES = {
 	temp_c: { min: 80, max: 100, unit: "°C" },
 	rating: { min: 1, max: 5, unit: "" },
 } as const;
+
+/** Every source but "carried_over" is a measurement of this shot. */
+export const TIME_SOURCE = defineOpenEnum("Timing", {
+	carried_over: "Carried over",
+	typed: "Typed",
+	timer: "Timer",
+});
 
 // A setup's accessories, plus its grinder, basket and machine.
 const MAX_EQUIPMENT_COUNT = LIST_LIMITS.accessories + 3;
@@ -35,6 +43,8 @@ export const shotFieldsSchema = z.object({
 	dose_g: createRangeSchema("Dose", SHOT_RANGES.dose_g),
 	yield_g: createRangeSchema("Yield", SHOT_RANGES.yield_g),
 	time_s: createRangeSchema("Time", SHOT_RANGES.time_s),
+	// Null if unknown, as for an imported shot.
+	time_source: TIME_SOURCE.schema.nullable().default(null),
 	grind: createRequiredTextSchema("Grind", TEXT_LIMITS.grind),
 	temp_c: createRangeSchema("Temperature", SHOT_RANGES.temp_c).nullable().default(null),
 	strength: createCompassAxisSchema("Strength"),
@@ -56,8 +66,11 @@ export const shotFieldsSchema = z.object({
 
 export type ShotFields = z.output<typeof shotFieldsSchema>;
 
-/** The fields that a new shot copies from an earlier one. */
-export type Recipe = Pick<ShotFields, "setup_id" | "dose_g" | "yield_g" | "time_s" | "grind" | "temp_c">;
+/** The fields that a new shot copies from an earlier one. `equipment_ids` names the grinder of `grind`. */
+export type Recipe = Pick<
+	ShotFields,
+	"setup_id" | "equipment_ids" | "dose_g" | "yield_g" | "time_s" | "grind" | "temp_c"
+>;
 
 export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {
 	label: "Shot",
@@ -71,6 +84,7 @@ export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {
 		dose_g: { label: "Dose", type: "number", unit: "g" },
 		yield_g: { label: "Yield", type: "number", unit: "g" },
 		time_s: { label: "Time", type: "number", unit: "s" },
+		time_source: { label: "Timing", type: "choice", labels: TIME_SOURCE.labels },
 		grind: { label: "Grind", type: "text" },
 		temp_c: { label: "Water", type: "temperature" },
 		strength: { label: "Strength", type: "number" },

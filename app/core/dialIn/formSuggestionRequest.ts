@@ -22,9 +22,11 @@ export function buildFormSuggestionRequest(
 	if (!isNewShot || (recipe && !suggestionShotId)) return null;
 	const isSelectionUnchanged =
 		values.bag_id === initialValues.bag_id && values.setup_id === initialValues.setup_id;
+	// The form drops the recipe's grind if the setup has another grinder today.
+	const isRecipeApplied = recipe?.grind === initialValues.grind;
 	return {
 		bagId: values.bag_id,
 		setupId: values.setup_id,
-		shotId: isSelectionUnchanged ? (suggestionShotId ?? null) : null,
+		shotId: isSelectionUnchanged && isRecipeApplied ? (suggestionShotId ?? null) : null,
 	};
 }

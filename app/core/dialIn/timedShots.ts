@@ -6,7 +6,7 @@ import type { GrinderHistory } from "./dialIn.model";
 
 /** Null if the time was carried over from another shot. */
 export function getMeasuredTime(shot: ShotFields): number | null {
-	return shot.time_s;
+	return shot.time_source === "carried_over" ? null : shot.time_s;
 }
 
 /** Equal for shots with the same basket and machine, whatever their accessories. */

@@ -1,3 +1,4 @@
+import { formatCount } from "@/contract/counts";
 import { type EquipmentKind, formatEquipmentName } from "@/contract/equipment";
 import { listSetupEquipmentIds } from "@/contract/setup";
 
@@ -34,4 +35,16 @@ export function listSetupsContaining(equipmentId: string, setups: readonly Setup
 
 export function listActiveEquipment(kind: EquipmentKind, equipment: readonly Equipment[]): Equipment[] {
 	return equipment.filter((item) => item.kind === kind && item.retired_at === null);
+}
+
+export function formatSetupNames(setups: readonly Setup[]): string {
+	return setups.map((setup) => `“${setup.name}”`).join(", ");
+}
+
+/** Why the item's kind cannot change, or null. A shot finds its grinder by kind among its equipment. */
+export function describeKindRestriction(item: Equipment, setups: readonly Setup[]): string | null {
+	if (item.shotCount > 0) return `Used in ${formatCount(item.shotCount, "shot")}, so its kind can’t change.`;
+	const containingSetups = listSetupsContaining(item.id, setups);
+	if (containingSetups.length === 0) return null;
+	return `To change its kind, first take it out of ${formatSetupNames(containingSetups)}.`;
 }

@@ -1,17 +1,8 @@
-/** "12.5", "1.4.2" (turn, number, click), "7C" or "7-C", and any other text. */
-export type DialNotation = "number" | "dotted" | "lettered" | "text";
+import type { DIAL_NOTATION, DialFields, FINER_DIRECTION } from "@/contract/dial";
 
-export type FinerDirection = "lower" | "higher";
-
-/** What the user has stated about a dial. A missing or null property is inferred. */
-export interface DialCorrections {
-	dial_notation?: DialNotation | null;
-	dial_min?: string | null;
-	dial_max?: string | null;
-	dial_step?: number | null;
-	dial_ring_sizes?: number[] | null;
-	dial_finer?: FinerDirection | null;
-}
+export type DialNotation = (typeof DIAL_NOTATION.values)[number];
+export type FinerDirection = (typeof FINER_DIRECTION.values)[number];
+export type DialCorrections = Partial<DialFields>;
 
 /** How the user writes a setting. */
 export interface SettingFormat {

@@ -1,8 +1,9 @@
 import { roundDecimal } from "@/contract/decimal";
+import { DIAL_NOTATION, FINER_DIRECTION } from "@/contract/dial";
 
 import type { Dial, DialCorrections, DialNotation, SettingFormat } from "./dial.model";
 import { parsePosition } from "./dialPositions";
-import { type ParsedSetting, parseSetting } from "./notations";
+import { LETTERS, type ParsedSetting, parseSetting } from "./notations";
 
 /** For each ring, the sizes that grinders are commonly made with, smallest first. */
 const COMMON_RING_SIZES: Record<DialNotation, number[][]> = {
@@ -88,9 +89,16 @@ function inferMin(settings: readonly ParsedSetting[], dial: Pick<Dial, "notation
 	return startsAtZero ? 0 : (dial.ringSizes[0] ?? 1);
 }
 
+function listStatedRingSizes(notation: DialNotation, corrections: DialCorrections) {
+	if (notation === "dotted") return [corrections.dial_numbers_per_turn, corrections.dial_clicks_per_number];
+	return corrections.dial_last_letter ? [LETTERS.indexOf(corrections.dial_last_letter) + 1] : [];
+}
+
 /** Describes one grinder's dial from the settings of its shots. `corrections` take precedence. */
 export function inferDial(settingsFromNewest: readonly string[], corrections: DialCorrections = {}): Dial {
-	const notation = corrections.dial_notation ?? inferNotation(settingsFromNewest);
+	const notation =
+		DIAL_NOTATION.values.find((value) => value === corrections.dial_notation) ??
+		inferNotation(settingsFromNewest);
 	const minSetting = corrections.dial_min ?? "";
 	const maxSetting = corrections.dial_max ?? "";
 	const parseSettings = (texts: readonly string[]) =>
@@ -99,17 +107,18 @@ export function inferDial(settingsFromNewest: readonly string[], corrections: Di
 	const knownSettings = [...usedSettings, ...parseSettings([minSetting, maxSetting])];
 
 	const format = inferFormat(usedSettings.length > 0 ? usedSettings : knownSettings, notation);
-	const step = corrections.dial_step ?? (notation === "number" ? inferNumberStep(usedSettings, format) : 1);
+	const step = notation === "number" ? (corrections.dial_step ?? inferNumberStep(usedSettings, format)) : 1;
+	const statedRingSizes = listStatedRingSizes(notation, corrections);
 	const ringSizes = COMMON_RING_SIZES[notation].map(
 		(commonSizes, index) =>
-			corrections.dial_ring_sizes?.[index] ?? inferRingSize(listParts(knownSettings, index + 1), commonSizes),
+			statedRingSizes[index] ?? inferRingSize(listParts(knownSettings, index + 1), commonSizes),
 	);
 	const scale = { notation, ringSizes, step };
 	return {
 		...scale,
 		min: parsePosition(scale, minSetting) ?? inferMin(knownSettings, scale),
 		max: parsePosition(scale, maxSetting),
-		finer: corrections.dial_finer ?? null,
+		finer: FINER_DIRECTION.values.find((value) => value === corrections.dial_finer) ?? null,
 		format,
 	};
 }

@@ -23,5 +23,5 @@ export async function readDial(
 	scope: JournalScope,
 	grinder: Equipment | null,
 ): Promise<Dial> {
-	return inferDial(await readUsedSettings(gateways, scope, grinder?.id ?? null));
+	return inferDial(await readUsedSettings(gateways, scope, grinder?.id ?? null), grinder ?? {});
 }

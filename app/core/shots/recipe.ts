@@ -1,5 +1,6 @@
 import type { Recipe } from "@/contract/shot";
 
-export function pickRecipe({ setup_id, dose_g, yield_g, time_s, grind, temp_c }: Recipe): Recipe {
-	return { setup_id, dose_g, yield_g, time_s, grind, temp_c };
+export function pickRecipe(shot: Recipe): Recipe {
+	const { setup_id, equipment_ids, dose_g, yield_g, time_s, grind, temp_c } = shot;
+	return { setup_id, equipment_ids, dose_g, yield_g, time_s, grind, temp_c };
 }

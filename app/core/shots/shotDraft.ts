@@ -33,8 +33,13 @@ export function getShotDraftKey(shotId: string): string {
 	return SHOT_DRAFT_KEY_PREFIX + shotId;
 }
 
+/** These describe how an input got its value, so they differ even after the value has been changed back. */
+const INPUT_METADATA_NAMES = ["touchedInputs", "isGrindTyped", "recipeSource"];
+
 export function hasUnsavedChanges({ initialValues, values }: ShotDraft): boolean {
-	return Object.keys(pickChangedFields(initialValues, values)).some((name) => name !== "touchedInputs");
+	return Object.keys(pickChangedFields(initialValues, values)).some(
+		(name) => !INPUT_METADATA_NAMES.includes(name),
+	);
 }
 
 export function readShotDraft({ keyValues }: Gateways, scope: JournalScope, shotId: string) {

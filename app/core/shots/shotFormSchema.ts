@@ -11,6 +11,7 @@ import {
 } from "@/contract/temperature";
 
 import { appendDescriptors } from "./descriptors";
+import type { ShotDraft } from "./shotDraft";
 import { shotFormValuesSchema } from "./shotFormValues";
 
 const { shape } = shotFieldsSchema;
@@ -27,7 +28,13 @@ function resolveCelsius(degrees: number | null, prefilledCelsius: number | null,
 }
 
 /** Validates `ShotFormValues` and outputs the shot's fields. A null `pulled_at` means the time of saving. */
-export function createShotFormSchema(temperatureUnit: TemperatureUnit) {
+export function createShotFormSchema(
+	{ temperatureUnit, initialValues }: Pick<ShotDraft, "temperatureUnit" | "initialValues">,
+	getCurrentTimeMs: () => number,
+) {
+	// An unchanged date stays valid, since a phone whose clock is ahead may have written it.
+	const isValidPulledAt = (pulledAt: string | null) =>
+		pulledAt === null || pulledAt === initialValues.pulled_at || Date.parse(pulledAt) <= getCurrentTimeMs();
 	const temperatureSchema = createRangeSchema("Temperature", getTemperatureRange(temperatureUnit));
 	return shotFormValuesSchema
 		.extend({
@@ -38,6 +45,7 @@ export function createShotFormSchema(temperatureUnit: TemperatureUnit) {
 			grind: shape.grind,
 			temperature: createDecimalInputSchema("Temperature", temperatureUnit, temperatureSchema.nullable()),
 			notes: createOptionalTextInputSchema(shape.notes.unwrap()),
+			pulled_at: z.string().nullable().refine(isValidPulledAt, "A shot can’t be dated in the future"),
 		})
 		.superRefine(({ descriptors, descriptorText }, context) => {
 			const message = findDescriptorsError(appendDescriptors(descriptors, descriptorText));
@@ -50,6 +58,7 @@ export function createShotFormSchema(temperatureUnit: TemperatureUnit) {
 			dose_g: values.dose_g,
 			yield_g: values.yield_g,
 			time_s: values.time_s,
+			time_source: values.time_source,
 			grind: values.grind,
 			temp_c: resolveCelsius(values.temperature, values.prefilledCelsius, temperatureUnit),
 			extraction: values.extraction,

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Setup } from "@/app/core/equipment/equipment.gateway";
 import { formatDecimal } from "@/contract/decimal";
 import { listSetupEquipmentIds } from "@/contract/setup";
-import type { Recipe } from "@/contract/shot";
+import { type Recipe, TIME_SOURCE } from "@/contract/shot";
 import { convertFromCelsius, type TemperatureUnit } from "@/contract/temperature";
 
 import type { Shot } from "./shots.gateway";
@@ -26,7 +26,10 @@ export const shotFormValuesSchema = z.object({
 	dose_g: z.string(),
 	yield_g: z.string(),
 	time_s: z.string(),
+	time_source: TIME_SOURCE.schema.nullable(),
 	grind: z.string(),
+	/** False for a setting that was copied or stepped from an earlier shot, and so belongs to its grinder. */
+	isGrindTyped: z.boolean(),
 	temperature: z.string(),
 	/** The exact value behind a pre-filled `temperature`, which is rounded for display. */
 	prefilledCelsius: z.number().nullable(),
@@ -60,7 +63,9 @@ export const BLANK_SHOT_VALUES: ShotFormValues = {
 	dose_g: "",
 	yield_g: "",
 	time_s: "",
+	time_source: null,
 	grind: "",
+	isGrindTyped: false,
 	temperature: "",
 	prefilledCelsius: null,
 	touchedInputs: [],
@@ -79,38 +84,41 @@ export const BLANK_SHOT_VALUES: ShotFormValues = {
 	interruptedAt: null,
 };
 
-/** Copies the setup's current equipment. A retired or deleted setup gives no setup. */
-export function buildSetupValues(setupId: string | null, setups: readonly Setup[]) {
-	const setup = setups.find(({ id, retired_at }) => id === setupId && retired_at === null);
+/** Copies the setup's current equipment. */
+export function buildSetupValues(setup: Setup | undefined) {
 	return { setup_id: setup?.id ?? null, equipment_ids: setup ? listSetupEquipmentIds(setup) : [] };
 }
 
-/** The text inputs for `recipe`, all blank when it is null. */
-export function buildRecipeValues(recipe: Recipe | null, temperatureUnit: TemperatureUnit) {
-	const celsius = recipe?.temp_c ?? null;
+function buildTemperatureValues(celsius: number | null, temperatureUnit: TemperatureUnit) {
 	return {
-		dose_g: recipe ? formatDecimal(recipe.dose_g) : "",
-		yield_g: recipe ? formatDecimal(recipe.yield_g) : "",
-		time_s: recipe ? formatDecimal(recipe.time_s) : "",
-		grind: recipe?.grind ?? "",
 		temperature: celsius === null ? "" : String(convertFromCelsius(celsius, temperatureUnit)),
 		prefilledCelsius: celsius,
 	};
 }
 
-/** True when `values` holds the settings of `recipe`. Time is a result, not a setting. */
-export function hasRecipeSettings(
-	values: Pick<ShotFormValues, "dose_g" | "yield_g" | "grind" | "temperature">,
-	recipe: Recipe,
+/** The text inputs for `recipe`, all blank when it is null. */
+export function buildRecipeValues(recipe: Recipe | null, temperatureUnit: TemperatureUnit) {
+	return {
+		dose_g: recipe ? formatDecimal(recipe.dose_g) : "",
+		yield_g: recipe ? formatDecimal(recipe.yield_g) : "",
+		time_s: recipe ? formatDecimal(recipe.time_s) : "",
+		time_source: recipe && "carried_over",
+		grind: recipe?.grind ?? "",
+		...buildTemperatureValues(recipe?.temp_c ?? null, temperatureUnit),
+	};
+}
+
+/** The text inputs for the values that `changes` names, and no others. */
+export function buildSuggestedValues(
+	{ dose_g, yield_g, grind, temp_c }: Partial<Recipe>,
 	temperatureUnit: TemperatureUnit,
-): boolean {
-	const { dose_g, yield_g, grind, temperature } = buildRecipeValues(recipe, temperatureUnit);
-	return (
-		values.dose_g === dose_g &&
-		values.yield_g === yield_g &&
-		values.grind === grind &&
-		values.temperature === temperature
-	);
+): Partial<ShotFormValues> {
+	return {
+		...(dose_g !== undefined && { dose_g: formatDecimal(dose_g) }),
+		...(yield_g !== undefined && { yield_g: formatDecimal(yield_g) }),
+		...(grind !== undefined && { grind }),
+		...(temp_c !== undefined && buildTemperatureValues(temp_c, temperatureUnit)),
+	};
 }
 
 export function buildShotEditValues(shot: Shot, temperatureUnit: TemperatureUnit): ShotFormValues {
@@ -120,6 +128,7 @@ export function buildShotEditValues(shot: Shot, temperatureUnit: TemperatureUnit
 		bag_id: shot.bag_id,
 		setup_id: shot.setup_id,
 		equipment_ids: shot.equipment_ids,
+		time_source: shot.time_source,
 		extraction: shot.extraction,
 		strength: shot.strength,
 		descriptors: shot.descriptors,
@@ -142,7 +151,7 @@ export function omitTouchedInputs(
 ): Partial<ShotFormValues> {
 	const untouched = { ...prefill };
 	for (const name of touchedInputs) delete untouched[name];
-	if (touchedInputs.includes("setup_id")) delete untouched.equipment_ids;
+	if (touchedInputs.includes("time_s")) delete untouched.time_source;
 	if (touchedInputs.includes("temperature")) delete untouched.prefilledCelsius;
 	return untouched;
 }

@@ -2,7 +2,6 @@ import { createQueryFn, PAGING_OPTIONS, queryApi } from "@/app/store/queryApi";
 import type { Page, PageCursor } from "@/app/core/journal/journal.model";
 
 import { SUGGESTED_DESCRIPTOR_COUNT } from "./descriptors";
-import { listRecentGrinds } from "./grindSettings";
 import { readShotDrafts, type ShotDraft } from "./shotDraft";
 import type { Shot, ShotFilter } from "./shots.gateway";
 
@@ -37,13 +36,6 @@ export const shotQueries = queryApi.injectEndpoints({
 			queryFn: createQueryFn(({ shots }, scope) =>
 				shots.listFrequentDescriptors(scope, SUGGESTED_DESCRIPTOR_COUNT),
 			),
-			keepUnusedDataFor: 0,
-		}),
-		listRecentGrinds: build.query<string[], ShotFilter>({
-			queryFn: createQueryFn(async ({ shots }, scope, filter) => {
-				const page = await shots.listShots(scope, filter, { cursor: null, limit: PAGE_SIZE });
-				return listRecentGrinds(page.items);
-			}),
 			keepUnusedDataFor: 0,
 		}),
 	}),

@@ -9,6 +9,7 @@ import { deductedBrewsMigration } from "./006_deducted_brews";
 import { attachmentsMigration } from "./007_attachments";
 import { peopleMigration } from "./008_people";
 import { storageUsageMigration } from "./009_storage_usage";
+import { dialsAndTimeSourceMigration } from "./010_dials_and_time_source";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -21,4 +22,5 @@ export const MIGRATIONS = {
 	"007_attachments": attachmentsMigration,
 	"008_people": peopleMigration,
 	"009_storage_usage": storageUsageMigration,
+	"010_dials_and_time_source": dialsAndTimeSourceMigration,
 } satisfies Record<string, Migration>;

@@ -3,11 +3,17 @@ import { GatewayError } from "@/app/core/errors/GatewayError";
 import { CREATE_JOURNAL } from "./migrations/001-createJournal";
 import { ADD_RATING_AND_FREEZE_DATES } from "./migrations/002-addRatingAndFreezeDates";
 import { CREATE_ATTACHMENTS } from "./migrations/003-createAttachments";
+import { INDEX_SHOTS_BY_EQUIPMENT } from "./migrations/004-indexShotsByEquipment";
 import type { SqliteConnection } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
 /** Append only: `user_version` is the count of applied migrations. */
-export const MIGRATIONS = [CREATE_JOURNAL, ADD_RATING_AND_FREEZE_DATES, CREATE_ATTACHMENTS];
+export const MIGRATIONS = [
+	CREATE_JOURNAL,
+	ADD_RATING_AND_FREEZE_DATES,
+	CREATE_ATTACHMENTS,
+	INDEX_SHOTS_BY_EQUIPMENT,
+];
 
 // Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.
 const PAGE_SIZE_BYTES = 16_384;

@@ -7,7 +7,7 @@ import type { EquipmentFields } from "@/contract/equipment";
 
 import type { Equipment } from "../equipment.gateway";
 import type { EquipmentFormOutput } from "../equipmentForms";
-import { listSetupsContaining } from "../equipmentLists";
+import { describeKindRestriction } from "../equipmentLists";
 
 /**
  * `originalItem` is the item as the form loaded it, or null for a new item. An item that was deleted during
@@ -20,15 +20,15 @@ export function saveEquipment(
 ): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { equipment }) => {
 		const scope = selectJournalScope(getState());
-		const items = await equipment.listEquipment(scope);
-		if (!originalItem || !items.some((item) => item.id === equipmentId)) {
+		const item = (await equipment.listEquipment(scope)).find(({ id }) => id === equipmentId);
+		if (!originalItem || !item) {
 			return dispatch(writeJournal((writer) => writer.createRecord("equipment", equipmentId, fields)));
 		}
 
 		const changes = pickChangedFields<EquipmentFields>(originalItem, fields);
 		if (changes.kind) {
-			const [setup] = listSetupsContaining(equipmentId, await equipment.listSetups(scope));
-			if (setup) throw new RuleViolationError(`Remove this item from “${setup.name}” to change its kind.`);
+			const restriction = describeKindRestriction(item, await equipment.listSetups(scope));
+			if (restriction) throw new RuleViolationError(restriction);
 		}
 		return dispatch(
 			writeJournal((writer) => writer.saveFormChanges("equipment", equipmentId, changes, originalItem)),

@@ -16,6 +16,8 @@ export interface ShotFormRequest {
 	shotId?: string;
 	/** Resumes the draft of this new shot. */
 	draftShotId?: string;
+	/** Starts a new shot even if one was interrupted a moment ago. */
+	ignoresDrafts?: boolean;
 	bagId?: string;
 	/** Replaces the pre-fill from the bag's latest shot. */
 	recipe?: Recipe;
@@ -23,19 +25,34 @@ export interface ShotFormRequest {
 	recipeSource?: string;
 }
 
+/** For this long, "New shot" takes an interrupted shot to be the one that is still being pulled. */
+const AUTO_RESUME_TIMEOUT_MS = 15 * 60_000;
+
 export interface OpenedShotForm {
 	draft: ShotDraft;
 	isRestored: boolean;
+	/** An unfinished shot that the form offers to resume instead. */
+	offeredDraft?: ShotDraft;
 }
 
 function findStoredDraft(request: ShotFormRequest): AppThunk<Promise<ShotDraft | null>> {
 	return async (_dispatch, getState, gateways) => {
+		if (request.ignoresDrafts) return null;
 		const scope = selectJournalScope(getState());
 		const shotId = request.shotId ?? request.draftShotId;
 		if (shotId) return readShotDraft(gateways, scope, shotId);
 		// The user asked for a particular shot. Any other draft stays stored.
 		if (request.bagId || request.recipe) return null;
 		return (await readShotDrafts(gateways, scope)).find((draft) => draft.isNewShot) ?? null;
+	};
+}
+
+function isShotInProgress({ values, updatedAt }: ShotDraft): AppThunk<Promise<boolean>> {
+	return async (_dispatch, getState, { bags, clock }) => {
+		const ageMs = clock.getTime() - Date.parse(values.pulled_at ?? values.interruptedAt ?? updatedAt);
+		if (ageMs > AUTO_RESUME_TIMEOUT_MS) return false;
+		const bag = values.bag_id ? await bags.findBag(selectJournalScope(getState()), values.bag_id) : null;
+		return bag?.status !== "completed";
 	};
 }
 
@@ -89,7 +106,10 @@ function loadNewShotValues(
 export function openShotForm(request: ShotFormRequest): AppThunk<Promise<OpenedShotForm | null>> {
 	return async (dispatch, getState, { keyValues, ids, clock, shots }) => {
 		const storedDraft = await dispatch(findStoredDraft(request));
-		if (storedDraft) return { draft: await dispatch(restoreDraft(storedDraft)), isRestored: true };
+		const isDraftRequested = Boolean(request.shotId ?? request.draftShotId);
+		if (storedDraft && (isDraftRequested || (await dispatch(isShotInProgress(storedDraft))))) {
+			return { draft: await dispatch(restoreDraft(storedDraft)), isRestored: true };
+		}
 
 		const scope = selectJournalScope(getState());
 		const shot = request.shotId ? await shots.findShot(scope, request.shotId) : null;
@@ -107,6 +127,6 @@ export function openShotForm(request: ShotFormRequest): AppThunk<Promise<OpenedS
 			values,
 			updatedAt: new Date(clock.getTime()).toISOString(),
 		};
-		return { draft, isRestored: false };
+		return { draft, isRestored: false, offeredDraft: storedDraft ?? undefined };
 	};
 }

@@ -1,5 +1,6 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import type { Setup } from "@/app/core/equipment/equipment.gateway";
+import { findGrinder } from "@/app/core/equipment/equipmentLists";
 import type { AppThunk } from "@/app/store/types";
 import type { Recipe } from "@/contract/shot";
 
@@ -14,50 +15,107 @@ import {
 } from "../shotFormValues";
 
 type FormState = Pick<ShotDraft, "values" | "temperatureUnit">;
+type SetupValues = Pick<ShotFormValues, "setup_id" | "equipment_ids">;
 
 /** Resolves to the form values that change. */
 export type FormChangesThunk = AppThunk<Promise<Partial<ShotFormValues>>>;
 
 const LATEST_SHOT_PAGE = { cursor: null, limit: 1 };
+const RECENT_SHOTS_PAGE = { cursor: null, limit: 20 };
 
-function findOnlyActiveSetupId(setups: readonly Setup[]): string | null {
-	const [setup, ...otherSetups] = setups.filter(({ retired_at }) => retired_at === null);
-	return setup && otherSetups.length === 0 ? setup.id : null;
-}
-
-/**
- * Chooses the bag. Untouched inputs take its latest recipe. A bag without shots takes the last used setup,
- * and the journal's first shot takes the only setup.
- */
-export function loadBagChanges(bagId: string, { values, temperatureUnit }: FormState): FormChangesThunk {
-	return async (_dispatch, getState, { shots, equipment }) => {
-		const scope = selectJournalScope(getState());
-		const [bagShot = null] = (await shots.listShots(scope, { bagId }, LATEST_SHOT_PAGE)).items;
-		const setupShot = bagShot ?? (await shots.listShots(scope, {}, LATEST_SHOT_PAGE)).items[0];
-		const setups = await equipment.listSetups(scope);
-		const setupId = setupShot ? setupShot.setup_id : findOnlyActiveSetupId(setups);
-		const prefill = {
-			...buildRecipeValues(bagShot, temperatureUnit),
-			...buildSetupValues(setupId, setups),
-		};
-		const changes = omitTouchedInputs(prefill, values.touchedInputs);
-		if (Object.keys(changes).length > 0) changes.recipeSource = bagShot && "from your last shot";
-		return { ...changes, bag_id: bagId };
+function listActiveSetups(): AppThunk<Promise<Setup[]>> {
+	return async (_dispatch, getState, { equipment }) => {
+		const setups = await equipment.listSetups(selectJournalScope(getState()));
+		return setups.filter(({ retired_at }) => retired_at === null);
 	};
 }
 
-/** Chooses the setup. The shot's initial setup keeps the equipment that the shot was pulled with. */
-export function loadSetupChanges(
-	setupId: string | null,
-	{ values, initialValues }: ShotDraft,
-): FormChangesThunk {
+function findGrinderId({ equipment_ids }: SetupValues): AppThunk<Promise<string | null>> {
 	return async (_dispatch, getState, { equipment }) => {
-		const touchedInputs = addTouchedInputs(values, ["setup_id"]);
-		if (setupId === initialValues.setup_id) {
-			return { setup_id: setupId, equipment_ids: initialValues.equipment_ids, touchedInputs };
+		if (equipment_ids.length === 0) return null;
+		return (
+			findGrinder(equipment_ids, await equipment.listEquipment(selectJournalScope(getState())))?.id ?? null
+		);
+	};
+}
+
+/**
+ * The setup that follows `previous`: the same one, or another with its grinder if it is retired or deleted.
+ * The journal's first shot takes the only setup.
+ */
+function findNextSetup(previous: SetupValues | undefined): AppThunk<Promise<Setup | undefined>> {
+	return async (dispatch) => {
+		const setups = await dispatch(listActiveSetups());
+		if (!previous) return setups.length === 1 ? setups[0] : undefined;
+		const sameSetup = setups.find(({ id }) => id === previous.setup_id);
+		if (sameSetup) return sameSetup;
+		const grinderId = await dispatch(findGrinderId(previous));
+		return setups.find(({ grinder_id }) => grinder_id !== null && grinder_id === grinderId);
+	};
+}
+
+/**
+ * Applies `selection`, and gives the untouched inputs the bag's latest recipe on the selected grinder.
+ * A grind that the user did not type is replaced when the grinder changes, by a blank if need be.
+ */
+function loadSelectionChanges(
+	selection: SetupValues & Pick<ShotFormValues, "bag_id">,
+	{ values, temperatureUnit }: FormState,
+): FormChangesThunk {
+	return async (dispatch, getState, { shots, grinders }) => {
+		const scope = selectJournalScope(getState());
+		const grinderId = await dispatch(findGrinderId(selection));
+
+		async function findLatestRecipe(bagId: string): Promise<Recipe | null> {
+			const grinderShots = await grinders.listGrinderShots(scope, { grinderId, bagId }, RECENT_SHOTS_PAGE);
+			const grinderShot =
+				grinderShots.find((shot) => shot.setup_id === selection.setup_id) ?? grinderShots[0];
+			if (grinderShot) return grinderShot;
+			const [bagShot] = (await shots.listShots(scope, { bagId }, LATEST_SHOT_PAGE)).items;
+			return bagShot ? { ...bagShot, grind: "" } : null;
 		}
-		const setups = await equipment.listSetups(selectJournalScope(getState()));
-		return { ...buildSetupValues(setupId, setups), touchedInputs };
+
+		const keepsGrind = values.isGrindTyped || grinderId === (await dispatch(findGrinderId(values)));
+		const touchedInputs = values.touchedInputs.filter((name) => name !== "grind" || keepsGrind);
+		const recipe = selection.bag_id === null ? null : await findLatestRecipe(selection.bag_id);
+		const changes = omitTouchedInputs(buildRecipeValues(recipe, temperatureUnit), touchedInputs);
+		if (values.touchedInputs.length < RECIPE_INPUT_NAMES.length) {
+			changes.recipeSource = recipe && "from your last shot";
+		}
+		return { ...changes, ...selection, touchedInputs };
+	};
+}
+
+/** Chooses the bag of a new shot. An untouched setup follows the bag's latest shot, or else the journal's. */
+export function loadBagChanges(bagId: string, formState: FormState): FormChangesThunk {
+	return async (dispatch, getState, { shots }) => {
+		const { setup_id, equipment_ids, touchedInputs } = formState.values;
+		if (touchedInputs.includes("setup_id")) {
+			return dispatch(loadSelectionChanges({ bag_id: bagId, setup_id, equipment_ids }, formState));
+		}
+		const scope = selectJournalScope(getState());
+		const [bagShot] = (await shots.listShots(scope, { bagId }, LATEST_SHOT_PAGE)).items;
+		const latestShot = bagShot ?? (await shots.listShots(scope, {}, LATEST_SHOT_PAGE)).items[0];
+		const setupValues = buildSetupValues(await dispatch(findNextSetup(latestShot)));
+		return dispatch(loadSelectionChanges({ bag_id: bagId, ...setupValues }, formState));
+	};
+}
+
+/**
+ * Chooses the setup. An edited shot keeps its recorded recipe, and with its initial setup the equipment that
+ * it was pulled with.
+ */
+export function loadSetupChanges(setupId: string | null, draft: ShotDraft): FormChangesThunk {
+	return async (dispatch) => {
+		const { initialValues, isNewShot } = draft;
+		if (!isNewShot && setupId === initialValues.setup_id) {
+			return { setup_id: setupId, equipment_ids: initialValues.equipment_ids };
+		}
+		const setups = await dispatch(listActiveSetups());
+		const setupValues = buildSetupValues(setups.find(({ id }) => id === setupId));
+		if (!isNewShot) return setupValues;
+		const values = { ...draft.values, touchedInputs: addTouchedInputs(draft.values, ["setup_id"]) };
+		return dispatch(loadSelectionChanges({ bag_id: values.bag_id, ...setupValues }, { ...draft, values }));
 	};
 }
 
@@ -65,12 +123,17 @@ export function loadSetupChanges(
 export function loadRecipeChanges(
 	recipe: Recipe,
 	recipeSource: string | null,
-	{ temperatureUnit }: FormState,
+	formState: FormState,
 ): FormChangesThunk {
-	return async (_dispatch, getState, { equipment }) => ({
-		...buildRecipeValues(recipe, temperatureUnit),
-		...buildSetupValues(recipe.setup_id, await equipment.listSetups(selectJournalScope(getState()))),
-		touchedInputs: [...RECIPE_INPUT_NAMES],
-		recipeSource,
-	});
+	return async (dispatch) => {
+		const values = {
+			...formState.values,
+			...buildRecipeValues(recipe, formState.temperatureUnit),
+			equipment_ids: recipe.equipment_ids,
+			touchedInputs: [...RECIPE_INPUT_NAMES],
+			recipeSource,
+		};
+		const selection = { bag_id: values.bag_id, ...buildSetupValues(await dispatch(findNextSetup(recipe))) };
+		return { ...values, ...(await dispatch(loadSelectionChanges(selection, { ...formState, values }))) };
+	};
 }

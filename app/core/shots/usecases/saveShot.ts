@@ -25,7 +25,7 @@ export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { clock }) => {
 		const { shotId, values, initialValues } = draft;
 		const { accountId } = selectJournalScope(getState());
-		const schema = createShotFormSchema(draft.temperatureUnit);
+		const schema = createShotFormSchema(draft, () => clock.getTime());
 		const savedAt = new Date(clock.getTime()).toISOString();
 
 		function parseFields(formValues: ShotFormValues) {

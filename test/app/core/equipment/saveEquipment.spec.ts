@@ -2,7 +2,7 @@ import type { EquipmentFormOutput } from "@/app/core/equipment/equipmentForms";
 import { retireRecord } from "@/app/core/equipment/usecases/retireRecord";
 import { saveEquipment } from "@/app/core/equipment/usecases/saveEquipment";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
-import { addEquipment, addSetup } from "@/test/support/app/journalActions";
+import { addBag, addEquipment, addSetup, addShot } from "@/test/support/app/journalActions";
 import { startTestApp } from "@/test/support/app/startTestApp";
 
 const GRINDER_FIELDS: EquipmentFormOutput = { kind: "grinder", brand: "Niche", model: "Zero", notes: null };
@@ -27,8 +27,14 @@ it("refuses to change the kind of an item that a setup contains", async () => {
 	const { app, grinderId, saveForm } = await openGrinderForm();
 	await addSetup(app, { grinder_id: grinderId });
 	await expect(saveForm({ kind: "machine" })).rejects.toThrow(
-		"Remove this item from “Morning bar” to change its kind.",
+		"To change its kind, first take it out of “Morning bar”.",
 	);
+});
+
+it("refuses to change the kind of a grinder that a shot has used", async () => {
+	const { app, grinderId, saveForm } = await openGrinderForm();
+	await addShot(app, await addBag(app), { equipment_ids: [grinderId] });
+	await expect(saveForm({ kind: "basket" })).rejects.toThrow("Used in 1 shot, so its kind can’t change.");
 });
 
 it("renames an item that a setup contains", async () => {

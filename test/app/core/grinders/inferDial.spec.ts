@@ -84,6 +84,15 @@ describe("corrections", () => {
 	});
 
 	it("override the inferred ring sizes", () => {
-		expect(inferDial(["1.4.2"], { dial_ring_sizes: [9, 10] }).ringSizes).toEqual([9, 10]);
+		const corrections = { dial_numbers_per_turn: 9, dial_clicks_per_number: 10 };
+		expect(inferDial(["1.4.2"], corrections).ringSizes).toEqual([9, 10]);
+	});
+
+	it("override the inferred last letter", () => {
+		expect(inferDial(["7C"], { dial_last_letter: "F" }).ringSizes).toEqual([6]);
+	});
+
+	it("are ignored for a notation that a newer version added", () => {
+		expect(inferDial(["7C"], { dial_notation: "clock_face" }).notation).toBe("lettered");
 	});
 });

@@ -7,7 +7,15 @@ import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 
 const EARLIER = "2026-03-01T08:00:00.000Z";
 const LATER = "2026-03-11T07:00:00.000Z";
-const RECIPE = { setup_id: null, dose_g: 20, yield_g: 50, time_s: 22, grind: "3E", temp_c: 90 };
+const RECIPE = {
+	setup_id: null,
+	equipment_ids: [],
+	dose_g: 20,
+	yield_g: 50,
+	time_s: 22,
+	grind: "3E",
+	temp_c: 90,
+};
 
 let app: TestApp;
 let bagId: string;
@@ -128,6 +136,12 @@ describe("changing the bag", () => {
 			yield_g: "50",
 			grind: "3E",
 		});
+	});
+
+	it("keeps the source of a measured time", async () => {
+		await addShot(app, bagId);
+		const draft = editDraft(await openDraft(app), { time_source: "timer", touchedInputs: ["time_s"] });
+		expect((await changeBag(draft, bagId)).time_source).toBe("timer");
 	});
 
 	it("keeps a duplicated recipe", async () => {

@@ -6,7 +6,7 @@ import { pickDraftPhoto } from "@/app/core/shots/usecases/draftPhoto";
 import type { ShotFormRequest } from "@/app/core/shots/usecases/openShotForm";
 import { saveShot } from "@/app/core/shots/usecases/saveShot";
 import { discardShotDraft, storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
-import { addBag, addShot } from "@/test/support/app/journalActions";
+import { addBag, addShot, editRecord } from "@/test/support/app/journalActions";
 import {
 	createTemporaryPhoto,
 	editDraft,
@@ -62,13 +62,41 @@ it("restores the most recent of two new shots", async () => {
 	expect((await openDraft(app)).values.notes).toBe("Second");
 });
 
-it("dates a restored shot from when it was entered", async () => {
-	app.device.clock.timeMs = Date.parse("2026-03-11T07:42:00.000Z");
+describe("a three-day-old draft", () => {
+	const ENTERED_AT = "2026-03-11T07:42:00.000Z";
+	const REOPENED_AT = "2026-03-14T19:00:00.000Z";
+
+	beforeEach(async () => {
+		app.device.clock.timeMs = Date.parse(ENTERED_AT);
+		await interruptForm({ notes: "Half a thought" });
+		app.device.clock.timeMs = Date.parse(REOPENED_AT);
+	});
+
+	async function saveForm(request: ShotFormRequest) {
+		const draft = await openDraft(app, request);
+		await app.store.dispatch(saveShot(draft));
+		return findShot(app, draft.shotId);
+	}
+
+	it("gives neither its date nor its values to a new shot", async () => {
+		expect(await saveForm({})).toMatchObject({ pulled_at: REOPENED_AT, notes: null });
+	});
+
+	it("stays stored when a new shot is saved", async () => {
+		await saveForm({});
+		expect(await listDrafts(app)).toMatchObject([{ values: { notes: "Half a thought" } }]);
+	});
+
+	it("is dated from when it was entered once it is resumed", async () => {
+		const [draft] = await listDrafts(app);
+		expect((await saveForm({ draftShotId: draft!.shotId }))?.pulled_at).toBe(ENTERED_AT);
+	});
+});
+
+it("does not restore a draft into a new shot once its bag is completed", async () => {
 	await interruptForm({ notes: "Half a thought" });
-	app.device.clock.timeMs = Date.parse("2026-03-12T19:00:00.000Z");
-	const draft = await openDraft(app);
-	await app.store.dispatch(saveShot(draft));
-	expect((await findShot(app, draft.shotId))?.pulled_at).toBe("2026-03-11T07:42:00.000Z");
+	await editRecord(app, "bags", bagId, { status: "completed" });
+	expect((await openDraft(app)).values).toMatchObject({ bag_id: null, notes: "" });
 });
 
 it("recovers the photo that the camera returned after the kill", async () => {

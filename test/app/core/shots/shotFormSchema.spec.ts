@@ -5,9 +5,16 @@ import { BLANK_SHOT_VALUES, type ShotFormValues } from "@/app/core/shots/shotFor
 import type { TemperatureUnit } from "@/contract/temperature";
 import { VALID_RECIPE_VALUES } from "@/test/support/app/shotFormActions";
 
-function parseForm(changes: Partial<ShotFormValues>, unit: TemperatureUnit = "°C") {
+const CURRENT_TIME = "2026-03-11T09:25:00.000Z";
+
+function parseForm(
+	changes: Partial<ShotFormValues>,
+	temperatureUnit: TemperatureUnit = "°C",
+	initialValues = BLANK_SHOT_VALUES,
+) {
 	const values = { ...BLANK_SHOT_VALUES, ...VALID_RECIPE_VALUES, bag_id: randomUUID(), ...changes };
-	const { data, error } = createShotFormSchema(unit).safeParse(values);
+	const schema = createShotFormSchema({ temperatureUnit, initialValues }, () => Date.parse(CURRENT_TIME));
+	const { data, error } = schema.safeParse(values);
 	return { fields: data, messages: error?.issues.map((issue) => issue.message) };
 }
 
@@ -58,4 +65,22 @@ it("states the temperature range in the user's unit", () => {
 	expect(parseForm({ temperature: "93" }, "°F").messages).toEqual([
 		"Temperature must be between 176 and 212 °F",
 	]);
+});
+
+describe("the date", () => {
+	const pulled_at = "2026-03-11T16:30:00.000Z";
+
+	it("is refused when it is later today", () => {
+		expect(parseForm({ pulled_at }).messages).toEqual(["A shot can’t be dated in the future"]);
+	});
+
+	it("may be the current time", () => {
+		expect(parseForm({ pulled_at: CURRENT_TIME }).fields?.pulled_at).toBe(CURRENT_TIME);
+	});
+
+	it("may stay in the future when an edit leaves it unchanged", () => {
+		expect(parseForm({ pulled_at }, "°C", { ...BLANK_SHOT_VALUES, pulled_at }).fields?.pulled_at).toBe(
+			pulled_at,
+		);
+	});
 });

@@ -63,3 +63,11 @@ it("starts before the cursor", async () => {
 it("sums a grinder's doses", async () => {
 	expect(await app.gateways.grinders.sumDoses(app.scope, grinderId)).toBe(36);
 });
+
+it.each([
+	["a grinder's shots", "shots_by_equipment", () => listSettings({ grinderId })],
+	["a bag's shots on a grinder", "shots_by_bag", () => listSettings({ grinderId, bagId })],
+	["a grinder's doses", "shots_by_equipment", () => app.gateways.grinders.sumDoses(app.scope, grinderId)],
+])("reads %s through %s", async (_description, indexName, runQuery) => {
+	expect(await explainQuery(app, runQuery)).toMatch(new RegExp(`SEARCH \\w+ USING .*INDEX ${indexName}`));
+});

@@ -17,23 +17,22 @@ const TASTE_REQUEST = {
 	reason: "Mark this shot’s taste on the compass below.",
 } as const;
 
-export function FormSuggestionCard({ suggestion, isApplied, isRedundant, applySuggestion }: FormSuggestion) {
+export function FormSuggestionCard({ suggestion, isApplied, canApply, applySuggestion }: FormSuggestion) {
 	const { fontScale } = useWindowDimensions();
 	if (!suggestion) return null;
 	if (suggestion.kind === "recordTaste") return <SuggestionCard isCompact suggestion={TASTE_REQUEST} />;
 	return (
 		<SuggestionCard isCompact suggestion={suggestion}>
 			<View style={{ minWidth: BUTTON_WIDTH * fontScale }}>
-				{isApplied || isRedundant ? (
+				{!canApply && (
 					<View style={styles.applied}>
 						<Icon name="checkmark-circle" size={18} tone="crema" />
 						<Text variant="captionStrong" tone="crema">
 							{isApplied ? "Trying it" : "Already set"}
 						</Text>
 					</View>
-				) : (
-					<Button variant="accent" size="compact" label="Try it" onPress={applySuggestion} />
 				)}
+				{canApply && <Button variant="accent" size="compact" label="Try it" onPress={applySuggestion} />}
 			</View>
 		</SuggestionCard>
 	);

@@ -5,13 +5,21 @@ import { useWatch } from "react-hook-form";
 
 import type { ShotEditor } from "@/app/adapters/primary/react/features/shots/viewModels/useShotEditor";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
+import type { Suggestion } from "@/app/core/dialIn/dialIn.model";
 import { dialInQueries } from "@/app/core/dialIn/dialIn.queries";
 import { buildFormSuggestionRequest } from "@/app/core/dialIn/formSuggestionRequest";
-import { hasRecipeSettings } from "@/app/core/shots/shotFormValues";
-import { parseDecimal } from "@/contract/decimal";
+import { pickChangedFields } from "@/app/core/journal/changedFields";
+import { buildSuggestedValues } from "@/app/core/shots/shotFormValues";
 
 /** A stable identity, so that the memoised recipe section does not re-render with the card. */
 const NO_INPUT_NOTES = {};
+
+/** Advice to keep a recipe names that recipe, which the form may have left. */
+function pickNamedValues(suggestion: Suggestion | null): Suggestion["changes"] {
+	if (suggestion?.kind !== "keep") return suggestion?.changes ?? {};
+	const { dose_g, yield_g, grind } = suggestion.recipe;
+	return { dose_g, yield_g, grind };
+}
 
 export function useFormSuggestion(editor: ShotEditor) {
 	const { params } = useRoute<ScreenProps<"ShotForm">["route"]>();
@@ -25,28 +33,31 @@ export function useFormSuggestion(editor: ShotEditor) {
 		{ ...draft, values: { ...draft.values, bag_id, setup_id } },
 		params,
 	);
-	const { data, isError } = dialInQueries.useFindFormSuggestionQuery(request ?? skipToken);
+	const { data, isError, isFetching } = dialInQueries.useFindFormSuggestionQuery(request ?? skipToken);
 	const suggestion = isError ? null : (data ?? null);
-	const isApplied = suggestion !== null && suggestion.shotId === appliedShotId;
-	const isRedundant =
-		suggestion !== null &&
-		Object.keys(suggestion.inputNotes).length === 0 &&
-		hasRecipeSettings({ dose_g, yield_g, grind, temperature }, suggestion.recipe, editor.temperatureUnit);
+	const suggestedValues = buildSuggestedValues(pickNamedValues(suggestion), editor.temperatureUnit);
+	const pendingValues = pickChangedFields(
+		{ ...draft.values, dose_g, yield_g, grind, temperature },
+		suggestedValues,
+	);
+	const hasPendingValues = Object.keys(pendingValues).length > 0;
+	const isApplied = suggestion !== null && suggestion.shotId === appliedShotId && !hasPendingValues;
+	// A direction without a setting changes no value, and is applied by marking its input.
+	const hasPendingNotes = Object.keys(suggestion?.inputNotes ?? {}).some(
+		(name) => !(name in suggestedValues),
+	);
 
 	function applySuggestion() {
-		if (!suggestion) return;
-		const { recipe, recipeSource, shotId } = suggestion;
-		const { time_s, touchedInputs } = editor.form.getValues();
-		// Time is a measurement, so one that the user has already taken is kept.
-		const measuredTime = touchedInputs.includes("time_s") ? parseDecimal(time_s, "s") : null;
-		void editor.applyRecipe({ ...recipe, time_s: measuredTime ?? recipe.time_s }, recipeSource);
-		setAppliedShotId(shotId);
+		// Until the new result arrives, `data` is the suggestion for the previous bag and grinder.
+		if (!suggestion || isFetching) return;
+		editor.applySuggestedValues({ ...suggestedValues, recipeSource: suggestion.recipeSource });
+		setAppliedShotId(suggestion.shotId);
 	}
 
 	return {
 		suggestion,
 		isApplied,
-		isRedundant,
+		canApply: !isApplied && (hasPendingValues || hasPendingNotes),
 		inputNotes: isApplied ? suggestion.inputNotes : NO_INPUT_NOTES,
 		applySuggestion,
 	};

@@ -3,7 +3,11 @@ import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useS
 import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import { buildEquipmentValues, equipmentFormSchema } from "@/app/core/equipment/equipmentForms";
-import { listSetupsContaining } from "@/app/core/equipment/equipmentLists";
+import {
+	describeKindRestriction,
+	formatSetupNames,
+	listSetupsContaining,
+} from "@/app/core/equipment/equipmentLists";
 import { saveEquipment } from "@/app/core/equipment/usecases/saveEquipment";
 import { formatCount } from "@/contract/counts";
 import type { EquipmentKind } from "@/contract/equipment";
@@ -13,10 +17,6 @@ export interface EquipmentFormOptions {
 	item: Equipment | null;
 	defaultKind?: EquipmentKind;
 	returnTo?: "SetupForm";
-}
-
-function formatSetupNames(setups: Setup[]): string {
-	return setups.map((setup) => `“${setup.name}”`).join(", ");
 }
 
 function describeDeleteRestriction(item: Equipment, containingSetups: Setup[]): string | null {
@@ -41,12 +41,10 @@ export function useEquipmentForm({ item, defaultKind = "grinder", returnTo }: Eq
 	});
 
 	// An unsaved change of kind stays editable, so that it can be undone if sync adds the item to a setup.
-	const isKindLocked = containingSetups.length > 0 && !recordForm.form.formState.dirtyFields.kind;
+	const isKindEdited = recordForm.form.formState.dirtyFields.kind;
 	return {
 		...recordForm,
-		kindRestriction: isKindLocked
-			? `To change its kind, first take it out of ${formatSetupNames(containingSetups)}.`
-			: null,
+		kindRestriction: item && !isKindEdited ? describeKindRestriction(item, setups) : null,
 		deleteRestriction: item && describeDeleteRestriction(item, containingSetups),
 	};
 }

@@ -9,7 +9,8 @@ import { useOpenedShotForm } from "../viewModels/useOpenedShotForm";
 export function ShotFormScreen({ route: { params } }: ScreenProps<"ShotForm">) {
 	const query = useOpenedShotForm(params);
 	const title = params.shotId ? "Edit shot" : "New shot";
-	if (query.data) return <ShotForm {...query.data} title={title} params={params} onReopen={query.refetch} />;
+	if (query.data)
+		return <ShotForm {...query.data} title={title} params={params} onReopen={query.reopenForm} />;
 	return (
 		<StackScreen title={title} leading="close">
 			<QueryState query={query}>{() => <DeletedRecordState noun="shot" />}</QueryState>

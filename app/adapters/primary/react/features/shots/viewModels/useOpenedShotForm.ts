@@ -27,10 +27,12 @@ export function useOpenedShotForm(initialRequest: ShotFormRequest & FormSuggesti
 		);
 	}, [dispatch, request]);
 
-	function refetch() {
+	function reopenForm(changes: Pick<ShotFormRequest, "draftShotId" | "ignoresDrafts">) {
 		setResult({});
-		setRequest({ ...request });
+		setRequest({ ...request, ...changes });
 	}
 
-	return { ...result, refetch };
+	return { ...result, reopenForm, refetch: () => reopenForm({}) };
 }
+
+export type ReopenForm = ReturnType<typeof useOpenedShotForm>["reopenForm"];

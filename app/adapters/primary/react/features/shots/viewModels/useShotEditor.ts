@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useToast } from "@/app/adapters/primary/react/ui/Toast";
 import { getCurrentTime } from "@/app/core/device/usecases/clock";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { computeTimedSeconds } from "@/app/core/shots/measurements";
 import type { ShotDraft } from "@/app/core/shots/shotDraft";
 import { createShotFormSchema } from "@/app/core/shots/shotFormSchema";
@@ -12,16 +13,17 @@ import { addTouchedInputs, type ShotFormValues } from "@/app/core/shots/shotForm
 import {
 	type FormChangesThunk,
 	loadBagChanges,
-	loadRecipeChanges,
 	loadSetupChanges,
 } from "@/app/core/shots/usecases/prefillShotForm";
-import type { Recipe } from "@/contract/shot";
 
 /** The shot form's state and edit actions. Its identity is stable: each input subscribes to its own value. */
 export function useShotEditor(draft: ShotDraft) {
 	const dispatch = useAppDispatch();
 	const { showErrorToast } = useToast();
-	const resolver = useMemo(() => zodResolver(createShotFormSchema(draft.temperatureUnit)), [draft]);
+	const resolver = useMemo(
+		() => zodResolver(createShotFormSchema(draft, () => dispatch(getCurrentTime()))),
+		[dispatch, draft],
+	);
 	const form = useForm({ defaultValues: draft.values, resolver, shouldFocusError: false });
 
 	return useMemo(() => {
@@ -36,9 +38,10 @@ export function useShotEditor(draft: ShotDraft) {
 		}
 
 		function loadChanges(changesThunk: FormChangesThunk): Promise<void> {
-			return dispatch(changesThunk).then(updateValues, () =>
-				showErrorToast("That couldn’t be loaded. Try again."),
-			);
+			return dispatch(changesThunk).then(updateValues, (error: unknown) => {
+				dispatch(logFailure("shot pre-fill", error));
+				showErrorToast("That couldn’t be loaded. Try again.");
+			});
 		}
 
 		return {
@@ -49,9 +52,14 @@ export function useShotEditor(draft: ShotDraft) {
 			getDraft,
 			updateValues,
 
-			/** Replaces the setup and every recipe input. `recipeSource` completes the heading "Recipe · …". */
-			applyRecipe(recipe: Recipe, recipeSource: string) {
-				return loadChanges(loadRecipeChanges(recipe, recipeSource, getDraft()));
+			/** Suggested inputs count as pre-filled, so another bag or grinder replaces them. */
+			applySuggestedValues(suggestedValues: Partial<ShotFormValues>) {
+				const { touchedInputs, isGrindTyped } = form.getValues();
+				updateValues({
+					...suggestedValues,
+					touchedInputs: touchedInputs.filter((name) => !(name in suggestedValues)),
+					isGrindTyped: isGrindTyped && suggestedValues.grind === undefined,
+				});
 			},
 
 			async selectBag(bagId: string) {
@@ -73,6 +81,7 @@ export function useShotEditor(draft: ShotDraft) {
 				if (values.timerStartedAtMs === null) return;
 				updateValues({
 					time_s: String(computeTimedSeconds(values.timerStartedAtMs, dispatch(getCurrentTime()))),
+					time_source: "timer",
 					touchedInputs: addTouchedInputs(values, ["time_s"]),
 					timerStartedAtMs: null,
 				});

@@ -7,6 +7,7 @@ import type { StackRoutes } from "@/app/adapters/primary/react/navigation/routes
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { useToast } from "@/app/adapters/primary/react/ui/Toast";
 import { useDiscardGuard } from "@/app/adapters/primary/react/ui/useDiscardGuard";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { hasUnsavedChanges, type ShotDraft } from "@/app/core/shots/shotDraft";
 import { shotQueries } from "@/app/core/shots/shots.queries";
 import { saveShot } from "@/app/core/shots/usecases/saveShot";
@@ -37,7 +38,9 @@ export function useShotForm(draft: ShotDraft, { createdBagId, createdSetupId }: 
 			const currentDraft = editor.getDraft();
 			setIsDirty(hasUnsavedChanges(currentDraft));
 			// On a storage failure the form still holds its values, and Save reports the failure.
-			dispatch(storeShotDraft(currentDraft)).catch(() => undefined);
+			dispatch(storeShotDraft(currentDraft)).catch((error: unknown) =>
+				dispatch(logFailure("draft save", error)),
+			);
 		}
 		const unsubscribe = editor.form.subscribe({ formState: { values: true }, callback: storeDraft });
 		return () => {
@@ -56,9 +59,10 @@ export function useShotForm(draft: ShotDraft, { createdBagId, createdSetupId }: 
 
 	async function discardDraft() {
 		isClosedRef.current = true;
-		await dispatch(discardShotDraft(editor.getDraft())).catch(() =>
-			showErrorToast("The unfinished shot couldn’t be discarded."),
-		);
+		await dispatch(discardShotDraft(editor.getDraft())).catch((error: unknown) => {
+			dispatch(logFailure("draft deletion", error));
+			showErrorToast("The unfinished shot couldn’t be discarded.");
+		});
 	}
 
 	const guard = useDiscardGuard(isDirty, { onDiscard: discardDraft });
@@ -85,6 +89,7 @@ export function useShotForm(draft: ShotDraft, { createdBagId, createdSetupId }: 
 
 	return {
 		editor,
+		isDirty,
 		submitCount: editor.form.formState.submitCount,
 		submitForm: save.runAction,
 		isSaving: save.isRunning,

@@ -1,43 +1,54 @@
-import { StyleSheet } from "react-native";
+import { useState } from "react";
+import { Platform, StyleSheet } from "react-native";
 
 import { Chip } from "@/app/adapters/primary/react/ui/Chip";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
-import { parseGrindNumber, stepGrind } from "@/app/core/shots/grindSettings";
 
-import { useRecentGrinds } from "../../viewModels/useRecentGrinds";
-import { useRecipeInput } from "../../viewModels/useRecipeInput";
+import { useGrindInput } from "../../viewModels/useGrindInput";
 import type { ShotEditor } from "../../viewModels/useShotEditor";
 import { Stepper } from "./Stepper";
 
 export function GrindInput({ editor, note }: { editor: ShotEditor; note?: string }) {
-	const { text, error, setText } = useRecipeInput(editor, "grind");
-	const recentGrinds = useRecentGrinds(editor);
-	const isNumeric = parseGrindNumber(text) !== null;
+	const { text, error, recentSettings, ...input } = useGrindInput(editor);
+	const [isTextRequested, setIsTextRequested] = useState(false);
+	// Android opens its text keyboard for "numbers-and-punctuation", and its decimal pad has no key for letters.
+	const hasKeyboardSwitch = Platform.OS === "android" && input.isDialNumeric;
 	return (
 		<>
 			<Stepper
 				label="Grind"
-				placeholder="e.g. 12.5"
-				note={note}
+				placeholder={`e.g. ${recentSettings[0] ?? "12.5"}`}
+				note={input.isOutOfRange ? "outside this dial" : note}
 				text={text}
 				error={error}
-				onChangeText={setText}
-				computeStep={isNumeric ? (direction) => stepGrind(text, direction, recentGrinds) : undefined}
+				onChangeText={input.typeSetting}
+				computeStep={input.computeStep}
+				onStep={input.setText}
+				keyboardType={hasKeyboardSwitch && !isTextRequested ? "decimal-pad" : "numbers-and-punctuation"}
+				focusAccessory={
+					hasKeyboardSwitch && (
+						<Chip
+							label="ABC"
+							isSelected={isTextRequested}
+							onPress={() => setIsTextRequested(!isTextRequested)}
+						/>
+					)
+				}
 			/>
-			{recentGrinds.length > 0 && (
+			{recentSettings.length > 0 && (
 				<WrapRow variant="chips">
 					<Text variant="caption" tone="faint" style={styles.caption}>
 						Recent
 					</Text>
-					{recentGrinds.map((grind) => (
+					{recentSettings.map((grind) => (
 						<Chip
 							key={grind}
 							variant="action"
 							label={grind}
 							aria-label={`Recent setting ${grind}`}
 							isSelected={grind === text}
-							onPress={() => setText(grind)}
+							onPress={() => input.selectSetting(grind)}
 						/>
 					))}
 				</WrapRow>

@@ -1,6 +1,6 @@
 import { endOfDay } from "date-fns/endOfDay";
 import { parseISO } from "date-fns/parseISO";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { DateField } from "@/app/adapters/primary/react/ui/datePicker/DateField";
@@ -11,6 +11,13 @@ export function PulledAtInput({ editor: { form, isNewShot, updateValues } }: { e
 	const today = useToday();
 	const [pulledAt, interruptedAt] = useWatch({ control: form.control, name: ["pulled_at", "interruptedAt"] });
 	const timestamp = pulledAt ?? interruptedAt;
+	const { errors } = useFormState({ control: form.control, name: "pulled_at" });
+
+	function setPulledAt(pulled_at: string | null) {
+		updateValues({ pulled_at, interruptedAt: null });
+		void form.trigger("pulled_at");
+	}
+
 	return (
 		<DateField
 			label="Date and time"
@@ -18,8 +25,9 @@ export function PulledAtInput({ editor: { form, isNewShot, updateValues } }: { e
 			placeholder="Now"
 			value={timestamp === null ? null : new Date(timestamp)}
 			maximumDate={endOfDay(parseISO(today))}
-			onChange={(date) => updateValues({ pulled_at: date.toISOString() })}
-			onClear={isNewShot ? () => updateValues({ pulled_at: null, interruptedAt: null }) : undefined}
+			error={errors.pulled_at?.message}
+			onChange={(date) => setPulledAt(date.toISOString())}
+			onClear={isNewShot ? () => setPulledAt(null) : undefined}
 		/>
 	);
 }

@@ -31,7 +31,13 @@ export const RecipeSection = memo(function RecipeSection({ editor, inputNotes }:
 		<>
 			<RecipeHeading editor={editor} />
 			<Card>
-				<MeasurementInput editor={editor} name="dose_g" label="Dose" scale={RECIPE_SCALES.dose_g} />
+				<MeasurementInput
+					editor={editor}
+					name="dose_g"
+					label="Dose"
+					scale={RECIPE_SCALES.dose_g}
+					note={inputNotes.dose_g}
+				/>
 				<MeasurementInput
 					editor={editor}
 					name="yield_g"
@@ -39,7 +45,7 @@ export const RecipeSection = memo(function RecipeSection({ editor, inputNotes }:
 					scale={RECIPE_SCALES.yield_g}
 					note={inputNotes.yield_g}
 				/>
-				<MeasurementInput editor={editor} name="time_s" label="Time" scale={RECIPE_SCALES.time_s} />
+				<TimeInput editor={editor} />
 				<GrindInput editor={editor} note={inputNotes.grind} />
 				<MeasurementInput editor={editor} name="temperature" label="Water" scale={temperatureScale} />
 				<ShotTimer editor={editor} />
@@ -64,20 +70,34 @@ function RecipeHeading({ editor }: { editor: ShotEditor }) {
 	);
 }
 
+function TimeInput({ editor }: { editor: ShotEditor }) {
+	const timeSource = useWatch({ control: editor.form.control, name: "time_source" });
+	const caveat = timeSource === "carried_over" ? "carried over" : undefined;
+	return (
+		<MeasurementInput
+			editor={editor}
+			name="time_s"
+			label="Time"
+			scale={RECIPE_SCALES.time_s}
+			caveat={caveat}
+		/>
+	);
+}
+
 interface MeasurementInputProps {
 	editor: ShotEditor;
 	name: RecipeTextInputName;
 	label: string;
 	scale: StepperScale;
 	note?: string;
+	caveat?: string;
 }
 
-function MeasurementInput({ editor, name, label, scale, note }: MeasurementInputProps) {
+function MeasurementInput({ editor, name, scale, ...stepperProps }: MeasurementInputProps) {
 	const { text, error, setText } = useRecipeInput(editor, name);
 	return (
 		<Stepper
-			label={label}
-			note={note}
+			{...stepperProps}
 			unit={scale.unit}
 			text={text}
 			error={error}

@@ -10,18 +10,18 @@ import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
 import type { OpenedShotForm } from "@/app/core/shots/usecases/openShotForm";
 
 import { useEditedShot } from "../../viewModels/useEditedShot";
+import type { ReopenForm } from "../../viewModels/useOpenedShotForm";
 import { useShotForm } from "../../viewModels/useShotForm";
-import { RestoredDraftBanner } from "./RestoredDraftBanner";
+import { FormDraftBanner } from "./FormDraftBanner";
 import { ShotFormFields } from "./ShotFormFields";
 
 interface ShotFormProps extends OpenedShotForm {
 	title: string;
 	params: StackRoutes["ShotForm"];
-	/** Opens the form again, after its restored draft has been discarded. */
-	onReopen: () => void;
+	onReopen: ReopenForm;
 }
 
-export function ShotForm({ title, draft, isRestored, params, onReopen }: ShotFormProps) {
+export function ShotForm({ title, draft, isRestored, offeredDraft, params, onReopen }: ShotFormProps) {
 	const { editor, ...form } = useShotForm(draft, params);
 	const isDeleted = useEditedShot(editor) === null;
 	// Saving before a picked photo has been compressed would lose it.
@@ -32,10 +32,10 @@ export function ShotForm({ title, draft, isRestored, params, onReopen }: ShotFor
 		[],
 	);
 
-	async function restartForm() {
+	const replaceForm: ReopenForm = async (changes) => {
 		await form.discardDraft();
-		onReopen();
-	}
+		onReopen(changes);
+	};
 
 	const footer = (
 		<>
@@ -53,7 +53,22 @@ export function ShotForm({ title, draft, isRestored, params, onReopen }: ShotFor
 			submitCount={form.submitCount}
 			scrollOffset={scrollOffset}
 		>
-			{isRestored && <RestoredDraftBanner draft={draft} onRestart={restartForm} />}
+			{isRestored && (
+				<FormDraftBanner
+					draft={draft}
+					actionLabel="Start over"
+					confirmationTitle="Start over?"
+					onConfirm={() => replaceForm({ ignoresDrafts: true })}
+				/>
+			)}
+			{offeredDraft && (
+				<FormDraftBanner
+					draft={offeredDraft}
+					actionLabel="Resume"
+					confirmationTitle={form.isDirty ? "Discard this shot?" : null}
+					onConfirm={() => replaceForm({ draftShotId: offeredDraft.shotId })}
+				/>
+			)}
 			<ShotFormFields
 				editor={editor}
 				onTasteLayout={params.initialSection === "taste" ? scrollToOffsetOnce : undefined}

@@ -1,5 +1,13 @@
-import { useRef, useState } from "react";
-import { AccessibilityInfo, Pressable, StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { type ReactNode, useRef, useState } from "react";
+import {
+	AccessibilityInfo,
+	type KeyboardTypeOptions,
+	Pressable,
+	StyleSheet,
+	TextInput,
+	useWindowDimensions,
+	View,
+} from "react-native";
 
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -24,6 +32,8 @@ interface StepperProps {
 	label: string;
 	/** Shown under the label, such as "go finer". It also highlights the field. */
 	note?: string;
+	/** Shown under the label when the value is not a measurement. It also dims the value. */
+	caveat?: string;
 	text: string;
 	/** Without a unit, the field takes free text. */
 	unit?: string;
@@ -32,18 +42,27 @@ interface StepperProps {
 	onChangeText: (text: string) => void;
 	/** Returns the text after one step. Without it, or while free text is being typed, − and + are hidden. */
 	computeStep?: (direction: 1 | -1) => string;
+	/** Receives the result of `computeStep`. Defaults to `onChangeText`. */
+	onStep?: (text: string) => void;
+	keyboardType?: KeyboardTypeOptions;
+	/** A control beside the field while it has the focus. */
+	focusAccessory?: ReactNode;
 }
 
 /** A figure between − and + that is also a text field. */
 export function Stepper({
 	label,
 	note,
+	caveat,
 	text,
 	unit,
 	placeholder,
 	error,
 	onChangeText,
 	computeStep,
+	onStep = onChangeText,
+	keyboardType = "decimal-pad",
+	focusAccessory,
 }: StepperProps) {
 	const inputRef = useRef<TextInput>(null);
 	const [isFocused, setIsFocused] = useState(false);
@@ -59,7 +78,7 @@ export function Stepper({
 	function applyStep(direction: 1 | -1) {
 		if (!computeStep) return;
 		const nextText = computeStep(direction);
-		onChangeText(nextText);
+		onStep(nextText);
 		// A screen reader's focus stays on the button, so it would not read the new value.
 		AccessibilityInfo.announceForAccessibility(unit ? `${nextText} ${unit}` : nextText);
 	}
@@ -72,6 +91,11 @@ export function Stepper({
 					{note && (
 						<Text variant="captionStrong" tone="crema">
 							{note}
+						</Text>
+					)}
+					{caveat && (
+						<Text variant="caption" tone="faint">
+							{caveat}
 						</Text>
 					)}
 				</View>
@@ -94,14 +118,14 @@ export function Stepper({
 						<TextInput
 							ref={inputRef}
 							aria-label={label}
-							accessibilityHint={error ?? note}
+							accessibilityHint={error ?? note ?? caveat}
 							value={text}
 							placeholder={placeholder}
 							placeholderTextColor={colors.faint}
 							onChangeText={onChangeText}
 							onFocus={() => setIsFocused(true)}
 							onBlur={() => setIsFocused(false)}
-							keyboardType={unit ? "decimal-pad" : "numbers-and-punctuation"}
+							keyboardType={keyboardType}
 							enterKeyHint="done"
 							autoCapitalize="none"
 							autoCorrect={false}
@@ -113,6 +137,7 @@ export function Stepper({
 								styles.input,
 								isFullWidth ? styles.fullWidth : { width: estimateFigureWidth(text) * fontScale },
 								isLongText && styles.longText,
+								caveat !== undefined && styles.dimmed,
 							]}
 						/>
 						{unit && (
@@ -126,6 +151,7 @@ export function Stepper({
 							</Text>
 						)}
 					</Pressable>
+					{isFocused && focusAccessory}
 					{areButtonsVisible && (
 						<IconButton icon="add" label={`Increase ${name}`} onPress={() => applyStep(1)} />
 					)}
@@ -173,5 +199,6 @@ const styles = StyleSheet.create({
 	},
 	fullWidth: { flex: 1, minWidth: 0, marginLeft: spacing.sm },
 	longText: { fontSize: typography.heading.fontSize },
+	dimmed: { color: colors.faint },
 	unit: { marginTop: 9, marginLeft: 2, marginRight: spacing.sm },
 });

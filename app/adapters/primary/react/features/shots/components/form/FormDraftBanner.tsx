@@ -6,20 +6,29 @@ import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { DiscardSheet } from "@/app/adapters/primary/react/ui/DiscardSheet";
 import type { ShotDraft } from "@/app/core/shots/shotDraft";
 
-/** Includes the date of a new shot, because "New shot" can restore a draft from an earlier day. */
+/** Includes the date of a new shot, because it is saved under that date. */
 function describeDraft({ isNewShot, values, updatedAt }: ShotDraft, today: string): string {
 	if (!isNewShot) return "Your unsaved changes are back.";
 	const pulledAt = values.pulled_at ?? values.interruptedAt ?? updatedAt;
 	return `Unfinished shot · ${formatDayAndTime(pulledAt, today)}`;
 }
 
-export function RestoredDraftBanner({ draft, onRestart }: { draft: ShotDraft; onRestart: () => void }) {
+interface FormDraftBannerProps {
+	draft: ShotDraft;
+	/** The action discards the form's values. */
+	actionLabel: string;
+	/** Null when the form holds nothing to lose. */
+	confirmationTitle: string | null;
+	onConfirm: () => void;
+}
+
+export function FormDraftBanner({ draft, actionLabel, confirmationTitle, onConfirm }: FormDraftBannerProps) {
 	const today = useToday();
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-	function confirmRestart() {
+	function confirmAction() {
 		setIsSheetOpen(false);
-		onRestart();
+		onConfirm();
 	}
 
 	return (
@@ -27,13 +36,13 @@ export function RestoredDraftBanner({ draft, onRestart }: { draft: ShotDraft; on
 			<Banner
 				icon="time-outline"
 				text={describeDraft(draft, today)}
-				action={{ label: "Start over", onPress: () => setIsSheetOpen(true) }}
+				action={{ label: actionLabel, onPress: confirmationTitle ? () => setIsSheetOpen(true) : onConfirm }}
 			/>
 			<DiscardSheet
-				title="Start over?"
+				title={confirmationTitle ?? undefined}
 				isOpen={isSheetOpen}
 				onClose={() => setIsSheetOpen(false)}
-				onConfirm={confirmRestart}
+				onConfirm={confirmAction}
 			/>
 		</>
 	);
