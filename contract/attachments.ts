@@ -54,3 +54,7 @@ export function readAttachmentState(fields: Record<string, unknown>, slot: Attac
 export function buildAttachmentFields(slot: AttachmentSlot, { path, updatedAt }: AttachmentState) {
 	return { [`${slot}_path`]: path, [`${slot}_updated_at`]: updatedAt };
 }
+
+export const ATTACHMENT_FIELD_NAMES = SLOT_NAMES.flatMap((slot) =>
+	Object.keys(buildAttachmentFields(slot, { path: null, updatedAt: null })),
+);

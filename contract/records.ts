@@ -23,6 +23,11 @@ export function getRecordKind(table: TableName): AnyRecordKind {
 	return RECORD_KINDS[table];
 }
 
+/** As in "its bag" or "this equipment". */
+export function getRecordNoun(table: TableName): string {
+	return getRecordKind(table).label.toLowerCase();
+}
+
 export function listFieldDefinitions(table: TableName) {
 	return Object.entries(getRecordKind(table).fields).map(([name, definition]) => ({ name, ...definition }));
 }
@@ -36,6 +41,10 @@ function listWithAncestors(table: TableName): TableName[] {
 export const TABLE_NAMES: readonly TableName[] = [
 	...new Set((Object.keys(RECORD_KINDS) as TableName[]).flatMap(listWithAncestors)),
 ];
+
+export function isTableName(name: string): name is TableName {
+	return Object.hasOwn(RECORD_KINDS, name);
+}
 
 export function mapTables<Value>(getValue: (table: TableName) => Value): Record<TableName, Value> {
 	return Object.fromEntries(TABLE_NAMES.map((table) => [table, getValue(table)])) as Record<TableName, Value>;

@@ -39,9 +39,14 @@ export const REFERENCES_BY_CHILD = mapTables((childTable) =>
 	}),
 );
 
+const REFERENCES = Object.values(REFERENCES_BY_CHILD).flat();
+
 export function listReferencesTo(table: TableName, rule: DeleteRule): Reference[] {
-	const references = Object.values(REFERENCES_BY_CHILD).flat();
-	return references.filter(({ parentTable, onDelete }) => parentTable === table && onDelete === rule);
+	return REFERENCES.filter(({ parentTable, onDelete }) => parentTable === table && onDelete === rule);
+}
+
+export function isParentTable(table: TableName): boolean {
+	return REFERENCES.some(({ parentTable }) => parentTable === table);
 }
 
 function listParentIds(fields: RecordFields, { fieldName }: Reference): string[] {

@@ -1,4 +1,5 @@
 import type { RecordVersion, ServerRecord } from "./api/sync";
+import { ATTACHMENT_FIELD_NAMES } from "./attachments";
 import { SYNC_LIMITS } from "./limits";
 import { FIELD_DEFAULTS, FIELD_NAMES, TABLE_NAMES, type TableName } from "./records";
 
@@ -49,10 +50,12 @@ export function isSameValue(left: unknown = null, right: unknown = null): boolea
 	return Object.keys({ ...left, ...right }).every((key) => isSameValue(left[key], right[key]));
 }
 
-export function listDifferingFields(table: TableName, left: RecordVersion, right: RecordVersion) {
-	const defaults = FIELD_DEFAULTS[table];
-	return FIELD_NAMES[table].filter(
-		(name) => !isSameValue(left.fields[name] ?? defaults[name], right.fields[name] ?? defaults[name]),
+/** Lists the fields, known or not, that saving `version` would change in `current`. */
+export function listDifferingFields(table: TableName, current: RecordVersion, version: RecordVersion) {
+	const currentFields = { ...FIELD_DEFAULTS[table], ...current.fields };
+	return Object.keys(version.fields).filter(
+		(name) =>
+			!ATTACHMENT_FIELD_NAMES.includes(name) && !isSameValue(currentFields[name], version.fields[name]),
 	);
 }
 

@@ -17,7 +17,10 @@ export interface SeedRecord<Table extends TableName = TableName> {
 	deleted_at: string | null;
 }
 
-function buildRecord<Table extends TableName>(table: Table, fields: object): SeedRecord<Table> {
+function buildRecord<Table extends keyof typeof DEFAULT_FIELDS>(
+	table: Table,
+	fields: object,
+): SeedRecord<Table> {
 	const now = new Date().toISOString();
 	return {
 		id: randomUUID(),

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { MissingParent, Rejection, RejectionCode } from "@/contract/api/sync";
-import { getRecordKind, type RecordKey } from "@/contract/records";
+import { getRecordNoun, type RecordKey } from "@/contract/records";
 
 const echoedTextSchema = z.string().max(64).catch("");
 const echoedKeySchema = z
@@ -18,6 +18,6 @@ export function createRejection(
 }
 
 export function createMissingParentRejection(record: RecordKey, missing: MissingParent[]): Rejection {
-	const [noun] = missing.map(({ table }) => getRecordKind(table).label.toLowerCase());
+	const [noun] = missing.map(({ table }) => getRecordNoun(table));
 	return { ...createRejection(record, "missing_parent", `Its ${noun} is no longer in the journal`), missing };
 }

@@ -1,4 +1,7 @@
+import assert from "node:assert/strict";
+
 import { createGateways } from "@/app/adapters/primary/wiring/createGateways";
+import { migrateDatabase, MIGRATIONS } from "@/app/adapters/secondary/sqlite/migrate";
 import { type ExecuteSql, sql } from "@/app/adapters/secondary/sqlite/sql";
 import { selectRecords } from "@/app/adapters/secondary/sqlite/tables/records";
 import {
@@ -17,6 +20,7 @@ import { type AppStore, createStore } from "@/app/store/createStore";
 import type { Gateways } from "@/app/store/gateways";
 import type { AppThunk } from "@/app/store/types";
 import type { SessionResponse, TeamSummary } from "@/contract/api/accounts";
+import { TABLE_NAMES, type TableName } from "@/contract/records";
 import type { Clock } from "@/server/clock";
 import { createFakeDevice } from "@/test/fakes/createFakeDevice";
 import { InMemorySqliteDriver } from "@/test/fakes/InMemorySqliteDriver";
@@ -31,10 +35,13 @@ interface DeviceOptions {
 	network: FaultyNetwork;
 	trueClock: Clock;
 	ids: IdGateway;
+	knownTables: readonly TableName[];
 }
 
 /** A phone that runs the real core on real SQLite. Its storage outlives each launch of the app. */
 export class SimulatedDevice {
+	/** An older app is the real core with fewer tables in its requests. */
+	knownTables: readonly TableName[];
 	clockErrorMs = 0;
 	isMetered = true;
 	wasDiskFull = false;
@@ -45,6 +52,7 @@ export class SimulatedDevice {
 	private readonly sqliteDriver = new InMemorySqliteDriver();
 
 	constructor(readonly options: DeviceOptions) {
+		this.knownTables = options.knownTables;
 		this.hardware.sessionStorage.serializedSession = JSON.stringify(options.session);
 	}
 
@@ -58,7 +66,8 @@ export class SimulatedDevice {
 		this.process = process;
 		this.gateways = createGateways({
 			apiUrl: "https://api.example.com",
-			fetch: process.guardOperations(options.network).sendRequest,
+			fetch: (url, init) =>
+				process.guardOperations(options.network).sendRequest(this.restrictTables(url), init),
 			sqliteDriver: process.guardOperations({
 				openConnection: async (fileName: string) =>
 					process.guardOperations(await sqliteDriver.openConnection(fileName)),
@@ -94,6 +103,26 @@ export class SimulatedDevice {
 
 	freeDisk(): void {
 		this.hardware.photoFiles.capacityBytes = Infinity;
+	}
+
+	async updateApp(): Promise<void> {
+		if (this.knownTables.length === TABLE_NAMES.length) return;
+		this.process.killProcess();
+		await this.process.waitUntilIdle();
+		// A new connection rolls back the transaction that the kill left open.
+		const connection = await this.sqliteDriver.openConnection(`${this.options.session.user.id}.db`);
+		await migrateDatabase(connection, MIGRATIONS);
+		// The state that the older app would have stored.
+		await connection.getAllAsync("UPDATE sync_states SET pulled_tables = ?", [
+			JSON.stringify(this.knownTables),
+		]);
+		const rows = await connection.getAllAsync<{ table_name: TableName }>(
+			"SELECT DISTINCT table_name FROM records",
+			[],
+		);
+		for (const { table_name } of rows)
+			assert(this.knownTables.includes(table_name), `An older app received ${table_name}`);
+		this.knownTables = TABLE_NAMES;
 	}
 
 	/** Resolves to false when the use case fails in a way that the history can cause. Any other error is a defect. */
@@ -134,5 +163,13 @@ export class SimulatedDevice {
 		this.process.killProcess();
 		await this.process.waitUntilIdle();
 		for (const fileName of this.sqliteDriver.files.keys()) await this.sqliteDriver.deleteFile(fileName);
+	}
+
+	private restrictTables(requestUrl: string): string {
+		const url = new URL(requestUrl);
+		const tables = url.searchParams.get("tables")?.split(",");
+		if (tables)
+			url.searchParams.set("tables", this.knownTables.filter((table) => tables.includes(table)).join());
+		return url.href;
 	}
 }

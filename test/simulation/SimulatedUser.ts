@@ -5,14 +5,15 @@ import type { JournalWriter } from "@/app/core/journal/JournalWriter";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import { discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
 import type { dismissConflict } from "@/app/core/sync/usecases/resolveConflict";
-import type { FieldsByTable, RecordKey, TableName } from "@/contract/records";
+import type { RecordKey, TableName } from "@/contract/records";
 import { getPhotoKey } from "@/test/support/app/syncActions";
 
 import type { UserStep } from "./history";
 import type { SimulatedDevice } from "./SimulatedDevice";
 import { getVersionId, type WriteLog } from "./WriteLog";
 
-export const INVALID_TEXT_PREFIX = "invalid";
+const VALID_MARKER_YEAR = 2020;
+export const INVALID_MARKER_YEAR = 1999;
 
 /** Performs one step through the app's use cases, and logs each write that the app reports as saved. */
 export class SimulatedUser {
@@ -24,8 +25,12 @@ export class SimulatedUser {
 		readonly step: UserStep,
 	) {}
 
-	createText(): string {
-		return `${this.step.isInvalid ? INVALID_TEXT_PREFIX : "text"} ${this.device.gateways.ids.createId()}`;
+	/** A unique value that is valid both as text and as a timestamp. */
+	createMarker(): string {
+		const sequenceNumber = Number(this.device.gateways.ids.createId().slice(-12));
+		return new Date(
+			Date.UTC(this.step.isInvalid ? INVALID_MARKER_YEAR : VALID_MARKER_YEAR) + sequenceNumber,
+		).toISOString();
 	}
 
 	chooseItem<Item>(items: Item[]): Item | undefined {
@@ -51,16 +56,6 @@ export class SimulatedUser {
 			}),
 		);
 		if (isSaved) this.logChange(previous, saved);
-	}
-
-	createRecord<Table extends TableName>(table: Table, fields: FieldsByTable[Table]) {
-		const id = this.device.gateways.ids.createId();
-		return this.saveRecord({ table, id }, (writer) => writer.createRecord(table, id, fields));
-	}
-
-	async editRecord<Table extends TableName>(table: Table, changes: Partial<FieldsByTable[Table]>) {
-		const id = this.chooseId(table);
-		if (id) await this.saveRecord({ table, id }, (writer) => writer.updateRecord(table, id, changes));
 	}
 
 	deleteRecord({ table, id }: RecordKey) {
@@ -95,7 +90,7 @@ export class SimulatedUser {
 				transaction.listRejectedAttachments(this.records.length),
 			);
 			for (const { table, id } of attachments) {
-				await dispatch(writeJournal((writer) => writer.saveFormChanges(table, id, {}, {})));
+				await dispatch(writeJournal((writer) => writer.saveForm(table, id, {}, { originalFields: {} })));
 			}
 		});
 	}

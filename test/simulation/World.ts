@@ -1,4 +1,5 @@
 import type { TeamSummary } from "@/contract/api/accounts";
+import { TABLE_NAMES, type TableName } from "@/contract/records";
 import { createSession } from "@/server/accounts/sessions";
 import { addMember } from "@/server/teams/membership";
 import { createTestAccount, type TestAccount } from "@/test/support/server/accounts";
@@ -29,7 +30,7 @@ export class World {
 	}
 
 	/** An owner with one device, and a member with two who also has a team of their own. All open the owner's. */
-	async createDevices(): Promise<void> {
+	async createDevices(olderAppTables: readonly TableName[]): Promise<void> {
 		const owner = await createTestAccount(this.server);
 		const member = await createTestAccount(this.server);
 		await addMember(
@@ -38,9 +39,9 @@ export class World {
 			new Date(this.timeMs),
 		);
 		for (const { teamId } of [owner, member]) this.logsByTeamId.set(teamId, new WriteLog());
-		await this.addDevice(owner, owner.session.team);
-		await this.addDevice(member, owner.session.team, member.session.team);
-		await this.addDevice(member, owner.session.team, member.session.team);
+		await this.addDevice(owner, TABLE_NAMES, owner.session.team);
+		await this.addDevice(member, TABLE_NAMES, owner.session.team, member.session.team);
+		await this.addDevice(member, olderAppTables, owner.session.team, member.session.team);
 		await this.takeBackup();
 	}
 
@@ -56,6 +57,7 @@ export class World {
 
 	private async addDevice(
 		{ session: { user } }: TestAccount,
+		knownTables: readonly TableName[],
 		openTeam: TeamSummary,
 		...otherTeams: TeamSummary[]
 	) {
@@ -70,6 +72,7 @@ export class World {
 			network: new FaultyNetwork(
 				connectToServer({ server, user, deviceIndex: this.devices.length, logsByTeamId, onResponse }),
 			),
+			knownTables,
 			trueClock: server.clock,
 			ids: { createId: () => `00000000-0000-4000-8000-${String(++this.idCount).padStart(12, "0")}` },
 		});

@@ -1,4 +1,7 @@
 import type { ServerRecord } from "@/contract/api/sync";
+import { listParentKeysByRule } from "@/contract/references";
+
+import { RECORD_GENERATORS } from "./recordGenerators";
 
 interface PhotoWrite {
 	deviceIndex: number;
@@ -13,6 +16,8 @@ export interface SavedWrite {
 	/** The version that the device held when the user saved this one. */
 	parentId: string | undefined;
 	content: string;
+	/** The records whose deletion cascades to this version. */
+	cascadeSourceIds: string[];
 	/** The timestamp with which the write was saved, or the earlier one that corrected a clock error. */
 	updatedAt: string;
 }
@@ -21,9 +26,9 @@ export function getVersionId({ id, edit_id }: Pick<ServerRecord, "id" | "edit_id
 	return edit_id ?? id;
 }
 
-/** Every save writes a unique text to this field. */
-export function getText({ table, fields }: Pick<ServerRecord, "table" | "fields">): string {
-	return String(table === "setups" ? fields.name : fields.notes);
+/** Every save writes a unique marker. */
+export function getMarker({ table, fields }: Pick<ServerRecord, "table" | "fields">): string {
+	return String(fields[RECORD_GENERATORS[table].markerField]);
 }
 
 /** What the users of one team saved. The invariants compare it with what the server ends up holding. */
@@ -40,12 +45,13 @@ export class WriteLog {
 
 	addWrite(record: ServerRecord, parentId: string | undefined): void {
 		const versionId = getVersionId(record);
-		const content = record.deleted_at === null ? getText(record) : "deleted";
+		const content = record.deleted_at === null ? getMarker(record) : "deleted";
 		this.writes.set(versionId, {
 			versionId,
 			recordId: record.id,
 			parentId,
 			content,
+			cascadeSourceIds: listParentKeysByRule(record, "cascade").map(({ id }) => id),
 			updatedAt: record.updated_at,
 		});
 	}
@@ -79,6 +85,13 @@ export class WriteLog {
 		return versionId === undefined
 			? []
 			: [versionId, ...this.listLineage(this.writes.get(versionId)?.parentId)];
+	}
+
+	/** True when a user deleted a record from which `write` cascades, directly or not. */
+	hasDeletedAncestor({ cascadeSourceIds }: SavedWrite): boolean {
+		return cascadeSourceIds
+			.flatMap((id) => this.listWrites(id))
+			.some((write) => write.content === "deleted" || this.hasDeletedAncestor(write));
 	}
 
 	listWrites(recordId: string): SavedWrite[] {

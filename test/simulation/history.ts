@@ -1,20 +1,19 @@
 import fc from "fast-check";
 
+import { DEFAULT_SYNC_TABLES } from "@/contract/api/sync";
+import { mapTables, TABLE_NAMES, type TableName } from "@/contract/records";
+
+import { RECORD_GENERATORS } from "./recordGenerators";
+
 export const DEVICE_COUNT = 3;
 
 // Each table gives the relative frequency of its names.
 
 const USER_ACTION_WEIGHTS = {
-	addBag: 1,
-	addEquipment: 1,
-	addSetup: 1,
-	addShot: 4,
-	editShot: 6,
-	editBag: 3,
-	editEquipment: 1,
-	editSetup: 1,
-	deleteShot: 2,
-	deleteUnusedRecord: 3,
+	addRecord: 7,
+	editRecord: 11,
+	deleteRecord: 3,
+	deleteUnusedParent: 2,
 	deleteBagWithShots: 1,
 	setPhoto: 3,
 	removePhoto: 1,
@@ -40,6 +39,7 @@ const ATTACHMENT_FAULT_WEIGHTS = { none: 6, serverError: 2, proxyRefusal: 1, cut
 
 const DEVICE_EVENT_WEIGHTS = {
 	restartApp: 1,
+	updateApp: 3,
 	switchWorkspace: 2,
 	signOutAndIn: 1,
 	setClockAhead: 2,
@@ -68,6 +68,8 @@ export interface UserStep {
 	kind: "user";
 	deviceIndex: number;
 	name: UserActionName;
+	/** For the actions that apply to every kind. */
+	table: TableName;
 	/** Selects the records and values that the action uses. */
 	choice: number;
 	/** The server will reject the saved version as invalid. */
@@ -93,6 +95,12 @@ export type Step =
 	| { kind: "kill"; deviceIndex: number; operationCount: number }
 	| { kind: "server"; name: ServerEventName };
 
+export interface History {
+	/** The kinds that the last device's app knows until it is updated. */
+	olderAppTables: readonly TableName[];
+	steps: Step[];
+}
+
 function pickWeighted<Name extends string>(weights: Record<Name, number>): fc.Arbitrary<Name> {
 	const entries = Object.entries(weights) as [Name, number][];
 	return fc.constantFrom(...entries.flatMap(([name, weight]) => Array<Name>(weight).fill(name)));
@@ -105,6 +113,7 @@ function createStepArbitrary(concurrentSteps: fc.Arbitrary<Step[]>): fc.Arbitrar
 		kind: fc.constant("user"),
 		deviceIndex,
 		name: pickWeighted(USER_ACTION_WEIGHTS),
+		table: pickWeighted(mapTables((table) => RECORD_GENERATORS[table].weight)),
 		choice: fc.nat(59),
 		isInvalid: fc.nat(11).map((value) => value === 11),
 	});
@@ -134,6 +143,15 @@ function createStepArbitrary(concurrentSteps: fc.Arbitrary<Step[]>): fc.Arbitrar
 
 const concurrentSteps = fc.array(createStepArbitrary(fc.constant<Step[]>([])), { maxLength: 5 });
 
-export const historyArbitrary = fc.noBias(
-	fc.array(createStepArbitrary(concurrentSteps), { maxLength: 60, size: "max" }),
+const olderAppTables = fc.oneof(
+	fc.constant(TABLE_NAMES),
+	fc.constant(DEFAULT_SYNC_TABLES),
+	fc.integer({ min: 1, max: TABLE_NAMES.length - 1 }).map((tableCount) => TABLE_NAMES.slice(0, tableCount)),
+);
+
+export const historyArbitrary: fc.Arbitrary<History> = fc.noBias(
+	fc.record({
+		olderAppTables,
+		steps: fc.array(createStepArbitrary(concurrentSteps), { maxLength: 60, size: "max" }),
+	}),
 );

@@ -4,7 +4,7 @@ import { createHash } from "node:crypto";
 import type { ServerRecord } from "@/contract/api/sync";
 import { FIELD_NAMES } from "@/contract/records";
 import { listParentKeys } from "@/contract/references";
-import { isClockAhead } from "@/contract/versions";
+import { isClockAhead, isPurged } from "@/contract/versions";
 import { readAttachment } from "@/server/attachments/readAttachments";
 
 import type { SimulatedDevice } from "./SimulatedDevice";
@@ -33,13 +33,15 @@ function serializeRecord({
 	return JSON.stringify([id, table, updated_at, deleted_at, conflicts.map(({ edit_id }) => edit_id), values]);
 }
 
+/** Only a restricting reference needs a live parent. Any other may lead to a tombstone, until the purge. */
 export function assertNoDanglingReference(outcome: TeamOutcome): void {
-	const liveRecords = listLiveRecords(outcome);
-	for (const parent of liveRecords.flatMap(listParentKeys)) {
-		assert(
-			liveRecords.some(({ id }) => id === parent.id),
-			`The reference to ${parent.table} ${parent.id} dangles`,
-		);
+	for (const { table, id, reference } of listLiveRecords(outcome).flatMap(listParentKeys)) {
+		const parent = outcome.records.find((record) => record.id === id);
+		// A link can be accepted before its parent, which the user may then discard.
+		if (!parent && reference.onDelete === "unlink") continue;
+		const isValid =
+			parent && (reference.onDelete === "restrict" ? parent.deleted_at === null : !isPurged(parent));
+		assert(isValid, `The reference to ${table} ${id} dangles`);
 	}
 }
 

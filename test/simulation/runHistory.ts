@@ -3,10 +3,11 @@ import assert from "node:assert/strict";
 import { countUnsyncedWork } from "@/app/core/sync/usecases/countUnsyncedWork";
 import { openWorkspace } from "@/app/core/team/usecases/switchWorkspace";
 import { SYNC_LIMITS } from "@/contract/limits";
+import { TABLE_NAMES, type TableName } from "@/contract/records";
 import { pullRecords } from "@/server/sync/pullRecords";
 import type { TestServer } from "@/test/support/server/testServer";
 
-import { DEVICE_COUNT, type Step, type UserActionName } from "./history";
+import { DEVICE_COUNT, type History, type Step, type UserActionName } from "./history";
 import {
 	assertBagWeightsAddUp,
 	assertNoDanglingReference,
@@ -26,8 +27,8 @@ import {
 const MAX_ROUND_COUNT = 8;
 const SMALL_BATCH_LIMITS = { pushRecordCount: 3, pullRowCount: 3 };
 
-function buildUserStep(deviceIndex: number, name: UserActionName): Step {
-	return { kind: "user", deviceIndex, name, choice: 0, isInvalid: false };
+function buildUserStep(deviceIndex: number, name: UserActionName, table: TableName = "shots"): Step {
+	return { kind: "user", deviceIndex, name, table, choice: 0, isInvalid: false };
 }
 
 function buildSyncStep(deviceIndex: number): Step {
@@ -36,9 +37,7 @@ function buildSyncStep(deviceIndex: number): Step {
 
 /** Gives all devices a few records in common, so that even a short history has concurrent edits. */
 const SETUP_STEPS = [
-	...(["addBag", "addBag", "addEquipment", "addSetup", "addShot"] as const).map((name) =>
-		buildUserStep(0, name),
-	),
+	...(["bags", ...TABLE_NAMES] as const).map((table) => buildUserStep(0, "addRecord", table)),
 	...Array.from({ length: DEVICE_COUNT }, (_, deviceIndex) => buildSyncStep(deviceIndex)),
 ];
 
@@ -80,7 +79,7 @@ async function syncUntilQuiescent(world: World): Promise<void> {
 
 async function assertInvariants(world: World): Promise<void> {
 	for (const [teamId, log] of world.logsByTeamId) {
-		const { rows } = await pullRecords(world.server.dependencies, teamId, {});
+		const { rows } = await pullRecords(world.server.dependencies, teamId, { tables: TABLE_NAMES.join() });
 		const outcome = { teamId, records: rows.sort((left, right) => left.id.localeCompare(right.id)) };
 		assertNoDanglingReference(outcome);
 		assertNoFutureTimestamp(world, outcome);
@@ -110,12 +109,16 @@ async function runWithSmallBatches(work: () => Promise<void>): Promise<void> {
 }
 
 /** Runs `steps` on new accounts and devices, lets sync finish, and rejects if an invariant does not hold. */
-export async function runHistory(server: TestServer, steps: Step[]): Promise<void> {
+export async function runHistory(server: TestServer, { olderAppTables, steps }: History): Promise<void> {
 	const world = new World(server);
 	try {
-		await world.createDevices();
+		await world.createDevices(olderAppTables);
 		await runSteps(world, SETUP_STEPS);
+		const savedTables = (await world.devices[0]!.readRecords()).map(({ table }) => table);
+		for (const table of TABLE_NAMES)
+			assert(savedTables.includes(table), `The generator of ${table} made no valid record`);
 		await runWithSmallBatches(() => runSteps(world, steps));
+		for (const device of world.devices) await device.updateApp();
 		await syncUntilQuiescent(world);
 		if (world.errors.length > 0) throw world.errors[0];
 		await assertInvariants(world);

@@ -45,6 +45,10 @@ const DEVICE_EVENTS: Record<DeviceEventName, (device: SimulatedDevice, world: Wo
 	toggleMetering: (device) => device.setMetering(!device.isMetered),
 	fillDisk: (device) => device.fillDisk(),
 
+	async updateApp(device, world) {
+		if (!world.syncingDevices.has(device)) await device.updateApp();
+	},
+
 	async switchWorkspace(device) {
 		const otherTeam = device.options.teams.find(({ id }) => id !== device.teamId);
 		if (otherTeam) await device.runUseCase(openWorkspace(otherTeam));

@@ -5,8 +5,8 @@ import { createSession } from "@/server/accounts/sessions";
 import { createInjectFetch } from "@/test/support/server/injectFetch";
 import type { TestServer } from "@/test/support/server/testServer";
 
-import { INVALID_TEXT_PREFIX } from "./SimulatedUser";
-import { getText, type WriteLog } from "./WriteLog";
+import { INVALID_MARKER_YEAR } from "./SimulatedUser";
+import { getMarker, type WriteLog } from "./WriteLog";
 
 interface ConnectionOptions {
 	server: TestServer;
@@ -18,7 +18,7 @@ interface ConnectionOptions {
 
 /** The app saves no invalid record, so this imitates a server whose rules are stricter than the app's. */
 function invalidateMarkedRecord(record: PushRecord): PushRecord {
-	const isMarked = record.deleted_at === null && getText(record).startsWith(INVALID_TEXT_PREFIX);
+	const isMarked = record.deleted_at === null && getMarker(record).startsWith(String(INVALID_MARKER_YEAR));
 	return isMarked ? { ...record, fields: { ...record.fields, created_at: null } } : record;
 }
 

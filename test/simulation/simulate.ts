@@ -31,8 +31,8 @@ async function runSimulation(): Promise<void> {
 	console.log(`Running ${count} histories with seed ${seed}`);
 	const server = await startTestServer();
 	let runCount = 0;
-	const property = fc.asyncProperty(historyArbitrary, async (steps) => {
-		await runHistory(server, steps);
+	const property = fc.asyncProperty(historyArbitrary, async (history) => {
+		await runHistory(server, history);
 		if (++runCount % REPORT_INTERVAL === 0)
 			console.log(`${runCount} runs in ${process.uptime().toFixed(0)} s`);
 	});

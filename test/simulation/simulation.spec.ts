@@ -17,7 +17,7 @@ afterAll(() => server.stop());
 it(
 	"converges without losing a write in random histories of faults",
 	async () => {
-		const property = fc.asyncProperty(historyArbitrary, (steps) => runHistory(server, steps));
+		const property = fc.asyncProperty(historyArbitrary, (history) => runHistory(server, history));
 		await fc.assert(property, { seed: 1, numRuns: 30, endOnFailure: true, includeErrorInReport: true });
 	},
 	TIMEOUT_MS,

@@ -1,15 +1,11 @@
 import { dismissConflict, restoreConflict } from "@/app/core/sync/usecases/resolveConflict";
-import { type RecordContent } from "@/contract/records";
-import { listParentKeys } from "@/contract/references";
-import {
-	buildBagFields,
-	buildEquipmentFields,
-	buildSetupFields,
-	buildShotFields,
-} from "@/test/support/recordFields";
+import { type RecordContent, type RecordFields, TABLE_NAMES, type TableName } from "@/contract/records";
+import { isParentTable, listParentKeysByRule, REFERENCES_BY_CHILD } from "@/contract/references";
+import { buildBagFields, buildShotFields } from "@/test/support/recordFields";
 import { drawJpeg } from "@/test/support/sync/drawJpeg";
 
 import type { UserActionName } from "./history";
+import { RECORD_GENERATORS } from "./recordGenerators";
 import type { SimulatedUser } from "./SimulatedUser";
 
 // Every device and both teams import the same file, so its ids are fixed.
@@ -27,69 +23,49 @@ const IMPORTED_STATE = {
 	rejectionReason: null,
 } as const;
 
+/** A new marker, the required references, and in half the steps the optional ones. */
+function buildCommonFields(user: SimulatedUser): RecordFields {
+	const { table, choice } = user.step;
+	const fields: RecordFields = { [RECORD_GENERATORS[table].markerField]: user.createMarker() };
+	for (const { fieldName, parentTable, isList, isRequired } of REFERENCES_BY_CHILD[table]) {
+		const parentId = user.chooseId(parentTable);
+		if (parentId && (isRequired || choice >= 30)) fields[fieldName] = isList ? [parentId] : parentId;
+	}
+	return fields;
+}
+
+async function deleteUnusedRecord(user: SimulatedUser, tables: TableName[]): Promise<void> {
+	const usedIds = user
+		.listLiveRecords(...TABLE_NAMES)
+		.flatMap((record) => listParentKeysByRule(record, "restrict"))
+		.map(({ id }) => id);
+	const record = user.chooseItem(user.listLiveRecords(...tables).filter(({ id }) => !usedIds.includes(id)));
+	if (record) await user.deleteRecord(record);
+}
+
 export const USER_ACTIONS: Record<UserActionName, (user: SimulatedUser) => Promise<void>> = {
-	addBag: (user) => user.createRecord("bags", buildBagFields({ notes: user.createText() })),
-
-	addEquipment: (user) => user.createRecord("equipment", buildEquipmentFields({ notes: user.createText() })),
-
-	addSetup: (user) =>
-		user.createRecord(
-			"setups",
-			buildSetupFields({ name: user.createText(), grinder_id: user.chooseId("equipment") }),
-		),
-
-	async addShot(user) {
-		const [bagId, setupId, equipmentId] = [
-			user.chooseId("bags"),
-			user.chooseId("setups"),
-			user.chooseId("equipment"),
-		];
-		if (!bagId) return;
-		const hasSetup = user.step.choice >= 30;
-		const setupFields = hasSetup
-			? { setup_id: setupId, equipment_ids: equipmentId ? [equipmentId] : [] }
-			: {};
-		await user.createRecord(
-			"shots",
-			buildShotFields(bagId, {
-				...setupFields,
-				notes: user.createText(),
-				author_id: user.device.options.session.user.id,
-			}),
-		);
+	async addRecord(user) {
+		const { table, choice } = user.step;
+		if (!user.device.knownTables.includes(table)) return;
+		const userId = user.device.options.session.user.id;
+		const fields = {
+			...RECORD_GENERATORS[table].buildFields({ choice, userId }),
+			...buildCommonFields(user),
+		};
+		const id = user.device.gateways.ids.createId();
+		await user.saveRecord({ table, id }, (writer) => writer.createRecord(table, id, fields));
 	},
 
-	async editShot(user) {
-		const bagId = user.chooseId("bags");
-		const dose_g = 15 + user.step.choice / 10;
-		if (bagId) await user.editRecord("shots", { notes: user.createText(), dose_g, bag_id: bagId });
+	async editRecord(user) {
+		const { table, choice } = user.step;
+		const changes = { ...RECORD_GENERATORS[table].buildChanges(choice), ...buildCommonFields(user) };
+		const id = user.chooseId(table);
+		if (id) await user.saveRecord({ table, id }, (writer) => writer.updateRecord(table, id, changes));
 	},
 
-	editBag: (user) => user.editRecord("bags", { notes: user.createText(), adjustment_g: user.step.choice }),
+	deleteRecord: (user) => deleteUnusedRecord(user, [user.step.table]),
 
-	editEquipment: (user) =>
-		user.editRecord("equipment", {
-			notes: user.createText(),
-			retired_at: user.chooseItem([null, "2026-03-01T00:00:00.000Z"]),
-		}),
-
-	editSetup: (user) =>
-		user.editRecord("setups", { name: user.createText(), grinder_id: user.chooseId("equipment") }),
-
-	async deleteShot(user) {
-		const shot = user.chooseItem(user.listLiveRecords("shots"));
-		if (shot) await user.deleteRecord(shot);
-	},
-
-	async deleteUnusedRecord(user) {
-		const usedIds = user
-			.listLiveRecords("shots", "setups")
-			.flatMap(listParentKeys)
-			.map(({ id }) => id);
-		const parents = user.listLiveRecords("bags", "setups", "equipment");
-		const record = user.chooseItem(parents.filter(({ id }) => !usedIds.includes(id)));
-		if (record) await user.deleteRecord(record);
-	},
+	deleteUnusedParent: (user) => deleteUnusedRecord(user, TABLE_NAMES.filter(isParentTable)),
 
 	async deleteBagWithShots(user) {
 		const bag = user.chooseItem(user.listLiveRecords("bags"));
@@ -107,7 +83,7 @@ export const USER_ACTIONS: Record<UserActionName, (user: SimulatedUser) => Promi
 	resendPhotos: (user) => user.resendAttachments(),
 
 	async importFile(user) {
-		for (const record of IMPORTED_RECORDS) {
+		for (const record of IMPORTED_RECORDS.filter(({ table }) => user.device.knownTables.includes(table))) {
 			await user.saveRecord(record, async ({ transaction }, previous) => {
 				if (!previous) await transaction.putRecords([{ ...record, ...IMPORTED_STATE }]);
 			});

@@ -1,10 +1,11 @@
 import assert from "node:assert/strict";
 
 import type { ServerRecord } from "@/contract/api/sync";
+import { isPurged } from "@/contract/versions";
 
 import type { TeamOutcome } from "./invariants";
 import type { World } from "./World";
-import { getText, getVersionId, type SavedWrite, type WriteLog } from "./WriteLog";
+import { getMarker, getVersionId, type SavedWrite, type WriteLog } from "./WriteLog";
 
 /** A write that is not the final version must have lost to a later one, and been shown in Review. */
 function assertLostVisibly(log: WriteLog, write: SavedWrite, record: ServerRecord): void {
@@ -39,8 +40,9 @@ export function assertOnlySavedContent(log: WriteLog, { records }: TeamOutcome):
 	for (const record of records) {
 		const write = log.writes.get(getVersionId(record));
 		assert(write && log.writes.has(record.id), `No user of this team saved record ${record.id}`);
+		if (isPurged(record) && log.hasDeletedAncestor(write)) continue;
 		// A deleted record that is in use comes back.
-		if (write.content !== "deleted") assert.equal(record.deleted_at ?? getText(record), write.content);
+		if (write.content !== "deleted") assert.equal(record.deleted_at ?? getMarker(record), write.content);
 	}
 }
 

@@ -3,21 +3,37 @@ import type { IdGateway } from "@/app/core/device/device.gateway";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { type AttachmentKey, listAttachmentKeys } from "@/contract/attachments";
 import { SYNC_LIMITS } from "@/contract/limits";
-import { FIELD_SCHEMAS, type FieldsByTable, type RecordKey, type TableName } from "@/contract/records";
-import { computeEditTimestamp, hasSameContent, isSameValue } from "@/contract/versions";
+import {
+	FIELD_SCHEMAS,
+	type FieldsByTable,
+	getRecordNoun,
+	type RecordFields,
+	type RecordKey,
+	type TableName,
+} from "@/contract/records";
+import { listParentKeysByRule } from "@/contract/references";
+import { computeEditTimestamp, hasSameContent, isPurged, isSameValue } from "@/contract/versions";
 
+import { pickChangedFields } from "./changedFields";
 import type { JournalTransaction } from "./journal.gateway";
 import type { StoredRecord } from "./journal.model";
 import { buildEditIds, getServerVersion } from "./recordVersions";
 
-function validateFields(table: TableName, fields: Record<string, unknown>): Record<string, unknown> {
+interface FormEdit<Table extends TableName> {
+	/** The record's fields when the form loaded it. */
+	originalFields: RecordFields;
+	/** By default, the form's fields that differ from `originalFields`. */
+	changes?: Partial<FieldsByTable[Table]>;
+}
+
+function validateFields(table: TableName, fields: RecordFields): RecordFields {
 	const result = FIELD_SCHEMAS[table].safeParse(fields);
 	if (!result.success) throw new RuleViolationError(result.error.issues[0]?.message);
 	// Keeps any field that a newer version of the app added.
 	return { ...fields, ...result.data };
 }
 
-function hasUnseenValue(fieldNames: string[], seenFields: Record<string, unknown>, stored: StoredRecord) {
+function hasUnseenValue(fieldNames: string[], seenFields: RecordFields, stored: StoredRecord) {
 	return fieldNames.some((name) => !isSameValue(seenFields[name], stored.fields[name]));
 }
 
@@ -63,17 +79,20 @@ export class JournalWriter {
 	}
 
 	/**
-	 * As `updateRecord`, for a form that loaded `originalFields`. If `changes` overwrite a value that sync stored
-	 * since then, the user has not seen it, so the stored version is kept for Review.
+	 * Saves `formFields`: all of them for a new record or one that is gone, and otherwise only the changes.
+	 * If those overwrite a value that sync stored while the form was open, the stored version is kept for Review.
 	 */
-	async saveFormChanges<Table extends TableName>(
+	async saveForm<Table extends TableName>(
 		table: Table,
 		id: string,
-		changes: Partial<FieldsByTable[Table]>,
-		originalFields: Record<string, unknown>,
+		formFields: Partial<FieldsByTable[Table]>,
+		edit: FormEdit<Table> | null,
 	) {
-		const [stored] = await this.transaction.findRecords([{ table, id }]);
-		if (stored?.deleted_at === null && hasUnseenValue(Object.keys(changes), originalFields, stored)) {
+		const [stored] = edit ? await this.transaction.findRecords([{ table, id }]) : [];
+		if (!edit || !stored || isPurged(stored)) return this.createRecord(table, id, formFields);
+
+		const { originalFields, changes = pickChangedFields(originalFields, formFields) } = edit;
+		if (stored.deleted_at === null && hasUnseenValue(Object.keys(changes), originalFields, stored)) {
 			const { fields, updated_at, deleted_at, conflicts = [] } = stored;
 			const loser = { fields, updated_at, deleted_at, edit_id: this.ids.createId() };
 			await this.transaction.putRecords([
@@ -112,10 +131,22 @@ export class JournalWriter {
 		}
 	}
 
+	/** A record that cascades from a deleted parent would be saved where the user cannot see it. */
+	private async assertParentsLive(child: Pick<StoredRecord, "table" | "fields">) {
+		for (const key of listParentKeysByRule(child, "cascade")) {
+			const [parent] = await this.transaction.findRecords([key]);
+			if (parent?.deleted_at !== null) {
+				throw new RuleViolationError(`That ${getRecordNoun(key.table)} is no longer in your journal.`);
+			}
+			await this.assertParentsLive(parent);
+		}
+	}
+
 	private async putPendingRecord(
 		content: Pick<StoredRecord, "table" | "id" | "fields" | "deleted_at">,
 		previous: StoredRecord | undefined,
 	) {
+		if (content.deleted_at === null) await this.assertParentsLive(content);
 		const updated_at = computeEditTimestamp(this.correctedTimeMs, previous?.updated_at ?? null);
 		const version = { ...content, updated_at };
 		await this.transaction.putRecords([

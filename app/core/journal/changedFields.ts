@@ -5,7 +5,7 @@ import { isSameValue } from "@/contract/versions";
  * sync changed while the form was open keeps its newer value.
  */
 export function pickChangedFields<Fields extends object>(
-	original: Fields,
+	original: Record<string, unknown>,
 	edited: Partial<Fields>,
 ): Partial<Fields> {
 	const changes: Partial<Fields> = {};

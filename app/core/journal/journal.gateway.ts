@@ -16,7 +16,7 @@ export interface DatabaseGateway {
 export interface JournalTransaction {
 	findRecords(keys: RecordKey[]): Promise<StoredRecord[]>;
 	putRecords(records: StoredRecord[]): Promise<void>;
-	/** True when a live shot or setup refers to the record. */
+	/** True when a live record restricts the deletion of `key`. */
 	isReferenced(key: RecordKey): Promise<boolean>;
 	findAttachments(keys: AttachmentKey[]): Promise<StoredAttachment[]>;
 	putAttachments(attachments: StoredAttachment[]): Promise<void>;

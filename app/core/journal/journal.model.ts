@@ -33,6 +33,8 @@ export type RecordView<Table extends TableName> = FieldsByTable[Table] & {
 export interface SyncState {
 	cursor: string | null;
 	checkpoint: string | null;
+	/** The tables of which the device holds every change up to `cursor`. */
+	pulledTables: readonly string[];
 	/** The server's clock minus the device's, at the last response. */
 	clockOffsetMs: number;
 	lastSyncedAt: string | null;

@@ -1,6 +1,13 @@
 import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
 import type { JournalScope } from "@/app/core/journal/journal.model";
-import { FIELD_SCHEMAS, type FieldsByTable, type RecordKey, type TableName } from "@/contract/records";
+import {
+	FIELD_SCHEMAS,
+	type FieldsByTable,
+	mapTables,
+	type RecordFields,
+	type RecordKey,
+	type TableName,
+} from "@/contract/records";
 
 import type { SourceFile } from "./files/sourceFile";
 import type {
@@ -25,18 +32,15 @@ interface RecordCandidate<Table extends TableName> {
 	table: Table;
 	id: string;
 	fields: Partial<Record<keyof FieldsByTable[Table], unknown>>;
+	/** Kept as they are, without validation. */
+	unknownFields?: RecordFields;
 	row: SourceRow;
 	isImplied?: boolean;
 }
 
 /** The common shape that every reader fills: valid records, rejected rows and what to tell or ask the user. */
 export class ImportBatch {
-	readonly records: { [Table in TableName]: ImportRecord<Table>[] } = {
-		equipment: [],
-		setups: [],
-		bags: [],
-		shots: [],
-	};
+	readonly records: { [Table in TableName]: ImportRecord<Table>[] } = mapTables(() => []);
 	readonly rejectedRows: RejectedRow[] = [];
 	/** By `formatAttachmentKey`. */
 	readonly attachmentFiles = new Map<string, SourceFile>();
@@ -71,7 +75,13 @@ export class ImportBatch {
 			this.rejectRow({ table, id }, row, [...messages].join(". "));
 			return null;
 		}
-		this.records[table].push({ table, id, fields: result.data, row, isImplied });
+		this.records[table].push({
+			table,
+			id,
+			fields: Object.assign(result.data, candidate.unknownFields),
+			row,
+			isImplied,
+		});
 		return result.data;
 	}
 

@@ -3,11 +3,13 @@ import { z } from "zod";
 import { buildFileName } from "@/app/core/attachments/attachment.model";
 import type { AttachmentKey, AttachmentSlot } from "@/contract/attachments";
 import { idSchema } from "@/contract/primitives";
-import { TABLE_NAMES } from "@/contract/records";
 
 export const BACKUP_FORMAT = "pucknote-backup";
-/** Increase it for any change that an older app would misread or drop, such as a new field. */
-export const BACKUP_VERSION = 1;
+/**
+ * Increase it for a change that an older app would misread. A new field or kind is none: a reader of version 2
+ * keeps an unknown field, and refuses an unknown kind.
+ */
+export const BACKUP_VERSION = 2;
 
 export const MANIFEST_FILE_NAME = "pucknote.json";
 
@@ -22,7 +24,7 @@ export const manifestSchema = backupVersionSchema
 	.catchall(z.int().catch(0));
 
 export const recordFileSchema = z.array(
-	z.object({ table: z.enum(TABLE_NAMES), id: idSchema, fields: z.record(z.string(), z.unknown()) }),
+	z.object({ table: z.string(), id: idSchema, fields: z.record(z.string(), z.unknown()) }),
 );
 
 export function getBackupFileName({ id, slot }: AttachmentKey): string {

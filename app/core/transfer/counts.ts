@@ -1,5 +1,6 @@
 import { type AttachmentSlot, SLOT_NAMES } from "@/contract/attachments";
 import { formatCount } from "@/contract/counts";
+import { getRecordKind, mapTables, type RecordKey, TABLE_NAMES, type TableName } from "@/contract/records";
 
 import type { JournalCounts } from "./snapshot.gateway";
 
@@ -10,23 +11,30 @@ export function countAttachments(attachments: { slot: AttachmentSlot }[]) {
 }
 
 export function createEmptyCounts(): JournalCounts {
-	return { equipment: 0, setups: 0, bags: 0, shots: 0, ...countAttachments([]) };
+	return { ...mapTables(() => 0), ...countAttachments([]) };
 }
 
-/** Returns phrases such as "46 shots" and "2 bags". Counts of zero are omitted. */
-export function listCountPhrases(counts: JournalCounts): string[] {
-	const phrases = [
-		counts.shots > 0 && formatCount(counts.shots, "shot"),
-		counts.bags > 0 && formatCount(counts.bags, "bag"),
-		counts.equipment > 0 && formatCount(counts.equipment, "item of equipment", "items of equipment"),
-		counts.setups > 0 && formatCount(counts.setups, "setup"),
-		...SLOT_NAMES.map((slot) => counts[`${slot}s`] > 0 && formatCount(counts[`${slot}s`], slot)),
-	];
-	return phrases.filter((phrase) => phrase !== false);
+export function countRecords(records: RecordKey[]): JournalCounts {
+	const counts = createEmptyCounts();
+	for (const { table } of records) counts[table] += 1;
+	return counts;
 }
 
-export function formatJournalCounts(counts: JournalCounts): string {
-	return listCountPhrases(counts).join(", ");
+const TABLE_DISPLAY_ORDER = [...new Set<TableName>(["shots", "bags", ...TABLE_NAMES])];
+
+/** Returns phrases such as "46 shots", or "46 new shots" with an `adjective`. Counts of zero are omitted. */
+export function listCountPhrases(counts: JournalCounts, adjective?: string): string[] {
+	const prefix = adjective ? `${adjective} ` : "";
+	return [
+		...TABLE_DISPLAY_ORDER.map((table) => ({ count: counts[table], ...getRecordKind(table).nouns })),
+		...SLOT_NAMES.map((slot) => ({ count: counts[`${slot}s`], singular: slot, plural: `${slot}s` })),
+	]
+		.filter(({ count }) => count > 0)
+		.map(({ count, singular, plural }) => formatCount(count, prefix + singular, prefix + plural));
+}
+
+export function formatJournalCounts(counts: JournalCounts, adjective?: string): string {
+	return listCountPhrases(counts, adjective).join(", ");
 }
 
 /** Returns text such as "3 photos". */

@@ -3,16 +3,18 @@ import { type AttachmentKey, formatAttachmentKey, listAttachmentKeys } from "@/c
 import { formatCount } from "@/contract/counts";
 import {
 	formatRecordKey,
+	getRecordNoun,
 	indexByRecordKey,
 	type RecordContent,
 	type RecordKey,
+	TABLE_NAMES,
 	type TableName,
 } from "@/contract/records";
-import { listParentKeys } from "@/contract/references";
+import { listParentKeys, unlinkParents } from "@/contract/references";
 
 import { countAttachments, createEmptyCounts } from "./counts";
 import type { SourceFile } from "./files/sourceFile";
-import type { ImportRecord, RejectedRow } from "./import.model";
+import type { RejectedRow } from "./import.model";
 import type { ImportBatch } from "./ImportBatch";
 import type { ProgressTracker } from "./ProgressTracker";
 import type { JournalCounts } from "./snapshot.gateway";
@@ -23,7 +25,7 @@ const STEP_LABEL = "Comparing with your journal";
 
 export type JournalLookup = Pick<JournalTransaction, "findRecords" | "findAttachments">;
 type StoredStates = Map<string, "live" | "deleted">;
-type IsAvailable = (table: TableName, id: string) => boolean;
+type BatchRecord = ImportBatch["records"][TableName][number];
 
 /** What importing a batch changes in one journal. */
 export interface ImportPlan {
@@ -37,10 +39,13 @@ export interface ImportPlan {
 	notices: string[];
 }
 
+function listParentsFirst(batch: ImportBatch) {
+	return TABLE_NAMES.flatMap((table): BatchRecord[] => batch.records[table]);
+}
+
 async function findStoredStates(batch: ImportBatch, lookup: JournalLookup, progress: ProgressTracker) {
-	const { equipment, setups, bags, shots } = batch.records;
 	const keys = indexByRecordKey<RecordKey>(batch.rejectedRows);
-	await progress.processItems(STEP_LABEL, [...equipment, ...setups, ...bags, ...shots], (record) => {
+	await progress.processItems(STEP_LABEL, listParentsFirst(batch), (record) => {
 		for (const key of [record, ...listParentKeys(record)]) keys.set(formatRecordKey(key), key);
 	});
 
@@ -53,62 +58,49 @@ async function findStoredStates(batch: ImportBatch, lookup: JournalLookup, progr
 	return states;
 }
 
-/** The server restores a deleted record that a live one refers to, which would undo the user's delete. */
-function unlinkUnavailableParents(
-	record: ImportRecord<"setups"> | ImportRecord<"shots">,
-	isAvailable: IsAvailable,
-): RecordContent {
-	const filterId = (table: TableName, id: string | null) =>
-		id !== null && isAvailable(table, id) ? id : null;
-	const filterEquipmentIds = (ids: string[]) => ids.filter((id) => isAvailable("equipment", id));
-	if (record.table === "shots") {
-		const { setup_id, equipment_ids } = record.fields;
-		const links = {
-			setup_id: filterId("setups", setup_id),
-			equipment_ids: filterEquipmentIds(equipment_ids),
-		};
-		return { ...record, fields: { ...record.fields, ...links } };
-	}
-	const links = {
-		grinder_id: filterId("equipment", record.fields.grinder_id),
-		basket_id: filterId("equipment", record.fields.basket_id),
-		machine_id: filterId("equipment", record.fields.machine_id),
-		accessory_ids: filterEquipmentIds(record.fields.accessory_ids),
-	};
-	return { ...record, fields: { ...record.fields, ...links } };
+/**
+ * Leaves out a record whose required parent is deleted or absent, and unlinks any other such parent. The server
+ * would otherwise restore a deleted record that is in use, which would undo the user's delete.
+ */
+async function resolveReferences(batch: ImportBatch, states: StoredStates, progress: ProgressTracker) {
+	const availability = new Map([...states].map(([key, state]) => [key, state === "live"]));
+	const candidates: { record: BatchRecord; isUnlinked: boolean }[] = [];
+	const orphanedRows: RejectedRow[] = [];
+	await progress.processItems(STEP_LABEL, listParentsFirst(batch), (record) => {
+		const key = formatRecordKey(record);
+		const lostParents = listParentKeys(record).filter((parent) => !availability.get(formatRecordKey(parent)));
+		if (states.has(key)) {
+			// A stored record that cascades from a deleted parent counts as deleted.
+			if (lostParents.some(({ reference }) => reference.onDelete === "cascade")) availability.set(key, false);
+			return;
+		}
+		const requiredParent = lostParents.find(({ reference }) => reference.isRequired);
+		if (requiredParent) {
+			const isDeleted = states.has(formatRecordKey(requiredParent));
+			const cause = isDeleted ? "was deleted from your journal" : "can’t be imported";
+			orphanedRows.push({ ...record, reason: `Its ${getRecordNoun(requiredParent.table)} ${cause}` });
+		} else {
+			availability.set(key, true);
+			candidates.push({ record: unlinkParents(record, lostParents), isUnlinked: lostParents.length > 0 });
+		}
+	});
+	return { candidates, orphanedRows };
 }
 
 async function selectNewRecords(batch: ImportBatch, states: StoredStates, progress: ProgressTracker) {
-	const { equipment, setups, bags, shots } = batch.records;
-	const parentKeysInBatch = new Set([...equipment, ...setups, ...bags].map(formatRecordKey));
-	const isAvailable: IsAvailable = (table, id) => {
-		const key = formatRecordKey({ table, id });
-		return states.has(key) ? states.get(key) === "live" : parentKeysInBatch.has(key);
-	};
+	const { candidates, orphanedRows } = await resolveReferences(batch, states, progress);
 	const referencedKeys = new Set<string>();
 	const newRecords: RecordContent[] = [];
-	const orphanedRows: RejectedRow[] = [];
 	let hasUnlinkedRecords = false;
 
 	// Children first, so that `referencedKeys` is complete when an implied parent is reached.
-	await progress.processItems(STEP_LABEL, [...shots, ...bags, ...setups, ...equipment], (record) => {
-		const key = formatRecordKey(record);
-		if (states.has(key) || (record.isImplied && !referencedKeys.has(key))) return;
-		if (record.table === "shots" && !isAvailable("bags", record.fields.bag_id)) {
-			const isBagDeleted = states.has(formatRecordKey({ table: "bags", id: record.fields.bag_id }));
-			const reason = isBagDeleted ? "Its bag was deleted from your journal" : "Its bag can’t be imported";
-			orphanedRows.push({ ...record, reason });
-			return;
-		}
-		const parentKeys = listParentKeys(record);
-		for (const parentKey of parentKeys) referencedKeys.add(formatRecordKey(parentKey));
-		const needsUnlinking =
-			(record.table === "shots" || record.table === "setups") &&
-			parentKeys.some(({ table, id }) => !isAvailable(table, id));
-		hasUnlinkedRecords ||= needsUnlinking;
-		newRecords.push(needsUnlinking ? unlinkUnavailableParents(record, isAvailable) : record);
+	await progress.processItems(STEP_LABEL, candidates.reverse(), ({ record, isUnlinked }) => {
+		if (record.isImplied && !referencedKeys.has(formatRecordKey(record))) return;
+		for (const parentKey of listParentKeys(record)) referencedKeys.add(formatRecordKey(parentKey));
+		hasUnlinkedRecords ||= isUnlinked;
+		newRecords.push(record);
 	});
-	return { newRecords, orphanedRows, hasUnlinkedRecords };
+	return { newRecords: newRecords.reverse(), orphanedRows, hasUnlinkedRecords };
 }
 
 async function selectNewAttachments(
@@ -155,7 +147,7 @@ export async function planImport(
 	}
 	if (hasUnlinkedRecords) {
 		notices.unshift(
-			"Equipment and setups that you deleted, or that can’t be imported, are left off new shots.",
+			"Setups, equipment and anything else that you deleted, or that can’t be imported, are left off new shots.",
 		);
 	}
 

@@ -7,10 +7,8 @@ import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { selectSyncPhase } from "@/app/core/sync/sync.selector";
 import { SYNC_LIMITS } from "@/contract/limits";
 import { purgeTombstones } from "@/server/sync/purgeTombstones";
-import { createFakeDevice } from "@/test/fakes/createFakeDevice";
-import { FakeClock } from "@/test/fakes/FakeClock";
 import { addBag, addShot, editRecord, findBag } from "@/test/support/app/journalActions";
-import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import type { TestApp } from "@/test/support/app/startTestApp";
 import { findStoredRecord, getPhotoKey, setPhoto, syncInOrder } from "@/test/support/app/syncActions";
 import { createTestMember, type TestAccount } from "@/test/support/server/accounts";
 import { formatOutcome } from "@/test/support/server/apiClient";
@@ -21,6 +19,7 @@ import type { TestServer } from "@/test/support/server/testServer";
 import { addManyShots } from "@/test/support/sync/addManyShots";
 import { drawJpeg } from "@/test/support/sync/drawJpeg";
 import { registerServerHooks } from "@/test/support/sync/serverFixture";
+import { startSyncedPhone } from "@/test/support/sync/startSyncedPhone";
 
 let server: TestServer;
 let owner: TestAccount;
@@ -30,22 +29,11 @@ let firstPhone: TestApp;
 let secondPhone: TestApp;
 let bagId: string;
 
-async function startPhone({ session }: TestAccount, fetch = createInjectFetch(server.app)) {
-	const phone = await startTestApp({
-		session,
-		apiUrl: server.url,
-		fetch,
-		device: { ...createFakeDevice(), clock: new FakeClock(Date.now()) },
-	});
-	await syncInOrder(phone);
-	return phone;
-}
-
 beforeEach(async () => {
-	firstPhone = await startPhone(owner);
+	firstPhone = await startSyncedPhone(server, owner);
 	bagId = await addBag(firstPhone, { weight_g: 250 });
 	await syncInOrder(firstPhone);
-	secondPhone = await startPhone(await createTestMember(server, owner));
+	secondPhone = await startSyncedPhone(server, await createTestMember(server, owner));
 });
 
 describe("two offline phones", () => {
@@ -114,7 +102,7 @@ describe("a server restored from an older backup", () => {
 
 it("pulls smaller pages after a timeout", async () => {
 	const fetch = jest.fn(createInjectFetch(server.app));
-	const slowPhone = await startPhone(await createTestMember(server, owner), fetch);
+	const slowPhone = await startSyncedPhone(server, await createTestMember(server, owner), fetch);
 	await addManyShots(firstPhone, bagId, 120);
 	await syncInOrder(firstPhone);
 
@@ -131,7 +119,7 @@ it("exchanges under 1 kB, headers included, when there is nothing to sync", asyn
 	const countBytes = () =>
 		sockets.reduce((sum, { bytesRead, bytesWritten }) => sum + bytesRead + bytesWritten, 0);
 	const injectRequest = createInjectFetch(server.app);
-	const phone = await startPhone(owner, (url, init) =>
+	const phone = await startSyncedPhone(server, owner, (url, init) =>
 		(url.includes("/sync/") ? fetch : injectRequest)(url, init),
 	);
 
@@ -146,7 +134,7 @@ describe("on the wire", () => {
 	let phone: TestApp;
 	beforeEach(async () => {
 		fetchSpy = jest.fn(createInjectFetch(server.app));
-		phone = await startPhone(await createTestMember(server, owner), fetchSpy);
+		phone = await startSyncedPhone(server, await createTestMember(server, owner), fetchSpy);
 		fetchSpy.mockClear();
 	});
 

@@ -7,7 +7,11 @@ import type { TestApp } from "./startTestApp";
 
 type Changes<Table extends TableName> = Partial<FieldsByTable[Table]>;
 
-async function addRecord<Table extends TableName>(app: TestApp, table: Table, fields: FieldsByTable[Table]) {
+export async function addRecord<Table extends TableName>(
+	app: TestApp,
+	table: Table,
+	fields: FieldsByTable[Table],
+) {
 	const id = app.gateways.ids.createId();
 	await app.store.dispatch(writeJournal((writer) => writer.createRecord(table, id, fields)));
 	return id;

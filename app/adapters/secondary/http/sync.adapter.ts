@@ -1,6 +1,7 @@
 import type { SyncGateway } from "@/app/core/sync/sync.gateway";
 import { buildAttachmentRoute, uploadResponseSchema } from "@/contract/api/attachments";
 import { INITIAL_CURSOR, pullResponseSchema, pushResponseSchema } from "@/contract/api/sync";
+import { TABLE_NAMES } from "@/contract/records";
 import { ATTACHMENT_SLOTS } from "@/contract/attachments";
 
 import { createJsonReader, readNoContent } from "./HttpClient";
@@ -23,17 +24,17 @@ export function createSyncAdapter(sessionClient: SessionClient): SyncGateway {
 			sessionClient.sendTeamRequest(scope, {
 				method: "POST",
 				path: "/sync/push",
-				query: { since: cursor ?? INITIAL_CURSOR, checkpoint },
+				query: { tables: TABLE_NAMES.join(), since: cursor ?? INITIAL_CURSOR, checkpoint },
 				json: records,
 				timeoutMs: PUSH_TIMEOUT_MS,
 				readResponse: createJsonReader(pushResponseSchema),
 			}),
 
-		pullRecords: (scope, { cursor, checkpoint }, rowLimit) =>
+		pullRecords: (scope, { cursor, checkpoint }, { tables = TABLE_NAMES, rowLimit } = {}) =>
 			sessionClient.sendTeamRequest(scope, {
 				method: "GET",
 				path: "/sync/pull",
-				query: { since: cursor, checkpoint, limit: rowLimit?.toString() },
+				query: { tables: tables.join(), since: cursor, checkpoint, limit: rowLimit?.toString() },
 				timeoutMs: PULL_TIMEOUT_MS,
 				readResponse: createJsonReader(pullResponseSchema),
 			}),

@@ -2,6 +2,7 @@ import { TaskQueue } from "@/app/core/concurrency/TaskQueue";
 import { GatewayError } from "@/app/core/errors/GatewayError";
 import type { DatabaseGateway } from "@/app/core/journal/journal.gateway";
 
+import { KIND_SCHEMA } from "./kindSchema";
 import { migrateDatabase, MIGRATIONS } from "./migrate";
 import type { ExecuteSql, Sql } from "./sql";
 import type { SqliteConnection, SqliteDriver } from "./sqliteDriver";
@@ -28,6 +29,7 @@ export class AccountDatabase implements DatabaseGateway {
 			try {
 				await connection.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}; PRAGMA temp_store = MEMORY`);
 				await migrateDatabase(connection, MIGRATIONS);
+				await connection.execAsync(KIND_SCHEMA);
 			} catch (error) {
 				await connection.closeAsync();
 				throw error;

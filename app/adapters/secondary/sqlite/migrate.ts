@@ -4,6 +4,7 @@ import { CREATE_JOURNAL } from "./migrations/001-createJournal";
 import { ADD_RATING_AND_FREEZE_DATES } from "./migrations/002-addRatingAndFreezeDates";
 import { CREATE_ATTACHMENTS } from "./migrations/003-createAttachments";
 import { INDEX_SHOTS_BY_EQUIPMENT } from "./migrations/004-indexShotsByEquipment";
+import { ADD_PULLED_TABLES } from "./migrations/005-addPulledTables";
 import type { SqliteConnection } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
@@ -13,6 +14,7 @@ export const MIGRATIONS = [
 	ADD_RATING_AND_FREEZE_DATES,
 	CREATE_ATTACHMENTS,
 	INDEX_SHOTS_BY_EQUIPMENT,
+	ADD_PULLED_TABLES,
 ];
 
 // Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.

@@ -14,9 +14,13 @@ export interface RecordViewRow {
 /** The columns of `RecordViewRow`, from a view aliased as `record`. */
 export const RECORD_VIEW_COLUMNS = sql`record.table_name, record.id, record.fields, record.sync_status, record.sort_value`;
 
+/** A record that was stored before a field was added gets the field's default. */
+export function parseFields<Table extends TableName>(row: RecordViewRow): FieldsByTable[Table] {
+	return { ...FIELD_DEFAULTS[row.table_name], ...(JSON.parse(row.fields) as FieldsByTable[Table]) };
+}
+
 export function parseRecordView<Table extends TableName>(row: RecordViewRow): RecordView<Table> {
-	const fields = JSON.parse(row.fields) as FieldsByTable[Table];
-	return { ...FIELD_DEFAULTS[row.table_name], ...fields, id: row.id, syncStatus: row.sync_status };
+	return Object.assign(parseFields<Table>(row), { id: row.id, syncStatus: row.sync_status });
 }
 
 /** The WHERE, ORDER BY and LIMIT of a newest-first page. It selects one extra row, for `buildPage`. */

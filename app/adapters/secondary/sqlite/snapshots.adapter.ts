@@ -4,18 +4,18 @@ import type { JournalCounts, SnapshotGateway, SnapshotRecord } from "@/app/core/
 import { TABLE_NAMES, type TableName } from "@/contract/records";
 
 import type { AccountDatabase } from "./AccountDatabase";
-import { buildPage, buildPageClauses, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
+import { getLiveView } from "./kindSchema";
+import {
+	buildPage,
+	buildPageClauses,
+	parseFields,
+	RECORD_VIEW_COLUMNS,
+	type RecordViewRow,
+} from "./recordViews";
 import { type ExecuteSql, sql, type Sql } from "./sql";
 import { ATTACHMENTS_OF_LIVE_RECORDS } from "./tables/attachments";
 
 const PAGE_SIZE = 500;
-
-const LIVE_VIEWS: Record<TableName, Sql> = {
-	equipment: sql`live_equipment`,
-	setups: sql`live_setups`,
-	bags: sql`live_bags`,
-	shots: sql`live_shots`,
-};
 
 const HAS_CONTENT = sql`coalesce(file_name, path) IS NOT NULL`;
 
@@ -32,23 +32,24 @@ async function readPage(
 	page: PageRequest,
 ): Promise<Page<SnapshotRecord>> {
 	const rows = await executeSql<RecordViewRow & { slots: string }>(sql`
-		SELECT ${RECORD_VIEW_COLUMNS}, ${FILLED_SLOTS} AS slots FROM ${LIVE_VIEWS[table]} record
+		SELECT ${RECORD_VIEW_COLUMNS}, ${FILLED_SLOTS} AS slots FROM ${getLiveView(table)} record
 		${buildPageClauses([sql`record.team_id = ${teamId}`], page)}`);
-	return buildPage(rows, page, ({ id, fields, slots }) => {
-		return { table, id, fields: JSON.parse(fields), slots: JSON.parse(slots) } as SnapshotRecord;
+	return buildPage(rows, page, (row) => {
+		return { table, id: row.id, fields: parseFields(row), slots: JSON.parse(row.slots) } as SnapshotRecord;
 	});
 }
 
 export function createSnapshotAdapter(database: AccountDatabase): SnapshotGateway {
 	return {
 		async countRecords({ accountId, teamId }) {
+			const selectRecordCounts = TABLE_NAMES.map(
+				(table) =>
+					sql`SELECT ${table} AS name, count(*) AS row_count FROM ${getLiveView(table)} WHERE team_id = ${teamId}`,
+			).reduce((union, select) => sql`${union} UNION ALL ${select}`);
 			const rows = await database.executeSql<{ name: keyof JournalCounts; row_count: number }>(
 				accountId,
 				sql`
-					SELECT 'equipment' AS name, count(*) AS row_count FROM live_equipment WHERE team_id = ${teamId}
-					UNION ALL SELECT 'setups', count(*) FROM live_setups WHERE team_id = ${teamId}
-					UNION ALL SELECT 'bags', count(*) FROM live_bags WHERE team_id = ${teamId}
-					UNION ALL SELECT 'shots', count(*) FROM live_shots WHERE team_id = ${teamId}
+					${selectRecordCounts}
 					UNION ALL SELECT slot || 's', count(*) FROM ${ATTACHMENTS_OF_LIVE_RECORDS}
 						WHERE attachment.team_id = ${teamId} AND ${HAS_CONTENT} GROUP BY slot`,
 			);

@@ -15,10 +15,7 @@ function buildAdjustmentField(stock: BagStock, remainingGrams: number | null): P
 	return { adjustment_g: computeAdjustmentGrams(stock.weight_g, stock.dosedGrams, remainingGrams) };
 }
 
-/**
- * `originalBag` is the bag as the form loaded it, or null for a new bag. A bag that was deleted during the
- * edit is created again.
- */
+/** `originalBag` is the bag as the form loaded it, or null for a new bag. */
 export function saveBag(
 	bagId: string,
 	originalBag: Bag | null,
@@ -27,20 +24,15 @@ export function saveBag(
 	return async (dispatch, getState, { bags }) => {
 		// Read again, because sync can add shots or change the weight while the form is open.
 		const currentBag = await bags.findBag(selectJournalScope(getState()), bagId);
-
-		if (!originalBag || !currentBag) {
-			const adjustment = buildAdjustmentField({ ...fields, adjustment_g: 0, dosedGrams: 0 }, remaining_g);
-			return dispatch(
-				writeJournal((writer) => writer.createRecord("bags", bagId, { ...fields, ...adjustment })),
-			);
-		}
-
-		const changes = pickChangedFields<BagFields>(originalBag, fields);
-		const adjustment = buildAdjustmentField({ ...currentBag, ...changes }, remaining_g);
-		return dispatch(
-			writeJournal((writer) =>
-				writer.saveFormChanges("bags", bagId, { ...changes, ...adjustment }, originalBag),
-			),
+		const changes = originalBag ? pickChangedFields<BagFields>(originalBag, fields) : fields;
+		// A bag that is new, or was deleted during the edit, starts from its full weight.
+		const newStock = { weight_g: fields.weight_g, adjustment_g: 0 };
+		const stockFields = currentBag
+			? buildAdjustmentField({ ...currentBag, ...changes }, remaining_g)
+			: { ...newStock, ...buildAdjustmentField({ ...newStock, dosedGrams: 0 }, remaining_g) };
+		const edit = originalBag && { originalFields: originalBag, changes: { ...changes, ...stockFields } };
+		await dispatch(
+			writeJournal((writer) => writer.saveForm("bags", bagId, { ...fields, ...stockFields }, edit)),
 		);
 	};
 }

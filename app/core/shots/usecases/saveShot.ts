@@ -39,12 +39,13 @@ export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 				await assertNotDeleted(writer, "bags", fields.bag_id);
 				if (fields.setup_id) await assertNotDeleted(writer, "setups", fields.setup_id);
 
-				if (draft.isNewShot) {
-					await writer.createRecord("shots", shotId, { ...fields, author_id: accountId });
-				} else {
-					const changes = pickChangedFields(parseFields(initialValues), fields);
-					await writer.saveFormChanges("shots", shotId, changes, draft.originalFields);
-				}
+				const edit = draft.isNewShot
+					? null
+					: {
+							originalFields: draft.originalFields,
+							changes: pickChangedFields(parseFields(initialValues), fields),
+						};
+				await writer.saveForm("shots", shotId, { ...fields, author_id: accountId }, edit);
 
 				const photoKey = { table: "shots", id: shotId, slot: "photo" } as const;
 				if (values.draftPhotoFileName !== null) {

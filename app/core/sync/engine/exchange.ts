@@ -1,5 +1,6 @@
 import type { ClockGateway } from "@/app/core/device/device.gateway";
 import type { SyncState } from "@/app/core/journal/journal.model";
+import { TABLE_NAMES } from "@/contract/records";
 
 import type { SyncPosition } from "../sync.gateway";
 import type { SyncTransaction } from "../syncStore.gateway";
@@ -35,6 +36,8 @@ export async function storePosition(
 		...previousState,
 		cursor,
 		checkpoint,
+		// After a downgrade, the cursor moves past the changes of the tables that this version lacks.
+		pulledTables: TABLE_NAMES.filter((table) => previousState.pulledTables.includes(table)),
 		clockOffsetMs: clockOffsetMs ?? previousState.clockOffsetMs,
 	};
 	await transaction.writeSyncState(state);

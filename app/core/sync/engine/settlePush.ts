@@ -2,6 +2,7 @@ import type { IdGateway } from "@/app/core/device/device.gateway";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import type { PushRecord, PushResponse, Rejection, ServerRecord } from "@/contract/api/sync";
 import { formatRecordKey, indexByRecordKey } from "@/contract/records";
+import { listParentKeysByRule } from "@/contract/references";
 import { isPurged } from "@/contract/versions";
 
 import {
@@ -50,9 +51,13 @@ async function supplyParents(
 	child: StoredRecord,
 	rejection: Rejection,
 ) {
+	const cascadingKeys = indexByRecordKey(listParentKeysByRule(child, "cascade"));
 	for (const missing of rejection.missing ?? []) {
 		const [parent] = await transaction.findRecords([missing]);
-		if (!parent || isPurged(parent)) {
+		const staysDeleted = Boolean(parent?.deleted_at) && cascadingKeys.has(formatRecordKey(missing));
+		// Tombstones are pushed last, so the next push finds this one unless the server has purged it.
+		if (staysDeleted && missing.updated_at === undefined) continue;
+		if (!parent || isPurged(parent) || staysDeleted) {
 			await transaction.putRecords([markRejected(child, rejection.reason)]);
 			return false;
 		}

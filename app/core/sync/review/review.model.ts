@@ -2,12 +2,18 @@ import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import type { LosingVersion } from "@/contract/api/sync";
 
-export interface RejectionItem {
+/** The other unsynced records that Discard would change. */
+export interface DiscardEffects {
+	/** Those that cannot exist without the discarded record, and are discarded too. */
+	dependents: StoredRecord[];
+	/** Those that stay, each without its reference. */
+	unlinkedRecords: StoredRecord[];
+}
+
+export interface RejectionItem extends DiscardEffects {
 	record: StoredRecord;
 	/** Set when the record itself is synced, and this attachment of it is not. */
 	attachment?: StoredAttachment;
-	/** The unsynced records that Discard would change too. */
-	dependents: StoredRecord[];
 }
 
 export interface ConflictItem {
@@ -15,7 +21,7 @@ export interface ConflictItem {
 	loser: LosingVersion;
 }
 
-/** The names of bags, setups and equipment, by id. */
+/** The names of the records that the items refer to, by id. */
 export type RecordNames = Record<string, string>;
 
 export interface Review {

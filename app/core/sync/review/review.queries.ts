@@ -2,7 +2,7 @@ import { createQueryFn, queryApi } from "@/app/store/queryApi";
 import { TABLE_NAMES } from "@/contract/records";
 
 import type { SyncTransaction } from "../syncStore.gateway";
-import { listDependents } from "./dependents";
+import { findDiscardEffects } from "./dependents";
 import { readParentNames } from "./recordNames";
 import type { RejectionItem, Review } from "./review.model";
 
@@ -15,21 +15,18 @@ async function readReview(transaction: SyncTransaction): Promise<Review> {
 
 	const rejections: RejectionItem[] = [];
 	for (const record of records.filter(({ syncStatus }) => syncStatus === "error")) {
-		rejections.push({
-			record,
-			dependents: await listDependents(transaction, record),
-		});
+		rejections.push({ record, ...(await findDiscardEffects(transaction, record)) });
 	}
 	for (const attachment of attachments) {
 		const [record] = await transaction.findRecords([attachment]);
-		if (record) rejections.push({ record, attachment, dependents: [] });
+		if (record) rejections.push({ record, attachment, dependents: [], unlinkedRecords: [] });
 	}
 	const conflicts = records.flatMap((record) => (record.conflicts ?? []).map((loser) => ({ record, loser })));
 	const losers = conflicts.map(({ record, loser }) => ({ ...record, ...loser }));
 	const shownVersions = [
 		...records,
 		...losers,
-		...rejections.flatMap(({ record, dependents }) => [record, ...dependents]),
+		...rejections.flatMap((item) => [item.record, ...item.dependents, ...item.unlinkedRecords]),
 	];
 	return { rejections, conflicts, names: await readParentNames(transaction, shownVersions) };
 }

@@ -7,7 +7,7 @@ import { type AttachmentKey, listAttachmentKeys } from "@/contract/attachments";
 import { type RecordKey, TABLE_NAMES } from "@/contract/records";
 
 import { storeServerAttachments } from "../engine/storeServerRecords";
-import { listDependents, removeReference } from "../review/dependents";
+import { findDiscardEffects } from "../review/dependents";
 import type { SyncTransaction } from "../syncStore.gateway";
 
 /** Returns each record to the server's version, or erases it if the server has none. */
@@ -35,17 +35,13 @@ function runDiscard(discard: (transaction: SyncTransaction) => Promise<void>): A
 	};
 }
 
-/** The shots of a discarded new bag go with it. Users of new equipment or a new setup only lose the reference. */
 export function discardRejectedRecord(key: RecordKey) {
 	return runDiscard(async (transaction) => {
 		const [record] = await transaction.findRecords([key]);
 		if (record?.syncStatus !== "error") return;
-		const dependents = await listDependents(transaction, record);
-		if (record.table === "bags") return revertRecords(transaction, [record, ...dependents]);
-		await revertRecords(transaction, [record]);
-		await transaction.putRecords(
-			dependents.map((child) => ({ ...child, fields: removeReference(child.fields, record.id) })),
-		);
+		const { dependents, unlinkedRecords } = await findDiscardEffects(transaction, record);
+		await revertRecords(transaction, [record, ...dependents]);
+		await transaction.putRecords(unlinkedRecords);
 	});
 }
 

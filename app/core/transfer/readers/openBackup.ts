@@ -2,6 +2,7 @@ import type { z } from "zod";
 
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import {
+	ATTACHMENT_FIELD_NAMES,
 	ATTACHMENT_SLOTS,
 	type AttachmentKey,
 	formatAttachmentKey,
@@ -9,6 +10,14 @@ import {
 	SLOT_NAMES,
 } from "@/contract/attachments";
 import { formatCount } from "@/contract/counts";
+import { findExceededJsonLimit } from "@/contract/jsonStructure";
+import {
+	FIELD_NAMES,
+	getRecordKind,
+	isTableName,
+	type RecordFields,
+	type TableName,
+} from "@/contract/records";
 
 import {
 	BACKUP_VERSION,
@@ -21,7 +30,11 @@ import {
 import { DamagedFileError, readJson, type SourceFile } from "../files/sourceFile";
 import { DEFAULT_IMPORT_OPTIONS, type ImportSource } from "../import.model";
 
-const RECORD_NOUNS = { equipment: "Equipment", setups: "Setup", bags: "Bag", shots: "Shot" };
+// For one record. A full batch of such records is within the server's limits, so none can block sync.
+const UNKNOWN_FIELD_LIMITS = { length: 100_000, depth: 8, containerCount: 50 };
+
+const NEWER_BACKUP_MESSAGE =
+	"This backup was made by a newer version of Pucknote. Update the app to import it.";
 
 async function parseFile<Content>(file: SourceFile, schema: z.ZodType<Content>): Promise<Content> {
 	const result = schema.safeParse(await readJson(file));
@@ -29,13 +42,23 @@ async function parseFile<Content>(file: SourceFile, schema: z.ZodType<Content>):
 	return result.data;
 }
 
+/** Returns the fields that a newer version added, which this one can keep but cannot validate. */
+function pickUnknownFields(table: TableName, fields: RecordFields): RecordFields | undefined {
+	const isUnknown = (name: string) =>
+		!FIELD_NAMES[table].includes(name) && !ATTACHMENT_FIELD_NAMES.includes(name);
+	const names = Object.keys(fields).filter(isUnknown);
+	if (names.length === 0) return undefined;
+	const unknownFields = Object.fromEntries(names.map((name) => [name, fields[name]]));
+	const json = JSON.stringify(unknownFields);
+	if (json.length > UNKNOWN_FIELD_LIMITS.length || findExceededJsonLimit(json, UNKNOWN_FIELD_LIMITS)) {
+		throw new RuleViolationError(NEWER_BACKUP_MESSAGE);
+	}
+	return unknownFields;
+}
+
 export async function openBackup(manifestFile: SourceFile, files: SourceFile[]): Promise<ImportSource> {
 	const { version } = await parseFile(manifestFile, backupVersionSchema);
-	if (version > BACKUP_VERSION) {
-		throw new RuleViolationError(
-			"This backup was made by a newer version of Pucknote. Update the app to import it.",
-		);
-	}
+	if (version > BACKUP_VERSION) throw new RuleViolationError(NEWER_BACKUP_MESSAGE);
 	const manifest = await parseFile(manifestFile, manifestSchema);
 	const filesByName = new Map(files.map((file) => [file.name, file]));
 
@@ -58,12 +81,11 @@ export async function openBackup(manifestFile: SourceFile, files: SourceFile[]):
 				async (fileName) => {
 					const file = filesByName.get(fileName);
 					if (!file) throw new DamagedFileError("This backup");
-					for (const record of await parseFile(file, recordFileSchema)) {
-						batch.addRecord({
-							...record,
-							row: { label: `${RECORD_NOUNS[record.table]} ${record.id}`, cells: [] },
-						});
-						for (const key of listAttachmentKeys(record)) addAttachment(key);
+					for (const { table, id, fields } of await parseFile(file, recordFileSchema)) {
+						if (!isTableName(table)) throw new RuleViolationError(NEWER_BACKUP_MESSAGE);
+						const row = { label: `${getRecordKind(table).label} ${id}`, cells: [] };
+						batch.addRecord({ table, id, fields, row, unknownFields: pickUnknownFields(table, fields) });
+						for (const key of listAttachmentKeys({ table, id })) addAttachment(key);
 					}
 				},
 			);

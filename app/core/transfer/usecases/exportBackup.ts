@@ -1,6 +1,7 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import type { AppThunk } from "@/app/store/types";
 import { type AttachmentKey, SLOT_NAMES } from "@/contract/attachments";
+import { TABLE_NAMES } from "@/contract/records";
 
 import { addBackupAttachments } from "../addBackupAttachments";
 import { BACKUP_FORMAT, BACKUP_VERSION, getMissingCountName, MANIFEST_FILE_NAME } from "../backupFormat";
@@ -27,7 +28,7 @@ export function exportBackup(task?: TaskOptions): AppThunk<Promise<BackupExport>
 
 		async function addRecords(zip: ZipWriter) {
 			const counts = await snapshots.countRecords(scope);
-			const totalCount = counts.equipment + counts.setups + counts.bags + counts.shots;
+			const totalCount = TABLE_NAMES.reduce((sum, table) => sum + counts[table], 0);
 			let writtenCount = 0;
 			await snapshots.readSnapshot(scope, async (records) => {
 				const fileName = `records-${recordFileNames.length + 1}.json`;

@@ -169,7 +169,9 @@ describe("a refused photo", () => {
 
 	it("is sent again when its form is saved unchanged", async () => {
 		server.failures = {};
-		await app.store.dispatch(writeJournal((writer) => writer.saveFormChanges("shots", shotId, {}, {})));
+		await app.store.dispatch(
+			writeJournal((writer) => writer.saveForm("shots", shotId, {}, { originalFields: {} })),
+		);
 		await syncInOrder(app);
 		expect(await readPhotoFile(await startUnmeteredApp(server), shotId)).toEqual(SECOND_JPEG);
 	});

@@ -1,5 +1,6 @@
 import type { UnsyncedRecordKey } from "@/app/core/sync/syncStore.gateway";
 import type { RecordKey } from "@/contract/records";
+import { listParentKeys } from "@/contract/references";
 
 import { type ExecuteSql, sql } from "../sql";
 import { buildKeyJoin, selectRecords } from "./records";
@@ -11,8 +12,7 @@ export function listUnsyncedKeys(executeSql: ExecuteSql, teamId: string) {
 }
 
 export async function listUnsyncedChildren(executeSql: ExecuteSql, teamId: string, parent: RecordKey) {
-	if (parent.table === "shots") return [];
-	return selectRecords(
+	const candidates = await selectRecords(
 		executeSql,
 		sql`
 		records record
@@ -20,6 +20,7 @@ export async function listUnsyncedChildren(executeSql: ExecuteSql, teamId: strin
 			AND instr(fields, json_quote(${parent.id}))
 		ORDER BY sort_value DESC`,
 	);
+	return candidates.filter((child) => listParentKeys(child).some(({ id }) => id === parent.id));
 }
 
 export async function markRecordsSynced(executeSql: ExecuteSql, teamId: string, keys: RecordKey[]) {

@@ -1,7 +1,9 @@
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { buildSearchText } from "@/app/core/journal/searchText";
 import type { RecordKey } from "@/contract/records";
+import { listReferencesTo, type Reference } from "@/contract/references";
 
+import { getLiveView, getReferenceColumn } from "../kindSchema";
 import { type ExecuteSql, sql, type Sql } from "../sql";
 
 type JsonKey = "fields" | "serverVersion" | "prior_edit_ids" | "resolvedEditIds" | "conflicts";
@@ -89,16 +91,21 @@ export async function putRecords(executeSql: ExecuteSql, teamId: string, records
 			conflicts = excluded.conflicts`);
 }
 
+function selectLiveChildren(teamId: string, reference: Reference, parentId: string): Sql {
+	const { childTable, fieldName, isList } = reference;
+	// A list has no index, and the shots are too many to scan.
+	if (childTable === "shots" && fieldName === "equipment_ids") {
+		return sql`SELECT 1 FROM shot_counts WHERE team_id = ${teamId} AND shot_count > 0 AND instr(equipment_ids, ${parentId})`;
+	}
+	const column = getReferenceColumn(reference);
+	const refersToParent = isList ? sql`instr(${column}, ${parentId})` : sql`${column} = ${parentId}`;
+	return sql`SELECT 1 FROM ${getLiveView(childTable)} WHERE team_id = ${teamId} AND ${refersToParent}`;
+}
+
 export async function isReferenced(executeSql: ExecuteSql, teamId: string, { table, id }: RecordKey) {
-	if (table === "shots") return false;
-	const selectShotCounts = sql`SELECT 1 FROM shot_counts WHERE team_id = ${teamId} AND shot_count > 0`;
-	const selectReferences: Record<typeof table, Sql> = {
-		bags: sql`SELECT 1 FROM live_shots WHERE team_id = ${teamId} AND bag_id = ${id}`,
-		setups: sql`${selectShotCounts} AND setup_id = ${id}`,
-		equipment: sql`
-			${selectShotCounts} AND instr(equipment_ids, ${id})
-			UNION ALL SELECT 1 FROM live_setups WHERE team_id = ${teamId} AND instr(fields, ${id})`,
-	};
-	const rows = await executeSql(sql`${selectReferences[table]} LIMIT 1`);
-	return rows.length > 0;
+	for (const reference of listReferencesTo(table, "restrict")) {
+		const rows = await executeSql(sql`${selectLiveChildren(teamId, reference, id)} LIMIT 1`);
+		if (rows.length > 0) return true;
+	}
+	return false;
 }

@@ -2,6 +2,7 @@ import { strToU8, unzipSync, zipSync } from "fflate";
 
 import { buildPendingAttachment } from "@/app/core/attachments/attachment.model";
 import { GatewayError } from "@/app/core/errors/GatewayError";
+import { BACKUP_VERSION } from "@/app/core/transfer/backupFormat";
 import { addBag, addShot } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { getPhotoKey, setPhoto } from "@/test/support/app/syncActions";
@@ -199,7 +200,7 @@ describe("importing a backup", () => {
 
 	it("refuses a backup of a newer version", async () => {
 		const content = zipSync({
-			"pucknote.json": strToU8(JSON.stringify({ format: "pucknote-backup", version: 2 })),
+			"pucknote.json": strToU8(JSON.stringify({ format: "pucknote-backup", version: BACKUP_VERSION + 1 })),
 		});
 
 		await expect(previewFiles(app, { name: "backup.zip", content })).rejects.toThrow(

@@ -1,16 +1,18 @@
 import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
-import { formatCount } from "@/contract/counts";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { getRecordName } from "@/app/core/sync/review/recordNames";
 import type { ConflictItem, RejectionItem } from "@/app/core/sync/review/review.model";
-import { getRecordKind, listFieldDefinitions } from "@/contract/records";
+import { countRecords, formatJournalCounts } from "@/app/core/transfer/counts";
+import {
+	FIELD_DEFAULTS,
+	FIELD_NAMES,
+	getRecordKind,
+	getRecordNoun,
+	listFieldDefinitions,
+} from "@/contract/records";
 import { isPurged, listDifferingFields } from "@/contract/versions";
 
 import { type DisplayContext, formatFieldValue } from "./fieldTexts";
-
-function getNoun({ table }: StoredRecord): string {
-	return getRecordKind(table).label.toLowerCase();
-}
 
 export function describeRecord(record: StoredRecord, context: DisplayContext) {
 	const { table, fields } = record;
@@ -23,24 +25,36 @@ export function explainRejection({ attachment, record }: RejectionItem) {
 	if (attachment) {
 		return {
 			reason: attachment.rejectionReason,
-			hint: `The ${getNoun(record)} itself is synced. The ${attachment.slot} stays on this phone and will be tried again. To send it now or replace it, tap Fix and save.`,
+			hint: `The ${getRecordNoun(record.table)} itself is synced. The ${attachment.slot} stays on this phone and will be tried again. To send it now or replace it, tap Fix and save.`,
 		};
 	}
-	const subject = record.serverVersion ? "Your change" : `This ${getNoun(record)}`;
+	const subject = record.serverVersion ? "Your change" : `This ${getRecordNoun(record.table)}`;
 	return {
 		reason: record.rejectionReason,
 		hint: `${subject} stays on this phone until you fix or discard it.`,
 	};
 }
 
-export function explainDiscard({ attachment, record, dependents }: RejectionItem) {
+interface DiscardExplanation {
+	title: string;
+	message: string;
+	/** The records that `message` introduces. */
+	listedRecords?: StoredRecord[];
+}
+
+export function explainDiscard({
+	attachment,
+	record,
+	dependents,
+	unlinkedRecords,
+}: RejectionItem): DiscardExplanation {
 	if (attachment) {
 		return {
 			title: `Discard this ${attachment.slot}?`,
-			message: `The ${getNoun(record)} goes back to the ${attachment.slot} it had before, if any.`,
+			message: `The ${getRecordNoun(record.table)} goes back to the ${attachment.slot} it had before, if any.`,
 		};
 	}
-	const noun = getNoun(record);
+	const noun = getRecordNoun(record.table);
 	if (record.serverVersion) {
 		const outcome = record.serverVersion.deleted_at
 			? "stays deleted"
@@ -52,16 +66,24 @@ export function explainDiscard({ attachment, record, dependents }: RejectionItem
 	}
 	const title = `Discard this ${noun}?`;
 	const message = "It never synced, so it will be gone for good.";
-	if (dependents.length === 0) return { title, message };
-	const consequence =
-		record.table === "bags"
-			? `${formatCount(dependents.length, "unsynced shot")} from it will be discarded too:`
-			: "These use it, and will be kept without it:";
-	return { title, message: `${message} ${consequence}` };
+	if (dependents.length > 0) {
+		const counts = formatJournalCounts(countRecords(dependents), "unsynced");
+		return {
+			title,
+			message: `${message} ${counts} from it will be discarded too:`,
+			listedRecords: dependents,
+		};
+	}
+	if (unlinkedRecords.length === 0) return { title, message };
+	return {
+		title,
+		message: `${message} These use it, and will be kept without it:`,
+		listedRecords: unlinkedRecords,
+	};
 }
 
 export function explainConflict({ record, loser }: ConflictItem): string {
-	const noun = getNoun(record);
+	const noun = getRecordNoun(record.table);
 	if (record.deleted_at)
 		return `One phone edited this ${noun} and another deleted it. Restore brings it back with the edit.`;
 	if (loser.deleted_at)
@@ -69,14 +91,23 @@ export function explainConflict({ record, loser }: ConflictItem): string {
 	return `Two phones edited this ${noun} before they synced. The later edit was kept. Restore swaps in the other.`;
 }
 
+const UNKNOWN_FIELDS_DIFFERENCE = {
+	label: "Details from a newer Pucknote",
+	kept: "Update the app to see",
+	other: "Different",
+};
+
 export function listDifferences({ record, loser }: ConflictItem, context: DisplayContext) {
-	if (isPurged(loser)) return [];
-	const names = listDifferingFields(record.table, record, loser);
-	return listFieldDefinitions(record.table)
+	const { table } = record;
+	const names = listDifferingFields(table, record, loser);
+	const keptFields = { ...FIELD_DEFAULTS[table], ...record.fields };
+	const differences = listFieldDefinitions(table)
 		.filter(({ name, label }) => label !== null && names.includes(name))
 		.map((field) => ({
 			label: field.label,
-			kept: isPurged(record) ? "Erased" : formatFieldValue(field, record.fields[field.name], context),
+			kept: isPurged(record) ? "Erased" : formatFieldValue(field, keptFields[field.name], context),
 			other: formatFieldValue(field, loser.fields[field.name], context),
 		}));
+	const hasUnknownField = names.some((name) => !FIELD_NAMES[table].includes(name));
+	return hasUnknownField ? [...differences, UNKNOWN_FIELDS_DIFFERENCE] : differences;
 }

@@ -9,7 +9,7 @@ import { formatInteger } from "@/contract/decimal";
 import type { DisplayContext } from "../fieldTexts";
 import { describeRecord, explainDiscard } from "../reviewTexts";
 
-const LISTED_DEPENDENT_COUNT = 4;
+const LISTED_RECORD_COUNT = 4;
 
 type DiscardRejectionSheetProps = Omit<ComponentProps<typeof ConfirmSheet>, "title" | "confirmLabel"> & {
 	item: RejectionItem | null;
@@ -17,20 +17,15 @@ type DiscardRejectionSheetProps = Omit<ComponentProps<typeof ConfirmSheet>, "tit
 };
 
 export function DiscardRejectionSheet({ item, context, ...sheetProps }: DiscardRejectionSheetProps) {
-	const dependents = item?.dependents ?? [];
-	const unlistedCount = dependents.length - LISTED_DEPENDENT_COUNT;
+	const { listedRecords = [], ...texts } = item ? explainDiscard(item) : { title: "Discard" };
+	const unlistedCount = listedRecords.length - LISTED_RECORD_COUNT;
 	return (
-		<ConfirmSheet
-			{...sheetProps}
-			{...(item ? explainDiscard(item) : { title: "Discard" })}
-			confirmLabel="Discard"
-			isDestructive
-		>
-			{dependents.length > 0 && (
+		<ConfirmSheet {...sheetProps} {...texts} confirmLabel="Discard" isDestructive>
+			{listedRecords.length > 0 && (
 				<ListGroup>
-					{dependents.slice(0, LISTED_DEPENDENT_COUNT).map((dependent) => {
-						const { name, label } = describeRecord(dependent, context);
-						return <ListRow key={dependent.id} title={name} subtitle={label} />;
+					{listedRecords.slice(0, LISTED_RECORD_COUNT).map((record) => {
+						const { name, label } = describeRecord(record, context);
+						return <ListRow key={record.id} title={name} subtitle={label} />;
 					})}
 					{unlistedCount > 0 && <ListRow tone="soft" title={`And ${formatInteger(unlistedCount)} more`} />}
 				</ListGroup>

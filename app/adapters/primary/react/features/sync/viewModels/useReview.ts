@@ -4,10 +4,12 @@ import { useConfirmation } from "@/app/adapters/primary/react/hooks/useConfirmat
 import { useToastAction } from "@/app/adapters/primary/react/hooks/useToastAction";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import type { StoredRecord } from "@/app/core/journal/journal.model";
 import type { ConflictItem, RejectionItem } from "@/app/core/sync/review/review.model";
 import { reviewQueries } from "@/app/core/sync/review/review.queries";
 import { discardRejectedAttachment, discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
 import { dismissConflict, restoreConflict } from "@/app/core/sync/usecases/resolveConflict";
+import type { TableName } from "@/contract/records";
 
 export function useReview() {
 	const dispatch = useAppDispatch();
@@ -26,18 +28,18 @@ export function useReview() {
 		else void runWithToast(restoreConflict(item.record, item.loser.edit_id), "Restored");
 	}
 
-	function openForm({ record: { table, id } }: RejectionItem) {
-		if (table === "shots") navigation.navigate("ShotForm", { shotId: id });
-		if (table === "bags") navigation.navigate("BagForm", { bagId: id });
-		if (table === "setups") navigation.navigate("SetupForm", { setupId: id });
-		if (table === "equipment") navigation.navigate("EquipmentForm", { equipmentId: id });
-	}
+	const formOpeners: Record<TableName, (record: StoredRecord) => void> = {
+		equipment: ({ id }) => navigation.navigate("EquipmentForm", { equipmentId: id }),
+		setups: ({ id }) => navigation.navigate("SetupForm", { setupId: id }),
+		bags: ({ id }) => navigation.navigate("BagForm", { bagId: id }),
+		shots: ({ id }) => navigation.navigate("ShotForm", { shotId: id }),
+	};
 
 	return {
 		query,
 		hiddenCount: totalCount - rejections.length - conflicts.length,
 		context: { names, today: useToday(), temperatureUnit: useTemperatureUnit() },
-		openForm,
+		openForm: ({ record }: RejectionItem) => formOpeners[record.table](record),
 		discard: useConfirmation(({ attachment, record }: RejectionItem) =>
 			dispatch(attachment ? discardRejectedAttachment(attachment) : discardRejectedRecord(record)),
 		),

@@ -1,0 +1,3 @@
+export const ADD_PULLED_TABLES = `
+	ALTER TABLE sync_states ADD pulled_tables TEXT NOT NULL DEFAULT '["equipment","setups","bags","shots"]';
+`;
