@@ -1,4 +1,5 @@
 const DEVICE_ADAPTER_SPECS = "<rootDir>/test/app/adapters/secondary/device/";
+const UNREF_TIMERS = "<rootDir>/test/support/jest/unrefTimers.ts";
 
 /** Specs of device adapters and of code that branches on `Platform.OS`. They run for iOS and for Android. */
 const PLATFORM_SPECS = [
@@ -30,6 +31,7 @@ function createNodeProject(displayName, directories) {
 		testEnvironment: "node",
 		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.spec.ts`),
 		testPathIgnorePatterns: [DEVICE_ADAPTER_SPECS],
+		setupFilesAfterEnv: [UNREF_TIMERS],
 		transform: { "\\.[jt]sx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
 		transformIgnorePatterns: ["/node_modules/(?!uuid/)"],
 		moduleNameMapper: rootAlias,
@@ -47,7 +49,7 @@ function createPhoneProject(platform, testMatch) {
 		testMatch,
 		resolver: "react-native-worklets/jest/resolver",
 		setupFiles: ["react-native-gesture-handler/jestSetup"],
-		setupFilesAfterEnv: ["<rootDir>/test/support/jest/setUpPhone.ts"],
+		setupFilesAfterEnv: [UNREF_TIMERS, "<rootDir>/test/support/jest/setUpPhone.ts"],
 		transform: { "\\.[jt]sx?$": babel, "\\.mjs$": babel },
 		transformIgnorePatterns: [
 			`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
@@ -57,6 +59,7 @@ function createPhoneProject(platform, testMatch) {
 	};
 }
 
+// `npm run test:specs` passes --liftoff-only, or V8 would optimize SQLite's WebAssembly for every spec file.
 module.exports = {
 	// Generous, because the first test of a screen spec transforms React Native on a cold cache.
 	testTimeout: 120_000,
