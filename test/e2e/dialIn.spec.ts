@@ -49,7 +49,7 @@ test("a bag is dialled in over four shots through Try it, offline", async ({ acc
 	await expect(getNextShotCard(page)).toContainText("Keep it");
 
 	await pressButton(page, "Back");
-	await expect(page.getByRole("group", { name: "Dial-in" })).toContainText("Balanced on shot 4");
+	await expect(page.getByRole("group", { name: "Dial-in" })).toContainText("Dialled in on shot 4");
 	await expect(
 		page.getByRole("img", { name: "Time by shot, ending with 19 s, 27 s, 30 s, 29 s" }),
 	).toBeVisible();

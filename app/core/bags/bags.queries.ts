@@ -1,5 +1,4 @@
 import type { Page, PageCursor } from "@/app/core/journal/journal.model";
-import type { Shot } from "@/app/core/shots/shots.gateway";
 import { createQueryFn, PAGING_OPTIONS, queryApi } from "@/app/store/queryApi";
 import type { BagStatus } from "@/contract/bag";
 
@@ -25,13 +24,6 @@ export const bagQueries = queryApi.injectEndpoints({
 				bags.countBagsByStatus(scope, searchQuery ?? ""),
 			),
 			providesTags: ["bags", "shots"],
-		}),
-		findBestShot: build.query<Shot | null, string>({
-			queryFn: createQueryFn(async ({ bags, shots }, scope, bagId) => {
-				const shotId = await bags.findBestShotId(scope, bagId);
-				return shotId === null ? null : shots.findShot(scope, shotId);
-			}),
-			providesTags: ["shots"],
 		}),
 	}),
 });

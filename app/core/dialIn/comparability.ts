@@ -1,10 +1,21 @@
+import type { Equipment } from "@/app/core/equipment/equipment.gateway";
+import { findGrinder } from "@/app/core/equipment/equipmentLists";
 import { parseSetting } from "@/app/core/grinders/notations";
-import type { Recipe } from "@/contract/shot";
+import type { Recipe, ShotFields } from "@/contract/shot";
 
 import type { RecipeChanges } from "./dialIn.model";
 
 /** Two attempts at one recipe differ by less than this. */
 const RECIPE_TOLERANCES = { dose_g: 0.35, yield_g: 2, temp_c: 1 };
+
+/** Settings compare only if this holds. Two shots that name no grinder count as having the same one. */
+export function hasSameGrinder(
+	first: ShotFields,
+	second: ShotFields,
+	equipment: readonly Equipment[],
+): boolean {
+	return findGrinder(first.equipment_ids, equipment)?.id === findGrinder(second.equipment_ids, equipment)?.id;
+}
 
 /** "4,5" equals "4.50", and "3e" equals "3-E". */
 export function hasSameGrind(first: Pick<Recipe, "grind">, second: Pick<Recipe, "grind">): boolean {

@@ -6,8 +6,9 @@ import type { GrinderHistory, Suggestion } from "./dialIn.model";
 import type { FormSuggestionRequest } from "./formSuggestionRequest";
 import { buildGrinderCurve, type GrinderCurve } from "./grinderCurve";
 import { readAdvice, readBagSuggestion, readGrinderHistory } from "./readSuggestions";
+import { findBestShot } from "./verdict";
 
-const CHARTED_SHOT_COUNT = 60;
+const CHARTED_SHOT_PAGE = { cursor: null, limit: 60 };
 const LATEST_SHOT_PAGE = { cursor: null, limit: 1 };
 
 interface BagDialIn {
@@ -28,11 +29,7 @@ export const dialInQueries = queryApi.injectEndpoints({
 		getBagDialIn: build.query<BagDialIn, string>({
 			queryFn: createQueryFn(async (gateways, scope, bagId) => {
 				const { shots } = gateways;
-				const { items } = await shots.listShots(
-					scope,
-					{ bagId },
-					{ cursor: null, limit: CHARTED_SHOT_COUNT },
-				);
+				const { items } = await shots.listShots(scope, { bagId }, CHARTED_SHOT_PAGE);
 				const latestShot = items[0] ?? (await shots.listShots(scope, {}, LATEST_SHOT_PAGE)).items[0];
 				return {
 					chartedShots: [...items].reverse(),
@@ -40,6 +37,16 @@ export const dialInQueries = queryApi.injectEndpoints({
 				};
 			}),
 			providesTags: ["shots", "bags", "setups", "equipment"],
+		}),
+		/** An unrated shot is a candidate only while it is charted, because compass marks have no index. */
+		findBestShot: build.query<Shot | null, string>({
+			queryFn: createQueryFn(async ({ bags, shots }, scope, bagId) => {
+				const { items } = await shots.listShots(scope, { bagId }, CHARTED_SHOT_PAGE);
+				const topRatedId = await bags.findTopRatedShotId(scope, bagId);
+				const topRatedShot = topRatedId === null ? null : await shots.findShot(scope, topRatedId);
+				return findBestShot(topRatedShot ? [...items, topRatedShot] : items);
+			}),
+			providesTags: ["shots"],
 		}),
 		// Read once per form and untagged, so a sync never resizes the card above the inputs.
 		findFormSuggestion: build.query<Suggestion | null, FormSuggestionRequest>({

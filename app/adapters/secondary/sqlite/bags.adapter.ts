@@ -79,7 +79,7 @@ export function createBagAdapter(database: AccountDatabase): BagGateway {
 			return { open: 0, unopened: 0, completed: 0, ...counts };
 		},
 
-		async findBestShotId({ accountId, teamId }, bagId) {
+		async findTopRatedShotId({ accountId, teamId }, bagId) {
 			const [row] = await database.executeSql<{ id: string }>(
 				accountId,
 				sql`

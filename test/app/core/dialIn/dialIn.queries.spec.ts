@@ -147,6 +147,23 @@ describe("a new bag's starting recipe", () => {
 	});
 });
 
+describe("a bag's best shot", () => {
+	const readBestShot = () =>
+		app.store.dispatch(dialInQueries.endpoints.findBestShot.initiate(bagId)).unwrap();
+
+	it("is a balanced shot, not the one-star gusher beside it", async () => {
+		const id = await addNextShot(TASTES.balanced);
+		await addNextShot({ rating: 1, time_s: 12 });
+		expect(await readBestShot()).toMatchObject({ id });
+	});
+
+	it("may be older than the charted shots", async () => {
+		const id = await addNextShot({ rating: 5 });
+		for (let index = 0; index < 60; index++) await addNextShot({ rating: 4 });
+		expect(await readBestShot()).toMatchObject({ id });
+	});
+});
+
 describe("a grinder's curve", () => {
 	const readCurve = () =>
 		app.store.dispatch(dialInQueries.endpoints.getGrinderCurve.initiate(grinderId)).unwrap();

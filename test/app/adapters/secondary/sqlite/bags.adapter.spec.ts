@@ -113,26 +113,26 @@ it("pages through bags with the same created_at without a gap or a repeat", asyn
 	expect([...firstPage.items, ...secondPage.items].map((bag) => bag.id).sort()).toEqual(bagIds.sort());
 });
 
-describe("the best shot", () => {
+describe("the top-rated shot", () => {
 	it("is the bag's own highest-rated shot", async () => {
 		const bagId = await addBag(app);
 		const bestShotId = await addShot(app, bagId, { rating: 4, pulled_at: "2026-03-01T08:00:00.000Z" });
 		await addShot(app, bagId, { rating: 3, pulled_at: "2026-03-02T08:00:00.000Z" });
 		await addShot(app, await addBag(app), { rating: 5 });
-		expect(await app.gateways.bags.findBestShotId(app.scope, bagId)).toBe(bestShotId);
+		expect(await app.gateways.bags.findTopRatedShotId(app.scope, bagId)).toBe(bestShotId);
 	});
 
 	it("is the newer of two equally rated shots", async () => {
 		const bagId = await addBag(app);
 		const newerShotId = await addShot(app, bagId, { rating: 5, pulled_at: "2026-03-02T08:00:00.000Z" });
 		await addShot(app, bagId, { rating: 5, pulled_at: "2026-03-01T08:00:00.000Z" });
-		expect(await app.gateways.bags.findBestShotId(app.scope, bagId)).toBe(newerShotId);
+		expect(await app.gateways.bags.findTopRatedShotId(app.scope, bagId)).toBe(newerShotId);
 	});
 
 	it("is null when no shot is rated", async () => {
 		const bagId = await addBag(app);
 		await addShot(app, bagId);
-		expect(await app.gateways.bags.findBestShotId(app.scope, bagId)).toBeNull();
+		expect(await app.gateways.bags.findTopRatedShotId(app.scope, bagId)).toBeNull();
 	});
 });
 
@@ -155,8 +155,8 @@ describe("query plans", () => {
 		expect(plan).not.toContain("TEMP B-TREE");
 	});
 
-	it("find the best shot from the rating index, without sorting", async () => {
-		const plan = await explainQuery(app, () => app.gateways.bags.findBestShotId(app.scope, "bag-id"));
+	it("find the top-rated shot from the rating index, without sorting", async () => {
+		const plan = await explainQuery(app, () => app.gateways.bags.findTopRatedShotId(app.scope, "bag-id"));
 		expect(plan).toContain("shots_by_rating (bag_id=? AND team_id=?");
 		expect(plan).not.toContain("TEMP B-TREE");
 	});

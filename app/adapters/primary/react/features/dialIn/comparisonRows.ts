@@ -1,9 +1,12 @@
 import { formatRating } from "@/app/adapters/primary/react/features/shots/formatRating";
 import { getBagName } from "@/app/adapters/primary/react/features/shots/getBagName";
-import type { Setup } from "@/app/core/equipment/equipment.gateway";
+import { hasSameGrinder } from "@/app/core/dialIn/comparability";
+import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
+import { findGrinder } from "@/app/core/equipment/equipmentLists";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { formatCompassLabel, getCompassPoint } from "@/contract/compass";
 import { formatDecimal } from "@/contract/decimal";
+import { formatEquipmentName } from "@/contract/equipment";
 import { formatRatio } from "@/contract/ratio";
 import { formatTemperature, type TemperatureUnit } from "@/contract/temperature";
 
@@ -23,11 +26,17 @@ export function formatTaste(shot: Shot): string | null {
 	return point && formatCompassLabel(point);
 }
 
+/** "22 on Niche Zero" */
+function formatGrindWithGrinder({ grind, equipment_ids }: Shot, equipment: readonly Equipment[]): string {
+	const grinder = findGrinder(equipment_ids, equipment);
+	return `${grind} on ${grinder ? formatEquipmentName(grinder) : "an unnamed grinder"}`;
+}
+
 /** Omits the rows that are empty for both shots. */
 export function buildComparisonRows(
 	left: Shot,
 	right: Shot,
-	setups: readonly Setup[],
+	{ setups, equipment }: { setups: readonly Setup[]; equipment: readonly Equipment[] },
 	unit: TemperatureUnit,
 ): ComparisonRow[] {
 	const differences = formatRecipeDifferences(left, right, unit);
@@ -47,7 +56,9 @@ export function buildComparisonRows(
 		buildRow("Yield", (shot) => `${formatDecimal(shot.yield_g)} g`, differences.yield),
 		buildRow("Ratio", formatRatio),
 		buildRow("Time", (shot) => `${formatDecimal(shot.time_s)} s`, differences.time),
-		buildRow("Grind", (shot) => shot.grind),
+		hasSameGrinder(left, right, equipment)
+			? buildRow("Grind", (shot) => shot.grind)
+			: buildRow("Grind (different grinders)", (shot) => formatGrindWithGrinder(shot, equipment)),
 		buildRow(
 			"Water",
 			({ temp_c }) => (temp_c === null ? null : formatTemperature(temp_c, unit)),

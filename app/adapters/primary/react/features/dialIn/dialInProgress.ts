@@ -1,21 +1,20 @@
-import { isBalanced } from "@/app/core/dialIn/taste";
-import { getCompassPoint } from "@/contract/compass";
+import { getVerdict, isGoodShot } from "@/app/core/dialIn/verdict";
 import type { ShotFields } from "@/contract/shot";
 
-/** `shots` are oldest first, numbered from `firstShotNumber`. Shots without a compass reading are skipped. */
+/** `shots` are oldest first, numbered from `firstShotNumber`. Shots without a taste or a rating are skipped. */
 export function describeProgress(shots: readonly ShotFields[], firstShotNumber: number) {
 	const readings = shots.flatMap((shot, index) => {
-		const point = getCompassPoint(shot);
-		return point ? [{ shotNumber: firstShotNumber + index, isBalanced: isBalanced(point) }] : [];
+		const isJudged = shot.rating !== null || getVerdict(shot) !== "unknown";
+		return isJudged ? [{ shotNumber: firstShotNumber + index, isGood: isGoodShot(shot) }] : [];
 	});
-	if (readings.length === 0) return { text: "No compass marks yet", isBalanced: false };
+	if (readings.length === 0) return { text: "Not tasted yet", isDialledIn: false };
 
-	const lastBalanced = readings.findLast((reading) => reading.isBalanced);
-	if (!lastBalanced) return { text: "Not balanced yet", isBalanced: false };
+	const lastGood = readings.findLast((reading) => reading.isGood);
+	if (!lastGood) return { text: "Not dialled in yet", isDialledIn: false };
 
-	const streakStart = readings[readings.findLastIndex((reading) => !reading.isBalanced) + 1];
-	if (!streakStart) return { text: `Last balanced on shot ${lastBalanced.shotNumber}`, isBalanced: false };
+	const streakStart = readings[readings.findLastIndex((reading) => !reading.isGood) + 1];
+	if (!streakStart) return { text: `Last good on shot ${lastGood.shotNumber}`, isDialledIn: false };
 
-	const preposition = streakStart === lastBalanced ? "on" : "since";
-	return { text: `Balanced ${preposition} shot ${streakStart.shotNumber}`, isBalanced: true };
+	const preposition = streakStart === lastGood ? "on" : "since";
+	return { text: `Dialled in ${preposition} shot ${streakStart.shotNumber}`, isDialledIn: true };
 }

@@ -1,4 +1,6 @@
-import { hasSameGrind } from "@/app/core/dialIn/comparability";
+import { hasSameGrind, hasSameGrinder } from "@/app/core/dialIn/comparability";
+import { getMeasuredTime } from "@/app/core/dialIn/timedShots";
+import type { Equipment } from "@/app/core/equipment/equipment.gateway";
 import { roundDecimal } from "@/contract/decimal";
 import type { ShotFields } from "@/contract/shot";
 import { convertFromCelsius, type TemperatureUnit } from "@/contract/temperature";
@@ -18,7 +20,7 @@ export function formatRecipeDifferences(from: ShotFields, to: ShotFields, unit: 
 	return {
 		dose: formatDifference(from.dose_g, to.dose_g, "g"),
 		yield: formatDifference(from.yield_g, to.yield_g, "g"),
-		time: formatDifference(from.time_s, to.time_s, "s"),
+		time: formatDifference(getMeasuredTime(from), getMeasuredTime(to), "s"),
 		temperature: formatDifference(getDegrees(from), getDegrees(to), unit),
 	};
 }
@@ -27,9 +29,11 @@ export function formatRecipeDifferences(from: ShotFields, to: ShotFields, unit: 
 export function describeShotChanges(
 	previousShot: ShotFields | undefined,
 	shot: ShotFields,
+	equipment: readonly Equipment[],
 	unit: TemperatureUnit,
 ): string {
 	if (!previousShot) return `grind ${shot.grind}`;
+	if (!hasSameGrinder(previousShot, shot, equipment)) return `other grinder · grind ${shot.grind}`;
 	const differences = formatRecipeDifferences(previousShot, shot, unit);
 	const changes = [
 		previousShot.setup_id !== shot.setup_id && "other setup",

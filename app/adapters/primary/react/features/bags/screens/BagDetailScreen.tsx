@@ -63,7 +63,7 @@ function BagShotList({ detail, onEndReached }: { detail: BagDetail; onEndReached
 				<ShotRow
 					shot={shot}
 					title={formatDayAndTime(shot.pulled_at, today)}
-					caption={describeShotChanges(detail.shots[index + 1], shot, temperatureUnit)}
+					caption={describeShotChanges(detail.shots[index + 1], shot, detail.equipment, temperatureUnit)}
 				/>
 			)}
 			ListHeaderComponent={<BagDetailHeader detail={detail} today={today} />}

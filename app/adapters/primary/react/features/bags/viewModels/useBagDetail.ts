@@ -7,7 +7,8 @@ import {
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { bagQueries } from "@/app/core/bags/bags.queries";
-import type { Setup } from "@/app/core/equipment/equipment.gateway";
+import { dialInQueries } from "@/app/core/dialIn/dialIn.queries";
+import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { shotQueries } from "@/app/core/shots/shots.queries";
@@ -18,6 +19,7 @@ export interface BagDetail {
 	shots: Shot[];
 	bestShot: Shot | null;
 	setups: Setup[];
+	equipment: Equipment[];
 	/** Does not delay the cards above it. Those below it render once it has settled. */
 	dialIn: BagDialInState;
 }
@@ -26,21 +28,23 @@ export interface BagDetail {
 export function useBagDetail(bagId: string) {
 	const bagQuery = bagQueries.useFindBagQuery(bagId);
 	const shotsQuery = shotQueries.useListShotsInfiniteQuery({ bagId });
-	const bestShotQuery = bagQueries.useFindBestShotQuery(bagId);
+	const bestShotQuery = dialInQueries.useFindBestShotQuery(bagId);
 	const setupsQuery = equipmentQueries.useListSetupsQuery();
+	const equipmentQuery = equipmentQueries.useListEquipmentQuery();
 	const dialIn = useBagDialIn(bagId);
-	const queries = [bagQuery, shotsQuery, bestShotQuery, setupsQuery];
+	const queries = [bagQuery, shotsQuery, bestShotQuery, setupsQuery, equipmentQuery];
 
 	const { items: shots, loadNextPage } = usePagedItems(shotsQuery);
 	const bag = bagQuery.data;
 	const bestShot = bestShotQuery.data;
 	const setups = setupsQuery.data;
+	const equipment = equipmentQuery.data;
 
 	const data = useMemo((): BagDetail | null | undefined => {
 		if (bag === null) return null;
-		if (!bag || !shots || !setups || bestShot === undefined) return undefined;
-		return { bag, shots, bestShot, setups, dialIn };
-	}, [bag, shots, bestShot, setups, dialIn]);
+		if (!bag || !shots || !setups || !equipment || bestShot === undefined) return undefined;
+		return { bag, shots, bestShot, setups, equipment, dialIn };
+	}, [bag, shots, bestShot, setups, equipment, dialIn]);
 
 	return {
 		data,

@@ -44,7 +44,7 @@ export const DialInCard = memo(function DialInCard({ shots, bagShotCount }: Dial
 		<Card aria-label="Dial-in" style={styles.card}>
 			<View style={styles.header}>
 				<Eyebrow role="heading">{firstShotNumber > 1 ? `Dial-in · last ${shots.length}` : "Dial-in"}</Eyebrow>
-				<Text variant="captionStrong" tone={progress.isBalanced ? "balanced" : "faint"}>
+				<Text variant="captionStrong" tone={progress.isDialledIn ? "balanced" : "faint"}>
 					{progress.text}
 				</Text>
 			</View>

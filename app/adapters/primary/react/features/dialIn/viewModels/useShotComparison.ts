@@ -27,19 +27,21 @@ export function useShotComparison(shotId: string) {
 	const leftQuery = shotQueries.useFindShotQuery(leftId ?? skipToken);
 	const rightQuery = shotQueries.useFindShotQuery(rightId);
 	const setupsQuery = equipmentQueries.useListSetupsQuery();
-	const failedQueries = [defaultLeftQuery, leftQuery, rightQuery, setupsQuery].filter(
+	const equipmentQuery = equipmentQueries.useListEquipmentQuery();
+	const failedQueries = [defaultLeftQuery, leftQuery, rightQuery, setupsQuery, equipmentQuery].filter(
 		(query) => query.isError,
 	);
 
 	const left = leftId === null ? null : leftQuery.data;
 	const right = rightQuery.data;
 	const setups = setupsQuery.data;
+	const equipment = equipmentQuery.data;
 	let data: ShotComparison | undefined;
-	if (left !== undefined && right !== undefined && setups && failedQueries.length === 0) {
+	if (left !== undefined && right !== undefined && setups && equipment && failedQueries.length === 0) {
 		data = {
 			left,
 			right,
-			rows: left && right ? buildComparisonRows(left, right, setups, temperatureUnit) : [],
+			rows: left && right ? buildComparisonRows(left, right, { setups, equipment }, temperatureUnit) : [],
 		};
 	}
 

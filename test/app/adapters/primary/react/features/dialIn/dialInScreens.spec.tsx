@@ -1,11 +1,11 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { renderBagDetail } from "@/test/support/app/bagScreens";
-import { addBag, addShot } from "@/test/support/app/journalActions";
+import { addBag, addEquipment, addShot } from "@/test/support/app/journalActions";
 import { renderApp } from "@/test/support/app/renderApp";
 import { fillField, pressButton, pressTab } from "@/test/support/app/screenActions";
 import { startTestApp } from "@/test/support/app/startTestApp";
-import { type ShotOverrides, TASTES } from "@/test/support/dialInShots";
+import { getDayTimestamp, type ShotOverrides, TASTES } from "@/test/support/dialInShots";
 
 async function startAppWithShot(overrides: ShotOverrides) {
 	const app = await startTestApp();
@@ -53,6 +53,33 @@ describe("Bag detail", () => {
 
 		expect(await screen.findByText("The advice couldn’t be loaded.")).toBeOnTheScreen();
 		expect(screen.getByRole("heading", { name: "1 shot" })).toBeOnTheScreen();
+	});
+});
+
+describe("with shots from two grinders", () => {
+	beforeEach(async () => {
+		const app = await startTestApp();
+		const bagId = await addBag(app);
+		for (const [index, [model, grind]] of [
+			["Zero", "22"],
+			["Duo", "1.8"],
+		].entries()) {
+			const equipment_ids = [await addEquipment(app, { brand: "Niche", model })];
+			await addShot(app, bagId, { equipment_ids, grind, pulled_at: getDayTimestamp(index) });
+		}
+		await renderBagDetail(app);
+	});
+
+	it("Bag detail shows no change of setting", async () => {
+		expect(await screen.findByText("other grinder · grind 1.8")).toBeOnTheScreen();
+	});
+
+	it("Compare names each setting's grinder", async () => {
+		await pressButton("Compare shots");
+
+		expect(
+			await screen.findByLabelText("Grind (different grinders): 22 on Niche Zero versus 1.8 on Niche Duo"),
+		).toBeOnTheScreen();
 	});
 });
 

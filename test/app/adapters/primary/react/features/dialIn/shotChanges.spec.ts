@@ -12,14 +12,16 @@ describe("a row's caption", () => {
 		[{ grind: "12.0" }, "no change · grind 12.0"],
 		[{ temp_c: null }, "no change · grind 12"],
 	])("describes %j as %j", (changes, expected) => {
-		expect(describeShotChanges(PREVIOUS_SHOT, { ...PREVIOUS_SHOT, ...changes }, "°C")).toBe(expected);
+		expect(describeShotChanges(PREVIOUS_SHOT, { ...PREVIOUS_SHOT, ...changes }, [], "°C")).toBe(expected);
 	});
 
 	it("gives a temperature change in the display unit", () => {
-		expect(describeShotChanges(PREVIOUS_SHOT, { ...PREVIOUS_SHOT, temp_c: 94 }, "°F")).toBe("+1.8\u00a0°F");
+		expect(describeShotChanges(PREVIOUS_SHOT, { ...PREVIOUS_SHOT, temp_c: 94 }, [], "°F")).toBe(
+			"+1.8\u00a0°F",
+		);
 	});
 
 	it("gives the grind of a first shot", () => {
-		expect(describeShotChanges(undefined, PREVIOUS_SHOT, "°C")).toBe("grind 12");
+		expect(describeShotChanges(undefined, PREVIOUS_SHOT, [], "°C")).toBe("grind 12");
 	});
 });
