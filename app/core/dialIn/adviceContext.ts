@@ -1,12 +1,13 @@
 import type { Dial } from "@/app/core/grinders/dial.model";
 import type { ShotTimeModel, TimePrediction } from "@/app/core/shotTime/shotTime.model";
 import type { CompassPoint } from "@/contract/compass";
+import { computeRatio } from "@/contract/ratio";
 import type { ShotFields } from "@/contract/shot";
 
 import type { GrinderHistory, RecipeChanges, Target } from "./dialIn.model";
-import { findFlowFault, findTarget, type FlowFault, hasFlowFault, TIME_TOLERANCES } from "./target";
+import { findFlowFault, findTarget, type FlowFault, findMeasuredFlowFault, TIME_TOLERANCES } from "./target";
 import { describeFault, findTasteFault } from "./taste";
-import { convertToTimedShot, fitShots, getBrewerKey, getMeasuredTime } from "./timedShots";
+import { convertToTimedShot, fitShots, getBrewerKey } from "./timedShots";
 import { isGoodShot } from "./verdict";
 
 export interface AdviceContext {
@@ -24,15 +25,15 @@ export interface AdviceContext {
 
 /** A time just off target may be noise, unless the taste or the shot before says otherwise. */
 function judgeFlow(shot: ShotFields, lastShot: ShotFields | undefined, target: Target): FlowFault | null {
-	const flowFault = findFlowFault(shot, target, TIME_TOLERANCES.none);
-	if (!flowFault || getMeasuredTime(shot) === null) return null;
+	const flowFault = findMeasuredFlowFault(shot, target, TIME_TOLERANCES.none);
+	if (!flowFault) return null;
 	const extraction = findTasteFault(shot)?.extraction ?? 0;
 	if (extraction !== 0) {
 		const isConfirmedByTaste = flowFault === (extraction < 0 ? "fast" : "slow");
 		return isConfirmedByTaste ? flowFault : findFlowFault(shot, target, TIME_TOLERANCES.wide);
 	}
-	const isSecondMiss = lastShot && hasFlowFault(lastShot, target, TIME_TOLERANCES.none);
-	return isSecondMiss ? flowFault : findFlowFault(shot, target);
+	const isSecondMiss = lastShot && findMeasuredFlowFault(lastShot, target, TIME_TOLERANCES.none);
+	return findFlowFault(shot, target, isSecondMiss ? TIME_TOLERANCES.narrow : TIME_TOLERANCES.usual);
 }
 
 export function buildAdviceContext(shot: ShotFields, history: GrinderHistory): AdviceContext {
@@ -43,7 +44,7 @@ export function buildAdviceContext(shot: ShotFields, history: GrinderHistory): A
 		({ author_id }) => !author_id || !shot.author_id || author_id === shot.author_id,
 	);
 	// A good shot is its own target, whatever its time and ratio.
-	const target = findTarget(isGoodShot(shot) ? [shot] : bagShots, ownShots);
+	const target = findTarget(isGoodShot(shot) ? [shot] : bagShots, ownShots, computeRatio(shot));
 	const model = fitShots([shot, ...history.shots], history);
 	return {
 		shot,

@@ -21,6 +21,11 @@ import { getMeasuredTime } from "./timedShots";
 /** A basket takes about a gram more or less than its nominal dose. */
 const DOSE_CHANGE_G = 1;
 
+const GRIND_LIMITS = {
+	fast: { dialEnd: "the dial is at its finest known setting", stepSize: "a step finer is too much" },
+	slow: { dialEnd: "the dial is at its coarsest known setting", stepSize: "a step coarser is too much" },
+};
+
 /** The change of log time that remains to reach the target after `changes`. */
 function computeRemainingEffect({ target, predictTime }: AdviceContext, changes: RecipeChanges): number {
 	return convertToLogTime(getTargetTime(target)) - convertToLogTime(predictTime(changes).time_s);
@@ -58,9 +63,8 @@ function correctFlow(
 	const adjustment = planGrindCorrection(context, fault, changes);
 	if (adjustment) return { kind: "change", ...adjustment, reason: `${finding}.` };
 
-	const direction = fault === "fast" ? "finer" : "coarser";
 	const isAtDialEnd = planGrindMove(context, CORRECTION_SIGNS[fault]) === null;
-	const limit = `${finding}, but ${isAtDialEnd ? `the dial goes no ${direction}` : `a step ${direction} is too much`}`;
+	const limit = `${finding}, but ${GRIND_LIMITS[fault][isAtDialEnd ? "dialEnd" : "stepSize"]}`;
 	const dose_g = findCorrectedDose(context, fault);
 	if (dose_g !== null) return { kind: "change", changes: { ...changes, dose_g }, reason: `${limit}.` };
 	if (changes.yield_g !== undefined) return { kind: "change", changes, reason: `${limit}.` };

@@ -5,7 +5,13 @@ import type { AdviceContext } from "./adviceContext";
 import { findRecipeChanges, hasSameGrind } from "./comparability";
 import type { Advice } from "./dialIn.model";
 import { MIN_EFFECT, planGrindMove } from "./grindMove";
-import { CORRECTION_SIGNS, findFlowFault, type FlowFault, TIME_TOLERANCES } from "./target";
+import {
+	CORRECTION_SIGNS,
+	findFlowFault,
+	type FlowFault,
+	SIMILAR_RATIO_FRACTION,
+	TIME_TOLERANCES,
+} from "./target";
 import { getMeasuredTime } from "./timedShots";
 
 /** Coffee drifts by less than this factor in time. A larger jump comes from the puck. */
@@ -20,10 +26,13 @@ function listComparableShots({ shot, bagShots }: AdviceContext): ShotFields[] {
 	);
 }
 
+/** The shots of this drink since the setting last changed. */
 function listShotsSinceLastTurn(context: AdviceContext): ShotFields[] {
 	const shots = listComparableShots(context);
 	const turnIndex = shots.findIndex((earlierShot) => !hasSameGrind(earlierShot, context.shot));
-	return turnIndex === -1 ? shots : shots.slice(0, turnIndex);
+	return shots
+		.slice(0, turnIndex === -1 ? undefined : turnIndex)
+		.filter(({ yield_g }) => Math.abs(yield_g / context.shot.yield_g - 1) <= SIMILAR_RATIO_FRACTION);
 }
 
 /** Applies to a setting that was on target earlier in the bag. */

@@ -9,7 +9,7 @@ import type { Adjustment, GrindDirection } from "./dialIn.model";
 /** The least change of log time worth a correction. It is about one step on a stepped grinder. */
 export const MIN_EFFECT = 0.15;
 /** The limit on extrapolation, in ordinary adjustments. */
-const MAX_ADJUSTMENT_COUNT = 6;
+const MAX_ADJUSTMENT_COUNT = 12;
 
 /** The change of position that changes log time by `effect`. The less certain the slope, the shorter it is. */
 export function computeMove({ slope, adjustmentSize }: ShotTimeModel, effect: number): number {

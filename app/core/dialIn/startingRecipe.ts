@@ -11,7 +11,7 @@ import type { BagCoffee } from "./dialIn.gateway";
 import type { GrinderHistory, HistoryShot, Suggestion } from "./dialIn.model";
 import { computeMove, findGrindDirection, isSettingOnDial } from "./grindMove";
 import { describeExpectation } from "./suggestionText";
-import { findTarget, hasFlowFault, hasRatioFault } from "./target";
+import { findTarget, findMeasuredFlowFault, hasRatioFault } from "./target";
 import { convertToTimedShot, fitShots, getBrewerKey, getMeasuredTime } from "./timedShots";
 import { getVerdict, isGoodShot } from "./verdict";
 
@@ -41,7 +41,7 @@ export function isSameCoffee(first: BagCoffee, second: BagCoffee): boolean {
 function listUsableShots(shots: readonly HistoryShot[]): HistoryShot[] {
 	const target = findTarget([], shots);
 	const isFaultless = (shot: HistoryShot) =>
-		getVerdict(shot) !== "missed" && !hasFlowFault(shot, target) && !hasRatioFault(shot, target);
+		getVerdict(shot) !== "missed" && !findMeasuredFlowFault(shot, target) && !hasRatioFault(shot, target);
 	const isSettled = (shot: HistoryShot) => {
 		const repeats = shots.filter((other) => other.bag_id === shot.bag_id && hasSameRecipe(other, shot));
 		return repeats.length >= SETTLED_SHOT_COUNT && repeats.every(isFaultless);

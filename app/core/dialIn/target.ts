@@ -9,7 +9,7 @@ import { getVerdict, isGoodShot } from "./verdict";
 export const CONVENTIONAL_TARGET: Target = { ratio: 2, low_s: 25, high_s: 32 };
 
 /** How far outside the target a time may lie, as a factor. */
-export const TIME_TOLERANCES = { none: 1, usual: 1.12, wide: 1.35 };
+export const TIME_TOLERANCES = { none: 1, narrow: 1.05, usual: 1.12, wide: 1.35 };
 /** How far a ratio may stray, as a factor. A gusher overshoots by accident, and a choked shot is cut short. */
 const RATIO_TOLERANCES = { usual: 1.55, explainedByFlow: 1.35 };
 
@@ -18,26 +18,41 @@ const MIN_TIME_SPREAD = 1.12;
 /** One good shot sets its own bag's target, and this many set that of other bags. */
 const MIN_GOOD_SHOT_COUNT = 2;
 const MIN_HABIT_SHOT_COUNT = 3;
+/** Ratios that differ by more are different drinks. */
+export const SIMILAR_RATIO_FRACTION = 0.15;
 
 export type FlowFault = "fast" | "slow";
 
 /** The sign of the change in time that corrects each fault. */
 export const CORRECTION_SIGNS = { fast: 1, slow: -1 };
 
-/** A shot of another ratio than the target's may take the target's time, or flow at the target's rate. */
+/** A shot of another `ratio` may take the target's time, or flow at the target's rate. */
+function convertTarget(target: Target, ratio: number): Target {
+	const timeFactor = Math.sqrt(ratio / target.ratio);
+	return {
+		ratio,
+		low_s: Math.round(target.low_s * Math.min(1, timeFactor)),
+		high_s: Math.round(target.high_s * Math.max(1, timeFactor)),
+	};
+}
+
 export function findFlowFault(
 	shot: Pick<ShotFields, "dose_g" | "yield_g" | "time_s">,
 	target: Target,
 	tolerance = TIME_TOLERANCES.usual,
 ): FlowFault | null {
-	const ratioFactor = Math.sqrt(computeRatio(shot) / target.ratio);
-	if (shot.time_s * tolerance < target.low_s * Math.min(1, ratioFactor)) return "fast";
-	return shot.time_s / tolerance > target.high_s * Math.max(1, ratioFactor) ? "slow" : null;
+	const { low_s, high_s } = convertTarget(target, computeRatio(shot));
+	if (shot.time_s * tolerance < low_s) return "fast";
+	return shot.time_s / tolerance > high_s ? "slow" : null;
 }
 
-/** False if the time was not measured. */
-export function hasFlowFault(shot: ShotFields, target: Target, tolerance?: number): boolean {
-	return getMeasuredTime(shot) !== null && findFlowFault(shot, target, tolerance) !== null;
+/** Null if the time was carried over. */
+export function findMeasuredFlowFault(
+	shot: ShotFields,
+	target: Target,
+	tolerance?: number,
+): FlowFault | null {
+	return getMeasuredTime(shot) === null ? null : findFlowFault(shot, target, tolerance);
 }
 
 /** Whether the ratio is far from both the target's and the conventional one. */
@@ -55,39 +70,50 @@ export function getTargetTime({ low_s, high_s }: Target): number {
 	return Math.sqrt(low_s * high_s);
 }
 
-function findTimeWindow(goodShots: readonly ShotFields[]): Omit<Target, "ratio"> {
-	const times = goodShots.flatMap((shot) => getMeasuredTime(shot) ?? []);
+/** Conventional unless one of `goodShots` was timed. */
+function summarizeGoodShots(goodShots: readonly ShotFields[]): Target {
+	const timedShots = goodShots.filter((shot) => getMeasuredTime(shot) !== null);
+	const times = timedShots.map(({ time_s }) => time_s);
 	const median = findMedian(times);
-	if (median === undefined) return CONVENTIONAL_TARGET;
+	const ratio = findMedian(timedShots.map(computeRatio));
+	if (median === undefined || ratio === undefined) return CONVENTIONAL_TARGET;
 	return {
-		low_s: Math.round(Math.min(median / MIN_TIME_SPREAD, findQuantile(times, 0.25) ?? median)),
-		high_s: Math.round(Math.max(median * MIN_TIME_SPREAD, findQuantile(times, 0.75) ?? median)),
+		ratio,
+		low_s: Math.min(median / MIN_TIME_SPREAD, findQuantile(times, 0.25) ?? median),
+		high_s: Math.max(median * MIN_TIME_SPREAD, findQuantile(times, 0.75) ?? median),
 	};
 }
 
-/** Leaves out the shots that tasted or ran badly, whose yield was a trial or an accident. */
-function findHabitualRatio(shots: readonly ShotFields[]): number | undefined {
-	const ratios = shots
-		.filter(
-			(shot) =>
-				getVerdict(shot) !== "missed" && !hasFlowFault(shot, CONVENTIONAL_TARGET, TIME_TOLERANCES.wide),
-		)
-		.map(computeRatio);
+/** False for a miss, a gusher that ran over, and a choked shot that was cut short. */
+function hasIntendedRatio(shot: ShotFields, target: Target): boolean {
+	const accidentalFault = computeRatio(shot) > target.ratio ? "fast" : "slow";
+	return getVerdict(shot) !== "missed" && findMeasuredFlowFault(shot, target) !== accidentalFault;
+}
+
+function findHabit(ratios: readonly number[]): number | undefined {
 	return ratios.length >= MIN_HABIT_SHOT_COUNT ? findMedian(ratios) : undefined;
 }
 
-/** Follows the bag's shots, else the user's own shots on the setup, else convention. */
-export function findTarget(bagShots: readonly ShotFields[], setupShots: readonly ShotFields[]): Target {
+/**
+ * Follows the bag's good shots, else the user's on the setup, else convention. People also pull ristrettos and
+ * lungos without rating them, so a ratio like `shotRatio` that they often pull becomes the target's.
+ */
+export function findTarget(
+	bagShots: readonly ShotFields[],
+	setupShots: readonly ShotFields[],
+	shotRatio?: number,
+): Target {
 	const goodBagShots = bagShots.filter(isGoodShot);
 	const goodSetupShots = setupShots.filter(isGoodShot);
-	const fallbackShots = goodSetupShots.length >= MIN_GOOD_SHOT_COUNT ? goodSetupShots : [];
-	return {
-		...findTimeWindow(goodBagShots.length > 0 ? goodBagShots : fallbackShots),
-		ratio:
-			findMedian(goodBagShots.map(computeRatio)) ??
-			findHabitualRatio(bagShots) ??
-			findMedian(fallbackShots.map(computeRatio)) ??
-			findHabitualRatio(setupShots) ??
-			CONVENTIONAL_TARGET.ratio,
-	};
+	const usesSetup = goodBagShots.length === 0 && goodSetupShots.length >= MIN_GOOD_SHOT_COUNT;
+	const goodShots = usesSetup ? goodSetupShots : goodBagShots;
+	const target = summarizeGoodShots(goodShots);
+
+	const ratios = setupShots.filter((shot) => hasIntendedRatio(shot, target)).map(computeRatio);
+	const similarRatios = ratios.filter(
+		(other) => shotRatio && Math.abs(other / shotRatio - 1) <= SIMILAR_RATIO_FRACTION,
+	);
+	const ratio =
+		findHabit(similarRatios) ?? findMedian(goodShots.map(computeRatio)) ?? findHabit(ratios) ?? target.ratio;
+	return convertTarget(target, ratio);
 }

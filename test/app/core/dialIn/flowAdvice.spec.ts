@@ -120,7 +120,7 @@ describe("at 1.0 on a dial of 1.0 to 3.0", () => {
 	])("a fast shot gets more coffee when the range is %s", (_name, corrections) => {
 		expect(suggestAfter([...earlierShots, fastShot], corrections)).toMatchObject({
 			headline: "Use more coffee: 18 → 19 g",
-			reason: "It ran fast and tasted sour and weak, but the dial goes no finer.",
+			reason: "It ran fast and tasted sour and weak, but the dial is at its finest known setting.",
 		});
 	});
 
@@ -164,6 +164,21 @@ describe("the target", () => {
 
 	it("does not follow one loved turbo shot in another bag", () => {
 		expect(suggestAfter([{ bag_id: OTHER_BAG_ID, time_s: 15, rating: 5 }, {}]).changes).toEqual({});
+	});
+
+	it.each([
+		[20, 19],
+		[40, 29],
+	])("accepts %i g in %i s from a user who pulls two drinks at one setting", (yield_g, time_s) => {
+		const drinks = [
+			...buildTimes([19, 20, 21, 20], { yield_g: 20 }),
+			...buildTimes([28, 30, 29], { yield_g: 40 }),
+		];
+		expect(suggestAfter([...drinks, { yield_g, time_s }]).changes).toEqual({});
+	});
+
+	it("does not take a run of choked shots for a ristretto habit", () => {
+		expect(suggestAfter(buildTimes([55, 56, 54, 55], { yield_g: 20 })).changes.yield_g).toBe(36);
 	});
 
 	describe.each([
