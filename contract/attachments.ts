@@ -1,5 +1,5 @@
 import { PHOTO_LIMITS } from "./limits";
-import { formatRecordKey, type RecordKey, type TableName } from "./records";
+import { formatRecordKey, getRecordKind, type RecordFields, type RecordKey, type TableName } from "./records";
 
 interface SlotDefinition {
 	contentType: string;
@@ -34,7 +34,7 @@ export interface AttachmentState {
 }
 
 export function listSlots(table: TableName): readonly AttachmentSlot[] {
-	return table === "shots" ? ["photo"] : [];
+	return getRecordKind(table).attachments;
 }
 
 export function listAttachmentKeys({ table, id }: RecordKey): AttachmentKey[] {
@@ -45,7 +45,7 @@ export function formatAttachmentKey(key: AttachmentKey): string {
 	return `${formatRecordKey(key)}/${key.slot}`;
 }
 
-export function readAttachmentState(fields: Record<string, unknown>, slot: AttachmentSlot): AttachmentState {
+export function readAttachmentState(fields: RecordFields, slot: AttachmentSlot): AttachmentState {
 	const readText = (name: string) => (typeof fields[name] === "string" ? fields[name] : null);
 	return { path: readText(`${slot}_path`), updatedAt: readText(`${slot}_updated_at`) };
 }
@@ -53,6 +53,14 @@ export function readAttachmentState(fields: Record<string, unknown>, slot: Attac
 /** Returns the two fields that the server adds to a record for each of its slots. */
 export function buildAttachmentFields(slot: AttachmentSlot, { path, updatedAt }: AttachmentState) {
 	return { [`${slot}_path`]: path, [`${slot}_updated_at`]: updatedAt };
+}
+
+/** Returns the fields of all the slots of `table`, with null for each that `fields` lacks. */
+export function pickAttachmentFields(table: TableName, fields: RecordFields): RecordFields {
+	const slotFields = listSlots(table).map((slot) =>
+		buildAttachmentFields(slot, readAttachmentState(fields, slot)),
+	);
+	return Object.assign({}, ...slotFields);
 }
 
 export const ATTACHMENT_FIELD_NAMES = SLOT_NAMES.flatMap((slot) =>

@@ -14,7 +14,7 @@ import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
 import { encodePhoto } from "@/server/photos/encodePhoto";
 import { findQuotaMessage } from "@/server/quotas";
-import { getLiveRecord } from "@/server/sync/liveShot";
+import { getLiveRecord } from "@/server/sync/liveRecord";
 import { writeTeam } from "@/server/sync/writeTeam";
 import type { MembershipKey } from "@/server/teams/membership";
 

@@ -1,7 +1,6 @@
-import type { PhotoState } from "@/contract/api/photos";
 import type { LosingVersion } from "@/contract/api/sync";
 import type { AttachmentSlot } from "@/contract/attachments";
-import type { FieldsByTable, TableName } from "@/contract/records";
+import type { FieldsByTable, RecordFields, TableName } from "@/contract/records";
 
 import type { MigratedColumn } from "./migratedColumns";
 import type { QuotaName } from "./storageUsageTriggers";
@@ -17,6 +16,8 @@ export interface RecordColumns {
 	edit_id: string | null;
 	prior_edit_ids: string[] | null;
 	conflicts: LosingVersion[] | null;
+	/** The path and timestamp of each attachment slot, in one column so that a new slot needs no migration. */
+	attachment_fields: RecordFields | null;
 	/** The size of the row as JSON. */
 	byte_count: number;
 }
@@ -34,7 +35,6 @@ type FieldWithoutColumn = {
 export type AssertColumnsExist<Missing extends never = FieldWithoutColumn> = Missing;
 
 export interface JournalTables extends RecordTables {
-	shots: RecordTable<FieldsByTable["shots"] & PhotoState>;
 	attachments: {
 		team_id: string;
 		table_name: string;

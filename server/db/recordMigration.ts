@@ -17,6 +17,7 @@ function buildCreateTable(table: string): string {
 			edit_id text,
 			prior_edit_ids text[],
 			conflicts jsonb,
+			attachment_fields jsonb,
 			byte_count integer not null default 0,
 			primary key (id, team_id)
 		);

@@ -3,7 +3,7 @@ import type { Database } from "@/server/db/database";
 import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
 import { generateToken } from "@/server/secrets";
-import { getLiveShot } from "@/server/sync/liveShot";
+import { getLiveShot } from "@/server/sync/liveRecord";
 import { lockTeamAsMember, type MembershipKey } from "@/server/teams/membership";
 
 function toShareLink(publicUrl: string, token: string): ShareLink {

@@ -16,7 +16,7 @@ import { findQuotaMessage } from "@/server/quotas";
 import { listMembers, type MembershipKey } from "@/server/teams/membership";
 
 import { applyStage, splitIntoStages } from "./pushStages";
-import { FIELD_COLUMNS } from "./recordRows";
+import { SERVER_FIELD_NAMES } from "./recordRows";
 import { createRejection } from "./rejections";
 import { type TeamWriter, writeTeam } from "./writeTeam";
 
@@ -45,7 +45,7 @@ function isStoredAsPushed(stored: ServerRecord, pushed: PushRecord | undefined):
 		stored.edit_id === pushed.edit_id &&
 		stored.conflicts === undefined &&
 		pushed.conflicts === undefined &&
-		FIELD_COLUMNS[stored.table].every((name) => isSameValue(stored.fields[name], pushed.fields[name]))
+		SERVER_FIELD_NAMES[stored.table].every((name) => isSameValue(stored.fields[name], pushed.fields[name]))
 	);
 }
 

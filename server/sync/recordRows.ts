@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 
-import { photoStateSchema } from "@/contract/api/photos";
 import type { ServerRecord } from "@/contract/api/sync";
+import { pickAttachmentFields } from "@/contract/attachments";
 import {
 	FIELD_DEFAULTS,
 	FIELD_NAMES,
@@ -13,15 +13,15 @@ import { type Database, toIsoTimestamp } from "@/server/db/database";
 
 import { readRowsUpToBytes, type RecordRow } from "./rowBytes";
 
-/** Each table's columns that appear in a record's `fields`. */
-export const FIELD_COLUMNS: Record<TableName, string[]> = {
-	...FIELD_NAMES,
-	shots: [...FIELD_NAMES.shots, ...Object.keys(photoStateSchema.shape)],
-};
+/** The names in the `fields` of a record that the server returns. */
+export const SERVER_FIELD_NAMES = mapTables((table) => [
+	...FIELD_NAMES[table],
+	...Object.keys(pickAttachmentFields(table, {})),
+]);
 
 const TIMESTAMP_COLUMNS = mapTables((table) => {
 	const timestampFields = listFieldDefinitions(table).filter(({ type }) => type === "timestamp");
-	return new Set([...timestampFields.map(({ name }) => name), "photo_updated_at"]);
+	return new Set(timestampFields.map(({ name }) => name));
 });
 
 const VERSION_COLUMNS = ["changed_at", "updated_at", "deleted_at", "edit_id", "prior_edit_ids", "conflicts"];
@@ -30,13 +30,13 @@ function readFields(table: TableName, row: RecordRow): Record<string, unknown> {
 	const fields: Record<string, unknown> = {};
 	// Only a purged tombstone has no created_at.
 	if (row.created_at === null) return fields;
-	for (const name of FIELD_COLUMNS[table]) {
+	for (const name of FIELD_NAMES[table]) {
 		// A column is null in the rows that were stored before it was added.
 		const value = row[name] ?? FIELD_DEFAULTS[table][name] ?? null;
 		fields[name] =
 			typeof value === "string" && TIMESTAMP_COLUMNS[table].has(name) ? toIsoTimestamp(value) : value;
 	}
-	return fields;
+	return Object.assign(fields, pickAttachmentFields(table, row.attachment_fields ?? {}));
 }
 
 export function toServerRecord(table: TableName, row: RecordRow): ServerRecord {
@@ -85,7 +85,10 @@ interface RecordChange {
 function toRecordRow({ record, changed_at }: RecordChange) {
 	const { id, updated_at, deleted_at, edit_id, prior_edit_ids, conflicts, fields } = record;
 	const row = { id, changed_at, updated_at, deleted_at, edit_id, prior_edit_ids, conflicts, ...fields };
-	return Object.assign(row, { byte_count: Buffer.byteLength(JSON.stringify(row)) });
+	return Object.assign(row, {
+		byte_count: Buffer.byteLength(JSON.stringify(row)),
+		attachment_fields: pickAttachmentFields(record.table, fields),
+	});
 }
 
 /** For `TeamWriter` only, which assigns `changed_at`. */
@@ -96,7 +99,9 @@ export async function upsertRecords(
 	changes: RecordChange[],
 ): Promise<void> {
 	const rows = JSON.stringify(changes.map(toRecordRow));
-	const columns = [...VERSION_COLUMNS, "byte_count", ...FIELD_COLUMNS[table]].map((name) => sql.id(name));
+	const columns = [...VERSION_COLUMNS, "attachment_fields", "byte_count", ...FIELD_NAMES[table]].map((name) =>
+		sql.id(name),
+	);
 	await sql`
 		insert into ${sql.table(table)} (team_id, id, ${sql.join(columns)})
 		select ${teamId}, id, ${sql.join(columns)} from json_populate_recordset(null::${sql.table(table)}, ${rows})

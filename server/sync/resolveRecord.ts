@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { PushRecord, Rejection, ServerRecord } from "@/contract/api/sync";
+import { pickAttachmentFields } from "@/contract/attachments";
 import { FIELD_SCHEMAS } from "@/contract/records";
 import { isClockAhead, listLostConflicts } from "@/contract/versions";
 
@@ -30,11 +31,7 @@ export type Resolution = { record: ServerRecord } | { rejection: Rejection };
 
 function getServerOwnedShotFields(fields: Fields, storedFields: Fields, context: PushContext): Fields {
 	const namedAuthorId = context.memberIds.find((memberId) => memberId === fields.author_id);
-	return {
-		author_id: storedFields.author_id ?? namedAuthorId ?? context.userId,
-		photo_path: storedFields.photo_path ?? null,
-		photo_updated_at: storedFields.photo_updated_at ?? null,
-	};
+	return { author_id: storedFields.author_id ?? namedAuthorId ?? context.userId };
 }
 
 /** An edit made before the bag was opened must not close it again. */
@@ -60,7 +57,7 @@ function buildVersion(pushed: PushRecord, storedFields: Fields, context: PushCon
 		if (deleted_at !== null) return { record: { ...version, fields: storedFields } };
 		return { rejection: createRejection(pushed, "invalid", result.error.issues[0]?.message) };
 	}
-	const fields: Fields = result.data;
+	const fields: Fields = Object.assign(result.data, pickAttachmentFields(table, storedFields));
 	if (table === "shots") Object.assign(fields, getServerOwnedShotFields(fields, storedFields, context));
 	if (table === "bags") Object.assign(fields, getServerOwnedBagFields(fields, storedFields));
 	return { record: { ...version, fields } };

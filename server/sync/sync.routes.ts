@@ -12,7 +12,7 @@ import type { RoutePlugin } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
 import { idParamsSchema } from "@/server/http/schemas";
 
-import { getLiveShot } from "./liveShot";
+import { getLiveShot } from "./liveRecord";
 import { pullRecords } from "./pullRecords";
 import { pushRecords } from "./pushRecords";
 

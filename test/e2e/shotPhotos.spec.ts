@@ -57,6 +57,27 @@ test("a photo taken offline appears on a second device, at 1600 px", async ({
 	await expect(getPhoto(page)).toHaveJSProperty("naturalWidth", 1600);
 });
 
+test("a photo that a proxy refuses waits in Review, and Fix sends it again", async ({ device, backend }) => {
+	const { page } = device;
+	const photoUrls = `${backend.apiUrl}/photos/*`;
+	await page.route(photoUrls, (route) =>
+		route.fulfill({ status: 413, contentType: "text/html", body: "Too Large" }),
+	);
+	await openNewShot(page);
+	await takePhoto(device, { width: 800, height: 600 });
+	await saveShot(page);
+	await page.getByRole("button", { name: "Back" }).click();
+	await page.getByRole("button", { name: "Review" }).click();
+	await expect(page.getByText("Its photo is too large for the server")).toBeVisible();
+
+	await page.unroute(photoUrls);
+	const upload = page.waitForResponse((response) => response.request().method() === "PUT");
+	await page.getByRole("button", { name: "Fix" }).click();
+	await page.getByRole("button", { name: /^Save/ }).click();
+
+	expect((await upload).status()).toBe(200);
+});
+
 test("a photo can be replaced and removed offline", async ({ device }) => {
 	const { page } = device;
 	await device.goOffline();

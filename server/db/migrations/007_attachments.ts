@@ -22,8 +22,21 @@ const ATTACHMENTS = `
 		add foreign key (team_id) references teams on delete cascade;
 `;
 
+const ATTACHMENT_FIELDS = `
+	alter table equipment add attachment_fields jsonb;
+	alter table setups add attachment_fields jsonb;
+	alter table bags add attachment_fields jsonb;
+	alter table shots add attachment_fields jsonb;
+
+	update shots set attachment_fields = jsonb_build_object(
+		'photo_path', photo_path,
+		'photo_updated_at', to_char(photo_updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+	) where photo_updated_at is not null;
+	alter table shots drop photo_path, drop photo_updated_at;
+`;
+
 export const attachmentsMigration: Migration = {
 	async up(database) {
-		await sql.raw(ATTACHMENTS).execute(database);
+		await sql.raw(ATTACHMENTS + ATTACHMENT_FIELDS).execute(database);
 	},
 };

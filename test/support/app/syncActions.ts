@@ -29,7 +29,11 @@ export async function startUnmeteredApp(server: InMemorySyncServer, options?: Te
 }
 
 export async function syncInOrder(...apps: TestApp[]): Promise<void> {
-	for (const app of apps) await app.store.dispatch(syncNow());
+	for (const { store, gateways } of apps) {
+		await store.dispatch(syncNow());
+		// Waits for the downloads that the sync started.
+		await gateways.syncQueues.downloads.runExclusively(async () => {});
+	}
 	await flushBackgroundWork();
 }
 

@@ -52,7 +52,14 @@ describe("photo files on a phone", () => {
 		expect(await expoPhotoFiles.listFileNames(OWNER_ID)).toEqual([]);
 	});
 
+	it("measures a file in bytes", async () => {
+		await expoPhotoFiles.writeFile(OWNER_ID, "shot.jpg", PHOTO_BYTES);
+
+		expect(await expoPhotoFiles.readFileSize(OWNER_ID, "shot.jpg")).toBe(PHOTO_BYTES.length);
+	});
+
 	it("resolves to null for a missing file", async () => {
+		expect(await expoPhotoFiles.readFileSize(OWNER_ID, "missing.jpg")).toBeNull();
 		expect(await expoPhotoFiles.readFile(OWNER_ID, "missing.jpg")).toBeNull();
 		expect(await expoPhotoFiles.resolveUri(OWNER_ID, "missing.jpg")).toBeNull();
 	});

@@ -1,5 +1,5 @@
 import type { ServerRecord } from "@/contract/api/sync";
-import type { RecordKey } from "@/contract/records";
+import { getRecordKind, type RecordKey } from "@/contract/records";
 import type { Database } from "@/server/db/database";
 import { ApiError } from "@/server/http/apiError";
 
@@ -12,8 +12,8 @@ export async function getLiveRecord(
 	key: RecordKey,
 ): Promise<ServerRecord> {
 	const [record] = await findRecords(database, teamId, key.table, [key.id]);
-	if (record?.deleted_at !== null) throw new ApiError("not_found", "This shot is not in the journal.");
-	return record;
+	if (record?.deleted_at === null) return record;
+	throw new ApiError("not_found", `This ${getRecordKind(key.table).nouns.singular} is not in the journal.`);
 }
 
 export function getLiveShot(database: Database, teamId: string, shotId: string): Promise<ServerRecord> {
