@@ -1,3 +1,4 @@
+import { registerAccountListeners } from "@/app/core/account/account.listeners";
 import { registerLogListeners } from "@/app/core/log/log.listeners";
 import { registerSyncListeners } from "@/app/core/sync/sync.listeners";
 import { registerTeamListeners } from "@/app/core/team/team.listeners";
@@ -6,6 +7,7 @@ import type { StartListening } from "./types";
 
 /** Each function runs once per store and registers one context's listeners. */
 export const listenerRegistrations: ((startListening: StartListening) => void)[] = [
+	registerAccountListeners,
 	registerLogListeners,
 	registerSyncListeners,
 	registerTeamListeners,

@@ -37,11 +37,10 @@ export const refreshRequestSchema = z.object({
 	refresh_token: z.string().min(1).max(200),
 	team_id: idSchema.optional(),
 });
+export const displayNameSchema = createTextSchema("Your name", TEXT_LIMITS.displayName);
 /** A blank name is null. */
 export const updateAccountRequestSchema = z.object({
-	display_name: createTextSchema("Your name", TEXT_LIMITS.displayName)
-		.transform((name) => toSingleLine(name) || null)
-		.nullable(),
+	display_name: displayNameSchema.transform((name) => toSingleLine(name) || null).nullable(),
 });
 export const deleteAccountRequestSchema = z.object({ password: currentPasswordSchema });
 

@@ -9,7 +9,7 @@ import { createDeviceGateways } from "@/app/adapters/secondary/device/createDevi
 import { addBag, addEquipment, addSetup, addShot } from "@/test/support/app/journalActions";
 import { renderApp } from "@/test/support/app/renderApp";
 import { pressTab } from "@/test/support/app/screenActions";
-import { startTestApp } from "@/test/support/app/startTestApp";
+import { buildSession, startTestApp } from "@/test/support/app/startTestApp";
 
 jest.mock("expo-constants", () => ({ expoConfig: { extra: { apiUrl: "https://api.example.com" } } }));
 jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null, deleteItemAsync: async () => {} }));
@@ -35,7 +35,7 @@ const SIGNED_OUT_ROUTES: RouteCases<SignedOutRoute> = {
 	},
 };
 
-const SIGNED_IN_ROUTES: RouteCases<Exclude<keyof StackRoutes, SignedOutRoute | "Tabs">> = {
+const SIGNED_IN_ROUTES: RouteCases<Exclude<keyof StackRoutes, SignedOutRoute | "Tabs" | "AccountDeleted">> = {
 	ShotForm: { heading: "Edit shot", getParams: ({ shotId }) => ({ shotId }) },
 	ShotDetail: { heading: "Guji Hambela", getParams: ({ shotId }) => ({ shotId }) },
 	CompareShots: { heading: "Compare shots", getParams: ({ shotId }) => ({ shotId }) },
@@ -46,6 +46,8 @@ const SIGNED_IN_ROUTES: RouteCases<Exclude<keyof StackRoutes, SignedOutRoute | "
 	Import: { heading: "Import" },
 	Export: { heading: "Export" },
 	Account: { heading: "Account" },
+	DisplayName: { heading: "Your name" },
+	ChangePassword: { heading: "Check your e-mail", getParams: () => ({ email, challengeId: "challenge" }) },
 	DeleteAccount: { heading: "Delete account" },
 	Team: { heading: "Team" },
 	Members: { heading: "Members" },
@@ -69,7 +71,7 @@ async function renderJournal({ isSignedIn }: { isSignedIn: boolean }): Promise<R
 	return { bagId, shotId, equipmentId, setupId };
 }
 
-async function navigateFrom(currentScreen: ComponentType, route: string, params?: object) {
+async function navigateFrom<Props>(currentScreen: ComponentType<Props>, route: string, params?: object) {
 	await act(async () => screen.UNSAFE_getByType(currentScreen).props.navigation.navigate(route, params));
 }
 
@@ -104,4 +106,10 @@ it.each(Object.entries(SIGNED_OUT_ROUTES))("renders %s", async (route, { heading
 	const ids = await renderJournal({ isSignedIn: false });
 	await navigateFrom(SignInScreen, route, getParams?.(ids));
 	await expectHeading(heading);
+});
+
+it("renders AccountDeleted", async () => {
+	const session = { ...buildSession(), isAccountDeleted: true };
+	await renderApp(await startTestApp({ session }));
+	await expectHeading("This account has been deleted");
 });

@@ -95,6 +95,32 @@ test("a password reset signs in, and the new password works on another device", 
 	await signIn(otherDevice.page, { email: account.email, password: "thirty-six grams out" });
 });
 
+test("a password change whose response was lost finishes on Retry, although it ended the session", async ({
+	openDevice,
+	backend,
+	account,
+}) => {
+	const device = await openDevice({ account });
+	const { page } = device;
+	await openSettings(page, "Account details");
+	await page.getByRole("button", { name: "Change password" }).click();
+	await confirmSheet(page, "Send code");
+	await pasteCode(page, extractCode(await backend.mail.waitForMail(account.email)));
+	await getTextField(page, "New password").fill("thirty-six grams out");
+	await page.route("**/auth/reset/confirm", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+	await pressButton(page, "Set new password");
+	await expect(page.getByText("may already have changed")).toBeVisible();
+
+	const sessionExpired = page.waitForResponse("**/auth/accounts/*");
+	await device.goOffline();
+	await page.getByText("Connect to sign in").waitFor();
+	await device.goOnline();
+	await sessionExpired;
+	await pressButton(page, "Retry");
+
+	await expect(page.getByText("Password changed")).toBeVisible();
+});
+
 test("after expiry while offline, the journal stays editable and the same account resumes", async ({
 	openDevice,
 	backend,

@@ -23,6 +23,7 @@ test("from sign-in to a shared photo, the app contacts only its own server", asy
 	await device.pickPhoto(page.getByRole("button", { name: "Camera" }), await drawCupPhoto());
 	await saveShot(page);
 	await pressButton(page, "Share");
+	await pressButton(page, "Create link");
 	await pressButton(page, "Send");
 
 	const appOrigin = new URL(page.url()).origin;

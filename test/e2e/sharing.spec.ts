@@ -13,6 +13,7 @@ test.beforeEach(async ({ account }) => {
 /** Starts on Shot detail, and leaves the sheet open. */
 async function copyShareLink(device: Device): Promise<string> {
 	await pressButton(device.page, "Share");
+	await pressButton(device.page, "Create link");
 	await pressButton(device.page, "Copy");
 	await expect(device.page.getByText("Link copied")).toBeVisible();
 	return device.readClipboard();

@@ -22,7 +22,7 @@ export const accountSlice = createSlice({
 		sessionOpened: (_state, action: PayloadAction<Session>): AccountState => ({
 			status: "signedIn",
 			session: action.payload,
-			isExpired: false,
+			isExpired: action.payload.isAccountDeleted ?? false,
 		}),
 		sessionClosed: (): AccountState => ({ status: "signedOut" }),
 		/** An authenticated request of the current session failed. */

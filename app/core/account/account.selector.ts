@@ -20,6 +20,10 @@ export function selectIsSessionExpired({ account }: State): boolean {
 	return account.status === "signedIn" && account.isExpired;
 }
 
+export function selectIsAccountDeleted(state: State): boolean {
+	return selectSession(state)?.isAccountDeleted ?? false;
+}
+
 /** For use cases only: it throws when nobody is signed in. */
 export function selectJournalScope(state: State): JournalScope {
 	const session = selectSession(state);

@@ -4,6 +4,8 @@ import type { TeamSummary, User } from "@/contract/api/accounts";
 export interface Session {
 	user: User;
 	team: TeamSummary;
+	/** True once the server has confirmed the deletion. The device's copy can then only be exported or erased. */
+	isAccountDeleted?: boolean;
 }
 
 export interface Credentials {
@@ -32,4 +34,12 @@ export interface SessionGateway {
 	/** Resolves to the id of the account whose sign-out has begun and not completed. */
 	findPendingSignOut(): Promise<string | null>;
 	completeSignOut(): Promise<void>;
+	/** Sends each sign-out that the server has not confirmed. */
+	revokeEndedSessions(): Promise<void>;
+	/** Needs no session. False for an account that the server has no record of, as after a restore. */
+	isAccountDeleted(accountId: string): Promise<boolean>;
+	markAccountDeleted(accountId: string): Promise<Session>;
+	/** The accounts that still have files on the device, although another account replaced their session. */
+	listSuspendedAccountIds(): Promise<string[]>;
+	removeSuspendedAccount(accountId: string): Promise<void>;
 }

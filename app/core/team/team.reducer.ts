@@ -11,8 +11,10 @@ interface TeamCache {
 	account: AccountResponse | null;
 	/** The open workspace's members and invitations. */
 	details: TeamResponse | null;
-	/** Teams whose journal may be on this device. A removal from one of them is due a notice. */
-	knownTeams: Workspace[];
+	/** Workspaces that may be on this device. A removal from the team of one is due a notice. */
+	knownWorkspaces: Workspace[];
+	/** Inherited teams whose notice the user has dismissed. */
+	acknowledgedTeamIds: string[];
 }
 
 interface TeamState extends TeamCache {
@@ -26,14 +28,15 @@ interface TeamState extends TeamCache {
 const initialState: TeamState = {
 	account: null,
 	details: null,
-	knownTeams: [],
+	knownWorkspaces: [],
+	acknowledgedTeamIds: [],
 	latestRefreshId: null,
 	refreshedAtMs: null,
 	lookedUpAuthorIds: [],
 };
 
-function mergeTeams(olderTeams: Workspace[], newerTeams: Workspace[]): Workspace[] {
-	return [...new Map([...olderTeams, ...newerTeams].map((team) => [team.id, team])).values()];
+function mergeWorkspaces(olderWorkspaces: Workspace[], newerWorkspaces: Workspace[]): Workspace[] {
+	return [...new Map([...olderWorkspaces, ...newerWorkspaces].map((team) => [team.id, team])).values()];
 }
 
 // A slice and not an RTK Query endpoint: a query that waits on the network delays every tag invalidation.
@@ -44,7 +47,8 @@ export const teamSlice = createSlice({
 		teamCacheLoaded(state, { payload }: PayloadAction<TeamCache>) {
 			state.account ??= payload.account;
 			state.details ??= payload.details;
-			state.knownTeams = mergeTeams(payload.knownTeams, state.knownTeams);
+			state.knownWorkspaces = mergeWorkspaces(payload.knownWorkspaces, state.knownWorkspaces);
+			state.acknowledgedTeamIds = payload.acknowledgedTeamIds;
 		},
 		refreshStarted(state, { payload }: PayloadAction<{ refreshId: string }>) {
 			state.latestRefreshId = payload.refreshId;
@@ -56,10 +60,14 @@ export const teamSlice = createSlice({
 			state.account = payload.account;
 			state.details = payload.details;
 			state.refreshedAtMs = payload.timeMs;
-			state.knownTeams = mergeTeams(state.knownTeams, payload.account.teams);
+			state.knownWorkspaces = mergeWorkspaces(state.knownWorkspaces, payload.account.teams);
 		},
-		teamErased(state, { payload }: PayloadAction<{ teamId: string }>) {
-			state.knownTeams = state.knownTeams.filter(({ id }) => id !== payload.teamId);
+		workspaceErased(state, { payload }: PayloadAction<{ teamId: string }>) {
+			state.knownWorkspaces = state.knownWorkspaces.filter(({ id }) => id !== payload.teamId);
+			state.acknowledgedTeamIds = state.acknowledgedTeamIds.filter((id) => id !== payload.teamId);
+		},
+		ownershipAcknowledged(state, { payload }: PayloadAction<{ teamId: string }>) {
+			state.acknowledgedTeamIds.push(payload.teamId);
 		},
 		authorLookedUp(state, { payload }: PayloadAction<{ authorId: string }>) {
 			state.lookedUpAuthorIds.push(payload.authorId);
@@ -70,5 +78,11 @@ export const teamSlice = createSlice({
 	},
 });
 
-export const { teamCacheLoaded, refreshStarted, refreshSucceeded, teamErased, authorLookedUp } =
-	teamSlice.actions;
+export const {
+	teamCacheLoaded,
+	refreshStarted,
+	refreshSucceeded,
+	workspaceErased,
+	ownershipAcknowledged,
+	authorLookedUp,
+} = teamSlice.actions;

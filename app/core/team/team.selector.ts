@@ -16,12 +16,23 @@ export function selectWorkspaces({ team }: AppState): Workspace[] | null {
 
 /** Workspaces on this device whose membership the server lost to a restore, and so has no removal for. */
 export const selectUnlistedWorkspaces = createSelector(
-	[({ team }: AppState) => team.knownTeams, ({ team }: AppState) => team.account],
-	(knownTeams, account) => {
-		const listedTeams = account ? [...account.teams, ...account.removed_teams] : knownTeams;
-		return knownTeams.filter((team) => listedTeams.every(({ id }) => id !== team.id));
+	[({ team }: AppState) => team.knownWorkspaces, ({ team }: AppState) => team.account],
+	(knownWorkspaces, account) => {
+		const listedTeams = account ? [...account.teams, ...account.removed_teams] : knownWorkspaces;
+		return knownWorkspaces.filter((team) => listedTeams.every(({ id }) => id !== team.id));
 	},
 );
+
+/** Inherited teams whose notice has not been dismissed on this device. */
+export const selectNewlyOwnedTeams = createSelector(
+	[selectWorkspaces, ({ team }: AppState) => team.acknowledgedTeamIds],
+	(workspaces, acknowledgedTeamIds) =>
+		(workspaces ?? []).filter(({ id, is_inherited }) => is_inherited && !acknowledgedTeamIds.includes(id)),
+);
+
+export function selectDisplayName({ team }: AppState): string | null {
+	return team.account?.user.display_name ?? null;
+}
 
 export function selectReceivedInvitations({ team }: AppState): ReceivedInvitation[] {
 	return team.account?.invitations ?? NO_INVITATIONS;
@@ -31,10 +42,15 @@ export function selectTeamDetails({ team }: AppState): TeamResponse | null {
 	return team.details;
 }
 
-/** The open workspace with its latest name and role. The session's copy dates from when it was opened. */
+/** Null unless the cached account lists the open workspace. */
+export function selectOpenWorkspace(state: AppState): Workspace | null {
+	const teamId = selectSession(state)?.team.id;
+	return selectWorkspaces(state)?.find(({ id }) => id === teamId) ?? null;
+}
+
+/** The open workspace's team, with its latest name and role. The session's copy dates from when it was opened. */
 export function selectOpenTeam(state: AppState): TeamSummary | null {
-	const sessionTeam = selectSession(state)?.team ?? null;
-	return selectWorkspaces(state)?.find(({ id }) => id === sessionTeam?.id) ?? sessionTeam;
+	return selectOpenWorkspace(state) ?? selectSession(state)?.team ?? null;
 }
 
 /** True when the server no longer lists the open workspace, with or without a recorded removal. */
@@ -45,8 +61,8 @@ export function selectHasLostAccess(state: AppState): boolean {
 
 /** A team with a recorded removal whose journal has not been erased from this device. */
 export function selectPendingRemoval(state: AppState): RemovedTeam | null {
-	const { account, knownTeams } = state.team;
-	const knownTeamIds = knownTeams.map(({ id }) => id);
+	const { account, knownWorkspaces } = state.team;
+	const knownTeamIds = knownWorkspaces.map(({ id }) => id);
 	const openTeamId = selectSession(state)?.team.id;
 	return account?.removed_teams.find(({ id }) => id === openTeamId || knownTeamIds.includes(id)) ?? null;
 }

@@ -37,6 +37,9 @@ test("the account screens are accessible", async ({ account, openDevice }) => {
 
 	await page.getByRole("button", { name: "Account details" }).click();
 	await auditScreen("Account", page.getByText("Change password"));
+	await page.getByRole("button", { name: "Your name" }).click();
+	await auditScreen("Your name", getTextField(page, "Name"));
+	await pressButton(page, "Back");
 	await page.getByRole("button", { name: "Change password" }).click();
 	await auditSheet(page, "Change your password?");
 	await page.getByRole("button", { name: "Delete account" }).click();

@@ -62,6 +62,7 @@ test("sharing and the public pages are accessible", async ({ account, openDevice
 	const { page } = device;
 	await getShotRows(page).nth(1).click();
 	await pressButton(page, "Share");
+	await pressButton(page, "Create link");
 	await pressButton(page, "Copy");
 	await auditScreen("Share sheet", page.getByText("Link copied"));
 

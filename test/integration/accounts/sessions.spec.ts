@@ -2,6 +2,8 @@ import { selectIsSessionExpired } from "@/app/core/account/account.selector";
 import { signOut } from "@/app/core/account/usecases/signOut";
 import { syncNow } from "@/app/core/sync/usecases/syncNow";
 import { refreshTeams } from "@/app/core/team/usecases/refreshTeams";
+import { flushBackgroundWork } from "@/test/support/app/syncActions";
+import { waitForCall } from "@/test/support/app/waitForCall";
 import { waitForState } from "@/test/support/app/waitForState";
 import {
 	createTestAccount,
@@ -50,11 +52,38 @@ test("a refresh that fails on the network does not expire the session", async ()
 
 test("sign-out revokes the session on the server", async () => {
 	const account = await createTestAccount(server);
-	const fetchSpy = jest.fn(fetch);
-	const phone = await startPhone(server, account.session, { fetch: fetchSpy });
+	const phone = await startPhone(server, account.session);
+	const keychainCleared = waitForCall(phone.device.sessionStorage, "clearSession");
 	await phone.dispatch(signOut());
-	await Promise.all(fetchSpy.mock.results.map(({ value }) => value));
+	await keychainCleared;
 	expect((await account.request("GET", "/account")).statusCode).toBe(401);
+});
+
+describe("an offline sign-out revokes the session", () => {
+	async function signOutOffline() {
+		const account = await createTestAccount(server);
+		const phone = await startPhone(server, account.session);
+		phone.setOnline(false);
+		await phone.dispatch(signOut());
+		await flushBackgroundWork();
+		const getStatus = async () => (await account.request("GET", "/account")).statusCode;
+		expect(await getStatus()).toBe(200);
+		return { phone, getStatus, keychainCleared: waitForCall(phone.device.sessionStorage, "clearSession") };
+	}
+
+	test("when the connection returns", async () => {
+		const { phone, getStatus, keychainCleared } = await signOutOffline();
+		phone.setOnline(true);
+		await keychainCleared;
+		expect(await getStatus()).toBe(401);
+	});
+
+	test("at the next start", async () => {
+		const { phone, getStatus, keychainCleared } = await signOutOffline();
+		await startPhone(server, null, { device: phone.device });
+		await keychainCleared;
+		expect(await getStatus()).toBe(401);
+	});
 });
 
 describe("with pending work in a team that is no longer the one last used", () => {

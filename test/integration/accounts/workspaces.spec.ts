@@ -8,7 +8,7 @@ import {
 	selectUnlistedWorkspaces,
 	selectWorkspaces,
 } from "@/app/core/team/team.selector";
-import { eraseRemovedTeam } from "@/app/core/team/usecases/eraseRemovedTeam";
+import { eraseRemovedWorkspace } from "@/app/core/team/usecases/eraseRemovedWorkspace";
 import { leaveTeam } from "@/app/core/team/usecases/leaveTeam";
 import { countLocalWork } from "@/app/core/team/usecases/localWork";
 import { acceptInvitation } from "@/app/core/team/usecases/manageTeam";
@@ -147,7 +147,7 @@ describe("a membership that the server lost to a restore", () => {
 
 	test("erases nothing", async () => {
 		const { phone, sharedTeam } = await startPhoneWithoutMembership();
-		await phone.dispatch(eraseRemovedTeam(sharedTeam.id));
+		await phone.dispatch(eraseRemovedWorkspace(sharedTeam.id));
 		expect(await phone.countShots(sharedTeam.id)).toBe(1);
 	});
 
@@ -181,7 +181,7 @@ describe("a removal", () => {
 		const { phone, ownTeam, sharedTeam, removeMember } = await startMemberPhone();
 		await removeMember();
 		await phone.dispatch(refreshTeams());
-		await phone.dispatch(eraseRemovedTeam(sharedTeam.id));
+		await phone.dispatch(eraseRemovedWorkspace(sharedTeam.id));
 		expect(await phone.countShots(sharedTeam.id)).toBe(0);
 		expect(phone.scope.teamId).toBe(ownTeam.id);
 	});
@@ -215,13 +215,13 @@ describe("a removal from a workspace that is not open", () => {
 
 	test("erases only that workspace", async () => {
 		const { phone, ownTeam, sharedTeam } = await startRemovedPhone();
-		await phone.dispatch(eraseRemovedTeam(sharedTeam.id));
+		await phone.dispatch(eraseRemovedWorkspace(sharedTeam.id));
 		expect([await phone.countShots(sharedTeam.id), await phone.countShots(ownTeam.id)]).toEqual([0, 1]);
 	});
 
 	test("gets no second notice", async () => {
 		const { phone, sharedTeam, restartOffline } = await startRemovedPhone();
-		await phone.dispatch(eraseRemovedTeam(sharedTeam.id));
+		await phone.dispatch(eraseRemovedWorkspace(sharedTeam.id));
 		const store = await restartOffline();
 		expect(selectPendingRemoval(store.getState())).toBeNull();
 	});

@@ -42,7 +42,7 @@ export function createTestGateways({
 }: TestAppOptions = {}) {
 	if (session) device.sessionStorage.serializedSession ??= JSON.stringify(session);
 	const storedSession = JSON.parse(device.sessionStorage.serializedSession ?? "null");
-	const scope = { accountId: storedSession?.user.id as string, teamId: storedSession?.team.id as string };
+	const scope = { accountId: storedSession?.user?.id as string, teamId: storedSession?.team?.id as string };
 	const gateways = { ...createGateways({ apiUrl, fetch, sqliteDriver, device }), ...gatewayOverrides };
 	return { gateways, device, sqliteDriver, scope };
 }

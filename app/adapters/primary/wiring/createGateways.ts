@@ -2,6 +2,7 @@ import { createAccountAdapter } from "@/app/adapters/secondary/http/account.adap
 import { type Fetch, HttpClient } from "@/app/adapters/secondary/http/HttpClient";
 import { createSessionAdapter } from "@/app/adapters/secondary/http/session.adapter";
 import { SessionClient } from "@/app/adapters/secondary/http/SessionClient";
+import { SessionStore } from "@/app/adapters/secondary/http/SessionStore";
 import { createShareLinkAdapter } from "@/app/adapters/secondary/http/shareLinks.adapter";
 import { createSyncAdapter } from "@/app/adapters/secondary/http/sync.adapter";
 import { createTeamAdapter } from "@/app/adapters/secondary/http/team.adapter";
@@ -31,7 +32,8 @@ export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayO
 	const database = new AccountDatabase(sqliteDriver);
 	const keyValues = createKeyValueAdapter(database);
 	const http = new HttpClient({ apiUrl, fetch, clock: device.clock });
-	const sessionClient = new SessionClient(http, device.sessionStorage);
+	const sessionStore = new SessionStore(device.sessionStorage);
+	const sessionClient = new SessionClient(http, sessionStore);
 	return {
 		...device,
 		account: createAccountAdapter(sessionClient),
@@ -43,7 +45,7 @@ export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayO
 		journal: createJournalAdapter(database),
 		keyValues,
 		log: createLogAdapter(keyValues),
-		session: createSessionAdapter(http, sessionClient),
+		session: createSessionAdapter(http, sessionClient, sessionStore),
 		shareLinks: createShareLinkAdapter(sessionClient),
 		shots: createShotAdapter(database),
 		snapshots: createSnapshotAdapter(database),

@@ -1,62 +1,58 @@
-import { z } from "zod";
-
-import type { SessionStorageGateway } from "@/app/core/account/sessionStorage.gateway";
+import type { Session } from "@/app/core/account/session.gateway";
 import { TaskQueue } from "@/app/core/concurrency/TaskQueue";
-import { parseStoredValue } from "@/app/core/device/parseStoredValue";
 import { GatewayError, hasErrorCode } from "@/app/core/errors/GatewayError";
 import type { JournalScope } from "@/app/core/journal/journal.model";
-import { type SessionResponse, sessionResponseSchema, type TeamSummary } from "@/contract/api/accounts";
+import { sessionResponseSchema } from "@/contract/api/accounts";
 
-import { createJsonReader, type HttpClient, type HttpRequest, readNoContent } from "./HttpClient";
-
-const pendingSignOutSchema = z.object({ signedOutAccountId: z.guid() });
+import { createJsonReader, type HttpClient, type HttpRequest } from "./HttpClient";
+import type { SessionStore, StoredSession } from "./SessionStore";
 
 /** Stores the session and sends authenticated requests. */
 export class SessionClient {
 	// Orders every change of the session, so a slow refresh cannot overwrite a later sign-in.
 	private readonly queue = new TaskQueue();
 	/** `team` is the open workspace. The tokens can be for another team until a request names this one. */
-	private session: SessionResponse | null = null;
+	private session: StoredSession | null = null;
 
 	constructor(
 		private readonly http: HttpClient,
-		private readonly storage: SessionStorageGateway,
+		private readonly store: SessionStore,
 	) {}
 
-	loadSession(): Promise<SessionResponse | null> {
+	loadSession(): Promise<StoredSession | null> {
 		return this.queue.runTask(async () => {
-			this.session = await this.readStoredValue(sessionResponseSchema);
+			this.session = (await this.store.readState()).session;
 			return this.session;
 		});
 	}
 
-	saveSession(session: SessionResponse): Promise<SessionResponse> {
-		return this.queue.runTask(() => this.storeSession(session));
-	}
-
-	setTeam(accountId: string, team: TeamSummary): Promise<SessionResponse> {
-		return this.queue.runTask(() => this.storeSession({ ...this.getSession(accountId), team }));
-	}
-
-	beginSignOut(accountId: string): Promise<void> {
+	/** Suspends the account of the session that `session` replaces, if it is another. */
+	saveSession(session: StoredSession): Promise<StoredSession> {
 		return this.queue.runTask(async () => {
-			const accessToken = this.getSession(accountId).access_token;
-			await this.storage.writeSession(JSON.stringify({ signedOutAccountId: accountId }));
-			this.session = null;
-			// Not awaited. If it fails, no copy of the tokens remains and they expire on the server.
-			this.http
-				.sendRequest({ method: "POST", path: "/auth/sign-out", accessToken, readResponse: readNoContent })
-				.catch(() => undefined);
+			await this.store.updateState((state) => {
+				const accountIds = state.suspendedAccountIds.concat(state.session?.user.id ?? []);
+				return { session, suspendedAccountIds: accountIds.filter((id) => id !== session.user.id) };
+			});
+			this.session = session;
+			return session;
 		});
 	}
 
-	async findPendingSignOut(): Promise<string | null> {
-		const pendingSignOut = await this.queue.runTask(() => this.readStoredValue(pendingSignOutSchema));
-		return pendingSignOut?.signedOutAccountId ?? null;
+	updateSession(accountId: string, changes: Partial<Session>): Promise<StoredSession> {
+		return this.queue.runTask(() => this.storeSession({ ...this.getSession(accountId), ...changes }));
 	}
 
-	completeSignOut(): Promise<void> {
-		return this.queue.runTask(() => this.storage.clearSession());
+	/** Keeps only the access token, which can end its session even after it has expired. */
+	beginSignOut(accountId: string): Promise<void> {
+		return this.queue.runTask(async () => {
+			const accessToken = this.getSession(accountId).access_token;
+			await this.store.updateState(({ unrevokedTokens }) => ({
+				session: null,
+				signedOutAccountId: accountId,
+				unrevokedTokens: [...unrevokedTokens, accessToken],
+			}));
+			this.session = null;
+		});
 	}
 
 	/** Refreshes the tokens once if they have expired, and once if they are not for `request.query.team`. */
@@ -108,19 +104,14 @@ export class SessionClient {
 		});
 	}
 
-	private async readStoredValue<Value>(schema: z.ZodType<Value>): Promise<Value | null> {
-		const serializedValue = await this.storage.readSession();
-		return serializedValue === null ? null : parseStoredValue(schema, serializedValue);
-	}
-
-	private async storeSession(session: SessionResponse): Promise<SessionResponse> {
-		await this.storage.writeSession(JSON.stringify(session));
+	private async storeSession(session: StoredSession): Promise<StoredSession> {
+		await this.store.updateState(() => ({ session }));
 		this.session = session;
 		return session;
 	}
 
 	/** Throws `session_changed` unless `accountId` is signed in and `teamId`, if given, is the open workspace. */
-	private getSession(accountId: string, teamId?: string): SessionResponse {
+	private getSession(accountId: string, teamId?: string): StoredSession {
 		if (this.session?.user.id !== accountId) {
 			throw new GatewayError("session_changed", `accountId ${accountId} is not signed in`);
 		}

@@ -12,6 +12,13 @@ export function createAccountAdapter(sessionClient: SessionClient): AccountGatew
 				path: "/account",
 				readResponse: createJsonReader(accountResponseSchema),
 			}),
+		setDisplayName: (accountId, displayName) =>
+			sessionClient.sendRequest(accountId, {
+				method: "PATCH",
+				path: "/account",
+				json: { display_name: displayName },
+				readResponse: readNoContent,
+			}),
 		deleteAccount: (accountId, password) =>
 			sessionClient.sendRequest(accountId, {
 				method: "DELETE",

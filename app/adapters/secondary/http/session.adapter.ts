@@ -1,17 +1,18 @@
 import type { Session, SessionGateway, SignInRequest } from "@/app/core/account/session.gateway";
 import {
+	accountStatusResponseSchema,
 	challengeResponseSchema,
-	type SessionResponse,
 	sessionResponseSchema,
 } from "@/contract/api/accounts";
 
-import { createJsonReader, type HttpClient } from "./HttpClient";
+import { createJsonReader, type HttpClient, readNoContent } from "./HttpClient";
 import type { SessionClient } from "./SessionClient";
+import type { SessionStore, StoredSession } from "./SessionStore";
 
 const CODE_REQUEST_PATHS = { signUp: "/auth/sign-up", signIn: "/auth/code/request", reset: "/auth/reset" };
 
-function omitTokens({ user, team }: SessionResponse): Session {
-	return { user, team };
+function omitTokens({ user, team, isAccountDeleted }: StoredSession): Session {
+	return { user, team, isAccountDeleted };
 }
 
 function encodeSignInRequest(request: SignInRequest) {
@@ -28,7 +29,11 @@ function encodeSignInRequest(request: SignInRequest) {
 	}
 }
 
-export function createSessionAdapter(http: HttpClient, sessionClient: SessionClient): SessionGateway {
+export function createSessionAdapter(
+	http: HttpClient,
+	sessionClient: SessionClient,
+	store: SessionStore,
+): SessionGateway {
 	return {
 		async restoreSession() {
 			const session = await sessionClient.loadSession();
@@ -54,9 +59,40 @@ export function createSessionAdapter(http: HttpClient, sessionClient: SessionCli
 			return omitTokens(await sessionClient.saveSession(session));
 		},
 
-		setTeam: async (accountId, team) => omitTokens(await sessionClient.setTeam(accountId, team)),
+		setTeam: async (accountId, team) => omitTokens(await sessionClient.updateSession(accountId, { team })),
 		beginSignOut: (accountId) => sessionClient.beginSignOut(accountId),
-		findPendingSignOut: () => sessionClient.findPendingSignOut(),
-		completeSignOut: () => sessionClient.completeSignOut(),
+		findPendingSignOut: async () => (await store.readState()).signedOutAccountId,
+		completeSignOut: () => store.updateState(() => ({ signedOutAccountId: null })),
+
+		async revokeEndedSessions() {
+			for (const accessToken of (await store.readState()).unrevokedTokens) {
+				await http.sendRequest({
+					method: "POST",
+					path: "/auth/sign-out",
+					accessToken,
+					readResponse: readNoContent,
+				});
+				await store.updateState(({ unrevokedTokens }) => ({
+					unrevokedTokens: unrevokedTokens.filter((token) => token !== accessToken),
+				}));
+			}
+		},
+
+		async isAccountDeleted(accountId) {
+			const status = await http.sendRequest({
+				method: "GET",
+				path: `/auth/accounts/${accountId}`,
+				readResponse: createJsonReader(accountStatusResponseSchema),
+			});
+			return status.is_deleted;
+		},
+
+		markAccountDeleted: async (accountId) =>
+			omitTokens(await sessionClient.updateSession(accountId, { isAccountDeleted: true })),
+		listSuspendedAccountIds: async () => (await store.readState()).suspendedAccountIds,
+		removeSuspendedAccount: (accountId) =>
+			store.updateState(({ suspendedAccountIds }) => ({
+				suspendedAccountIds: suspendedAccountIds.filter((id) => id !== accountId),
+			})),
 	};
 }

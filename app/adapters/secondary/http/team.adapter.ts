@@ -34,6 +34,7 @@ export function createTeamAdapter(sessionClient: SessionClient): TeamGateway {
 			});
 		},
 
+		deleteTeam: (scope) => sendCommand(scope, "DELETE", "/team"),
 		acceptInvitation: (scope, id) => sendCommand(scope, "POST", `/team/invitations/${id}/accept`),
 		deleteInvitation: (scope, id) => sendCommand(scope, "DELETE", `/team/invitations/${id}`),
 		removeMember: (scope, userId) => sendCommand(scope, "DELETE", `/team/members/${userId}`),

@@ -42,6 +42,9 @@ export class AccountDatabase implements DatabaseGateway {
 	deleteDatabase(accountId: string): Promise<void> {
 		return this.queue.runTask(async () => {
 			if (this.current?.accountId === accountId) await this.closeCurrentConnection();
+			// Deleting a missing file fails, and opening it creates it.
+			const connection = await this.driver.openConnection(getFileName(accountId));
+			await connection.closeAsync();
 			await this.driver.deleteFile(getFileName(accountId));
 		});
 	}

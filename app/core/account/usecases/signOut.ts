@@ -16,14 +16,11 @@ export function signOut(): AppThunk<Promise<void>> {
 
 /** Also runs at every signed-out start, which completes a sign-out that was interrupted by a kill. */
 export function finishSignOut(): AppThunk<Promise<void>> {
-	return async (dispatch, _getState, { database, documents, photoFiles, photoPicker, session }) => {
+	return async (dispatch, _getState, { documents, photoPicker, session }) => {
 		try {
 			const accountId = await session.findPendingSignOut();
 			if (accountId) {
-				// Deleting a missing file fails, and an interrupted attempt may have deleted it already.
-				await database.openDatabase(accountId);
-				await database.deleteDatabase(accountId);
-				await photoFiles.deleteDirectory(accountId);
+				await dispatch(eraseAccountFiles(accountId));
 				await photoPicker.deleteTemporaryFiles();
 				documents.deleteExportFiles();
 				documents.deletePickedFiles();
@@ -33,5 +30,13 @@ export function finishSignOut(): AppThunk<Promise<void>> {
 		} catch {
 			dispatch(startFailed({ message: ERASE_FAILED_MESSAGE }));
 		}
+	};
+}
+
+/** Can be repeated after an interruption. */
+export function eraseAccountFiles(accountId: string): AppThunk<Promise<void>> {
+	return async (_dispatch, _getState, { database, photoFiles }) => {
+		await database.deleteDatabase(accountId);
+		await photoFiles.deleteDirectory(accountId);
 	};
 }

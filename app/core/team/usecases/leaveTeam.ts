@@ -1,7 +1,7 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import type { AppThunk } from "@/app/store/types";
 
-import { eraseRemovedTeam } from "./eraseRemovedTeam";
+import { eraseRemovedWorkspace } from "./eraseRemovedWorkspace";
 import { countLocalWork, syncPendingWork } from "./localWork";
 import { removeMember } from "./manageTeam";
 
@@ -12,7 +12,7 @@ export function leaveTeam(): AppThunk<Promise<{ isErased: boolean }>> {
 		await dispatch(syncPendingWork());
 		await dispatch(removeMember(accountId));
 		const { recordCount, photoCount, draftCount } = await dispatch(countLocalWork(teamId));
-		if (recordCount + photoCount + draftCount === 0) await dispatch(eraseRemovedTeam(teamId));
+		if (recordCount + photoCount + draftCount === 0) await dispatch(eraseRemovedWorkspace(teamId));
 		return { isErased: selectJournalScope(getState()).teamId !== teamId };
 	};
 }

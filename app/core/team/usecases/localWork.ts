@@ -13,7 +13,7 @@ export interface LocalWork extends UnsyncedWork {
 export function countLocalWork(teamId?: string): AppThunk<Promise<LocalWork>> {
 	return async (dispatch, getState, { shots }) => {
 		const scope = selectJournalScope(getState());
-		const knownTeamIds = getState().team.knownTeams.map(({ id }) => id);
+		const knownTeamIds = getState().team.knownWorkspaces.map(({ id }) => id);
 		const teamIds = teamId ? [teamId] : new Set([scope.teamId, ...knownTeamIds]);
 		let draftCount = 0;
 		for (const id of teamIds) draftCount += (await shots.listDraftShotIds({ ...scope, teamId: id })).length;

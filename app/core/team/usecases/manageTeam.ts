@@ -1,3 +1,4 @@
+import { selectJournalScope } from "@/app/core/account/account.selector";
 import { sendRequest } from "@/app/core/account/usecases/sendRequest";
 import { hasErrorCode } from "@/app/core/errors/GatewayError";
 import type { JournalScope } from "@/app/core/journal/journal.model";
@@ -6,6 +7,7 @@ import type { AppThunk } from "@/app/store/types";
 import type { TeamGateway } from "../team.gateway";
 import type { ReceivedInvitation } from "../team.model";
 import { selectWorkspaces } from "../team.selector";
+import { eraseRemovedWorkspace } from "./eraseRemovedWorkspace";
 import { tryRefreshTeams } from "./refreshTeams";
 
 function changeTeam(
@@ -25,6 +27,15 @@ function changeTeam(
 
 export function renameTeam(name: string) {
 	return changeTeam((team, scope) => team.renameTeam(scope, name));
+}
+
+/** Deletes the open workspace, which the user has inherited, from the server and from this device. */
+export function deleteWorkspace(): AppThunk<Promise<void>> {
+	return async (dispatch, getState) => {
+		const { teamId } = selectJournalScope(getState());
+		await dispatch(changeTeam((team, scope) => team.deleteTeam(scope)));
+		await dispatch(eraseRemovedWorkspace(teamId));
+	};
 }
 
 export function inviteMember(email: string) {

@@ -2,24 +2,34 @@ import { selectIsCurrentScope, selectJournalScope } from "@/app/core/account/acc
 import type { AppThunk } from "@/app/store/types";
 import { accountResponseSchema } from "@/contract/api/accounts";
 import { teamResponseSchema } from "@/contract/api/team";
+import { idSchema } from "@/contract/primitives";
 
 import { teamCacheLoaded } from "../team.reducer";
 
 const ACCOUNT_KEY = "account";
 const DETAILS_KEY = "teamDetails";
-const KNOWN_TEAMS_KEY = "knownTeams";
+const KNOWN_WORKSPACES_KEY = "knownTeams";
+const ACKNOWLEDGED_TEAMS_KEY = "acknowledgedTeamIds";
 
 export function loadTeamCache(): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { keyValues }) => {
 		const scope = selectJournalScope(getState());
 		const { accountId } = scope;
-		const [account, details, knownTeams] = await Promise.all([
+		const [account, details, knownWorkspaces, acknowledgedTeamIds] = await Promise.all([
 			keyValues.readValue({ accountId }, ACCOUNT_KEY, accountResponseSchema),
 			keyValues.readValue(scope, DETAILS_KEY, teamResponseSchema),
-			keyValues.readValue({ accountId }, KNOWN_TEAMS_KEY, accountResponseSchema.shape.teams),
+			keyValues.readValue({ accountId }, KNOWN_WORKSPACES_KEY, accountResponseSchema.shape.teams),
+			keyValues.readValue({ accountId }, ACKNOWLEDGED_TEAMS_KEY, idSchema.array()),
 		]);
 		if (selectIsCurrentScope(getState(), scope)) {
-			dispatch(teamCacheLoaded({ account, details, knownTeams: knownTeams ?? [] }));
+			dispatch(
+				teamCacheLoaded({
+					account,
+					details,
+					knownWorkspaces: knownWorkspaces ?? [],
+					acknowledgedTeamIds: acknowledgedTeamIds ?? [],
+				}),
+			);
 		}
 	};
 }
@@ -28,9 +38,10 @@ export function saveTeamCache(): AppThunk<Promise<void>> {
 	return async (_dispatch, getState, { keyValues }) => {
 		const scope = selectJournalScope(getState());
 		const { accountId } = scope;
-		const { account, details, knownTeams } = getState().team;
+		const { account, details, knownWorkspaces, acknowledgedTeamIds } = getState().team;
 		await Promise.all([
-			keyValues.writeValue({ accountId }, KNOWN_TEAMS_KEY, knownTeams),
+			keyValues.writeValue({ accountId }, KNOWN_WORKSPACES_KEY, knownWorkspaces),
+			keyValues.writeValue({ accountId }, ACKNOWLEDGED_TEAMS_KEY, acknowledgedTeamIds),
 			keyValues.writeValue({ accountId }, ACCOUNT_KEY, account),
 			details ? keyValues.writeValue(scope, DETAILS_KEY, details) : keyValues.deleteValue(scope, DETAILS_KEY),
 		]);

@@ -5,8 +5,15 @@ import { createStore } from "@/app/store/createStore";
 import { ScriptedApi } from "@/test/fakes/ScriptedApi";
 import { addBag } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp, type TestAppOptions } from "@/test/support/app/startTestApp";
+import { flushBackgroundWork } from "@/test/support/app/syncActions";
 
-const ERASED_DEVICE = { session: null, databaseFiles: [], photoFiles: [] };
+// All that remains until the server has confirmed the sign-out.
+const UNREVOKED_SIGN_OUT = JSON.stringify({
+	signedOutAccountId: null,
+	unrevokedTokens: ["access-token"],
+	suspendedAccountIds: [],
+});
+const ERASED_DEVICE = { session: UNREVOKED_SIGN_OUT, databaseFiles: [], photoFiles: [] };
 
 async function startAppWithData(options?: TestAppOptions) {
 	const app = await startTestApp(options);
@@ -53,6 +60,15 @@ test("sign-out erases a cached export", async () => {
 	expect(device.documents.exportFileNames.size).toBe(0);
 });
 
+test("a sign-out that the server confirms leaves the keychain empty", async () => {
+	const api = new ScriptedApi();
+	api.setResponse("POST /auth/sign-out");
+	const { store, device } = await startAppWithData({ fetch: api.fetch });
+	await store.dispatch(signOut());
+	await flushBackgroundWork();
+	expect(device.sessionStorage.serializedSession).toBeNull();
+});
+
 test("sign-out does not wait for a slow server", async () => {
 	const api = new ScriptedApi();
 	api.deferResponse("POST /auth/sign-out");
@@ -64,7 +80,7 @@ test("sign-out does not wait for a slow server", async () => {
 test.each([
 	["the database is deleted", (app: TestApp) => jest.spyOn(app.sqliteDriver, "deleteFile")],
 	["the photos are deleted", (app: TestApp) => jest.spyOn(app.device.photoFiles, "deleteDirectory")],
-	["the keychain is cleared", (app: TestApp) => jest.spyOn(app.device.sessionStorage, "clearSession")],
+	["the keychain is updated", (app: TestApp) => jest.spyOn(app.gateways.session, "completeSignOut")],
 ])("a sign-out killed before %s completes at the next start", async (_name, spyOnStep) => {
 	const app = await startAppWithData();
 	await signOutUntilKilled(app, spyOnStep(app));

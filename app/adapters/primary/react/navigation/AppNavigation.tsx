@@ -5,18 +5,20 @@ import { useStartup } from "@/app/adapters/primary/react/features/startup/viewMo
 import { navigationTheme } from "@/app/adapters/primary/react/theme/navigationTheme";
 import { SheetProvider } from "@/app/adapters/primary/react/ui/SheetProvider";
 
+import { DeletedAccountNavigator } from "./DeletedAccountNavigator";
 import { SignedInNavigator } from "./SignedInNavigator";
 import { SignedOutNavigator } from "./SignedOutNavigator";
 
 export function AppNavigation() {
-	const { isReady, failureMessage, journalKey, retryStart } = useStartup();
+	const { isReady, failureMessage, journalKey, isAccountDeleted, retryStart } = useStartup();
 	if (!isReady) return null;
 	if (failureMessage !== null) return <StartFailedScreen message={failureMessage} onRetry={retryStart} />;
 
+	const SessionNavigator = isAccountDeleted ? DeletedAccountNavigator : SignedInNavigator;
 	return (
 		// The key unmounts every screen of the previous account or workspace.
-		<NavigationContainer key={journalKey} theme={navigationTheme}>
-			<SheetProvider>{journalKey === null ? <SignedOutNavigator /> : <SignedInNavigator />}</SheetProvider>
+		<NavigationContainer key={`${journalKey}/${isAccountDeleted}`} theme={navigationTheme}>
+			<SheetProvider>{journalKey === null ? <SignedOutNavigator /> : <SessionNavigator />}</SheetProvider>
 		</NavigationContainer>
 	);
 }

@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { AccountScreen } from "@/app/adapters/primary/react/features/account/screens/AccountScreen";
+import { ChangePasswordScreen } from "@/app/adapters/primary/react/features/account/screens/ChangePasswordScreen";
 import { DeleteAccountScreen } from "@/app/adapters/primary/react/features/account/screens/DeleteAccountScreen";
+import { DisplayNameScreen } from "@/app/adapters/primary/react/features/account/screens/DisplayNameScreen";
 import { useIsSessionExpired } from "@/app/adapters/primary/react/features/account/viewModels/useIsSessionExpired";
 import { BagDetailScreen } from "@/app/adapters/primary/react/features/bags/screens/BagDetailScreen";
 import { BagFormScreen } from "@/app/adapters/primary/react/features/bags/screens/BagFormScreen";
@@ -49,6 +51,8 @@ export function SignedInNavigator() {
 			<Stack.Screen name="Import" getComponent={() => ImportScreen} />
 			<Stack.Screen name="Export" getComponent={() => ExportScreen} />
 			<Stack.Screen name="Account" getComponent={() => AccountScreen} />
+			<Stack.Screen name="DisplayName" getComponent={() => DisplayNameScreen} />
+			<Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
 			<Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
 			<Stack.Screen name="Team" getComponent={() => TeamScreen} />
 			<Stack.Screen name="Members" getComponent={() => MembersScreen} />

@@ -10,7 +10,7 @@ import type { StackRoutes } from "./routes";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-/** Also part of the signed-in stack, for an expired session and a password change. */
+/** Also part of the signed-in stack, for an expired session. */
 export const signInScreens = (
 	<>
 		<Stack.Screen name="SignIn" getComponent={() => SignInScreen} />

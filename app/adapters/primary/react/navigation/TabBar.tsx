@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
 
-import { InvitationBadge } from "@/app/adapters/primary/react/features/team/components/InvitationBadge";
+import { TeamNoticeBadge } from "@/app/adapters/primary/react/features/team/components/TeamNoticeBadge";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Icon, type IconName } from "@/app/adapters/primary/react/ui/Icon";
@@ -39,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 						<Text variant="captionStrong" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
 							{route.name}
 						</Text>
-						{route.name === "Settings" && <InvitationBadge />}
+						{route.name === "Settings" && <TeamNoticeBadge />}
 					</Touchable>
 				);
 			})}

@@ -33,15 +33,18 @@ export type StackRoutes = {
 	Import: undefined;
 	Export: undefined;
 	Account: undefined;
+	DisplayName: undefined;
+	ChangePassword: { email: string; challengeId: string };
 	DeleteAccount: undefined;
+	AccountDeleted: undefined;
 	Team: undefined;
 	Members: undefined;
 	Workspaces: undefined;
 	Review: undefined;
-	SignIn: undefined;
+	SignIn: { email: string } | undefined;
 	CreateAccount: { email: string };
 	ForgotPassword: { email: string };
-	EnterCode: { purpose: "signIn" | "reset"; email: string; challengeId: string; returnTo?: "Account" };
+	EnterCode: { purpose: "signIn" | "reset"; email: string; challengeId: string };
 };
 
 export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Route>;

@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
 import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
@@ -17,7 +19,7 @@ function describeDelivery({ purpose, email }: CodeRequest): string {
 		: `If ${email} has an account, a code is on its way.`;
 }
 
-export function CodeForm(options: CodeFormOptions) {
+export function CodeForm({ children, ...options }: CodeFormOptions & { children?: ReactNode }) {
 	const { form, isReset, ...viewModel } = useCodeForm(options);
 	return (
 		<FormScreen submitCount={form.formState.submitCount}>
@@ -53,6 +55,7 @@ export function CodeForm(options: CodeFormOptions) {
 			<Text variant="caption" tone="faint" align="center">
 				Nothing after a minute? Look in your spam folder.
 			</Text>
+			{children}
 		</FormScreen>
 	);
 }

@@ -13,20 +13,28 @@ import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { useAccountDetails } from "../viewModels/useAccountDetails";
 
 export function AccountScreen({ navigation }: ScreenProps<"Account">) {
-	const { email, isOnline, passwordChange } = useAccountDetails();
+	const { profile, isOnline, passwordChange } = useAccountDetails();
+	const { email, display_name } = profile;
 	return (
 		<StackScreen title="Account">
 			<View style={styles.identity}>
-				<Avatar name={email} size={72} />
+				<Avatar name={display_name ?? email} size={72} />
 				<Text variant="heading" align="center" style={styles.email}>
 					{email}
 				</Text>
 				<Text variant="detail" tone="soft" align="center">
-					Your account holds your e-mail address, journal and photos. No ads, no tracking.
+					Your account holds your name, e-mail address, journal and photos. No ads, no tracking.
 				</Text>
 			</View>
 			{!isOnline && <Banner icon="cloud-offline-outline" text="Account changes need a connection" />}
 			<ListGroup>
+				<ListRow
+					icon="person-outline"
+					title="Your name"
+					subtitle={display_name ?? "Add the name your team sees on your shots"}
+					disabled={!isOnline}
+					onPress={() => navigation.navigate("DisplayName")}
+				/>
 				<ListRow
 					icon="key-outline"
 					title="Change password"
@@ -37,7 +45,7 @@ export function AccountScreen({ navigation }: ScreenProps<"Account">) {
 				<ListRow
 					icon="trash-outline"
 					title="Delete account"
-					subtitle="Erases your account and your journal"
+					subtitle="Erases your account and your own workspace"
 					tone="danger"
 					disabled={!isOnline}
 					onPress={() => navigation.navigate("DeleteAccount")}

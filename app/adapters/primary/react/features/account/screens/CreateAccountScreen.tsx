@@ -1,4 +1,5 @@
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
+import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
 
@@ -10,8 +11,20 @@ import { ExportReminder } from "../components/ExportReminder";
 import { useCreateAccountForm } from "../viewModels/useCreateAccountForm";
 
 export function CreateAccountScreen({ route }: ScreenProps<"CreateAccount">) {
-	const { form, codeStep, status, isSubmitting, submitForm } = useCreateAccountForm(route.params.email);
-	if (codeStep) return <CodeForm {...codeStep} />;
+	const { form, codeStep, status, isSubmitting, submitForm, openSignIn } = useCreateAccountForm(
+		route.params.email,
+	);
+	if (codeStep) {
+		return (
+			<CodeForm {...codeStep}>
+				<Banner
+					icon="information-circle-outline"
+					text="Signed up with this address before? Then the message has no code."
+					action={{ label: "Sign in", onPress: openSignIn }}
+				/>
+			</CodeForm>
+		);
+	}
 	return (
 		<FormScreen submitCount={form.formState.submitCount}>
 			<AuthHeading

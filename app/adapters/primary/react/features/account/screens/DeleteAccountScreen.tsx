@@ -30,7 +30,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
 		>
 			<RefreshStatus refresh={refresh} offlineMessage="Connect to delete your account" />
 			<Text tone="soft">
-				This can’t be undone. Your account is erased, and every link you’ve shared stops working.
+				This can’t be undone. Your account is erased. Links that you created, and links to your shots, stop
+				working.
 			</Text>
 			{outcomes.length > 0 && (
 				<ListGroup>

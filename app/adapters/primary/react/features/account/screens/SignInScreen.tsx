@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
@@ -10,8 +11,8 @@ import { AuthStatus } from "../components/AuthStatus";
 import { CredentialFields } from "../components/CredentialFields";
 import { useSignInForm } from "../viewModels/useSignInForm";
 
-export function SignInScreen() {
-	const { form, isSessionExpired, ...viewModel } = useSignInForm();
+export function SignInScreen({ route }: ScreenProps<"SignIn">) {
+	const { form, isSessionExpired, ...viewModel } = useSignInForm(route.params?.email);
 	return (
 		<FormScreen leading={isSessionExpired ? "close" : "none"} submitCount={form.formState.submitCount}>
 			<View style={styles.brand}>

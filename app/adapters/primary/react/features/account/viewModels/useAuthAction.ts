@@ -4,7 +4,15 @@ import { selectIsOnline } from "@/app/core/device/device.reducer";
 import { hasErrorCode } from "@/app/core/errors/GatewayError";
 
 export function isRetryableError(error: unknown): boolean {
-	return hasErrorCode(error, "timeout", "network", "unexpected_response", "internal_error", "unavailable");
+	return hasErrorCode(
+		error,
+		"timeout",
+		"network",
+		"unexpected_response",
+		"internal_error",
+		"unavailable",
+		"mail_unavailable",
+	);
 }
 
 /** `useAsyncAction` for a sign-in form. It runs even if the system reports no connection. */

@@ -17,6 +17,9 @@ import { isRetryableError, useAuthAction } from "./useAuthAction";
 const resetFormSchema = confirmResetRequestSchema.omit({ challenge_id: true });
 const codeOnlyFormSchema = resetFormSchema.extend({ password: z.string() });
 
+const UNCONFIRMED_RESET_MESSAGE =
+	"The server didn’t confirm, so your password may already have changed. Retry to finish.";
+
 export interface CodeFormOptions {
 	request: CodeRequest;
 	initialChallengeId: string;
@@ -42,11 +45,12 @@ export function useCodeForm({ request, initialChallengeId, onSignedIn }: CodeFor
 		setCodeFieldKey((key) => key + 1);
 	}
 
-	/** A sign-up whose response was lost has consumed its code and created the account, so its password works. */
-	async function recoverSignUp(): Promise<boolean> {
-		if (request.purpose !== "signUp" || !hasUnansweredAttemptRef.current) return false;
+	/** A sign-up or reset whose response was lost has consumed its code and set the password, which then signs in. */
+	async function recoverLostAttempt(newPassword: string): Promise<boolean> {
+		if (request.purpose === "signIn" || !hasUnansweredAttemptRef.current) return false;
+		const password = request.purpose === "signUp" ? request.password : newPassword;
 		try {
-			await dispatch(signIn({ method: "password", email: request.email, password: request.password }));
+			await dispatch(signIn({ method: "password", email: request.email, password }));
 			return true;
 		} catch (error) {
 			if (hasErrorCode(error, "wrong_credentials")) return false;
@@ -59,14 +63,15 @@ export function useCodeForm({ request, initialChallengeId, onSignedIn }: CodeFor
 			? { method: "reset", challengeId, code, newPassword: password }
 			: { method: "code", challengeId, code };
 		try {
-			const isRecovered = await recoverSignUp();
-			if (!isRecovered) await dispatch(signIn(signInRequest));
+			await dispatch(signIn(signInRequest));
 		} catch (error) {
-			hasUnansweredAttemptRef.current = isRetryableError(error);
+			hasUnansweredAttemptRef.current ||= isRetryableError(error);
 			if (!hasErrorCode(error, "invalid_code")) throw error;
-			clearCode();
-			form.setError("code", { message: describeError(error) });
-			return;
+			if (!(await recoverLostAttempt(password))) {
+				clearCode();
+				form.setError("code", { message: describeError(error) });
+				return;
+			}
 		}
 		if (isReset) showToast("Password changed");
 		onSignedIn?.();
@@ -76,7 +81,7 @@ export function useCodeForm({ request, initialChallengeId, onSignedIn }: CodeFor
 		verifying.clearError();
 		setChallengeId(await dispatch(requestCode(request)));
 		clearCode();
-		showToast("New code sent. Use the latest one.");
+		showToast("Sent again. Use the latest message.");
 	});
 
 	async function submitCode() {
@@ -92,13 +97,15 @@ export function useCodeForm({ request, initialChallengeId, onSignedIn }: CodeFor
 		else void submitCode();
 	}
 
+	const errorMessage =
+		isReset && verifying.status.canRetry ? UNCONFIRMED_RESET_MESSAGE : verifying.errorMessage;
 	return {
 		form,
 		isReset,
 		codeFieldKey,
 		status: resending.error
 			? { ...resending.status, onRetry: resending.runAction }
-			: { ...verifying.status, onRetry: submitCode },
+			: { ...verifying.status, errorMessage, onRetry: submitCode },
 		isVerifying: verifying.isRunning,
 		isResending: resending.isRunning,
 		changeCode,

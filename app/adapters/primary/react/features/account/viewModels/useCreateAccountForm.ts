@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import type { CodeRequest, Credentials } from "@/app/core/account/session.gateway";
 import { requestCode } from "@/app/core/account/usecases/requestCode";
 import { signUpRequestSchema } from "@/contract/api/accounts";
@@ -13,6 +14,7 @@ import type { CodeFormOptions } from "./useCodeForm";
 
 export function useCreateAccountForm(initialEmail: string) {
 	const dispatch = useAppDispatch();
+	const navigation = useStackNavigation();
 	// Screen state and not a route: Resend needs the password, which must stay out of the navigation state.
 	const [codeStep, setCodeStep] = useState<CodeFormOptions | null>(null);
 	const form = useForm({
@@ -20,7 +22,11 @@ export function useCreateAccountForm(initialEmail: string) {
 		defaultValues: { email: initialEmail, password: "" },
 	});
 
-	usePreventRemove(codeStep !== null, () => setCodeStep(null));
+	// Back returns from the code to the form. Only `openSignIn` leaves the screen.
+	usePreventRemove(codeStep !== null, ({ data: { action } }) => {
+		if (action.type === "POP_TO") navigation.dispatch(action);
+		else setCodeStep(null);
+	});
 
 	const { runAction, isRunning, status } = useAuthAction(async (credentials: Credentials) => {
 		const request: CodeRequest = { purpose: "signUp", ...credentials };
@@ -32,6 +38,7 @@ export function useCreateAccountForm(initialEmail: string) {
 		codeStep,
 		status,
 		isSubmitting: isRunning,
+		openSignIn: () => navigation.popTo("SignIn", { email: form.getValues("email") }),
 		submitForm: () => form.handleSubmit(runAction)(),
 	};
 }

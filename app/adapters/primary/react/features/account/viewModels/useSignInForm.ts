@@ -1,24 +1,28 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 
 import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { selectSession } from "@/app/core/account/account.selector";
 import type { Credentials } from "@/app/core/account/session.gateway";
+import { detectAccountDeletion } from "@/app/core/account/usecases/deletedAccounts";
 import { requestCode } from "@/app/core/account/usecases/requestCode";
 import { signIn } from "@/app/core/account/usecases/signIn";
 import { emailSchema, signInRequestSchema } from "@/contract/api/accounts";
 
 import { useAuthAction } from "./useAuthAction";
 
-export function useSignInForm() {
+export function useSignInForm(suggestedEmail?: string) {
 	const dispatch = useAppDispatch();
 	const navigation = useStackNavigation();
 	const expiredSession = useAppSelector(selectSession);
 	const form = useForm({
 		resolver: zodResolver(signInRequestSchema),
-		defaultValues: { email: expiredSession?.user.email ?? "", password: "" },
+		values: { email: suggestedEmail ?? expiredSession?.user.email ?? "", password: "" },
 	});
+
+	useEffect(() => void dispatch(detectAccountDeletion()), [dispatch]);
 
 	const signingIn = useAuthAction((credentials: Credentials) =>
 		dispatch(signIn({ method: "password", ...credentials })),

@@ -1,6 +1,7 @@
 import { TemperatureUnitRow } from "@/app/adapters/primary/react/features/shots/components/TemperatureUnitRow";
 import { SyncStatusRow } from "@/app/adapters/primary/react/features/sync/components/SyncStatusRow";
 import { InvitationCard } from "@/app/adapters/primary/react/features/team/components/InvitationCard";
+import { OwnershipCard } from "@/app/adapters/primary/react/features/team/components/OwnershipCard";
 import { describeMembers } from "@/app/adapters/primary/react/features/team/teamLabels";
 import { TransferRows } from "@/app/adapters/primary/react/features/transfer/components/TransferRows";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
@@ -18,17 +19,30 @@ import { useSettings } from "../viewModels/useSettings";
 
 export function SettingsScreen() {
 	const navigation = useStackNavigation();
-	const { email, invitations, hasLostAccess, teamName, isOwner, details, otherWorkspaces } = useSettings();
+	const {
+		profile,
+		newlyOwnedTeams,
+		invitations,
+		hasLostAccess,
+		teamName,
+		isOwner,
+		details,
+		otherWorkspaces,
+	} = useSettings();
+	const userName = profile.display_name ?? profile.email;
 	const openWorkspaces = () => navigation.navigate("Workspaces");
 	return (
 		<TabScreen title="Settings">
 			{invitations.map((invitation) => (
 				<InvitationCard key={invitation.id} invitation={invitation} />
 			))}
+			{newlyOwnedTeams.map((team) => (
+				<OwnershipCard key={team.id} team={team} />
+			))}
 			<ListGroup>
 				<ListRow
-					leading={<Avatar name={email} />}
-					title={email}
+					leading={<Avatar name={userName} />}
+					title={userName}
 					subtitle="Account details"
 					onPress={() => navigation.navigate("Account")}
 				/>
@@ -39,7 +53,7 @@ export function SettingsScreen() {
 				<Banner
 					tone="danger"
 					icon="alert-circle"
-					text="You can’t sync with this team any more. Its journal is still on this phone: export it, or ask the owner to invite you again."
+					text="You can’t sync with this team any more. Its workspace is still on this phone: export it, or ask the owner to invite you again."
 				/>
 			)}
 			<ListGroup>
@@ -52,7 +66,7 @@ export function SettingsScreen() {
 				<ListRow
 					icon="people-outline"
 					title="Members"
-					subtitle={details ? describeMembers(details) : "Who shares this journal"}
+					subtitle={details ? describeMembers(details) : "Who shares this workspace"}
 					onPress={() => navigation.navigate("Members")}
 				/>
 				{otherWorkspaces.length > 0 && (
@@ -80,8 +94,10 @@ export function SettingsScreen() {
 			<SectionHeading title="Sync" />
 			<SyncStatusRow />
 
-			<SectionHeading title="Your journal" />
+			<SectionHeading title="Workspace" />
 			<TransferRows />
+
+			<SectionHeading title="This phone" />
 			<ListGroup>
 				<TemperatureUnitRow />
 			</ListGroup>

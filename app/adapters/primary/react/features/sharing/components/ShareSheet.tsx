@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { ExpiredSessionBanner } from "@/app/adapters/primary/react/features/account/components/ExpiredSessionBanner";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Banner } from "@/app/adapters/primary/react/ui/Banner";
@@ -20,20 +21,25 @@ export function ShareSheet({ shotId, isOpen, onClose }: ShareSheetProps) {
 			isOpen={isOpen}
 			onClose={onClose}
 			title="Share this shot"
-			message="Anyone with the link sees the recipe, taste notes and photo. Your e-mail stays private."
+			message="Anyone with the link sees the recipe, taste notes and photo. Your name and e-mail stay private."
 		>
-			<ShareSheetBody {...viewModel} />
+			<ShareSheetBody {...viewModel} onClose={onClose} />
 		</Sheet>
 	);
 }
 
-function ShareSheetBody({ url, ...viewModel }: ReturnType<typeof useShareSheet>) {
+function ShareSheetBody({
+	url,
+	onClose,
+	...viewModel
+}: ReturnType<typeof useShareSheet> & { onClose: () => void }) {
 	if (!viewModel.isOnline) return <Banner icon="cloud-offline-outline" text="Sharing needs a connection" />;
-	if (viewModel.isCreating) {
+	if (viewModel.isSessionExpired) return <ExpiredSessionBanner onSignIn={viewModel.openSignIn} />;
+	if (viewModel.isLoading) {
 		return (
 			<View role="status" style={styles.linkBox}>
 				<Text variant="detail" tone="soft" style={styles.fill}>
-					Getting your link…
+					Checking for a link…
 				</Text>
 				<ActivityIndicator aria-hidden color={colors.crema} />
 			</View>
@@ -41,10 +47,20 @@ function ShareSheetBody({ url, ...viewModel }: ReturnType<typeof useShareSheet>)
 	}
 	return (
 		<>
-			<FormError
-				message={viewModel.creationError}
-				action={{ label: "Retry", onPress: viewModel.retryCreation }}
-			/>
+			<FormError message={viewModel.loadError} action={{ label: "Retry", onPress: viewModel.loadLink }} />
+			{url === null && !viewModel.loadError && (
+				<>
+					<FormError message={viewModel.actionError} />
+					<Button
+						icon="link-outline"
+						label="Create link"
+						isBusy={viewModel.isCreating}
+						onPress={viewModel.createLink}
+					/>
+					{/* Occupies the position of Disable, so that a double tap on Create link cannot land on it. */}
+					<Button variant="link" label="Cancel" onPress={onClose} />
+				</>
+			)}
 			{url !== null && (
 				<>
 					<View style={styles.linkBox}>

@@ -1,18 +1,27 @@
 import { useEffect, useEffectEvent } from "react";
 
+import { useIsSessionExpired } from "@/app/adapters/primary/react/features/account/viewModels/useIsSessionExpired";
 import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { useToast } from "@/app/adapters/primary/react/ui/Toast";
 import { selectIsOnline } from "@/app/core/device/device.reducer";
 import { shareText } from "@/app/core/device/usecases/shareText";
 import { selectShareUrl } from "@/app/core/sharing/sharing.reducer";
-import { copyShareLink, createShareLink, disableShareLink } from "@/app/core/sharing/usecases/shareLinks";
+import {
+	copyShareLink,
+	createShareLink,
+	disableShareLink,
+	loadShareLink,
+} from "@/app/core/sharing/usecases/shareLinks";
 
-/** Creates the shot's link when the sheet opens, or when the connection returns while it is open. */
+/** Looks up the shot's link while the sheet is open. Only `createLink` makes the shot public. */
 export function useShareSheet(shotId: string, isOpen: boolean, onClose: () => void) {
 	const dispatch = useAppDispatch();
+	const navigation = useStackNavigation();
 	const { showToast } = useToast();
 	const isOnline = useAppSelector(selectIsOnline);
+	const isSessionExpired = useIsSessionExpired();
 	const url = useAppSelector((state) => selectShareUrl(state, shotId));
 
 	const copying = useAsyncAction(async (linkUrl: string) => {
@@ -28,26 +37,37 @@ export function useShareSheet(shotId: string, isOpen: boolean, onClose: () => vo
 		onClose();
 		showToast("Link disabled");
 	});
-	const creating = useAsyncAction(() => {
-		for (const action of [copying, sending, disabling]) action.clearError();
-		return dispatch(createShareLink(shotId));
+	const creating = useAsyncAction(() => dispatch(createShareLink(shotId)));
+	const actions = [creating, disabling, copying, sending];
+	const loading = useAsyncAction(() => {
+		for (const action of actions) action.clearError();
+		return dispatch(loadShareLink(shotId));
 	});
 
-	const createLink = useEffectEvent(creating.runAction);
+	const loadLink = useEffectEvent(loading.runAction);
 	useEffect(() => {
-		if (isOpen && isOnline) void createLink();
-	}, [isOpen, isOnline]);
+		if (isOpen && isOnline && !isSessionExpired) void loadLink();
+	}, [isOpen, isOnline, isSessionExpired]);
+
+	function openSignIn() {
+		onClose();
+		navigation.navigate("SignIn");
+	}
 
 	return {
 		isOnline,
+		isSessionExpired,
+		openSignIn,
 		url,
+		isLoading: loading.isRunning,
+		loadError: loading.errorMessage,
+		loadLink: loading.runAction,
 		isCreating: creating.isRunning,
-		creationError: creating.errorMessage,
-		retryCreation: creating.runAction,
+		createLink: creating.runAction,
 		copyLink: copying.runAction,
 		sendLink: sending.runAction,
 		disableLink: disabling.runAction,
 		isDisabling: disabling.isRunning,
-		actionError: disabling.errorMessage ?? copying.errorMessage ?? sending.errorMessage,
+		actionError: actions.find(({ errorMessage }) => errorMessage)?.errorMessage,
 	};
 }

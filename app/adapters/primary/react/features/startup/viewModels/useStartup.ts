@@ -4,7 +4,7 @@ import { useEffect } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { fontAssets } from "@/app/adapters/primary/react/theme/fonts";
-import { selectJournalKey } from "@/app/core/account/account.selector";
+import { selectIsAccountDeleted, selectJournalKey } from "@/app/core/account/account.selector";
 import { startApp } from "@/app/core/account/usecases/startApp";
 
 export function useStartup() {
@@ -15,11 +15,12 @@ export function useStartup() {
 		account.status === "startFailed" ? account.message : null,
 	);
 	const journalKey = useAppSelector(selectJournalKey);
+	const isAccountDeleted = useAppSelector(selectIsAccountDeleted);
 	const isReady = !isStarting && (areFontsLoaded || fontError !== null);
 
 	useEffect(() => {
 		if (isReady) hideSplashScreen();
 	}, [isReady]);
 
-	return { isReady, failureMessage, journalKey, retryStart: () => dispatch(startApp()) };
+	return { isReady, failureMessage, journalKey, isAccountDeleted, retryStart: () => dispatch(startApp()) };
 }

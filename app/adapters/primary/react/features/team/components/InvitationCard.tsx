@@ -6,18 +6,22 @@ import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { ReceivedInvitation } from "@/app/core/team/team.model";
+import { formatNameAndAddress } from "@/contract/people";
 
 import { useInvitationAnswer } from "../viewModels/useInvitationAnswer";
 
 export function InvitationCard({ invitation }: { invitation: ReceivedInvitation }) {
 	const { accepting, declining } = useInvitationAnswer(invitation);
+	const sender = formatNameAndAddress({
+		email: invitation.owner_email,
+		display_name: invitation.owner_display_name,
+	});
 	return (
 		<Card variant="accent">
 			<Eyebrow tone="crema">Invitation</Eyebrow>
 			<Text variant="subheading">Join “{invitation.team_name}”</Text>
 			<Text variant="detail" tone="soft">
-				{invitation.owner_email} invited you to share bags, equipment and shots. You keep your own journal
-				too.
+				{sender} invited you to share bags, equipment and shots. You keep your own workspace too.
 			</Text>
 			<View style={styles.buttons}>
 				<Button

@@ -16,7 +16,7 @@ export function InviteForm({ disabled }: { disabled: boolean }) {
 				control={control}
 				name="email"
 				label="Their e-mail"
-				hint="They can see and edit every bag, setup and shot in this journal"
+				hint="They can see and edit every bag, setup and shot in this workspace"
 				{...EMAIL_INPUT_PROPS}
 				autoComplete="off"
 				returnKeyType="send"

@@ -1,15 +1,20 @@
 import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
+import type { Member } from "@/app/core/team/team.model";
+import { getShortName } from "@/contract/people";
 
 import { useLeaveTeam } from "../viewModels/useLeaveTeam";
 
-export function LeaveTeamRow({ teamName, disabled }: { teamName: string; disabled: boolean }) {
+type LeaveTeamRowProps = { teamName: string; successor?: Member; disabled: boolean };
+
+export function LeaveTeamRow({ teamName, successor, disabled }: LeaveTeamRowProps) {
 	const { requestConfirmation, sheetProps } = useLeaveTeam();
 	return (
 		<>
 			<ListRow
 				icon="exit-outline"
 				title="Leave team"
+				subtitle={successor && `${getShortName(successor)} becomes the owner`}
 				tone="danger"
 				chevron="none"
 				disabled={disabled}
@@ -18,7 +23,7 @@ export function LeaveTeamRow({ teamName, disabled }: { teamName: string; disable
 			<ConfirmSheet
 				{...sheetProps}
 				title={`Leave “${teamName}”?`}
-				message="Its journal is erased from this phone, and the links you shared from it stop working. The shots you logged stay with the team."
+				message="Its workspace is erased from this phone, and the links you created in it stop working. The shots you logged stay with the team."
 				confirmLabel="Leave team"
 				isDestructive
 			/>

@@ -4,6 +4,7 @@ import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
 import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import type { Member } from "@/app/core/team/team.model";
+import { formatNameAndAddress, getShortName } from "@/contract/people";
 
 import { ROLE_LABELS } from "../teamLabels";
 import { useMemberList } from "../viewModels/useMemberList";
@@ -18,16 +19,22 @@ export function MemberList({ members, isOwner, disabled }: MemberListProps) {
 				{members.map((member) => (
 					<ListRow
 						key={member.id}
-						leading={<Avatar name={member.email} size={36} />}
-						title={member.email}
-						subtitle={member.id === userId ? `${ROLE_LABELS[member.role]} · You` : ROLE_LABELS[member.role]}
+						leading={<Avatar name={getShortName(member)} size={36} />}
+						title={member.display_name ?? member.email}
+						subtitle={[
+							ROLE_LABELS[member.role],
+							member.id === userId && "You",
+							member.display_name && member.email,
+						]
+							.filter(Boolean)
+							.join(" · ")}
 						action={
 							isOwner &&
 							member.id !== userId && (
 								<Button
 									variant="dangerLink"
 									label="Remove"
-									aria-label={`Remove ${member.email}`}
+									aria-label={`Remove ${formatNameAndAddress(member)}`}
 									disabled={disabled}
 									onPress={() => removal.requestConfirmation(member)}
 								/>
@@ -39,7 +46,7 @@ export function MemberList({ members, isOwner, disabled }: MemberListProps) {
 			<ConfirmSheet
 				{...removal.sheetProps}
 				title="Remove this member?"
-				message={`${removal.target?.email} loses access at once, and the links they shared stop working. The shots they logged stay here.`}
+				message={`${removal.target && formatNameAndAddress(removal.target)} loses access at once, and the links they created stop working. The shots they logged stay here.`}
 				confirmLabel="Remove"
 				isDestructive
 			/>

@@ -33,7 +33,7 @@ export function RemovalScreen({ team }: { team: RemovedTeam }) {
 						<EmptyState
 							icon="people-outline"
 							title={`You’re no longer in “${team.name}”`}
-							message="Its bags, equipment and shots will be erased from this phone. Your own journal isn’t affected."
+							message="Its bags, equipment and shots will be erased from this phone. Your own workspace isn’t affected."
 						/>
 						{newInvitation && <InvitationCard invitation={newInvitation} />}
 						{shots.length > 0 && (

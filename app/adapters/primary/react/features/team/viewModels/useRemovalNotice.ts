@@ -7,7 +7,7 @@ import type { Shot } from "@/app/core/shots/shots.gateway";
 import type { RemovedTeam } from "@/app/core/team/team.model";
 import { teamQueries } from "@/app/core/team/team.queries";
 import { selectReceivedInvitations } from "@/app/core/team/team.selector";
-import { eraseRemovedTeam } from "@/app/core/team/usecases/eraseRemovedTeam";
+import { eraseRemovedWorkspace } from "@/app/core/team/usecases/eraseRemovedWorkspace";
 
 import { formatShotsAsText } from "../formatShotsAsText";
 import { describeLocalWork } from "../teamLabels";
@@ -32,9 +32,9 @@ export function useRemovalNotice(team: RemovedTeam) {
 		(shots: Shot[]) => dispatch(shareText(formatShotsAsText(team.name, shots, unit))),
 		"Your shots couldn’t be sent. Try again.",
 	);
-	const erasing = useAsyncAction(() => dispatch(eraseRemovedTeam(team.id)));
+	const erasing = useAsyncAction(() => dispatch(eraseRemovedWorkspace(team.id)));
 	// The notice appears unannounced, so a tap aimed at the tab bar must not erase local work.
-	const confirmation = useConfirmation((teamId: string) => dispatch(eraseRemovedTeam(teamId)));
+	const confirmation = useConfirmation((teamId: string) => dispatch(eraseRemovedWorkspace(teamId)));
 	const work = workQuery.data;
 	const shotBatches = splitIntoMessages(work?.shots ?? []);
 	const otherWork = work

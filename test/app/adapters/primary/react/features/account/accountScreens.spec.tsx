@@ -27,6 +27,20 @@ test("Change password returns to Account details", async () => {
 	expect(await screen.findByRole("heading", { name: "Account" })).toBeOnTheScreen();
 });
 
+test("a saved name appears in Account details", async () => {
+	const { api, session } = await renderAccountDetails();
+	await pressButton(/Your name/);
+	await fillField("Name", " Early riser ");
+	api.setResponse("PATCH /account");
+	api.setResponse(
+		"GET /account",
+		buildAccountResponse(session, { user: { ...session.user, display_name: "Early riser" } }),
+	);
+	await pressButton("Save");
+	await screen.findByText("Early riser");
+	expect(api.listRequestBodies("PATCH /account")).toEqual([{ display_name: "Early riser" }]);
+});
+
 describe("Delete account", () => {
 	test("names the member who inherits a shared workspace", async () => {
 		const { api, session } = await renderAccountDetails();

@@ -158,12 +158,20 @@ describe("the code screen", () => {
 		expect(await findCodeCell(0)).toHaveDisplayValue("");
 	});
 
+	test("a Resend that the server could not mail is reported as a failure", async () => {
+		const api = await renderCodeScreen();
+		api.setError("POST /auth/code/request", "mail_unavailable", "The e-mail couldn’t be sent.");
+		await pressButton("Resend code");
+		await screen.findByText("The e-mail couldn’t be sent.");
+		expect(screen.queryByText(/Sent again/)).not.toBeOnTheScreen();
+	});
+
 	test("after Resend, the code is verified against the new challenge", async () => {
 		const api = await renderCodeScreen();
 		const newChallenge = { challenge_id: randomUUID() };
 		api.setResponse("POST /auth/code/request", newChallenge);
 		await pressButton("Resend code");
-		await screen.findByText(/New code sent/);
+		await screen.findByText(/Sent again/);
 		await pasteCode("482913");
 		await findShotsTab();
 		expect(api.listRequestBodies("POST /auth/code/verify")).toEqual([{ ...newChallenge, code: "482913" }]);
@@ -204,6 +212,16 @@ describe("Create account", () => {
 		expect(await findShotsTab()).toBeOnTheScreen();
 	});
 
+	test("the code screen offers to sign in with the same address", async () => {
+		await renderSignIn();
+		await pressButton("Create account");
+		await submitCredentials("Create account");
+		await screen.findByText(/Signed up with this address before/);
+		await pressButton("Sign in");
+		await screen.findByRole("button", { name: "E-mail me a code" });
+		expect(screen.getByLabelText("E-mail")).toHaveDisplayValue(EMAIL);
+	});
+
 	test("Back from the code returns to the form with its values", async () => {
 		await renderSignIn();
 		await pressButton("Create account");
@@ -226,4 +244,33 @@ test("Forgot password submits the code with the new password", async () => {
 	expect(api.listRequestBodies("POST /auth/reset/confirm")).toEqual([
 		{ ...CHALLENGE, code: "482913", password: PASSWORD },
 	]);
+});
+
+describe("a password reset with an unknown outcome", () => {
+	async function renderInterruptedReset() {
+		const { api } = await renderSignIn();
+		await fillField("E-mail", EMAIL);
+		await pressButton("Forgot password?");
+		await pressButton("Send code");
+		await pasteCode("482913");
+		await fillField("New password", PASSWORD);
+		api.setError("POST /auth/reset/confirm", "unavailable");
+		await pressButton("Set new password");
+		await screen.findByText(/your password may already have changed/);
+		api.setError("POST /auth/reset/confirm", "invalid_code", "That code is wrong.");
+		return api;
+	}
+
+	test("succeeds on Retry if the first attempt set the password", async () => {
+		await renderInterruptedReset();
+		await pressButton("Retry");
+		expect(await screen.findByText("Password changed")).toBeOnTheScreen();
+	});
+
+	test("reports the wrong code on Retry if it did not", async () => {
+		const api = await renderInterruptedReset();
+		api.setError("POST /auth/sign-in", "wrong_credentials");
+		await pressButton("Retry");
+		expect(await screen.findByText("That code is wrong.")).toBeOnTheScreen();
+	});
 });

@@ -63,8 +63,7 @@ test("a failed Disable is reported in the sheet", async () => {
 test("an existing link can be disabled although the shot's edit cannot sync", async () => {
 	await renderSharedShot({ isSynced: false });
 	await pressButton("Share");
-	await screen.findByRole("button", { name: "Retry" });
-	expect(screen.getByRole("button", { name: "Disable" })).toBeEnabled();
+	expect(await screen.findByRole("button", { name: "Disable" })).toBeEnabled();
 });
 
 test("the link appears when the connection returns", async () => {
@@ -74,4 +73,38 @@ test("the link appears when the connection returns", async () => {
 	await screen.findByText("Sharing needs a connection");
 	await setConnection("online");
 	expect(await screen.findByText("pucknote.example.com/s/token")).toBeOnTheScreen();
+});
+
+describe("after another phone has disabled the link", () => {
+	async function openSheetWithoutLink() {
+		const { api, path } = await renderSharedShot();
+		api.setError(`GET ${path}`, "not_found");
+		await pressButton("Share");
+		await screen.findByRole("button", { name: "Create link" });
+		return { api, path };
+	}
+
+	test("neither opening the sheet nor reconnecting creates one", async () => {
+		const { api, path } = await openSheetWithoutLink();
+		await setConnection("offline");
+		await setConnection("online");
+		await screen.findByRole("button", { name: "Create link" });
+		expect(api.listRequestBodies(`POST ${path}`)).toEqual([]);
+	});
+
+	test("Create link shows a new one", async () => {
+		await openSheetWithoutLink();
+		await pressButton("Create link");
+		expect(await screen.findByText("pucknote.example.com/s/token")).toBeOnTheScreen();
+	});
+});
+
+test("with an expired session, the sheet leads to Sign in", async () => {
+	const { api, path } = await renderSharedShot();
+	api.setError(`GET ${path}`, "unauthorized");
+	api.setError("POST /auth/refresh", "unauthorized");
+	await pressButton("Share");
+	await screen.findByText("Your sign-in has expired");
+	await pressButton("Sign in");
+	expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
 });

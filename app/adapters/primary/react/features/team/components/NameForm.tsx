@@ -2,18 +2,24 @@ import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { DiscardSheet } from "@/app/adapters/primary/react/ui/DiscardSheet";
 import { FormError } from "@/app/adapters/primary/react/ui/FormError";
 import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
+import type { TextFieldProps } from "@/app/adapters/primary/react/ui/TextField";
 
-import { useRenameTeamForm } from "../viewModels/useRenameTeamForm";
+import type { useNameForm } from "../viewModels/useNameForm";
 
-export function RenameTeamForm({ teamName, disabled }: { teamName: string; disabled: boolean }) {
-	const { control, discardSheetProps, isSaving, errorMessage, submitForm } = useRenameTeamForm(teamName);
+type NameFormProps = {
+	form: ReturnType<typeof useNameForm>;
+	fieldProps: Pick<TextFieldProps, "label" | "hint" | "placeholder" | "autoCapitalize" | "autoComplete">;
+	disabled: boolean;
+};
+
+export function NameForm({ form, fieldProps, disabled }: NameFormProps) {
+	const { control, discardSheetProps, isSaving, errorMessage, submitForm } = form;
 	return (
 		<>
 			<FormTextField
 				control={control}
 				name="name"
-				label="Team name"
-				hint="Members and the people you invite see this name"
+				{...fieldProps}
 				returnKeyType="done"
 				onSubmitEditing={submitForm}
 			/>

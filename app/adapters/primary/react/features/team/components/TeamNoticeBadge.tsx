@@ -3,18 +3,17 @@ import { StyleSheet, View } from "react-native";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
-import { formatCount } from "@/contract/counts";
 
-import { useInvitationCount } from "../viewModels/useInvitationCount";
+import { useTeamNoticeBadge } from "../viewModels/useTeamNoticeBadge";
 
 /** Overlaps the top right corner of the Settings tab's icon. */
-export function InvitationBadge() {
-	const invitationCount = useInvitationCount();
-	if (invitationCount === 0) return null;
+export function TeamNoticeBadge() {
+	const { noticeCount, label } = useTeamNoticeBadge();
+	if (noticeCount === 0) return null;
 	return (
-		<View role="img" aria-label={formatCount(invitationCount, "invitation")} style={styles.badge}>
+		<View role="img" aria-label={label} style={styles.badge}>
 			<Text variant="captionStrong" tone="onCopper" align="center" maxFontSizeMultiplier={1.2}>
-				{invitationCount}
+				{noticeCount}
 			</Text>
 		</View>
 	);
