@@ -2,11 +2,16 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 import { lightFormat } from "date-fns/lightFormat";
-import { parseISO } from "date-fns/parseISO";
 
 /** Returns the date of `instant` in the device's time zone, such as "2027-01-07". */
 export function getCalendarDate(instant: string | number | Date): string {
 	return lightFormat(instant, "yyyy-MM-dd");
+}
+
+/** `parseISO` rejects the year 10000, which a stored instant can reach east of Greenwich. */
+function parseCalendarDate(calendarDate: string): Date {
+	const [year, month, day] = calendarDate.split("-");
+	return new Date(Number(year), Number(month) - 1, Number(day));
 }
 
 /** "7:42" */
@@ -16,8 +21,8 @@ export function formatClockTime(timestamp: string): string {
 
 /** "Today", "Yesterday", "Mon 4 Jan" or "Mon 4 Jan 2021". Both parameters are calendar dates. */
 export function formatDayHeading(calendarDate: string, today: string): string {
-	const date = parseISO(calendarDate);
-	const todayDate = parseISO(today);
+	const date = parseCalendarDate(calendarDate);
+	const todayDate = parseCalendarDate(today);
 	const ageInDays = differenceInCalendarDays(todayDate, date);
 	if (ageInDays === 0) return "Today";
 	if (ageInDays === 1) return "Yesterday";

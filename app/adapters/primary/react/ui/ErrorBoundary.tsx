@@ -1,4 +1,4 @@
-import { Component, type ReactNode } from "react";
+import { Component, createContext, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors } from "@/app/adapters/primary/react/theme/colors";
@@ -8,6 +8,9 @@ import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 
 type ErrorBoundaryProps = { children: ReactNode; onError?: (error: Error) => void; onGoBack?: () => void };
+
+/** The `onError` of the enclosing boundary, for a part that recovers from a crash by itself. */
+export const ErrorListenerContext = createContext<ErrorBoundaryProps["onError"]>(undefined);
 
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
 	override state = { hasError: false };
@@ -21,8 +24,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 	}
 
 	override render() {
-		const { children, onGoBack } = this.props;
-		if (!this.state.hasError) return children;
+		const { children, onError, onGoBack } = this.props;
+		if (!this.state.hasError) return <ErrorListenerContext value={onError}>{children}</ErrorListenerContext>;
 		return (
 			<View style={styles.screen}>
 				<EmptyState

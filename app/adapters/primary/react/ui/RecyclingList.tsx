@@ -1,6 +1,14 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { createContext, type RefObject, use, useRef } from "react";
+import {
+	FlashList,
+	type FlashListProps,
+	type FlashListRef,
+	type ListRenderItemInfo,
+} from "@shopify/flash-list";
+import { createContext, type RefObject, use, useCallback, useRef } from "react";
 import { type LayoutChangeEvent, View, type ViewProps } from "react-native";
+
+import { ErrorListenerContext } from "./ErrorBoundary";
+import { RowBoundary } from "./RowBoundary";
 
 const ListRefContext = createContext<RefObject<Pick<FlashListRef<unknown>, "getLayout"> | null>>({
 	current: null,
@@ -19,13 +27,25 @@ function ListCell({ index, onLayout, ...viewProps }: ViewProps & { index: number
 
 type RecyclingListProps<Item> = FlashListProps<Item> & { ref?: RefObject<FlashListRef<Item> | null> };
 
-/** A FlashList whose data can shrink at any time. */
-export function RecyclingList<Item>({ ref, ...listProps }: RecyclingListProps<Item>) {
+/** A FlashList whose data can shrink at any time, and that survives a row that crashes. */
+export function RecyclingList<Item>({ ref, renderItem, ...listProps }: RecyclingListProps<Item>) {
 	const ownRef = useRef<FlashListRef<Item>>(null);
 	const listRef = ref ?? ownRef;
+	const onError = use(ErrorListenerContext);
+	const renderRowBoundary = useCallback(
+		(info: ListRenderItemInfo<Item>) => (
+			<RowBoundary item={info.item} renderRow={() => renderItem?.(info)} onError={onError} />
+		),
+		[renderItem, onError],
+	);
 	return (
 		<ListRefContext value={listRef}>
-			<FlashList {...listProps} ref={listRef} CellRendererComponent={ListCell} />
+			<FlashList
+				{...listProps}
+				ref={listRef}
+				renderItem={renderRowBoundary}
+				CellRendererComponent={ListCell}
+			/>
 		</ListRefContext>
 	);
 }

@@ -3,7 +3,7 @@ import { Component, type ReactNode } from "react";
 import { Card } from "./Card";
 import { Text } from "./Text";
 
-type RowBoundaryProps = { item: unknown; renderRow: () => ReactNode; onError: (error: Error) => void };
+type RowBoundaryProps = { item: unknown; renderRow: () => ReactNode; onError?: (error: Error) => void };
 
 type RowBoundaryState = { item: unknown; hasError: boolean };
 
@@ -25,7 +25,7 @@ export class RowBoundary extends Component<RowBoundaryProps, RowBoundaryState> {
 	}
 
 	override componentDidCatch(error: Error) {
-		this.props.onError(error);
+		this.props.onError?.(error);
 	}
 
 	override render() {

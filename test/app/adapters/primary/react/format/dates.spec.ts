@@ -5,6 +5,7 @@ it.each([
 	["2026-03-10", "Yesterday"],
 	["2026-03-09", "Mon 9 Mar"],
 	["2025-12-31", "Wed 31 Dec 2025"],
+	["10000-01-01", "Sat 1 Jan 10000"],
 ])("heads %s as %s", (calendarDate, expected) => {
 	expect(formatDayHeading(calendarDate, "2026-03-11")).toBe(expected);
 });

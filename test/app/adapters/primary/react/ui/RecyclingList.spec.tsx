@@ -1,6 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { Text, View } from "react-native";
 
+import { ErrorBoundary } from "@/app/adapters/primary/react/ui/ErrorBoundary";
 import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
 
 const TALLER_ROW_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 120 } } };
@@ -39,4 +40,41 @@ it("lays the list out again when a row changes size", async () => {
 	await act(async () => handleLayout(TALLER_ROW_EVENT));
 
 	expect(onCommit).toHaveBeenCalled();
+});
+
+describe("a row that crashes", () => {
+	const onError = jest.fn();
+
+	function TimestampList({ timestamps }: { timestamps: string[] }) {
+		return (
+			<ErrorBoundary onError={onError}>
+				<RecyclingList
+					data={timestamps}
+					renderItem={({ item }) => <Text>{new Date(item).toISOString()}</Text>}
+				/>
+			</ErrorBoundary>
+		);
+	}
+
+	beforeEach(async () => {
+		// React logs every error that a boundary catches.
+		jest.spyOn(console, "error").mockImplementation(() => undefined);
+		onError.mockClear();
+		render(<TimestampList timestamps={["not a date", "2026-03-01"]} />);
+		await screen.findByText("This entry can’t be shown");
+	});
+
+	it("leaves the other rows on screen", async () => {
+		expect(await screen.findByText("2026-03-01T00:00:00.000Z")).toBeOnTheScreen();
+	});
+
+	it("is reported to the screen's boundary", () => {
+		expect(onError).toHaveBeenCalledWith(expect.any(RangeError));
+	});
+
+	it("is rendered again once its item changes", async () => {
+		await screen.rerenderAsync(<TimestampList timestamps={["2026-03-02", "2026-03-01"]} />);
+
+		expect(await screen.findByText("2026-03-02T00:00:00.000Z")).toBeOnTheScreen();
+	});
 });
