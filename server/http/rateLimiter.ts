@@ -1,5 +1,5 @@
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
-import type { Pool } from "pg";
+import type { Pool, QueryConfig } from "pg";
 import {
 	type RateLimiterAbstract,
 	RateLimiterMemory,
@@ -53,7 +53,8 @@ function createRateLimitError({ msBeforeNext }: RateLimiterRes): ApiError {
 export function createRateLimiter(pool: Pool, secret: string, limits: RateLimits): RateLimiter {
 	const createSharedLimiter = (name: RateLimitName, windowSeconds: number) =>
 		new RateLimiterPostgres({
-			storeClient: pool,
+			// Drops each statement's name, because transaction pooling loses prepared statements.
+			storeClient: { query: ({ text, values }: QueryConfig) => pool.query(text, values) },
 			storeType: "pool",
 			tableName: "rate_limits",
 			tableCreated: true,

@@ -4,6 +4,7 @@ import { getDatabaseUrl } from "@/dev/database/databases";
 import { createDatabase } from "@/server/db/database";
 import { isDatabaseOutage } from "@/server/db/outage";
 import { createPool } from "@/server/db/pool";
+import { createRateLimiter, DEFAULT_RATE_LIMITS } from "@/server/http/rateLimiter";
 import { createLogger } from "@/server/logger";
 import { createTestAccount, signIn, type TestAccount } from "@/test/support/server/accounts";
 import { formatOutcome } from "@/test/support/server/apiClient";
@@ -57,6 +58,16 @@ describe("the database connection", () => {
 			{ name: "DateStyle" },
 			{ name: "TimeZone" },
 		]);
+	});
+
+	it("keeps no prepared statement after counting a rate limit", async () => {
+		const pool = createPool(server.settings.databaseUrl, logger);
+		await createRateLimiter(pool, "secret", DEFAULT_RATE_LIMITS).consume("mailsPerClient", "client");
+
+		const { rows } = await pool.query("select name from pg_prepared_statements");
+
+		await pool.end();
+		expect(rows).toEqual([]);
 	});
 
 	it("reports an outage when a lock times out", async () => {
