@@ -10,6 +10,8 @@ export interface PoolLimits {
 	socketTimeoutMs: number;
 }
 
+const UUID_ARRAY_TYPE_ID = 2951;
+
 const CONNECT_TIMEOUT_MS = 6000;
 /** Below every `socketTimeoutMs`, so that an unused connection closes cleanly. */
 const IDLE_TIMEOUT_MS = 6000;
@@ -26,6 +28,8 @@ function createTypeParsers(): TypeOverrides {
 	for (const typeId of [types.builtins.DATE, types.builtins.TIMESTAMP, types.builtins.TIMESTAMPTZ]) {
 		parsers.setTypeParser(typeId, (text) => text);
 	}
+	// pg's general array parser takes 50 times as long, and a bag can list 10,000 ids.
+	parsers.setTypeParser(UUID_ARRAY_TYPE_ID, (text) => (text === "{}" ? [] : text.slice(1, -1).split(",")));
 	return parsers;
 }
 
