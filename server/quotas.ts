@@ -4,7 +4,10 @@ import type { Database } from "./db/database";
 import type { QuotaName } from "./db/storageUsageTriggers";
 import type { Settings } from "./settings";
 
-const QUOTA_NOUNS: Record<QuotaName, string> = { records: "shots and bags", attachments: "photos" };
+const QUOTA_TEXTS: Record<QuotaName, string> = {
+	records: "shots and bags. Deleting some frees space after 30 days.",
+	attachments: "photos. Remove some to free space.",
+};
 
 /** Returns the message for the user once the team has reached the quota, and null until then. */
 export async function findQuotaMessage(
@@ -20,5 +23,5 @@ export async function findQuotaMessage(
 		.where("quota_name", "=", quotaName)
 		.executeTakeFirst();
 	if (Number(usage?.byte_count ?? 0) < quotaBytes[quotaName]) return null;
-	return `Your team has used its ${formatByteCount(quotaBytes[quotaName])} for ${QUOTA_NOUNS[quotaName]}`;
+	return `Your team has used its ${formatByteCount(quotaBytes[quotaName])} for ${QUOTA_TEXTS[quotaName]}`;
 }

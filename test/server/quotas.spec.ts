@@ -36,7 +36,11 @@ describe("a team that has used its quota for records", () => {
 		["an edit that makes a record large", buildEdit(bag, 1, largeFields)],
 	])("is refused %s", async (_description, record) => {
 		expect((await pushRecords(owner, [record])).rejected).toMatchObject([
-			{ id: record.id, code: "quota_exceeded", reason: "Your team has used its 1 MB for shots and bags" },
+			{
+				id: record.id,
+				code: "quota_exceeded",
+				reason: "Your team has used its 1 MB for shots and bags. Deleting some frees space after 30 days.",
+			},
 		]);
 	});
 

@@ -4,6 +4,7 @@ import type { ShotFields } from "@/contract/shot";
 import { buildBag, buildShot, type SeedRecord } from "@/dev/sample/records";
 
 import { confirmSheet, openSettings } from "../support/accountActions";
+import { expect } from "../support/fixtures";
 import { getButton, pressButton } from "../support/pageActions";
 import { getShotRows, logShot } from "../support/shotActions";
 import { auditScreen, auditSheet, test } from "./audit";
@@ -59,4 +60,31 @@ test("Review is accessible", async ({ account, backend, openDevice }) => {
 	await pressButton(page, "Discard");
 	await confirmSheet(page, "Discard");
 	await auditScreen("Review, empty", page.getByText("Nothing to review"));
+});
+
+test("a full team's refusal is accessible, and Try again sends the shot", async ({
+	account,
+	backend,
+	openDevice,
+}) => {
+	const bag = buildBag();
+	await account.pushRecords([bag, buildShot(bag)]);
+	const setUsedBytes = (byteCount: number) =>
+		backend.queryRows("UPDATE storage_usage SET byte_count = $1 WHERE team_id = $2", [
+			byteCount,
+			account.session.team.id,
+		]);
+	await setUsedBytes(250_000_000);
+	const { page } = await openDevice({ account });
+	await getShotRows(page).waitFor();
+
+	await logShot(page);
+	await pressButton(page, "Back");
+	await pressButton(page, "Review");
+	await auditScreen("Review, team full", page.getByText("Your team has used its 250 MB"));
+
+	await setUsedBytes(0);
+	await pressButton(page, "Try again");
+	await page.getByText("Nothing to review").waitFor();
+	expect(await account.pullRecords()).toHaveLength(3);
 });

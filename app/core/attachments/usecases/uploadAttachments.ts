@@ -24,6 +24,11 @@ const REFUSAL_TEXTS: Partial<Record<GatewayErrorCode, string>> = {
 	too_large: "is too large for the server",
 };
 
+function describeRefusal(error: unknown): string | undefined {
+	if (!(error instanceof GatewayError)) return undefined;
+	return error.code === "quota_exceeded" ? `doesn’t fit. ${error.message}` : REFUSAL_TEXTS[error.code];
+}
+
 type Changes = Partial<StoredAttachment>;
 
 function buildRejection(run: SyncRun, { slot }: AttachmentKey, text: string, retryDelayMs: number): Changes {
@@ -65,7 +70,7 @@ async function sendAttachment(run: SyncRun, attachment: StoredAttachment): Promi
 		return { ...accepted, path: await sync.uploadAttachment(run.scope, attachment, updatedAt, bytes) };
 	} catch (error) {
 		run.dispatch(logFailure("attachment upload", error));
-		const refusalText = error instanceof GatewayError && REFUSAL_TEXTS[error.code];
+		const refusalText = describeRefusal(error);
 		if (refusalText) return buildRejection(run, attachment, refusalText, RETRY_DELAYS_MS.afterRefusal);
 		// Another device deleted the record. The attachment stays unsynced, in case the record is restored.
 		if (hasErrorCode(error, "not_found")) return {};

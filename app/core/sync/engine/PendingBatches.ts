@@ -1,6 +1,5 @@
 import type { PushRecord } from "@/contract/api/sync";
 import { takeWithinBodyLimit } from "@/contract/batches";
-import { SYNC_LIMITS } from "@/contract/limits";
 import type { RecordKey } from "@/contract/records";
 import { getPushRank } from "@/contract/versions";
 
@@ -14,16 +13,18 @@ export class PendingBatches {
 
 	private constructor(
 		private readonly run: SyncRun,
+		private readonly batchSize: number,
 		private readonly unreadKeys: RecordKey[],
 	) {
 		this.totalCount = unreadKeys.length;
 	}
 
-	static async listPending(run: SyncRun): Promise<PendingBatches> {
+	static async listPending(run: SyncRun, batchSize: number): Promise<PendingBatches> {
 		const unsyncedKeys = await run.runTransaction((transaction) => transaction.listUnsyncedKeys());
 		const pendingKeys = unsyncedKeys.filter(({ syncStatus }) => syncStatus === "pending");
 		return new PendingBatches(
 			run,
+			batchSize,
 			pendingKeys.sort((left, right) => getPushRank(left) - getPushRank(right)),
 		);
 	}
@@ -31,7 +32,7 @@ export class PendingBatches {
 	/** Resolves to an empty array after the last batch. */
 	async readBatch(): Promise<PushRecord[]> {
 		while (this.bufferedRecords.length === 0 && this.unreadKeys.length > 0) {
-			const keys = this.unreadKeys.splice(0, this.run.reducedBatchSize ?? SYNC_LIMITS.pushRecordCount);
+			const keys = this.unreadKeys.splice(0, this.batchSize);
 			const records = await this.run.runTransaction((transaction) => transaction.findRecords(keys));
 			this.bufferedRecords = records.map(toPushRecord);
 		}

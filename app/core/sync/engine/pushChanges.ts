@@ -1,5 +1,7 @@
 import { awaitAll } from "@/app/core/concurrency/awaitAll";
+import { hasErrorCode } from "@/app/core/errors/GatewayError";
 import type { PushRecord, PushResponse } from "@/contract/api/sync";
+import { SYNC_LIMITS } from "@/contract/limits";
 
 import type { SyncPosition } from "../sync.gateway";
 import { type Exchange, measureExchange, storePosition } from "./exchange";
@@ -42,8 +44,8 @@ async function settleBatch(run: SyncRun, { records, response, nextPosition, cloc
 }
 
 /** Sends each pending record once. While a batch is in flight, the previous is settled and the next is read. */
-async function runPass(run: SyncRun): Promise<{ needsRetry: boolean }> {
-	const batches = await PendingBatches.listPending(run);
+async function runPass(run: SyncRun, batchSize: number): Promise<{ needsRetry: boolean }> {
+	const batches = await PendingBatches.listPending(run, batchSize);
 	const firstRecords = await batches.readBatch();
 	if (firstRecords.length === 0) return { needsRetry: false };
 
@@ -62,9 +64,19 @@ async function runPass(run: SyncRun): Promise<{ needsRetry: boolean }> {
 	return { needsRetry: (await settleBatch(run, pushed)) || needsRetry };
 }
 
+/** The server also refuses a batch by the size of the stored records that it names, which the device cannot know. */
+async function runPassWithinLimit(run: SyncRun, batchSize: number): Promise<{ needsRetry: boolean }> {
+	try {
+		return await runPass(run, batchSize);
+	} catch (error) {
+		if (batchSize === 1 || !hasErrorCode(error, "too_large")) throw error;
+		return runPassWithinLimit(run, Math.ceil(batchSize / 10));
+	}
+}
+
 export async function pushChanges(run: SyncRun): Promise<void> {
 	for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
-		const { needsRetry } = await runPass(run);
+		const { needsRetry } = await runPassWithinLimit(run, run.reducedBatchSize ?? SYNC_LIMITS.pushRecordCount);
 		if (!needsRetry) return;
 	}
 }

@@ -1,10 +1,11 @@
-import { formatCount } from "@/contract/counts";
+import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { formatCount } from "@/contract/counts";
 
 import { ConflictCard } from "../components/ConflictCard";
 import { DiscardRejectionSheet } from "../components/DiscardRejectionSheet";
@@ -12,14 +13,14 @@ import { RejectionCard } from "../components/RejectionCard";
 import { useReview } from "../viewModels/useReview";
 
 export function ReviewScreen() {
-	const { query, hiddenCount, context, openForm, discard, deletion, restoreLoser, dismissLoser } =
+	const { query, hiddenCount, context, openForm, retry, discard, deletion, restoreLoser, dismissLoser } =
 		useReview();
 	return (
 		<StackScreen title="Review">
 			<QueryState query={query}>
 				{({ rejections, conflicts }) => (
 					<>
-						{rejections.length + conflicts.length === 0 && (
+						{rejections.length + conflicts.length === 0 && !retry.isRunning && (
 							<EmptyState
 								icon="checkmark"
 								iconTone="balanced"
@@ -27,7 +28,19 @@ export function ReviewScreen() {
 								message="A change that can’t sync, or that clashes with another phone’s, will wait for you here."
 							/>
 						)}
-						{rejections.length > 0 && <SectionHeading title="Couldn’t sync" />}
+						{(rejections.length > 0 || retry.isRunning) && (
+							<>
+								<SectionHeading title="Couldn’t sync" />
+								<Button
+									variant="secondary"
+									size="compact"
+									icon="refresh"
+									label="Try again"
+									isBusy={retry.isRunning}
+									onPress={retry.runAction}
+								/>
+							</>
+						)}
 						{rejections.map((item) => (
 							<RejectionCard
 								key={item.record.id + (item.attachment?.slot ?? "")}

@@ -9,7 +9,10 @@ import type { ConflictItem, RejectionItem } from "@/app/core/sync/review/review.
 import { reviewQueries } from "@/app/core/sync/review/review.queries";
 import { discardRejectedAttachment, discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
 import { dismissConflict, restoreConflict } from "@/app/core/sync/usecases/resolveConflict";
+import { retryRejections } from "@/app/core/sync/usecases/retryRejections";
 import type { TableName } from "@/contract/records";
+
+import { useSyncNow } from "./useSyncNow";
 
 export function useReview() {
 	const dispatch = useAppDispatch();
@@ -40,6 +43,7 @@ export function useReview() {
 		hiddenCount: totalCount - rejections.length - conflicts.length,
 		context: { names, today: useToday(), temperatureUnit: useTemperatureUnit() },
 		openForm: ({ record }: RejectionItem) => formOpeners[record.table](record),
+		retry: useSyncNow(retryRejections),
 		discard: useConfirmation(({ attachment, record }: RejectionItem) =>
 			dispatch(attachment ? discardRejectedAttachment(attachment) : discardRejectedRecord(record)),
 		),

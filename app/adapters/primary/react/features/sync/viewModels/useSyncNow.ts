@@ -4,12 +4,12 @@ import { useToast } from "@/app/adapters/primary/react/ui/Toast";
 import { describeError } from "@/app/core/errors/describeError";
 import { syncNow } from "@/app/core/sync/usecases/syncNow";
 
-export function useSyncNow() {
+export function useSyncNow(startSync = syncNow) {
 	const dispatch = useAppDispatch();
 	const { showErrorToast } = useToast();
 	return useAsyncAction(async () => {
 		try {
-			await dispatch(syncNow());
+			await dispatch(startSync());
 		} catch (error) {
 			showErrorToast(describeError(error, "Sync didn’t finish. Your changes are safe on this phone."));
 		}
