@@ -26,6 +26,7 @@ export function Chip({ label, onPress, variant = "toggle", isSelected = false, i
 			role={isToggle ? "checkbox" : "button"}
 			aria-label={label}
 			aria-checked={isToggle ? isSelected : undefined}
+			isRepeatable={variant !== "dropdown"}
 			onPress={() => onPress()}
 			style={styles.target}
 			{...props}

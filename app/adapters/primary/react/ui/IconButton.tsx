@@ -12,12 +12,21 @@ type IconButtonProps = {
 	onPress: () => void;
 	variant?: "raised" | "plain";
 	tone?: Tone;
+	isRepeatable?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, variant = "raised", tone }: IconButtonProps) {
+export function IconButton({
+	icon,
+	label,
+	onPress,
+	variant = "raised",
+	tone,
+	isRepeatable,
+}: IconButtonProps) {
 	return (
 		<Touchable
 			aria-label={label}
+			isRepeatable={isRepeatable}
 			onPress={() => onPress()}
 			style={[styles.button, variant === "raised" && styles.raised]}
 		>

@@ -19,13 +19,14 @@ export function PickerOptionRow({
 	title,
 	subtitle,
 	isSelected = false,
-	isMultiple,
+	isMultiple = false,
 	onPress,
 }: PickerOptionRowProps) {
 	return (
 		<Touchable
 			role={isMultiple ? "checkbox" : "radio"}
 			aria-checked={isSelected}
+			isRepeatable={isMultiple}
 			onPress={onPress}
 			style={[styles.row, isSelected && styles.selected]}
 		>

@@ -8,7 +8,7 @@ import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 const LEADING_BUTTONS = {
-	back: { icon: "chevron-back", label: "Back" },
+	back: { icon: "chevron-back", label: "Back", isRepeatable: true },
 	close: { icon: "close", label: "Close" },
 } as const;
 

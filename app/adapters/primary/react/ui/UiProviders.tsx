@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 
 import { DatePickerContext, type DatePickerProps } from "./datePicker/DatePickerContext";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { ToastProvider } from "./Toast";
 
 type UiProvidersProps = { DatePicker: ComponentType<DatePickerProps>; children: ReactNode };
@@ -17,7 +18,9 @@ export function UiProviders({ DatePicker, children }: UiProvidersProps) {
 			<SafeAreaProvider initialMetrics={initialWindowMetrics}>
 				<KeyboardProvider>
 					<ToastProvider>
-						<DatePickerContext value={DatePicker}>{children}</DatePickerContext>
+						<DoubleTapGuard>
+							<DatePickerContext value={DatePicker}>{children}</DatePickerContext>
+						</DoubleTapGuard>
 					</ToastProvider>
 				</KeyboardProvider>
 			</SafeAreaProvider>

@@ -7,7 +7,7 @@ import { isFrozen } from "@/contract/roastAge";
 /** Returns Freeze or Thaw, dated `today`. A bag stores one frozen period, so a thawed bag has neither. */
 export function useFreezeAction(bag: Bag, today: string): ActionTile | null {
 	const runWithToast = useToastAction();
-	// A period of zero days, as a double tap on Freeze records, can be replaced without loss.
+	// A period of zero days, as Thaw after a mistaken Freeze records, can be replaced without loss.
 	const hasPastFrozenPeriod = bag.thaw_date !== null && bag.thaw_date !== bag.freeze_date;
 	if (bag.status === "completed" || hasPastFrozenPeriod) return null;
 	if (isFrozen(bag)) {

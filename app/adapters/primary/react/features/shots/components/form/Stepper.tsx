@@ -101,7 +101,7 @@ export function Stepper({
 				</View>
 				<View style={styles.controls}>
 					{areButtonsVisible && (
-						<IconButton icon="remove" label={`Decrease ${name}`} onPress={() => applyStep(-1)} />
+						<IconButton isRepeatable icon="remove" label={`Decrease ${name}`} onPress={() => applyStep(-1)} />
 					)}
 					<Pressable
 						accessible={false}
@@ -153,7 +153,7 @@ export function Stepper({
 					</Pressable>
 					{isFocused && focusAccessory}
 					{areButtonsVisible && (
-						<IconButton icon="add" label={`Increase ${name}`} onPress={() => applyStep(1)} />
+						<IconButton isRepeatable icon="add" label={`Increase ${name}`} onPress={() => applyStep(1)} />
 					)}
 				</View>
 			</View>
