@@ -31,7 +31,7 @@ type FieldWithoutColumn = {
 	[Table in TableName]: `${Table}.${Exclude<keyof FieldsByTable[Table] & string, MigratedColumn<Table>>}`;
 }[TableName];
 
-/** Fails to compile, and names the field, until a migration in `MIGRATIONS` adds the field's column. */
+/** Fails to compile until a migration in `MIGRATIONS` adds each field's column. */
 export type AssertColumnsExist<Missing extends never = FieldWithoutColumn> = Missing;
 
 export interface JournalTables extends RecordTables {

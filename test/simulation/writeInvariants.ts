@@ -17,6 +17,8 @@ function assertLostVisibly(log: WriteLog, write: SavedWrite, record: ServerRecor
 	assert(updatedAt <= record.updated_at, `Write ${versionId} lost to an earlier one`);
 
 	if (content === "deleted" && log.revivedIds.has(record.id)) return;
+	// The purge of an ancestor erases a version with no notice.
+	if (log.hasDeletedAncestor(write)) return;
 	const isInReview = record.conflicts?.some(({ edit_id }) => edit_id === versionId);
 	const hasEqualWrite = log
 		.listWrites(record.id)

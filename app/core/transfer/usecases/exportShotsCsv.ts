@@ -75,7 +75,8 @@ export function exportShotsCsv(task?: TaskOptions): AppThunk<Promise<ExportFile>
 				const rows: CsvCell[][] = [];
 				for (const record of records) {
 					if (record.table === "shots") rows.push(buildShotCells(record, parents));
-					else addParent(parents, record);
+					else if (record.table === "bags" || record.table === "setups" || record.table === "equipment")
+						addParent(parents, record);
 				}
 				appendCsvRows(file, rows);
 				writtenShotCount += rows.length;
