@@ -1,3 +1,4 @@
+import { findNextSetup } from "@/app/core/equipment/equipmentLists";
 import type { PageCursor } from "@/app/core/journal/journal.model";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { createQueryFn, queryApi } from "@/app/store/queryApi";
@@ -5,7 +6,7 @@ import { createQueryFn, queryApi } from "@/app/store/queryApi";
 import type { GrinderHistory, Suggestion } from "./dialIn.model";
 import type { FormSuggestionRequest } from "./formSuggestionRequest";
 import { buildGrinderCurve, type GrinderCurve } from "./grinderCurve";
-import { readAdvice, readBagSuggestion, readGrinderHistory } from "./readSuggestions";
+import { readAdvice, readBagSuggestion, readFormSuggestion, readGrinderHistory } from "./readSuggestions";
 import { findBestShot } from "./verdict";
 
 const CHARTED_SHOT_PAGE = { cursor: null, limit: 60 };
@@ -28,12 +29,17 @@ export const dialInQueries = queryApi.injectEndpoints({
 		}),
 		getBagDialIn: build.query<BagDialIn, string>({
 			queryFn: createQueryFn(async (gateways, scope, bagId) => {
-				const { shots } = gateways;
+				const { shots, equipment } = gateways;
 				const { items } = await shots.listShots(scope, { bagId }, CHARTED_SHOT_PAGE);
 				const latestShot = items[0] ?? (await shots.listShots(scope, {}, LATEST_SHOT_PAGE)).items[0];
+				const setup = findNextSetup(
+					latestShot,
+					await equipment.listSetups(scope),
+					await equipment.listEquipment(scope),
+				);
 				return {
 					chartedShots: [...items].reverse(),
-					suggestion: await readBagSuggestion(gateways, scope, bagId, latestShot?.setup_id ?? null),
+					suggestion: await readBagSuggestion(gateways, scope, bagId, setup),
 				};
 			}),
 			providesTags: ["shots", "bags", "setups", "equipment"],
@@ -50,13 +56,7 @@ export const dialInQueries = queryApi.injectEndpoints({
 		}),
 		// Read once per form and untagged, so a sync never resizes the card above the inputs.
 		findFormSuggestion: build.query<Suggestion | null, FormSuggestionRequest>({
-			queryFn: createQueryFn(async (gateways, scope, { bagId, setupId, shotId }) => {
-				const requestedShot = shotId === null ? null : await gateways.shots.findShot(scope, shotId);
-				if (requestedShot && (bagId === null || bagId === requestedShot.bag_id)) {
-					return readAdvice(gateways, scope, requestedShot);
-				}
-				return bagId === null ? null : readBagSuggestion(gateways, scope, bagId, setupId);
-			}),
+			queryFn: createQueryFn(readFormSuggestion),
 			// In seconds: long enough for the form to subscribe to a preloaded result.
 			keepUnusedDataFor: 1,
 		}),

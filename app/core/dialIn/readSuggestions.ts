@@ -1,3 +1,4 @@
+import type { Setup } from "@/app/core/equipment/equipment.gateway";
 import { findGrinder } from "@/app/core/equipment/equipmentLists";
 import { readDial } from "@/app/core/grinders/readDial";
 import type { JournalScope, PageCursor } from "@/app/core/journal/journal.model";
@@ -6,6 +7,7 @@ import type { Gateways } from "@/app/store/gateways";
 import { listSetupEquipmentIds } from "@/contract/setup";
 
 import type { GrinderHistory, HistoryShot, Suggestion } from "./dialIn.model";
+import type { FormSuggestionRequest } from "./formSuggestionRequest";
 import { isSameCoffee, type PlannedShot, suggestStartingRecipe } from "./startingRecipe";
 import { suggestNextShot } from "./suggestNextShot";
 
@@ -67,32 +69,38 @@ async function readStartingRecipe(
 	return suggestStartingRecipe(plannedShot, coffees, { ...history, shots });
 }
 
-/**
- * The advice after the bag's latest shot on the setup's grinder, else a starting recipe.
- * A retired or deleted setup counts as no setup, as it does in the shot form.
- */
+/** The advice after the bag's latest shot on the setup's grinder, else a starting recipe. */
 export async function readBagSuggestion(
 	gateways: Gateways,
 	scope: JournalScope,
 	bagId: string,
-	setupId: string | null,
+	setup: Setup | undefined,
 ): Promise<Suggestion | null> {
-	const [setups, equipment] = await Promise.all([
-		gateways.equipment.listSetups(scope),
-		gateways.equipment.listEquipment(scope),
-	]);
-	const setup = setups.find(({ id, retired_at }) => id === setupId && retired_at === null);
-	const equipment_ids = setup ? listSetupEquipmentIds(setup) : [];
-	const grinderId = findGrinder(equipment_ids, equipment)?.id ?? null;
-	const bagShots = await gateways.grinders.listGrinderShots(scope, { grinderId, bagId }, BAG_SHOT_PAGE);
-	const latestShot = bagShots.find((shot) => shot.setup_id === setupId) ?? bagShots[0];
+	const setup_id = setup?.id ?? null;
+	const filter = { grinderId: setup?.grinder_id ?? null, bagId };
+	const bagShots = await gateways.grinders.listGrinderShots(scope, filter, BAG_SHOT_PAGE);
+	const latestShot = bagShots.find((shot) => shot.setup_id === setup_id) ?? bagShots[0];
 	if (latestShot) return readAdvice(gateways, scope, latestShot);
 
-	const pulled_at = new Date(gateways.clock.getTime()).toISOString();
 	return readStartingRecipe(gateways, scope, {
 		bag_id: bagId,
-		setup_id: setup?.id ?? null,
-		equipment_ids,
-		pulled_at,
+		setup_id,
+		equipment_ids: setup ? listSetupEquipmentIds(setup) : [],
+		pulled_at: new Date(gateways.clock.getTime()).toISOString(),
 	});
+}
+
+/** The requested shot's advice applies only while the form has that shot's bag and grinder. */
+export async function readFormSuggestion(
+	gateways: Gateways,
+	scope: JournalScope,
+	{ bagId, setupId, shotId }: FormSuggestionRequest,
+): Promise<Suggestion | null> {
+	const setup = (await gateways.equipment.listSetups(scope)).find(({ id }) => id === setupId);
+	const shot = shotId === null ? null : await gateways.shots.findShot(scope, shotId);
+	if (shot && (bagId === null || bagId === shot.bag_id)) {
+		const grinder = findGrinder(shot.equipment_ids, await gateways.equipment.listEquipment(scope));
+		if ((grinder?.id ?? null) === (setup?.grinder_id ?? null)) return readAdvice(gateways, scope, shot);
+	}
+	return bagId === null ? null : readBagSuggestion(gateways, scope, bagId, setup);
 }

@@ -10,6 +10,7 @@ import type { Adjustment, Advice } from "./dialIn.model";
 import { findGrindDirection, planGrindMove } from "./grindMove";
 import { findFlowFault } from "./target";
 import { describeFault, findOpposedDescriptors, findTasteFault } from "./taste";
+import { getMeasuredTime } from "./timedShots";
 
 /** The size of a change: a base, plus an amount for each compass step from the centre. */
 const YIELD_FRACTION = { base: 0.05, perCompassStep: 0.02 };
@@ -70,6 +71,17 @@ function listRemedies({ extraction, strength }: CompassPoint): RemedyName[] {
 	return strength > 0 ? ["longer", "coarser"] : ["shorter", "finer"];
 }
 
+/** The grind comes first if the shot was not timed, and its taste fits the flow that the model expects. */
+function listUntimedRemedies(
+	{ shot, target, predictTime }: AdviceContext,
+	{ extraction }: CompassPoint,
+): RemedyName[] {
+	if (getMeasuredTime(shot) !== null) return [];
+	const expectedFault = findFlowFault({ ...shot, ...predictTime({}) }, target);
+	if (expectedFault === "fast" && extraction < 0) return ["finer"];
+	return expectedFault === "slow" && extraction > 0 ? ["coarser"] : [];
+}
+
 /** The remedy that leads back to `earlierShot`, if the two differ in only their yield or only their grind. */
 function findReversal({ shot, model }: AdviceContext, earlierShot: ShotFields): RemedyName | undefined {
 	const changes = findRecipeChanges(shot, earlierShot);
@@ -103,7 +115,7 @@ function adviseOnFault(context: AdviceContext, fault: CompassPoint): Advice {
 	const finding = `It tasted ${describeFault(fault)}`;
 	const [lastShot] = context.bagShots;
 	const lastFault = lastShot && findTasteFault(lastShot);
-	for (const name of listRemedies(fault)) {
+	for (const name of [...listUntimedRemedies(context, fault), ...listRemedies(fault)]) {
 		// Undoing the last change would bring back the last fault.
 		if (lastFault && name === findReversal(context, lastShot)) {
 			const midpoint = isOppositeFault(fault, lastFault) && planMidpoint(context, lastShot, name);

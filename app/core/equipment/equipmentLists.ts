@@ -1,6 +1,7 @@
 import { formatCount } from "@/contract/counts";
 import { type EquipmentKind, formatEquipmentName } from "@/contract/equipment";
 import { listSetupEquipmentIds } from "@/contract/setup";
+import type { ShotFields } from "@/contract/shot";
 
 import type { Equipment, Setup } from "./equipment.gateway";
 
@@ -47,4 +48,22 @@ export function describeKindRestriction(item: Equipment, setups: readonly Setup[
 	const containingSetups = listSetupsContaining(item.id, setups);
 	if (containingSetups.length === 0) return null;
 	return `To change its kind, first take it out of ${formatSetupNames(containingSetups)}.`;
+}
+
+/**
+ * The setup that follows `previous`: the same one, or another with its grinder if it is retired or deleted.
+ * The journal's first shot takes the only setup.
+ */
+export function findNextSetup(
+	previous: Pick<ShotFields, "setup_id" | "equipment_ids"> | undefined,
+	setups: readonly Setup[],
+	equipment: readonly Equipment[],
+): Setup | undefined {
+	const activeSetups = setups.filter(({ retired_at }) => retired_at === null);
+	if (!previous) return activeSetups.length === 1 ? activeSetups[0] : undefined;
+	const grinderId = findGrinder(previous.equipment_ids, equipment)?.id;
+	return (
+		activeSetups.find(({ id }) => id === previous.setup_id) ??
+		activeSetups.find(({ grinder_id }) => grinder_id === grinderId)
+	);
 }

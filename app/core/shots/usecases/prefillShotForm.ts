@@ -1,6 +1,6 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import type { Setup } from "@/app/core/equipment/equipment.gateway";
-import { findGrinder } from "@/app/core/equipment/equipmentLists";
+import { findGrinder, findNextSetup } from "@/app/core/equipment/equipmentLists";
 import type { AppThunk } from "@/app/store/types";
 import type { Recipe } from "@/contract/shot";
 
@@ -39,18 +39,10 @@ function findGrinderId({ equipment_ids }: SetupValues): AppThunk<Promise<string 
 	};
 }
 
-/**
- * The setup that follows `previous`: the same one, or another with its grinder if it is retired or deleted.
- * The journal's first shot takes the only setup.
- */
-function findNextSetup(previous: SetupValues | undefined): AppThunk<Promise<Setup | undefined>> {
-	return async (dispatch) => {
-		const setups = await dispatch(listActiveSetups());
-		if (!previous) return setups.length === 1 ? setups[0] : undefined;
-		const sameSetup = setups.find(({ id }) => id === previous.setup_id);
-		if (sameSetup) return sameSetup;
-		const grinderId = await dispatch(findGrinderId(previous));
-		return setups.find(({ grinder_id }) => grinder_id !== null && grinder_id === grinderId);
+function loadNextSetup(previous: SetupValues | undefined): AppThunk<Promise<Setup | undefined>> {
+	return async (_dispatch, getState, { equipment }) => {
+		const scope = selectJournalScope(getState());
+		return findNextSetup(previous, await equipment.listSetups(scope), await equipment.listEquipment(scope));
 	};
 }
 
@@ -96,7 +88,7 @@ export function loadBagChanges(bagId: string, formState: FormState): FormChanges
 		const scope = selectJournalScope(getState());
 		const [bagShot] = (await shots.listShots(scope, { bagId }, LATEST_SHOT_PAGE)).items;
 		const latestShot = bagShot ?? (await shots.listShots(scope, {}, LATEST_SHOT_PAGE)).items[0];
-		const setupValues = buildSetupValues(await dispatch(findNextSetup(latestShot)));
+		const setupValues = buildSetupValues(await dispatch(loadNextSetup(latestShot)));
 		return dispatch(loadSelectionChanges({ bag_id: bagId, ...setupValues }, formState));
 	};
 }
@@ -133,7 +125,7 @@ export function loadRecipeChanges(
 			touchedInputs: [...RECIPE_INPUT_NAMES],
 			recipeSource,
 		};
-		const selection = { bag_id: values.bag_id, ...buildSetupValues(await dispatch(findNextSetup(recipe))) };
+		const selection = { bag_id: values.bag_id, ...buildSetupValues(await dispatch(loadNextSetup(recipe))) };
 		return { ...values, ...(await dispatch(loadSelectionChanges(selection, { ...formState, values }))) };
 	};
 }

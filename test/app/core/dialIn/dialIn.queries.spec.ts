@@ -114,8 +114,10 @@ describe("the form's advice", () => {
 });
 
 describe("after the setup's grinder is replaced", () => {
+	let oldShotId: string;
+
 	beforeEach(async () => {
-		await addNextShot({ rating: 5 });
+		oldShotId = await addNextShot({ rating: 5 });
 		await editRecord(app, "setups", setupId, { grinder_id: await addEquipment(app) });
 	});
 
@@ -123,9 +125,20 @@ describe("after the setup's grinder is replaced", () => {
 		expect(await readFormSuggestion()).toBeNull();
 	});
 
+	it("Try it on an old shot brings none of its advice into the form", async () => {
+		expect(await readFormSuggestion(oldShotId)).toBeNull();
+	});
+
 	it("Bag detail suggests nothing from the old grinder", async () => {
 		expect((await readBagDialIn()).suggestion).toBeNull();
 	});
+});
+
+it("keeps a bag's advice when its setup is retired and another has the grinder", async () => {
+	const shotId = await addNextShot({ time_s: 15 });
+	await editRecord(app, "setups", setupId, { retired_at: "2026-03-02T08:00:00.000Z" });
+	await addSetup(app, { grinder_id: grinderId });
+	expect((await readBagDialIn()).suggestion).toMatchObject({ shotId, grindDirection: "finer" });
 });
 
 describe("a new bag's starting recipe", () => {

@@ -139,6 +139,26 @@ it("changes the dose when the target lies between two clicks", () => {
 	expect(suggestAfter([...clicks, ...clicks, ...clicks]).headline).toBe("Use more coffee: 18 → 19 g");
 });
 
+describe("a carried-over time", () => {
+	const untimedShot = { time_s: 14, time_source: "carried_over" } as const;
+
+	it("is not read as a fast shot", () => {
+		expect(suggestAfter([{ time_s: 14 }, { ...untimedShot, grind: "8" }]).kind).toBe("recordTaste");
+	});
+
+	it("teaches the model nothing", () => {
+		expect(suggestAfter([{}, untimedShot]).expectedTime?.time_s).toBe(28);
+	});
+
+	it("does not become the target of a loved shot", () => {
+		expect(suggestAfter([{ ...untimedShot, rating: 5 }]).target).toMatchObject({ low_s: 25, high_s: 32 });
+	});
+
+	it("does not hide that a sour shot's setting runs fast", () => {
+		expect(suggestAfter([{ time_s: 14 }, { ...untimedShot, ...TASTES.under }]).grindDirection).toBe("finer");
+	});
+});
+
 describe("the target", () => {
 	const slowGoodShots = buildTimes([44, 46, 48], { bag_id: OTHER_BAG_ID, rating: 5 });
 
