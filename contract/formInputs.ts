@@ -13,7 +13,7 @@ export function createOptionalTextInputSchema(fieldSchema: z.ZodType<string | nu
 /** Reads a text input for a numeric field. Blank text becomes null, which `fieldSchema` accepts or rejects. */
 export function createDecimalInputSchema<Output>(
 	label: string,
-	unit: DecimalUnit,
+	unit: DecimalUnit | undefined,
 	fieldSchema: z.ZodType<Output>,
 ) {
 	return z

@@ -21,13 +21,20 @@ const DIALLED_IN_STEPS = [
 	{ grindOffset: 0, time_s: 29, extraction: 0, strength: 0, rating: 4 },
 ];
 
+/** Turn, number and click, on a dial with ten numbers of four clicks. */
+function formatHandGrinderSetting(numberCount: number): string {
+	return [Math.floor(numberCount / 10), Math.floor(numberCount % 10), (numberCount % 1) * 4].join(".");
+}
+
 interface ShotSeries {
 	coffee: Coffee;
 	setup: SeedRecord<"setups">;
 	shotCount: number;
 	lastShotDaysAgo: number;
 	timeOfDay: string;
+	/** The dialled-in position. */
 	grind: number;
+	formatGrind?: (position: number) => string;
 	dose_g?: number;
 	isCompleted?: boolean;
 }
@@ -47,6 +54,7 @@ export function buildSampleJournal(now = new Date()) {
 		lastShotDaysAgo,
 		timeOfDay,
 		grind,
+		formatGrind = String,
 		dose_g = 18,
 		isCompleted,
 	}: ShotSeries) {
@@ -63,7 +71,7 @@ export function buildSampleJournal(now = new Date()) {
 			const { grindOffset, ...result } =
 				DIAL_IN_STEPS[index] ?? DIALLED_IN_STEPS[(index - DIAL_IN_STEPS.length) % DIALLED_IN_STEPS.length]!;
 			const pulled_at = getTimestamp(firstShotDaysAgo - index, timeOfDay);
-			const recipe = { dose_g, yield_g: dose_g * 2, grind: String(grind + grindOffset), temp_c: 92 };
+			const recipe = { dose_g, yield_g: dose_g * 2, grind: formatGrind(grind + grindOffset), temp_c: 92 };
 			return buildShot(
 				bag,
 				{ ...recipe, descriptors: coffee.descriptors, ...result, pulled_at, created_at: pulled_at },
@@ -73,7 +81,15 @@ export function buildSampleJournal(now = new Date()) {
 		return [bag, ...shots];
 	}
 
-	const grinder = buildEquipment({ kind: "grinder", brand: "Niche", model: "Zero" });
+	const grinder = buildEquipment({
+		kind: "grinder",
+		brand: "Niche",
+		model: "Zero",
+		dial_min: "0",
+		dial_max: "50",
+		dial_step: 0.5,
+		dial_finer: "lower",
+	});
 	const basket = buildEquipment({ kind: "basket", brand: "VST", model: "18 g" });
 	const machine = buildEquipment({ kind: "machine", brand: "Lelit", model: "Bianca" });
 	const puckScreen = buildEquipment({ kind: "accessory", brand: "Normcore", model: "Puck screen" });
@@ -189,6 +205,7 @@ export function buildSampleJournal(now = new Date()) {
 			lastShotDaysAgo: 52,
 			timeOfDay: "9:05",
 			grind: 13,
+			formatGrind: formatHandGrinderSetting,
 			isCompleted: true,
 		},
 	];

@@ -42,6 +42,8 @@ const SIGNED_IN_ROUTES: RouteCases<Exclude<keyof StackRoutes, SignedOutRoute | "
 	BagForm: { heading: "Edit bag", getParams: ({ bagId }) => ({ bagId }) },
 	BagDetail: { heading: "Bag", getParams: ({ bagId }) => ({ bagId }) },
 	EquipmentForm: { heading: "Edit item", getParams: ({ equipmentId }) => ({ equipmentId }) },
+	Grinder: { heading: "Dial", getParams: ({ equipmentId }) => ({ grinderId: equipmentId }) },
+	DialForm: { heading: "Edit dial", getParams: ({ equipmentId }) => ({ grinderId: equipmentId }) },
 	SetupForm: { heading: "Edit setup", getParams: ({ setupId }) => ({ setupId }) },
 	Import: { heading: "Import" },
 	Export: { heading: "Export" },

@@ -44,8 +44,10 @@ test("acceptance 6: retire grinder", async ({ account, openDevice }) => {
 
 	await page.getByRole("tab", { name: "Equipment" }).click();
 	await page.getByRole("button", { name: "Niche Zero 3 shots" }).click();
+	await pressButton(page, "Edit grinder");
 	await pressButton(page, "Retire");
 	await pressButton(page, "Close");
+	await pressButton(page, "Back");
 	await expect(page.getByRole("group", { name: "Retired" })).toContainText("Niche Zero");
 	await expectGrinderOptions(page, ["1Zpresso JX-Pro"]);
 	await expectEveryShotToShow(page, "Niche Zero");
@@ -53,6 +55,27 @@ test("acceptance 6: retire grinder", async ({ account, openDevice }) => {
 	await page.getByRole("tab", { name: "Equipment" }).click();
 	await pressButton(page, "Restore Niche Zero");
 	await expectGrinderOptions(page, ["1Zpresso JX-Pro", "Niche Zero"]);
+});
+
+test("a dial corrected on one phone sets the step on another", async ({ account, openDevice }) => {
+	await seedJournal(account);
+	const { page } = await openDevice({ account });
+	await page.getByRole("tab", { name: "Equipment" }).click();
+	await page.getByRole("button", { name: "Niche Zero 3 shots" }).click();
+	await pressButton(page, "Smallest step: 1");
+	await page.getByRole("textbox", { name: "Smallest step" }).fill("0,25");
+	const pushResponse = page.waitForResponse(
+		(response) => response.request().method() === "POST" && response.url().includes("/push"),
+	);
+	await pressButton(page, "Save dial");
+	await pushResponse;
+
+	const { page: otherPage } = await openDevice({ account });
+	await expect(getShotRows(otherPage)).toHaveCount(3);
+	await pressButton(otherPage, "New shot");
+	await pressButton(otherPage, "Recent setting 12");
+	await pressButton(otherPage, "Decrease grind");
+	await expect(otherPage.getByRole("textbox", { name: "Grind" })).toHaveValue("11.75");
 });
 
 test("editing a setup changes no past shot", async ({ account, openDevice }) => {

@@ -33,15 +33,20 @@ export function snapPosition(dial: Dial, position: number): number {
 	return roundDecimal(dial.min + stepIndex * dial.step, MAX_FRACTION_DIGITS);
 }
 
-/** The setting nearest to `position` that the dial has, as the user would write it. */
-export function formatSetting(dial: Dial, position: number): string {
+/** The setting nearest to `position` that the dial has, without the user's suffix. */
+export function formatPosition(dial: Dial, position: number): string {
 	const ringParts: number[] = [];
 	let firstPart = snapPosition(dial, position);
 	for (const ringSize of [...dial.ringSizes].reverse()) {
 		ringParts.unshift(firstPart % ringSize);
 		firstPart = Math.floor(firstPart / ringSize);
 	}
-	return formatParts(dial.notation, [firstPart, ...ringParts], dial.format) + dial.format.suffix;
+	return formatParts(dial.notation, [firstPart, ...ringParts], dial.format);
+}
+
+/** The setting nearest to `position` that the dial has, as the user would write it. */
+export function formatSetting(dial: Dial, position: number): string {
+	return formatPosition(dial, position) + dial.format.suffix;
 }
 
 /** The next higher (1) or lower (-1) setting. Null at the dial's end, or if `setting` has no position. */

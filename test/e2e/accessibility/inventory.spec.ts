@@ -51,8 +51,14 @@ test("the equipment screens are accessible", async ({ account, openDevice }) => 
 	await auditScreen("New item, invalid", page.getByRole("alert"));
 	await pressButton(page, "Close");
 	await page.getByRole("group", { name: "Grinders" }).getByRole("button").click();
+	await auditScreen("Grinder", page.getByRole("img", { name: /^Time by grind setting/ }));
+	await pressButton(page, "Range: 0 to 50");
+	await auditScreen("Edit dial", getButton(page, "Save dial"));
+	await pressButton(page, "Close");
+	await pressButton(page, "Edit grinder");
 	await auditScreen("Edit item", getButton(page, "Retire"));
 	await pressButton(page, "Close");
+	await pressButton(page, "Back");
 
 	await page.getByRole("button", { name: "Morning bar" }).click();
 	await auditScreen("Edit setup", getButton(page, "Retire"));

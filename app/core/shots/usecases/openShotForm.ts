@@ -64,6 +64,7 @@ function restoreDraft(storedDraft: ShotDraft): AppThunk<Promise<ShotDraft>> {
 			// The duration is unknown, and the pre-filled time_s belongs to another shot.
 			values.timerStartedAtMs = null;
 			values.time_s = "";
+			values.time_source = null;
 		}
 		const draft = { ...storedDraft, values };
 		if (!storedDraft.values.isPickingPhoto) return draft;

@@ -10,6 +10,8 @@ import { BagFormScreen } from "@/app/adapters/primary/react/features/bags/screen
 import { CompareShotsScreen } from "@/app/adapters/primary/react/features/dialIn/screens/CompareShotsScreen";
 import { EquipmentFormScreen } from "@/app/adapters/primary/react/features/equipment/screens/EquipmentFormScreen";
 import { SetupFormScreen } from "@/app/adapters/primary/react/features/equipment/screens/SetupFormScreen";
+import { DialFormScreen } from "@/app/adapters/primary/react/features/grinders/screens/DialFormScreen";
+import { GrinderScreen } from "@/app/adapters/primary/react/features/grinders/screens/GrinderScreen";
 import { RemovalGate } from "@/app/adapters/primary/react/features/team/components/RemovalGate";
 import { MembersScreen } from "@/app/adapters/primary/react/features/team/screens/MembersScreen";
 import { TeamScreen } from "@/app/adapters/primary/react/features/team/screens/TeamScreen";
@@ -47,6 +49,8 @@ export function SignedInNavigator() {
 			<Stack.Screen name="BagDetail" getComponent={() => BagDetailScreen} />
 			<Stack.Screen name="BagForm" getComponent={() => BagFormScreen} />
 			<Stack.Screen name="EquipmentForm" getComponent={() => EquipmentFormScreen} />
+			<Stack.Screen name="Grinder" getComponent={() => GrinderScreen} />
+			<Stack.Screen name="DialForm" getComponent={() => DialFormScreen} />
 			<Stack.Screen name="SetupForm" getComponent={() => SetupFormScreen} />
 			<Stack.Screen name="Import" getComponent={() => ImportScreen} />
 			<Stack.Screen name="Export" getComponent={() => ExportScreen} />

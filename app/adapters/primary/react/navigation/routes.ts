@@ -29,6 +29,8 @@ export type StackRoutes = {
 	BagForm: { bagId?: string; copyFromBagId?: string; returnTo?: "ShotForm" };
 	BagDetail: { bagId: string };
 	EquipmentForm: { equipmentId?: string; kind?: EquipmentKind; returnTo?: "SetupForm" };
+	Grinder: { grinderId: string };
+	DialForm: { grinderId: string };
 	SetupForm: { setupId?: string; createdEquipmentId?: string; returnTo?: "ShotForm" };
 	Import: undefined;
 	Export: undefined;

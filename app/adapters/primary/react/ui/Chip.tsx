@@ -7,11 +7,13 @@ import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+const ROLES = { toggle: "checkbox", option: "radio", dropdown: "button", action: "button" } as const;
+
 type ChipProps = {
 	label: string;
 	onPress: () => void;
-	/** A "toggle" has the checkbox role; "dropdown" and "action" are buttons. */
-	variant?: "toggle" | "dropdown" | "action";
+	/** A "toggle" has the checkbox role and an "option" the radio role; "dropdown" and "action" are buttons. */
+	variant?: "toggle" | "option" | "dropdown" | "action";
 	isSelected?: boolean;
 	icon?: IconName;
 	disabled?: boolean;
@@ -20,12 +22,12 @@ type ChipProps = {
 
 export function Chip({ label, onPress, variant = "toggle", isSelected = false, icon, ...props }: ChipProps) {
 	const tone = isSelected ? "crema" : "soft";
-	const isToggle = variant === "toggle";
+	const role = ROLES[variant];
 	return (
 		<Touchable
-			role={isToggle ? "checkbox" : "button"}
+			role={role}
 			aria-label={label}
-			aria-checked={isToggle ? isSelected : undefined}
+			aria-checked={role === "button" ? undefined : isSelected}
 			isRepeatable={variant !== "dropdown"}
 			onPress={() => onPress()}
 			style={styles.target}

@@ -11,16 +11,9 @@ import { SuggestionCard } from "./SuggestionCard";
 /** Fits the button and its replacement, so that applying the suggestion does not reflow the card. */
 const BUTTON_WIDTH = 76;
 
-const TASTE_REQUEST = {
-	kind: "recordTaste",
-	headline: "No advice yet",
-	reason: "Mark this shot’s taste on the compass below.",
-} as const;
-
 export function FormSuggestionCard({ suggestion, isApplied, canApply, applySuggestion }: FormSuggestion) {
 	const { fontScale } = useWindowDimensions();
-	if (!suggestion) return null;
-	if (suggestion.kind === "recordTaste") return <SuggestionCard isCompact suggestion={TASTE_REQUEST} />;
+	if (!suggestion || suggestion.kind === "recordTaste") return null;
 	return (
 		<SuggestionCard isCompact suggestion={suggestion}>
 			<View style={{ minWidth: BUTTON_WIDTH * fontScale }}>

@@ -12,15 +12,20 @@ const MIN_TEXT_WIDTH = 150;
 
 interface SuggestionCardProps {
 	suggestion: Pick<Suggestion, "kind" | "headline" | "reason"> & Partial<Pick<Suggestion, "expectation">>;
+	title?: string;
 	/** Drops the eyebrow and the expected time, so that the form's timer stays in view. */
 	isCompact?: boolean;
 	/** The card's button. */
 	children?: ReactNode;
 }
 
-export function SuggestionCard({ suggestion, isCompact = false, children }: SuggestionCardProps) {
+export function SuggestionCard({
+	suggestion,
+	title = suggestion.kind === "startingRecipe" ? "Starting recipe" : "Next shot",
+	isCompact = false,
+	children,
+}: SuggestionCardProps) {
 	const { fontScale } = useWindowDimensions();
-	const title = suggestion.kind === "startingRecipe" ? "Starting recipe" : "Next shot";
 	return (
 		<Card variant="accent" aria-label={title} style={[styles.card, isCompact && styles.compact]}>
 			<View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>

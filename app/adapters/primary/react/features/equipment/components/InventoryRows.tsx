@@ -40,7 +40,11 @@ export function EquipmentRow({ item }: { item: Equipment }) {
 					<RestoreButton recordKey={{ table: "equipment", id: item.id }} recordName={name} />
 				)
 			}
-			onPress={() => navigation.navigate("EquipmentForm", { equipmentId: item.id })}
+			onPress={() =>
+				item.kind === "grinder"
+					? navigation.navigate("Grinder", { grinderId: item.id })
+					: navigation.navigate("EquipmentForm", { equipmentId: item.id })
+			}
 		/>
 	);
 }

@@ -29,6 +29,12 @@ export function useEquipmentForm({ item, defaultKind = "grinder", returnTo }: Eq
 	const { data: setups = [] } = equipmentQueries.useListSetupsQuery();
 	const containingSetups = item ? listSetupsContaining(item.id, setups) : [];
 
+	/** Also leaves the Grinder screen under the form, if the item is not a grinder any more. */
+	function leaveForm(isGrinder: boolean) {
+		const isAboveGrinderScreen = navigation.getState().routes.at(-2)?.name === "Grinder";
+		navigation.pop(isAboveGrinderScreen && !isGrinder ? 2 : 1);
+	}
+
 	const recordForm = useRecordForm({
 		record: item,
 		schema: equipmentFormSchema,
@@ -36,7 +42,7 @@ export function useEquipmentForm({ item, defaultKind = "grinder", returnTo }: Eq
 		saveRecord: saveEquipment,
 		onSaved(equipmentId) {
 			if (returnTo) navigation.popTo(returnTo, { createdEquipmentId: equipmentId }, { merge: true });
-			else navigation.goBack();
+			else leaveForm(recordForm.form.getValues("kind") === "grinder");
 		},
 	});
 
@@ -44,6 +50,10 @@ export function useEquipmentForm({ item, defaultKind = "grinder", returnTo }: Eq
 	const isKindEdited = recordForm.form.formState.dirtyFields.kind;
 	return {
 		...recordForm,
+		closeForm() {
+			recordForm.submission.guard.allowLeave();
+			leaveForm(false);
+		},
 		kindRestriction: item && !isKindEdited ? describeKindRestriction(item, setups) : null,
 		deleteRestriction: item && describeDeleteRestriction(item, containingSetups),
 	};

@@ -20,11 +20,15 @@ import {
 export function useShotEditor(draft: ShotDraft) {
 	const dispatch = useAppDispatch();
 	const { showErrorToast } = useToast();
-	const resolver = useMemo(
-		() => zodResolver(createShotFormSchema(draft, () => dispatch(getCurrentTime()))),
+	const schema = useMemo(
+		() => createShotFormSchema(draft, () => dispatch(getCurrentTime())),
 		[dispatch, draft],
 	);
-	const form = useForm({ defaultValues: draft.values, resolver, shouldFocusError: false });
+	const form = useForm({
+		defaultValues: draft.values,
+		resolver: zodResolver(schema),
+		shouldFocusError: false,
+	});
 
 	return useMemo(() => {
 		function getDraft(): ShotDraft {
@@ -46,6 +50,7 @@ export function useShotEditor(draft: ShotDraft) {
 
 		return {
 			form,
+			schema,
 			shotId: draft.shotId,
 			isNewShot: draft.isNewShot,
 			temperatureUnit: draft.temperatureUnit,
@@ -87,7 +92,7 @@ export function useShotEditor(draft: ShotDraft) {
 				});
 			},
 		};
-	}, [dispatch, draft, form, showErrorToast]);
+	}, [dispatch, draft, form, schema, showErrorToast]);
 }
 
 export type ShotEditor = ReturnType<typeof useShotEditor>;

@@ -26,6 +26,7 @@ async function findRow(sectionTitle: string, rowTitle: string) {
 async function renderForm(sectionTitle: string, rowTitle: string) {
 	await renderEquipmentTab();
 	await fireEventAsync.press(await findRow(sectionTitle, rowTitle));
+	if (sectionTitle === "Grinders") await pressButton("Edit grinder");
 }
 
 describe("the Equipment tab", () => {
@@ -96,6 +97,14 @@ describe("the item form", () => {
 		await renderForm("Grinders", "Niche Zero");
 		expect(await screen.findByText(/^To change its kind/)).toBeOnTheScreen();
 		expect(screen.queryByRole("radio", { name: "Basket" })).not.toBeOnTheScreen();
+	});
+
+	it("returns to the tab when an unused grinder becomes a basket", async () => {
+		await addEquipment(app);
+		await renderForm("Grinders", "Niche Zero");
+		await fireEventAsync.press(await screen.findByRole("radio", { name: "Basket" }));
+		await pressButton("Save item");
+		expect(await findRow("Baskets", "Niche Zero")).toBeOnTheScreen();
 	});
 
 	it("keeps typed text through Retire", async () => {

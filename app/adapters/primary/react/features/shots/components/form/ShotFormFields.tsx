@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
 
+import { DraftSuggestionCard } from "@/app/adapters/primary/react/features/dialIn/components/DraftSuggestionCard";
 import { FormSuggestionCard } from "@/app/adapters/primary/react/features/dialIn/components/FormSuggestionCard";
 import { useFormSuggestion } from "@/app/adapters/primary/react/features/dialIn/viewModels/useFormSuggestion";
 import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
@@ -32,6 +33,8 @@ export const ShotFormFields = memo(function ShotFormFields({ editor, onTasteLayo
 			<CompassInput editor={editor} />
 			<DescriptorInput editor={editor} />
 			<RatingInput editor={editor} />
+			{/* Below the taste inputs, so that a change in its height moves none of them. */}
+			<DraftSuggestionCard editor={editor} />
 			<FormTextField control={editor.form.control} name="notes" label="Notes" multiline />
 			<PhotoInput editor={editor} />
 			<PulledAtInput editor={editor} />

@@ -20,12 +20,15 @@ const MAX_FONT_SCALE = 1.2;
 /** The width of a tabular digit in `typography.figure`. */
 const DIGIT_WIDTH = 17;
 const SEPARATOR_WIDTH = 8;
+const MAX_LETTER_WIDTH = 27;
 const FIELD_WIDTH = 100;
 const MAX_FIGURE_LENGTH = 4;
 
 function estimateFigureWidth(text: string): number {
-	const digitCount = text.replace(/[.,]/g, "").length;
-	return digitCount * DIGIT_WIDTH + (text.length - digitCount) * SEPARATOR_WIDTH;
+	const digitCount = text.match(/\d/g)?.length ?? 0;
+	const separatorCount = text.match(/[.,]/g)?.length ?? 0;
+	const letterCount = text.length - digitCount - separatorCount;
+	return digitCount * DIGIT_WIDTH + separatorCount * SEPARATOR_WIDTH + letterCount * MAX_LETTER_WIDTH;
 }
 
 interface StepperProps {

@@ -1,0 +1,5 @@
+import { grinderQueries } from "@/app/core/grinders/grinders.queries";
+
+export function useGrinderDetail(grinderId: string) {
+	return grinderQueries.useFindGrinderDetailQuery(grinderId);
+}
