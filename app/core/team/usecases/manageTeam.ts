@@ -18,7 +18,9 @@ function changeTeam(
 			await dispatch(sendRequest((scope) => request(team, scope)));
 		} catch (error) {
 			// These codes mean that the cached data is stale.
-			if (hasErrorCode(error, "not_found", "already_a_member")) await dispatch(tryRefreshTeams());
+			if (hasErrorCode(error, "not_found", "already_a_member", "owner_cannot_leave", "cannot_delete_team")) {
+				await dispatch(tryRefreshTeams());
+			}
 			throw error;
 		}
 		await dispatch(tryRefreshTeams());

@@ -57,7 +57,6 @@ function ShareSheetBody({
 						isBusy={viewModel.isCreating}
 						onPress={viewModel.createLink}
 					/>
-					{/* Occupies the position of Disable, so that a double tap on Create link cannot land on it. */}
 					<Button variant="link" label="Cancel" onPress={onClose} />
 				</>
 			)}

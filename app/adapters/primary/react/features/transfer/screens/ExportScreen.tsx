@@ -85,7 +85,11 @@ export function ExportScreen() {
 				isOpen={model.missingAttachments.length > 0}
 				onClose={model.dismissIncompleteBackup}
 				title={`${formatAttachmentCounts(model.missingAttachments)} ${model.missingAttachments.length === 1 ? "is" : "are"} missing`}
-				message="Everything else is in the backup. To include what couldn’t be downloaded, check your connection and export again."
+				message={
+					model.isAccountDeleted
+						? "Everything on this phone is in the backup. A deleted account can’t download the rest."
+						: "Everything else is in the backup. To include what couldn’t be downloaded, check your connection and export again."
+				}
 				confirmLabel="Export anyway"
 				onConfirm={model.incompleteBackupSharing.runAction}
 				isBusy={model.incompleteBackupSharing.isRunning}

@@ -1,7 +1,8 @@
 import { useState } from "react";
 
-import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
+import { selectIsAccountDeleted } from "@/app/core/account/account.selector";
 import { transferQueries } from "@/app/core/transfer/transfer.queries";
 import { type BackupExport, exportBackup } from "@/app/core/transfer/usecases/exportBackup";
 import { exportShotsCsv } from "@/app/core/transfer/usecases/exportShotsCsv";
@@ -36,6 +37,7 @@ export function useExport() {
 		csvTask,
 		backupTask,
 		missingAttachments: incompleteBackup?.missingAttachments ?? [],
+		isAccountDeleted: useAppSelector(selectIsAccountDeleted),
 		incompleteBackupSharing,
 		dismissIncompleteBackup: () => setIncompleteBackup(null),
 	};

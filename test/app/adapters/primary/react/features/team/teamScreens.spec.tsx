@@ -51,6 +51,24 @@ describe("the owner", () => {
 		expect(app.api.listRequestBodies("PATCH /team")).toEqual([{ name: "Office bar" }]);
 	});
 
+	test("of an inherited team is told who takes over if they leave", async () => {
+		const app = await startTeamApp("owner");
+		const inheritedTeam = buildWorkspace({
+			...app.session.team,
+			is_inherited: true,
+			successor_email: app.teammate.email,
+		});
+		app.api.setResponse(
+			"GET /account",
+			buildAccountResponse(app.session, { teams: [OWN_TEAM, inheritedTeam] }),
+		);
+		await renderSettings(app);
+		await pressButton(/Kitchen counter/);
+		expect(await screen.findByRole("button", { name: /Leave team/ })).toHaveTextContent(
+			/teammate becomes the owner/,
+		);
+	});
+
 	test("keeps the typed address when an invitation is refused", async () => {
 		const app = await startTeamApp("owner");
 		app.api.setError("POST /team/invitations", "team_full", "The team is full.");
