@@ -4,6 +4,7 @@ import {
 	sessionResponseSchema,
 } from "@/contract/api/accounts";
 import { pullResponseSchema, pushResponseSchema, type ServerRecord } from "@/contract/api/sync";
+import { TABLE_NAMES } from "@/contract/records";
 import { SYNC_LIMITS } from "@/contract/limits";
 
 import { extractCode, type MailCatcher } from "../mail/mailCatcher";
@@ -95,7 +96,7 @@ export class Account {
 
 	/** Resolves to every record of the current team, tombstones included. */
 	async pullRecords(cursor?: string): Promise<ServerRecord[]> {
-		const query = new URLSearchParams(cursor ? { since: cursor } : {});
+		const query = new URLSearchParams({ tables: TABLE_NAMES.join(), ...(cursor && { since: cursor }) });
 		const page = pullResponseSchema.parse(await this.sendRequest("GET", `/sync/pull?${query}`));
 		return page.has_more ? page.rows.concat(await this.pullRecords(page.cursor)) : page.rows;
 	}

@@ -4,9 +4,11 @@ import { listDifferences } from "@/app/adapters/primary/react/features/sync/revi
 import { saveSetup } from "@/app/core/equipment/usecases/saveSetup";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { saveShot } from "@/app/core/shots/usecases/saveShot";
 import { restoreConflict } from "@/app/core/sync/usecases/resolveConflict";
 import type { RecordFields } from "@/contract/records";
-import { addSetup } from "@/test/support/app/journalActions";
+import { addBag, addSetup, addShot } from "@/test/support/app/journalActions";
+import { editDraft, findShot, openDraft } from "@/test/support/app/shotFormActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { findStoredRecord } from "@/test/support/app/syncActions";
 import { buildSetupFields } from "@/test/support/recordFields";
@@ -86,6 +88,12 @@ describe("a field of a newer version", () => {
 		await overwriteSetup({ fields: { ...buildSetupFields(), water_recipe: value } });
 		await expect(previewFiles(app, await shareBackup(app))).rejects.toThrow("newer version of Pucknote");
 	});
+});
+
+it("keeps an unknown enum value through an edit", async () => {
+	const shotId = await addShot(app, await addBag(app), { time_source: "flow_meter" });
+	await app.store.dispatch(saveShot(editDraft(await openDraft(app, { shotId }), { yield_g: "40" })));
+	expect(await findShot(app, shotId)).toMatchObject({ yield_g: 40, time_source: "flow_meter" });
 });
 
 it("refuses a backup that holds an unknown kind", async () => {
