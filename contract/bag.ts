@@ -31,6 +31,7 @@ export const bagFieldsSchema = z.object({
 	thaw_date: calendarDateSchema.nullable().default(null),
 	weight_g: createRangeSchema("Weight", BAG_RANGES.weight_g),
 	adjustment_g: createRangeSchema("Adjustment", BAG_RANGES.adjustment_g).default(0),
+	remaining_set_at: timestampSchema.nullable().default(null),
 	// Parallel lists of the brews that an import left out and deducted through `adjustment_g`.
 	// They keep a brew that is imported later, on any device, from being deducted twice.
 	deducted_shot_ids: z.array(idSchema).max(LIST_LIMITS.deductedBrews).nullable().default(null),
@@ -61,6 +62,7 @@ export const BAG_KIND = defineRecordKind(bagFieldsSchema, {
 		thaw_date: { label: "Thawed", type: "date" },
 		weight_g: { label: "Weight", type: "number", unit: "g" },
 		adjustment_g: { label: "Correction to remaining", type: "number", unit: "g" },
+		remaining_set_at: { label: null, type: "timestamp" },
 		deducted_shot_ids: { label: null, type: "text" },
 		deducted_doses_g: { label: null, type: "number", unit: "g" },
 		status: { label: "Status", type: "text" },

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { BAG_RANGES, bagFieldsSchema } from "@/contract/bag";
-import { computeRemainingGrams } from "@/contract/bagStock";
+import { changeBagWeight, computeRemainingGrams } from "@/contract/bagStock";
 import { formatDecimal, parseDecimal } from "@/contract/decimal";
 import { createDecimalInputSchema, createOptionalTextInputSchema } from "@/contract/formInputs";
 import { createRangeSchema } from "@/contract/primitives";
@@ -32,10 +32,6 @@ export const bagFormSchema = z
 			createRangeSchema("Remaining", BAG_RANGES.remaining_g).nullable(),
 		).nullable(),
 		notes: createOptionalTextInputSchema(shape.notes.unwrap()),
-	})
-	.refine((bag) => bag.remaining_g === null || bag.remaining_g <= bag.weight_g, {
-		path: ["remaining_g"],
-		error: "Remaining can’t be more than the weight",
 	})
 	.refine((bag) => isInOrder(bag.roast_date, bag.freeze_date), {
 		path: ["freeze_date"],
@@ -91,5 +87,5 @@ export function computeRemainingText(weightText: string, bag: Bag | null): strin
 	const weightGrams = parseDecimal(weightText, "g");
 	if (weightGrams === null) return "";
 	if (!bag) return formatDecimal(weightGrams);
-	return formatDecimal(computeRemainingGrams({ ...bag, weight_g: weightGrams }, bag.dosedGrams));
+	return formatDecimal(computeRemainingGrams(changeBagWeight(bag, weightGrams), bag.dosedGrams));
 }

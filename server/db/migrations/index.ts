@@ -10,6 +10,7 @@ import { attachmentsMigration } from "./007_attachments";
 import { peopleMigration } from "./008_people";
 import { storageUsageMigration } from "./009_storage_usage";
 import { dialsAndTimeSourceMigration } from "./010_dials_and_time_source";
+import { remainingSetAtMigration } from "./011_remaining_set_at";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -23,4 +24,5 @@ export const MIGRATIONS = {
 	"008_people": peopleMigration,
 	"009_storage_usage": storageUsageMigration,
 	"010_dials_and_time_source": dialsAndTimeSourceMigration,
+	"011_remaining_set_at": remainingSetAtMigration,
 } satisfies Record<string, Migration>;

@@ -3,16 +3,23 @@ import { pickChangedFields } from "@/app/core/journal/changedFields";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import type { AppThunk } from "@/app/store/types";
 import type { BagFields } from "@/contract/bag";
-import { computeAdjustmentGrams, computeRemainingGrams } from "@/contract/bagStock";
+import { changeBagWeight, computeAdjustmentGrams, computeRemainingGrams } from "@/contract/bagStock";
 
 import type { BagFormOutput } from "../bagForm";
 import type { Bag } from "../bags.gateway";
 
-type BagStock = Pick<Bag, "weight_g" | "adjustment_g" | "dosedGrams">;
+type StockInput = Pick<BagFormOutput, "weight_g" | "remaining_g">;
 
-function buildAdjustmentField(stock: BagStock, remainingGrams: number | null): Partial<BagFields> {
-	if (remainingGrams === null || remainingGrams === computeRemainingGrams(stock, stock.dosedGrams)) return {};
-	return { adjustment_g: computeAdjustmentGrams(stock.weight_g, stock.dosedGrams, remainingGrams) };
+/** `bag` is null for a bag that is new or was deleted during the edit, which starts from its full weight. */
+function buildStockFields(bag: Bag | null, { weight_g, remaining_g }: StockInput, timestamp: string) {
+	const stock = bag ? changeBagWeight(bag, weight_g) : { weight_g, adjustment_g: 0 };
+	if (remaining_g === null) return stock;
+	const dosedGrams = bag?.dosedGrams ?? 0;
+	const isCurrent = remaining_g === computeRemainingGrams(stock, dosedGrams);
+	const adjustment_g = isCurrent
+		? stock.adjustment_g
+		: computeAdjustmentGrams(weight_g, dosedGrams, remaining_g);
+	return { weight_g, adjustment_g, remaining_set_at: timestamp };
 }
 
 /** `originalBag` is the bag as the form loaded it, or null for a new bag. */
@@ -21,16 +28,15 @@ export function saveBag(
 	originalBag: Bag | null,
 	{ remaining_g, ...fields }: BagFormOutput,
 ): AppThunk<Promise<void>> {
-	return async (dispatch, getState, { bags }) => {
+	return async (dispatch, getState, { bags, clock }) => {
 		// Read again, because sync can add shots or change the weight while the form is open.
 		const currentBag = await bags.findBag(selectJournalScope(getState()), bagId);
 		const changes = originalBag ? pickChangedFields<BagFields>(originalBag, fields) : fields;
-		// A bag that is new, or was deleted during the edit, starts from its full weight.
-		const newStock = { weight_g: fields.weight_g, adjustment_g: 0 };
-		const stockFields = currentBag
-			? buildAdjustmentField({ ...currentBag, ...changes }, remaining_g)
-			: { ...newStock, ...buildAdjustmentField({ ...newStock, dosedGrams: 0 }, remaining_g) };
-		const edit = originalBag && { originalFields: originalBag, changes: { ...changes, ...stockFields } };
+		const { weight_g } = { ...fields, ...currentBag, ...changes };
+		const timestamp = new Date(clock.getTime()).toISOString();
+		const stockFields = buildStockFields(currentBag, { weight_g, remaining_g }, timestamp);
+		const stockChanges = currentBag ? pickChangedFields<BagFields>(currentBag, stockFields) : stockFields;
+		const edit = originalBag && { originalFields: originalBag, changes: { ...changes, ...stockChanges } };
 		await dispatch(
 			writeJournal((writer) => writer.saveForm("bags", bagId, { ...fields, ...stockFields }, edit)),
 		);

@@ -43,10 +43,8 @@ it("rejects a weight of 0 g", () => {
 	expect(listErrors({ weight_g: "0" })).toEqual(["weight_g: Weight must be between 1 and 100000 g"]);
 });
 
-it("rejects more remaining than the weight", () => {
-	expect(listErrors({ remaining_g: "1200" })).toEqual([
-		"remaining_g: Remaining can’t be more than the weight",
-	]);
+it("accepts more remaining than the weight", () => {
+	expect(listErrors({ remaining_g: "262" })).toEqual([]);
 });
 
 it("rejects a freeze date before the roast date", () => {

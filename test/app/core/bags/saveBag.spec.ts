@@ -2,6 +2,7 @@ import {
 	bagFormSchema,
 	type BagFormValues,
 	buildBagEditValues,
+	computeRemainingText,
 	NEW_BAG_VALUES,
 } from "@/app/core/bags/bagForm";
 import { saveBag } from "@/app/core/bags/usecases/saveBag";
@@ -81,8 +82,58 @@ describe("an edited bag", () => {
 		expect(await findBag(app, bagId)).toMatchObject({ remainingGrams: 232, adjustment_g: 0 });
 	});
 
-	it("keeps its adjustment when only the weight is corrected", async () => {
+	describe.each(["230", "982"])(
+		"whose Remaining was set to %s g after a shot from 1000 g",
+		(remainingText) => {
+			let bagId: string;
+
+			beforeEach(async () => {
+				bagId = await addBag(app, { weight_g: 1000 });
+				await addShot(app, bagId, { dose_g: 18 });
+				const saveForm = await openForm(bagId);
+				await saveForm({ remaining_g: remainingText });
+			});
+
+			it("shows it while Weight is edited", async () => {
+				expect(computeRemainingText("250", await findBag(app, bagId))).toBe(remainingText);
+			});
+
+			it("keeps it when Weight is saved as 250 g", async () => {
+				const saveForm = await openForm(bagId);
+				await saveForm({ weight_g: "250" });
+				expect(await findBag(app, bagId)).toMatchObject({
+					weight_g: 250,
+					remainingGrams: Number(remainingText),
+				});
+			});
+		},
+	);
+
+	it("keeps a Remaining that is stored only as an adjustment when the weight is corrected", async () => {
 		const bagId = await addBag(app, { adjustment_g: -30 });
+		const saveForm = await openForm(bagId);
+		await saveForm({ weight_g: "340" });
+		expect(await findBag(app, bagId)).toMatchObject({ remainingGrams: 220 });
+	});
+
+	it("follows a corrected weight if Remaining was never set", async () => {
+		const bagId = await addBag(app, { weight_g: 1000 });
+		await addShot(app, bagId, { dose_g: 18 });
+		const saveForm = await openForm(bagId);
+		await saveForm({ weight_g: "250" });
+		expect(await findBag(app, bagId)).toMatchObject({ remainingGrams: 232 });
+	});
+
+	it("can hold more than its weight", async () => {
+		const bagId = await addBag(app, { weight_g: 250 });
+		const saveForm = await openForm(bagId);
+		await saveForm({ remaining_g: "262" });
+		expect(await findBag(app, bagId)).toMatchObject({ weight_g: 250, remainingGrams: 262 });
+	});
+
+	it("follows a corrected weight, less the brews that an import deducted", async () => {
+		const deductedBrews = { deducted_shot_ids: [app.gateways.ids.createId()], deducted_doses_g: [30] };
+		const bagId = await addBag(app, { adjustment_g: -30, ...deductedBrews });
 		const saveForm = await openForm(bagId);
 		await saveForm({ weight_g: "340" });
 		expect(await findBag(app, bagId)).toMatchObject({ remainingGrams: 310, adjustment_g: -30 });

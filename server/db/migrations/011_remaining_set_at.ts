@@ -1,0 +1,5 @@
+import { defineRecordMigration } from "../recordMigration";
+
+export const remainingSetAtMigration = defineRecordMigration({
+	columns: { bags: { remaining_set_at: "timestamptz" } },
+});
