@@ -7,7 +7,7 @@ import type { BagStatus, RoastLevel } from "@/contract/bag";
 import { countShotsLeft } from "@/contract/bagStock";
 import { formatCount } from "@/contract/counts";
 import { formatDecimal } from "@/contract/decimal";
-import { type BagDates, computeRoastAge, type RoastAge } from "@/contract/roastAge";
+import { type BagDates, computeRoastAge, isFrozen, type RoastAge } from "@/contract/roastAge";
 
 const MAX_DAYS_WITHOUT_YEAR = 183;
 
@@ -46,6 +46,20 @@ export function describeRoastDate(bag: BagDates, today: string): string {
 	if (!age) return roastText;
 	const ageText = age.daysSinceRoast === 0 ? "today" : `${formatCount(age.daysSinceRoast, "day")} ago`;
 	return `${roastText} · ${ageText}${formatUnfrozenSuffix(age)}`;
+}
+
+function describeStock(bag: Bag): string {
+	if (bag.status === "open") return `${formatGrams(bag.remainingGrams)} left`;
+	return bag.status === "unopened" ? "Unopened, opens when you save" : "Completed";
+}
+
+/** "Roasted 26 Dec · Frozen · 232 g left · Harbour Lane", which tells two bags of one coffee apart. */
+export function describeBagOption(bag: Bag, today: string): string {
+	const dateText = bag.roast_date
+		? `Roasted ${formatShortDate(bag.roast_date, today)}`
+		: `Added ${formatShortDate(bag.created_at, today)}`;
+	const frozenText = bag.status !== "completed" && isFrozen(bag) && "Frozen";
+	return [dateText, frozenText, describeStock(bag), bag.roaster].filter(Boolean).join(" · ");
 }
 
 function describeShotsLeft(bag: Bag, doseGrams: number | undefined): string | null {

@@ -1,7 +1,7 @@
+import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { type PickerOption, PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
-import type { Bag } from "@/app/core/bags/bags.gateway";
 
-import { formatGrams } from "../bagText";
+import { describeBagOption } from "../bagText";
 import { useBagPicker } from "../viewModels/useBagPicker";
 
 interface BagPickerSheetProps {
@@ -15,11 +15,6 @@ interface BagPickerSheetProps {
 	onAdd?: () => void;
 }
 
-function describeStock(bag: Bag): string {
-	if (bag.status === "open") return `${formatGrams(bag.remainingGrams)} left`;
-	return bag.status === "unopened" ? "Unopened, opens when you save" : "Completed";
-}
-
 function getEmptyMessage(hasError: boolean, searchQuery: string): string {
 	if (hasError) return "Your bags couldn’t be loaded. Close this and try again.";
 	return searchQuery ? "No bag matches your search." : "You have no open or unopened bags.";
@@ -31,6 +26,7 @@ export function BagPickerSheet(props: BagPickerSheetProps) {
 }
 
 function BagPicker({ onClose, selectedId, onSelect, purpose, onAdd }: BagPickerSheetProps) {
+	const today = useToday();
 	const isFilter = purpose === "filter";
 	const picker = useBagPicker(isFilter ? "completed" : "unopened");
 	const search = { label: "Search bags", value: picker.searchQuery, onChangeText: picker.setSearchQuery };
@@ -38,7 +34,7 @@ function BagPicker({ onClose, selectedId, onSelect, purpose, onAdd }: BagPickerS
 	const options: PickerOption<string | null>[] = picker.bags.map((bag) => ({
 		value: bag.id,
 		title: bag.name,
-		subtitle: `${describeStock(bag)} · ${bag.roaster}`,
+		subtitle: describeBagOption(bag, today),
 		isSelected: bag.id === selectedId,
 	}));
 	if (isFilter && !picker.searchQuery && !picker.hasError) {

@@ -33,7 +33,18 @@ it("offers a shot the open bags, then the unopened ones, and no completed bag", 
 
 it("shows the remaining grams before the roaster, whose name can be truncated", async () => {
 	await openShotBagPicker();
-	expect(screen.getByText("250 g left · Harbour Lane")).toBeOnTheScreen();
+	expect(screen.getByText(/ · 250 g left · Harbour Lane$/)).toBeOnTheScreen();
+});
+
+it("tells bags of one coffee apart by date and frozen state", async () => {
+	const coffee = { name: "Sidama", status: "open" } as const;
+	await addBag(app, { ...coffee, created_at: "2025-03-03T12:00:00.000Z" });
+	await addBag(app, { ...coffee, roast_date: "2025-02-02" });
+	await addBag(app, { ...coffee, roast_date: "2025-02-02", freeze_date: "2025-02-12" });
+	await openShotBagPicker();
+	for (const expectedText of ["Added 3 Mar 2025", "Roasted 2 Feb 2025", "Roasted 2 Feb 2025 · Frozen"]) {
+		expect(screen.getByText(`${expectedText} · 250 g left · Harbour Lane`)).toBeOnTheScreen();
+	}
 });
 
 it("can be searched once it has eight bags", async () => {
