@@ -44,6 +44,8 @@ export interface SyncState {
 export interface PageCursor {
 	sortValue: string;
 	id: string;
+	/** For a list that consists of several groups, each with an order of its own. */
+	groupIndex?: number;
 }
 
 export interface Page<Item> {

@@ -1,20 +1,26 @@
 import type { AttachmentView } from "@/app/core/attachments/attachment.model";
 import type { JournalScope, Page, PageRequest, RecordView } from "@/app/core/journal/journal.model";
+import type { SearchExcerpt } from "@/app/core/journal/searchExcerpt";
 
-export type Shot = RecordView<"shots"> & { bagName: string | null; photo: AttachmentView | null };
+export type Shot = RecordView<"shots"> & {
+	bagName: string | null;
+	photo: AttachmentView | null;
+	/** The text that a search matched. */
+	excerpt?: SearchExcerpt;
+};
 
 export interface ShotFilter {
 	bagId?: string;
 	setupId?: string;
-	/** Every word must occur in the shot's descriptors or notes, or in its bag. */
+	/** Every term must start a word in the shot's descriptors or notes, or in its bag. */
 	searchQuery?: string;
 }
 
 export interface ShotGateway {
-	/** Newest `pulled_at` first. */
+	/** Newest `pulled_at` first. A search lists the shots that match only through their bag last. */
 	listShots(scope: JournalScope, filter: ShotFilter, page: PageRequest): Promise<Page<Shot>>;
 	findShot(scope: JournalScope, id: string): Promise<Shot | null>;
-	/** The last used bag that is not completed, else the newest open bag, else the newest unopened one. */
+	/** Prefers open to unopened, then unfrozen to frozen, then the last used bag, then the newest. */
 	findDefaultBagId(scope: JournalScope): Promise<string | null>;
 	/** The descriptors of the recent shots: the account's own most used first, then its teammates'. */
 	listFrequentDescriptors(scope: JournalScope, limit: number): Promise<string[]>;

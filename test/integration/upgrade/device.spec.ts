@@ -1,9 +1,12 @@
 import { selectUserEmail } from "@/app/core/account/account.selector";
+import { bagFormSchema, buildBagEditValues } from "@/app/core/bags/bagForm";
+import { saveBag } from "@/app/core/bags/usecases/saveBag";
 import { preferenceQueries } from "@/app/core/preferences/preferences.queries";
 import { saveShot } from "@/app/core/shots/usecases/saveShot";
 import { reviewQueries } from "@/app/core/sync/review/review.queries";
 import { restoreConflict } from "@/app/core/sync/usecases/resolveConflict";
 import { selectTeamDetails } from "@/app/core/team/team.selector";
+import { listShots } from "@/test/support/app/journalActions";
 import { editDraft, findShot, openDraft } from "@/test/support/app/shotFormActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { flushBackgroundWork, syncInOrder } from "@/test/support/app/syncActions";
@@ -66,6 +69,27 @@ describe("a phone updated from release 1.0, offline,", () => {
 	it("has its uploaded, downloaded and unsent photos", async () => {
 		expect(await readPhotoWidths(app)).toEqual(PHOTO_WIDTHS);
 	});
+
+	it.each([
+		{ searchQuery: "bergamot", expectedIds: [SHOT_IDS.shared] },
+		{ searchQuery: "香り", expectedIds: [SHOT_IDS.shared] },
+		{ searchQuery: "teamed", expectedIds: [] },
+	])("searches its stored rows for $searchQuery by word starts", async ({ searchQuery, expectedIds }) => {
+		expect((await listShots(app, { searchQuery })).map(({ id }) => id)).toEqual(expectedIds);
+	});
+
+	it.each([
+		{ name: "Guji Hambela", origin: "the user set", expectedGrams: 131.5 },
+		{ name: "Sidama", origin: "an import derived", expectedGrams: 450 },
+	])(
+		"leaves $expectedGrams g at a weight of 500 g when $origin Remaining",
+		async ({ name, expectedGrams }) => {
+			const bag = (await readJournal(app)).bags.find((bag) => bag.name === name)!;
+			const fields = bagFormSchema.parse({ ...buildBagEditValues(bag), weight_g: "500" });
+			await app.store.dispatch(saveBag(bag.id, bag, fields));
+			expect((await readRemainingGrams(app))[name]).toBe(expectedGrams);
+		},
+	);
 
 	it("keeps the temperature unit", async () => {
 		const query = preferenceQueries.endpoints.readTemperatureUnit.initiate();

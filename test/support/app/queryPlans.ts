@@ -1,8 +1,10 @@
 import type { TestApp } from "./startTestApp";
+import { flushBackgroundWork } from "./syncActions";
 
 /** Returns SQLite's plan for the last statement that `runQuery` executes, one step per line. */
 export async function explainQuery(app: TestApp, runQuery: () => Promise<unknown>): Promise<string> {
 	const database = app.sqliteDriver.files.get(`${app.scope.accountId}.db`)!;
+	await flushBackgroundWork();
 	const querySpy = jest.spyOn(database, "all");
 	await runQuery();
 	const [statement, parameters] = querySpy.mock.lastCall!;

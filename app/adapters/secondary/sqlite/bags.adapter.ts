@@ -7,6 +7,7 @@ import type { AccountDatabase } from "./AccountDatabase";
 import { ALREADY_DEDUCTED_GRAMS } from "./deductedBrews";
 import { createRecordReader } from "./recordReader";
 import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
+import { buildTermCondition } from "./searchConditions";
 import { joinConditions, sql, type Sql } from "./sql";
 
 interface BagRow extends RecordViewRow {
@@ -54,8 +55,7 @@ function parseBag(row: BagRow): Bag {
 function buildConditions(teamId: string, { status, searchQuery = "" }: BagFilter): Sql[] {
 	const conditions = [sql`record.team_id = ${teamId}`];
 	if (status) conditions.push(STATUS_CONDITIONS[status]);
-	for (const term of splitSearchTerms(searchQuery)) conditions.push(sql`instr(record.search_text, ${term})`);
-	return conditions;
+	return [...conditions, ...splitSearchTerms(searchQuery).map(buildTermCondition)];
 }
 
 export function createBagAdapter(database: AccountDatabase): BagGateway {

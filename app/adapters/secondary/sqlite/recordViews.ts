@@ -34,7 +34,7 @@ export function buildPageClauses(conditions: Sql[], { cursor, limit }: PageReque
 		LIMIT ${limit + 1}`;
 }
 
-export function buildPage<Row extends RecordViewRow, Item>(
+export function buildPage<Row extends RecordViewRow & { groupIndex?: number }, Item>(
 	rows: Row[],
 	{ limit }: PageRequest,
 	parseRow: (row: Row) => Item,
@@ -42,6 +42,8 @@ export function buildPage<Row extends RecordViewRow, Item>(
 	const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
 	return {
 		items: rows.slice(0, limit).map(parseRow),
-		nextCursor: lastRow ? { sortValue: lastRow.sort_value, id: lastRow.id } : null,
+		nextCursor: lastRow
+			? { sortValue: lastRow.sort_value, id: lastRow.id, groupIndex: lastRow.groupIndex }
+			: null,
 	};
 }

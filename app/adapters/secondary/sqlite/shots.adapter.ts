@@ -5,6 +5,7 @@ import type { Shot, ShotFilter, ShotGateway } from "@/app/core/shots/shots.gatew
 import type { AccountDatabase } from "./AccountDatabase";
 import { createRecordReader } from "./recordReader";
 import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
+import { addSearchExcerpts, buildSearchGroups } from "./shotSearch";
 import { sql, type Sql } from "./sql";
 import { buildAttachmentViewColumn, parseAttachmentView } from "./tables/attachments";
 
@@ -32,25 +33,26 @@ function parseShot(row: ShotRow): Shot {
 	return { ...parseRecordView<"shots">(row), bagName: row.bag_name, photo };
 }
 
-function buildConditions(teamId: string, { bagId, setupId, searchQuery = "" }: ShotFilter): Sql[] {
+function buildConditions(teamId: string, { bagId, setupId }: ShotFilter): Sql[] {
 	const conditions = [sql`record.team_id = ${teamId}`];
 	if (bagId) conditions.push(sql`record.bag_id = ${bagId}`);
 	// The unary plus disables the setup index, since the bag index is the more selective one.
 	if (setupId)
 		conditions.push(bagId ? sql`+record.setup_id = ${setupId}` : sql`record.setup_id = ${setupId}`);
-	for (const term of splitSearchTerms(searchQuery)) {
-		conditions.push(sql`
-			instr(record.search_text, ${term})
-			OR record.bag_id IN (SELECT id FROM live_bags WHERE team_id = ${teamId} AND instr(search_text, ${term}))`);
-	}
 	return conditions;
 }
 
 export function createShotAdapter(database: AccountDatabase): ShotGateway {
 	const reader = createRecordReader(database, SELECT_SHOTS, parseShot);
 	return {
-		listShots: ({ accountId, teamId }, filter, page) =>
-			reader.readPage(accountId, buildConditions(teamId, filter), page),
+		async listShots(scope, filter, page) {
+			const conditions = buildConditions(scope.teamId, filter);
+			const terms = splitSearchTerms(filter.searchQuery ?? "");
+			if (terms.length === 0) return reader.readPage(scope.accountId, conditions, page);
+			const groups = buildSearchGroups(scope.teamId, terms).map((group) => [...conditions, ...group]);
+			const resultPage = await reader.readGroupedPage(scope.accountId, groups, page);
+			return addSearchExcerpts(database, scope, resultPage, terms);
+		},
 
 		findShot: reader.findRecord,
 
@@ -58,11 +60,15 @@ export function createShotAdapter(database: AccountDatabase): ShotGateway {
 			const [row] = await database.executeSql<{ id: string }>(
 				accountId,
 				sql`
-					SELECT bag.id FROM live_bags bag
+					SELECT bag.id,
+						(SELECT max(sort_value) FROM live_shots WHERE bag_id = bag.id AND team_id = bag.team_id) AS used_at,
+						bag.fields ->> '$.freeze_date' IS NOT NULL AND bag.fields ->> '$.thaw_date' IS NULL AS is_frozen
+					FROM live_bags bag
 					WHERE bag.team_id = ${teamId} AND bag.status IN ('open', 'unopened')
 					ORDER BY
-						(SELECT max(sort_value) FROM live_shots WHERE bag_id = bag.id AND team_id = bag.team_id) DESC NULLS LAST,
-						bag.status = 'open' DESC,
+						(bag.status = 'open' OR used_at IS NOT NULL) DESC,
+						is_frozen,
+						used_at DESC NULLS LAST,
 						bag.sort_value DESC
 					LIMIT 1`,
 			);

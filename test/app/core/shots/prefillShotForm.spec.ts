@@ -36,6 +36,19 @@ describe("the default bag", () => {
 		expect((await openDraft(app)).values.bag_id).toBe(bagId);
 	});
 
+	it("is an open bag rather than a frozen one that was used last", async () => {
+		const openBagId = await addBag(app, { status: "open" });
+		await addShot(app, await addBag(app, { freeze_date: "2026-03-01" }), { pulled_at: LATER });
+		expect((await openDraft(app)).values.bag_id).toBe(openBagId);
+	});
+
+	it("is a thawed bag that was used last", async () => {
+		const thawedBagId = await addBag(app, { freeze_date: "2026-03-01", thaw_date: "2026-03-05" });
+		await addShot(app, bagId, { pulled_at: EARLIER });
+		await addShot(app, thawedBagId, { pulled_at: LATER });
+		expect((await openDraft(app)).values.bag_id).toBe(thawedBagId);
+	});
+
 	it("skips a completed bag", async () => {
 		await addShot(app, bagId, { pulled_at: EARLIER });
 		await addShot(app, await addBag(app, { status: "completed" }), { pulled_at: LATER });

@@ -15,6 +15,7 @@ import { formatDecimal } from "@/contract/decimal";
 import { formatRatio } from "@/contract/ratio";
 
 import { formatRating } from "../formatRating";
+import { ExcerptText } from "./ExcerptText";
 
 interface ShotRowProps {
 	shot: Shot;
@@ -24,7 +25,9 @@ interface ShotRowProps {
 
 export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowProps) {
 	const navigation = useStackNavigation();
-	const { photo, rating } = shot;
+	const { photo, rating, excerpt } = shot;
+	const excerptText = excerpt && excerpt.before + excerpt.match + excerpt.after;
+	const isTitleMatch = excerptText === title;
 	const point = getCompassPoint(shot);
 	const weights = `${formatDecimal(shot.dose_g)} → ${formatDecimal(shot.yield_g)} g`;
 	const ratio = formatRatio(shot);
@@ -39,6 +42,7 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 		isRejected && "needs review",
 		caption,
 		rating && formatRating(rating),
+		!isTitleMatch && excerptText,
 		point && formatCompassLabel(point),
 		photo && "with photo",
 	];
@@ -52,9 +56,13 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 		>
 			<CompassDot point={point} />
 			<View style={styles.texts}>
-				<Text variant="subheading" numberOfLines={2}>
-					{title}
-				</Text>
+				{excerpt && isTitleMatch ? (
+					<ExcerptText variant="subheading" excerpt={excerpt} />
+				) : (
+					<Text variant="subheading" numberOfLines={2}>
+						{title}
+					</Text>
+				)}
 				<View style={styles.recipeLine}>
 					<Text variant="label">{weights}</Text>
 					<Text variant="label" tone="crema">
@@ -76,6 +84,7 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 						</>
 					)}
 				</View>
+				{excerpt && !isTitleMatch && <ExcerptText variant="detail" tone="soft" excerpt={excerpt} />}
 			</View>
 			{photo && (
 				<PhotoImage label="" fileName={photo.thumbnailFileName ?? photo.fileName} style={styles.thumbnail} />

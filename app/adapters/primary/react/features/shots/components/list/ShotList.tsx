@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
 import {
 	formatClockTime,
+	formatDayAndTime,
 	formatDayHeading,
 	getCalendarDate,
 } from "@/app/adapters/primary/react/format/dates";
@@ -31,8 +32,12 @@ interface ShotListProps {
 	onEndReached: () => void;
 }
 
-/** Returns null unless `shot` is the first row of its local day. */
-function getDayHeading(shot: Shot, previousShot: Shot | undefined, today: string): string | null {
+/** Returns null unless `shot` is the first row of its local day or, in a search, of its group of matches. */
+function getHeading(shot: Shot, previousShot: Shot | undefined, today: string): string | null {
+	if (shot.excerpt) {
+		if (shot.excerpt.table === previousShot?.excerpt?.table) return null;
+		return shot.excerpt.table === "shots" ? "In descriptors and notes" : "From matching bags";
+	}
 	const date = getCalendarDate(shot.pulled_at);
 	return previousShot && getCalendarDate(previousShot.pulled_at) === date
 		? null
@@ -47,7 +52,7 @@ export function ShotList({ shots, filter, onEndReached }: ShotListProps) {
 	useEffect(() => listRef.current?.scrollToTop(), [filter]);
 	const renderItem = useCallback(
 		({ item, index }: ListRenderItemInfo<Shot>) => (
-			<ShotListItem shot={item} dayHeading={getDayHeading(item, shots?.[index - 1], today)} />
+			<ShotListItem shot={item} today={today} heading={getHeading(item, shots?.[index - 1], today)} />
 		),
 		[shots, today],
 	);
@@ -75,15 +80,17 @@ export function ShotList({ shots, filter, onEndReached }: ShotListProps) {
 
 interface ShotListItemProps {
 	shot: Shot;
-	dayHeading: string | null;
+	heading: string | null;
+	today: string;
 }
 
-const ShotListItem = memo(function ShotListItem({ shot, dayHeading }: ShotListItemProps) {
+const ShotListItem = memo(function ShotListItem({ shot, heading, today }: ShotListItemProps) {
 	const authorLabel = useAuthorLabel(shot.author_id);
-	const caption = `${formatClockTime(shot.pulled_at)} · grind ${shot.grind}`;
+	const time = shot.excerpt ? formatDayAndTime(shot.pulled_at, today) : formatClockTime(shot.pulled_at);
+	const caption = `${time} · grind ${shot.grind}`;
 	return (
 		<View style={styles.item}>
-			{dayHeading && <SectionHeading title={dayHeading} />}
+			{heading && <SectionHeading title={heading} />}
 			<ShotRow
 				shot={shot}
 				title={getBagName(shot)}

@@ -1,0 +1,68 @@
+import type { JournalScope, Page } from "@/app/core/journal/journal.model";
+import { findSearchExcerpt } from "@/app/core/journal/searchExcerpt";
+import type { Shot } from "@/app/core/shots/shots.gateway";
+
+import type { AccountDatabase } from "./AccountDatabase";
+import { buildTermCondition } from "./searchConditions";
+import { joinConditions, sql, type Sql } from "./sql";
+
+function selectMatchingBagIds(teamId: string, terms: string[]): Sql {
+	return sql`SELECT id FROM live_bags WHERE team_id = ${teamId} AND ${joinConditions(terms.map(buildTermCondition))}`;
+}
+
+/**
+ * The conditions of a search's two groups: the shots that hold one of `terms` themselves, and those that match
+ * only through their bag. In both, the shot or its bag holds each term.
+ */
+export function buildSearchGroups(teamId: string, terms: string[]): Sql[][] {
+	const hasOwnMatch = terms
+		.map(buildTermCondition)
+		.reduce((joined, condition) => sql`${joined} OR ${condition}`);
+	const termConditions = terms.map(
+		(term) => sql`${buildTermCondition(term)} OR record.bag_id IN (${selectMatchingBagIds(teamId, [term])})`,
+	);
+	const matchingBagIds = selectMatchingBagIds(teamId, terms);
+	// Starts the scan of the time index at the group's newest shot, and skips it if no bag matches.
+	const newestSortValue = sql`
+		SELECT max((SELECT max(sort_value) FROM live_shots WHERE bag_id = bag.id AND team_id = ${teamId}))
+		FROM (${matchingBagIds}) bag`;
+	return [
+		[...termConditions, hasOwnMatch],
+		[
+			sql`record.sort_value <= (${newestSortValue})`,
+			sql`+record.bag_id IN (${matchingBagIds})`,
+			sql`NOT (${hasOwnMatch})`,
+		],
+	];
+}
+
+async function readBagExcerpts(
+	database: AccountDatabase,
+	{ accountId, teamId }: JournalScope,
+	bagIds: string[],
+	terms: string[],
+) {
+	const rows = await database.executeSql<{ id: string; fields: string }>(
+		accountId,
+		sql`
+			SELECT bag.id, bag.fields FROM json_each(${JSON.stringify([...new Set(bagIds)])}) bag_id
+			CROSS JOIN live_bags bag ON bag.id = bag_id.value AND bag.team_id = ${teamId}`,
+	);
+	return new Map(rows.map(({ id, fields }) => [id, findSearchExcerpt("bags", JSON.parse(fields), terms)]));
+}
+
+/** Gives each shot of `page` its own matching text, or else its bag's. */
+export async function addSearchExcerpts(
+	database: AccountDatabase,
+	scope: JournalScope,
+	page: Page<Shot>,
+	terms: string[],
+): Promise<Page<Shot>> {
+	const shots = page.items.map((shot) => ({ ...shot, excerpt: findSearchExcerpt("shots", shot, terms) }));
+	const bagIds = shots.filter(({ excerpt }) => !excerpt).map(({ bag_id }) => bag_id);
+	if (bagIds.length > 0) {
+		const excerptsByBagId = await readBagExcerpts(database, scope, bagIds, terms);
+		for (const shot of shots) shot.excerpt ??= excerptsByBagId.get(shot.bag_id);
+	}
+	return { ...page, items: shots };
+}
