@@ -1,23 +1,11 @@
-import { addSeconds } from "date-fns";
-
-import type { ShotFields } from "@/contract/shot";
-import { buildBag, buildShot, type SeedRecord } from "@/dev/sample/records";
+import { buildBag, buildShot } from "@/dev/sample/records";
 
 import { confirmSheet, openSettings } from "../support/accountActions";
 import { expect } from "../support/fixtures";
+import { pushConflict } from "../support/conflicts";
 import { getButton, pressButton } from "../support/pageActions";
 import { getShotRows, logShot } from "../support/shotActions";
 import { auditScreen, auditSheet, test } from "./audit";
-
-/** Two edits of the same `shot` share a base version, so the server records a conflict. */
-function buildEdit(shot: SeedRecord<"shots">, delaySeconds: number, fields: Partial<ShotFields>) {
-	return {
-		...shot,
-		fields: { ...shot.fields, ...fields },
-		base_updated_at: shot.updated_at,
-		updated_at: addSeconds(shot.updated_at, delaySeconds).toISOString(),
-	};
-}
 
 test("paused sync and an expired session are accessible", async ({ account, backend, openDevice }) => {
 	const bag = buildBag();
@@ -40,8 +28,12 @@ test("Review is accessible", async ({ account, backend, openDevice }) => {
 	const bag = buildBag();
 	const shot = buildShot(bag);
 	await account.pushRecords([bag, shot]);
-	await account.pushRecords([buildEdit(shot, 1, { yield_g: 38, notes: "Lovely fruit, sharp finish." })]);
-	await account.pushRecords([buildEdit(shot, 2, { yield_g: 42, notes: "Good with milk." })]);
+	await pushConflict(
+		account,
+		shot,
+		{ yield_g: 38, notes: "Lovely fruit, sharp finish." },
+		{ yield_g: 42, notes: "Good with milk." },
+	);
 	const { page, context } = await openDevice({ account });
 	await auditScreen("Shots, needs review", getButton(page, "Review"));
 

@@ -1,4 +1,5 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { readTemperatureUnit } from "@/app/core/preferences/temperatureUnit";
 import type { AppThunk } from "@/app/store/types";
 import type { Recipe } from "@/contract/shot";
@@ -70,7 +71,10 @@ function restoreDraft(storedDraft: ShotDraft): AppThunk<Promise<ShotDraft>> {
 		if (!storedDraft.values.isPickingPhoto) return draft;
 
 		// The draft must open even when the interrupted photo cannot be read.
-		const recoveredFileName = await dispatch(recoverDraftPhoto()).catch(() => null);
+		const recoveredFileName = await dispatch(recoverDraftPhoto()).catch((error) => {
+			dispatch(logFailure("photo recovery", error));
+			return null;
+		});
 		if (recoveredFileName === null) return draft;
 		const draftWithPhoto = { ...draft, values: { ...values, draftPhotoFileName: recoveredFileName } };
 		await dispatch(storeShotDraft(draftWithPhoto));

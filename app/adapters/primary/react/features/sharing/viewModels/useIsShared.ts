@@ -3,6 +3,7 @@ import { useCallback } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { selectIsOnline } from "@/app/core/device/device.reducer";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { selectShareUrl } from "@/app/core/sharing/sharing.reducer";
 import { loadShareLink } from "@/app/core/sharing/usecases/shareLinks";
 
@@ -13,7 +14,8 @@ export function useIsShared(shotId: string): boolean {
 	useFocusEffect(
 		useCallback(() => {
 			// After a failure, the last known status stays.
-			if (isOnline) dispatch(loadShareLink(shotId)).catch(() => undefined);
+			if (!isOnline) return;
+			dispatch(loadShareLink(shotId)).catch((error) => dispatch(logFailure("share link", error)));
 		}, [dispatch, isOnline, shotId]),
 	);
 
