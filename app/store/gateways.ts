@@ -16,7 +16,7 @@ import type { GrinderGateway } from "@/app/core/grinders/grinders.gateway";
 import type { DatabaseGateway, JournalGateway, KeyValueGateway } from "@/app/core/journal/journal.gateway";
 import type { LogGateway } from "@/app/core/log/log.gateway";
 import type { PhotoPickerGateway } from "@/app/core/photos/photoCapture.gateway";
-import type { PhotoFilesGateway } from "@/app/core/photos/photoFiles.gateway";
+import type { AttachmentFilesGateway } from "@/app/core/attachments/attachmentFiles.gateway";
 import type { ShareLinkGateway } from "@/app/core/sharing/shareLinks.gateway";
 import type { ShotGateway } from "@/app/core/shots/shots.gateway";
 import type { SyncGateway } from "@/app/core/sync/sync.gateway";
@@ -32,7 +32,7 @@ export interface DeviceGateways {
 	clock: ClockGateway;
 	documents: DocumentGateway;
 	ids: IdGateway;
-	photoFiles: PhotoFilesGateway;
+	attachmentFiles: AttachmentFilesGateway;
 	photoPicker: PhotoPickerGateway;
 	screenLock: ScreenLockGateway;
 	sessionStorage: SessionStorageGateway;

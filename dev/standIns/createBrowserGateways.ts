@@ -7,7 +7,7 @@ import { PhotoAccessDeniedError } from "@/app/core/photos/photoCapture.gateway";
 import type { DeviceGateways } from "@/app/store/gateways";
 
 import { browserDocuments } from "./browserDocuments";
-import { browserPhotoFiles } from "./browserPhotoFiles";
+import { browserAttachmentFiles } from "./browserAttachmentFiles";
 import { STORAGE_KEYS } from "./storageKeys";
 import { recordSystemCall } from "./systemCalls";
 
@@ -20,7 +20,7 @@ export function createBrowserGateways(): DeviceGateways {
 		screenLock: expoScreenLock,
 
 		documents: browserDocuments,
-		photoFiles: browserPhotoFiles,
+		attachmentFiles: browserAttachmentFiles,
 		photoPicker: {
 			...expoPhotoPicker,
 			async pickPhoto(source) {

@@ -2,16 +2,16 @@ import { randomUUID } from "node:crypto";
 
 import { FakeClock } from "./FakeClock";
 import { InMemoryDocuments } from "./InMemoryDocuments";
-import { InMemoryPhotoFiles } from "./InMemoryPhotoFiles";
+import { InMemoryAttachmentFiles } from "./InMemoryAttachmentFiles";
 
 /** `DeviceGateways` whose state a test can set and inspect. */
 export function createFakeDevice() {
-	const photoFiles = new InMemoryPhotoFiles();
+	const attachmentFiles = new InMemoryAttachmentFiles();
 	return {
 		clock: new FakeClock(),
 		documents: new InMemoryDocuments(),
 		ids: { createId: (): string => randomUUID() },
-		photoFiles,
+		attachmentFiles,
 		clipboard: {
 			copiedTexts: [] as string[],
 			async copyText(text: string) {
@@ -28,8 +28,8 @@ export function createFakeDevice() {
 				return this.interruptedUri;
 			},
 			async deleteTemporaryFiles() {
-				for (const uri of photoFiles.files.keys()) {
-					if (uri.startsWith("file:///cache/")) photoFiles.files.delete(uri);
+				for (const uri of attachmentFiles.files.keys()) {
+					if (uri.startsWith("file:///cache/")) attachmentFiles.files.delete(uri);
 				}
 			},
 		},

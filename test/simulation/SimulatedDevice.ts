@@ -81,7 +81,7 @@ export class SimulatedDevice {
 					getTime: () => options.trueClock.now().getTime() + this.clockErrorMs,
 					startTimer: () => () => {},
 				},
-				photoFiles: process.guardOperations(hardware.photoFiles),
+				attachmentFiles: process.guardOperations(hardware.attachmentFiles),
 				sessionStorage: process.guardOperations(hardware.sessionStorage),
 			},
 		});
@@ -97,12 +97,12 @@ export class SimulatedDevice {
 
 	/** Leaves too little free space for the cache, which then evicts every file that it may. */
 	fillDisk(): void {
-		this.hardware.photoFiles.capacityBytes = CACHE_LIMITS.minFreeBytes;
+		this.hardware.attachmentFiles.capacityBytes = CACHE_LIMITS.minFreeBytes;
 		this.wasDiskFull = true;
 	}
 
 	freeDisk(): void {
-		this.hardware.photoFiles.capacityBytes = Infinity;
+		this.hardware.attachmentFiles.capacityBytes = Infinity;
 	}
 
 	async updateApp(): Promise<void> {

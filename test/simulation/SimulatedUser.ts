@@ -65,12 +65,12 @@ export class SimulatedUser {
 	async setPhoto(jpeg: Uint8Array<ArrayBuffer> | null) {
 		const shotId = this.chooseId("shots");
 		if (!shotId) return;
-		const { ids, photoFiles } = this.device.gateways;
+		const { ids, attachmentFiles } = this.device.gateways;
 		const fileName = `${ids.createId()}.jpg`;
 		let updatedAt = "";
 		const isSaved = await this.device.runUseCase(
 			writeJournal(async (writer) => {
-				if (jpeg) await photoFiles.writeFile(this.device.options.session.user.id, fileName, jpeg);
+				if (jpeg) await attachmentFiles.writeFile(this.device.options.session.user.id, fileName, jpeg);
 				await writer.setAttachment(getPhotoKey(shotId), jpeg && fileName);
 				updatedAt = (await writer.transaction.findAttachments([getPhotoKey(shotId)]))[0]!.updatedAt;
 			}),

@@ -82,7 +82,7 @@ export async function assertPhotosEqual(
 
 		const serverJpeg = await readAttachment(server.database, scope.teamId, key);
 		const deviceJpeg =
-			photo?.fileName && (await gateways.photoFiles.readFile(scope.accountId, photo.fileName));
+			photo?.fileName && (await gateways.attachmentFiles.readFile(scope.accountId, photo.fileName));
 		assert.equal(Boolean(deviceJpeg), Boolean(serverJpeg), `Only one side has a photo file for shot ${id}`);
 		if (!deviceJpeg || !serverJpeg) continue;
 		const uploadHash = createHash("sha256").update(deviceJpeg).digest("hex").slice(0, 32);
@@ -90,7 +90,7 @@ export async function assertPhotosEqual(
 		assert(isSamePhoto, `The photo file of shot ${id} is neither the upload nor the download`);
 
 		const serverThumbnail = await readAttachment(server.database, scope.teamId, key, "thumb");
-		const deviceThumbnail = await gateways.photoFiles.readFile(
+		const deviceThumbnail = await gateways.attachmentFiles.readFile(
 			scope.accountId,
 			photo.thumbnailFileName ?? "",
 		);

@@ -22,7 +22,7 @@ async function measureFiles(run: SyncRun): Promise<void> {
 		const measuredCount = await run.runTransaction(async (transaction) => {
 			const attachments = [];
 			for (const attachment of await transaction.listUnmeasuredAttachments(BATCH_SIZE)) {
-				const byteCount = await run.gateways.photoFiles.readFileSize(
+				const byteCount = await run.gateways.attachmentFiles.readFileSize(
 					run.scope.accountId,
 					attachment.fileName,
 				);
@@ -42,7 +42,7 @@ async function measureFiles(run: SyncRun): Promise<void> {
 /** Negative when the cache exceeds a limit. */
 async function measureSpareBytes(run: SyncRun): Promise<number> {
 	const cachedBytes = await run.runTransaction((transaction) => transaction.sumCachedBytes());
-	const freeBytes = await run.gateways.photoFiles.readFreeBytes();
+	const freeBytes = await run.gateways.attachmentFiles.readFreeBytes();
 	return Math.min(CACHE_LIMITS.maxBytes - cachedBytes, freeBytes - CACHE_LIMITS.minFreeBytes);
 }
 
@@ -66,7 +66,7 @@ async function evictBatch(run: SyncRun, excessBytes: number): Promise<number> {
 		await transaction.putAttachments(evicted.map((row) => ({ ...row, fileName: null, byteCount: null })));
 	});
 	for (const { fileName } of evicted) {
-		if (fileName) await run.gateways.photoFiles.deleteFile(run.scope.accountId, fileName);
+		if (fileName) await run.gateways.attachmentFiles.deleteFile(run.scope.accountId, fileName);
 	}
 	run.reportChanges(evicted.map(({ table }) => table));
 	return evictedBytes;

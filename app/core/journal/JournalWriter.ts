@@ -115,7 +115,7 @@ export class JournalWriter {
 		);
 	}
 
-	/** `fileName` names a file that `PhotoFilesGateway` already holds. Null removes the attachment. */
+	/** `fileName` names a file that `AttachmentFilesGateway` already holds. Null removes the attachment. */
 	async setAttachment(key: AttachmentKey, fileName: string | null) {
 		const [previous] = await this.transaction.findAttachments([key]);
 		const updatedAt = computeEditTimestamp(this.correctedTimeMs, previous?.updatedAt ?? null);

@@ -14,7 +14,7 @@ import {
 } from "@/app/core/device/device.reducer";
 import { recordsChanged } from "@/app/core/journal/journal.events";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
-import { deleteUnusedPhotoFilesDaily } from "@/app/core/photos/usecases/deleteUnusedPhotoFiles";
+import { deleteUnusedAttachmentFilesDaily } from "@/app/core/attachments/usecases/deleteUnusedAttachmentFiles";
 import type { AppThunk, StartListening } from "@/app/store/types";
 
 import { failuresCleared, jobFailed, jobStarted, jobSucceeded, selectIsSyncPaused } from "./sync.reducer";
@@ -119,7 +119,9 @@ export function registerSyncListeners(startListening: StartListening): void {
 			cancelRetryByJob[job]?.();
 			if (job !== "records") return;
 			// A failed clean-up is still due after the next sync.
-			dispatch(deleteUnusedPhotoFilesDaily()).catch((error) => dispatch(logFailure("file clean-up", error)));
+			dispatch(deleteUnusedAttachmentFilesDaily()).catch((error) =>
+				dispatch(logFailure("file clean-up", error)),
+			);
 			dispatch(downloadAttachments()).catch(() => undefined);
 		},
 	});

@@ -22,7 +22,7 @@ interface BackupContext {
 
 /** Resolves to the keys that it could not add, starting with those that it did not try to download. */
 async function runPass({ dispatch, gateways, scope, zip, progress }: BackupContext, keys: AttachmentKey[]) {
-	const { journal, photoFiles, sync, clock } = gateways;
+	const { journal, attachmentFiles, sync, clock } = gateways;
 	const skippedKeys: AttachmentKey[] = [];
 	const failedKeys: AttachmentKey[] = [];
 	let outageMs = 0;
@@ -54,7 +54,7 @@ async function runPass({ dispatch, gateways, scope, zip, progress }: BackupConte
 		const { fileName = null, path = null } = attachment ?? {};
 		// Sync removed it after the records were read.
 		if (fileName === null && path === null) return;
-		const localBytes = fileName === null ? null : await photoFiles.readFile(scope.accountId, fileName);
+		const localBytes = fileName === null ? null : await attachmentFiles.readFile(scope.accountId, fileName);
 		const bytes = localBytes ?? (await downloadFile(key, path));
 		if (bytes) zip.addUncompressed(`${key.slot}s/${getBackupFileName(key)}`, bytes);
 	});

@@ -56,11 +56,11 @@ test("an ended session is not taken for a deletion", async () => {
 describe("the files of an expired account that another has replaced", () => {
 	async function startSharedPhone() {
 		const phone = await startExpiredPhone();
-		await phone.device.photoFiles.writeFile(account.userId, "cup.jpg", new Uint8Array(1));
+		await phone.device.attachmentFiles.writeFile(account.userId, "cup.jpg", new Uint8Array(1));
 		await phone.signIn((await createTestAccount(server)).email);
 		const inspectFiles = async () => ({
 			hasDatabase: phone.sqliteDriver.files.has(`${account.userId}.db`),
-			photoFileNames: await phone.device.photoFiles.listFileNames(account.userId),
+			photoFileNames: await phone.device.attachmentFiles.listFileNames(account.userId),
 		});
 		return { phone, inspectFiles };
 	}

@@ -29,7 +29,7 @@ async function startPhoneWithPendingShot() {
 
 test("a pending shot and its photo are synced before the link is created", async () => {
 	const { phone, shotId, shareShot } = await startPhoneWithPendingShot();
-	await phone.device.photoFiles.writeFile(
+	await phone.device.attachmentFiles.writeFile(
 		phone.scope.accountId,
 		"cup.jpg",
 		new Uint8Array(await drawCupPhoto()),

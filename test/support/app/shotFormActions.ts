@@ -26,6 +26,6 @@ export function findShot(app: TestApp, shotId: string) {
 /** Returns the URI of a file such as the picker creates. */
 export function createTemporaryPhoto(app: TestApp): string {
 	const uri = "file:///cache/picked.jpg";
-	app.device.photoFiles.files.set(uri, PHOTO_BYTES);
+	app.device.attachmentFiles.files.set(uri, PHOTO_BYTES);
 	return uri;
 }

@@ -64,7 +64,7 @@ export function setPhoto(
 	const fileName = `${gateways.ids.createId()}.jpg`;
 	return store.dispatch(
 		writeJournal(async (writer) => {
-			if (jpeg) await gateways.photoFiles.writeFile(scope.accountId, fileName, jpeg);
+			if (jpeg) await gateways.attachmentFiles.writeFile(scope.accountId, fileName, jpeg);
 			await writer.setAttachment(getPhotoKey(shotId), jpeg && fileName);
 		}),
 	);
@@ -72,5 +72,5 @@ export function setPhoto(
 
 export async function readPhotoFile(app: TestApp, shotId: string) {
 	const photo = await findStoredPhoto(app, shotId);
-	return photo?.fileName ? app.gateways.photoFiles.readFile(app.scope.accountId, photo.fileName) : null;
+	return photo?.fileName ? app.gateways.attachmentFiles.readFile(app.scope.accountId, photo.fileName) : null;
 }

@@ -56,7 +56,7 @@ export async function shareBackup(app: TestApp) {
 
 export async function readPhotoBytes({ gateways, scope }: TestApp, shotId: string) {
 	const fileName = (await gateways.shots.findShot(scope, shotId))?.photo?.fileName;
-	return fileName ? gateways.photoFiles.readFile(scope.accountId, fileName) : null;
+	return fileName ? gateways.attachmentFiles.readFile(scope.accountId, fileName) : null;
 }
 
 export function countRecords({ gateways, scope }: TestApp) {

@@ -47,7 +47,7 @@ export async function loadReleaseDevice() {
 	device.sessionStorage.serializedSession = JSON.stringify(session);
 	for (const fileName of readdirSync(path.join(FIXTURE_DIRECTORY, "device/photos"))) {
 		const { content } = readFixture(`device/photos/${fileName}`);
-		await device.photoFiles.writeFile(session.user.id, fileName, new Uint8Array(content));
+		await device.attachmentFiles.writeFile(session.user.id, fileName, new Uint8Array(content));
 	}
 
 	const directory = mkdtempSync(path.join(tmpdir(), "pucknote-"));

@@ -2,7 +2,7 @@ import type { DeviceGateways } from "@/app/store/gateways";
 
 import { expoClipboard } from "./expoClipboard";
 import { expoDocuments } from "./expoDocuments";
-import { expoPhotoFiles } from "./expoPhotoFiles";
+import { expoAttachmentFiles } from "./expoAttachmentFiles";
 import { expoPhotoPicker } from "./expoPhotoPicker";
 import { expoScreenLock } from "./expoScreenLock";
 import { expoSystemSettings } from "./expoSystemSettings";
@@ -17,7 +17,7 @@ export function createDeviceGateways(): DeviceGateways {
 		clock: systemClock,
 		documents: expoDocuments,
 		ids: randomIds,
-		photoFiles: expoPhotoFiles,
+		attachmentFiles: expoAttachmentFiles,
 		photoPicker: expoPhotoPicker,
 		screenLock: expoScreenLock,
 		sessionStorage: secureSessionStorage,

@@ -35,8 +35,8 @@ export function finishSignOut(): AppThunk<Promise<void>> {
 
 /** Can be repeated after an interruption. */
 export function eraseAccountFiles(accountId: string): AppThunk<Promise<void>> {
-	return async (_dispatch, _getState, { database, photoFiles }) => {
+	return async (_dispatch, _getState, { database, attachmentFiles }) => {
 		await database.deleteDatabase(accountId);
-		await photoFiles.deleteDirectory(accountId);
+		await attachmentFiles.deleteDirectory(accountId);
 	};
 }

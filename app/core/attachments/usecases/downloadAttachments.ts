@@ -28,7 +28,7 @@ async function storeFiles(
 	contents: FileContents,
 	property: "fileName" | "thumbnailFileName",
 ): Promise<void> {
-	const { photoFiles, ids } = run.gateways;
+	const { attachmentFiles, ids } = run.gateways;
 	const contentsByPath = new Map(versions.map(({ path }, index) => [path, contents[index]]));
 	await run.runTransaction(async (transaction) => {
 		const changedAttachments = [];
@@ -37,7 +37,7 @@ async function storeFiles(
 			// The attachment was replaced, or another download finished first.
 			if (!bytes || attachment[property] !== null) continue;
 			const fileName = buildFileName(ids.createId(), attachment.slot);
-			await photoFiles.writeFile(run.scope.accountId, fileName, bytes);
+			await attachmentFiles.writeFile(run.scope.accountId, fileName, bytes);
 			changedAttachments.push({ ...attachment, [property]: fileName, failureCount: 0 });
 		}
 		await transaction.putAttachments(changedAttachments);
@@ -72,9 +72,9 @@ async function attemptDownload(
 }
 
 async function downloadThumbnails(run: SyncRun, failures: TransferFailures, slot: AttachmentSlot) {
-	const { sync, photoFiles } = run.gateways;
+	const { sync, attachmentFiles } = run.gateways;
 	const skippedPaths = new Set<string>();
-	while ((await photoFiles.readFreeBytes()) >= CACHE_LIMITS.minFreeBytesForThumbnails) {
+	while ((await attachmentFiles.readFreeBytes()) >= CACHE_LIMITS.minFreeBytesForThumbnails) {
 		const missing = await run.runTransaction((transaction) =>
 			transaction.listMissingThumbnails(slot, [...skippedPaths], THUMBNAILS_PER_REQUEST),
 		);

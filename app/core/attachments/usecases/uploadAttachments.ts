@@ -57,7 +57,7 @@ function prepareAttachment(run: SyncRun, key: AttachmentKey): Promise<StoredAtta
 
 /** Resolves to the changes that the server's acceptance or refusal makes to the attachment's row. */
 async function sendAttachment(run: SyncRun, attachment: StoredAttachment): Promise<Changes> {
-	const { sync, photoFiles } = run.gateways;
+	const { sync, attachmentFiles } = run.gateways;
 	const { fileName, updatedAt } = attachment;
 	const accepted = { ...NO_FAILURES, syncStatus: "pending" } as const;
 	try {
@@ -65,7 +65,7 @@ async function sendAttachment(run: SyncRun, attachment: StoredAttachment): Promi
 			await sync.deleteAttachment(run.scope, attachment, updatedAt);
 			return accepted;
 		}
-		const bytes = await photoFiles.readFile(run.scope.accountId, fileName);
+		const bytes = await attachmentFiles.readFile(run.scope.accountId, fileName);
 		if (!bytes) return buildRejection(run, attachment, "couldn’t be read", RETRY_DELAYS_MS.afterRefusal);
 		return { ...accepted, path: await sync.uploadAttachment(run.scope, attachment, updatedAt, bytes) };
 	} catch (error) {

@@ -3,6 +3,6 @@ import type { AppThunk } from "@/app/store/types";
 
 /** Resolves to null when the file does not exist. */
 export function resolvePhotoUri(fileName: string): AppThunk<Promise<string | null>> {
-	return async (_dispatch, getState, { photoFiles }) =>
-		photoFiles.resolveUri(selectJournalScope(getState()).accountId, fileName);
+	return async (_dispatch, getState, { attachmentFiles }) =>
+		attachmentFiles.resolveUri(selectJournalScope(getState()).accountId, fileName);
 }

@@ -2,7 +2,7 @@ import { selectJournalScope } from "@/app/core/account/account.selector";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
 import type { PhotoSource } from "@/app/core/photos/photoCapture.gateway";
-import { DRAFT_FILE_PREFIX } from "@/app/core/photos/usecases/deleteUnusedPhotoFiles";
+import { DRAFT_FILE_PREFIX } from "@/app/core/attachments/usecases/deleteUnusedAttachmentFiles";
 import type { AppThunk } from "@/app/store/types";
 
 export function openAppSettings(): AppThunk<Promise<void>> {
@@ -10,12 +10,12 @@ export function openAppSettings(): AppThunk<Promise<void>> {
 }
 
 function importDraftPhoto(getTemporaryUri: () => Promise<string | null>): AppThunk<Promise<string | null>> {
-	return async (dispatch, getState, { photoFiles, photoPicker, ids }) => {
+	return async (dispatch, getState, { attachmentFiles, photoPicker, ids }) => {
 		try {
 			const temporaryUri = await getTemporaryUri();
 			if (temporaryUri === null) return null;
 			const fileName = `${DRAFT_FILE_PREFIX}${ids.createId()}.jpg`;
-			await photoFiles.importFile(selectJournalScope(getState()).accountId, fileName, temporaryUri);
+			await attachmentFiles.importFile(selectJournalScope(getState()).accountId, fileName, temporaryUri);
 			return fileName;
 		} finally {
 			// After a failure, the next pick or the sign-out deletes them.
@@ -40,23 +40,23 @@ export function recoverDraftPhoto(): AppThunk<Promise<string | null>> {
 
 /** Resolves to the name of a permanent copy. The draft keeps its file, in case the save then fails. */
 export function copyDraftPhoto(draftFileName: string): AppThunk<Promise<string>> {
-	return async (_dispatch, getState, { photoFiles, ids }) => {
+	return async (_dispatch, getState, { attachmentFiles, ids }) => {
 		const { accountId } = selectJournalScope(getState());
-		const draftUri = await photoFiles.resolveUri(accountId, draftFileName);
+		const draftUri = await attachmentFiles.resolveUri(accountId, draftFileName);
 		if (draftUri === null) {
 			throw new RuleViolationError("The photo is no longer on this phone. Remove it or add it again.");
 		}
 		const fileName = `${ids.createId()}.jpg`;
-		await photoFiles.importFile(accountId, fileName, draftUri);
+		await attachmentFiles.importFile(accountId, fileName, draftUri);
 		return fileName;
 	};
 }
 
 export function deleteDraftPhoto(draftFileName: string | null): AppThunk<Promise<void>> {
-	return async (_dispatch, getState, { photoFiles }) => {
+	return async (_dispatch, getState, { attachmentFiles }) => {
 		if (draftFileName === null) return;
 		const { accountId } = selectJournalScope(getState());
 		// A leftover file only takes up space, so the action that released it still succeeds.
-		await photoFiles.deleteFile(accountId, draftFileName).catch(() => undefined);
+		await attachmentFiles.deleteFile(accountId, draftFileName).catch(() => undefined);
 	};
 }

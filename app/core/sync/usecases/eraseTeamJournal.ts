@@ -1,6 +1,6 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import { recordsChanged } from "@/app/core/journal/journal.events";
-import { deleteUnusedPhotoFiles } from "@/app/core/photos/usecases/deleteUnusedPhotoFiles";
+import { deleteUnusedAttachmentFiles } from "@/app/core/attachments/usecases/deleteUnusedAttachmentFiles";
 import type { AppThunk } from "@/app/store/types";
 import { TABLE_NAMES } from "@/contract/records";
 
@@ -13,6 +13,6 @@ export function eraseTeamJournal(teamId: string): AppThunk<Promise<void>> {
 			syncStore.runTransaction(scope, (transaction) => transaction.eraseTeam()),
 		);
 		dispatch(recordsChanged({ tables: TABLE_NAMES, origin: "sync" }));
-		await dispatch(deleteUnusedPhotoFiles());
+		await dispatch(deleteUnusedAttachmentFiles());
 	};
 }

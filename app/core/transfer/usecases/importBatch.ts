@@ -47,7 +47,7 @@ async function readIntactFile(file: SourceFile) {
 
 /** Writes what is new in `batch` in one transaction. A failure or an abort leaves the journal unchanged. */
 export function importBatch(batch: ImportBatch, task?: TaskOptions): AppThunk<Promise<ImportResult>> {
-	return async (dispatch, _getState, { journal, photoFiles, ids, clock, screenLock }) => {
+	return async (dispatch, _getState, { journal, attachmentFiles, ids, clock, screenLock }) => {
 		if (batch.needsDateOrder)
 			throw new RuleViolationError("Choose whether the day or the month comes first.");
 		const { scope } = batch.context;
@@ -72,7 +72,7 @@ export function importBatch(batch: ImportBatch, task?: TaskOptions): AppThunk<Pr
 				if (!bytes) return;
 				const fileName = buildFileName(ids.createId(), key.slot);
 				writtenFileNames.push(fileName);
-				await photoFiles.writeFile(scope.accountId, fileName, bytes);
+				await attachmentFiles.writeFile(scope.accountId, fileName, bytes);
 				await transaction.putAttachments([buildPendingAttachment(key, fileName, IMPORT_TIMESTAMP)]);
 			});
 			return {
@@ -86,7 +86,7 @@ export function importBatch(batch: ImportBatch, task?: TaskOptions): AppThunk<Pr
 		const result = await journal
 			.runTransaction(scope, writeNewRecords)
 			.catch(async (error: unknown) => {
-				for (const fileName of writtenFileNames) await photoFiles.deleteFile(scope.accountId, fileName);
+				for (const fileName of writtenFileNames) await attachmentFiles.deleteFile(scope.accountId, fileName);
 				throw error;
 			})
 			.finally(allowScreenLock);

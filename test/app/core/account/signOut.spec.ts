@@ -13,12 +13,12 @@ const UNREVOKED_SIGN_OUT = JSON.stringify({
 	unrevokedTokens: ["access-token"],
 	suspendedAccountIds: [],
 });
-const ERASED_DEVICE = { session: UNREVOKED_SIGN_OUT, databaseFiles: [], photoFiles: [] };
+const ERASED_DEVICE = { session: UNREVOKED_SIGN_OUT, databaseFiles: [], attachmentFiles: [] };
 
 async function startAppWithData(options?: TestAppOptions) {
 	const app = await startTestApp(options);
 	await addBag(app);
-	await app.device.photoFiles.writeFile(app.scope.accountId, "draft-photo.jpg", new Uint8Array(1));
+	await app.device.attachmentFiles.writeFile(app.scope.accountId, "draft-photo.jpg", new Uint8Array(1));
 	return app;
 }
 
@@ -26,7 +26,7 @@ async function inspectDevice({ device, sqliteDriver, scope }: TestApp) {
 	return {
 		session: device.sessionStorage.serializedSession,
 		databaseFiles: [...sqliteDriver.files.keys()],
-		photoFiles: await device.photoFiles.listFileNames(scope.accountId),
+		attachmentFiles: await device.attachmentFiles.listFileNames(scope.accountId),
 	};
 }
 
@@ -79,7 +79,7 @@ test("sign-out does not wait for a slow server", async () => {
 
 test.each([
 	["the database is deleted", (app: TestApp) => jest.spyOn(app.sqliteDriver, "deleteFile")],
-	["the photos are deleted", (app: TestApp) => jest.spyOn(app.device.photoFiles, "deleteDirectory")],
+	["the photos are deleted", (app: TestApp) => jest.spyOn(app.device.attachmentFiles, "deleteDirectory")],
 	["the keychain is updated", (app: TestApp) => jest.spyOn(app.gateways.session, "completeSignOut")],
 ])("a sign-out killed before %s completes at the next start", async (_name, spyOnStep) => {
 	const app = await startAppWithData();

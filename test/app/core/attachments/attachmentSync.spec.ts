@@ -35,7 +35,7 @@ beforeEach(async () => {
 });
 
 function listFileNames({ gateways, scope }: TestApp) {
-	return gateways.photoFiles.listFileNames(scope.accountId);
+	return gateways.attachmentFiles.listFileNames(scope.accountId);
 }
 
 describe("uploading", () => {
@@ -208,9 +208,9 @@ describe("another device", () => {
 describe("the clean-up of files", () => {
 	it("runs while a full disk makes every download fail", async () => {
 		const otherApp = await startUnmeteredApp(server);
-		const { photoFiles } = otherApp.gateways;
-		await photoFiles.writeFile(otherApp.scope.accountId, "unused.jpg", SECOND_JPEG);
-		jest.spyOn(photoFiles, "writeFile").mockRejectedValue(new Error("No space left on device"));
+		const { attachmentFiles } = otherApp.gateways;
+		await attachmentFiles.writeFile(otherApp.scope.accountId, "unused.jpg", SECOND_JPEG);
+		jest.spyOn(attachmentFiles, "writeFile").mockRejectedValue(new Error("No space left on device"));
 		otherApp.device.clock.advanceTime(24 * 60 * 60 * 1000);
 		await syncInOrder(app, otherApp);
 		expect(await listFileNames(otherApp)).toEqual([]);

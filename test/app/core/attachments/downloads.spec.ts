@@ -50,7 +50,7 @@ async function listIdsWithFile(app: TestApp, shotIds: string[], property: "fileN
 
 function createDeviceWithLargeFiles() {
 	const device = createFakeDevice();
-	jest.spyOn(device.photoFiles, "readFileSize").mockResolvedValue(LARGE_FILE_BYTES);
+	jest.spyOn(device.attachmentFiles, "readFileSize").mockResolvedValue(LARGE_FILE_BYTES);
 	return device;
 }
 
@@ -122,15 +122,15 @@ describe("a full cache", () => {
 describe("with little free space", () => {
 	it("deletes uploaded photos and keeps their thumbnails", async () => {
 		const [shotId] = await uploadPhotos(1);
-		author.device.photoFiles.capacityBytes = CACHE_LIMITS.minFreeBytes;
+		author.device.attachmentFiles.capacityBytes = CACHE_LIMITS.minFreeBytes;
 		await syncInOrder(author);
-		expect(await author.gateways.photoFiles.listFileNames(author.scope.accountId)).toEqual([
+		expect(await author.gateways.attachmentFiles.listFileNames(author.scope.accountId)).toEqual([
 			(await findStoredPhoto(author, shotId!))?.thumbnailFileName,
 		]);
 	});
 
 	it.each(["internal_error", "too_large"] as const)("keeps a photo whose upload got %s", async (code) => {
-		author.device.photoFiles.capacityBytes = 0;
+		author.device.attachmentFiles.capacityBytes = 0;
 		server.failures = { uploadAttachment: code };
 		const shotId = await addShot(author, bagId);
 		await setPhoto(author, shotId, JPEG);
@@ -141,14 +141,14 @@ describe("with little free space", () => {
 	it("downloads nothing in the background", async () => {
 		await uploadPhotos(1);
 		const device = createFakeDevice();
-		device.photoFiles.capacityBytes = CACHE_LIMITS.minFreeBytesForThumbnails - 1;
+		device.attachmentFiles.capacityBytes = CACHE_LIMITS.minFreeBytesForThumbnails - 1;
 		await startUnmeteredApp(server, { device });
-		expect(device.photoFiles.files.size).toBe(0);
+		expect(device.attachmentFiles.files.size).toBe(0);
 	});
 
 	it("keeps the photo that is open", async () => {
 		const [shotId] = await uploadPhotos(1);
-		author.device.photoFiles.capacityBytes = CACHE_LIMITS.minFreeBytes;
+		author.device.attachmentFiles.capacityBytes = CACHE_LIMITS.minFreeBytes;
 		await author.store.dispatch(openAttachment(getPhotoKey(shotId!)));
 		await syncInOrder(author);
 		expect(await readPhotoFile(author, shotId!)).toEqual(JPEG);

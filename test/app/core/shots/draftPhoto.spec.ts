@@ -12,7 +12,7 @@ beforeEach(async () => {
 	app.device.photoPicker.pickedUri = temporaryUri;
 });
 
-const hasTemporaryFile = () => app.device.photoFiles.files.has(temporaryUri);
+const hasTemporaryFile = () => app.device.attachmentFiles.files.has(temporaryUri);
 
 describe("the picker's temporary files are deleted", () => {
 	it("after a pick", async () => {
@@ -27,7 +27,7 @@ describe("the picker's temporary files are deleted", () => {
 	});
 
 	it("after a pick that could not be stored", async () => {
-		jest.spyOn(app.device.photoFiles, "importFile").mockRejectedValue(new Error("Disk full"));
+		jest.spyOn(app.device.attachmentFiles, "importFile").mockRejectedValue(new Error("Disk full"));
 		await expect(app.store.dispatch(pickDraftPhoto("library"))).rejects.toThrow("Disk full");
 		expect(hasTemporaryFile()).toBe(false);
 	});
@@ -41,5 +41,5 @@ describe("the picker's temporary files are deleted", () => {
 it("keeps a picked photo whose temporary files cannot be deleted", async () => {
 	jest.spyOn(app.device.photoPicker, "deleteTemporaryFiles").mockRejectedValue(new Error("Busy"));
 	const fileName = await app.store.dispatch(pickDraftPhoto("library"));
-	expect(await app.device.photoFiles.listFileNames(app.scope.accountId)).toEqual([fileName]);
+	expect(await app.device.attachmentFiles.listFileNames(app.scope.accountId)).toEqual([fileName]);
 });

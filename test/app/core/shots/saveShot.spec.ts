@@ -146,12 +146,14 @@ describe("a photo", () => {
 	}
 
 	function readPhoto(fileName: string | null | undefined) {
-		return app.device.photoFiles.readFile(app.scope.accountId, fileName!);
+		return app.device.attachmentFiles.readFile(app.scope.accountId, fileName!);
 	}
 
 	it("leaves one file on the device, the shot's", async () => {
 		const shot = await saveNewShot({ draftPhotoFileName: await pickPhoto() });
-		expect(await app.device.photoFiles.listFileNames(app.scope.accountId)).toEqual([shot.photo?.fileName]);
+		expect(await app.device.attachmentFiles.listFileNames(app.scope.accountId)).toEqual([
+			shot.photo?.fileName,
+		]);
 	});
 
 	it("is not copied to the next shot", async () => {

@@ -1,4 +1,4 @@
-import { deleteUnusedPhotoFiles } from "@/app/core/photos/usecases/deleteUnusedPhotoFiles";
+import { deleteUnusedAttachmentFiles } from "@/app/core/attachments/usecases/deleteUnusedAttachmentFiles";
 import { getShotDraftKey } from "@/app/core/shots/shotDraft";
 import type { ShotFormValues } from "@/app/core/shots/shotFormValues";
 import { deleteShot } from "@/app/core/shots/usecases/deleteShot";
@@ -103,7 +103,9 @@ it("recovers the photo that the camera returned after the kill", async () => {
 	await interruptForm({ isPickingPhoto: true });
 	app.device.photoPicker.interruptedUri = createTemporaryPhoto(app);
 	const { draftPhotoFileName } = (await openDraft(app)).values;
-	expect(await app.device.photoFiles.readFile(app.scope.accountId, draftPhotoFileName!)).toEqual(PHOTO_BYTES);
+	expect(await app.device.attachmentFiles.readFile(app.scope.accountId, draftPhotoFileName!)).toEqual(
+		PHOTO_BYTES,
+	);
 });
 
 it("does not override a duplicate", async () => {
@@ -144,17 +146,17 @@ it("deletes its photo when it is discarded", async () => {
 	app.device.photoPicker.pickedUri = createTemporaryPhoto(app);
 	await interruptForm({ draftPhotoFileName: await app.store.dispatch(pickDraftPhoto("library")) });
 	await app.store.dispatch(discardShotDraft(await openDraft(app)));
-	expect(await app.device.photoFiles.listFileNames(app.scope.accountId)).toEqual([]);
+	expect(await app.device.attachmentFiles.listFileNames(app.scope.accountId)).toEqual([]);
 });
 
 describe("the photo clean-up", () => {
 	const FILE_NAME = "draft-1.jpg";
 
-	beforeEach(() => app.device.photoFiles.writeFile(app.scope.accountId, FILE_NAME, PHOTO_BYTES));
+	beforeEach(() => app.device.attachmentFiles.writeFile(app.scope.accountId, FILE_NAME, PHOTO_BYTES));
 
 	async function listFilesAfterCleanup() {
-		await app.store.dispatch(deleteUnusedPhotoFiles());
-		return app.device.photoFiles.listFileNames(app.scope.accountId);
+		await app.store.dispatch(deleteUnusedAttachmentFiles());
+		return app.device.attachmentFiles.listFileNames(app.scope.accountId);
 	}
 
 	it("deletes a file that no draft holds", async () => {

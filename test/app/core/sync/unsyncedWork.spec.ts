@@ -33,5 +33,5 @@ it("erases one workspace and leaves the other", async () => {
 
 it("erases a workspace's photo files with it", async () => {
 	await app.store.dispatch(eraseTeamJournal(app.scope.teamId));
-	expect(app.device.photoFiles.files.size).toBe(0);
+	expect(app.device.attachmentFiles.files.size).toBe(0);
 });

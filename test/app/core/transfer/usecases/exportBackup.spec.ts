@@ -119,7 +119,7 @@ describe("exporting a backup", () => {
 
 		await shareBackup(app);
 
-		expect(app.device.photoFiles.files.size).toBe(0);
+		expect(app.device.attachmentFiles.files.size).toBe(0);
 	});
 
 	it("includes every page of a long journal", async () => {
@@ -166,7 +166,7 @@ describe("importing a backup", () => {
 		await expect(importFiles(otherApp, await shareBackup(app))).rejects.toThrow("SQLITE_FULL");
 
 		expect(await countRecords(otherApp)).toMatchObject({ bags: 0, shots: 0 });
-		expect(otherApp.device.photoFiles.files.size).toBe(0);
+		expect(otherApp.device.attachmentFiles.files.size).toBe(0);
 	});
 
 	it("restores the rest and reports a damaged photo", async () => {

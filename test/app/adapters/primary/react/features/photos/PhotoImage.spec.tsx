@@ -7,7 +7,7 @@ import { startTestApp } from "@/test/support/app/startTestApp";
 
 it("drops the previous photo as soon as a list recycles it for another", async () => {
 	const { store, device, scope } = await startTestApp();
-	await device.photoFiles.writeFile(scope.accountId, "first.jpg", PHOTO_BYTES);
+	await device.attachmentFiles.writeFile(scope.accountId, "first.jpg", PHOTO_BYTES);
 	const buildImage = (fileName: string) => (
 		<Provider store={store}>
 			<PhotoImage fileName={fileName} label="" style={null} />
@@ -16,7 +16,7 @@ it("drops the previous photo as soon as a list recycles it for another", async (
 	render(buildImage("first.jpg"));
 	await screen.findByTestId("photo");
 
-	device.photoFiles.resolveUri = () => new Promise(() => {});
+	device.attachmentFiles.resolveUri = () => new Promise(() => {});
 	screen.rerender(buildImage("second.jpg"));
 
 	expect(screen.queryByTestId("photo")).not.toBeOnTheScreen();

@@ -9,7 +9,7 @@ import { setPhoto } from "@/test/support/app/syncActions";
 async function exportBackupWithMissingPhoto() {
 	const app = await startTestApp();
 	await setPhoto(app, await addShot(app, await addBag(app)), Uint8Array.of(1));
-	app.device.photoFiles.files.clear();
+	app.device.attachmentFiles.files.clear();
 	await renderSettings(app);
 	await pressButton(/^Export/);
 	await pressButton("Export backup");

@@ -1,4 +1,4 @@
-import type { PhotoFilesGateway } from "@/app/core/photos/photoFiles.gateway";
+import type { AttachmentFilesGateway } from "@/app/core/attachments/attachmentFiles.gateway";
 
 /** One object URL per file, so that its URI is stable like a path on a phone. */
 const objectUrlsByPath = new Map<string, string>();
@@ -12,10 +12,10 @@ async function findFile(accountId: string, fileName: string) {
 }
 
 /** Keeps photos in the Cache API, which survives a reload. */
-export const browserPhotoFiles: PhotoFilesGateway = {
+export const browserAttachmentFiles: AttachmentFilesGateway = {
 	async importFile(accountId, fileName, sourceUri) {
 		const source = await fetch(sourceUri);
-		await browserPhotoFiles.writeFile(accountId, fileName, new Uint8Array(await source.arrayBuffer()));
+		await browserAttachmentFiles.writeFile(accountId, fileName, new Uint8Array(await source.arrayBuffer()));
 	},
 
 	async writeFile(accountId, fileName, bytes) {
@@ -40,7 +40,7 @@ export const browserPhotoFiles: PhotoFilesGateway = {
 	},
 
 	async readFileSize(accountId, fileName) {
-		return (await browserPhotoFiles.readFile(accountId, fileName))?.length ?? null;
+		return (await browserAttachmentFiles.readFile(accountId, fileName))?.length ?? null;
 	},
 
 	async readFreeBytes() {
@@ -63,8 +63,8 @@ export const browserPhotoFiles: PhotoFilesGateway = {
 	},
 
 	async deleteDirectory(accountId) {
-		for (const fileName of await browserPhotoFiles.listFileNames(accountId)) {
-			await browserPhotoFiles.deleteFile(accountId, fileName);
+		for (const fileName of await browserAttachmentFiles.listFileNames(accountId)) {
+			await browserAttachmentFiles.deleteFile(accountId, fileName);
 		}
 	},
 };

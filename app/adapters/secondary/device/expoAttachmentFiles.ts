@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 
-import type { PhotoFilesGateway } from "@/app/core/photos/photoFiles.gateway";
+import type { AttachmentFilesGateway } from "@/app/core/attachments/attachmentFiles.gateway";
 
 import { randomIds } from "./randomIds";
 
@@ -16,7 +16,7 @@ function getFile(accountId: string, fileName: string) {
 	return new File(getDirectory(accountId), fileName);
 }
 
-export const expoPhotoFiles: PhotoFilesGateway = {
+export const expoAttachmentFiles: AttachmentFilesGateway = {
 	async importFile(accountId, fileName, sourceUri) {
 		createDirectory(accountId);
 		await new File(sourceUri).copy(getFile(accountId, fileName), { overwrite: true });

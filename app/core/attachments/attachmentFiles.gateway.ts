@@ -1,5 +1,5 @@
 /** One directory of files per account. A `fileName` is relative to that directory. */
-export interface PhotoFilesGateway {
+export interface AttachmentFilesGateway {
 	importFile(accountId: string, fileName: string, sourceUri: string): Promise<void>;
 	writeFile(accountId: string, fileName: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
 	/** Resolves to null when the file does not exist. */

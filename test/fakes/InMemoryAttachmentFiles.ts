@@ -1,6 +1,6 @@
-import type { PhotoFilesGateway } from "@/app/core/photos/photoFiles.gateway";
+import type { AttachmentFilesGateway } from "@/app/core/attachments/attachmentFiles.gateway";
 
-export class InMemoryPhotoFiles implements PhotoFilesGateway {
+export class InMemoryAttachmentFiles implements AttachmentFilesGateway {
 	/** File contents by URI. A test adds the picker's temporary files here too. */
 	readonly files = new Map<string, Uint8Array<ArrayBuffer>>();
 	capacityBytes = Infinity;

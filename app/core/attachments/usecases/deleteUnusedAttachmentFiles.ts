@@ -7,12 +7,12 @@ export const DRAFT_FILE_PREFIX = "draft-";
 const LAST_CLEANUP_KEY = "lastPhotoCleanupMs";
 const CLEANUP_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
-/** Deletes the account's photo files that no row or draft refers to. */
-export function deleteUnusedPhotoFiles(): AppThunk<Promise<void>> {
-	return async (_dispatch, getState, { photoFiles, shots, syncStore }) => {
+/** Deletes the account's files that no row or draft refers to. */
+export function deleteUnusedAttachmentFiles(): AppThunk<Promise<void>> {
+	return async (_dispatch, getState, { attachmentFiles, shots, syncStore }) => {
 		const scope = selectJournalScope(getState());
 		// Files first: each is written inside the transaction that adds its row, which the read below waits for.
-		const fileNames = await photoFiles.listFileNames(scope.accountId);
+		const fileNames = await attachmentFiles.listFileNames(scope.accountId);
 		const usedNames = new Set(
 			await syncStore.runTransaction(scope, (transaction) => transaction.listAttachmentFileNames()),
 		);
@@ -20,18 +20,18 @@ export function deleteUnusedPhotoFiles(): AppThunk<Promise<void>> {
 			const isUsed = fileName.startsWith(DRAFT_FILE_PREFIX)
 				? await shots.isDraftPhotoInUse(scope.accountId, fileName)
 				: usedNames.has(fileName);
-			if (!isUsed) await photoFiles.deleteFile(scope.accountId, fileName);
+			if (!isUsed) await attachmentFiles.deleteFile(scope.accountId, fileName);
 		}
 	};
 }
 
 /** The clean-up lists every file, which is too slow to do after each sync. */
-export function deleteUnusedPhotoFilesDaily(): AppThunk<Promise<void>> {
+export function deleteUnusedAttachmentFilesDaily(): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { clock, keyValues }) => {
 		const { accountId } = selectJournalScope(getState());
 		const lastCleanupMs = await keyValues.readValue({ accountId }, LAST_CLEANUP_KEY, z.number());
 		if (Math.abs(clock.getTime() - (lastCleanupMs ?? 0)) < CLEANUP_INTERVAL_MS) return;
-		await dispatch(deleteUnusedPhotoFiles());
+		await dispatch(deleteUnusedAttachmentFiles());
 		await keyValues.writeValue({ accountId }, LAST_CLEANUP_KEY, clock.getTime());
 	};
 }
