@@ -59,9 +59,13 @@ export function assertNoFalseConflict(log: WriteLog, { records }: TeamOutcome): 
 }
 
 export function assertNoPhotoLost({ devices }: World, log: WriteLog, { records }: TeamOutcome): void {
-	for (const { deviceIndex, shotId, updatedAt, state } of log.photoWrites.values()) {
-		// A restored server cannot get back a photo that the cache has evicted.
-		if (state === "sentBeforeRestore" && devices[deviceIndex]?.wasDiskFull) continue;
+	const writes = [...log.photoWrites.values()];
+	const evictableWrites = writes.filter(
+		({ state, deviceIndex }) => state === "sentBeforeRestore" && devices[deviceIndex]?.wasDiskFull,
+	);
+	for (const { shotId, updatedAt } of writes) {
+		// A restored server gets back neither a photo that the cache has evicted nor those that it replaced.
+		if (evictableWrites.some((write) => write.shotId === shotId && write.updatedAt >= updatedAt)) continue;
 		// The purge and Discard erase a photo with its shot.
 		if (log.discardedIds.has(shotId) || log.listWrites(shotId).some(({ content }) => content === "deleted"))
 			continue;
