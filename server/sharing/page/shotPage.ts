@@ -32,7 +32,7 @@ const renderContent = compileTemplate<ShotContent>(`
 			</dl>
 			<ul class="pills">
 				<li>Grind <%= it.recipe.grind %></li>
-				<% if (it.recipe.temperature) { %><li><%= it.recipe.temperature %></li><% } %>
+				<% if (it.recipe.temperature) { %><li>Temperature <%= it.recipe.temperature %></li><% } %>
 			</ul>
 		</section>
 		<%~ it.tasteHtml %>

@@ -47,7 +47,7 @@ describe("the public page", () => {
 		[
 			"recipe",
 			{ shot: { temp_c: 93 } },
-			"Dose 18 g Yield 36 g Ratio 1:2.0 Time 28 s Grind 12 93 °C · 199.4 °F",
+			"Dose 18 g Yield 36 g Ratio 1:2.0 Time 28 s Grind 12 Temperature 93 °C · 199.4 °F",
 		],
 		["bag", {}, "Harbour Lane Guji Hambela"],
 		[

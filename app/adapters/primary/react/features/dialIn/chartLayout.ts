@@ -1,10 +1,12 @@
+import { getMeasuredTime } from "@/app/core/dialIn/timedShots";
 import { formatDecimal } from "@/contract/decimal";
 import { computeRatio, formatRatio } from "@/contract/ratio";
 import type { ShotFields } from "@/contract/shot";
 
 export interface ChartMetric {
 	label: string;
-	getValue: (shot: ShotFields) => number;
+	/** Null for a shot on which it was not measured. */
+	getValue: (shot: ShotFields) => number | null;
 	formatValue: (shot: ShotFields) => string;
 	/** The least range of the y axis, so that noise does not fill the chart. */
 	minSpan: number;
@@ -12,7 +14,7 @@ export interface ChartMetric {
 
 export const TIME_METRIC: ChartMetric = {
 	label: "Time",
-	getValue: (shot) => shot.time_s,
+	getValue: getMeasuredTime,
 	formatValue: (shot) => `${formatDecimal(shot.time_s, 0)} s`,
 	minSpan: 8,
 };
@@ -45,7 +47,7 @@ function omitOverlappingLabels<Label extends Position>(labels: Label[]): Label[]
 }
 
 /**
- * Positions one point per shot; `shots` must not be empty. Where there is no room to label every point,
+ * Positions one point per measured shot. Where there is no room to label every point,
  * only the highest and lowest get a value, and only the first, middle and latest get a tick.
  */
 export function computeChartLayout(
@@ -54,7 +56,11 @@ export function computeChartLayout(
 	width: number,
 	height: number,
 ) {
-	const values = shots.map(metric.getValue);
+	const readings = shots.flatMap((shot, index) => {
+		const value = metric.getValue(shot);
+		return value === null ? [] : [{ shot, index, value }];
+	});
+	const values = readings.map(({ value }) => value);
 	const minValue = Math.min(...values);
 	const maxValue = Math.max(...values);
 	const span = Math.max(maxValue - minValue, metric.minSpan);
@@ -62,32 +68,28 @@ export function computeChartLayout(
 	const lastIndex = shots.length - 1;
 	const pointSpacing = (width - 2 * INSETS.side) / Math.max(lastIndex, 2);
 
-	const points = shots.map((shot, index) => ({
-		shot,
-		index,
-		x: width / 2 + (index - lastIndex / 2) * pointSpacing,
-		y: INSETS.top + ((topValue - metric.getValue(shot)) / span) * (height - INSETS.top - INSETS.bottom),
+	const getX = (index: number) => width / 2 + (index - lastIndex / 2) * pointSpacing;
+	const points = readings.map((reading) => ({
+		...reading,
+		x: getX(reading.index),
+		y: INSETS.top + ((topValue - reading.value) / span) * (height - INSETS.top - INSETS.bottom),
 	}));
 	const isDense = pointSpacing < LABEL.width;
-	const selectPoints = (indexes: number[]) =>
-		isDense ? indexes.flatMap((index) => points[index] ?? []) : points;
 
-	const labels = selectPoints([values.lastIndexOf(maxValue), values.lastIndexOf(minValue)]).map(
-		({ shot, index, x, y }) => {
-			const isBelow = isDense && minValue < maxValue && metric.getValue(shot) === minValue;
-			return {
-				index,
-				x,
-				y: y + (isBelow ? LABEL.offsetBelow : LABEL.offsetAbove),
-				text: metric.formatValue(shot),
-			};
-		},
+	const extremePoints = [maxValue, minValue].flatMap(
+		(extreme) => points.findLast(({ value }) => value === extreme) ?? [],
 	);
-	const ticks = selectPoints([0, lastIndex, Math.floor(lastIndex / 2)]).map(({ index, x }) => ({
-		index,
-		x,
-		y: height - 8,
-	}));
+	const labels = (isDense ? extremePoints : points).map(({ shot, index, value, x, y }) => {
+		const isBelow = isDense && minValue < maxValue && value === minValue;
+		return {
+			index,
+			x,
+			y: y + (isBelow ? LABEL.offsetBelow : LABEL.offsetAbove),
+			text: metric.formatValue(shot),
+		};
+	});
+	const tickIndexes = isDense ? [0, lastIndex, Math.floor(lastIndex / 2)] : [...shots.keys()];
+	const ticks = tickIndexes.map((index) => ({ index, x: getX(index), y: height - 8 }));
 
 	return {
 		points,

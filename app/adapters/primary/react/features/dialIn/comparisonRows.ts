@@ -60,7 +60,7 @@ export function buildComparisonRows(
 			? buildRow("Grind", (shot) => shot.grind)
 			: buildRow("Grind (different grinders)", (shot) => formatGrindWithGrinder(shot, equipment)),
 		buildRow(
-			"Water",
+			"Temperature",
 			({ temp_c }) => (temp_c === null ? null : formatTemperature(temp_c, unit)),
 			differences.temperature,
 		),

@@ -9,7 +9,13 @@ import { RecipeCard } from "./RecipeCard";
 import { RepeatShotButton } from "./RepeatShotButton";
 
 /** The latest recipe, followed by the best-rated one when that is another shot. */
-export function BagRecipes({ bag, shots: [latestShot], bestShot, setups }: BagDetail) {
+export function BagRecipes({
+	bag,
+	shots: [latestShot],
+	bestShot,
+	setups,
+	dialIn: { suggestion },
+}: BagDetail) {
 	const navigation = useStackNavigation();
 
 	if (!latestShot) {
@@ -41,6 +47,11 @@ export function BagRecipes({ bag, shots: [latestShot], bestShot, setups }: BagDe
 					shot={latestShot}
 					recipeSource="from your last shot"
 				/>
+				{suggestion?.kind === "keep" && bag.status !== "completed" && (
+					<Text variant="detail" tone="soft">
+						{suggestion.headline}. {suggestion.reason} {suggestion.expectation}
+					</Text>
+				)}
 			</RecipeCard>
 			{bestShot && bestShot.id !== latestShot.id && (
 				<RecipeCard title="Best shot" shot={bestShot} setups={setups}>

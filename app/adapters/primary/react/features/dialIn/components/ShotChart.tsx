@@ -29,10 +29,11 @@ function getDotColor(shot: ShotFields): string {
 
 export function ShotChart({ shots, firstShotNumber, metric, width, height }: ShotChartProps) {
 	const { points, labels, ticks, dotRadius } = computeChartLayout(shots, metric, width, height);
-	const title = `${metric.label} by shot`;
-	const latestValues = shots.slice(-SPOKEN_VALUE_COUNT).map(metric.formatValue);
+	const title = points.length > 0 ? `${metric.label} by shot` : `${metric.label} not measured`;
+	const latestValues = points.slice(-SPOKEN_VALUE_COUNT).map(({ shot }) => metric.formatValue(shot));
+	const label = points.length > 0 ? `${title}, ending with ${latestValues.join(", ")}` : title;
 	return (
-		<View accessible role="img" aria-label={`${title}, ending with ${latestValues.join(", ")}`}>
+		<View accessible role="img" aria-label={label}>
 			<Svg aria-hidden width={width} height={height}>
 				<Rect width={width} height={height} rx={radii.control} fill={colors.raised} />
 				<Polyline

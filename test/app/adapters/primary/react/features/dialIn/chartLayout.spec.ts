@@ -25,6 +25,14 @@ describe("the chart", () => {
 		]);
 	});
 
+	it("plots no point for a carried-over time", () => {
+		const shots = (["timer", "carried_over", "typed"] as const).map((time_source) =>
+			buildShotFields(BAG_ID, { time_source }),
+		);
+		const { points } = computeChartLayout(shots, TIME_METRIC, WIDTH, HEIGHT);
+		expect(points.map(({ index }) => index)).toEqual([0, 2]);
+	});
+
 	it("labels each of a few shots", () => {
 		expect(listLabels([19, 23, 28, 30])).toEqual(["19 s", "23 s", "28 s", "30 s"]);
 	});
