@@ -8,6 +8,8 @@ export interface CompassPoint {
 	strength: number;
 }
 
+export const EMPTY_COMPASS = { extraction: null, strength: null };
+
 /** Returns null when the shot has no compass reading. */
 export function getCompassPoint(shot: {
 	extraction: number | null;

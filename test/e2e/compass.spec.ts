@@ -1,5 +1,6 @@
 import type { Device } from "./support/Device";
 import { expect, test } from "./support/oneShotFixture";
+import { pressButton } from "./support/pageActions";
 import { getShotRows, openNewShot, saveShot, tapCompass } from "./support/shotActions";
 
 const DRAG_STEP_COUNT = 12;
@@ -33,7 +34,8 @@ function getAxis({ page }: Device, name: "Extraction" | "Strength") {
 	return page.getByRole("slider", { name });
 }
 
-test("acceptance 4: compass", async ({ device: { page } }) => {
+test("acceptance 4: compass", async ({ device }) => {
+	const { page } = device;
 	await getShotRows(page).click();
 	await page.getByRole("button", { name: "Edit" }).click();
 
@@ -41,13 +43,29 @@ test("acceptance 4: compass", async ({ device: { page } }) => {
 	await expect(page.getByText("Under-extracted, strong")).toBeVisible();
 
 	await saveShot(page);
-	await expect(page.getByRole("group", { name: "Taste" })).toContainText("Extraction −4 · strength +4");
+	await expect(page.getByRole("group", { name: "Taste", exact: true })).toContainText(
+		"Under-extracted, strong",
+	);
+	await pressButton(page, "Compass");
+	await expect(getAxis(device, "Extraction")).toHaveAttribute("aria-valuenow", "-4");
+	await expect(getAxis(device, "Strength")).toHaveAttribute("aria-valuenow", "4");
 });
 
-test("Add taste opens the form at the compass", async ({ device: { page } }) => {
+test("the compass on Shot detail sets the taste words", async ({ device: { page } }) => {
 	await getShotRows(page).click();
-	await page.getByRole("button", { name: "Add taste" }).click();
-	await expect(page.getByTestId("taste-compass")).toBeInViewport({ ratio: 1 });
+	await pressButton(page, "Compass");
+	await tapCompass(page, { x: 0.8, y: 0.8 });
+	await pressButton(page, "Done");
+	await expect(page.getByRole("checkbox", { checked: true })).toHaveText(["Bitter", "Weak"]);
+});
+
+test("the taste words and their advice fit a 375 × 667 screen", async ({ device: { page } }) => {
+	await page.setViewportSize({ width: 375, height: 667 });
+	await getShotRows(page).click();
+	await page.getByRole("checkbox", { name: "Sour" }).tap();
+	for (const name of ["Shot summary", "How did it taste?", "Next shot"]) {
+		await expect(page.getByRole("group", { name })).toBeInViewport({ ratio: 1 });
+	}
 });
 
 test("Clear resets both axes", async ({ device }) => {

@@ -1,3 +1,4 @@
+import { isBalanced, WORD_AXIS_VALUE } from "@/app/core/shots/tasteWords";
 import { type CompassPoint, getCompassPoint } from "@/contract/compass";
 import type { ShotFields } from "@/contract/shot";
 
@@ -12,9 +13,6 @@ const DESCRIPTORS = {
 const INTENSITY_PREFIX = /^(too|very|quite|slightly|a bit|a little) /;
 const CONJUNCTION = / and | & /;
 
-/** The distance from the centre that a descriptor stands for. */
-const DESCRIPTOR_AXIS_VALUE = 2;
-
 /** Matches whole descriptors, so "sour cherry" and "not bitter" name no fault. */
 function findDescriptor({ descriptors }: ShotFields, candidates: readonly string[]): string | undefined {
 	const words = descriptors
@@ -24,12 +22,8 @@ function findDescriptor({ descriptors }: ShotFields, candidates: readonly string
 }
 
 function inferAxisValue(shot: ShotFields, negativeWords: string[], positiveWords: string[]): number {
-	const getWeight = (words: string[]) => (findDescriptor(shot, words) ? DESCRIPTOR_AXIS_VALUE : 0);
+	const getWeight = (words: string[]) => (findDescriptor(shot, words) ? WORD_AXIS_VALUE : 0);
 	return getWeight(positiveWords) - getWeight(negativeWords);
-}
-
-export function isBalanced({ extraction, strength }: CompassPoint): boolean {
-	return extraction === 0 && strength === 0;
 }
 
 /** The compass reading, else the point that the descriptors imply, else null. */

@@ -18,8 +18,8 @@ const renderSvg = compileTemplate<{ description: string; colorClass: string; x: 
 	<circle class="balanced" r="12" fill-opacity="0.14" stroke="currentColor" stroke-opacity="0.5"/>
 	<text y="-123">STRONG</text>
 	<text y="131">WEAK</text>
-	<text class="under" y="-123" transform="rotate(-90)">UNDER</text>
-	<text class="over" y="-123" transform="rotate(90)">OVER</text>
+	<text class="under" y="-123" transform="rotate(-90)">SOUR</text>
+	<text class="over" y="-123" transform="rotate(90)">BITTER</text>
 	<g class="<%= it.colorClass %>" transform="translate(<%= it.x %> <%= it.y %>)">
 		<circle r="16" opacity="0.2"/>
 		<circle r="9"/>

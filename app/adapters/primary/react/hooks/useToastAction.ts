@@ -12,12 +12,12 @@ export function useToastAction() {
 
 	return async function runWithToast(
 		write: AppThunk<Promise<void>>,
-		successMessage: string,
+		successMessage?: string,
 		failureMessage = "That change couldn’t be saved. Try again.",
 	): Promise<boolean> {
 		try {
 			await dispatch(write);
-			showToast(successMessage);
+			if (successMessage) showToast(successMessage);
 			return true;
 		} catch (error) {
 			dispatch(logFailure("user action", error));

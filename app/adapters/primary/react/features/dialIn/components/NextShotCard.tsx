@@ -14,7 +14,7 @@ export function NextShotCard({ bagId, suggestion }: { bagId: string; suggestion:
 					variant="accent"
 					size="compact"
 					label="Add taste"
-					onPress={() => navigation.navigate("ShotForm", { shotId, initialSection: "taste" })}
+					onPress={() => navigation.navigate("ShotDetail", { shotId })}
 				/>
 			) : (
 				<Button

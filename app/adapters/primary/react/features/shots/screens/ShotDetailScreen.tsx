@@ -4,6 +4,7 @@ import { NextShotCard } from "@/app/adapters/primary/react/features/dialIn/compo
 import { useShotSuggestion } from "@/app/adapters/primary/react/features/dialIn/viewModels/useShotSuggestion";
 import { RecordPhoto } from "@/app/adapters/primary/react/features/photos/components/RecordPhoto";
 import { DeletedRecordState } from "@/app/adapters/primary/react/features/records/components/DeletedRecordState";
+import { TasteQuestionCard } from "@/app/adapters/primary/react/features/taste/components/TasteQuestionCard";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
@@ -34,9 +35,7 @@ function ShotDetail({ shot }: { shot: Shot }) {
 	return (
 		<>
 			<ShotSummaryCard shot={shot} />
-			<ShotActions shot={shot} />
-			<CompleteBagPrompt bagId={shot.bag_id} />
-			<TasteCard shot={shot} />
+			<TasteQuestionCard shot={shot} />
 			<AdviceAndFollowingSections shot={shot} />
 		</>
 	);
@@ -50,7 +49,12 @@ function AdviceAndFollowingSections({ shot }: { shot: Shot }) {
 	return (
 		<>
 			{hasError && <AdviceErrorBanner onRetry={refetch} />}
-			{suggestion && <NextShotCard bagId={shot.bag_id} suggestion={suggestion} />}
+			{suggestion && suggestion.kind !== "recordTaste" && (
+				<NextShotCard bagId={shot.bag_id} suggestion={suggestion} />
+			)}
+			<CompleteBagPrompt bagId={shot.bag_id} />
+			<ShotActions shot={shot} />
+			<TasteCard shot={shot} />
 			{shot.photo && <RecordPhoto label="Shot photo" photo={shot.photo} />}
 			<ShotLinks shot={shot} />
 			<Button

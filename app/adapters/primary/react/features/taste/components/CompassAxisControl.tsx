@@ -1,5 +1,6 @@
 import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
 
+import { BALANCED_POINT } from "@/app/core/shots/tasteWords";
 import { COMPASS_EXTENT, type CompassPoint, formatCompassLabel } from "@/contract/compass";
 
 import { clampAxisValue } from "../compassGeometry";
@@ -7,7 +8,6 @@ import { formatAxisValue } from "../compassText";
 
 const AXIS_LABELS = { extraction: "Extraction", strength: "Strength" };
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
-const CENTER: CompassPoint = { extraction: 0, strength: 0 };
 
 interface CompassAxisControlProps {
 	axis: keyof CompassPoint;
@@ -17,7 +17,7 @@ interface CompassAxisControlProps {
 
 /** An invisible slider with which a screen reader adjusts one axis. */
 export function CompassAxisControl({ axis, point, onChange }: CompassAxisControlProps) {
-	const currentPoint = point ?? CENTER;
+	const currentPoint = point ?? BALANCED_POINT;
 
 	function adjustAxis({ nativeEvent }: AccessibilityActionEvent) {
 		const step = nativeEvent.actionName === "increment" ? 1 : -1;

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii } from "@/app/adapters/primary/react/theme/layout";
+import { Icon } from "@/app/adapters/primary/react/ui/Icon";
 import type { CompassPoint } from "@/contract/compass";
 
 import { getPlotPosition } from "../compassGeometry";
@@ -19,24 +20,25 @@ function getDotStyle(point: CompassPoint) {
 
 /** The compass of a list row. Plain views are cheaper to recycle than an SVG. */
 export function CompassDot({ point }: { point: CompassPoint | null }) {
+	if (!point) {
+		return (
+			<View style={styles.slot}>
+				<Icon name="cafe-outline" size={24} tone="faint" />
+			</View>
+		);
+	}
 	return (
-		<View style={styles.tile}>
+		<View style={[styles.slot, styles.tile]}>
 			<View style={[styles.axis, styles.horizontalAxis]} />
 			<View style={[styles.axis, styles.verticalAxis]} />
-			{point && <View style={[styles.dot, getDotStyle(point)]} />}
+			<View style={[styles.dot, getDotStyle(point)]} />
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	tile: {
-		width: TILE_SIZE,
-		height: TILE_SIZE,
-		alignItems: "center",
-		justifyContent: "center",
-		borderRadius: radii.small,
-		backgroundColor: colors.raised,
-	},
+	slot: { width: TILE_SIZE, height: TILE_SIZE, alignItems: "center", justifyContent: "center" },
+	tile: { borderRadius: radii.small, backgroundColor: colors.raised },
 	axis: { position: "absolute", backgroundColor: colors.fieldEdge, opacity: 0.5 },
 	horizontalAxis: { width: 30, height: 1 },
 	verticalAxis: { width: 1, height: 30 },

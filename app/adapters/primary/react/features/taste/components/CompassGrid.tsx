@@ -9,6 +9,7 @@ import { getPlotPosition } from "../compassGeometry";
 
 const AXIS_VALUES = Array.from({ length: 2 * COMPASS_EXTENT + 1 }, (_, index) => index - COMPASS_EXTENT);
 const LABEL_BASELINE_INSET = 18;
+const CENTER_FONT_SIZE = 9;
 const { fontFamily, fontSize, letterSpacing } = typography.eyebrow;
 
 /** One path of short, round-capped lines draws all 121 dots. */
@@ -32,12 +33,12 @@ export const CompassGrid = memo(function CompassGrid({ size }: { size: number })
 			transform: `translate(${center} ${size - LABEL_BASELINE_INSET / 2})`,
 		},
 		{
-			text: "UNDER",
+			text: "SOUR",
 			fill: colors.underExtracted,
 			transform: `translate(${LABEL_BASELINE_INSET} ${center}) rotate(-90)`,
 		},
 		{
-			text: "OVER",
+			text: "BITTER",
 			fill: colors.overExtracted,
 			transform: `translate(${size - LABEL_BASELINE_INSET} ${center}) rotate(90)`,
 		},
@@ -50,6 +51,14 @@ export const CompassGrid = memo(function CompassGrid({ size }: { size: number })
 					{text}
 				</SvgText>
 			))}
+			<G fill={colors.faint} fontSize={CENTER_FONT_SIZE} letterSpacing={0}>
+				<SvgText x={center} y={center - 1}>
+					JUST
+				</SvgText>
+				<SvgText x={center} y={center + CENTER_FONT_SIZE}>
+					RIGHT
+				</SvgText>
+			</G>
 		</G>
 	);
 });

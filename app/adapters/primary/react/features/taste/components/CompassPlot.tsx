@@ -5,7 +5,7 @@ import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii } from "@/app/adapters/primary/react/theme/layout";
 import { COMPASS_EXTENT, type CompassPoint } from "@/contract/compass";
 
-import { getPlotPosition } from "../compassGeometry";
+import { getCenterRadius, getPlotPosition } from "../compassGeometry";
 import { getTasteColor } from "../tasteColor";
 
 interface CompassPlotProps {
@@ -33,11 +33,10 @@ export function CompassPlot({ size, point, children }: CompassPlotProps) {
 			<Circle
 				cx={center}
 				cy={center}
-				r={size * 0.04}
-				fill={colors.balanced}
-				fillOpacity={0.16}
-				stroke={colors.balanced}
-				strokeOpacity={0.55}
+				r={getCenterRadius(size)}
+				fill={colors.raised}
+				stroke={colors.fieldEdge}
+				strokeDasharray="2 3"
 			/>
 			{children}
 			{marker && (

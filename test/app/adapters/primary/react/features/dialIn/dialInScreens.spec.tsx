@@ -37,12 +37,12 @@ describe("Bag detail", () => {
 		).toHaveLength(1);
 	});
 
-	it("asks for a missing taste by opening the shot for editing", async () => {
+	it("asks for a missing taste by opening the shot", async () => {
 		await renderBagDetail(await startAppWithShot({}));
 
 		await pressButton("Add taste");
 
-		expect(await screen.findByRole("heading", { name: "Edit shot" })).toBeOnTheScreen();
+		expect(await screen.findByRole("heading", { name: "How did it taste?" })).toBeOnTheScreen();
 	});
 
 	it("lists the shots when the advice fails to load", async () => {

@@ -21,10 +21,11 @@ it("shows every field", async () => {
 	const taste = { extraction: -2, strength: 2, descriptors: ["berry"], rating: 4, notes: "Sharp finish" };
 	await addShot(app, await addBag(app), { ...taste, temp_c: 93 });
 	await openShotDetail();
-	const recipeTexts = ["18", "36", "1:2.0", "28", "Grind 12", "93 °C"];
-	for (const text of [...recipeTexts, "Under-extracted, strong", "berry", "4 stars", "Sharp finish"]) {
+	const recipeTexts = ["18", "36", "1:2.0", "28", "Grind 12", /93 °C/];
+	for (const text of [...recipeTexts, "Under-extracted, strong", "berry", "Sharp finish"]) {
 		expect(screen.getByText(text)).toBeOnTheScreen();
 	}
+	expect(screen.getByRole("radio", { name: "4 stars" })).toBeChecked();
 });
 
 it("shows, months later, the day off roast on which the shot was pulled", async () => {
@@ -50,4 +51,34 @@ it("shows a failed delete", async () => {
 	await pressButton("Delete");
 	await pressButton("Delete shot");
 	expect(await screen.findByText(/This shot couldn’t be deleted/)).toBeOnTheScreen();
+});
+
+describe("on an untasted shot", () => {
+	beforeEach(async () => {
+		await addShot(app, await addBag(app));
+		await openShotDetail();
+	});
+
+	it("shows no advice card and no compass", () => {
+		expect(screen.queryByLabelText("Next shot")).toBeNull();
+		expect(screen.queryByLabelText("Taste")).toBeNull();
+	});
+
+	it("gives advice after one tap on Sour", async () => {
+		await userEvent.press(screen.getByRole("checkbox", { name: "Sour" }));
+		expect(await screen.findByLabelText("Next shot")).toHaveTextContent(/sour/);
+		expect(screen.getByRole("checkbox", { name: "Sour" })).toBeChecked();
+	});
+
+	it("saves a rating", async () => {
+		await userEvent.press(screen.getByRole("radio", { name: "5 stars" }));
+		expect(await screen.findByRole("radio", { name: "5 stars", checked: true })).toBeOnTheScreen();
+	});
+
+	it("reports a taste that could not be saved", async () => {
+		app.sqliteDriver.failingStatement = /INTO records/;
+		await userEvent.press(screen.getByRole("checkbox", { name: "Sour" }));
+		expect(await screen.findByText(/That change couldn’t be saved/)).toBeOnTheScreen();
+		expect(screen.getByRole("checkbox", { name: "Sour" })).not.toBeChecked();
+	});
 });

@@ -18,3 +18,7 @@ it("selects the point that is drawn under the finger", () => {
 it("clamps a drag beyond the top left corner to under-extracted and strong", () => {
 	expect(findNearestPoint({ x: -50, y: -50 }, 300)).toEqual({ extraction: -5, strength: 5 });
 });
+
+it("snaps a tap 15 px from the centre to the centre", () => {
+	expect(findNearestPoint({ x: 165, y: 150 }, 300)).toEqual({ extraction: 0, strength: 0 });
+});

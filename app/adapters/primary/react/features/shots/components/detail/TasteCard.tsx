@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 
-import { formatCompassValues } from "@/app/adapters/primary/react/features/taste/compassText";
 import { CompassPlot } from "@/app/adapters/primary/react/features/taste/components/CompassPlot";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
@@ -14,23 +13,13 @@ import { formatCompassLabel, getCompassPoint } from "@/contract/compass";
 export function TasteCard({ shot }: { shot: Shot }) {
 	const hasLargeText = useHasLargeText();
 	const point = getCompassPoint(shot);
-	const hasWords = shot.descriptors.length > 0 || Boolean(shot.notes);
-	const titleWithoutPoint = hasWords ? "Taste" : "No taste recorded";
+	if (!point && shot.descriptors.length === 0 && !shot.notes) return null;
 	return (
 		<Card aria-label="Taste" style={styles.card}>
 			<View style={styles.row}>
 				{point && <CompassPlot size={104} point={point} />}
 				<View style={[styles.texts, hasLargeText && styles.fullWidth]}>
-					<View>
-						<Text variant="subheading" tone={point || hasWords ? "ink" : "soft"}>
-							{point ? formatCompassLabel(point) : titleWithoutPoint}
-						</Text>
-						{point && (
-							<Text variant="caption" tone="faint">
-								{formatCompassValues(point)}
-							</Text>
-						)}
-					</View>
+					<Text variant="subheading">{point ? formatCompassLabel(point) : "Tasting notes"}</Text>
 					{shot.descriptors.length > 0 && (
 						<WrapRow>
 							{shot.descriptors.map((descriptor, index) => (
