@@ -17,12 +17,21 @@ import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { deleteUnusedAttachmentFilesDaily } from "@/app/core/attachments/usecases/deleteUnusedAttachmentFiles";
 import type { AppThunk, StartListening } from "@/app/store/types";
 
-import { failuresCleared, jobFailed, jobStarted, jobSucceeded, selectIsSyncPaused } from "./sync.reducer";
+import {
+	failuresCleared,
+	jobFailed,
+	jobStarted,
+	jobSucceeded,
+	progressChanged,
+	selectIsSyncPaused,
+	syncStalled,
+} from "./sync.reducer";
 import type { SyncJob } from "./syncQueues";
 import { loadSyncSummary } from "./usecases/loadSyncSummary";
 import { syncNow } from "./usecases/syncNow";
 
 const WRITE_DEBOUNCE_MS = 3000;
+const STALL_TIMEOUT_MS = 10_000;
 const FIRST_RETRY_DELAYS_MS = [5000, 30_000];
 const LATER_RETRY_DELAY_MS = 5 * 60 * 1000;
 
@@ -42,6 +51,7 @@ function triggerSync(): AppThunk {
 
 export function registerSyncListeners(startListening: StartListening): void {
 	let cancelDebounce: (() => void) | undefined;
+	let cancelStallTimer: (() => void) | undefined;
 	const cancelRetryByJob: Partial<Record<SyncJob, () => void>> = {};
 
 	startListening({
@@ -91,6 +101,18 @@ export function registerSyncListeners(startListening: StartListening): void {
 			if (job !== "records" || selectIsOnline(getState())) return;
 			const [outcome] = await take((action) => isJobOutcome(action) && action.payload === job);
 			if (jobSucceeded.match(outcome)) dispatch(serverReached());
+		},
+	});
+
+	// A request's timeout allows for a slow connection, which is too long to show a silent server as syncing.
+	startListening({
+		predicate: (action, state, previousState) =>
+			progressChanged.match(action) ||
+			state.sync.jobs.records.isRunning !== previousState.sync.jobs.records.isRunning,
+		effect(_action, { dispatch, getState, extra: { clock } }) {
+			cancelStallTimer?.();
+			if (!getState().sync.jobs.records.isRunning) return;
+			cancelStallTimer = clock.startTimer(() => dispatch(syncStalled()), STALL_TIMEOUT_MS);
 		},
 	});
 

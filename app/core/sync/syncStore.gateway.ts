@@ -10,6 +10,15 @@ export interface SyncCounts {
 	conflictCount: number;
 }
 
+export interface SyncSummary extends SyncCounts {
+	/** By the device's clock. Null until the first sync has finished. */
+	lastSyncedAt: string | null;
+}
+
+export interface WorkspaceSummary extends SyncSummary {
+	teamId: string;
+}
+
 export interface UnsyncedWork {
 	recordCount: number;
 	photoCount: number;
@@ -44,6 +53,8 @@ export interface SyncStoreGateway {
 		scope: JournalScope,
 		work: (transaction: SyncTransaction) => Promise<Result>,
 	): Promise<Result>;
+	/** Covers each of the account's workspaces that has synced on this device or has unsynced records. */
+	listWorkspaceSummaries(accountId: string): Promise<WorkspaceSummary[]>;
 	/** Without `teamId`, it counts over all the account's teams. */
 	countUnsyncedWork(accountId: string, teamId?: string): Promise<UnsyncedWork>;
 }

@@ -37,6 +37,14 @@ export async function syncInOrder(...apps: TestApp[]): Promise<void> {
 	await flushBackgroundWork();
 }
 
+/** Stores the state of a finished first sync, for an app without a server. */
+export function markJournalFetched({ gateways, scope }: TestApp): Promise<void> {
+	const lastSyncedAt = new Date(gateways.clock.getTime()).toISOString();
+	return gateways.syncStore.runTransaction(scope, async (transaction) =>
+		transaction.writeSyncState({ ...(await transaction.readSyncState()), lastSyncedAt }),
+	);
+}
+
 export async function findStoredRecord({ gateways, scope }: TestApp, table: TableName, id: string) {
 	const [record] = await gateways.journal.runTransaction(scope, (transaction) =>
 		transaction.findRecords([{ table, id }]),

@@ -8,6 +8,7 @@ import { createAttachmentTransaction, markAttachmentsPending } from "./tables/at
 import * as recordSync from "./tables/recordSync";
 import { countUnsyncedWork, readSyncCounts } from "./tables/syncCounts";
 import { writeSyncState } from "./tables/syncStates";
+import { listWorkspaceSummaries } from "./tables/workspaceSummaries";
 
 // shot_counts follows records, whose delete trigger writes to it.
 const TEAM_TABLES = [sql`records`, sql`shot_counts`, sql`attachments`, sql`sync_states`, sql`key_values`];
@@ -42,6 +43,7 @@ export function createSyncStoreAdapter(database: AccountDatabase): SyncStoreGate
 			database.runTransaction(scope.accountId, (executeSql) =>
 				work(createSyncTransaction(executeSql, scope)),
 			),
+		listWorkspaceSummaries: (accountId) => database.runTransaction(accountId, listWorkspaceSummaries),
 		countUnsyncedWork: (accountId, teamId) =>
 			countUnsyncedWork((statement) => database.executeSql(accountId, statement), teamId),
 	};

@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 
 import { StartFailedScreen } from "@/app/adapters/primary/react/features/startup/screens/StartFailedScreen";
 import { useStartup } from "@/app/adapters/primary/react/features/startup/viewModels/useStartup";
+import { WorkspaceNameProvider } from "@/app/adapters/primary/react/features/team/components/WorkspaceNameProvider";
 import { navigationTheme } from "@/app/adapters/primary/react/theme/navigationTheme";
 import { SheetProvider } from "@/app/adapters/primary/react/ui/SheetProvider";
 
@@ -18,7 +19,9 @@ export function AppNavigation() {
 	return (
 		// The key unmounts every screen of the previous account or workspace.
 		<NavigationContainer key={`${journalKey}/${isAccountDeleted}`} theme={navigationTheme}>
-			<SheetProvider>{journalKey === null ? <SignedOutNavigator /> : <SessionNavigator />}</SheetProvider>
+			<WorkspaceNameProvider>
+				<SheetProvider>{journalKey === null ? <SignedOutNavigator /> : <SessionNavigator />}</SheetProvider>
+			</WorkspaceNameProvider>
 		</NavigationContainer>
 	);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { use, useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +9,7 @@ import { ScreenFooter } from "./ScreenFooter";
 import { ScreenFrame } from "./ScreenFrame";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 import { ErrorViewsContext, useScrollToFirstError } from "./useScrollToFirstError";
+import { WorkspaceNameContext } from "./WorkspaceNameContext";
 
 type FormScreenProps = ScreenHeaderProps & {
 	children: ReactNode;
@@ -22,6 +23,7 @@ type FormScreenProps = ScreenHeaderProps & {
 /** Leaves room for the focused field's padding and its error line. */
 const CARET_CLEARANCE = 56;
 
+/** The header names the open workspace. A form that applies to the whole account passes a null `subtitle`. */
 export function FormScreen({
 	children,
 	footer,
@@ -29,6 +31,7 @@ export function FormScreen({
 	scrollOffset,
 	...headerProps
 }: FormScreenProps) {
+	const workspaceName = use(WorkspaceNameContext);
 	const { bottom } = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(bottom);
 	const { scrollRef, contentRef, errorViews } = useScrollToFirstError(submitCount);
@@ -39,7 +42,7 @@ export function FormScreen({
 
 	return (
 		<ScreenFrame>
-			<ScreenHeader {...headerProps} />
+			<ScreenHeader subtitle={workspaceName} {...headerProps} />
 			<KeyboardAwareScrollView
 				ref={scrollRef}
 				bottomOffset={CARET_CLEARANCE + (footer ? footerHeight - bottom : 0)}

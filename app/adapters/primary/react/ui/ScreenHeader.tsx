@@ -14,11 +14,13 @@ const LEADING_BUTTONS = {
 
 export type ScreenHeaderProps = {
 	title?: string;
+	/** Shown only with a `title`. */
+	subtitle?: string | null;
 	leading?: "back" | "close" | "none";
 	trailing?: ReactNode;
 };
 
-export function ScreenHeader({ title, leading = "back", trailing }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, leading = "back", trailing }: ScreenHeaderProps) {
 	const navigation = useNavigation();
 	if (leading === "none" && !title && !trailing) return null;
 	return (
@@ -36,6 +38,11 @@ export function ScreenHeader({ title, leading = "back", trailing }: ScreenHeader
 						maxFontSizeMultiplier={1.5}
 					>
 						{title}
+					</Text>
+				) : null}
+				{title && subtitle ? (
+					<Text variant="caption" tone="soft" align="center" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+						{subtitle}
 					</Text>
 				) : null}
 			</View>

@@ -1,13 +1,16 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
 
 import type { Action } from "./Button";
+import { Chip } from "./Chip";
 import { FloatingButton } from "./FloatingButton";
 import { ScreenBody } from "./ScreenBody";
 import { ScreenFrame } from "./ScreenFrame";
 import { Text } from "./Text";
+import { WorkspaceNameContext } from "./WorkspaceNameContext";
 
 type TabScreenProps = {
 	title: string;
@@ -15,7 +18,21 @@ type TabScreenProps = {
 	trailing?: ReactNode;
 	floatingAction?: Action;
 	isScrollable?: boolean;
+	/** False for a screen whose content names the open workspace. */
+	hasWorkspaceChip?: boolean;
 };
+
+function WorkspaceChip({ name }: { name: string }) {
+	const navigation = useStackNavigation();
+	return (
+		<Chip
+			variant="dropdown"
+			label={name}
+			aria-label={`Workspace: ${name}`}
+			onPress={() => navigation.navigate("Workspaces")}
+		/>
+	);
+}
 
 export function TabScreen({
 	title,
@@ -23,13 +40,21 @@ export function TabScreen({
 	trailing,
 	floatingAction,
 	isScrollable = true,
+	hasWorkspaceChip = true,
 }: TabScreenProps) {
+	const workspaceName = hasWorkspaceChip ? use(WorkspaceNameContext) : null;
 	return (
 		<ScreenFrame>
 			<View style={styles.header}>
-				<Text role="heading" variant="display" numberOfLines={1} style={styles.title}>
+				<Text
+					role="heading"
+					variant="display"
+					numberOfLines={1}
+					style={[styles.title, workspaceName !== null && styles.titleBesideChip]}
+				>
 					{title}
 				</Text>
+				{workspaceName !== null && <WorkspaceChip name={workspaceName} />}
 				{trailing}
 			</View>
 			<ScreenBody
@@ -52,5 +77,7 @@ const styles = StyleSheet.create({
 		marginHorizontal: spacing.margin,
 		marginBottom: 9,
 	},
-	title: { flex: 1 },
+	title: { flexGrow: 1, flexShrink: 1 },
+	// The chip truncates first, but large text must not push it off the screen.
+	titleBesideChip: { flexShrink: 0, maxWidth: "60%" },
 });

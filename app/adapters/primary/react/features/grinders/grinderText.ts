@@ -10,7 +10,6 @@ const GRAMS_PER_KILOGRAM = 1000;
 const POSITION_NOUNS = { number: "number", dotted: "click", lettered: "letter", text: "step" };
 
 export function describeUsage(shotCount: number, groundGrams: number): string {
-	if (shotCount === 0) return "No shots yet";
 	const weight =
 		groundGrams < GRAMS_PER_KILOGRAM
 			? `${formatDecimal(groundGrams, 0)} g`

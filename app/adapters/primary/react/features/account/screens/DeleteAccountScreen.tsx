@@ -17,6 +17,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
 	return (
 		<FormScreen
 			title="Delete account"
+			subtitle={null}
 			submitCount={form.formState.submitCount}
 			footer={
 				<Button

@@ -12,7 +12,7 @@ export function DisplayNameScreen() {
 	const nameForm = useDisplayNameForm(display_name);
 	const refresh = useTeamRefresh();
 	return (
-		<FormScreen title="Your name">
+		<FormScreen title="Your name" subtitle={null}>
 			<RefreshStatus refresh={refresh} offlineMessage="Account changes need a connection" />
 			<NameForm
 				fieldProps={{

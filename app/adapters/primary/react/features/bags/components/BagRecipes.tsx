@@ -1,3 +1,4 @@
+import { useNoShotsText } from "@/app/adapters/primary/react/features/sync/viewModels/useFirstSyncStatus";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
@@ -17,12 +18,13 @@ export function BagRecipes({
 	dialIn: { suggestion },
 }: BagDetail) {
 	const navigation = useStackNavigation();
+	const noShotsText = useNoShotsText();
 
 	if (!latestShot) {
 		return (
 			<Card aria-label="Latest recipe">
 				<Eyebrow role="heading">Latest recipe</Eyebrow>
-				<Text variant="subheading">No shots yet</Text>
+				<Text variant="subheading">{noShotsText}</Text>
 				{bag.status !== "completed" && (
 					<Button
 						label="Pull the first shot"

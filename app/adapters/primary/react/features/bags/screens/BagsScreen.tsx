@@ -1,5 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 
+import { FirstSyncGate } from "@/app/adapters/primary/react/features/sync/components/FirstSyncGate";
+import { SyncBanner } from "@/app/adapters/primary/react/features/sync/components/SyncBanner";
 import type { TabRoutes } from "@/app/adapters/primary/react/navigation/routes";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import type { Action } from "@/app/adapters/primary/react/ui/Button";
@@ -61,6 +63,7 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 			{isSearching && (
 				<SearchField autoFocus label="Search bags" value={searchText} onChangeText={setSearchText} />
 			)}
+			<SyncBanner />
 			<SegmentedControl label="Bag status" options={segments} value={status} onChange={selectStatus} />
 			<QueryState query={query} errorTitle="Your bags couldn’t be loaded">
 				{(bags) =>
@@ -70,9 +73,13 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 					) : (
 						<EmptyListView>
 							{searchText ? (
-								<EmptyState icon="search" {...NO_MATCH_TEXTS} />
+								<FirstSyncGate>
+									<EmptyState icon="search" {...NO_MATCH_TEXTS} />
+								</FirstSyncGate>
 							) : (
-								<EmptyState icon="bag-outline" {...EMPTY_SEGMENT_TEXTS[status]} action={addAction} />
+								<FirstSyncGate action={addAction}>
+									<EmptyState icon="bag-outline" {...EMPTY_SEGMENT_TEXTS[status]} action={addAction} />
+								</FirstSyncGate>
 							)}
 						</EmptyListView>
 					)

@@ -1,4 +1,5 @@
 import { SyncStatusPill } from "@/app/adapters/primary/react/features/sync/components/SyncStatusPill";
+import { useNoShotsText } from "@/app/adapters/primary/react/features/sync/viewModels/useFirstSyncStatus";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
@@ -27,13 +28,14 @@ function RestoreButton(target: RetirementTarget) {
 
 export function EquipmentRow({ item }: { item: Equipment }) {
 	const navigation = useStackNavigation();
+	const noShotsText = useNoShotsText();
 	const name = formatEquipmentName(item);
 	return (
 		<ListRow
 			testID="equipment-row"
 			icon={KIND_PRESENTATION[item.kind].icon}
 			title={name}
-			subtitle={item.shotCount === 0 ? "No shots yet" : formatCount(item.shotCount, "shot")}
+			subtitle={item.shotCount === 0 ? noShotsText : formatCount(item.shotCount, "shot")}
 			trailing={item.syncStatus === "error" && <SyncStatusPill syncStatus={item.syncStatus} />}
 			action={
 				item.retired_at !== null && (

@@ -1,3 +1,5 @@
+import { FirstSyncGate } from "@/app/adapters/primary/react/features/sync/components/FirstSyncGate";
+import { SyncBanner } from "@/app/adapters/primary/react/features/sync/components/SyncBanner";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { type Action, Button } from "@/app/adapters/primary/react/ui/Button";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
@@ -19,19 +21,26 @@ export function EquipmentScreen() {
 
 	return (
 		<TabScreen title="Equipment" floatingAction={hasRecords ? addAction : undefined}>
+			<SyncBanner />
 			<QueryState query={query} errorTitle="Your equipment couldn’t be loaded">
 				{(inventory) =>
 					hasRecords ? (
 						<InventoryList {...inventory} />
 					) : (
-						<EmptyState
-							icon="construct-outline"
-							title="No equipment yet"
-							message="Add your grinder, basket and machine, then combine them in a setup for your shots."
-							action={addAction}
-						>
-							<Button variant="link" label="New setup" onPress={() => navigation.navigate("SetupForm", {})} />
-						</EmptyState>
+						<FirstSyncGate action={addAction}>
+							<EmptyState
+								icon="construct-outline"
+								title="No equipment yet"
+								message="Add your grinder, basket and machine, then combine them in a setup for your shots."
+								action={addAction}
+							>
+								<Button
+									variant="link"
+									label="New setup"
+									onPress={() => navigation.navigate("SetupForm", {})}
+								/>
+							</EmptyState>
+						</FirstSyncGate>
 					)
 				}
 			</QueryState>

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { useNoShotsText } from "@/app/adapters/primary/react/features/sync/viewModels/useFirstSyncStatus";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
@@ -8,12 +9,13 @@ import type { GrinderDetail } from "@/app/core/grinders/grinders.queries";
 import { describeUsage } from "../grinderText";
 
 export function GrinderSummaryCard({ grinder, groundGrams }: GrinderDetail) {
+	const noShotsText = useNoShotsText();
 	return (
 		<Card style={styles.card}>
 			{grinder.brand !== "" && <Eyebrow>{grinder.brand}</Eyebrow>}
 			<Text variant="title">{grinder.model}</Text>
 			<Text variant="detail" tone="soft">
-				{describeUsage(grinder.shotCount, groundGrams)}
+				{grinder.shotCount === 0 ? noShotsText : describeUsage(grinder.shotCount, groundGrams)}
 				{grinder.retired_at !== null && " · retired"}
 			</Text>
 			{grinder.notes ? (

@@ -32,7 +32,7 @@ export function SettingsScreen() {
 	const userName = profile.display_name ?? profile.email;
 	const openWorkspaces = () => navigation.navigate("Workspaces");
 	return (
-		<TabScreen title="Settings">
+		<TabScreen title="Settings" hasWorkspaceChip={false}>
 			{invitations.map((invitation) => (
 				<InvitationCard key={invitation.id} invitation={invitation} />
 			))}

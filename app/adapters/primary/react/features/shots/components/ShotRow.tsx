@@ -10,6 +10,7 @@ import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Icon } from "@/app/adapters/primary/react/ui/Icon";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { Shot } from "@/app/core/shots/shots.gateway";
+import { combineSyncStatuses } from "@/app/core/sync/combineSyncStatuses";
 import { formatCompassLabel, getCompassPoint } from "@/contract/compass";
 import { formatDecimal } from "@/contract/decimal";
 import { formatRatio } from "@/contract/ratio";
@@ -32,7 +33,7 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 	const weights = `${formatDecimal(shot.dose_g)} → ${formatDecimal(shot.yield_g)} g`;
 	const ratio = formatRatio(shot);
 	const time = `${formatDecimal(shot.time_s)} s`;
-	const isRejected = shot.syncStatus === "error";
+	const isRejected = combineSyncStatuses(shot, shot.photo) === "error";
 	// Starts with the visible text in its visible order, which voice control matches against.
 	const labelParts = [
 		title,

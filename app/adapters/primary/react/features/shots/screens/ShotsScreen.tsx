@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { FirstSyncGate } from "@/app/adapters/primary/react/features/sync/components/FirstSyncGate";
 import { SyncBanner } from "@/app/adapters/primary/react/features/sync/components/SyncBanner";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { EmptyListView } from "@/app/adapters/primary/react/ui/EmptyListView";
@@ -23,6 +24,7 @@ export function ShotsScreen() {
 	const isJournalEmpty = shotsQuery.data?.length === 0 && !isFiltered;
 	const hasNoMatches = shotsQuery.data?.length === 0 && isFiltered;
 	const newShotAction = { label: "New shot", onPress: () => navigation.navigate("ShotForm", {}) };
+	const showAllAction = { label: "Show all shots", onPress: clearFilter };
 
 	function toggleSearch() {
 		if (filter.searchQuery) updateFilter({ searchQuery: undefined });
@@ -38,12 +40,14 @@ export function ShotsScreen() {
 				{isJournalEmpty ? (
 					<NoShotsState />
 				) : (
-					<EmptyState
-						icon="search"
-						title="No shots match"
-						message="Try another word, bag or setup."
-						action={{ label: "Show all shots", onPress: clearFilter }}
-					/>
+					<FirstSyncGate action={showAllAction}>
+						<EmptyState
+							icon="search"
+							title="No shots match"
+							message="Try another word, bag or setup."
+							action={showAllAction}
+						/>
+					</FirstSyncGate>
 				)}
 			</EmptyListView>
 		);

@@ -1,14 +1,13 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useState } from "react";
 
-import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
 import { bagQueries } from "@/app/core/bags/bags.queries";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import type { ShotFilter } from "@/app/core/shots/shots.gateway";
 import { shotQueries } from "@/app/core/shots/shots.queries";
 import { prefetchShots } from "@/app/core/shots/usecases/prefetchShots";
-import { selectSyncPhase } from "@/app/core/sync/sync.selector";
 
 /** A blank search shares the cache entry of no search. */
 function trimSearchQuery(filter: ShotFilter): ShotFilter {
@@ -55,10 +54,7 @@ export function useFilterLabels({ bagId, setupId }: ShotFilter) {
 
 export function useEmptyJournal() {
 	const { data: bagCounts } = bagQueries.useCountBagsByStatusQuery();
-	const isFirstSyncRunning = useAppSelector(
-		(state) => state.sync.lastSyncedAt === null && selectSyncPhase(state) === "syncing",
-	);
-	return { isFirstSyncRunning, isBagNeeded: bagCounts?.open === 0 && bagCounts.unopened === 0 };
+	return { isBagNeeded: bagCounts?.open === 0 && bagCounts.unopened === 0 };
 }
 
 export function useLatestShotDraft() {

@@ -21,7 +21,13 @@ function ProgressBanner({ progress }: { progress: SyncProgress }) {
 	);
 }
 
-function StatusBanner({ phase, pendingCount, progress, openSignIn }: SyncStatusViewModel) {
+function StatusBanner({
+	phase,
+	pendingCount,
+	isJournalIncomplete,
+	progress,
+	openSignIn,
+}: SyncStatusViewModel) {
 	if (phase === "expired") {
 		return (
 			<Banner
@@ -36,7 +42,10 @@ function StatusBanner({ phase, pendingCount, progress, openSignIn }: SyncStatusV
 	}
 	if (phase === "paused") return <Banner icon="time-outline" text={PAUSED_TEXT} />;
 	if (progress) return <ProgressBanner progress={progress} />;
-	if (pendingCount === 0) return null;
+	if (pendingCount === 0) {
+		if (phase !== "offline" || !isJournalIncomplete) return null;
+		return <Banner icon="cloud-offline-outline" text="Connect to finish fetching your journal" />;
+	}
 	const icon = phase === "offline" ? "cloud-offline-outline" : "cloud-upload-outline";
 	return <Banner icon={icon} text={formatPendingText(pendingCount)} />;
 }
@@ -44,17 +53,11 @@ function StatusBanner({ phase, pendingCount, progress, openSignIn }: SyncStatusV
 /** Renders nothing while the journal is up to date. */
 export function SyncBanner() {
 	const status = useSyncStatus();
-	const { reviewText, openReview } = status;
 	return (
 		<>
-			{reviewText !== null && (
-				<Banner
-					icon="alert-circle-outline"
-					tone="danger"
-					text={reviewText}
-					action={{ label: "Review", onPress: openReview }}
-				/>
-			)}
+			{status.reviewNotices.map(({ key, text, action }) => (
+				<Banner key={key} icon="alert-circle-outline" tone="danger" text={text} action={action} />
+			))}
 			<StatusBanner {...status} />
 		</>
 	);

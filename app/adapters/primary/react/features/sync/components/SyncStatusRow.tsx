@@ -19,7 +19,8 @@ function describeStatus({ phase, pendingCount, progress }: SyncStatusViewModel):
 	if (phase === "paused") return { icon: "time-outline", title: PAUSED_TEXT };
 	if (phase === "syncing")
 		return { icon: "sync-outline", title: progress ? formatProgressText(progress) : "Syncing…" };
-	if (pendingText) return { icon: "cloud-upload-outline", title: pendingText };
+	if (phase === "pending") return { icon: "cloud-upload-outline", title: formatPendingText(pendingCount) };
+	if (phase === "needsReview") return { icon: "cloud-outline", title: "Waiting for your review" };
 	return { icon: "cloud-done-outline", title: "Up to date" };
 }
 
@@ -39,15 +40,16 @@ export function SyncStatusRow() {
 				subtitle={lastSyncText}
 				action={<Button variant="accent" size="pill" {...action} />}
 			/>
-			{status.reviewText !== null && (
+			{status.reviewNotices.map((notice) => (
 				<ListRow
+					key={notice.key}
 					icon="alert-circle-outline"
 					tone="danger"
-					title="Review"
-					subtitle={status.reviewText}
-					onPress={status.openReview}
+					title={notice.action.label}
+					subtitle={notice.text}
+					onPress={notice.action.onPress}
 				/>
-			)}
+			))}
 		</ListGroup>
 	);
 }

@@ -1,17 +1,37 @@
 import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
-import { selectSyncPhase } from "@/app/core/sync/sync.selector";
+import {
+	selectIsJournalIncomplete,
+	selectOtherWorkspaceSummaries,
+	selectPendingCount,
+	selectSyncPhase,
+} from "@/app/core/sync/sync.selector";
 
 import { formatReviewText } from "../syncTexts";
+
+/** One notice for each workspace that has rejections or conflicts. Review lists those of the open one. */
+function useReviewNotices() {
+	const navigation = useStackNavigation();
+	const reviewText = useAppSelector(({ sync }) => formatReviewText(sync));
+	const reviewAction = { label: "Review", onPress: () => navigation.navigate("Review") };
+	const switchAction = { label: "Switch", onPress: () => navigation.navigate("Workspaces") };
+	const otherNotices = useAppSelector(selectOtherWorkspaceSummaries).flatMap((summary) => {
+		const text = formatReviewText(summary);
+		return text ? [{ key: summary.teamId, text: `${text} in “${summary.name}”`, action: switchAction }] : [];
+	});
+	return reviewText
+		? [{ key: "open", text: reviewText, action: reviewAction }, ...otherNotices]
+		: otherNotices;
+}
 
 export function useSyncStatus() {
 	const navigation = useStackNavigation();
 	return {
 		phase: useAppSelector(selectSyncPhase),
-		pendingCount: useAppSelector(({ sync }) => sync.pendingCount),
+		pendingCount: useAppSelector(selectPendingCount),
+		isJournalIncomplete: useAppSelector(selectIsJournalIncomplete),
 		progress: useAppSelector(({ sync }) => sync.progress),
-		reviewText: useAppSelector(({ sync }) => formatReviewText(sync)),
-		openReview: () => navigation.navigate("Review"),
+		reviewNotices: useReviewNotices(),
 		openSignIn: () => navigation.navigate("SignIn"),
 	};
 }

@@ -5,11 +5,13 @@ import { renderBagDetail, renderBagsTab } from "@/test/support/app/bagScreens";
 import { addBag, addShot, findBag } from "@/test/support/app/journalActions";
 import { pressButton } from "@/test/support/app/screenActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { markJournalFetched } from "@/test/support/app/syncActions";
 
 let app: TestApp;
 
 beforeEach(async () => {
 	app = await startTestApp();
+	await markJournalFetched(app);
 	app.device.clock.timeMs = new Date("2026-03-11T12:00").getTime();
 });
 

@@ -5,11 +5,13 @@ import { addBag } from "@/test/support/app/journalActions";
 import { rejectRecord } from "@/test/support/app/rejectRecord";
 import { fillField, pressButton, pressTab } from "@/test/support/app/screenActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { markJournalFetched } from "@/test/support/app/syncActions";
 
 let app: TestApp;
 
 beforeEach(async () => {
 	app = await startTestApp();
+	await markJournalFetched(app);
 });
 
 it("offers Add bag when there are no bags", async () => {

@@ -5,6 +5,7 @@ import { rejectRecord } from "@/test/support/app/rejectRecord";
 import { renderApp } from "@/test/support/app/renderApp";
 import { fillField, pressButton, pressTab } from "@/test/support/app/screenActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { markJournalFetched } from "@/test/support/app/syncActions";
 
 const RETIRED_AT = "2026-03-10T09:00:00.000Z";
 
@@ -12,6 +13,7 @@ let app: TestApp;
 
 beforeEach(async () => {
 	app = await startTestApp();
+	await markJournalFetched(app);
 });
 
 async function renderEquipmentTab() {

@@ -9,6 +9,7 @@ import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
 import type { Shot } from "@/app/core/shots/shots.gateway";
+import { combineSyncStatuses } from "@/app/core/sync/combineSyncStatuses";
 
 import { buildShotFigures } from "../../buildShotFigures";
 import { formatRating } from "../../formatRating";
@@ -37,7 +38,7 @@ export function ShotSummaryCard({ shot }: { shot: Shot }) {
 				<Pill label={`Grind ${shot.grind}`} />
 				{temperature && <Pill label={temperature} />}
 				{shot.rating !== null && <Pill icon="star" tone="crema" label={formatRating(shot.rating)} />}
-				<SyncStatusPill syncStatus={shot.syncStatus} />
+				<SyncStatusPill syncStatus={combineSyncStatuses(shot, shot.photo)} />
 				<SharedPill shotId={shot.id} />
 			</WrapRow>
 		</Card>
