@@ -6,7 +6,7 @@ import { ApiError } from "./apiError";
 import { BoundedQueue, type QueueLimits } from "./BoundedQueue";
 
 /** `concurrency` is well below the pool's size, so that one account cannot hold every database connection. */
-export const ACCOUNT_QUEUE_LIMITS: QueueLimits = { concurrency: 3, maxWaitingCount: 100 };
+export const ACCOUNT_QUEUE_LIMITS: QueueLimits = { concurrency: 2, maxWaitingCount: 100 };
 export const MAX_UPLOADS_PER_ACCOUNT = 12;
 
 function createOverflowError(): ApiError {
