@@ -28,11 +28,11 @@ test("a timed shot with a compass reading takes 5 taps and no typing", async ({ 
 	const startTimeMs = Date.now();
 
 	await openNewShot(page);
+	await tapCompass(page, { x: 0.5, y: 0.5 });
 	await page.clock.setFixedTime(startTimeMs);
 	await page.getByRole("button", { name: "Start timer" }).tap();
 	await page.clock.setFixedTime(startTimeMs + 31_000);
 	await page.getByRole("button", { name: "Stop timer" }).tap();
-	await tapCompass(page, { x: 0.5, y: 0.5 });
 	await saveShot(page);
 
 	await expect(page.getByRole("group", { name: "Shot summary" })).toContainText("31s");

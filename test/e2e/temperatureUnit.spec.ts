@@ -14,7 +14,7 @@ test("a shot rated while shown in °F syncs with its °C value unchanged", async
 	await page.getByRole("tab", { name: "Shots" }).click();
 	await getShotRows(page).click();
 	await pressButton(page, "Edit");
-	await expect(getTextField(page, "Water")).toHaveValue("199.9");
+	await expect(getTextField(page, "Temperature")).toHaveValue("199.9");
 
 	await page.getByRole("radio", { name: "4 stars" }).click();
 	await saveShot(page);

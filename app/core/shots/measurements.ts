@@ -2,6 +2,8 @@ import { type DecimalUnit, formatDecimal, parseDecimal } from "@/contract/decima
 import { SHOT_RANGES } from "@/contract/shot";
 import { convertFromCelsius, getTemperatureRange, type TemperatureUnit } from "@/contract/temperature";
 
+import { STARTER_RECIPE } from "./recipe";
+
 export interface StepperScale {
 	min: number;
 	max: number;
@@ -12,8 +14,8 @@ export interface StepperScale {
 }
 
 export const RECIPE_SCALES = {
-	dose_g: { ...SHOT_RANGES.dose_g, step: 0.1, typicalValue: 18 },
-	yield_g: { ...SHOT_RANGES.yield_g, step: 1, typicalValue: 36 },
+	dose_g: { ...SHOT_RANGES.dose_g, step: 0.1, typicalValue: STARTER_RECIPE.dose_g },
+	yield_g: { ...SHOT_RANGES.yield_g, step: 1, typicalValue: STARTER_RECIPE.yield_g },
 	time_s: { ...SHOT_RANGES.time_s, step: 1, typicalValue: 28 },
 } satisfies Record<string, StepperScale>;
 
@@ -28,14 +30,4 @@ export function stepMeasurement(text: string, direction: 1 | -1, scale: StepperS
 	const value = parseDecimal(text, scale.unit);
 	if (value === null) return String(scale.typicalValue);
 	return formatDecimal(Math.min(scale.max, Math.max(scale.min, value + direction * scale.step)));
-}
-
-/** True once a timer has run for longer than the longest valid shot. */
-export function isTimerExpired(startedAtMs: number, currentTimeMs: number): boolean {
-	return computeTimedSeconds(startedAtMs, currentTimeMs) > SHOT_RANGES.time_s.max;
-}
-
-/** The value of Time for a timer that ran from `startedAtMs` to `stoppedAtMs`. */
-export function computeTimedSeconds(startedAtMs: number, stoppedAtMs: number): number {
-	return Math.max(SHOT_RANGES.time_s.min, Math.round((stoppedAtMs - startedAtMs) / 1000));
 }

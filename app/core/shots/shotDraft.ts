@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { brewSessionSchema } from "@/app/core/brew/brew.model";
 import { addFieldDefaults } from "@/app/core/device/parseStoredValue";
 import { pickChangedFields } from "@/app/core/journal/changedFields";
 import type { JournalScope } from "@/app/core/journal/journal.model";
@@ -24,6 +25,8 @@ const shotDraftSchema = z.object({
 	originalFields: z.record(z.string(), z.unknown()),
 	initialValues: storedValuesSchema,
 	values: storedValuesSchema,
+	/** Set while the shot is being timed. */
+	brewSession: brewSessionSchema.nullable(),
 	updatedAt: z.string(),
 });
 
@@ -36,7 +39,8 @@ export function getShotDraftKey(shotId: string): string {
 /** These describe how an input got its value, so they differ even after the value has been changed back. */
 const INPUT_METADATA_NAMES = ["touchedInputs", "isGrindTyped", "recipeSource"];
 
-export function hasUnsavedChanges({ initialValues, values }: ShotDraft): boolean {
+export function hasUnsavedChanges({ initialValues, values, brewSession }: ShotDraft): boolean {
+	if (brewSession) return true;
 	return Object.keys(pickChangedFields(initialValues, values)).some(
 		(name) => !INPUT_METADATA_NAMES.includes(name),
 	);

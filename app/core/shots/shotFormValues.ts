@@ -6,6 +6,7 @@ import { listSetupEquipmentIds } from "@/contract/setup";
 import { type Recipe, TIME_SOURCE } from "@/contract/shot";
 import { convertFromCelsius, type TemperatureUnit } from "@/contract/temperature";
 
+import { STARTER_RECIPE } from "./recipe";
 import type { Shot } from "./shots.gateway";
 
 export const RECIPE_INPUT_NAMES = [
@@ -37,7 +38,6 @@ export const shotFormValuesSchema = z.object({
 	touchedInputs: z.array(z.enum(RECIPE_INPUT_NAMES)),
 	/** The origin of the pre-filled recipe, such as "from your last shot". */
 	recipeSource: z.string().nullable(),
-	timerStartedAtMs: z.number().nullable(),
 	extraction: z.number().nullable(),
 	strength: z.number().nullable(),
 	descriptors: z.array(z.string()),
@@ -70,7 +70,6 @@ export const BLANK_SHOT_VALUES: ShotFormValues = {
 	prefilledCelsius: null,
 	touchedInputs: [],
 	recipeSource: null,
-	timerStartedAtMs: null,
 	extraction: null,
 	strength: null,
 	descriptors: [],
@@ -96,11 +95,11 @@ function buildTemperatureValues(celsius: number | null, temperatureUnit: Tempera
 	};
 }
 
-/** The text inputs for `recipe`, all blank when it is null. */
+/** The text inputs for `recipe`, or those of `STARTER_RECIPE` when it is null. */
 export function buildRecipeValues(recipe: Recipe | null, temperatureUnit: TemperatureUnit) {
 	return {
-		dose_g: recipe ? formatDecimal(recipe.dose_g) : "",
-		yield_g: recipe ? formatDecimal(recipe.yield_g) : "",
+		dose_g: formatDecimal((recipe ?? STARTER_RECIPE).dose_g),
+		yield_g: formatDecimal((recipe ?? STARTER_RECIPE).yield_g),
 		time_s: recipe ? formatDecimal(recipe.time_s) : "",
 		time_source: recipe && "carried_over",
 		grind: recipe?.grind ?? "",

@@ -3,7 +3,7 @@ import { expect, type Page } from "@playwright/test";
 import { getTextField, pressButton } from "./pageActions";
 
 /** Text to type, by field label. */
-type RecipeInput = Partial<Record<"Dose" | "Yield" | "Time" | "Grind" | "Water", string>>;
+type RecipeInput = Partial<Record<"Dose" | "Yield" | "Time" | "Grind" | "Temperature", string>>;
 
 const DEFAULT_RECIPE: RecipeInput = { Dose: "18", Yield: "36", Time: "28", Grind: "12" };
 

@@ -117,12 +117,13 @@ describe("a phone updated from release 1.0, offline,", () => {
 	});
 
 	it("resumes the new shot's draft with its timer running", async () => {
-		expect((await openDraft(app, { draftShotId: SHOT_IDS.draft })).values).toMatchObject({
+		const draft = await openDraft(app, { draftShotId: SHOT_IDS.draft });
+		expect(draft.brewSession).toEqual({ startedAtMs: TIMER_STARTED_AT_MS });
+		expect(draft.values).toMatchObject({
 			dose_g: "18,2",
 			temperature: "199.9",
 			descriptorText: "Apric",
 			notes: "Half a thought",
-			timerStartedAtMs: TIMER_STARTED_AT_MS,
 		});
 	});
 
@@ -206,7 +207,7 @@ describe("a phone updated from release 1.0, after a sync with the updated server
 
 	it("saves the new shot's draft with its photo", async () => {
 		const draft = await openDraft(app, { draftShotId: SHOT_IDS.draft });
-		await app.store.dispatch(saveShot(editDraft(draft, { timerStartedAtMs: null, time_s: "20" })));
+		await app.store.dispatch(saveShot(editDraft(draft, { time_s: "20" })));
 		expect(await readImageWidth(await readPhotoBytes(app, SHOT_IDS.draft))).toBe(DRAFT_PHOTO_WIDTH);
 	});
 });

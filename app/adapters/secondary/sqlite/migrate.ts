@@ -5,6 +5,7 @@ import { ADD_RATING_AND_FREEZE_DATES } from "./migrations/002-addRatingAndFreeze
 import { CREATE_ATTACHMENTS } from "./migrations/003-createAttachments";
 import { INDEX_SHOTS_BY_EQUIPMENT } from "./migrations/004-indexShotsByEquipment";
 import { ADD_PULLED_TABLES } from "./migrations/005-addPulledTables";
+import { ADD_BREW_SESSIONS } from "./migrations/006-addBrewSessions";
 import type { SqliteConnection } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
@@ -15,6 +16,7 @@ export const MIGRATIONS = [
 	CREATE_ATTACHMENTS,
 	INDEX_SHOTS_BY_EQUIPMENT,
 	ADD_PULLED_TABLES,
+	ADD_BREW_SESSIONS,
 ];
 
 // Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.

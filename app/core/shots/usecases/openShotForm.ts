@@ -5,7 +5,6 @@ import type { AppThunk } from "@/app/store/types";
 import type { Recipe } from "@/contract/shot";
 import type { TemperatureUnit } from "@/contract/temperature";
 
-import { isTimerExpired } from "../measurements";
 import { readShotDraft, readShotDrafts, type ShotDraft } from "../shotDraft";
 import { BLANK_SHOT_VALUES, buildShotEditValues, type ShotFormValues } from "../shotFormValues";
 import { deleteDraftPhoto, recoverDraftPhoto } from "./draftPhoto";
@@ -61,12 +60,6 @@ function restoreDraft(storedDraft: ShotDraft): AppThunk<Promise<ShotDraft>> {
 	return async (dispatch, _getState, { clock }) => {
 		const values = { ...storedDraft.values, isPickingPhoto: false };
 		if (storedDraft.isNewShot) values.interruptedAt ??= storedDraft.updatedAt;
-		if (values.timerStartedAtMs !== null && isTimerExpired(values.timerStartedAtMs, clock.getTime())) {
-			// The duration is unknown, and the pre-filled time_s belongs to another shot.
-			values.timerStartedAtMs = null;
-			values.time_s = "";
-			values.time_source = null;
-		}
 		const draft = { ...storedDraft, values };
 		if (!storedDraft.values.isPickingPhoto) return draft;
 
@@ -130,6 +123,7 @@ export function openShotForm(request: ShotFormRequest): AppThunk<Promise<OpenedS
 			originalFields: { ...shot },
 			initialValues: values,
 			values,
+			brewSession: null,
 			updatedAt: new Date(clock.getTime()).toISOString(),
 		};
 		return { draft, isRestored: false, offeredDraft: storedDraft ?? undefined };

@@ -72,7 +72,7 @@ function loadSelectionChanges(
 		const recipe = selection.bag_id === null ? null : await findLatestRecipe(selection.bag_id);
 		const changes = omitTouchedInputs(buildRecipeValues(recipe, temperatureUnit), touchedInputs);
 		if (values.touchedInputs.length < RECIPE_INPUT_NAMES.length) {
-			changes.recipeSource = recipe && "from your last shot";
+			changes.recipeSource = recipe ? "from your last shot" : "a good place to start";
 		}
 		return { ...changes, ...selection, touchedInputs };
 	};

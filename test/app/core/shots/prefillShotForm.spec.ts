@@ -103,12 +103,13 @@ describe("a new shot", () => {
 		expect((await openDraft(app)).values).toMatchObject({ setup_id: setupId, equipment_ids: [grinderId] });
 	});
 
-	it("takes the last used setup and no recipe for a bag without shots", async () => {
+	it("takes the last used setup and the starter recipe for a bag without shots", async () => {
 		const setupId = await addSetup(app);
 		await addShot(app, await addBag(app), { setup_id: setupId });
 		expect((await openDraft(app, { bagId })).values).toMatchObject({
 			setup_id: setupId,
-			dose_g: "",
+			dose_g: "18",
+			yield_g: "36",
 			grind: "",
 		});
 	});

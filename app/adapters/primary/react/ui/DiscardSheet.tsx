@@ -6,6 +6,7 @@ type DiscardSheetProps = {
 	onConfirm: () => void;
 	title?: string;
 	message?: string;
+	cancelLabel?: string;
 };
 
 export function DiscardSheet({

@@ -14,10 +14,7 @@ export function useRecipeInput({ form }: ShotEditor, name: RecipeTextInputName) 
 		const values = form.getValues();
 		if (!values.touchedInputs.includes(name))
 			form.setValue("touchedInputs", addTouchedInputs(values, [name]));
-		if (name !== "time_s") return;
-		if (values.time_source !== "typed") form.setValue("time_source", "typed");
-		// Save stops a running timer, which would overwrite the time that the user entered.
-		if (values.timerStartedAtMs !== null) form.setValue("timerStartedAtMs", null);
+		if (name === "time_s" && values.time_source !== "typed") form.setValue("time_source", "typed");
 	}
 
 	return { text: field.value, error: fieldState.error?.message, setText };

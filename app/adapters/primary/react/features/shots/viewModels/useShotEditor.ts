@@ -6,10 +6,9 @@ import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useToast } from "@/app/adapters/primary/react/ui/Toast";
 import { getCurrentTime } from "@/app/core/device/usecases/clock";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
-import { computeTimedSeconds } from "@/app/core/shots/measurements";
 import type { ShotDraft } from "@/app/core/shots/shotDraft";
 import { createShotFormSchema } from "@/app/core/shots/shotFormSchema";
-import { addTouchedInputs, type ShotFormValues } from "@/app/core/shots/shotFormValues";
+import type { ShotFormValues } from "@/app/core/shots/shotFormValues";
 import {
 	type FormChangesThunk,
 	loadBagChanges,
@@ -74,22 +73,6 @@ export function useShotEditor(draft: ShotDraft) {
 
 			selectSetup(setupId: string | null) {
 				return loadChanges(loadSetupChanges(setupId, getDraft()));
-			},
-
-			startTimer() {
-				// A shot that is timed now is pulled now, even in a restored draft.
-				updateValues({ timerStartedAtMs: dispatch(getCurrentTime()), interruptedAt: null });
-			},
-
-			stopTimer() {
-				const values = form.getValues();
-				if (values.timerStartedAtMs === null) return;
-				updateValues({
-					time_s: String(computeTimedSeconds(values.timerStartedAtMs, dispatch(getCurrentTime()))),
-					time_source: "timer",
-					touchedInputs: addTouchedInputs(values, ["time_s"]),
-					timerStartedAtMs: null,
-				});
 			},
 		};
 	}, [dispatch, draft, form, schema, showErrorToast]);

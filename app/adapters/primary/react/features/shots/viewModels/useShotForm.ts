@@ -3,29 +3,24 @@ import { Keyboard } from "react-native";
 
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
-import type { StackRoutes } from "@/app/adapters/primary/react/navigation/routes";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
-import { useToast } from "@/app/adapters/primary/react/ui/Toast";
 import { useDiscardGuard } from "@/app/adapters/primary/react/ui/useDiscardGuard";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { hasUnsavedChanges, type ShotDraft } from "@/app/core/shots/shotDraft";
 import { shotQueries } from "@/app/core/shots/shots.queries";
 import { saveShot } from "@/app/core/shots/usecases/saveShot";
-import {
-	discardShotDraft,
-	refreshShotDrafts,
-	storeShotDraft,
-} from "@/app/core/shots/usecases/storeShotDraft";
+import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
 
+import { useDiscardDraft } from "./useDiscardDraft";
 import { useShotEditor } from "./useShotEditor";
 
 const SAVE_FAILURE_MESSAGE = "This shot couldn’t be saved. What you entered is still here, so try again.";
 
 /** The lifecycle of the shot form: it stores a draft on every change, until the shot is saved or discarded. */
-export function useShotForm(draft: ShotDraft, { createdBagId, createdSetupId }: StackRoutes["ShotForm"]) {
+export function useShotForm(draft: ShotDraft) {
 	const dispatch = useAppDispatch();
 	const navigation = useStackNavigation();
-	const { showErrorToast } = useToast();
+	const discardStoredDraft = useDiscardDraft();
 	const editor = useShotEditor(draft);
 	const [loadShot] = shotQueries.endpoints.findShot.useLazyQuerySubscription();
 	const [isDirty, setIsDirty] = useState(() => hasUnsavedChanges(draft));
@@ -42,27 +37,12 @@ export function useShotForm(draft: ShotDraft, { createdBagId, createdSetupId }: 
 				dispatch(logFailure("draft save", error)),
 			);
 		}
-		const unsubscribe = editor.form.subscribe({ formState: { values: true }, callback: storeDraft });
-		return () => {
-			unsubscribe();
-			dispatch(refreshShotDrafts());
-		};
+		return editor.form.subscribe({ formState: { values: true }, callback: storeDraft });
 	}, [dispatch, editor]);
-
-	useEffect(() => {
-		if (createdBagId) void editor.selectBag(createdBagId);
-	}, [createdBagId, editor]);
-
-	useEffect(() => {
-		if (createdSetupId) void editor.selectSetup(createdSetupId);
-	}, [createdSetupId, editor]);
 
 	async function discardDraft() {
 		isClosedRef.current = true;
-		await dispatch(discardShotDraft(editor.getDraft())).catch((error: unknown) => {
-			dispatch(logFailure("draft deletion", error));
-			showErrorToast("The unfinished shot couldn’t be discarded.");
-		});
+		await discardStoredDraft(editor.getDraft());
 	}
 
 	const guard = useDiscardGuard(isDirty, { onDiscard: discardDraft });
@@ -83,7 +63,6 @@ export function useShotForm(draft: ShotDraft, { createdBagId, createdSetupId }: 
 
 	const save = useAsyncAction(async () => {
 		if (isClosedRef.current) return;
-		editor.stopTimer();
 		await editor.form.handleSubmit(saveValidShot)();
 	}, SAVE_FAILURE_MESSAGE);
 
@@ -98,3 +77,5 @@ export function useShotForm(draft: ShotDraft, { createdBagId, createdSetupId }: 
 		discardSheetProps: guard.sheetProps,
 	};
 }
+
+export type ShotFormState = ReturnType<typeof useShotForm>;

@@ -30,12 +30,12 @@ describe("Try it", () => {
 	it("changes the grind and keeps a typed dose and temperature", async () => {
 		await openNewShot();
 		await fillField("Dose", "19");
-		await fillField("Water", "95");
+		await fillField("Temperature", "95");
 		await pressButton("Try it");
 		await screen.findByText("Trying it");
 		expect(screen.getByLabelText("Grind")).not.toHaveDisplayValue("14");
 		expect(screen.getByLabelText("Dose")).toHaveDisplayValue("19");
-		expect(screen.getByLabelText("Water")).toHaveDisplayValue("95");
+		expect(screen.getByLabelText("Temperature")).toHaveDisplayValue("95");
 	});
 
 	it("carries no setting to the grinder that replaced the shot's", async () => {

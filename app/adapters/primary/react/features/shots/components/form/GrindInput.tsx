@@ -9,7 +9,13 @@ import { useGrindInput } from "../../viewModels/useGrindInput";
 import type { ShotEditor } from "../../viewModels/useShotEditor";
 import { Stepper } from "./Stepper";
 
-export function GrindInput({ editor, note }: { editor: ShotEditor; note?: string }) {
+interface GrindInputProps {
+	editor: ShotEditor;
+	note?: string;
+	autoFocus?: boolean;
+}
+
+export function GrindInput({ editor, note, autoFocus }: GrindInputProps) {
 	const { text, error, recentSettings, ...input } = useGrindInput(editor);
 	const [isTextRequested, setIsTextRequested] = useState(false);
 	// Android opens its text keyboard for "numbers-and-punctuation", and its decimal pad has no key for letters.
@@ -18,6 +24,8 @@ export function GrindInput({ editor, note }: { editor: ShotEditor; note?: string
 		<>
 			<Stepper
 				label="Grind"
+				hint="grinder setting"
+				autoFocus={autoFocus}
 				placeholder={`e.g. ${recentSettings[0] ?? "12.5"}`}
 				note={input.isOutOfRange ? "outside this dial" : note}
 				text={text}

@@ -1,31 +1,30 @@
 import { useCallback, useState } from "react";
-import { useWatch } from "react-hook-form";
 
-import { DeletedRecordBanner } from "@/app/adapters/primary/react/features/records/components/DeletedRecordBanner";
 import type { StackRoutes } from "@/app/adapters/primary/react/navigation/routes";
-import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { DiscardSheet } from "@/app/adapters/primary/react/ui/DiscardSheet";
-import { FormError } from "@/app/adapters/primary/react/ui/FormError";
 import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
 import type { OpenedShotForm } from "@/app/core/shots/usecases/openShotForm";
 
-import { useEditedShot } from "../../viewModels/useEditedShot";
+import { useCreatedRecords } from "../../viewModels/useCreatedRecords";
 import type { ReopenForm } from "../../viewModels/useOpenedShotForm";
+import type { ShotEntry } from "../../viewModels/useShotEntry";
 import { useShotForm } from "../../viewModels/useShotForm";
 import { FormDraftBanner } from "./FormDraftBanner";
 import { ShotFormFields } from "./ShotFormFields";
+import { ShotFormFooter } from "./ShotFormFooter";
 
-interface ShotFormProps extends OpenedShotForm {
+export interface ShotFormProps extends Omit<OpenedShotForm, "draft"> {
+	entry: ShotEntry;
 	title: string;
 	params: StackRoutes["ShotForm"];
 	onReopen: ReopenForm;
 }
 
-export function ShotForm({ title, draft, isRestored, offeredDraft, params, onReopen }: ShotFormProps) {
-	const { editor, ...form } = useShotForm(draft, params);
-	const isDeleted = useEditedShot(editor) === null;
-	// Saving before a picked photo has been compressed would lose it.
-	const isPickingPhoto = useWatch({ control: editor.form.control, name: "isPickingPhoto" });
+export function ShotForm({ entry, title, isRestored, offeredDraft, params, onReopen }: ShotFormProps) {
+	const { draft } = entry;
+	const form = useShotForm(draft);
+	const { editor } = form;
+	useCreatedRecords(editor, params);
 	const [scrollOffset, setScrollOffset] = useState<number>();
 	const scrollToOffsetOnce = useCallback(
 		(offset: number) => setScrollOffset((current) => current ?? offset),
@@ -37,12 +36,12 @@ export function ShotForm({ title, draft, isRestored, offeredDraft, params, onReo
 		onReopen(changes);
 	};
 
+	const startTimer = () => entry.startTimer(editor.getDraft());
 	const footer = (
-		<>
-			{isDeleted && <DeletedRecordBanner noun="shot" />}
-			<FormError message={form.saveErrorMessage} />
-			<Button label="Save shot" isBusy={form.isSaving || isPickingPhoto} onPress={form.submitForm} />
-		</>
+		<ShotFormFooter
+			form={form}
+			secondaryAction={{ label: "Start timer", icon: "stopwatch-outline", onPress: startTimer }}
+		/>
 	);
 
 	return (

@@ -33,6 +33,8 @@ function estimateFigureWidth(text: string): number {
 
 interface StepperProps {
 	label: string;
+	/** Explains the label, unless `note` or `caveat` takes its line. */
+	hint: string;
 	/** Shown under the label, such as "go finer". It also highlights the field. */
 	note?: string;
 	/** Shown under the label when the value is not a measurement. It also dims the value. */
@@ -41,6 +43,7 @@ interface StepperProps {
 	/** Without a unit, the field takes free text. */
 	unit?: string;
 	placeholder?: string;
+	autoFocus?: boolean;
 	error: string | undefined;
 	onChangeText: (text: string) => void;
 	/** Returns the text after one step. Without it, or while free text is being typed, − and + are hidden. */
@@ -55,11 +58,13 @@ interface StepperProps {
 /** A figure between − and + that is also a text field. */
 export function Stepper({
 	label,
+	hint,
 	note,
 	caveat,
 	text,
 	unit,
 	placeholder,
+	autoFocus,
 	error,
 	onChangeText,
 	computeStep,
@@ -91,16 +96,9 @@ export function Stepper({
 			<View style={styles.row}>
 				<View style={styles.label}>
 					<Text variant="label">{label}</Text>
-					{note && (
-						<Text variant="captionStrong" tone="crema">
-							{note}
-						</Text>
-					)}
-					{caveat && (
-						<Text variant="caption" tone="faint">
-							{caveat}
-						</Text>
-					)}
+					<Text variant={note ? "captionStrong" : "caption"} tone={note ? "crema" : "faint"}>
+						{note ?? caveat ?? hint}
+					</Text>
 				</View>
 				<View style={styles.controls}>
 					{areButtonsVisible && (
@@ -121,7 +119,8 @@ export function Stepper({
 						<TextInput
 							ref={inputRef}
 							aria-label={label}
-							accessibilityHint={error ?? note ?? caveat}
+							accessibilityHint={error ?? note ?? caveat ?? hint}
+							autoFocus={autoFocus}
 							value={text}
 							placeholder={placeholder}
 							placeholderTextColor={colors.faint}

@@ -11,11 +11,11 @@ export function DraftBanner() {
 	const draft = useLatestShotDraft();
 	if (!draft) return null;
 
-	const { shotId, isNewShot, updatedAt } = draft;
+	const { shotId, isNewShot, updatedAt, brewSession } = draft;
 	const resumeDraft = () => navigation.navigate("ShotForm", isNewShot ? { draftShotId: shotId } : { shotId });
 	return (
 		<Banner
-			icon="create-outline"
+			icon={brewSession ? "stopwatch-outline" : "create-outline"}
 			text={`Unfinished ${isNewShot ? "shot" : "edit"} · ${formatDayAndTime(updatedAt, today)}`}
 			action={{ label: "Resume", onPress: resumeDraft }}
 		/>
