@@ -1,7 +1,9 @@
 import { z } from "zod";
 
 import { LIST_LIMITS, TEXT_LIMITS } from "./limits";
+import { currencySchema } from "./money";
 import { calendarDateSchema, createRangeSchema, idSchema, timestampSchema } from "./primitives";
+import { ratingSchema } from "./rating";
 import { defineRecordKind } from "./recordKind";
 import { createRequiredTextSchema, createTextSchema } from "./text";
 
@@ -15,6 +17,7 @@ export const BAG_RANGES = {
 	weight_g: { min: 1, max: 100_000, unit: "g" },
 	remaining_g: { min: 0, max: 100_000, unit: "g" },
 	adjustment_g: { min: -10_000_000, max: 10_000_000, unit: "g" },
+	price: { min: 0, max: 100_000_000, unit: "" },
 } as const;
 
 export const bagFieldsSchema = z.object({
@@ -22,6 +25,9 @@ export const bagFieldsSchema = z.object({
 	name: createRequiredTextSchema("Coffee name", TEXT_LIMITS.name),
 	origin: createTextSchema("Origin", TEXT_LIMITS.name).nullable().default(null),
 	process: createTextSchema("Process", TEXT_LIMITS.name).nullable().default(null),
+	variety: createTextSchema("Variety", TEXT_LIMITS.name).nullable().default(null),
+	is_decaf: z.boolean({ error: "Decaf must be yes or no" }).default(false),
+	tasting_notes: createTextSchema("Tasting notes", TEXT_LIMITS.tastingNotes).nullable().default(null),
 	roast_level: z
 		.enum(ROAST_LEVELS, { error: "Roast level must be light, medium or dark" })
 		.nullable()
@@ -36,6 +42,12 @@ export const bagFieldsSchema = z.object({
 	// They keep a brew that is imported later, on any device, from being deducted twice.
 	deducted_shot_ids: z.array(idSchema).max(LIST_LIMITS.deductedBrews).nullable().default(null),
 	deducted_doses_g: z.array(z.number()).max(LIST_LIMITS.deductedBrews).nullable().default(null),
+	// The price of the whole bag, in major units of `currency`. Read both through `getBagPrice`.
+	price: createRangeSchema("Price", BAG_RANGES.price).nullable().default(null),
+	currency: currencySchema.nullable().default(null),
+	// The verdict on the bag. `computeBagRating` falls back to the ratings of its shots.
+	rating: ratingSchema.nullable().default(null),
+	would_buy_again: z.boolean({ error: "Would buy again must be yes or no" }).nullable().default(null),
 	status: z.enum(BAG_STATUSES, { error: "A bag must be unopened, open or completed" }).default("unopened"),
 	opened_at: timestampSchema.nullable().default(null),
 	completed_at: timestampSchema.nullable().default(null),
@@ -49,13 +61,16 @@ export const BAG_KIND = defineRecordKind(bagFieldsSchema, {
 	label: "Bag",
 	nouns: { singular: "bag", plural: "bags" },
 	formatName: ({ name }) => name,
-	searchableFields: ["roaster", "name", "origin", "process", "notes"],
-	attachments: [],
+	searchableFields: ["roaster", "name", "origin", "process", "variety", "tasting_notes", "notes"],
+	attachments: ["photo"],
 	fields: {
 		roaster: { label: "Roaster", type: "text" },
 		name: { label: "Name", type: "text" },
 		origin: { label: "Origin", type: "text" },
 		process: { label: "Process", type: "text" },
+		variety: { label: "Variety", type: "text" },
+		is_decaf: { label: "Decaf", type: "boolean" },
+		tasting_notes: { label: "Tasting notes", type: "text" },
 		roast_level: { label: "Roast level", type: "text" },
 		roast_date: { label: "Roast date", type: "date" },
 		freeze_date: { label: "Frozen", type: "date" },
@@ -65,6 +80,10 @@ export const BAG_KIND = defineRecordKind(bagFieldsSchema, {
 		remaining_set_at: { label: null, type: "timestamp" },
 		deducted_shot_ids: { label: null, type: "text" },
 		deducted_doses_g: { label: null, type: "number", unit: "g" },
+		price: { label: "Price", type: "number" },
+		currency: { label: "Currency", type: "text" },
+		rating: { label: "Rating", type: "number" },
+		would_buy_again: { label: "Would buy again", type: "boolean" },
 		status: { label: "Status", type: "text" },
 		opened_at: { label: "Opened", type: "timestamp" },
 		completed_at: { label: "Completed", type: "timestamp" },

@@ -3,6 +3,7 @@ export const TEXT_LIMITS = {
 	displayName: 40,
 	grind: 20,
 	descriptor: 24,
+	tastingNotes: 300,
 	notes: 2000,
 	email: 254,
 } as const;

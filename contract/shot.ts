@@ -4,6 +4,7 @@ import { COMPASS_EXTENT } from "./compass";
 import { LIST_LIMITS, TEXT_LIMITS } from "./limits";
 import { defineOpenEnum } from "./openEnum";
 import { createRangeSchema, idSchema, timestampSchema } from "./primitives";
+import { RATING_RANGE, ratingSchema } from "./rating";
 import { defineRecordKind } from "./recordKind";
 import { createRequiredTextSchema, createTextSchema } from "./text";
 
@@ -12,7 +13,8 @@ export const SHOT_RANGES = {
 	yield_g: { min: 5, max: 150, unit: "g" },
 	time_s: { min: 1, max: 120, unit: "s" },
 	temp_c: { min: 80, max: 100, unit: "°C" },
-	rating: { min: 1, max: 5, unit: "" },
+	rating: RATING_RANGE,
+	tds_percent: { min: 0.5, max: 30, unit: "%" },
 } as const;
 
 /** Every source but "carried_over" is a measurement of this shot. */
@@ -47,6 +49,7 @@ export const shotFieldsSchema = z.object({
 	time_source: TIME_SOURCE.schema.nullable().default(null),
 	grind: createRequiredTextSchema("Grind", TEXT_LIMITS.grind),
 	temp_c: createRangeSchema("Temperature", SHOT_RANGES.temp_c).nullable().default(null),
+	tds_percent: createRangeSchema("TDS", SHOT_RANGES.tds_percent).nullable().default(null),
 	strength: createCompassAxisSchema("Strength"),
 	extraction: createCompassAxisSchema("Extraction"),
 	descriptors: z
@@ -54,10 +57,7 @@ export const shotFieldsSchema = z.object({
 		.max(LIST_LIMITS.descriptors, { error: `A shot can have up to ${LIST_LIMITS.descriptors} descriptors` })
 		.default([]),
 	notes: createTextSchema("Notes", TEXT_LIMITS.notes).nullable().default(null),
-	rating: createRangeSchema("Rating", SHOT_RANGES.rating)
-		.int({ error: "Rating must be a whole number" })
-		.nullable()
-		.default(null),
+	rating: ratingSchema.nullable().default(null),
 	pulled_at: timestampSchema,
 	// Set once by the server. A new shot may name any member of the team.
 	author_id: idSchema.nullable().default(null),
@@ -87,6 +87,7 @@ export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {
 		time_source: { label: "Timing", type: "choice", labels: TIME_SOURCE.labels },
 		grind: { label: "Grind", type: "text" },
 		temp_c: { label: "Water", type: "temperature" },
+		tds_percent: { label: "TDS", type: "number", unit: "%" },
 		strength: { label: "Strength", type: "number" },
 		extraction: { label: "Extraction", type: "number" },
 		descriptors: { label: "Descriptors", type: "text" },

@@ -11,6 +11,7 @@ import { peopleMigration } from "./008_people";
 import { storageUsageMigration } from "./009_storage_usage";
 import { dialsAndTimeSourceMigration } from "./010_dials_and_time_source";
 import { remainingSetAtMigration } from "./011_remaining_set_at";
+import { coffeeDetailsAndTdsMigration } from "./012_coffee_details_and_tds";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -25,4 +26,5 @@ export const MIGRATIONS = {
 	"009_storage_usage": storageUsageMigration,
 	"010_dials_and_time_source": dialsAndTimeSourceMigration,
 	"011_remaining_set_at": remainingSetAtMigration,
+	"012_coffee_details_and_tds": coffeeDetailsAndTdsMigration,
 } satisfies Record<string, Migration>;
