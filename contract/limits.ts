@@ -4,6 +4,7 @@ export const TEXT_LIMITS = {
 	grind: 20,
 	descriptor: 24,
 	tastingNotes: 300,
+	drink: 40,
 	notes: 2000,
 	email: 254,
 } as const;

@@ -50,6 +50,8 @@ export const shotFieldsSchema = z.object({
 	grind: createRequiredTextSchema("Grind", TEXT_LIMITS.grind),
 	temp_c: createRangeSchema("Temperature", SHOT_RANGES.temp_c).nullable().default(null),
 	tds_percent: createRangeSchema("TDS", SHOT_RANGES.tds_percent).nullable().default(null),
+	// What the shot became, such as "flat white".
+	drink: createTextSchema("Drink", TEXT_LIMITS.drink).nullable().default(null),
 	strength: createCompassAxisSchema("Strength"),
 	extraction: createCompassAxisSchema("Extraction"),
 	descriptors: z
@@ -86,8 +88,9 @@ export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {
 		time_s: { label: "Time", type: "number", unit: "s" },
 		time_source: { label: "Timing", type: "choice", labels: TIME_SOURCE.labels },
 		grind: { label: "Grind", type: "text" },
-		temp_c: { label: "Water", type: "temperature" },
 		tds_percent: { label: "TDS", type: "number", unit: "%" },
+		temp_c: { label: "Temperature", type: "temperature" },
+		drink: { label: "Drink", type: "text" },
 		strength: { label: "Strength", type: "number" },
 		extraction: { label: "Extraction", type: "number" },
 		descriptors: { label: "Descriptors", type: "text" },

@@ -15,5 +15,5 @@ export interface BagGateway {
 	findBag(scope: JournalScope, id: string): Promise<Bag | null>;
 	countBagsByStatus(scope: JournalScope, searchQuery?: string): Promise<Record<BagStatus, number>>;
 	/** The newest of the bag's shots with the highest rating. Null when none is rated. */
-	findTopRatedShotId(scope: JournalScope, bagId: string): Promise<string | null>;
+	findTopRatedShotId(scope: JournalScope, bagId: string, authorId?: string): Promise<string | null>;
 }

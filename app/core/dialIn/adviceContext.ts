@@ -12,7 +12,9 @@ import { isGoodShot } from "./verdict";
 
 export interface AdviceContext {
 	shot: ShotFields;
-	/** The bag's earlier shots with the same grinder, basket and machine, newest first. */
+	/** False when the reader is looking at a teammate's shot. */
+	isOwnShot: boolean;
+	/** The author's earlier shots of the bag with the same grinder, basket and machine, newest first. */
 	bagShots: ShotFields[];
 	target: Target;
 	flowFault: FlowFault | null;
@@ -39,15 +41,16 @@ function judgeFlow(shot: ShotFields, lastShot: ShotFields | undefined, target: T
 export function buildAdviceContext(shot: ShotFields, history: GrinderHistory): AdviceContext {
 	const conditions = convertToTimedShot(shot, history);
 	const setupShots = history.shots.filter((other) => getBrewerKey(other, history) === conditions.brewerKey);
-	const bagShots = setupShots.filter(({ bag_id }) => bag_id === shot.bag_id);
-	const ownShots = setupShots.filter(
-		({ author_id }) => !author_id || !shot.author_id || author_id === shot.author_id,
-	);
+	const isAuthor = (accountId?: string | null) =>
+		!accountId || !shot.author_id || accountId === shot.author_id;
+	const ownShots = setupShots.filter(({ author_id }) => isAuthor(author_id));
+	const bagShots = ownShots.filter(({ bag_id }) => bag_id === shot.bag_id);
 	// A good shot is its own target, whatever its time and ratio.
 	const target = findTarget(isGoodShot(shot) ? [shot] : bagShots, ownShots, computeRatio(shot));
 	const model = fitShots([shot, ...history.shots], history);
 	return {
 		shot,
+		isOwnShot: isAuthor(history.readerId),
 		bagShots,
 		target,
 		flowFault: judgeFlow(shot, bagShots[0], target),

@@ -34,14 +34,15 @@ export function adviseBestShot(context: AdviceContext): Advice | null {
 	const isWorse = isMiss || flowFault !== null || shot.rating !== null;
 	if (!bestShot || !isWorse) return null;
 
+	const bestShotName = context.isOwnShot ? "your best shot" : "your teammate’s best shot";
 	if (hasSameRecipe(shot, bestShot)) {
-		const reason = `${describeFaults(context)} with the recipe of your best shot, so stir, tamp level and try it once more.`;
+		const reason = `${describeFaults(context)} with the recipe of ${bestShotName}, so stir, tamp level and try it once more.`;
 		return isMiss && !flowFault ? { kind: "puckPreparation", changes: {}, reason } : null;
 	}
 
 	const changes = findRecipeChanges(shot, bestShot);
 	const grindDirection = changes.grind ? findGrindDirection(model, shot.grind, changes.grind) : undefined;
 	if (!restoresFlow(context, { changes, grindDirection })) return null;
-	const reason = `${describeFaults(context)}, so go back to your best shot from this bag.`;
+	const reason = `${describeFaults(context)}, so go back to ${bestShotName} from this bag.`;
 	return { kind: "change", changes, grindDirection, reason };
 }

@@ -29,6 +29,8 @@ export type HistoryShot = ShotFields & { id: string };
 
 /** The shots that name no grinder have a history too, with a null `grinderId`. */
 export interface GrinderHistory {
+	/** The account that the advice addresses. Defaults to the shot's author. */
+	readerId?: string;
 	grinderId: string | null;
 	dial: Dial;
 	/** Newest first. */

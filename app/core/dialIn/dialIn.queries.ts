@@ -1,5 +1,6 @@
 import { findNextSetup } from "@/app/core/equipment/equipmentLists";
 import type { PageCursor } from "@/app/core/journal/journal.model";
+import { findSetupSourceShot } from "@/app/core/shots/previousShots";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { createQueryFn, queryApi } from "@/app/store/queryApi";
 
@@ -31,9 +32,8 @@ export const dialInQueries = queryApi.injectEndpoints({
 			queryFn: createQueryFn(async (gateways, scope, bagId) => {
 				const { shots, equipment } = gateways;
 				const { items } = await shots.listShots(scope, { bagId }, CHARTED_SHOT_PAGE);
-				const latestShot = items[0] ?? (await shots.listShots(scope, {}, LATEST_SHOT_PAGE)).items[0];
 				const setup = findNextSetup(
-					latestShot,
+					await findSetupSourceShot(gateways, scope, bagId),
 					await equipment.listSetups(scope),
 					await equipment.listEquipment(scope),
 				);
@@ -44,13 +44,19 @@ export const dialInQueries = queryApi.injectEndpoints({
 			}),
 			providesTags: ["shots", "bags", "setups", "equipment"],
 		}),
-		/** An unrated shot is a candidate only while it is charted, because compass marks have no index. */
+		/**
+		 * The account's best shot, else anyone's. An unrated shot is a candidate only while it is charted, because
+		 * compass marks have no index.
+		 */
 		findBestShot: build.query<Shot | null, string>({
 			queryFn: createQueryFn(async ({ bags, shots }, scope, bagId) => {
-				const { items } = await shots.listShots(scope, { bagId }, CHARTED_SHOT_PAGE);
-				const topRatedId = await bags.findTopRatedShotId(scope, bagId);
-				const topRatedShot = topRatedId === null ? null : await shots.findShot(scope, topRatedId);
-				return findBestShot(topRatedShot ? [...items, topRatedShot] : items);
+				async function findAuthorBestShot(authorId?: string) {
+					const { items } = await shots.listShots(scope, { bagId, authorId }, CHARTED_SHOT_PAGE);
+					const topRatedId = await bags.findTopRatedShotId(scope, bagId, authorId);
+					const topRatedShot = topRatedId === null ? null : await shots.findShot(scope, topRatedId);
+					return findBestShot(topRatedShot ? [...items, topRatedShot] : items);
+				}
+				return (await findAuthorBestShot(scope.accountId)) ?? findAuthorBestShot();
 			}),
 			providesTags: ["shots"],
 		}),

@@ -2,6 +2,7 @@ import type { Setup } from "@/app/core/equipment/equipment.gateway";
 import { findGrinder } from "@/app/core/equipment/equipmentLists";
 import { readDial } from "@/app/core/grinders/readDial";
 import type { JournalScope, PageCursor } from "@/app/core/journal/journal.model";
+import { findRecipeSourceShot } from "@/app/core/shots/previousShots";
 import { MODEL_SHOT_COUNT } from "@/app/core/shotTime/fitShotTimeModel";
 import type { Gateways } from "@/app/store/gateways";
 import { listSetupEquipmentIds } from "@/contract/setup";
@@ -30,7 +31,7 @@ export async function readGrinderHistory(
 		gateways.grinders.listGrinderShots(scope, { grinderId }, { cursor, limit: MODEL_SHOT_COUNT }),
 	]);
 	const brewers = equipment.filter(({ kind }) => kind === "basket" || kind === "machine");
-	return { grinderId, dial, shots, brewerIds: brewers.map(({ id }) => id) };
+	return { readerId: scope.accountId, grinderId, dial, shots, brewerIds: brewers.map(({ id }) => id) };
 }
 
 export async function readAdvice(
@@ -69,7 +70,7 @@ async function readStartingRecipe(
 	return suggestStartingRecipe(plannedShot, coffees, { ...history, shots });
 }
 
-/** The advice after the bag's latest shot on the setup's grinder, else a starting recipe. */
+/** The advice after the shot that pre-fills the form, else a starting recipe. */
 export async function readBagSuggestion(
 	gateways: Gateways,
 	scope: JournalScope,
@@ -77,13 +78,13 @@ export async function readBagSuggestion(
 	setup: Setup | undefined,
 ): Promise<Suggestion | null> {
 	const setup_id = setup?.id ?? null;
-	const filter = { grinderId: setup?.grinder_id ?? null, bagId };
-	const bagShots = await gateways.grinders.listGrinderShots(scope, filter, BAG_SHOT_PAGE);
-	const latestShot = bagShots.find((shot) => shot.setup_id === setup_id) ?? bagShots[0];
-	if (latestShot) return readAdvice(gateways, scope, latestShot);
+	const grinderId = setup?.grinder_id ?? null;
+	const sourceShot = await findRecipeSourceShot(gateways, scope, { bagId, grinderId, setupId: setup_id });
+	if (sourceShot) return readAdvice(gateways, scope, sourceShot);
 
 	return readStartingRecipe(gateways, scope, {
 		bag_id: bagId,
+		author_id: scope.accountId,
 		setup_id,
 		equipment_ids: setup ? listSetupEquipmentIds(setup) : [],
 		pulled_at: new Date(gateways.clock.getTime()).toISOString(),

@@ -21,7 +21,10 @@ const MIN_DRIFT = 0.08;
 const SETTLED_SHOT_COUNT = 3;
 
 /** What is known of a bag's first shot before it has a recipe. */
-export type PlannedShot = Pick<ShotFields, "bag_id" | "setup_id" | "equipment_ids" | "pulled_at">;
+export type PlannedShot = Pick<
+	ShotFields,
+	"bag_id" | "setup_id" | "equipment_ids" | "pulled_at" | "author_id"
+>;
 
 interface Source {
 	shot: HistoryShot;
@@ -51,13 +54,16 @@ function listUsableShots(shots: readonly HistoryShot[]): HistoryShot[] {
 	return [...shots.filter(isGoodShot), ...shots.filter(isOnTarget)];
 }
 
-/** Prefers the same coffee, then the same roast level, then any. */
+/** Prefers the same coffee, then the same roast level, then any. Within each, it prefers the shots of `authorId`. */
 function findSource(
 	coffee: BagCoffee,
 	otherCoffees: readonly BagCoffee[],
 	shots: readonly HistoryShot[],
+	authorId: string | null,
 ): Source | null {
-	const candidates = listUsableShots(shots).flatMap((shot) => {
+	const usableShots = listUsableShots(shots);
+	const ownShots = usableShots.filter(({ author_id }) => author_id === authorId);
+	const candidates = [...ownShots, ...usableShots].flatMap((shot) => {
 		const other = otherCoffees.find(({ id }) => id === shot.bag_id);
 		return other ? [{ shot, other }] : [];
 	});
@@ -120,7 +126,9 @@ export function suggestStartingRecipe(
 	const model = fitShots(history.shots, history);
 	const grinderShots = history.shots.filter(({ grind }) => isSettingOnDial(model, history.dial, grind));
 	const setupShots = grinderShots.filter((shot) => getBrewerKey(shot, history) === brewerKey);
-	const source = findSource(coffee, coffees, setupShots) ?? findSource(coffee, coffees, grinderShots);
+	const source =
+		findSource(coffee, coffees, setupShots, plannedShot.author_id) ??
+		findSource(coffee, coffees, grinderShots, plannedShot.author_id);
 	if (!source) return null;
 
 	const { shot, description, recipeSource } = source;

@@ -10,9 +10,13 @@ import { adviseOnTaste } from "./tasteAdvice";
 import { getMeasuredTime } from "./timedShots";
 import { getVerdict } from "./verdict";
 
-function adviseKeeping({ shot }: AdviceContext): Advice | null {
+function adviseKeeping({ shot, isOwnShot }: AdviceContext): Advice | null {
 	if (getVerdict(shot) !== "loved") return null;
-	return { kind: "keep", changes: {}, reason: "You liked this one, so change nothing." };
+	return {
+		kind: "keep",
+		changes: {},
+		reason: `${isOwnShot ? "You" : "Your teammate"} liked this one, so change nothing.`,
+	};
 }
 
 function requestTaste({ shot }: AdviceContext): Advice {

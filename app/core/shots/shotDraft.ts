@@ -37,7 +37,7 @@ export function getShotDraftKey(shotId: string): string {
 }
 
 /** These describe how an input got its value, so they differ even after the value has been changed back. */
-const INPUT_METADATA_NAMES = ["touchedInputs", "isGrindTyped", "recipeSource"];
+const INPUT_METADATA_NAMES = ["touchedInputs", "isGrindTyped", "isDrinkChosen", "recipeSource"];
 
 export function hasUnsavedChanges({ initialValues, values, brewSession }: ShotDraft): boolean {
 	if (brewSession) return true;

@@ -44,6 +44,7 @@ export function createShotFormSchema(
 			time_s: createDecimalInputSchema("Time", "s", shape.time_s),
 			grind: shape.grind,
 			temperature: createDecimalInputSchema("Temperature", temperatureUnit, temperatureSchema.nullable()),
+			drink: createOptionalTextInputSchema(shape.drink.unwrap()),
 			notes: createOptionalTextInputSchema(shape.notes.unwrap()),
 			pulled_at: z.string().nullable().refine(isValidPulledAt, "A shot can’t be dated in the future"),
 		})
@@ -61,6 +62,7 @@ export function createShotFormSchema(
 			time_source: values.time_source,
 			grind: values.grind,
 			temp_c: resolveCelsius(values.temperature, values.prefilledCelsius, temperatureUnit),
+			drink: values.drink,
 			extraction: values.extraction,
 			strength: values.strength,
 			descriptors: appendDescriptors(values.descriptors, values.descriptorText),

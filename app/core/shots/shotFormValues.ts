@@ -38,6 +38,9 @@ export const shotFormValuesSchema = z.object({
 	touchedInputs: z.array(z.enum(RECIPE_INPUT_NAMES)),
 	/** The origin of the pre-filled recipe, such as "from your last shot". */
 	recipeSource: z.string().nullable(),
+	drink: z.string(),
+	/** False while `drink` follows the bag. */
+	isDrinkChosen: z.boolean(),
 	extraction: z.number().nullable(),
 	strength: z.number().nullable(),
 	descriptors: z.array(z.string()),
@@ -70,6 +73,8 @@ export const BLANK_SHOT_VALUES: ShotFormValues = {
 	prefilledCelsius: null,
 	touchedInputs: [],
 	recipeSource: null,
+	drink: "",
+	isDrinkChosen: false,
 	extraction: null,
 	strength: null,
 	descriptors: [],
@@ -128,6 +133,7 @@ export function buildShotEditValues(shot: Shot, temperatureUnit: TemperatureUnit
 		setup_id: shot.setup_id,
 		equipment_ids: shot.equipment_ids,
 		time_source: shot.time_source,
+		drink: shot.drink ?? "",
 		extraction: shot.extraction,
 		strength: shot.strength,
 		descriptors: shot.descriptors,

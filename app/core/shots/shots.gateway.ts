@@ -12,16 +12,30 @@ export type Shot = RecordView<"shots"> & {
 export interface ShotFilter {
 	bagId?: string;
 	setupId?: string;
+	authorId?: string;
 	/** Every term must start a word in the shot's descriptors or notes, or in its bag. */
 	searchQuery?: string;
+}
+
+/** A bag that is not completed. */
+export interface AvailableBag {
+	id: string;
+	name: string;
+	isOpen: boolean;
+	isFrozen: boolean;
+	/** What the account's latest shot of the bag became. */
+	drink: string | null;
 }
 
 export interface ShotGateway {
 	/** Newest `pulled_at` first. A search lists the shots that match only through their bag last. */
 	listShots(scope: JournalScope, filter: ShotFilter, page: PageRequest): Promise<Page<Shot>>;
 	findShot(scope: JournalScope, id: string): Promise<Shot | null>;
-	/** Prefers open to unopened, then unfrozen to frozen, then the last used bag, then the newest. */
-	findDefaultBagId(scope: JournalScope): Promise<string | null>;
+	/**
+	 * The default for a new shot comes first. Prefers open to unopened, then unfrozen to frozen, then the bag that
+	 * the account used last, then the one that anyone did, then the newest.
+	 */
+	listAvailableBags(scope: JournalScope, limit: number): Promise<AvailableBag[]>;
 	/** The descriptors of the recent shots: the account's own most used first, then its teammates'. */
 	listFrequentDescriptors(scope: JournalScope, limit: number): Promise<string[]>;
 	/** The ids of the shots that have a draft, most recently changed first. */

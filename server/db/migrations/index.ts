@@ -12,6 +12,7 @@ import { storageUsageMigration } from "./009_storage_usage";
 import { dialsAndTimeSourceMigration } from "./010_dials_and_time_source";
 import { remainingSetAtMigration } from "./011_remaining_set_at";
 import { coffeeDetailsAndTdsMigration } from "./012_coffee_details_and_tds";
+import { drinkMigration } from "./013_drink";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -27,4 +28,5 @@ export const MIGRATIONS = {
 	"010_dials_and_time_source": dialsAndTimeSourceMigration,
 	"011_remaining_set_at": remainingSetAtMigration,
 	"012_coffee_details_and_tds": coffeeDetailsAndTdsMigration,
+	"013_drink": drinkMigration,
 } satisfies Record<string, Migration>;

@@ -6,6 +6,7 @@ import { CREATE_ATTACHMENTS } from "./migrations/003-createAttachments";
 import { INDEX_SHOTS_BY_EQUIPMENT } from "./migrations/004-indexShotsByEquipment";
 import { ADD_PULLED_TABLES } from "./migrations/005-addPulledTables";
 import { ADD_BREW_SESSIONS } from "./migrations/006-addBrewSessions";
+import { INDEX_SHOTS_BY_AUTHOR } from "./migrations/007-indexShotsByAuthor";
 import type { SqliteConnection } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
@@ -17,6 +18,7 @@ export const MIGRATIONS = [
 	INDEX_SHOTS_BY_EQUIPMENT,
 	ADD_PULLED_TABLES,
 	ADD_BREW_SESSIONS,
+	INDEX_SHOTS_BY_AUTHOR,
 ];
 
 // Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.

@@ -1,6 +1,6 @@
 import { splitSearchTerms } from "@/app/core/journal/searchText";
 import { SHOT_DRAFT_KEY_PREFIX } from "@/app/core/shots/shotDraft";
-import type { Shot, ShotFilter, ShotGateway } from "@/app/core/shots/shots.gateway";
+import type { AvailableBag, Shot, ShotFilter, ShotGateway } from "@/app/core/shots/shots.gateway";
 
 import type { AccountDatabase } from "./AccountDatabase";
 import { createRecordReader } from "./recordReader";
@@ -14,8 +14,13 @@ interface ShotRow extends RecordViewRow {
 	photo: string | null;
 }
 
-// Descriptors are counted over this many of the newest shots, so the cost is the same for any journal.
-const DESCRIPTOR_SAMPLE_SIZE = 300;
+interface AvailableBagRow extends Pick<AvailableBag, "id" | "name" | "drink"> {
+	is_open: number;
+	is_frozen: number;
+}
+
+// Habits are read from this many of the newest shots, so the cost is the same for any journal.
+const RECENT_SHOT_COUNT = 300;
 
 const DRAFT_KEY_PATTERN = `${SHOT_DRAFT_KEY_PREFIX}*`;
 
@@ -33,12 +38,14 @@ function parseShot(row: ShotRow): Shot {
 	return { ...parseRecordView<"shots">(row), bagName: row.bag_name, photo };
 }
 
-function buildConditions(teamId: string, { bagId, setupId }: ShotFilter): Sql[] {
+function buildConditions(teamId: string, { bagId, setupId, authorId }: ShotFilter): Sql[] {
 	const conditions = [sql`record.team_id = ${teamId}`];
 	if (bagId) conditions.push(sql`record.bag_id = ${bagId}`);
-	// The unary plus disables the setup index, since the bag index is the more selective one.
+	// The unary plus disables the other indexes, since the bag index is the most selective one.
 	if (setupId)
 		conditions.push(bagId ? sql`+record.setup_id = ${setupId}` : sql`record.setup_id = ${setupId}`);
+	const author = sql`record.fields ->> '$.author_id'`;
+	if (authorId) conditions.push(bagId ? sql`+(${author}) = ${authorId}` : sql`${author} = ${authorId}`);
 	return conditions;
 }
 
@@ -56,23 +63,34 @@ export function createShotAdapter(database: AccountDatabase): ShotGateway {
 
 		findShot: reader.findRecord,
 
-		async findDefaultBagId({ accountId, teamId }) {
-			const [row] = await database.executeSql<{ id: string }>(
+		async listAvailableBags({ accountId, teamId }, limit) {
+			const rows = await database.executeSql<AvailableBagRow>(
 				accountId,
 				sql`
-					SELECT bag.id,
-						(SELECT max(sort_value) FROM live_shots WHERE bag_id = bag.id AND team_id = bag.team_id) AS used_at,
-						bag.fields ->> '$.freeze_date' IS NOT NULL AND bag.fields ->> '$.thaw_date' IS NULL AS is_frozen
-					FROM live_bags bag
-					WHERE bag.team_id = ${teamId} AND bag.status IN ('open', 'unopened')
-					ORDER BY
-						(bag.status = 'open' OR used_at IS NOT NULL) DESC,
-						is_frozen,
-						used_at DESC NULLS LAST,
-						bag.sort_value DESC
-					LIMIT 1`,
+					WITH own_shots AS (
+						SELECT id, bag_id, sort_value FROM live_shots
+						WHERE fields ->> '$.author_id' = ${accountId} AND team_id = ${teamId}
+						ORDER BY sort_value DESC LIMIT ${RECENT_SHOT_COUNT}
+					), latest_own_shots AS (
+						SELECT id, bag_id, max(sort_value) AS pulled_at FROM own_shots GROUP BY bag_id
+					), available_bags AS (
+						SELECT id, status, sort_value, fields,
+							(SELECT max(sort_value) FROM live_shots WHERE bag_id = bag.id AND team_id = bag.team_id) AS used_at
+						FROM live_bags bag WHERE team_id = ${teamId} AND unlikely(status IN ('open', 'unopened'))
+					)
+					SELECT bag.id, bag.fields ->> '$.name' AS name,
+						bag.status = 'open' OR bag.used_at IS NOT NULL AS is_open,
+						bag.fields ->> '$.freeze_date' IS NOT NULL AND bag.fields ->> '$.thaw_date' IS NULL AS is_frozen,
+						(SELECT fields ->> '$.drink' FROM live_shots WHERE id = own_shot.id AND team_id = ${teamId}) AS drink
+					FROM available_bags bag LEFT JOIN latest_own_shots own_shot ON own_shot.bag_id = bag.id
+					ORDER BY is_open DESC, is_frozen, own_shot.pulled_at DESC, bag.used_at DESC, bag.sort_value DESC
+					LIMIT ${limit}`,
 			);
-			return row?.id ?? null;
+			return rows.map(({ is_open, is_frozen, ...bag }) => ({
+				...bag,
+				isOpen: is_open === 1,
+				isFrozen: is_frozen === 1,
+			}));
 		},
 
 		async listFrequentDescriptors({ accountId, teamId }, limit) {
@@ -81,7 +99,7 @@ export function createShotAdapter(database: AccountDatabase): ShotGateway {
 				sql`
 					WITH recent_shots AS (
 						SELECT fields, sort_value FROM live_shots WHERE team_id = ${teamId}
-						ORDER BY sort_value DESC LIMIT ${DESCRIPTOR_SAMPLE_SIZE}
+						ORDER BY sort_value DESC LIMIT ${RECENT_SHOT_COUNT}
 					)
 					SELECT value AS descriptor FROM recent_shots, json_each(fields, '$.descriptors')
 					GROUP BY lower(value)

@@ -19,6 +19,8 @@ export interface ShotFormRequest {
 	/** Starts a new shot even if one was interrupted a moment ago. */
 	ignoresDrafts?: boolean;
 	bagId?: string;
+	/** Replaces the default bag, unless it is completed. Unlike `bagId`, it lets an interrupted shot resume. */
+	preferredBagId?: string;
 	/** Replaces the pre-fill from the bag's latest shot. */
 	recipe?: Recipe;
 	/** Names the origin of `recipe` in the form's heading, such as "from your best shot". */
@@ -77,12 +79,19 @@ function restoreDraft(storedDraft: ShotDraft): AppThunk<Promise<ShotDraft>> {
 }
 
 /** Resolves to null when the requested bag is completed or deleted, so that the user chooses another. */
-function findInitialBagId({ bagId, recipe }: ShotFormRequest): AppThunk<Promise<string | null>> {
+function findInitialBagId({
+	bagId,
+	preferredBagId,
+	recipe,
+}: ShotFormRequest): AppThunk<Promise<string | null>> {
 	return async (_dispatch, getState, { shots, bags }) => {
 		const scope = selectJournalScope(getState());
-		if (!bagId) return recipe ? null : shots.findDefaultBagId(scope);
-		const bag = await bags.findBag(scope, bagId);
-		return bag && bag.status !== "completed" ? bag.id : null;
+		const namedBagId = bagId ?? preferredBagId;
+		const bag = namedBagId ? await bags.findBag(scope, namedBagId) : null;
+		if (bag && bag.status !== "completed") return bag.id;
+		if (bagId || recipe) return null;
+		const [defaultBag] = await shots.listAvailableBags(scope, 1);
+		return defaultBag?.id ?? null;
 	};
 }
 

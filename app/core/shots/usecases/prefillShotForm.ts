@@ -1,9 +1,15 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
-import type { Setup } from "@/app/core/equipment/equipment.gateway";
+import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
 import { findGrinder, findNextSetup } from "@/app/core/equipment/equipmentLists";
 import type { AppThunk } from "@/app/store/types";
 import type { Recipe } from "@/contract/shot";
 
+import {
+	describeRecipeSource,
+	findLatestShot,
+	findRecipeSourceShot,
+	findSetupSourceShot,
+} from "../previousShots";
 import type { ShotDraft } from "../shotDraft";
 import {
 	addTouchedInputs,
@@ -20,76 +26,70 @@ type SetupValues = Pick<ShotFormValues, "setup_id" | "equipment_ids">;
 /** Resolves to the form values that change. */
 export type FormChangesThunk = AppThunk<Promise<Partial<ShotFormValues>>>;
 
-const LATEST_SHOT_PAGE = { cursor: null, limit: 1 };
-const RECENT_SHOTS_PAGE = { cursor: null, limit: 20 };
-
-function listActiveSetups(): AppThunk<Promise<Setup[]>> {
-	return async (_dispatch, getState, { equipment }) => {
-		const setups = await equipment.listSetups(selectJournalScope(getState()));
-		return setups.filter(({ retired_at }) => retired_at === null);
-	};
-}
-
-function findGrinderId({ equipment_ids }: SetupValues): AppThunk<Promise<string | null>> {
-	return async (_dispatch, getState, { equipment }) => {
-		if (equipment_ids.length === 0) return null;
-		return (
-			findGrinder(equipment_ids, await equipment.listEquipment(selectJournalScope(getState())))?.id ?? null
-		);
-	};
-}
-
-function loadNextSetup(previous: SetupValues | undefined): AppThunk<Promise<Setup | undefined>> {
-	return async (_dispatch, getState, { equipment }) => {
+function loadInventory(): AppThunk<Promise<[Setup[], Equipment[]]>> {
+	return (_dispatch, getState, { equipment }) => {
 		const scope = selectJournalScope(getState());
-		return findNextSetup(previous, await equipment.listSetups(scope), await equipment.listEquipment(scope));
+		return Promise.all([equipment.listSetups(scope), equipment.listEquipment(scope)]);
 	};
 }
 
 /**
- * Applies `selection`, and gives the untouched inputs the bag's latest recipe on the selected grinder.
+ * Applies `selection`, and gives the untouched inputs the account's latest recipe for the bag on the selected grinder.
  * A grind that the user did not type is replaced when the grinder changes, by a blank if need be.
  */
 function loadSelectionChanges(
 	selection: SetupValues & Pick<ShotFormValues, "bag_id">,
 	{ values, temperatureUnit }: FormState,
+	equipment: Equipment[],
 ): FormChangesThunk {
-	return async (dispatch, getState, { shots, grinders }) => {
+	return async (_dispatch, getState, gateways) => {
 		const scope = selectJournalScope(getState());
-		const grinderId = await dispatch(findGrinderId(selection));
+		const findGrinderId = ({ equipment_ids }: SetupValues) =>
+			findGrinder(equipment_ids, equipment)?.id ?? null;
+		const grinderId = findGrinderId(selection);
 
-		async function findLatestRecipe(bagId: string): Promise<Recipe | null> {
-			const grinderShots = await grinders.listGrinderShots(scope, { grinderId, bagId }, RECENT_SHOTS_PAGE);
-			const grinderShot =
-				grinderShots.find((shot) => shot.setup_id === selection.setup_id) ?? grinderShots[0];
+		async function findSourceShot(bagId: string) {
+			const grinderShot = await findRecipeSourceShot(gateways, scope, {
+				bagId,
+				grinderId,
+				setupId: selection.setup_id,
+			});
 			if (grinderShot) return grinderShot;
-			const [bagShot] = (await shots.listShots(scope, { bagId }, LATEST_SHOT_PAGE)).items;
+			const bagShot = await findLatestShot(gateways, scope, [
+				{ bagId, authorId: scope.accountId },
+				{ bagId },
+			]);
 			return bagShot ? { ...bagShot, grind: "" } : null;
 		}
 
-		const keepsGrind = values.isGrindTyped || grinderId === (await dispatch(findGrinderId(values)));
+		const keepsGrind = values.isGrindTyped || grinderId === findGrinderId(values);
 		const touchedInputs = values.touchedInputs.filter((name) => name !== "grind" || keepsGrind);
-		const recipe = selection.bag_id === null ? null : await findLatestRecipe(selection.bag_id);
-		const changes = omitTouchedInputs(buildRecipeValues(recipe, temperatureUnit), touchedInputs);
+		const sourceShot = selection.bag_id === null ? null : await findSourceShot(selection.bag_id);
+		const changes = omitTouchedInputs(buildRecipeValues(sourceShot, temperatureUnit), touchedInputs);
 		if (values.touchedInputs.length < RECIPE_INPUT_NAMES.length) {
-			changes.recipeSource = recipe ? "from your last shot" : "a good place to start";
+			changes.recipeSource = sourceShot
+				? describeRecipeSource(sourceShot, "last", scope.accountId)
+				: "a good place to start";
+		}
+		if (!values.isDrinkChosen) {
+			changes.drink = sourceShot?.author_id === scope.accountId ? (sourceShot.drink ?? "") : "";
 		}
 		return { ...changes, ...selection, touchedInputs };
 	};
 }
 
-/** Chooses the bag of a new shot. An untouched setup follows the bag's latest shot, or else the journal's. */
+/** Chooses the bag of a new shot, and its setup unless the user has chosen one. */
 export function loadBagChanges(bagId: string, formState: FormState): FormChangesThunk {
-	return async (dispatch, getState, { shots }) => {
+	return async (dispatch, getState, gateways) => {
 		const { setup_id, equipment_ids, touchedInputs } = formState.values;
-		if (touchedInputs.includes("setup_id")) {
-			return dispatch(loadSelectionChanges({ bag_id: bagId, setup_id, equipment_ids }, formState));
-		}
-		const scope = selectJournalScope(getState());
-		const [bagShot] = (await shots.listShots(scope, { bagId }, LATEST_SHOT_PAGE)).items;
-		const latestShot = bagShot ?? (await shots.listShots(scope, {}, LATEST_SHOT_PAGE)).items[0];
-		const setupValues = buildSetupValues(await dispatch(loadNextSetup(latestShot)));
-		return dispatch(loadSelectionChanges({ bag_id: bagId, ...setupValues }, formState));
+		const [[setups, equipment], sourceShot] = await Promise.all([
+			dispatch(loadInventory()),
+			findSetupSourceShot(gateways, selectJournalScope(getState()), bagId),
+		]);
+		const setupValues = touchedInputs.includes("setup_id")
+			? { setup_id, equipment_ids }
+			: buildSetupValues(findNextSetup(sourceShot, setups, equipment));
+		return dispatch(loadSelectionChanges({ bag_id: bagId, ...setupValues }, formState, equipment));
 	};
 }
 
@@ -103,11 +103,15 @@ export function loadSetupChanges(setupId: string | null, draft: ShotDraft): Form
 		if (!isNewShot && setupId === initialValues.setup_id) {
 			return { setup_id: setupId, equipment_ids: initialValues.equipment_ids };
 		}
-		const setups = await dispatch(listActiveSetups());
-		const setupValues = buildSetupValues(setups.find(({ id }) => id === setupId));
+		const [setups, equipment] = await dispatch(loadInventory());
+		const setupValues = buildSetupValues(
+			setups.find(({ id, retired_at }) => id === setupId && retired_at === null),
+		);
 		if (!isNewShot) return setupValues;
 		const values = { ...draft.values, touchedInputs: addTouchedInputs(draft.values, ["setup_id"]) };
-		return dispatch(loadSelectionChanges({ bag_id: values.bag_id, ...setupValues }, { ...draft, values }));
+		return dispatch(
+			loadSelectionChanges({ bag_id: values.bag_id, ...setupValues }, { ...draft, values }, equipment),
+		);
 	};
 }
 
@@ -125,7 +129,14 @@ export function loadRecipeChanges(
 			touchedInputs: [...RECIPE_INPUT_NAMES],
 			recipeSource,
 		};
-		const selection = { bag_id: values.bag_id, ...buildSetupValues(await dispatch(loadNextSetup(recipe))) };
-		return { ...values, ...(await dispatch(loadSelectionChanges(selection, { ...formState, values }))) };
+		const [setups, equipment] = await dispatch(loadInventory());
+		const selection = {
+			bag_id: values.bag_id,
+			...buildSetupValues(findNextSetup(recipe, setups, equipment)),
+		};
+		return {
+			...values,
+			...(await dispatch(loadSelectionChanges(selection, { ...formState, values }, equipment))),
+		};
 	};
 }

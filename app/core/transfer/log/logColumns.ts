@@ -31,6 +31,8 @@ export const LOG_COLUMNS = [
 	{ field: "bagWeight", header: "Bag weight (g)" },
 	{ field: "bagId", header: "Pucknote bag ID" },
 	{ field: "shotId", header: "Pucknote shot ID" },
+	// A new column goes last, so that a spreadsheet's references to the others stay valid.
+	{ field: "drink", header: "Drink" },
 ] as const;
 
 export type LogField = (typeof LOG_COLUMNS)[number]["field"];

@@ -101,6 +101,7 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 			strength: readCompassAxis(readCell(row, "strength")),
 			extraction: readCompassAxis(readCell(row, "extraction")),
 			descriptors: parseListCell(readCell(row, "descriptors")),
+			drink: readCell(row, "drink") || null,
 			notes: readCell(row, "notes") || null,
 			...setups.resolveLinks(row),
 		};

@@ -58,6 +58,7 @@ function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: P
 		bagWeight: bag?.weight_g,
 		bagId: shot.bag_id,
 		shotId: id,
+		drink: shot.drink,
 	});
 }
 

@@ -21,6 +21,7 @@ function suggestFor(shots: ShotOverrides[], bag_id = "new") {
 	const plannedShot = {
 		bag_id,
 		setup_id: null,
+		author_id: null,
 		equipment_ids: [GRINDER_ID],
 		pulled_at: getDayTimestamp(shots.length),
 	};

@@ -14,8 +14,6 @@ export type TabRoutes = {
 };
 
 interface ShotFormParams extends ShotFormRequest, FormSuggestionParams {
-	/** Opens the form scrolled to this section. */
-	initialSection?: "taste";
 	/** Opens on the full-screen timer, ready to start. */
 	opensTimer?: boolean;
 	createdBagId?: string;

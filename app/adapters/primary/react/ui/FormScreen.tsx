@@ -1,4 +1,4 @@
-import { use, useEffect, useState, type ReactNode } from "react";
+import { use, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -16,29 +16,17 @@ type FormScreenProps = ScreenHeaderProps & {
 	footer?: ReactNode;
 	/** react-hook-form's `formState.submitCount`: each increment scrolls to the topmost error. */
 	submitCount?: number;
-	/** Each change scrolls to this offset, without animation. */
-	scrollOffset?: number;
 };
 
 /** Leaves room for the focused field's padding and its error line. */
 const CARET_CLEARANCE = 56;
 
 /** The header names the open workspace. A form that applies to the whole account passes a null `subtitle`. */
-export function FormScreen({
-	children,
-	footer,
-	submitCount = 0,
-	scrollOffset,
-	...headerProps
-}: FormScreenProps) {
+export function FormScreen({ children, footer, submitCount = 0, ...headerProps }: FormScreenProps) {
 	const workspaceName = use(WorkspaceNameContext);
 	const { bottom } = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(bottom);
 	const { scrollRef, contentRef, errorViews } = useScrollToFirstError(submitCount);
-
-	useEffect(() => {
-		if (scrollOffset !== undefined) scrollRef.current?.scrollTo({ y: scrollOffset, animated: false });
-	}, [scrollOffset, scrollRef]);
 
 	return (
 		<ScreenFrame>

@@ -145,6 +145,7 @@ export const COLUMN_RULES: ColumnRule[] = [
 		exclusion: /private/,
 		acceptsCell: isName,
 	},
+	{ field: "drink", patterns: [/^drink( type| name)?$/], acceptsCell: (cell) => !isNumeric(cell) },
 	{ field: "setup", patterns: [/^setup$/] },
 	{
 		field: "grinder",

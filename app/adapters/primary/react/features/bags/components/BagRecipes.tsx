@@ -1,9 +1,12 @@
 import { useNoShotsText } from "@/app/adapters/primary/react/features/sync/viewModels/useFirstSyncStatus";
+import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { selectSession } from "@/app/core/account/account.selector";
+import { describeRecipeSource } from "@/app/core/shots/previousShots";
 
 import type { BagDetail } from "../viewModels/useBagDetail";
 import { RecipeCard } from "./RecipeCard";
@@ -18,6 +21,7 @@ export function BagRecipes({
 	dialIn: { suggestion },
 }: BagDetail) {
 	const navigation = useStackNavigation();
+	const accountId = useAppSelector(selectSession)?.user.id;
 	const noShotsText = useNoShotsText();
 
 	if (!latestShot) {
@@ -40,14 +44,14 @@ export function BagRecipes({
 			<RecipeCard title="Latest recipe" shot={latestShot} setups={setups}>
 				{bestShot?.id === latestShot.id && bag.shotCount > 1 && (
 					<Text variant="detailStrong" tone="balanced">
-						Also your best shot from this bag
+						Also {bestShot.author_id === accountId ? "your" : "the"} best shot from this bag
 					</Text>
 				)}
 				<RepeatShotButton
 					label="Pull this again"
 					bag={bag}
 					shot={latestShot}
-					recipeSource="from your last shot"
+					recipeSource={describeRecipeSource(latestShot, "last", accountId)}
 				/>
 				{suggestion?.kind === "keep" && bag.status !== "completed" && (
 					<Text variant="detail" tone="soft">
@@ -63,7 +67,7 @@ export function BagRecipes({
 						label="Repeat best shot"
 						bag={bag}
 						shot={bestShot}
-						recipeSource="from your best shot"
+						recipeSource={describeRecipeSource(bestShot, "best", accountId)}
 					/>
 				</RecipeCard>
 			)}

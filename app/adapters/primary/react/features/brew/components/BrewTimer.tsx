@@ -1,3 +1,5 @@
+import { use } from "react";
+
 import type { ShotEntry } from "@/app/adapters/primary/react/features/shots/viewModels/useShotEntry";
 import type { Action } from "@/app/adapters/primary/react/ui/Button";
 import { ButtonPair } from "@/app/adapters/primary/react/ui/ButtonPair";
@@ -5,6 +7,7 @@ import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { DiscardSheet } from "@/app/adapters/primary/react/ui/DiscardSheet";
 import { FigureRow } from "@/app/adapters/primary/react/ui/FigureRow";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
+import { WorkspaceNameContext } from "@/app/adapters/primary/react/ui/WorkspaceNameContext";
 import type { BrewPhase, BrewSession } from "@/app/core/brew/brew.model";
 import type { FormSuggestionParams } from "@/app/core/dialIn/formSuggestionRequest";
 import { formatRatio } from "@/contract/ratio";
@@ -54,8 +57,14 @@ interface TimerScreenProps {
 /** The part that renders on every tick. */
 function TimerScreen({ session, plan: { coffeeName, recipe, timeTarget }, actions }: TimerScreenProps) {
 	const { phase, elapsedSeconds } = useBrewClock(session);
+	const workspaceName = use(WorkspaceNameContext);
 	return (
-		<StackScreen title={coffeeName} leading="close" footer={<ButtonPair isTall {...actions[phase]} />}>
+		<StackScreen
+			title={coffeeName}
+			subtitle={workspaceName}
+			leading="close"
+			footer={<ButtonPair isTall {...actions[phase]} />}
+		>
 			<TimerDisplay phase={phase} elapsedSeconds={elapsedSeconds} target={timeTarget} />
 			{recipe && (
 				<Card aria-label="Recipe">

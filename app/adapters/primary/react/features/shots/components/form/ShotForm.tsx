@@ -1,5 +1,3 @@
-import { useCallback, useState } from "react";
-
 import type { StackRoutes } from "@/app/adapters/primary/react/navigation/routes";
 import { DiscardSheet } from "@/app/adapters/primary/react/ui/DiscardSheet";
 import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
@@ -25,11 +23,6 @@ export function ShotForm({ entry, title, isRestored, offeredDraft, params, onReo
 	const form = useShotForm(draft);
 	const { editor } = form;
 	useCreatedRecords(editor, params);
-	const [scrollOffset, setScrollOffset] = useState<number>();
-	const scrollToOffsetOnce = useCallback(
-		(offset: number) => setScrollOffset((current) => current ?? offset),
-		[],
-	);
 
 	const replaceForm: ReopenForm = async (changes) => {
 		await form.discardDraft();
@@ -45,13 +38,7 @@ export function ShotForm({ entry, title, isRestored, offeredDraft, params, onReo
 	);
 
 	return (
-		<FormScreen
-			title={title}
-			leading="close"
-			footer={footer}
-			submitCount={form.submitCount}
-			scrollOffset={scrollOffset}
-		>
+		<FormScreen title={title} leading="close" footer={footer} submitCount={form.submitCount}>
 			{isRestored && (
 				<FormDraftBanner
 					draft={draft}
@@ -68,10 +55,7 @@ export function ShotForm({ entry, title, isRestored, offeredDraft, params, onReo
 					onConfirm={() => replaceForm({ draftShotId: offeredDraft.shotId })}
 				/>
 			)}
-			<ShotFormFields
-				editor={editor}
-				onTasteLayout={params.initialSection === "taste" ? scrollToOffsetOnce : undefined}
-			/>
+			<ShotFormFields editor={editor} />
 			<DiscardSheet {...form.discardSheetProps} />
 		</FormScreen>
 	);

@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { View } from "react-native";
 
 import { DraftSuggestionCard } from "@/app/adapters/primary/react/features/dialIn/components/DraftSuggestionCard";
 import { FormSuggestionCard } from "@/app/adapters/primary/react/features/dialIn/components/FormSuggestionCard";
@@ -11,30 +10,24 @@ import type { ShotEditor } from "../../viewModels/useShotEditor";
 import { BagAndSetupSection } from "./BagAndSetupSection";
 import { CompassInput } from "./CompassInput";
 import { DescriptorInput } from "./DescriptorInput";
+import { DrinkInput } from "./DrinkInput";
 import { PhotoInput } from "./PhotoInput";
 import { PulledAtInput } from "./PulledAtInput";
 import { RatingInput } from "./RatingInput";
 import { RecipeSection } from "./RecipeSection";
 
-interface ShotFormFieldsProps {
-	editor: ShotEditor;
-	/** Receives the Taste section's offset from the top of the form. */
-	onTasteLayout?: (offset: number) => void;
-}
-
-export const ShotFormFields = memo(function ShotFormFields({ editor, onTasteLayout }: ShotFormFieldsProps) {
+export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor: ShotEditor }) {
 	return (
 		<>
 			<BagAndSetupSection editor={editor} />
 			<RecipeWithSuggestion editor={editor} />
-			<View onLayout={(event) => onTasteLayout?.(event.nativeEvent.layout.y)}>
-				<SectionHeading title="Taste" />
-			</View>
+			<SectionHeading title="Taste" />
 			<CompassInput editor={editor} />
 			<DescriptorInput editor={editor} />
 			<RatingInput editor={editor} />
 			{/* Below the taste inputs, so that a change in its height moves none of them. */}
 			<DraftSuggestionCard editor={editor} />
+			<DrinkInput editor={editor} />
 			<FormTextField control={editor.form.control} name="notes" label="Notes" multiline />
 			<PhotoInput editor={editor} />
 			<PulledAtInput editor={editor} />

@@ -87,15 +87,13 @@ interface ShotListItemProps {
 const ShotListItem = memo(function ShotListItem({ shot, heading, today }: ShotListItemProps) {
 	const authorLabel = useAuthorLabel(shot.author_id);
 	const time = shot.excerpt ? formatDayAndTime(shot.pulled_at, today) : formatClockTime(shot.pulled_at);
-	const caption = `${time} · grind ${shot.grind}`;
+	const caption = [time, `grind ${shot.grind}`, shot.drink, authorLabel && `by ${authorLabel}`]
+		.filter(Boolean)
+		.join(" · ");
 	return (
 		<View style={styles.item}>
 			{heading && <SectionHeading title={heading} />}
-			<ShotRow
-				shot={shot}
-				title={getBagName(shot)}
-				caption={authorLabel ? `${caption} · by ${authorLabel}` : caption}
-			/>
+			<ShotRow shot={shot} title={getBagName(shot)} caption={caption} />
 		</View>
 	);
 });

@@ -1,0 +1,3 @@
+import { defineRecordMigration } from "../recordMigration";
+
+export const drinkMigration = defineRecordMigration({ columns: { shots: { drink: "text" } } });
