@@ -40,7 +40,6 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
 			<BlockSecondTapContext value={blockSecondTap}>{children}</BlockSecondTapContext>
 			{blockedPoint && (
 				<View
-					testID="double-tap-blocker"
 					collapsable={false}
 					style={[
 						styles.blocker,
