@@ -3,18 +3,18 @@ import { roundDecimal } from "./decimal";
 
 type BagStock = Pick<BagFields, "weight_g" | "adjustment_g">;
 
-/** `dosedGrams` is the sum of the doses of the bag's live shots. */
-export function computeRemainingGrams(bag: BagStock, dosedGrams: number): number {
-	return Math.max(0, roundDecimal(bag.weight_g + bag.adjustment_g - dosedGrams));
+/** `consumedGrams` is the sum of the bag's doses and uses, less each use's `offset_g`. */
+export function computeRemainingGrams(bag: BagStock, consumedGrams: number): number {
+	return Math.max(0, roundDecimal(bag.weight_g + bag.adjustment_g - consumedGrams));
 }
 
 /** Returns the `adjustment_g` for which `computeRemainingGrams` gives `remainingGrams`. */
 export function computeAdjustmentGrams(
 	weightGrams: number,
-	dosedGrams: number,
+	consumedGrams: number,
 	remainingGrams: number,
 ): number {
-	return roundDecimal(remainingGrams - weightGrams + dosedGrams);
+	return roundDecimal(remainingGrams - weightGrams + consumedGrams);
 }
 
 function isRemainingSet({ remaining_set_at, adjustment_g, deducted_shot_ids }: BagFields): boolean {

@@ -1,5 +1,7 @@
 import { BAG_KIND } from "./bag";
+import { COFFEE_USE_KIND } from "./coffeeUse";
 import { EQUIPMENT_KIND } from "./equipment";
+import { PORTION_BATCH_KIND } from "./portionBatch";
 import { SETUP_KIND } from "./setup";
 import { SHOT_KIND } from "./shot";
 
@@ -8,5 +10,7 @@ export const RECORD_KINDS = {
 	equipment: EQUIPMENT_KIND,
 	setups: SETUP_KIND,
 	bags: BAG_KIND,
+	portion_batches: PORTION_BATCH_KIND,
 	shots: SHOT_KIND,
+	coffee_uses: COFFEE_USE_KIND,
 };

@@ -36,6 +36,8 @@ function createCompassAxisSchema(label: string) {
 
 export const shotFieldsSchema = z.object({
 	bag_id: z.guid({ error: "Choose a bag" }).toLowerCase(),
+	// The batch of which the shot took one frozen portion.
+	portion_batch_id: idSchema.nullable().default(null),
 	setup_id: idSchema.nullable().default(null),
 	// A copy of the setup's equipment, so that editing the setup changes no past shot.
 	equipment_ids: z
@@ -81,6 +83,12 @@ export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {
 	attachments: ["photo"],
 	fields: {
 		bag_id: { label: "Bag", type: "reference", table: "bags", onDelete: "restrict" },
+		portion_batch_id: {
+			label: "Frozen portion",
+			type: "reference",
+			table: "portion_batches",
+			onDelete: "unlink",
+		},
 		setup_id: { label: "Setup", type: "reference", table: "setups", onDelete: "restrict" },
 		equipment_ids: { label: "Equipment", type: "reference", table: "equipment", onDelete: "restrict" },
 		dose_g: { label: "Dose", type: "number", unit: "g" },

@@ -3,5 +3,7 @@ export const DEFAULT_FIELDS = {
 	equipment: { kind: "grinder", brand: "Niche", model: "Zero" },
 	setups: { name: "Morning bar" },
 	bags: { roaster: "Harbour Lane", name: "Guji Hambela", weight_g: 250 },
+	portion_batches: { portion_count: 10, portion_g: 18, freeze_date: "2026-03-01" },
+	coffee_uses: { purpose: "filter", amount_g: 16 },
 	shots: { dose_g: 18, yield_g: 36, time_s: 28, grind: "12" },
 };

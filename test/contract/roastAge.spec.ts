@@ -49,3 +49,26 @@ it("has no age before the roast date", () => {
 it("is frozen only with a freeze date and no thaw date", () => {
 	expect([NEVER_FROZEN, STILL_FROZEN, THAWED].map(isFrozen)).toEqual([false, true, false]);
 });
+
+describe("a frozen portion", () => {
+	const pulledAt = new Date("2026-04-01T09:00");
+
+	it("is 14 days old on day 90 when it was frozen on day 14", () => {
+		expect(computeRoastAge(NEVER_FROZEN, pulledAt, "2026-01-15")).toEqual({
+			daysSinceRoast: 90,
+			unfrozenDays: 14,
+		});
+	});
+
+	it("also leaves out the days that its bag was frozen before", () => {
+		expect(computeRoastAge(THAWED, pulledAt, "2026-03-04")?.unfrozenDays).toBe(13);
+	});
+
+	it("stays frozen when its bag is thawed", () => {
+		expect(computeRoastAge(THAWED, pulledAt, "2026-02-01")?.unfrozenDays).toBe(10);
+	});
+
+	it("is 0 days old when its freeze date is before the roast date", () => {
+		expect(computeRoastAge(NEVER_FROZEN, pulledAt, "2025-12-01")?.unfrozenDays).toBe(0);
+	});
+});

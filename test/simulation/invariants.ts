@@ -61,9 +61,24 @@ export async function assertBagWeightsAddUp({ gateways, options }: SimulatedDevi
 	for (const { id, fields } of listLiveRecords(outcome, "bags")) {
 		const shots = listLiveRecords(outcome, "shots").filter((shot) => shot.fields.bag_id === id);
 		const dosedGrams = shots.reduce((sum, shot) => sum + Number(shot.fields.dose_g), 0);
-		const expectedGrams = Math.max(0, Number(fields.weight_g) + Number(fields.adjustment_g) - dosedGrams);
+		const uses = listLiveRecords(outcome, "coffee_uses").filter((use) => use.fields.bag_id === id);
+		const usedGrams = uses.reduce((sum, use) => sum + Number(use.fields.amount_g), 0);
+		const expectedGrams = Math.max(
+			0,
+			Number(fields.weight_g) + Number(fields.adjustment_g) - dosedGrams - usedGrams,
+		);
 		const bag = await gateways.bags.findBag(scope, id);
 		assert.equal(bag?.remainingGrams.toFixed(1), expectedGrams.toFixed(1), `Bag ${id} has the wrong weight`);
+
+		const batches = listLiveRecords(outcome, "portion_batches").filter((batch) => batch.fields.bag_id === id);
+		assert.equal(bag.portionBatches.length, batches.length, `Bag ${id} has the wrong frozen batches`);
+		for (const batch of bag.portionBatches) {
+			// Each simulated use takes one portion.
+			const expectedCount = [...shots, ...uses].filter(
+				(record) => record.fields.portion_batch_id === batch.id,
+			).length;
+			assert.equal(batch.takenCount, expectedCount, `Batch ${batch.id} has the wrong portion count`);
+		}
 	}
 }
 

@@ -28,6 +28,18 @@ export const RECORD_GENERATORS: { [Table in TableName]: RecordGenerator<FieldsBy
 		buildFields: () => DEFAULT_FIELDS.bags,
 		buildChanges: (choice) => ({ adjustment_g: choice }),
 	},
+	portion_batches: {
+		weight: 1,
+		markerField: "notes",
+		buildFields: () => DEFAULT_FIELDS.portion_batches,
+		buildChanges: (choice) => ({ portion_count: 1 + choice }),
+	},
+	coffee_uses: {
+		weight: 1,
+		markerField: "notes",
+		buildFields: () => ({ ...DEFAULT_FIELDS.coffee_uses, portion_count: 1 }),
+		buildChanges: (choice) => ({ amount_g: 1 + choice }),
+	},
 	shots: {
 		weight: 5,
 		markerField: "notes",

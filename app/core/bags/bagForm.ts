@@ -87,5 +87,5 @@ export function computeRemainingText(weightText: string, bag: Bag | null): strin
 	const weightGrams = parseDecimal(weightText, "g");
 	if (weightGrams === null) return "";
 	if (!bag) return formatDecimal(weightGrams);
-	return formatDecimal(computeRemainingGrams(changeBagWeight(bag, weightGrams), bag.dosedGrams));
+	return formatDecimal(computeRemainingGrams(changeBagWeight(bag, weightGrams), bag.consumedGrams));
 }

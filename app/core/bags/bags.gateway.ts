@@ -1,8 +1,18 @@
 import type { JournalScope, Page, PageRequest, RecordView } from "@/app/core/journal/journal.model";
 import type { BagStatus } from "@/contract/bag";
+import type { PortionStock } from "@/contract/portionStock";
 
 /** A bag stored as unopened reads as open, since its first shot, once it has a live shot. */
-export type Bag = RecordView<"bags"> & { shotCount: number; dosedGrams: number; remainingGrams: number };
+export type Bag = RecordView<"bags"> &
+	PortionStock & {
+		shotCount: number;
+		dosedGrams: number;
+		/** The grams used elsewhere. */
+		usedGrams: number;
+		/** The argument of `computeRemainingGrams`. */
+		consumedGrams: number;
+		isLastShotFromPortion: boolean;
+	};
 
 export interface BagFilter {
 	status?: BagStatus;

@@ -6,6 +6,9 @@ import type { Bag, BagFilter } from "./bags.gateway";
 
 const PAGE_SIZE = 30;
 
+/** The tables from which a `Bag` is derived. */
+export const BAG_TABLES = ["bags", "shots", "coffee_uses", "portion_batches"] as const;
+
 export const bagQueries = queryApi.injectEndpoints({
 	endpoints: (build) => ({
 		listBags: build.infiniteQuery<Page<Bag>, BagFilter, PageCursor | null>({
@@ -13,11 +16,11 @@ export const bagQueries = queryApi.injectEndpoints({
 			queryFn: createQueryFn(({ bags }, scope, { queryArg, pageParam }) =>
 				bags.listBags(scope, queryArg, { cursor: pageParam, limit: PAGE_SIZE }),
 			),
-			providesTags: ["bags", "shots"],
+			providesTags: BAG_TABLES,
 		}),
 		findBag: build.query<Bag | null, string>({
 			queryFn: createQueryFn(({ bags }, scope, id) => bags.findBag(scope, id)),
-			providesTags: ["bags", "shots"],
+			providesTags: BAG_TABLES,
 		}),
 		countBagsByStatus: build.query<Record<BagStatus, number>, string | void>({
 			queryFn: createQueryFn(({ bags }, scope, searchQuery) =>

@@ -13,6 +13,7 @@ import { dialsAndTimeSourceMigration } from "./010_dials_and_time_source";
 import { remainingSetAtMigration } from "./011_remaining_set_at";
 import { coffeeDetailsAndTdsMigration } from "./012_coffee_details_and_tds";
 import { drinkMigration } from "./013_drink";
+import { stockMigration } from "./014_stock";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -29,4 +30,5 @@ export const MIGRATIONS = {
 	"011_remaining_set_at": remainingSetAtMigration,
 	"012_coffee_details_and_tds": coffeeDetailsAndTdsMigration,
 	"013_drink": drinkMigration,
+	"014_stock": stockMigration,
 } satisfies Record<string, Migration>;

@@ -1,17 +1,14 @@
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import type { ShotFilter } from "@/app/core/shots/shots.gateway";
 import type { FieldsByTable, TableName } from "@/contract/records";
+import { DEFAULT_FIELDS } from "@/dev/sample/defaultFields";
 
 import { buildBagFields, buildEquipmentFields, buildSetupFields, buildShotFields } from "../recordFields";
 import type { TestApp } from "./startTestApp";
 
 type Changes<Table extends TableName> = Partial<FieldsByTable[Table]>;
 
-export async function addRecord<Table extends TableName>(
-	app: TestApp,
-	table: Table,
-	fields: FieldsByTable[Table],
-) {
+export async function addRecord<Table extends TableName>(app: TestApp, table: Table, fields: Changes<Table>) {
 	const id = app.gateways.ids.createId();
 	await app.store.dispatch(writeJournal((writer) => writer.createRecord(table, id, fields)));
 	return id;
@@ -23,6 +20,18 @@ export function addBag(app: TestApp, overrides?: Changes<"bags">) {
 
 export function addShot(app: TestApp, bagId: string, overrides?: Changes<"shots">) {
 	return addRecord(app, "shots", buildShotFields(bagId, overrides));
+}
+
+export function addPortionBatch(app: TestApp, bagId: string, overrides?: Changes<"portion_batches">) {
+	return addRecord(app, "portion_batches", {
+		...DEFAULT_FIELDS.portion_batches,
+		bag_id: bagId,
+		...overrides,
+	});
+}
+
+export function addCoffeeUse(app: TestApp, bagId: string, overrides?: Changes<"coffee_uses">) {
+	return addRecord(app, "coffee_uses", { ...DEFAULT_FIELDS.coffee_uses, bag_id: bagId, ...overrides });
 }
 
 export function addEquipment(app: TestApp, overrides?: Changes<"equipment">) {

@@ -2,6 +2,7 @@ import type { Bag, BagFilter, BagGateway } from "@/app/core/bags/bags.gateway";
 import { splitSearchTerms } from "@/app/core/journal/searchText";
 import type { BagStatus } from "@/contract/bag";
 import { computeRemainingGrams } from "@/contract/bagStock";
+import type { PortionBatch } from "@/contract/portionStock";
 
 import type { AccountDatabase } from "./AccountDatabase";
 import { ALREADY_DEDUCTED_GRAMS } from "./deductedBrews";
@@ -9,8 +10,9 @@ import { createRecordReader } from "./recordReader";
 import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
 import { buildTermCondition } from "./searchConditions";
 import { joinConditions, sql, type Sql } from "./sql";
+import { STOCK_COLUMNS, type StockColumns } from "./stockColumns";
 
-interface BagRow extends RecordViewRow {
+interface BagRow extends RecordViewRow, StockColumns {
 	effective_status: BagStatus;
 	shot_count: number;
 	dosed_g: number;
@@ -33,6 +35,7 @@ const STATUS_CONDITIONS: Record<BagStatus, Sql> = {
 const SELECT_BAGS = sql`
 	SELECT ${RECORD_VIEW_COLUMNS},
 		${EFFECTIVE_STATUS} AS effective_status,
+		${STOCK_COLUMNS},
 		(SELECT count(*) ${FROM_BAG_SHOTS}) AS shot_count,
 		(SELECT total(shot.dose_g) ${FROM_BAG_SHOTS}) - ${ALREADY_DEDUCTED_GRAMS} AS dosed_g,
 		(SELECT min(shot.sort_value) ${FROM_BAG_SHOTS}) AS first_pulled_at
@@ -42,13 +45,18 @@ function parseBag(row: BagRow): Bag {
 	const bag = parseRecordView<"bags">(row);
 	// A shot can be logged with a time before the stored opened_at.
 	const [openedAt = null] = [bag.opened_at, row.first_pulled_at].filter(Boolean).sort();
+	const consumedGrams = row.dosed_g + row.used_g - row.offset_g;
 	return {
 		...bag,
 		status: row.effective_status,
 		opened_at: openedAt,
 		shotCount: row.shot_count,
 		dosedGrams: row.dosed_g,
-		remainingGrams: computeRemainingGrams(bag, row.dosed_g),
+		usedGrams: row.used_g,
+		consumedGrams,
+		remainingGrams: computeRemainingGrams(bag, consumedGrams),
+		portionBatches: JSON.parse(row.portion_batches) as PortionBatch[],
+		isLastShotFromPortion: row.is_last_shot_from_portion === 1,
 	};
 }
 

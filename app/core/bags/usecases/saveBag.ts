@@ -14,11 +14,11 @@ type StockInput = Pick<BagFormOutput, "weight_g" | "remaining_g">;
 function buildStockFields(bag: Bag | null, { weight_g, remaining_g }: StockInput, timestamp: string) {
 	const stock = bag ? changeBagWeight(bag, weight_g) : { weight_g, adjustment_g: 0 };
 	if (remaining_g === null) return stock;
-	const dosedGrams = bag?.dosedGrams ?? 0;
-	const isCurrent = remaining_g === computeRemainingGrams(stock, dosedGrams);
+	const consumedGrams = bag?.consumedGrams ?? 0;
+	const isCurrent = remaining_g === computeRemainingGrams(stock, consumedGrams);
 	const adjustment_g = isCurrent
 		? stock.adjustment_g
-		: computeAdjustmentGrams(weight_g, dosedGrams, remaining_g);
+		: computeAdjustmentGrams(weight_g, consumedGrams, remaining_g);
 	return { weight_g, adjustment_g, remaining_set_at: timestamp };
 }
 

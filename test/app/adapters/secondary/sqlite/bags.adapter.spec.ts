@@ -146,7 +146,20 @@ describe("query plans", () => {
 	it("total a bag's doses without reading a shot row", async () => {
 		const plan = await explainQuery(app, () => findBag(app, "bag-id"));
 		expect(plan).toContain("USING COVERING INDEX shots_by_bag (bag_id=? AND team_id=?)");
-		expect(plan).not.toContain("USING INDEX shots_");
+		expect(plan).not.toMatch(/USING INDEX shots_(?!by_portion_batch_id)/);
+	});
+
+	it.each(["coffee_uses_by_bag_id", "portion_batches_by_bag_id", "shots_by_portion_batch_id"])(
+		"look a bag's stock up in %s",
+		async (indexName) => {
+			expect(await explainQuery(app, () => findBag(app, "bag-id"))).toContain(
+				`${indexName} (<expr>=? AND team_id=?)`,
+			);
+		},
+	);
+
+	it("read no records of other bags for a bag's stock", async () => {
+		expect(await explainQuery(app, () => findBag(app, "bag-id"))).not.toContain("_by_time");
 	});
 
 	it("list a bag's shots from the bag index, without sorting", async () => {

@@ -16,7 +16,15 @@ function parsePulledShot(editor: ShotEditor, values: ShotFormValues): HistorySho
 	const fields = editor.schema.safeParse({ ...values, notes: "" }).data;
 	if (!fields) return null;
 	const pulled_at = fields.pulled_at ?? editor.getDraft().updatedAt;
-	const shot = { ...fields, id: editor.shotId, pulled_at, created_at: pulled_at, author_id: null, tds_percent: null };
+	const shot = {
+		...fields,
+		id: editor.shotId,
+		pulled_at,
+		created_at: pulled_at,
+		author_id: null,
+		tds_percent: null,
+		portion_batch_id: null,
+	};
 	return getMeasuredTime(shot) === null && getVerdict(shot) === "unknown" ? null : shot;
 }
 

@@ -1,6 +1,6 @@
 import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
 import type { Shot } from "@/app/core/shots/shots.gateway";
-import { computeRoastAge, type RoastAge } from "@/contract/roastAge";
+import { computeShotRoastAge, type RoastAge } from "@/contract/roastAge";
 import { formatTemperature } from "@/contract/temperature";
 
 import { useBagAndSetup } from "./useBagAndSetup";
@@ -15,7 +15,7 @@ export function useShotSummary(shot: Shot) {
 	const { bag, setup } = useBagAndSetup(shot);
 	const temperatureUnit = useTemperatureUnit();
 	const authorLabel = useAuthorLabel(shot.author_id);
-	const roastAge = bag && computeRoastAge(bag, new Date(shot.pulled_at));
+	const roastAge = bag && computeShotRoastAge(bag, shot);
 	const contextParts = [
 		setup === null ? "No setup" : setup?.name,
 		roastAge && formatRoastDay(roastAge),

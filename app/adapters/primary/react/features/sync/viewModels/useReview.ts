@@ -31,11 +31,17 @@ export function useReview() {
 		else void runWithToast(restoreConflict(item.record, item.loser.edit_id), "Restored");
 	}
 
+	function openParentBag({ fields }: StoredRecord) {
+		navigation.navigate("BagDetail", { bagId: String(fields.bag_id) });
+	}
+
 	const formOpeners: Record<TableName, (record: StoredRecord) => void> = {
 		equipment: ({ id }) => navigation.navigate("EquipmentForm", { equipmentId: id }),
 		setups: ({ id }) => navigation.navigate("SetupForm", { setupId: id }),
 		bags: ({ id }) => navigation.navigate("BagForm", { bagId: id }),
 		shots: ({ id }) => navigation.navigate("ShotForm", { shotId: id }),
+		portion_batches: openParentBag,
+		coffee_uses: openParentBag,
 	};
 
 	return {
