@@ -45,7 +45,7 @@ export function formatAttachmentKey(key: AttachmentKey): string {
 	return `${formatRecordKey(key)}/${key.slot}`;
 }
 
-export function readAttachmentState(fields: RecordFields, slot: AttachmentSlot): AttachmentState {
+export function readAttachmentState(fields: RecordFields, slot: string): AttachmentState {
 	const readText = (name: string) => (typeof fields[name] === "string" ? fields[name] : null);
 	return { path: readText(`${slot}_path`), updatedAt: readText(`${slot}_updated_at`) };
 }

@@ -63,6 +63,10 @@ export const BAG_KIND = defineRecordKind(bagFieldsSchema, {
 	formatName: ({ name }) => name,
 	searchableFields: ["roaster", "name", "origin", "process", "variety", "tasting_notes", "notes"],
 	attachments: ["photo"],
+	fieldGroups: [
+		["weight_g", "adjustment_g", "remaining_set_at", "deducted_shot_ids", "deducted_doses_g"],
+		["price", "currency"],
+	],
 	fields: {
 		roaster: { label: "Roaster", type: "text" },
 		name: { label: "Name", type: "text" },
@@ -76,7 +80,7 @@ export const BAG_KIND = defineRecordKind(bagFieldsSchema, {
 		freeze_date: { label: "Frozen", type: "date" },
 		thaw_date: { label: "Thawed", type: "date" },
 		weight_g: { label: "Weight", type: "number", unit: "g" },
-		adjustment_g: { label: "Correction to remaining", type: "number", unit: "g" },
+		adjustment_g: { label: "Remaining", type: "number", unit: "g" },
 		remaining_set_at: { label: null, type: "timestamp" },
 		deducted_shot_ids: { label: null, type: "text" },
 		deducted_doses_g: { label: null, type: "number", unit: "g" },

@@ -31,6 +31,7 @@ export const EQUIPMENT_KIND = defineRecordKind(equipmentFieldsSchema, {
 	nouns: { singular: "item of equipment", plural: "items of equipment" },
 	formatName: formatEquipmentName,
 	searchableFields: [],
+	fieldGroups: [dialFieldsSchema.keyof().options],
 	attachments: [],
 	fields: {
 		kind: { label: "Kind", type: "text" },

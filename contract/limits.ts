@@ -18,7 +18,10 @@ export const SYNC_LIMITS = {
 	pushBodyBytes: 2 * 1024 * 1024,
 	pullRowCount: 1000,
 	priorEditCount: 32,
-	conflictCount: 10,
+	recentFieldEditCount: 16,
+	/** The conflicts of one record in a response. The server holds the others back until these are resolved. */
+	conflictCount: 100,
+	conflictBytes: 1024 * 1024,
 	clockAheadMs: 5 * 60 * 1000,
 	tombstoneRetentionDays: 30,
 } as const;

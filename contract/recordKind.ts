@@ -42,6 +42,8 @@ export interface RecordKind<Fields = Record<string, unknown>, Slot extends strin
 	formatName?(fields: Fields): string;
 	/** In the order of the search text. */
 	searchableFields: readonly (keyof Fields & string)[];
+	/** Fields whose values only make sense together. Review restores a whole group. */
+	fieldGroups?: readonly (readonly (keyof Fields & string)[])[];
 	/** The slots in which a record can hold a file. */
 	attachments: readonly Slot[];
 }

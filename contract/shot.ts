@@ -80,6 +80,11 @@ export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {
 	label: "Shot",
 	nouns: { singular: "shot", plural: "shots" },
 	searchableFields: ["descriptors", "notes"],
+	fieldGroups: [
+		["setup_id", "equipment_ids"],
+		["time_s", "time_source"],
+		["strength", "extraction"],
+	],
 	attachments: ["photo"],
 	fields: {
 		bag_id: { label: "Bag", type: "reference", table: "bags", onDelete: "restrict" },

@@ -1,4 +1,4 @@
-import type { RecordVersion, ServerRecord } from "./api/sync";
+import type { RecordVersion } from "./api/sync";
 import { ATTACHMENT_FIELD_NAMES } from "./attachments";
 import { SYNC_LIMITS } from "./limits";
 import { FIELD_DEFAULTS, FIELD_NAMES, TABLE_NAMES, type TableName } from "./records";
@@ -28,14 +28,6 @@ export function listEditIds({ edit_id, prior_edit_ids = [] }: Partial<RecordVers
 	return edit_id === undefined ? prior_edit_ids : [...prior_edit_ids, edit_id];
 }
 
-/** Lists the losing versions on a device of which the server has no trace, as after a restore. */
-export function listLostConflicts(
-	{ conflicts = [] }: ServerRecord,
-	serverVersion: RecordVersion | undefined,
-) {
-	return conflicts.filter(({ edit_id }) => !serverVersion?.prior_edit_ids?.includes(edit_id));
-}
-
 function isArrayOrObject(value: unknown): value is Record<string, unknown> {
 	return typeof value === "object" && value !== null;
 }
@@ -57,11 +49,6 @@ export function listDifferingFields(table: TableName, current: RecordVersion, ve
 		(name) =>
 			!ATTACHMENT_FIELD_NAMES.includes(name) && !isSameValue(currentFields[name], version.fields[name]),
 	);
-}
-
-export function hasSameContent(record: ServerRecord, version: RecordVersion): boolean {
-	if (record.deleted_at !== null) return version.deleted_at !== null;
-	return version.deleted_at === null && listDifferingFields(record.table, record, version).length === 0;
 }
 
 /** Undoes the deletion of a record that is still in use. A kind that can be retired comes back retired. */

@@ -21,7 +21,7 @@ const pathSchema = z.string().max(128);
 export const attachmentReadQuerySchema = z.object({
 	team: idSchema.optional(),
 	size: z.literal("thumb").optional(),
-	/** The expected path. An attachment that has been replaced since is a 404. */
+	/** The expected path. An attachment that has been replaced since is a 404, unless a conflict holds it. */
 	path: pathSchema.optional(),
 });
 
@@ -29,6 +29,8 @@ export const attachmentWriteQuerySchema = z.object({
 	team: idSchema.optional(),
 	/** The attachment's own timestamp: the later write wins. Defaults to the server's time. */
 	at: timestampSchema.optional(),
+	/** The path that this write replaces, or "" for none. With it, a file that loses unseen becomes a conflict. */
+	base_path: pathSchema.optional(),
 });
 
 export const uploadResponseSchema = z.object({

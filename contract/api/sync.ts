@@ -10,10 +10,22 @@ export const INITIAL_CURSOR = "1970-01-01T00:00:00.000000Z";
 /** The tables of a request that names none. It never grows: an installed app cannot read a table that it lacks. */
 export const DEFAULT_SYNC_TABLES: readonly TableName[] = ["equipment", "setups", "bags", "shots"];
 
+/** The conflicts of one record for a request without `conflicts`. It never grows: an installed app refuses more. */
+export const DEFAULT_CONFLICT_COUNT = 10;
+
 const editIdSchema = z.string().regex(/^[\w-]{1,64}$/, { error: "Not a valid edit id" });
 const editIdsSchema = z.array(editIdSchema).max(SYNC_LIMITS.priorEditCount);
 
 const recordKeySchema = z.object({ id: idSchema, table: z.enum(TABLE_NAMES) });
+
+/** Leaves room for the conflicts that a device adds to those of a response. */
+const MAX_PUSHED_CONFLICT_COUNT = 2 * SYNC_LIMITS.conflictCount;
+
+const fieldEditSchema = z.object({
+	edit_id: editIdSchema,
+	editor_id: idSchema.optional(),
+	field_names: z.array(z.string().max(64)).max(100),
+});
 
 const recordVersionSchema = z.object({
 	/** Validated against the table's schema in `FIELD_SCHEMAS`. Empty for a purged tombstone. */
@@ -24,6 +36,17 @@ const recordVersionSchema = z.object({
 	edit_id: editIdSchema.optional(),
 	/** The latest edits that this version accounts for. They detect conflicts, and never decide who wins. */
 	prior_edit_ids: editIdsSchema.optional(),
+	/** Who changed which fields in the edits that this version derives from, its own last. */
+	field_edits: z.array(fieldEditSchema).max(100).optional(),
+});
+
+const losingVersionSchema = recordVersionSchema.required({ edit_id: true }).extend({
+	/** Present when what lost is a file. `slot` can be one that only a newer app has. */
+	attachment: z.object({ slot: z.string(), path: z.string() }).optional(),
+	/** True for the values that restoring another conflict replaced. */
+	is_replaced: z.boolean().optional(),
+	/** The users who have dismissed it, and do not see it. No response has this property. */
+	dismissed_by: z.array(idSchema).optional(),
 });
 
 export const serverRecordSchema = recordKeySchema.extend({
@@ -32,17 +55,14 @@ export const serverRecordSchema = recordKeySchema.extend({
 	 * The versions that lost to a concurrent edit, until a member restores or dismisses them. A device pushes
 	 * them back, in case the server lost them to a restore.
 	 */
-	conflicts: z
-		.array(recordVersionSchema.required({ edit_id: true }))
-		.max(SYNC_LIMITS.conflictCount)
-		.optional(),
+	conflicts: z.array(losingVersionSchema).max(MAX_PUSHED_CONFLICT_COUNT).optional(),
 });
 
 export const pushRecordSchema = serverRecordSchema.extend({
 	/** `updated_at` of the server version that this edit was made from. It detects conflicts only. */
 	base_updated_at: timestampSchema.nullish(),
-	/** The `edit_id` of each losing version that the user restored or dismissed. The server drops them. */
-	resolved_edit_ids: editIdsSchema.optional(),
+	/** The `edit_id` of each losing version that the user restored or dismissed. */
+	resolved_edit_ids: z.array(editIdSchema).max(MAX_PUSHED_CONFLICT_COUNT).optional(),
 });
 
 export const syncQuerySchema = z.object({
@@ -52,6 +72,12 @@ export const syncQuerySchema = z.object({
 		.max(1000)
 		.optional()
 		.describe(`The tables to return, separated by commas. The default is ${DEFAULT_SYNC_TABLES.join(",")}.`),
+	conflicts: z
+		.literal("all")
+		.optional()
+		.describe(
+			`Returns up to ${SYNC_LIMITS.conflictCount} conflicts for each record, files included. The default is ${DEFAULT_CONFLICT_COUNT}, without files.`,
+		),
 	checkpoint: z.string().max(64).optional(),
 	// Not `timestampSchema` itself, whose output has no microseconds.
 	since: z
@@ -109,7 +135,8 @@ export const pullResponseSchema = syncPositionSchema.extend({
 });
 
 export type RecordVersion = z.output<typeof recordVersionSchema>;
-export type LosingVersion = RecordVersion & { edit_id: string };
+export type FieldEdit = z.output<typeof fieldEditSchema>;
+export type LosingVersion = z.output<typeof losingVersionSchema>;
 export type PushRecord = z.output<typeof pushRecordSchema>;
 export type ServerRecord = z.output<typeof serverRecordSchema>;
 export type Rejection = z.output<typeof rejectionSchema>;

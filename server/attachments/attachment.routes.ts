@@ -15,6 +15,7 @@ import type { RoutePlugin } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
 import { idParamsSchema, noContentResponses } from "@/server/http/schemas";
 
+import { readConflictFile } from "./conflictFiles";
 import { readAttachment, readAttachments } from "./readAttachments";
 import { removeAttachment, storeAttachment } from "./writeAttachment";
 
@@ -45,11 +46,11 @@ function createSlotRoutes(table: TableName, slot: AttachmentSlot): RoutePlugin {
 					response: { 200: responseSchema },
 				},
 			},
-			({ caller, params: { id }, query: { at }, body }) => {
+			({ caller, params: { id }, query: { at, base_path: basePath }, body }) => {
 				if (!Buffer.isBuffer(body)) {
 					throw new ApiError("unsupported_media_type", `The ${slot} must be sent as ${contentType}.`);
 				}
-				return storeAttachment(dependencies, { caller, key: { table, id, slot }, at }, body);
+				return storeAttachment(dependencies, { caller, key: { table, id, slot }, at, basePath }, body);
 			},
 		);
 
@@ -64,12 +65,9 @@ function createSlotRoutes(table: TableName, slot: AttachmentSlot): RoutePlugin {
 				},
 			},
 			async ({ caller, params: { id }, query: { path, size } }, reply) => {
-				const bytes = await readAttachment(
-					dependencies.database,
-					caller.teamId,
-					{ table, id, slot, path },
-					size,
-				);
+				const { database } = dependencies;
+				let bytes = await readAttachment(database, caller.teamId, { table, id, slot, path }, size);
+				if (path && !size) bytes ??= await readConflictFile(database, caller.teamId, { table, id }, path);
 				if (!bytes) throw new ApiError("not_found", `This ${slot} is not in the journal.`);
 				return sendFiles(reply, contentType, [bytes]);
 			},
@@ -85,8 +83,8 @@ function createSlotRoutes(table: TableName, slot: AttachmentSlot): RoutePlugin {
 					response: noContentResponses,
 				},
 			},
-			async ({ caller, params: { id }, query: { at } }, reply) => {
-				await removeAttachment(dependencies, { caller, key: { table, id, slot }, at });
+			async ({ caller, params: { id }, query: { at, base_path: basePath } }, reply) => {
+				await removeAttachment(dependencies, { caller, key: { table, id, slot }, at, basePath });
 				return reply.status(204).send();
 			},
 		);

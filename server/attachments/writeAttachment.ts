@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 
 import { buildAttachmentRoute } from "@/contract/api/attachments";
+import type { ServerRecord } from "@/contract/api/sync";
 import {
 	type AttachmentKey,
 	type AttachmentSlot,
@@ -14,9 +15,24 @@ import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
 import { encodePhoto } from "@/server/photos/encodePhoto";
 import { findQuotaMessage } from "@/server/quotas";
-import { getLiveRecord } from "@/server/sync/liveRecord";
-import { writeTeam } from "@/server/sync/writeTeam";
+import {
+	dropResolvedConflicts,
+	filterConflicts,
+	findConflictLimitMessage,
+	mergeEditIds,
+} from "@/server/sync/conflicts";
+import { createNotFoundError } from "@/server/sync/liveRecord";
+import { findRecords } from "@/server/sync/recordRows";
+import { type TeamWriter, writeTeam } from "@/server/sync/writeTeam";
 import type { MembershipKey } from "@/server/teams/membership";
+
+import {
+	addFileConflict,
+	deleteResolvedFiles,
+	type FileEdit,
+	getFileEditId,
+	keepUnseenFile,
+} from "./conflictFiles";
 
 interface EncodedAttachment {
 	content: Buffer;
@@ -28,6 +44,8 @@ interface AttachmentWrite {
 	key: AttachmentKey;
 	/** The attachment's own timestamp. Without it, the write is later than the stored one. */
 	at?: string;
+	/** The path that the client replaces knowingly, or "" for none. Without it, the write makes no conflict. */
+	basePath?: string;
 }
 
 /** Each slot's content check. It returns the bytes to store, or throws an `ApiError`. */
@@ -38,7 +56,7 @@ const ENCODERS: Record<AttachmentSlot, (upload: Buffer) => Promise<EncodedAttach
 	},
 };
 
-type StoredFile = EncodedAttachment & { path: string };
+type StoredFile = EncodedAttachment & { path: string; editor_id: string };
 
 async function replaceFile(
 	transaction: Database,
@@ -59,28 +77,63 @@ async function replaceFile(
 		.execute();
 }
 
+/** A deleted record accepts only a write that can become a conflict. */
+async function getWritableRecord(database: Database, { caller, key, basePath }: AttachmentWrite) {
+	const [record] = await findRecords(database, caller.teamId, key.table, [key.id]);
+	if (!record || (record.deleted_at !== null && basePath === undefined)) throw createNotFoundError(key);
+	return record;
+}
+
+/** Returns `stored` with a conflict for the file that loses: the stored one if `isWinner`, and otherwise `edit`. */
+async function keepLosingFile(
+	writer: TeamWriter,
+	stored: ServerRecord,
+	{ key, basePath }: AttachmentWrite,
+	{ edit, isWinner }: { edit: FileEdit | null; isWinner: boolean },
+): Promise<ServerRecord> {
+	if (basePath === undefined) return stored;
+	if (!isWinner) {
+		const isNewFile = edit !== null && !stored.prior_edit_ids?.includes(getFileEditId(edit));
+		return isNewFile ? addFileConflict(writer, stored, edit) : stored;
+	}
+	const record = await keepUnseenFile(writer, stored, key.slot, basePath);
+	return edit ? mergeEditIds(record, { edit_id: getFileEditId(edit) }) : record;
+}
+
 function writeAttachment(
 	dependencies: Dependencies,
-	{ caller, key, at }: AttachmentWrite,
+	write: AttachmentWrite,
 	file: StoredFile | null,
 ): Promise<AttachmentState> {
+	const { caller, key, at, basePath } = write;
 	return writeTeam(dependencies, caller, async (writer) => {
 		const { transaction, teamId, now } = writer;
-		const record = await getLiveRecord(transaction, teamId, key);
+		const stored = await getWritableRecord(transaction, write);
 		if (at && isClockAhead(at, now.getTime())) {
 			throw new ApiError("clock_ahead", "This phone’s clock is ahead.");
 		}
 
-		let state = readAttachmentState(record.fields, key.slot);
-		const updatedAt = at ?? computeEditTimestamp(now.getTime(), state.updatedAt);
-		if (state.updatedAt === null || updatedAt > state.updatedAt) {
-			state = { path: file?.path ?? null, updatedAt };
-			await replaceFile(transaction, teamId, key, file);
-		}
+		const storedState = readAttachmentState(stored.fields, key.slot);
+		const updatedAt = at ?? computeEditTimestamp(now.getTime(), storedState.updatedAt);
+		const isWinner = stored.deleted_at === null && updatedAt > (storedState.updatedAt ?? "");
+		const state = isWinner ? { path: file?.path ?? null, updatedAt } : storedState;
+		const edit = file && { ...file, slot: key.slot, updatedAt, editorId: caller.userId };
+		const withLoser = await keepLosingFile(writer, stored, write, { edit, isWinner });
+		const record = dropResolvedConflicts({
+			// A winner also settles the conflict of the file that it replaces knowingly, as after Restore.
+			...filterConflicts(
+				withLoser,
+				({ attachment }) => !isWinner || !attachment || attachment.path !== basePath,
+			),
+			fields: { ...stored.fields, ...(isWinner && buildAttachmentFields(key.slot, state)) },
+		});
+		const conflictLimitMessage = findConflictLimitMessage(record, stored);
+		if (conflictLimitMessage) throw new ApiError("quota_exceeded", conflictLimitMessage);
+
+		if (isWinner) await replaceFile(transaction, teamId, key, file);
+		await deleteResolvedFiles(writer, withLoser, record);
 		// Also when the write lost: its sender learns the outcome from the next pull, under a checkpoint.
-		await writer.putRecords([
-			{ ...record, fields: { ...record.fields, ...buildAttachmentFields(key.slot, state) } },
-		]);
+		await writer.putRecords([record]);
 		return state;
 	});
 }
@@ -89,12 +142,13 @@ export async function storeAttachment(dependencies: Dependencies, write: Attachm
 	const { caller, key } = write;
 	const { database, settings } = dependencies;
 	// Refuses an unknown record or a full team before the cost of decoding.
-	await getLiveRecord(database, caller.teamId, key);
+	await getWritableRecord(database, write);
 	const quotaMessage = await findQuotaMessage(database, settings, caller.teamId, "attachments");
 	if (quotaMessage) throw new ApiError("quota_exceeded", quotaMessage);
 	const contentHash = createHash("sha256").update(upload).digest("hex").slice(0, 32);
 	const path = `${buildAttachmentRoute(key)}?v=${contentHash}`;
-	const state = await writeAttachment(dependencies, write, { ...(await ENCODERS[key.slot](upload)), path });
+	const file = { ...(await ENCODERS[key.slot](upload)), path, editor_id: caller.userId };
+	const state = await writeAttachment(dependencies, write, file);
 	return { ...buildAttachmentFields(key.slot, state), upload_path: path };
 }
 

@@ -1,4 +1,4 @@
-import type { LosingVersion } from "@/contract/api/sync";
+import type { FieldEdit, LosingVersion } from "@/contract/api/sync";
 import type { AttachmentSlot } from "@/contract/attachments";
 import type { FieldsByTable, RecordFields, TableName } from "@/contract/records";
 
@@ -15,6 +15,7 @@ export interface RecordColumns {
 	deleted_at: string | null;
 	edit_id: string | null;
 	prior_edit_ids: string[] | null;
+	field_edits: FieldEdit[] | null;
 	conflicts: LosingVersion[] | null;
 	/** The path and timestamp of each attachment slot, in one column so that a new slot needs no migration. */
 	attachment_fields: RecordFields | null;
@@ -43,6 +44,16 @@ export interface JournalTables extends RecordTables {
 		path: string;
 		content: Buffer;
 		thumbnail: Buffer | null;
+		byte_count: number;
+		editor_id: string | null;
+	};
+	/** The files that the records' `conflicts` refer to. */
+	conflict_files: {
+		team_id: string;
+		table_name: string;
+		record_id: string;
+		path: string;
+		content: Buffer;
 		byte_count: number;
 	};
 	storage_usage: { team_id: string; quota_name: QuotaName; byte_count: string };

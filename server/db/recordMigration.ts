@@ -16,6 +16,7 @@ function buildCreateTable(table: string): string {
 			created_at timestamptz,
 			edit_id text,
 			prior_edit_ids text[],
+			field_edits jsonb,
 			conflicts jsonb,
 			attachment_fields jsonb,
 			byte_count integer not null default 0,

@@ -1,8 +1,19 @@
 import { createHash } from "node:crypto";
 
-import type { LosingVersion, PushRecord, RecordVersion, ServerRecord } from "@/contract/api/sync";
+import {
+	DEFAULT_CONFLICT_COUNT,
+	type LosingVersion,
+	type PushRecord,
+	type RecordVersion,
+	type ServerRecord,
+	type SyncQuery,
+} from "@/contract/api/sync";
+import { isOpenConflict, listEditorIds, takeNewestConflicts } from "@/contract/conflicts";
 import { SYNC_LIMITS } from "@/contract/limits";
-import { hasSameContent, listEditIds } from "@/contract/versions";
+import { listEditIds } from "@/contract/versions";
+
+/** Every write of a record reads all its conflicts, so their size needs a bound. */
+export const MAX_STORED_CONFLICT_BYTES = 4 * 1024 * 1024;
 
 /** Stands in for the `edit_id` of a client that sends none. A retry has the same hash. */
 export function hashVersion({ updated_at, deleted_at, fields }: RecordVersion): string {
@@ -30,26 +41,98 @@ export function isConcurrent(pushed: PushRecord, stored: ServerRecord): boolean 
 }
 
 /** Makes `winner` account for the edits of `loser`, so that a late retry of any of them is not a conflict. */
-export function mergeEditIds(winner: ServerRecord, loser: RecordVersion): ServerRecord {
+export function mergeEditIds(winner: ServerRecord, loser: Partial<RecordVersion>): ServerRecord {
 	const editIds = [...new Set([...listEditIds(winner), ...listEditIds(loser)])];
 	const priorEditIds = editIds.filter((editId) => editId !== winner.edit_id);
 	return { ...winner, prior_edit_ids: priorEditIds.slice(-SYNC_LIMITS.priorEditCount) };
 }
 
-export function addConflict(record: ServerRecord, loser: RecordVersion): ServerRecord {
-	const { fields, updated_at, deleted_at, edit_id = hashVersion(loser) } = loser;
-	const conflict: LosingVersion = { fields, updated_at, deleted_at, edit_id };
-	const otherConflicts = record.conflicts?.filter((other) => other.edit_id !== edit_id) ?? [];
-	const conflicts = [...otherConflicts, conflict].slice(-SYNC_LIMITS.conflictCount);
-	return { ...mergeEditIds(record, loser), conflicts };
+export function addConflict(
+	record: ServerRecord,
+	loser: RecordVersion & Partial<LosingVersion>,
+): ServerRecord {
+	const {
+		fields,
+		updated_at,
+		deleted_at,
+		edit_id = hashVersion(loser),
+		field_edits,
+		attachment,
+		is_replaced,
+	} = loser;
+	const { conflicts = [] } = record;
+	if (conflicts.some((conflict) => conflict.edit_id === edit_id)) return record;
+	const conflict = { fields, updated_at, deleted_at, edit_id, field_edits, attachment, is_replaced };
+	return { ...mergeEditIds(record, loser), conflicts: [...conflicts, conflict] };
 }
 
-/** Drops the losing versions that a user resolved or that equal `record`. Returns `record` itself if none is. */
-export function dropResolvedConflicts(record: ServerRecord, resolvedEditIds: string[] = []): ServerRecord {
+/** Returns `record` itself if `isKept` is true for all its conflicts. */
+export function filterConflicts(
+	record: ServerRecord,
+	isKept: (conflict: LosingVersion) => boolean,
+): ServerRecord {
 	const { conflicts = [] } = record;
-	const openConflicts = conflicts.filter(
-		(conflict) => !resolvedEditIds.includes(conflict.edit_id) && !hasSameContent(record, conflict),
-	);
-	if (openConflicts.length === conflicts.length) return record;
-	return { ...record, conflicts: openConflicts.length > 0 ? openConflicts : undefined };
+	const keptConflicts = conflicts.filter(isKept);
+	if (keptConflicts.length === conflicts.length) return record;
+	return { ...record, conflicts: keptConflicts.length > 0 ? keptConflicts : undefined };
+}
+
+/** Drops the losing versions whose changes `record` already has. */
+export function dropResolvedConflicts(record: ServerRecord): ServerRecord {
+	return filterConflicts(record, (conflict) => isOpenConflict(record, conflict));
+}
+
+/**
+ * Hides the conflicts `editIds` from `userId`. One is dropped once each of its editors in the team has dismissed
+ * it, or every member if its editors are unknown.
+ */
+export function dismissConflicts(
+	record: ServerRecord,
+	editIds: string[],
+	{ userId, memberIds }: { userId: string; memberIds: string[] },
+): ServerRecord {
+	if (!record.conflicts?.some(({ edit_id }) => editIds.includes(edit_id))) return record;
+	const conflicts = record.conflicts.flatMap((conflict) => {
+		if (!editIds.includes(conflict.edit_id)) return [conflict];
+		const dismissedBy = new Set(conflict.dismissed_by).add(userId);
+		const editorIds = listEditorIds(record, conflict);
+		const reviewerIds = memberIds.filter((id) => editorIds.length === 0 || editorIds.includes(id));
+		return reviewerIds.every((id) => dismissedBy.has(id))
+			? []
+			: [{ ...conflict, dismissed_by: [...dismissedBy] }];
+	});
+	return { ...record, conflicts: conflicts.length > 0 ? conflicts : undefined };
+}
+
+function omitDismissals(conflict: LosingVersion): LosingVersion {
+	return { ...conflict, dismissed_by: undefined };
+}
+
+/** Returns `record` with only the conflicts that a response to `userId` carries. */
+export function restrictConflicts(record: ServerRecord, userId: string, query: SyncQuery = {}): ServerRecord {
+	if (!record.conflicts) return record;
+	const isAll = query.conflicts === "all";
+	const conflicts = takeNewestConflicts(
+		record.conflicts.filter(
+			({ attachment, dismissed_by }) => (isAll || !attachment) && !dismissed_by?.includes(userId),
+		),
+		isAll ? SYNC_LIMITS.conflictCount : DEFAULT_CONFLICT_COUNT,
+	).map(omitDismissals);
+	return { ...record, conflicts: conflicts.length > 0 ? conflicts : undefined };
+}
+
+/** Leaves out `dismissed_by`, so that no limit refuses a dismissal. */
+export function countConflictBytes(record: ServerRecord | undefined): number {
+	const conflicts = record?.conflicts?.map(omitDismissals);
+	return conflicts ? Buffer.byteLength(JSON.stringify(conflicts)) : 0;
+}
+
+/** Returns the refusal's text if `record` grows the conflicts of `stored` past their limit, and otherwise null. */
+export function findConflictLimitMessage(
+	record: ServerRecord,
+	stored: ServerRecord | undefined,
+): string | null {
+	if (countConflictBytes(record) <= Math.max(countConflictBytes(stored), MAX_STORED_CONFLICT_BYTES))
+		return null;
+	return "It has too many conflicting changes. Restore or dismiss them, then try again.";
 }

@@ -5,15 +5,15 @@ import { ApiError } from "@/server/http/apiError";
 
 import { findRecords } from "./recordRows";
 
+export function createNotFoundError({ table }: RecordKey): ApiError {
+	return new ApiError("not_found", `This ${getRecordKind(table).nouns.singular} is not in the journal.`);
+}
+
 /** Throws the same `not_found` for an unknown record, a deleted one and another team's. */
-export async function getLiveRecord(
-	database: Database,
-	teamId: string,
-	key: RecordKey,
-): Promise<ServerRecord> {
+async function getLiveRecord(database: Database, teamId: string, key: RecordKey): Promise<ServerRecord> {
 	const [record] = await findRecords(database, teamId, key.table, [key.id]);
 	if (record?.deleted_at === null) return record;
-	throw new ApiError("not_found", `This ${getRecordKind(key.table).nouns.singular} is not in the journal.`);
+	throw createNotFoundError(key);
 }
 
 export function getLiveShot(database: Database, teamId: string, shotId: string): Promise<ServerRecord> {

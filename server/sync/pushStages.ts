@@ -1,6 +1,7 @@
 import type { PushRecord, PushResponse, ServerRecord } from "@/contract/api/sync";
 import type { TableName } from "@/contract/records";
 import { getPushRank, undeleteRecord } from "@/contract/versions";
+import { deleteResolvedFiles, keepUnseenFiles } from "@/server/attachments/conflictFiles";
 
 import { Ancestors } from "./Ancestors";
 import { dropResolvedConflicts } from "./conflicts";
@@ -74,9 +75,12 @@ export async function applyStage(
 		if ("rejection" in resolution) outcome.rejected.push(resolution.rejection);
 		else if (resolution.record === stored) outcome.accepted.push({ id, table, winner: stored });
 		else {
-			const rejection = validateChange(resolution.record, stored, context.quotaMessage);
+			const { record } = resolution;
+			const rejection = validateChange(record, stored, context.quotaMessage);
+			// A client that sends no edit ids need not send the paths of the files that it has seen either.
+			const isTrackedDelete = pushed.edit_id && record.deleted_at !== null && stored?.deleted_at === null;
 			if (rejection) outcome.rejected.push(rejection);
-			else changedRecords.push(resolution.record);
+			else changedRecords.push(isTrackedDelete ? await keepUnseenFiles(writer, record, pushed) : record);
 		}
 	}
 
@@ -85,6 +89,7 @@ export async function applyStage(
 	outcome.rejected.push(...rejections);
 	for (const record of writtenRecords) {
 		const { id, updated_at, deleted_at } = record;
+		await deleteResolvedFiles(writer, storedById.get(id), record);
 		const isPushedVersion =
 			updated_at !== storedById.get(id)?.updated_at && deleted_at === stage.records.get(id)?.deleted_at;
 		outcome.accepted.push({ id, table, winner: isPushedVersion ? undefined : record });

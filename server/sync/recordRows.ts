@@ -24,7 +24,15 @@ const TIMESTAMP_COLUMNS = mapTables((table) => {
 	return new Set(timestampFields.map(({ name }) => name));
 });
 
-const VERSION_COLUMNS = ["changed_at", "updated_at", "deleted_at", "edit_id", "prior_edit_ids", "conflicts"];
+const VERSION_COLUMNS = [
+	"changed_at",
+	"updated_at",
+	"deleted_at",
+	"edit_id",
+	"prior_edit_ids",
+	"field_edits",
+	"conflicts",
+];
 
 function readFields(table: TableName, row: RecordRow): Record<string, unknown> {
 	const fields: Record<string, unknown> = {};
@@ -48,6 +56,7 @@ export function toServerRecord(table: TableName, row: RecordRow): ServerRecord {
 		deleted_at: row.deleted_at && toIsoTimestamp(row.deleted_at),
 		edit_id: row.edit_id ?? undefined,
 		prior_edit_ids: row.prior_edit_ids ?? undefined,
+		field_edits: row.field_edits ?? undefined,
 		conflicts: row.conflicts ?? undefined,
 	};
 }
@@ -83,8 +92,18 @@ interface RecordChange {
 }
 
 function toRecordRow({ record, changed_at }: RecordChange) {
-	const { id, updated_at, deleted_at, edit_id, prior_edit_ids, conflicts, fields } = record;
-	const row = { id, changed_at, updated_at, deleted_at, edit_id, prior_edit_ids, conflicts, ...fields };
+	const { id, updated_at, deleted_at, edit_id, prior_edit_ids, field_edits, conflicts, fields } = record;
+	const row = {
+		id,
+		changed_at,
+		updated_at,
+		deleted_at,
+		edit_id,
+		prior_edit_ids,
+		field_edits,
+		conflicts,
+		...fields,
+	};
 	return Object.assign(row, {
 		byte_count: Buffer.byteLength(JSON.stringify(row)),
 		attachment_fields: pickAttachmentFields(record.table, fields),

@@ -2,11 +2,13 @@ import { z } from "zod";
 
 import type { PushRecord, Rejection, ServerRecord } from "@/contract/api/sync";
 import { pickAttachmentFields } from "@/contract/attachments";
-import { FIELD_SCHEMAS } from "@/contract/records";
-import { isClockAhead, listLostConflicts } from "@/contract/versions";
+import { appendFieldEdit, hasFieldEdits, listUnknownConflicts } from "@/contract/conflicts";
+import { FIELD_NAMES, FIELD_SCHEMAS } from "@/contract/records";
+import { isClockAhead, listDifferingFields } from "@/contract/versions";
 
 import {
 	addConflict,
+	dismissConflicts,
 	dropResolvedConflicts,
 	getEditId,
 	hashVersion,
@@ -46,7 +48,19 @@ function getServerOwnedBagFields(fields: Fields, storedFields: Fields): Fields {
 /** Completes and validates a pushed record. A field that it leaves out keeps its stored value. */
 function buildVersion(pushed: PushRecord, storedFields: Fields, context: PushContext): Resolution {
 	const { id, table, updated_at, deleted_at, prior_edit_ids } = pushed;
-	const version = { id, table, updated_at, deleted_at, edit_id: getEditId(pushed), prior_edit_ids };
+	const field_edits = pushed.field_edits?.map((edit) => ({
+		...edit,
+		field_names: FIELD_NAMES[table].filter((name) => edit.field_names.includes(name)),
+	}));
+	const version = {
+		id,
+		table,
+		updated_at,
+		deleted_at,
+		edit_id: getEditId(pushed),
+		prior_edit_ids,
+		field_edits,
+	};
 	const result = SERVER_FIELD_SCHEMAS[table].safeParse({
 		created_at: updated_at,
 		...storedFields,
@@ -63,6 +77,21 @@ function buildVersion(pushed: PushRecord, storedFields: Fields, context: PushCon
 	return { record: { ...version, fields } };
 }
 
+/** Derives `field_edits` for a client that keeps none. Without the `base` that it edited, any field may have changed. */
+function deriveFieldEdits(
+	version: ServerRecord & { edit_id: string },
+	base: ServerRecord | undefined,
+	editor_id: string | undefined,
+) {
+	const { table, edit_id } = version;
+	if (!base) return [{ edit_id, editor_id, field_names: FIELD_NAMES[table] }];
+	return appendFieldEdit(base, {
+		edit_id,
+		editor_id,
+		field_names: listDifferingFields(table, base, version),
+	});
+}
+
 /** The later `updated_at` wins, and the stored version on a tie. The loser of concurrent edits is kept. */
 function chooseWinner(pushed: PushRecord, stored: ServerRecord, context: PushContext): Resolution {
 	const isLater = pushed.updated_at > stored.updated_at;
@@ -72,15 +101,27 @@ function chooseWinner(pushed: PushRecord, stored: ServerRecord, context: PushCon
 	const resolution = buildVersion(pushed, stored.fields, context);
 	if ("rejection" in resolution) return resolution;
 	const version = { ...resolution.record, edit_id: resolution.record.edit_id ?? hashVersion(pushed) };
+	if (!hasFieldEdits(version)) {
+		// A device that sends a synced version again may not be the one that made it.
+		const editorId = pushed.base_updated_at === pushed.updated_at ? undefined : context.userId;
+		version.field_edits = deriveFieldEdits(version, isConflict ? undefined : stored, editorId);
+	}
 	const [winner, loser] = isLater ? [{ ...version, conflicts: stored.conflicts }, stored] : [stored, version];
 	return { record: isConflict ? addConflict(winner, loser) : mergeEditIds(winner, loser) };
 }
 
-function validateLostConflicts(pushed: PushRecord, stored: ServerRecord | undefined, context: PushContext) {
+/** Leaves out a conflict of a file, which a push cannot supply. */
+function validateUnknownConflicts(
+	pushed: PushRecord,
+	stored: ServerRecord | undefined,
+	context: PushContext,
+) {
 	const { id, table } = pushed;
-	return listLostConflicts(pushed, stored)
-		.map((loser) => buildVersion({ id, table, ...loser }, {}, context))
-		.flatMap((resolution) => ("record" in resolution ? [resolution.record] : []));
+	return listUnknownConflicts(pushed, stored).flatMap((loser) => {
+		const resolution = buildVersion({ id, table, ...loser }, {}, context);
+		if (loser.attachment || "rejection" in resolution) return [];
+		return [{ ...resolution.record, is_replaced: loser.is_replaced }];
+	});
 }
 
 export function resolveRecord(
@@ -93,6 +134,6 @@ export function resolveRecord(
 	}
 	const resolution = stored ? chooseWinner(pushed, stored, context) : buildVersion(pushed, {}, context);
 	if ("rejection" in resolution) return resolution;
-	const record = validateLostConflicts(pushed, stored, context).reduce(addConflict, resolution.record);
-	return { record: dropResolvedConflicts(record, pushed.resolved_edit_ids) };
+	const record = validateUnknownConflicts(pushed, stored, context).reduce(addConflict, resolution.record);
+	return { record: dismissConflicts(dropResolvedConflicts(record), pushed.resolved_edit_ids ?? [], context) };
 }

@@ -2,6 +2,7 @@ import type { Rejection, ServerRecord } from "@/contract/api/sync";
 import { PLAUSIBLE_YEARS } from "@/contract/primitives";
 import { listFieldDefinitions, mapTables } from "@/contract/records";
 
+import { countConflictBytes, findConflictLimitMessage } from "./conflicts";
 import { createRejection } from "./rejections";
 
 /** A full journal still accepts the edits of a record up to this size, which covers everyday corrections. */
@@ -18,8 +19,8 @@ function isImplausibleDate(value: unknown): boolean {
 	return year < PLAUSIBLE_YEARS.min || year > PLAUSIBLE_YEARS.max;
 }
 
-function countContentBytes({ fields, conflicts }: ServerRecord): number {
-	return Buffer.byteLength(JSON.stringify({ fields, conflicts }));
+function countContentBytes(record: ServerRecord): number {
+	return Buffer.byteLength(JSON.stringify(record.fields)) + countConflictBytes(record);
 }
 
 function needsQuota(record: ServerRecord, stored: ServerRecord | undefined): boolean {
@@ -49,5 +50,6 @@ export function validateChange(
 	}
 	if (quotaMessage && needsQuota(record, stored))
 		return createRejection(record, "quota_exceeded", quotaMessage);
-	return null;
+	const conflictLimitMessage = findConflictLimitMessage(record, stored);
+	return conflictLimitMessage ? createRejection(record, "quota_exceeded", conflictLimitMessage) : null;
 }

@@ -1,6 +1,6 @@
 import { GatewayError, type GatewayErrorCode } from "@/app/core/errors/GatewayError";
 import type { JournalScope } from "@/app/core/journal/journal.model";
-import type { SyncGateway, SyncPosition } from "@/app/core/sync/sync.gateway";
+import type { AttachmentWrite, SyncGateway, SyncPosition } from "@/app/core/sync/sync.gateway";
 import { type AttachmentVersion, buildAttachmentRoute } from "@/contract/api/attachments";
 import type { PushRecord, PushResponse, Rejection, ServerRecord } from "@/contract/api/sync";
 import { type AttachmentKey, buildAttachmentFields, readAttachmentState } from "@/contract/attachments";
@@ -82,23 +82,18 @@ export class InMemorySyncServer implements SyncGateway {
 		});
 	}
 
-	uploadAttachment(
-		_scope: JournalScope,
-		key: AttachmentKey,
-		updatedAt: string,
-		bytes: Uint8Array<ArrayBuffer>,
-	) {
+	uploadAttachment(_scope: JournalScope, write: AttachmentWrite, bytes: Uint8Array<ArrayBuffer>) {
 		return this.handleRequest("uploadAttachment", () => {
-			this.assertAvailable(key);
-			const path = `${buildAttachmentRoute(key)}?v=${bytes.join("-")}`;
+			this.assertAvailable(write);
+			const path = `${buildAttachmentRoute(write)}?v=${bytes.join("-")}`;
 			this.filesByPath.set(path, bytes);
-			this.setAttachmentPath(key, updatedAt, path);
+			this.setAttachmentPath(write, path);
 			return path;
 		});
 	}
 
-	deleteAttachment(_scope: JournalScope, key: AttachmentKey, updatedAt: string) {
-		return this.handleRequest("deleteAttachment", () => this.setAttachmentPath(key, updatedAt, null));
+	deleteAttachment(_scope: JournalScope, write: AttachmentWrite) {
+		return this.handleRequest("deleteAttachment", () => this.setAttachmentPath(write, null));
 	}
 
 	downloadAttachment(_scope: JournalScope, version: AttachmentVersion) {
@@ -150,7 +145,7 @@ export class InMemorySyncServer implements SyncGateway {
 		this.changeNumbers.set(record.id, ++this.changeCount);
 	}
 
-	private setAttachmentPath({ id, slot }: AttachmentKey, updatedAt: string, path: string | null): void {
+	private setAttachmentPath({ id, slot, updatedAt }: AttachmentWrite, path: string | null): void {
 		const record = this.records.get(id);
 		if (record?.deleted_at !== null) throw new GatewayError("not_found", `No live record has id ${id}`);
 		const isLater = updatedAt > (readAttachmentState(record.fields, slot).updatedAt ?? "");

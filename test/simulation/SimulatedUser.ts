@@ -2,15 +2,18 @@ import { selectJournalScope } from "@/app/core/account/account.selector";
 import { openAttachment } from "@/app/core/attachments/usecases/downloadAttachments";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import type { JournalWriter } from "@/app/core/journal/JournalWriter";
+import { listOpenConflicts } from "@/app/core/journal/recordVersions";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import { discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
-import type { dismissConflict } from "@/app/core/sync/usecases/resolveConflict";
+import { dismissConflict } from "@/app/core/sync/usecases/resolveConflict";
 import type { RecordKey, TableName } from "@/contract/records";
+import { listDifferingFields } from "@/contract/versions";
 import { getPhotoKey } from "@/test/support/app/syncActions";
 
+import { assertRestoreUndoable } from "./conflictInvariants";
 import type { UserStep } from "./history";
 import type { SimulatedDevice } from "./SimulatedDevice";
-import { getVersionId, type WriteLog } from "./WriteLog";
+import { buildPhotoPath, getVersionId, type WriteLog } from "./WriteLog";
 
 const VALID_MARKER_YEAR = 2020;
 export const INVALID_MARKER_YEAR = 1999;
@@ -56,10 +59,16 @@ export class SimulatedUser {
 			}),
 		);
 		if (isSaved) this.logChange(previous, saved);
+		return isSaved;
 	}
 
-	deleteRecord({ table, id }: RecordKey) {
-		return this.saveRecord({ table, id }, (writer) => writer.deleteRecord({ table, id }));
+	async deleteRecord({ table, id }: RecordKey) {
+		let seenPaths: string[] = [];
+		const isSaved = await this.saveRecord({ table, id }, async (writer) => {
+			seenPaths = await this.listPhotoPaths(writer, id);
+			await writer.deleteRecord({ table, id });
+		});
+		if (isSaved) for (const path of seenPaths) this.log.releasedPhotoPaths.add(path);
 	}
 
 	async setPhoto(jpeg: Uint8Array<ArrayBuffer> | null) {
@@ -68,14 +77,19 @@ export class SimulatedUser {
 		const { ids, attachmentFiles } = this.device.gateways;
 		const fileName = `${ids.createId()}.jpg`;
 		let updatedAt = "";
+		let seenPaths: string[] = [];
 		const isSaved = await this.device.runUseCase(
 			writeJournal(async (writer) => {
+				seenPaths = await this.listPhotoPaths(writer, shotId);
 				if (jpeg) await attachmentFiles.writeFile(this.device.options.session.user.id, fileName, jpeg);
 				await writer.setAttachment(getPhotoKey(shotId), jpeg && fileName);
 				updatedAt = (await writer.transaction.findAttachments([getPhotoKey(shotId)]))[0]!.updatedAt;
 			}),
 		);
-		if (isSaved) this.log.addPhotoWrite(this.step.deviceIndex, shotId, updatedAt);
+		if (!isSaved) return;
+		this.log.addPhotoWrite(this.step.deviceIndex, shotId, updatedAt);
+		for (const path of seenPaths) this.log.releasedPhotoPaths.add(path);
+		if (jpeg) this.log.addedPhotoPaths.add(buildPhotoPath(shotId, jpeg));
 	}
 
 	async openPhoto() {
@@ -97,10 +111,14 @@ export class SimulatedUser {
 
 	async resolveConflict(createUseCase: typeof dismissConflict) {
 		const record = this.chooseItem(this.records.filter(({ conflicts }) => conflicts));
-		const loser = this.chooseItem(record?.conflicts ?? []);
+		const loser = record && this.chooseItem(listOpenConflicts(record));
 		if (!record || !loser || !(await this.device.runUseCase(createUseCase(record, loser.edit_id)))) return;
-		this.log.resolvedIds.add(loser.edit_id);
+		const write = this.log.writes.get(loser.edit_id);
+		const isOwnWrite = (write?.userId ?? this.userId) === this.userId;
+		if (write && (isOwnWrite || createUseCase !== dismissConflict)) this.log.resolvedIds.add(loser.edit_id);
+		if (loser.attachment) this.log.releasedPhotoPaths.add(loser.attachment.path);
 		const saved = (await this.device.readRecords()).find(({ id }) => id === record.id);
+		if (saved) assertRestoreUndoable(record, saved);
 		this.logChange(record, saved);
 	}
 
@@ -117,6 +135,21 @@ export class SimulatedUser {
 
 	private logChange(previous: StoredRecord | undefined, saved: StoredRecord | undefined) {
 		const parentId = previous && getVersionId(previous);
-		if (saved && getVersionId(saved) !== parentId) this.log.addWrite(saved, parentId);
+		if (!saved || getVersionId(saved) === parentId) return;
+		const changedNames = previous && listDifferingFields(saved.table, previous, saved);
+		this.log.addWrite(saved, parentId, { userId: this.userId, changedNames });
+	}
+
+	private get userId(): string {
+		return this.device.options.session.user.id;
+	}
+
+	/** Lists the server path, present or future, of the photo that the device shows for `shotId`. */
+	private async listPhotoPaths({ transaction }: JournalWriter, shotId: string): Promise<string[]> {
+		const [photo] = await transaction.findAttachments([getPhotoKey(shotId)]);
+		if (photo?.path) return [photo.path];
+		const jpeg =
+			photo?.fileName && (await this.device.gateways.attachmentFiles.readFile(this.userId, photo.fileName));
+		return jpeg ? [buildPhotoPath(shotId, jpeg)] : [];
 	}
 }

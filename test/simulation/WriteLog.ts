@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 import type { ServerRecord } from "@/contract/api/sync";
 import { listParentKeysByRule } from "@/contract/references";
 
@@ -16,6 +18,9 @@ export interface SavedWrite {
 	/** The version that the device held when the user saved this one. */
 	parentId: string | undefined;
 	content: string;
+	/** Undefined for a write that the engine made. */
+	userId?: string;
+	changedNames?: string[];
 	/** The records whose deletion cascades to this version. */
 	cascadeSourceIds: string[];
 	/** The timestamp with which the write was saved, or the earlier one that corrected a clock error. */
@@ -31,19 +36,34 @@ export function getMarker({ table, fields }: Pick<ServerRecord, "table" | "field
 	return String(fields[RECORD_GENERATORS[table].markerField]);
 }
 
+/** The path that the server gives to `jpeg`. */
+export function buildPhotoPath(shotId: string, jpeg: Uint8Array): string {
+	return `/photos/${shotId}?v=${createHash("sha256").update(jpeg).digest("hex").slice(0, 32)}`;
+}
+
 /** What the users of one team saved. The invariants compare it with what the server ends up holding. */
 export class WriteLog {
 	readonly writes = new Map<string, SavedWrite>();
 	/** Versions that a user gave up in Review. */
 	readonly discardedIds = new Set<string>();
-	/** Losing versions that a user restored or dismissed in Review. */
+	/** Losing versions that a user restored, or that their own editor dismissed. */
 	readonly resolvedIds = new Set<string>();
+	/** Losing versions that no device held in Review when the server was restored. */
+	readonly rolledBackIds = new Set<string>();
+	readonly addedPhotoPaths = new Set<string>();
+	/** Photos that a user knowingly replaced, deleted or resolved, or that a restore of the server can erase. */
+	readonly releasedPhotoPaths = new Set<string>();
+	readonly sentPhotoPaths = new Set<string>();
 	/** Purged records that a device brought back because it used them. That undoes a delete without a notice. */
 	readonly revivedIds = new Set<string>();
 	/** Each device's last photo write for each shot. */
 	readonly photoWrites = new Map<string, PhotoWrite>();
 
-	addWrite(record: ServerRecord, parentId: string | undefined): void {
+	addWrite(
+		record: ServerRecord,
+		parentId: string | undefined,
+		edit?: Pick<SavedWrite, "userId" | "changedNames">,
+	): void {
 		const versionId = getVersionId(record);
 		const content = record.deleted_at === null ? getMarker(record) : "deleted";
 		this.writes.set(versionId, {
@@ -51,6 +71,7 @@ export class WriteLog {
 			recordId: record.id,
 			parentId,
 			content,
+			...edit,
 			cascadeSourceIds: listParentKeysByRule(record, "cascade").map(({ id }) => id),
 			updatedAt: record.updated_at,
 		});
@@ -76,6 +97,7 @@ export class WriteLog {
 	}
 
 	addRestore(): void {
+		for (const path of this.sentPhotoPaths) this.releasedPhotoPaths.add(path);
 		for (const write of this.photoWrites.values())
 			if (write.state === "sent") write.state = "sentBeforeRestore";
 	}

@@ -20,8 +20,8 @@ const USER_ACTION_WEIGHTS = {
 	openPhoto: 1,
 	resendPhotos: 1,
 	importFile: 1,
-	restoreConflict: 1,
-	dismissConflict: 1,
+	restoreConflict: 2,
+	dismissConflict: 2,
 	discardRejection: 1,
 };
 

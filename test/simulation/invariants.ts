@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { createHash } from "node:crypto";
 
 import type { ServerRecord } from "@/contract/api/sync";
 import { FIELD_NAMES } from "@/contract/records";
@@ -9,6 +8,7 @@ import { readAttachment } from "@/server/attachments/readAttachments";
 
 import type { SimulatedDevice } from "./SimulatedDevice";
 import type { World } from "./World";
+import { buildPhotoPath } from "./WriteLog";
 
 export interface TeamOutcome {
 	teamId: string;
@@ -100,8 +100,7 @@ export async function assertPhotosEqual(
 			photo?.fileName && (await gateways.attachmentFiles.readFile(scope.accountId, photo.fileName));
 		assert.equal(Boolean(deviceJpeg), Boolean(serverJpeg), `Only one side has a photo file for shot ${id}`);
 		if (!deviceJpeg || !serverJpeg) continue;
-		const uploadHash = createHash("sha256").update(deviceJpeg).digest("hex").slice(0, 32);
-		const isSamePhoto = serverJpeg.equals(deviceJpeg) || String(fields.photo_path).endsWith(uploadHash);
+		const isSamePhoto = serverJpeg.equals(deviceJpeg) || fields.photo_path === buildPhotoPath(id, deviceJpeg);
 		assert(isSamePhoto, `The photo file of shot ${id} is neither the upload nor the download`);
 
 		const serverThumbnail = await readAttachment(server.database, scope.teamId, key, "thumb");

@@ -4,9 +4,11 @@ import { countUnsyncedWork } from "@/app/core/sync/usecases/countUnsyncedWork";
 import { openWorkspace } from "@/app/core/team/usecases/switchWorkspace";
 import { SYNC_LIMITS } from "@/contract/limits";
 import { TABLE_NAMES, type TableName } from "@/contract/records";
+import { restrictConflicts } from "@/server/sync/conflicts";
 import { pullRecords } from "@/server/sync/pullRecords";
 import type { TestServer } from "@/test/support/server/testServer";
 
+import { assertExactLostFields, assertNoPhotoVanished } from "./conflictInvariants";
 import { DEVICE_COUNT, type History, type Step, type UserActionName } from "./history";
 import {
 	assertBagWeightsAddUp,
@@ -25,7 +27,10 @@ import {
 } from "./writeInvariants";
 
 const MAX_ROUND_COUNT = 8;
+// No history fills a real batch, so no fault would otherwise fall between two batches or two pages.
 const SMALL_BATCH_LIMITS = { pushRecordCount: 3, pullRowCount: 3 };
+// Nor would a record have more conflicts than a response carries.
+const SMALL_CONFLICT_LIMITS = { conflictCount: 1 };
 
 function buildUserStep(deviceIndex: number, name: UserActionName, table: TableName = "shots"): Step {
 	return { kind: "user", deviceIndex, name, table, choice: 0, isInvalid: false };
@@ -87,9 +92,15 @@ async function assertInvariants(world: World): Promise<void> {
 		assertNoWriteLost(log, outcome);
 		assertNoFalseConflict(log, outcome);
 		assertNoPhotoLost(world, log, outcome);
+		assertNoPhotoVanished(log, outcome);
+		for (const record of outcome.records) assertExactLostFields(log, record);
 		for (const device of world.devices) {
 			const isMember = device.options.teams.some(({ id }) => id === teamId);
-			const expectedOutcome = isMember ? outcome : { teamId, records: [] };
+			const userId = device.options.session.user.id;
+			const visibleRecords = outcome.records.map((record) =>
+				restrictConflicts(record, userId, { conflicts: "all" }),
+			);
+			const expectedOutcome = { teamId, records: isMember ? visibleRecords : [] };
 			await assertRecordsEqual(device, expectedOutcome);
 			await assertBagWeightsAddUp(device, expectedOutcome);
 			await assertPhotosEqual(world, device, expectedOutcome);
@@ -97,10 +108,9 @@ async function assertInvariants(world: World): Promise<void> {
 	}
 }
 
-/** No history fills a real batch, so without this no fault would fall between two batches or two pages. */
-async function runWithSmallBatches(work: () => Promise<void>): Promise<void> {
+async function runWithLimits(limits: Record<string, number>, work: () => Promise<void>): Promise<void> {
 	const originalLimits = { ...SYNC_LIMITS };
-	Object.assign(SYNC_LIMITS, SMALL_BATCH_LIMITS);
+	Object.assign(SYNC_LIMITS, limits);
 	try {
 		await work();
 	} finally {
@@ -117,11 +127,13 @@ export async function runHistory(server: TestServer, { olderAppTables, steps }: 
 		const savedTables = (await world.devices[0]!.readRecords()).map(({ table }) => table);
 		for (const table of TABLE_NAMES)
 			assert(savedTables.includes(table), `The generator of ${table} made no valid record`);
-		await runWithSmallBatches(() => runSteps(world, steps));
-		for (const device of world.devices) await device.updateApp();
-		await syncUntilQuiescent(world);
-		if (world.errors.length > 0) throw world.errors[0];
-		await assertInvariants(world);
+		await runWithLimits(SMALL_CONFLICT_LIMITS, async () => {
+			await runWithLimits(SMALL_BATCH_LIMITS, () => runSteps(world, steps));
+			for (const device of world.devices) await device.updateApp();
+			await syncUntilQuiescent(world);
+			if (world.errors.length > 0) throw world.errors[0];
+			await assertInvariants(world);
+		});
 	} finally {
 		await world.dispose();
 	}

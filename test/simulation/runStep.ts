@@ -4,8 +4,11 @@ import { signOut } from "@/app/core/account/usecases/signOut";
 import { countUnsyncedWork } from "@/app/core/sync/usecases/countUnsyncedWork";
 import { syncNow } from "@/app/core/sync/usecases/syncNow";
 import { openWorkspace } from "@/app/core/team/usecases/switchWorkspace";
+import type { ServerRecord } from "@/contract/api/sync";
+import { TABLE_NAMES } from "@/contract/records";
 import { revokeAllAccess } from "@/server/db/revokeAllAccess";
 import { purgeTombstones } from "@/server/sync/purgeTombstones";
+import { findRecords } from "@/server/sync/recordRows";
 
 import type { DeviceEventName, ServerEventName, Step, SyncStep, UserStep } from "./history";
 import type { SimulatedDevice } from "./SimulatedDevice";
@@ -15,6 +18,22 @@ import type { World } from "./World";
 
 const DAY_MS = milliseconds({ days: 1 });
 
+function listConflictIds(records: ServerRecord[]): string[] {
+	return records.flatMap(({ conflicts = [] }) => conflicts.map(({ edit_id }) => edit_id));
+}
+
+async function logServerOnlyConflicts({ server, devices, logsByTeamId }: World): Promise<void> {
+	for (const [teamId, log] of logsByTeamId) {
+		const deviceRecords = await Promise.all(devices.map((device) => device.readRecords(teamId)));
+		const heldIds = listConflictIds(deviceRecords.flat());
+		const recordIds = [...log.writes.values()].map(({ recordId }) => recordId);
+		for (const table of TABLE_NAMES) {
+			const storedIds = listConflictIds(await findRecords(server.database, teamId, table, recordIds));
+			for (const editId of storedIds) if (!heldIds.includes(editId)) log.rolledBackIds.add(editId);
+		}
+	}
+}
+
 const SERVER_EVENTS: Record<ServerEventName, (world: World) => unknown> = {
 	takeBackup: (world) => world.takeBackup(),
 	expireAccessTokens: (world) => (world.timeMs += milliseconds({ minutes: 20 })),
@@ -22,6 +41,7 @@ const SERVER_EVENTS: Record<ServerEventName, (world: World) => unknown> = {
 
 	async restoreBackup(world) {
 		world.timeMs += milliseconds({ minutes: 1 });
+		await logServerOnlyConflicts(world);
 		await world.restoreBackup();
 		for (const log of world.logsByTeamId.values()) log.addRestore();
 		await SERVER_EVENTS.endSessions(world);

@@ -6,7 +6,7 @@ import { createInjectFetch } from "@/test/support/server/injectFetch";
 import type { TestServer } from "@/test/support/server/testServer";
 
 import { INVALID_MARKER_YEAR } from "./SimulatedUser";
-import { getMarker, type WriteLog } from "./WriteLog";
+import { buildPhotoPath, getMarker, type WriteLog } from "./WriteLog";
 
 interface ConnectionOptions {
 	server: TestServer;
@@ -39,7 +39,9 @@ export function connectToServer({
 
 		const log = logsByTeamId.get(searchParams.get("team") ?? "");
 		const photoTimestamp = searchParams.get("at");
-		if (photoTimestamp) log?.addSentPhoto(deviceIndex, pathname.replace("/photos/", ""), photoTimestamp);
+		const shotId = pathname.replace("/photos/", "");
+		if (photoTimestamp) log?.addSentPhoto(deviceIndex, shotId, photoTimestamp);
+		if (init.method === "PUT") log?.sentPhotoPaths.add(buildPhotoPath(shotId, init.body as Uint8Array));
 
 		let { body } = init;
 		if (pathname === "/sync/push") {

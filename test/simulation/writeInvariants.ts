@@ -19,6 +19,7 @@ function assertLostVisibly(log: WriteLog, write: SavedWrite, record: ServerRecor
 	if (content === "deleted" && log.revivedIds.has(record.id)) return;
 	// The purge of an ancestor erases a version with no notice.
 	if (log.hasDeletedAncestor(write)) return;
+	if (log.rolledBackIds.has(versionId)) return;
 	const isInReview = record.conflicts?.some(({ edit_id }) => edit_id === versionId);
 	const hasEqualWrite = log
 		.listWrites(record.id)
@@ -49,7 +50,10 @@ export function assertOnlySavedContent(log: WriteLog, { records }: TeamOutcome):
 }
 
 export function assertNoFalseConflict(log: WriteLog, { records }: TeamOutcome): void {
-	const openIds = records.flatMap(({ conflicts = [] }) => conflicts.map(({ edit_id }) => edit_id));
+	const openIds = records
+		.flatMap(({ conflicts = [] }) => conflicts)
+		.filter(({ attachment, is_replaced }) => !attachment && !is_replaced)
+		.map(({ edit_id }) => edit_id);
 	for (const loserId of [...openIds, ...log.resolvedIds]) {
 		const isConcurrent = ({ versionId }: SavedWrite) =>
 			!log.listLineage(loserId).includes(versionId) && !log.listLineage(versionId).includes(loserId);

@@ -7,6 +7,8 @@ export interface StoredAttachment extends AttachmentKey {
 	thumbnailFileName: string | null;
 	/** The server's path for this content. Null until it is uploaded. */
 	path: string | null;
+	/** The path of the file that the user replaced, or "" for none. Null for an import or a download. */
+	basePath: string | null;
 	updatedAt: string;
 	/** "pending" covers both an upload and a removal that no pull has confirmed yet. */
 	syncStatus: SyncStatus;
@@ -34,7 +36,22 @@ export function buildPendingAttachment(
 	updatedAt: string,
 ): StoredAttachment {
 	const files = { fileName, thumbnailFileName: null, byteCount: null, openedAt: null };
-	return { table, id, slot, ...files, ...NO_FAILURES, path: null, updatedAt, syncStatus: "pending" };
+	return {
+		table,
+		id,
+		slot,
+		...files,
+		...NO_FAILURES,
+		path: null,
+		basePath: null,
+		updatedAt,
+		syncStatus: "pending",
+	};
+}
+
+/** True for a file that the user added, and of which the device may hold the only copy. */
+export function isUnsentUpload({ fileName, path, basePath }: StoredAttachment): boolean {
+	return fileName !== null && path === null && basePath !== null;
 }
 
 export function buildFileName(baseName: string, slot: AttachmentSlot): string {

@@ -9,9 +9,8 @@ export interface UploadedAttachment extends StoredAttachment {
 	usedAt: string;
 }
 
-/** Except for `listCachedAttachments` and `listUnmeasuredAttachments`, each list covers live records only. */
+/** Of deleted records, the lists of uploads include only the unsent files, and those of downloads nothing. */
 export interface AttachmentTransaction {
-	eraseAttachments(keys: AttachmentKey[]): Promise<void>;
 	/** The unsynced attachments of synced records whose `retryAt` has passed: fewest failures, then newest. */
 	listDueUploads(currentTimestamp: string): Promise<AttachmentKey[]>;
 	/** The attachments of synced records that have the status "error", newest first. */

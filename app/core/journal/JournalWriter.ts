@@ -1,8 +1,9 @@
-import { buildPendingAttachment, NO_FAILURES } from "@/app/core/attachments/attachment.model";
+import { buildPendingAttachment, isUnsentUpload, NO_FAILURES } from "@/app/core/attachments/attachment.model";
 import type { IdGateway } from "@/app/core/device/device.gateway";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import type { LosingVersion } from "@/contract/api/sync";
 import { type AttachmentKey, listAttachmentKeys } from "@/contract/attachments";
-import { SYNC_LIMITS } from "@/contract/limits";
+import { isOpenConflict } from "@/contract/conflicts";
 import {
 	FIELD_SCHEMAS,
 	type FieldsByTable,
@@ -12,12 +13,12 @@ import {
 	type TableName,
 } from "@/contract/records";
 import { listParentKeysByRule } from "@/contract/references";
-import { computeEditTimestamp, hasSameContent, isPurged, isSameValue } from "@/contract/versions";
+import { computeEditTimestamp, isPurged, isSameValue } from "@/contract/versions";
 
 import { pickChangedFields } from "./changedFields";
 import type { JournalTransaction } from "./journal.gateway";
 import type { StoredRecord } from "./journal.model";
-import { buildEditIds, getServerVersion } from "./recordVersions";
+import { buildEdit, buildOverwrittenVersion, getServerVersion } from "./recordVersions";
 
 interface FormEdit<Table extends TableName> {
 	/** The record's fields when the form loaded it. */
@@ -33,10 +34,6 @@ function validateFields(table: TableName, fields: RecordFields): RecordFields {
 	return { ...fields, ...result.data };
 }
 
-function hasUnseenValue(fieldNames: string[], seenFields: RecordFields, stored: StoredRecord) {
-	return fieldNames.some((name) => !isSameValue(seenFields[name], stored.fields[name]));
-}
-
 /** The user's writes within one transaction. Each is validated, timestamped and marked pending. */
 export class JournalWriter {
 	readonly changedTables = new Set<TableName>();
@@ -45,6 +42,7 @@ export class JournalWriter {
 		readonly transaction: JournalTransaction,
 		private readonly correctedTimeMs: number,
 		private readonly ids: IdGateway,
+		readonly userId: string,
 	) {}
 
 	/** The device's time, corrected by the last known offset from the server's. */
@@ -68,6 +66,7 @@ export class JournalWriter {
 		table: Table,
 		id: string,
 		changes: Partial<FieldsByTable[Table]>,
+		editorId = this.userId,
 	) {
 		const [previous] = await this.transaction.findRecords([{ table, id }]);
 		if (!previous) throw new RuleViolationError("This is no longer in your journal.");
@@ -75,7 +74,7 @@ export class JournalWriter {
 		// Saving a rejected record submits it again, even unchanged.
 		if (isUnchanged && previous.syncStatus !== "error") return;
 		const validFields = validateFields(table, { ...previous.fields, ...changes });
-		await this.putPendingRecord({ table, id, fields: validFields, deleted_at: null }, previous);
+		await this.putPendingRecord({ table, id, fields: validFields, deleted_at: null }, previous, editorId);
 	}
 
 	/**
@@ -92,13 +91,10 @@ export class JournalWriter {
 		if (!edit || !stored || isPurged(stored)) return this.createRecord(table, id, formFields);
 
 		const { originalFields, changes = pickChangedFields(originalFields, formFields) } = edit;
-		if (stored.deleted_at === null && hasUnseenValue(Object.keys(changes), originalFields, stored)) {
-			const { fields, updated_at, deleted_at, conflicts = [] } = stored;
-			const loser = { fields, updated_at, deleted_at, edit_id: this.ids.createId() };
-			await this.transaction.putRecords([
-				{ ...stored, conflicts: [...conflicts, loser].slice(-SYNC_LIMITS.conflictCount) },
-			]);
-		}
+		const unseenNames = Object.keys(changes).filter(
+			(name) => !isSameValue(originalFields[name], stored.fields[name]),
+		);
+		await this.addConflict(stored, unseenNames);
 		await this.updateRecord(table, id, changes);
 		await this.resubmitRejectedAttachments({ table, id });
 	}
@@ -113,13 +109,30 @@ export class JournalWriter {
 			{ ...key, fields: previous.fields, deleted_at: this.currentTimestamp },
 			previous,
 		);
+		// An unsent file would otherwise be uploaded, and return in Review.
+		const attachments = await this.transaction.findAttachments(listAttachmentKeys(key));
+		await this.transaction.eraseAttachments(attachments.filter(isUnsentUpload));
 	}
 
-	/** `fileName` names a file that `AttachmentFilesGateway` already holds. Null removes the attachment. */
-	async setAttachment(key: AttachmentKey, fileName: string | null) {
+	/** Keeps the values of `fieldNames` in `stored` for Review. Call it before the write that overwrites them. */
+	async addConflict(stored: StoredRecord, fieldNames: string[], flags?: Pick<LosingVersion, "is_replaced">) {
+		if (stored.deleted_at !== null || fieldNames.length === 0) return;
+		const loser = buildOverwrittenVersion(stored, fieldNames, this.ids.createId(), this.userId);
+		const conflicts = [...(stored.conflicts ?? []), { ...loser, ...flags }];
+		await this.transaction.putRecords([{ ...stored, conflicts }]);
+	}
+
+	/**
+	 * `fileName` names a file that `AttachmentFilesGateway` already holds. Null removes the attachment.
+	 * `seenPath` is the file that the user replaces knowingly, or "" for none. By default it is the stored one.
+	 */
+	async setAttachment(key: AttachmentKey, fileName: string | null, seenPath?: string) {
 		const [previous] = await this.transaction.findAttachments([key]);
 		const updatedAt = computeEditTimestamp(this.correctedTimeMs, previous?.updatedAt ?? null);
-		await this.transaction.putAttachments([buildPendingAttachment(key, fileName, updatedAt)]);
+		const basePath = seenPath ?? previous?.path ?? previous?.basePath ?? "";
+		await this.transaction.putAttachments([
+			{ ...buildPendingAttachment(key, fileName, updatedAt), basePath },
+		]);
 		this.changedTables.add(key.table);
 	}
 
@@ -145,16 +158,20 @@ export class JournalWriter {
 	private async putPendingRecord(
 		content: Pick<StoredRecord, "table" | "id" | "fields" | "deleted_at">,
 		previous: StoredRecord | undefined,
+		editorId = this.userId,
 	) {
 		if (content.deleted_at === null) await this.assertParentsLive(content);
 		const updated_at = computeEditTimestamp(this.correctedTimeMs, previous?.updated_at ?? null);
 		const version = { ...content, updated_at };
+		const editedVersion = {
+			...version,
+			...(previous && buildEdit(previous, version, this.ids.createId(), editorId)),
+		};
 		await this.transaction.putRecords([
 			{
 				...previous,
-				...version,
-				...(previous && buildEditIds(this.ids.createId(), previous)),
-				conflicts: previous?.conflicts?.filter((loser) => !hasSameContent(version, loser)),
+				...editedVersion,
+				conflicts: previous?.conflicts?.filter((loser) => isOpenConflict(editedVersion, loser)),
 				syncStatus: "pending",
 				baseUpdatedAt: previous?.baseUpdatedAt ?? null,
 				serverVersion: previous ? getServerVersion(previous) : null,

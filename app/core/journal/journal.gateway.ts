@@ -20,6 +20,7 @@ export interface JournalTransaction {
 	isReferenced(key: RecordKey): Promise<boolean>;
 	findAttachments(keys: AttachmentKey[]): Promise<StoredAttachment[]>;
 	putAttachments(attachments: StoredAttachment[]): Promise<void>;
+	eraseAttachments(keys: AttachmentKey[]): Promise<void>;
 	readSyncState(): Promise<SyncState>;
 	/** Deletes an entry of `KeyValueGateway`, such as the draft of the record being saved. */
 	deleteValue(key: string): Promise<void>;

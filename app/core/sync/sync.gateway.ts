@@ -1,3 +1,4 @@
+import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
 import type { JournalScope, SyncState } from "@/app/core/journal/journal.model";
 import type { AttachmentVersion } from "@/contract/api/attachments";
 import type { PullResponse, PushRecord, PushResponse } from "@/contract/api/sync";
@@ -12,6 +13,8 @@ export interface PullOptions {
 	rowLimit?: number;
 }
 
+export type AttachmentWrite = AttachmentKey & Pick<StoredAttachment, "updatedAt" | "basePath">;
+
 /** The server's copy of a team's journal. */
 export interface SyncGateway {
 	pushRecords(scope: JournalScope, records: PushRecord[], position: SyncPosition): Promise<PushResponse>;
@@ -19,11 +22,10 @@ export interface SyncGateway {
 	/** Resolves to the path of `bytes`, whether or not this write won. */
 	uploadAttachment(
 		scope: JournalScope,
-		key: AttachmentKey,
-		updatedAt: string,
+		write: AttachmentWrite,
 		bytes: Uint8Array<ArrayBuffer>,
 	): Promise<string>;
-	deleteAttachment(scope: JournalScope, key: AttachmentKey, updatedAt: string): Promise<void>;
+	deleteAttachment(scope: JournalScope, write: AttachmentWrite): Promise<void>;
 	downloadAttachment(scope: JournalScope, version: AttachmentVersion): Promise<Uint8Array<ArrayBuffer>>;
 	/** Resolves to a thumbnail for each of `versions`, or null where the server has none. */
 	downloadThumbnails(

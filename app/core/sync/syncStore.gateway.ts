@@ -39,7 +39,7 @@ export interface SyncTransaction extends JournalTransaction, AttachmentTransacti
 	markAllPending(): Promise<void>;
 	/** Rejected records first, then records with a conflict. */
 	listRecordsToReview(limit: number): Promise<StoredRecord[]>;
-	/** Synced tombstones that still have their fields and were deleted before `threshold`. */
+	/** Synced tombstones from before `threshold` that still have their fields, and no conflict or unsent file. */
 	listExpiredTombstones(threshold: string, limit: number): Promise<StoredRecord[]>;
 	/** Leaves no tombstones. */
 	eraseRecords(keys: RecordKey[]): Promise<void>;

@@ -14,6 +14,7 @@ import { remainingSetAtMigration } from "./011_remaining_set_at";
 import { coffeeDetailsAndTdsMigration } from "./012_coffee_details_and_tds";
 import { drinkMigration } from "./013_drink";
 import { stockMigration } from "./014_stock";
+import { conflictsMigration } from "./015_conflicts";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -31,4 +32,5 @@ export const MIGRATIONS = {
 	"012_coffee_details_and_tds": coffeeDetailsAndTdsMigration,
 	"013_drink": drinkMigration,
 	"014_stock": stockMigration,
+	"015_conflicts": conflictsMigration,
 } satisfies Record<string, Migration>;

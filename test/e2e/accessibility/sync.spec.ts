@@ -49,6 +49,8 @@ test("Review is accessible", async ({ account, backend, openDevice }) => {
 	await auditSheet(page, "Discard");
 
 	await pressButton(page, "Restore");
+	await auditScreen("Review, after Restore", getButton(page, "Undo"));
+	await pressButton(page, "Dismiss");
 	await pressButton(page, "Discard");
 	await confirmSheet(page, "Discard");
 	await auditScreen("Review, empty", page.getByText("Nothing to review"));

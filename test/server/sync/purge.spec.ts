@@ -28,7 +28,7 @@ async function pushDeletedShot(dayCount: number) {
 	await pushRecords(owner, [bag, shot]);
 	await owner.request("PUT", `/photos/${shot.id}`, await drawJpeg(8));
 	// `buildDelete` counts from yesterday.
-	const tombstone = buildDelete(shot, (1 - dayCount) * MINUTES_PER_DAY);
+	const tombstone = buildDelete(await pullRecord(owner, shot), (1 - dayCount) * MINUTES_PER_DAY);
 	await pushRecords(owner, [tombstone]);
 	return tombstone;
 }

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { TABLE_NAMES } from "@/contract/records";
 import type { Database } from "@/server/db/database";
 
-const JOURNAL_TABLES = [...TABLE_NAMES, "attachments", "checkpoints"];
+const JOURNAL_TABLES = [...TABLE_NAMES, "attachments", "conflict_files", "checkpoints"];
 
 /** Copies the journals of `teamIds`. The returned function puts the copy back, as restoring a backup does. */
 export async function backUpTeams(database: Database, ...teamIds: string[]): Promise<() => Promise<void>> {

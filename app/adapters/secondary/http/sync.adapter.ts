@@ -24,7 +24,7 @@ export function createSyncAdapter(sessionClient: SessionClient): SyncGateway {
 			sessionClient.sendTeamRequest(scope, {
 				method: "POST",
 				path: "/sync/push",
-				query: { tables: TABLE_NAMES.join(), since: cursor ?? INITIAL_CURSOR, checkpoint },
+				query: { tables: TABLE_NAMES.join(), conflicts: "all", since: cursor ?? INITIAL_CURSOR, checkpoint },
 				json: records,
 				timeoutMs: PUSH_TIMEOUT_MS,
 				readResponse: createJsonReader(pushResponseSchema),
@@ -34,28 +34,34 @@ export function createSyncAdapter(sessionClient: SessionClient): SyncGateway {
 			sessionClient.sendTeamRequest(scope, {
 				method: "GET",
 				path: "/sync/pull",
-				query: { tables: tables.join(), since: cursor, checkpoint, limit: rowLimit?.toString() },
+				query: {
+					tables: tables.join(),
+					conflicts: "all",
+					since: cursor,
+					checkpoint,
+					limit: rowLimit?.toString(),
+				},
 				timeoutMs: PULL_TIMEOUT_MS,
 				readResponse: createJsonReader(pullResponseSchema),
 			}),
 
-		async uploadAttachment(scope, key, updatedAt, bytes) {
+		async uploadAttachment(scope, write, bytes) {
 			const response = await sessionClient.sendTeamRequest(scope, {
 				method: "PUT",
-				path: buildAttachmentRoute(key),
-				query: { at: updatedAt },
-				file: { contentType: ATTACHMENT_SLOTS[key.slot].contentType, bytes },
+				path: buildAttachmentRoute(write),
+				query: { at: write.updatedAt, base_path: write.basePath },
+				file: { contentType: ATTACHMENT_SLOTS[write.slot].contentType, bytes },
 				timeoutMs: IDLE_TIMEOUT_MS + bytes.length * UPLOAD_MS_PER_BYTE,
 				readResponse: createJsonReader(uploadResponseSchema),
 			});
 			return response.upload_path;
 		},
 
-		deleteAttachment: (scope, key, updatedAt) =>
+		deleteAttachment: (scope, write) =>
 			sessionClient.sendTeamRequest(scope, {
 				method: "DELETE",
-				path: buildAttachmentRoute(key),
-				query: { at: updatedAt },
+				path: buildAttachmentRoute(write),
+				query: { at: write.updatedAt, base_path: write.basePath },
 				readResponse: readNoContent,
 			}),
 

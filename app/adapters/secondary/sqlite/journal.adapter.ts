@@ -4,7 +4,7 @@ import type { JournalScope } from "@/app/core/journal/journal.model";
 import type { AccountDatabase } from "./AccountDatabase";
 import { buildDeleteValueStatement } from "./keyValues.adapter";
 import type { ExecuteSql } from "./sql";
-import { findAttachments, putAttachments } from "./tables/attachments";
+import { eraseAttachments, findAttachments, putAttachments } from "./tables/attachments";
 import { findRecords, isReferenced, putRecords } from "./tables/records";
 import { readSyncState } from "./tables/syncStates";
 
@@ -16,6 +16,7 @@ export function createJournalTransaction(executeSql: ExecuteSql, scope: JournalS
 		isReferenced: (key) => isReferenced(executeSql, teamId, key),
 		findAttachments: (keys) => findAttachments(executeSql, teamId, keys),
 		putAttachments: (attachments) => putAttachments(executeSql, teamId, attachments),
+		eraseAttachments: (keys) => eraseAttachments(executeSql, teamId, keys),
 		readSyncState: () => readSyncState(executeSql, teamId),
 		async deleteValue(key) {
 			await executeSql(buildDeleteValueStatement(scope, key));

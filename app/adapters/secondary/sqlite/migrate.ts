@@ -7,6 +7,7 @@ import { INDEX_SHOTS_BY_EQUIPMENT } from "./migrations/004-indexShotsByEquipment
 import { ADD_PULLED_TABLES } from "./migrations/005-addPulledTables";
 import { ADD_BREW_SESSIONS } from "./migrations/006-addBrewSessions";
 import { INDEX_SHOTS_BY_AUTHOR } from "./migrations/007-indexShotsByAuthor";
+import { ADD_EDIT_TRACKING } from "./migrations/008-addEditTracking";
 import type { SqliteConnection } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
@@ -19,6 +20,7 @@ export const MIGRATIONS = [
 	ADD_PULLED_TABLES,
 	ADD_BREW_SESSIONS,
 	INDEX_SHOTS_BY_AUTHOR,
+	ADD_EDIT_TRACKING,
 ];
 
 // Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.

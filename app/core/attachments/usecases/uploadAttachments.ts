@@ -58,33 +58,34 @@ function prepareAttachment(run: SyncRun, key: AttachmentKey): Promise<StoredAtta
 /** Resolves to the changes that the server's acceptance or refusal makes to the attachment's row. */
 async function sendAttachment(run: SyncRun, attachment: StoredAttachment): Promise<Changes> {
 	const { sync, attachmentFiles } = run.gateways;
-	const { fileName, updatedAt } = attachment;
+	const { fileName } = attachment;
 	const accepted = { ...NO_FAILURES, syncStatus: "pending" } as const;
 	try {
 		if (fileName === null) {
-			await sync.deleteAttachment(run.scope, attachment, updatedAt);
+			await sync.deleteAttachment(run.scope, attachment);
 			return accepted;
 		}
 		const bytes = await attachmentFiles.readFile(run.scope.accountId, fileName);
 		if (!bytes) return buildRejection(run, attachment, "couldn’t be read", RETRY_DELAYS_MS.afterRefusal);
-		return { ...accepted, path: await sync.uploadAttachment(run.scope, attachment, updatedAt, bytes) };
+		return { ...accepted, path: await sync.uploadAttachment(run.scope, attachment, bytes) };
 	} catch (error) {
 		run.dispatch(logFailure("attachment upload", error));
 		const refusalText = describeRefusal(error);
 		if (refusalText) return buildRejection(run, attachment, refusalText, RETRY_DELAYS_MS.afterRefusal);
-		// Another device deleted the record. The attachment stays unsynced, in case the record is restored.
+		// The server lacks the record. The attachment stays unsynced, in case the record comes back.
 		if (hasErrorCode(error, "not_found")) return {};
 		throw error;
 	}
 }
 
-/** Does nothing if the user has replaced the attachment, or a pull has confirmed it, since it was sent. */
+/** If the user has replaced the attachment since it was sent, the sent file becomes the base of the new one. */
 async function storeOutcome(run: SyncRun, sent: StoredAttachment, changes: Changes): Promise<void> {
 	await run.runTransaction(async (transaction) => {
 		const [stored] = await transaction.findAttachments([sent]);
-		const isUnchanged = stored?.updatedAt === sent.updatedAt && stored.fileName === sent.fileName;
-		if (isUnchanged && stored.syncStatus !== "synced")
-			await transaction.putAttachments([{ ...stored, ...changes }]);
+		if (!stored || stored.syncStatus === "synced") return;
+		const isUnchanged = stored.updatedAt === sent.updatedAt && stored.fileName === sent.fileName;
+		const basePath = changes.path ?? stored.basePath;
+		await transaction.putAttachments([{ ...stored, ...(isUnchanged ? changes : { basePath }) }]);
 	});
 	if (changes.syncStatus === "error") run.reportChanges([sent.table]);
 }

@@ -7,9 +7,10 @@ import { JournalWriter } from "../JournalWriter";
 /** Runs a user's writes in one transaction. The promise resolves once they are on disk. */
 export function writeJournal(write: (writer: JournalWriter) => Promise<void>): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { journal, clock, ids }) => {
-		const tables = await journal.runTransaction(selectJournalScope(getState()), async (transaction) => {
+		const scope = selectJournalScope(getState());
+		const tables = await journal.runTransaction(scope, async (transaction) => {
 			const { clockOffsetMs } = await transaction.readSyncState();
-			const writer = new JournalWriter(transaction, clock.getTime() + clockOffsetMs, ids);
+			const writer = new JournalWriter(transaction, clock.getTime() + clockOffsetMs, ids, scope.accountId);
 			await write(writer);
 			return [...writer.changedTables];
 		});

@@ -1,4 +1,5 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
+import { getSeenPath } from "@/app/core/attachments/seenPath";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { pickChangedFields } from "@/app/core/journal/changedFields";
 import type { JournalWriter } from "@/app/core/journal/JournalWriter";
@@ -48,11 +49,16 @@ export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 				await writer.saveForm("shots", shotId, { ...fields, author_id: accountId }, edit);
 
 				const photoKey = { table: "shots", id: shotId, slot: "photo" } as const;
+				const seenPath = getSeenPath(draft.originalFields, "photo");
 				if (values.draftPhotoFileName !== null) {
 					// Copied within the transaction, so the clean-up never finds the copy without its row.
-					await writer.setAttachment(photoKey, await dispatch(copyDraftPhoto(values.draftPhotoFileName)));
+					await writer.setAttachment(
+						photoKey,
+						await dispatch(copyDraftPhoto(values.draftPhotoFileName)),
+						seenPath,
+					);
 				} else if (values.isSavedPhotoRemoved) {
-					await writer.setAttachment(photoKey, null);
+					await writer.setAttachment(photoKey, null, seenPath);
 				}
 				await writer.transaction.deleteValue(getShotDraftKey(shotId));
 			}),

@@ -1,32 +1,41 @@
 import { awaitAll } from "@/app/core/concurrency/awaitAll";
 import { hasErrorCode } from "@/app/core/errors/GatewayError";
-import type { PushRecord, PushResponse } from "@/contract/api/sync";
+import type { PushRecord } from "@/contract/api/sync";
 import { SYNC_LIMITS } from "@/contract/limits";
 
 import type { SyncPosition } from "../sync.gateway";
 import { type Exchange, measureExchange, storePosition } from "./exchange";
 import { PendingBatches } from "./PendingBatches";
-import { settlePush } from "./settlePush";
+import { type PushOutcome, settlePush } from "./settlePush";
 import type { SyncRun } from "./SyncRun";
 
 // The longest chain: a wrong clock, a purged setup, its purged equipment, and then success.
 const MAX_PASS_COUNT = 4;
 
-interface PushedBatch extends Exchange<PushResponse> {
+const TOO_LARGE_REJECTION = { code: "too_large", reason: "It’s too large for the server" };
+
+interface PushedBatch extends Exchange<PushOutcome> {
 	records: PushRecord[];
 	nextPosition: SyncPosition;
 }
 
+/** A record that is too large to be pushed even alone is rejected, so that it blocks neither the others nor the pull. */
 async function sendBatch(
 	{ gateways, scope }: SyncRun,
 	records: PushRecord[],
 	position: SyncPosition,
 ): Promise<PushedBatch> {
-	const exchange = await measureExchange(gateways.clock, () =>
-		gateways.sync.pushRecords(scope, records, position),
-	);
-	const { checkpoint, changes } = exchange.response;
-	return { ...exchange, records, nextPosition: { checkpoint, cursor: changes?.cursor ?? position.cursor } };
+	try {
+		const exchange = await measureExchange(gateways.clock, () =>
+			gateways.sync.pushRecords(scope, records, position),
+		);
+		const { checkpoint, changes } = exchange.response;
+		return { ...exchange, records, nextPosition: { checkpoint, cursor: changes?.cursor ?? position.cursor } };
+	} catch (error) {
+		if (records.length > 1 || !hasErrorCode(error, "too_large")) throw error;
+		const rejected = records.map(({ id, table }) => ({ id, table, ...TOO_LARGE_REJECTION }));
+		return { response: { accepted: [], rejected }, clockOffsetMs: null, records, nextPosition: position };
+	}
 }
 
 async function settleBatch(run: SyncRun, { records, response, nextPosition, clockOffsetMs }: PushedBatch) {
@@ -69,7 +78,7 @@ async function runPassWithinLimit(run: SyncRun, batchSize: number): Promise<{ ne
 	try {
 		return await runPass(run, batchSize);
 	} catch (error) {
-		if (batchSize === 1 || !hasErrorCode(error, "too_large")) throw error;
+		if (!hasErrorCode(error, "too_large")) throw error;
 		return runPassWithinLimit(run, Math.ceil(batchSize / 10));
 	}
 }

@@ -15,6 +15,8 @@ import {
 import type { SyncTransaction } from "../syncStore.gateway";
 import { storeServerRecords } from "./storeServerRecords";
 
+export type PushOutcome = Pick<PushResponse, "accepted" | "rejected" | "changes">;
+
 interface Settlement {
 	transaction: SyncTransaction;
 	sentByKey: Map<string, PushRecord>;
@@ -94,7 +96,7 @@ async function settleRejected(settlement: Settlement, rejections: Rejection[]): 
 export async function settlePush(
 	context: Pick<Settlement, "transaction" | "correctedTimeMs" | "ids">,
 	sentRecords: PushRecord[],
-	{ accepted, rejected, changes }: PushResponse,
+	{ accepted, rejected, changes }: PushOutcome,
 ): Promise<boolean> {
 	const localByKey = indexByRecordKey(await context.transaction.findRecords(sentRecords));
 	const settlement = { ...context, sentByKey: indexByRecordKey(sentRecords), localByKey };

@@ -16,9 +16,16 @@ export interface RejectionItem extends DiscardEffects {
 	attachment?: StoredAttachment;
 }
 
-export interface ConflictItem {
+export interface Conflict {
 	record: StoredRecord;
 	loser: LosingVersion;
+}
+
+export interface ConflictItem extends Conflict {
+	/** All that has been taken from a bag, and 0 for any other record. */
+	consumedGrams: number;
+	/** When a file lost, the one that its slot holds instead. */
+	keptFile?: StoredAttachment;
 }
 
 /** The names of the records that the items refer to, by id. */

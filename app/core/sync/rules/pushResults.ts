@@ -1,7 +1,16 @@
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { buildEditIds, pickVersion } from "@/app/core/journal/recordVersions";
 import type { MissingParent, PushRecord } from "@/contract/api/sync";
+import { listUnknownConflicts, takeNewestConflicts } from "@/contract/conflicts";
+import { SYNC_LIMITS } from "@/contract/limits";
 import { computeEditTimestamp, undeleteRecord } from "@/contract/versions";
+
+/** Lists the conflicts that the device made, and as many of the server's as fit in a push. */
+function listPushedConflicts(record: StoredRecord) {
+	if (!record.conflicts) return undefined;
+	const newestConflicts = takeNewestConflicts(record.conflicts, SYNC_LIMITS.conflictCount);
+	return [...new Set([...listUnknownConflicts(record, record), ...newestConflicts])];
+}
 
 export function toPushRecord(record: StoredRecord): PushRecord {
 	return {
@@ -9,7 +18,7 @@ export function toPushRecord(record: StoredRecord): PushRecord {
 		table: record.table,
 		...pickVersion(record),
 		base_updated_at: record.baseUpdatedAt ?? undefined,
-		conflicts: record.conflicts,
+		conflicts: listPushedConflicts(record),
 		resolved_edit_ids: record.resolvedEditIds,
 	};
 }

@@ -1,5 +1,6 @@
 import {
 	buildPendingAttachment,
+	isUnsentUpload,
 	NO_FAILURES,
 	type StoredAttachment,
 } from "@/app/core/attachments/attachment.model";
@@ -26,6 +27,8 @@ export function mergeServerAttachment(
 	remote: AttachmentState,
 ): StoredAttachment | null {
 	if (!local) return adoptServerAttachment(key, local, remote);
+	// It is sent even if it loses, so that the server keeps it for Review.
+	if (isUnsentUpload(local)) return local;
 
 	const isLocalLater = remote.updatedAt === null || local.updatedAt > remote.updatedAt;
 	const isRemoval = local.fileName === null && local.path === null;

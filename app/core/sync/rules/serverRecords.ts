@@ -1,8 +1,8 @@
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { pickVersion } from "@/app/core/journal/recordVersions";
 import type { ServerRecord } from "@/contract/api/sync";
-import { SYNC_LIMITS } from "@/contract/limits";
-import { isPurged, listLostConflicts } from "@/contract/versions";
+import { listUnknownConflicts } from "@/contract/conflicts";
+import { isPurged } from "@/contract/versions";
 
 /** Replaces the device's record with the server's. */
 function adoptServerRecord(local: StoredRecord | undefined, remote: ServerRecord): StoredRecord {
@@ -18,9 +18,14 @@ function adoptServerRecord(local: StoredRecord | undefined, remote: ServerRecord
 }
 
 function mergeConflicts(local: StoredRecord, remote: ServerRecord) {
-	return [...listLostConflicts(local, remote), ...(remote.conflicts ?? [])]
-		.filter(({ edit_id }) => !local.resolvedEditIds?.includes(edit_id))
-		.slice(-SYNC_LIMITS.conflictCount);
+	const { conflicts = [] } = remote;
+	const unsentConflicts = listUnknownConflicts(local, remote).filter(({ edit_id }) =>
+		conflicts.every((conflict) => conflict.edit_id !== edit_id),
+	);
+	return [
+		...conflicts.filter(({ edit_id }) => !local.resolvedEditIds?.includes(edit_id)),
+		...unsentConflicts,
+	];
 }
 
 /** A synced record is replaced without comparing timestamps. Any other keeps the server's version beside it. */

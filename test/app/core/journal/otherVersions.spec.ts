@@ -1,6 +1,6 @@
 import { strToU8, unzipSync, zipSync } from "fflate";
 
-import { listDifferences } from "@/app/adapters/primary/react/features/sync/reviewTexts";
+import { listDifferences } from "@/app/adapters/primary/react/features/sync/conflictTexts";
 import { saveSetup } from "@/app/core/equipment/usecases/saveSetup";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
@@ -35,7 +35,7 @@ async function overwriteSetup(changes: Partial<StoredRecord>) {
 
 async function addConflict(fields: RecordFields) {
 	const loser = { fields, updated_at: "2026-01-01T00:00:00.000Z", deleted_at: null, edit_id: "loser" };
-	return { record: await overwriteSetup({ conflicts: [loser] }), loser };
+	return { record: await overwriteSetup({ conflicts: [loser] }), loser, consumedGrams: 0 };
 }
 
 async function readSetupFields(source = app) {

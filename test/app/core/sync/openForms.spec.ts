@@ -49,8 +49,10 @@ describe("a shot form that is open while another device's notes arrive", () => {
 		const shot = await saveAndSync(editDraft(draft, { notes: "Sour" }));
 		await otherApp.store.dispatch(restoreConflict(shot, shot.conflicts![0]!.edit_id));
 		await syncInOrder(otherApp, app);
-		expect((await findStoredRecord(app, "shots", shotId))?.fields.notes).toBe("Jammy");
-		expect(app.store.getState().sync.conflictCount).toBe(0);
+		expect(await findStoredRecord(app, "shots", shotId)).toMatchObject({
+			fields: { notes: "Jammy" },
+			conflicts: [{ is_replaced: true, fields: { notes: "Sour" } }],
+		});
 	});
 
 	it.each([

@@ -1,4 +1,3 @@
-import { reviewQueries } from "@/app/core/sync/review/review.queries";
 import { mergeServerRecord } from "@/app/core/sync/rules/serverRecords";
 import { discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
 import { dismissConflict, restoreConflict } from "@/app/core/sync/usecases/resolveConflict";
@@ -11,6 +10,7 @@ import {
 	findBag,
 	listShots,
 } from "@/test/support/app/journalActions";
+import { readReview } from "@/test/support/app/reviewActions";
 import type { TestApp } from "@/test/support/app/startTestApp";
 import { findStoredRecord, startSyncedApp, syncInOrder } from "@/test/support/app/syncActions";
 import { buildBag } from "@/test/support/server/syncClient";
@@ -26,12 +26,6 @@ beforeEach(async () => {
 
 const INVALID = { code: "invalid", reason: "Origin can be at most 4 characters" };
 
-async function readReview() {
-	return app.store
-		.dispatch(reviewQueries.endpoints.readReview.initiate(undefined, { forceRefetch: true }))
-		.unwrap();
-}
-
 describe("a rejected edit", () => {
 	let bagId: string;
 	beforeEach(async () => {
@@ -44,7 +38,7 @@ describe("a rejected edit", () => {
 	});
 
 	it("is listed with its reason", async () => {
-		expect((await readReview()).rejections).toMatchObject([
+		expect((await readReview(app)).rejections).toMatchObject([
 			{ record: { id: bagId, rejectionReason: INVALID.reason } },
 		]);
 	});
@@ -88,7 +82,7 @@ describe("a rejected new bag with a shot", () => {
 	});
 
 	it("is the only item, and names the shot as its dependent", async () => {
-		expect((await readReview()).rejections).toMatchObject([
+		expect((await readReview(app)).rejections).toMatchObject([
 			{ record: { id: bagId }, dependents: [{ id: shotId }] },
 		]);
 	});
@@ -129,7 +123,7 @@ describe("a conflict", () => {
 	});
 
 	async function resolveConflict(createUseCase: typeof dismissConflict) {
-		const { record, loser } = (await readReview()).conflicts[0]!;
+		const { record, loser } = (await readReview(app)).conflicts[0]!;
 		await app.store.dispatch(createUseCase(record, loser.edit_id));
 	}
 
@@ -138,16 +132,19 @@ describe("a conflict", () => {
 	});
 
 	it.each([
-		["Restore", restoreConflict, "Kenya"],
-		["Dismiss", dismissConflict, "Peru"],
-	])("is settled for the whole team by %s", async (_name, createUseCase, expectedOrigin) => {
-		await resolveConflict(createUseCase);
-		await syncInOrder(app, otherApp);
-		expect(await findStoredRecord(otherApp, "bags", bagId)).toMatchObject({
-			fields: { origin: expectedOrigin },
-			conflicts: undefined,
-		});
-	});
+		["Restore", restoreConflict, "Kenya", [{ is_replaced: true, fields: { origin: "Peru" } }]],
+		["Dismiss", dismissConflict, "Peru", undefined],
+	])(
+		"is settled for the whole team by %s",
+		async (_name, createUseCase, expectedOrigin, expectedConflicts) => {
+			await resolveConflict(createUseCase);
+			await syncInOrder(app, otherApp);
+			expect(await findStoredRecord(otherApp, "bags", bagId)).toMatchObject({
+				fields: { origin: expectedOrigin },
+				conflicts: expectedConflicts,
+			});
+		},
+	);
 
 	it("overwrites no other device's edit when it is dismissed", async () => {
 		await editRecord(otherApp, "bags", bagId, { origin: "Java" });

@@ -12,14 +12,24 @@ const KEY_COLUMNS = sql`attachment.table_name AS "table", record_id AS id, slot`
 const COLUMNS = sql`
 	${KEY_COLUMNS}, file_name AS fileName, thumbnail_file_name AS thumbnailFileName, attachment.path,
 	attachment.updated_at AS updatedAt, attachment.sync_status AS syncStatus, failure_count AS failureCount,
-	attachment.rejection_reason AS rejectionReason, retry_at AS retryAt, byte_count AS byteCount, opened_at AS openedAt`;
+	attachment.rejection_reason AS rejectionReason, retry_at AS retryAt, byte_count AS byteCount, opened_at AS openedAt,
+	base_path AS basePath`;
 
 const SELECT_UPLOADED = sql`SELECT ${COLUMNS}, used_at AS usedAt`;
 
-export const ATTACHMENTS_OF_LIVE_RECORDS = sql`
+const ATTACHMENTS_WITH_RECORDS = sql`
 	attachments attachment CROSS JOIN records record
 		ON record.id = attachment.record_id AND record.table_name = attachment.table_name
-		AND record.team_id = attachment.team_id AND record.deleted_at IS NULL`;
+		AND record.team_id = attachment.team_id`;
+
+export const ATTACHMENTS_OF_LIVE_RECORDS = sql`${ATTACHMENTS_WITH_RECORDS} AND record.deleted_at IS NULL`;
+
+/** As `isUnsentUpload`. */
+export const IS_UNSENT_UPLOAD = sql`(file_name IS NOT NULL AND path IS NULL AND base_path IS NOT NULL)`;
+
+/** A file is also sent if another device deleted its record, so that the server keeps it for Review. */
+export const SENDABLE_ATTACHMENTS = sql`
+	${ATTACHMENTS_WITH_RECORDS} AND (record.deleted_at IS NULL OR ${IS_UNSENT_UPLOAD})`;
 
 /** A column for a query over `record`. Read it with `parseAttachmentView`. */
 export function buildAttachmentViewColumn(slot: AttachmentSlot): Sql {
@@ -59,14 +69,20 @@ export async function putAttachments(
 	await executeSql(sql`
 		REPLACE INTO attachments (
 			team_id, table_name, record_id, slot, file_name, thumbnail_file_name, path, updated_at, sync_status,
-			failure_count, rejection_reason, retry_at, byte_count, opened_at, sort_value
+			failure_count, rejection_reason, retry_at, byte_count, opened_at, base_path, sort_value
 		)
 		SELECT ${teamId}, value ->> '$.table', value ->> '$.id', value ->> '$.slot', value ->> '$.fileName',
 			value ->> '$.thumbnailFileName', value ->> '$.path', value ->> '$.updatedAt', value ->> '$.syncStatus',
 			value ->> '$.failureCount', value ->> '$.rejectionReason', value ->> '$.retryAt', value ->> '$.byteCount',
-			value ->> '$.openedAt', record.sort_value
+			value ->> '$.openedAt', value ->> '$.basePath', record.sort_value
 		FROM json_each(${JSON.stringify(attachments)}) LEFT JOIN records record
 			ON record.id = value ->> '$.id' AND table_name = value ->> '$.table' AND team_id = ${teamId}`);
+}
+
+export async function eraseAttachments(executeSql: ExecuteSql, teamId: string, keys: AttachmentKey[]) {
+	if (keys.length === 0) return;
+	await executeSql(sql`
+		DELETE FROM attachments WHERE rowid IN (SELECT attachment.rowid FROM ${buildKeyJoin(teamId, keys)})`);
 }
 
 export async function markAttachmentsPending(executeSql: ExecuteSql, teamId: string) {
@@ -78,7 +94,7 @@ export async function markAttachmentsPending(executeSql: ExecuteSql, teamId: str
 export function createAttachmentTransaction(executeSql: ExecuteSql, teamId: string): AttachmentTransaction {
 	// SQLite uses a partial index only when the query repeats its condition.
 	const fromUnsynced = sql`
-		FROM ${ATTACHMENTS_OF_LIVE_RECORDS}
+		FROM ${SENDABLE_ATTACHMENTS}
 		WHERE attachment.team_id = ${teamId} AND attachment.sync_status <> 'synced' AND record.sync_status = 'synced'`;
 	const fromCached = sql`
 		FROM attachments attachment WHERE team_id = ${teamId} AND file_name IS NOT NULL AND sync_status = 'synced'`;
@@ -88,12 +104,6 @@ export function createAttachmentTransaction(executeSql: ExecuteSql, teamId: stri
 			AND attachment.path NOT IN (SELECT value FROM json_each(${JSON.stringify(excludedPaths)}))`;
 
 	return {
-		async eraseAttachments(keys) {
-			if (keys.length === 0) return;
-			await executeSql(sql`
-				DELETE FROM attachments WHERE rowid IN (SELECT attachment.rowid FROM ${buildKeyJoin(teamId, keys)})`);
-		},
-
 		listDueUploads: (currentTimestamp) =>
 			executeSql(sql`
 				SELECT ${KEY_COLUMNS} ${fromUnsynced} AND coalesce(retry_at, '') <= ${currentTimestamp}

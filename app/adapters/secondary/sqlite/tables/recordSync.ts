@@ -3,6 +3,7 @@ import type { RecordKey } from "@/contract/records";
 import { listParentKeys } from "@/contract/references";
 
 import { type ExecuteSql, sql } from "../sql";
+import { IS_UNSENT_UPLOAD } from "./attachments";
 import { buildKeyJoin, selectRecords } from "./records";
 
 export function listUnsyncedKeys(executeSql: ExecuteSql, teamId: string) {
@@ -64,6 +65,8 @@ export function listExpiredTombstones(
 		sql`
 		records record
 		WHERE team_id = ${teamId} AND deleted_at < ${threshold} AND fields <> '{}' AND sync_status = 'synced'
+			AND conflicts IS NULL
+			AND NOT EXISTS (SELECT 1 FROM attachments WHERE record_id = record.id AND ${IS_UNSENT_UPLOAD})
 		LIMIT ${limit}`,
 	);
 }

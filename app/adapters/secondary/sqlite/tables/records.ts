@@ -6,13 +6,14 @@ import { listReferencesTo, type Reference } from "@/contract/references";
 import { getLiveView, getReferenceColumn } from "../kindSchema";
 import { type ExecuteSql, sql, type Sql } from "../sql";
 
-type JsonKey = "fields" | "serverVersion" | "prior_edit_ids" | "resolvedEditIds" | "conflicts";
+type JsonKey =
+	"fields" | "serverVersion" | "prior_edit_ids" | "field_edits" | "resolvedEditIds" | "conflicts";
 type RecordRow = Omit<StoredRecord, JsonKey | "edit_id"> & Record<JsonKey | "edit_id", string | null>;
 
 const RECORD_COLUMNS = sql`
 	record.table_name AS "table", record.id, fields, updated_at, deleted_at, sync_status AS syncStatus,
 	base_updated_at AS baseUpdatedAt, server_version AS serverVersion, rejection_reason AS rejectionReason,
-	edit_id, prior_edit_ids, resolved_edit_ids AS resolvedEditIds, conflicts`;
+	edit_id, prior_edit_ids, resolved_edit_ids AS resolvedEditIds, conflicts, field_edits`;
 
 function parseJsonColumn<Key extends JsonKey>(row: RecordRow, key: Key): StoredRecord[Key] | undefined {
 	const text = row[key];
@@ -26,6 +27,7 @@ function parseRecord(row: RecordRow): StoredRecord {
 		fields: parseJsonColumn(row, "fields") ?? {},
 		serverVersion: parseJsonColumn(row, "serverVersion") ?? null,
 		prior_edit_ids: parseJsonColumn(row, "prior_edit_ids"),
+		field_edits: parseJsonColumn(row, "field_edits"),
 		resolvedEditIds: parseJsonColumn(row, "resolvedEditIds"),
 		conflicts: parseJsonColumn(row, "conflicts"),
 	};
@@ -67,6 +69,7 @@ export async function putRecords(executeSql: ExecuteSql, teamId: string, records
 		record.prior_edit_ids,
 		record.resolvedEditIds,
 		record.conflicts?.length ? record.conflicts : null,
+		record.field_edits,
 	]);
 	// One statement over json_each is about ten times faster than one statement per row.
 	// Without MATERIALIZED, json_each would format the whole row as text again for each column.
@@ -75,12 +78,12 @@ export async function putRecords(executeSql: ExecuteSql, teamId: string, records
 		INSERT INTO records (
 			team_id, table_name, id, fields, updated_at, deleted_at, search_text,
 			sync_status, base_updated_at, server_version, rejection_reason,
-			edit_id, prior_edit_ids, resolved_edit_ids, conflicts
+			edit_id, prior_edit_ids, resolved_edit_ids, conflicts, field_edits
 		)
 		SELECT ${teamId},
 			value ->> '$[0]', value ->> '$[1]', value ->> '$[2]', value ->> '$[3]', value ->> '$[4]',
 			value ->> '$[5]', value ->> '$[6]', value ->> '$[7]', value ->> '$[8]', value ->> '$[9]',
-			value ->> '$[10]', value ->> '$[11]', value ->> '$[12]', value ->> '$[13]'
+			value ->> '$[10]', value ->> '$[11]', value ->> '$[12]', value ->> '$[13]', value ->> '$[14]'
 		FROM input_rows WHERE TRUE
 		ON CONFLICT DO UPDATE SET
 			fields = excluded.fields, updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
@@ -88,7 +91,7 @@ export async function putRecords(executeSql: ExecuteSql, teamId: string, records
 			base_updated_at = excluded.base_updated_at, server_version = excluded.server_version,
 			rejection_reason = excluded.rejection_reason, edit_id = excluded.edit_id,
 			prior_edit_ids = excluded.prior_edit_ids, resolved_edit_ids = excluded.resolved_edit_ids,
-			conflicts = excluded.conflicts`);
+			conflicts = excluded.conflicts, field_edits = excluded.field_edits`);
 }
 
 function selectLiveChildren(teamId: string, reference: Reference, parentId: string): Sql {

@@ -1,10 +1,10 @@
 import type { SyncCounts, UnsyncedWork } from "@/app/core/sync/syncStore.gateway";
 
 import { type ExecuteSql, sql, type Sql } from "../sql";
-import { ATTACHMENTS_OF_LIVE_RECORDS } from "./attachments";
+import { SENDABLE_ATTACHMENTS } from "./attachments";
 
 const COUNT_UNSYNCED_RECORDS = sql`SELECT count(*) FROM records WHERE sync_status <> 'synced'`;
-const COUNT_UNSYNCED_ATTACHMENTS = sql`SELECT count(*) FROM ${ATTACHMENTS_OF_LIVE_RECORDS} WHERE attachment.sync_status <> 'synced'`;
+const COUNT_UNSYNCED_ATTACHMENTS = sql`SELECT count(*) FROM ${SENDABLE_ATTACHMENTS} WHERE attachment.sync_status <> 'synced'`;
 
 function buildChangeCount(teamId: string, syncStatus: "pending" | "error"): Sql {
 	return sql`
@@ -17,8 +17,9 @@ export async function readSyncCounts(executeSql: ExecuteSql, teamId: string): Pr
 	const [counts] = await executeSql<SyncCounts>(sql`
 		SELECT ${buildChangeCount(teamId, "pending")} AS pendingCount,
 			${buildChangeCount(teamId, "error")} AS rejectedCount,
-			total(json_array_length(conflicts)) AS conflictCount
-		FROM records WHERE team_id = ${teamId} AND conflicts IS NOT NULL`);
+			count(*) AS conflictCount
+		FROM records CROSS JOIN json_each(conflicts)
+		WHERE team_id = ${teamId} AND conflicts IS NOT NULL AND value ->> '$.dismissed_by' IS NULL`);
 	return counts as SyncCounts;
 }
 

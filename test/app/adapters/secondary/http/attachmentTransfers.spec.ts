@@ -17,7 +17,11 @@ async function createClient(fetch: Fetch) {
 		downloadThumbnails: (count: number) =>
 			gateways.sync.downloadThumbnails(scope, Array(count).fill(VERSION)),
 		uploadPhoto: () =>
-			gateways.sync.uploadAttachment(scope, VERSION, UPDATED_AT, new Uint8Array(PHOTO_BYTES)),
+			gateways.sync.uploadAttachment(
+				scope,
+				{ ...VERSION, updatedAt: UPDATED_AT, basePath: null },
+				new Uint8Array(PHOTO_BYTES),
+			),
 	};
 }
 

@@ -1,18 +1,11 @@
 import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { getRecordName } from "@/app/core/sync/review/recordNames";
-import type { ConflictItem, RejectionItem } from "@/app/core/sync/review/review.model";
+import type { RejectionItem } from "@/app/core/sync/review/review.model";
 import { countRecords, formatJournalCounts } from "@/app/core/transfer/counts";
-import {
-	FIELD_DEFAULTS,
-	FIELD_NAMES,
-	getRecordKind,
-	getRecordNoun,
-	listFieldDefinitions,
-} from "@/contract/records";
-import { isPurged, listDifferingFields } from "@/contract/versions";
+import { getRecordKind, getRecordNoun } from "@/contract/records";
 
-import { type DisplayContext, formatFieldValue } from "./fieldTexts";
+import type { DisplayContext } from "./fieldTexts";
 
 export function describeRecord(record: StoredRecord, context: DisplayContext) {
 	const { table, fields } = record;
@@ -80,34 +73,4 @@ export function explainDiscard({
 		message: `${message} These use it, and will be kept without it:`,
 		listedRecords: unlinkedRecords,
 	};
-}
-
-export function explainConflict({ record, loser }: ConflictItem): string {
-	const noun = getRecordNoun(record.table);
-	if (record.deleted_at)
-		return `One phone edited this ${noun} and another deleted it. Restore brings it back with the edit.`;
-	if (loser.deleted_at)
-		return `One phone deleted this ${noun} and another edited it afterwards, so it was kept.`;
-	return `Two phones edited this ${noun} before they synced. The later edit was kept. Restore swaps in the other.`;
-}
-
-const UNKNOWN_FIELDS_DIFFERENCE = {
-	label: "Details from a newer Pucknote",
-	kept: "Update the app to see",
-	other: "Different",
-};
-
-export function listDifferences({ record, loser }: ConflictItem, context: DisplayContext) {
-	const { table } = record;
-	const names = listDifferingFields(table, record, loser);
-	const keptFields = { ...FIELD_DEFAULTS[table], ...record.fields };
-	const differences = listFieldDefinitions(table)
-		.filter(({ name, label }) => label !== null && names.includes(name))
-		.map((field) => ({
-			label: field.label,
-			kept: isPurged(record) ? "Erased" : formatFieldValue(field, keptFields[field.name], context),
-			other: formatFieldValue(field, loser.fields[field.name], context),
-		}));
-	const hasUnknownField = names.some((name) => !FIELD_NAMES[table].includes(name));
-	return hasUnknownField ? [...differences, UNKNOWN_FIELDS_DIFFERENCE] : differences;
 }

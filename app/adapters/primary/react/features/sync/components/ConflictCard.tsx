@@ -1,12 +1,17 @@
 import { StyleSheet, View } from "react-native";
 
+import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { getLosingFile } from "@/app/core/sync/review/losingFiles";
 import type { ConflictItem } from "@/app/core/sync/review/review.model";
 
+import { describeConflict, listDifferences } from "../conflictTexts";
 import type { DisplayContext } from "../fieldTexts";
-import { describeRecord, explainConflict, listDifferences } from "../reviewTexts";
+import { describeRecord } from "../reviewTexts";
+import { useConflictEditors } from "../viewModels/useConflictEditors";
+import { ConflictPhotos } from "./ConflictPhotos";
 import { ReviewCard } from "./ReviewCard";
 
 type DifferenceTableProps = { item: ConflictItem; context: DisplayContext };
@@ -14,9 +19,10 @@ type ConflictCardProps = DifferenceTableProps & { onRestore: () => void; onDismi
 
 function DifferenceTable({ item, context }: DifferenceTableProps) {
 	const differences = listDifferences(item, context);
-	if (differences.length === 0) return null;
-	const keptHeading = item.record.deleted_at ? "Deleted" : "Kept";
-	const otherHeading = item.loser.deleted_at ? "When deleted" : "Other edit";
+	const file = getLosingFile(item.record, item.loser);
+	const isPhoto = file?.slot === "photo";
+	if (differences.length === 0 && !isPhoto) return null;
+	const { keptHeading, otherHeading } = describeConflict(item);
 	return (
 		<View style={styles.table}>
 			<View aria-hidden style={styles.columns}>
@@ -27,6 +33,7 @@ function DifferenceTable({ item, context }: DifferenceTableProps) {
 					{otherHeading}
 				</Text>
 			</View>
+			{isPhoto && <ConflictPhotos item={item} file={file} />}
 			{differences.map(({ label, kept, other }) => (
 				<View
 					key={label}
@@ -54,21 +61,37 @@ function DifferenceTable({ item, context }: DifferenceTableProps) {
 
 export function ConflictCard({ item, context, onRestore, onDismiss }: ConflictCardProps) {
 	const { record, loser } = item;
+	const { verb, explanation, restoreLabel } = describeConflict(item);
+	const { editorNames, teammateNames } = useConflictEditors(item);
 	return (
 		<ReviewCard
 			{...describeRecord(record.deleted_at ? { ...record, ...loser } : record, context)}
-			primaryAction={{ label: loser.deleted_at ? "Delete again" : "Restore", onPress: onRestore }}
+			primaryAction={{ label: restoreLabel, onPress: onRestore }}
 			secondaryAction={{ label: "Dismiss", onPress: onDismiss }}
 		>
-			<Text variant="detail" tone="soft">
-				{explainConflict(item)}
-			</Text>
+			<View style={styles.summary}>
+				{verb !== null && (
+					<Text variant="label" tone="crema">
+						{verb}
+						{editorNames && ` by ${editorNames}`} · {formatDayAndTime(loser.updated_at, context.today)}
+					</Text>
+				)}
+				<Text variant="detail" tone="soft">
+					{explanation}
+				</Text>
+			</View>
 			<DifferenceTable item={item} context={context} />
+			{teammateNames !== "" && (
+				<Text variant="caption" tone="faint">
+					If you dismiss it, it stays in Review for {teammateNames}.
+				</Text>
+			)}
 		</ReviewCard>
 	);
 }
 
 const styles = StyleSheet.create({
+	summary: { gap: 2 },
 	table: {
 		gap: spacing.sm,
 		padding: spacing.gap,

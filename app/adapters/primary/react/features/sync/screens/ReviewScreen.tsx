@@ -72,7 +72,7 @@ export function ReviewScreen() {
 			<ConfirmSheet
 				{...deletion.sheetProps}
 				title="Delete it again?"
-				message="It goes from every phone, together with the later edit."
+				message="It goes from every phone, together with the later edit. You can undo that here."
 				confirmLabel="Delete"
 				isDestructive
 			/>

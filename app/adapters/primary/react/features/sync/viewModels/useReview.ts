@@ -28,7 +28,11 @@ export function useReview() {
 
 	function restoreLoser(item: ConflictItem) {
 		if (item.loser.deleted_at) deletion.requestConfirmation(item);
-		else void runWithToast(restoreConflict(item.record, item.loser.edit_id), "Restored");
+		else
+			void runWithToast(
+				restoreConflict(item.record, item.loser.edit_id),
+				item.loser.is_replaced ? "Undone" : "Restored",
+			);
 	}
 
 	function openParentBag({ fields }: StoredRecord) {

@@ -1,0 +1,31 @@
+import { buildFileName } from "@/app/core/attachments/attachment.model";
+import type { JournalScope } from "@/app/core/journal/journal.model";
+import type { Gateways } from "@/app/store/gateways";
+import type { AttachmentVersion } from "@/contract/api/attachments";
+import type { LosingVersion } from "@/contract/api/sync";
+import { listSlots } from "@/contract/attachments";
+import type { RecordKey } from "@/contract/records";
+
+/** Undefined when `loser` is no file, or is in a slot that only a newer app has. */
+export function getLosingFile(
+	{ table, id }: RecordKey,
+	{ attachment }: LosingVersion,
+): AttachmentVersion | undefined {
+	const slot = listSlots(table).find((name) => name === attachment?.slot);
+	return attachment && slot && { table, id, slot, path: attachment.path };
+}
+
+/** Downloads the file of the conflict `editId` unless the device has it. The daily clean-up deletes the copy. */
+export async function loadLosingFile(
+	{ attachmentFiles, sync }: Gateways,
+	scope: JournalScope,
+	file: AttachmentVersion,
+	editId: string,
+) {
+	const fileName = buildFileName(`conflict-${editId}`, file.slot);
+	const storedBytes = await attachmentFiles.readFile(scope.accountId, fileName);
+	if (storedBytes) return { fileName, bytes: storedBytes };
+	const bytes = await sync.downloadAttachment(scope, file);
+	await attachmentFiles.writeFile(scope.accountId, fileName, bytes);
+	return { fileName, bytes };
+}

@@ -1,0 +1,164 @@
+import type { TestApp } from "@/test/support/app/startTestApp";
+import { createTestMember, type TestAccount } from "@/test/support/server/accounts";
+import type { TestServer } from "@/test/support/server/testServer";
+import { registerServerHooks } from "@/test/support/sync/serverFixture";
+import { startSyncedPhone } from "@/test/support/sync/startSyncedPhone";
+import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { listEditorIds } from "@/contract/conflicts";
+import { dismissAllConflicts, listConflicts, restoreFirstConflict } from "@/test/support/app/reviewActions";
+import { listDifferences } from "@/app/adapters/primary/react/features/sync/conflictTexts";
+import { SYNC_LIMITS } from "@/contract/limits";
+import type { ShotFields } from "@/contract/shot";
+import { addBag, addShot, editRecord, findBag } from "@/test/support/app/journalActions";
+import { findShot } from "@/test/support/app/shotFormActions";
+import { syncInOrder } from "@/test/support/app/syncActions";
+
+let server: TestServer;
+let owner: TestAccount;
+registerServerHooks((fixture) => ({ server, owner } = fixture));
+
+let member: TestAccount;
+let ownerPhone: TestApp;
+let memberPhone: TestApp;
+let bagId: string;
+let shotId: string;
+
+// The owner's clock is ahead, so the owner's edit wins.
+const OWNER_LEAD_MS = 60_000;
+
+beforeEach(async () => {
+	ownerPhone = await startSyncedPhone(server, owner);
+	bagId = await addBag(ownerPhone, { weight_g: 250 });
+	shotId = await addShot(ownerPhone, bagId, { dose_g: 18 });
+	await syncInOrder(ownerPhone);
+	member = await createTestMember(server, owner);
+	memberPhone = await startSyncedPhone(server, member);
+});
+
+const syncOwnerFirst = () => syncInOrder(ownerPhone, memberPhone, ownerPhone);
+const syncMemberFirst = () => syncInOrder(memberPhone, ownerPhone, memberPhone);
+const SYNC_ORDERS = [
+	{ order: "first", syncPhones: syncMemberFirst },
+	{ order: "last", syncPhones: syncOwnerFirst },
+];
+
+async function editConcurrently(memberChanges: Partial<ShotFields>, ownerChanges: Partial<ShotFields>) {
+	await editRecord(memberPhone, "shots", shotId, memberChanges);
+	ownerPhone.device.clock.timeMs += OWNER_LEAD_MS;
+	await editRecord(ownerPhone, "shots", shotId, ownerChanges);
+}
+
+async function countConflicts() {
+	return {
+		owner: (await listConflicts(ownerPhone)).length,
+		member: (await listConflicts(memberPhone)).length,
+	};
+}
+
+describe.each(SYNC_ORDERS)("a member's note that syncs $order and loses to a rating", ({ syncPhones }) => {
+	beforeEach(async () => {
+		await editConcurrently({ notes: "Jammy" }, { rating: 5 });
+		await syncPhones();
+	});
+
+	it("is not merged by itself", async () => {
+		expect(await findShot(memberPhone, shotId)).toMatchObject({ notes: null, rating: 5 });
+	});
+
+	it("names the member as its editor", async () => {
+		const { record, loser } = (await listConflicts(ownerPhone))[0]!;
+		expect(listEditorIds(record, loser)).toEqual([member.userId]);
+	});
+
+	it("is restored beside the rating", async () => {
+		await restoreFirstConflict(memberPhone);
+		await syncMemberFirst();
+		expect(await findShot(ownerPhone, shotId)).toMatchObject({ notes: "Jammy", rating: 5 });
+	});
+
+	it("leaves nothing to review once the owner restores it", async () => {
+		await restoreFirstConflict(ownerPhone);
+		await syncOwnerFirst();
+		expect(await countConflicts()).toEqual({ owner: 0, member: 0 });
+	});
+
+	it("stays for the member when the owner dismisses it", async () => {
+		await dismissAllConflicts(ownerPhone);
+		await syncOwnerFirst();
+		expect(await countConflicts()).toEqual({ owner: 0, member: 1 });
+	});
+
+	it("goes for everyone when the member dismisses it", async () => {
+		await dismissAllConflicts(memberPhone);
+		await syncMemberFirst();
+		expect(await countConflicts()).toEqual({ owner: 0, member: 0 });
+	});
+});
+
+describe("a note that Restore replaces", () => {
+	beforeEach(async () => {
+		await editConcurrently({ notes: "Jammy" }, { notes: "Sour" });
+		await syncMemberFirst();
+		await restoreFirstConflict(memberPhone);
+	});
+
+	it("comes back on Undo, before any sync", async () => {
+		await restoreFirstConflict(memberPhone);
+		expect((await findShot(memberPhone, shotId))?.notes).toBe("Sour");
+	});
+
+	it("can be brought back by its editor after the restorer dismisses it", async () => {
+		await dismissAllConflicts(memberPhone);
+		await syncMemberFirst();
+		await restoreFirstConflict(ownerPhone);
+		expect((await findShot(ownerPhone, shotId))?.notes).toBe("Sour");
+	});
+});
+
+it("undoes Delete again, with the later edit", async () => {
+	await memberPhone.store.dispatch(deleteRecord({ table: "shots", id: shotId }));
+	ownerPhone.device.clock.timeMs += OWNER_LEAD_MS;
+	await editRecord(ownerPhone, "shots", shotId, { rating: 5 });
+	await syncMemberFirst();
+	await restoreFirstConflict(memberPhone);
+	await syncMemberFirst();
+	expect(await findShot(ownerPhone, shotId)).toBeNull();
+
+	await restoreFirstConflict(ownerPhone);
+
+	expect((await findShot(ownerPhone, shotId))?.rating).toBe(5);
+});
+
+it("restores the first of more offline edits than a version lists", async () => {
+	await editRecord(memberPhone, "shots", shotId, { notes: "Jammy" });
+	for (let index = 0; index < SYNC_LIMITS.priorEditCount; index++) {
+		await editRecord(memberPhone, "shots", shotId, { grind: String(index) });
+	}
+	await editConcurrently({ grind: "9" }, { rating: 5 });
+	await syncOwnerFirst();
+	await restoreFirstConflict(memberPhone);
+	expect(await findShot(memberPhone, shotId)).toMatchObject({ notes: "Jammy", grind: "9", rating: 5 });
+});
+
+describe("a bag's losing correction from 232 g to 154 g", () => {
+	async function editBagConcurrently(ownerChanges: { origin: string } | { weight_g: number }) {
+		await editRecord(memberPhone, "bags", bagId, { adjustment_g: -78 });
+		ownerPhone.device.clock.timeMs += OWNER_LEAD_MS;
+		await editRecord(ownerPhone, "bags", bagId, ownerChanges);
+		await syncOwnerFirst();
+	}
+
+	it("is shown as grams remaining", async () => {
+		await editBagConcurrently({ origin: "Peru" });
+		const context = { names: {}, today: "2026-03-11", temperatureUnit: "°C" } as const;
+		expect(listDifferences((await listConflicts(memberPhone))[0]!, context)).toEqual([
+			{ label: "Remaining", kept: "232 g", other: "154 g" },
+		]);
+	});
+
+	it("restores 154 g over a changed weight", async () => {
+		await editBagConcurrently({ weight_g: 1000 });
+		await restoreFirstConflict(memberPhone);
+		expect((await findBag(memberPhone, bagId))?.remainingGrams).toBe(154);
+	});
+});
