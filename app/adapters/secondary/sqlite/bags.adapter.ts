@@ -1,45 +1,55 @@
-import type { Bag, BagFilter, BagGateway } from "@/app/core/bags/bags.gateway";
+import type { Bag, BagFilter, BagGateway, BagSortOrder } from "@/app/core/bags/bags.gateway";
 import { splitSearchTerms } from "@/app/core/journal/searchText";
+import { STARTER_RECIPE } from "@/app/core/shots/recipe";
 import type { BagStatus } from "@/contract/bag";
+import { computeCoffeeCost } from "@/contract/bagFigures";
 import { computeRemainingGrams } from "@/contract/bagStock";
 import type { PortionBatch } from "@/contract/portionStock";
 
 import type { AccountDatabase } from "./AccountDatabase";
 import { ALREADY_DEDUCTED_GRAMS } from "./deductedBrews";
 import { createRecordReader } from "./recordReader";
-import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
+import { buildPage, parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
 import { buildTermCondition } from "./searchConditions";
 import { joinConditions, sql, type Sql } from "./sql";
 import { STOCK_COLUMNS, type StockColumns } from "./stockColumns";
+import { buildAttachmentViewColumn, parseAttachmentView } from "./tables/attachments";
 
 interface BagRow extends RecordViewRow, StockColumns {
 	effective_status: BagStatus;
 	shot_count: number;
 	dosed_g: number;
 	first_pulled_at: string | null;
+	rating: number | null;
+	photo: string | null;
+	last_dose_g: number | null;
+	mean_dose_g: number | null;
 }
 
 const FROM_BAG_SHOTS = sql`FROM live_shots shot WHERE shot.bag_id = record.id AND shot.team_id = record.team_id`;
 
-// Saving a shot does not write its bag, so the stored status can lag until the next pull.
-const EFFECTIVE_STATUS = sql`
-	CASE WHEN record.status = 'unopened' AND EXISTS (SELECT 1 ${FROM_BAG_SHOTS}) THEN 'open' ELSE record.status END`;
-
-// Each condition tests the stored status first, so that SQLite uses the status index.
-const STATUS_CONDITIONS: Record<BagStatus, Sql> = {
-	open: sql`unlikely(record.status IN ('open', 'unopened')) AND ${EFFECTIVE_STATUS} = 'open'`,
-	unopened: sql`record.status = 'unopened' AND ${EFFECTIVE_STATUS} = 'unopened'`,
-	completed: sql`record.status = 'completed'`,
+const SORT_KEYS: Record<BagSortOrder, Sql> = {
+	added: sql`totals.created_at`,
+	roastDate: sql`totals.roast_date_key`,
+	rating: sql`totals.rating_key`,
+	lastUse: sql`totals.last_use_key`,
 };
 
-const SELECT_BAGS = sql`
-	SELECT ${RECORD_VIEW_COLUMNS},
-		${EFFECTIVE_STATUS} AS effective_status,
-		${STOCK_COLUMNS},
-		(SELECT count(*) ${FROM_BAG_SHOTS}) AS shot_count,
-		(SELECT total(shot.dose_g) ${FROM_BAG_SHOTS}) - ${ALREADY_DEDUCTED_GRAMS} AS dosed_g,
-		(SELECT min(shot.sort_value) ${FROM_BAG_SHOTS}) AS first_pulled_at
-	FROM live_bags record`;
+const IS_BAG_OF_TOTALS = sql`record.id = totals.bag_id AND record.team_id = totals.team_id`;
+const FROM_BAGS = sql`FROM bag_totals totals CROSS JOIN live_bags record ON ${IS_BAG_OF_TOTALS}`;
+
+// Saving a shot does not write its bag, so the stored status can lag behind `totals.status`.
+const BAG_COLUMNS = sql`
+	${RECORD_VIEW_COLUMNS},
+	totals.status AS effective_status,
+	${STOCK_COLUMNS},
+	totals.shot_count,
+	totals.rating,
+	${buildAttachmentViewColumn("photo")} AS photo,
+	(SELECT shot.dose_g ${FROM_BAG_SHOTS} ORDER BY shot.sort_value DESC, shot.id DESC LIMIT 1) AS last_dose_g,
+	totals.dose_mg / 1000.0 / totals.shot_count AS mean_dose_g,
+	totals.dose_mg / 1000.0 - ${ALREADY_DEDUCTED_GRAMS} AS dosed_g,
+	(SELECT min(shot.sort_value) ${FROM_BAG_SHOTS}) AS first_pulled_at`;
 
 function parseBag(row: BagRow): Bag {
 	const bag = parseRecordView<"bags">(row);
@@ -50,6 +60,10 @@ function parseBag(row: BagRow): Bag {
 		...bag,
 		status: row.effective_status,
 		opened_at: openedAt,
+		photo: parseAttachmentView(row.photo),
+		overallRating: row.rating,
+		shotCost: computeCoffeeCost(bag, row.mean_dose_g ?? STARTER_RECIPE.dose_g),
+		lastDoseGrams: row.last_dose_g,
 		shotCount: row.shot_count,
 		dosedGrams: row.dosed_g,
 		usedGrams: row.used_g,
@@ -61,22 +75,52 @@ function parseBag(row: BagRow): Bag {
 }
 
 function buildConditions(teamId: string, { status, searchQuery = "" }: BagFilter): Sql[] {
-	const conditions = [sql`record.team_id = ${teamId}`];
-	if (status) conditions.push(STATUS_CONDITIONS[status]);
-	return [...conditions, ...splitSearchTerms(searchQuery).map(buildTermCondition)];
+	const conditions = [sql`totals.team_id = ${teamId}`];
+	if (status) conditions.push(sql`totals.status = ${status}`);
+	const termConditions = splitSearchTerms(searchQuery).map(buildTermCondition);
+	if (termConditions.length > 0) {
+		const isMatch = joinConditions([IS_BAG_OF_TOTALS, ...termConditions]);
+		conditions.push(sql`EXISTS (SELECT 1 FROM live_bags record WHERE ${isMatch})`);
+	}
+	return conditions;
 }
 
 export function createBagAdapter(database: AccountDatabase): BagGateway {
-	const reader = createRecordReader(database, SELECT_BAGS, parseBag);
+	const reader = createRecordReader(database, sql`SELECT ${BAG_COLUMNS} ${FROM_BAGS}`, parseBag);
 	return {
-		listBags: ({ accountId, teamId }, filter, page) =>
-			reader.readPage(accountId, buildConditions(teamId, filter), page),
+		async listBags({ accountId, teamId }, filter, page) {
+			const sortKey = SORT_KEYS[filter.sortOrder ?? "added"];
+			const conditions = buildConditions(teamId, filter);
+			if (page.cursor) {
+				conditions.push(sql`(${sortKey}, totals.bag_id) < (${page.cursor.sortValue}, ${page.cursor.id})`);
+			}
+			const rows = await database.executeSql<BagRow & { sort_key: string }>(
+				accountId,
+				sql`
+					SELECT ${BAG_COLUMNS}, ${sortKey} AS sort_key ${FROM_BAGS} WHERE ${joinConditions(conditions)}
+					ORDER BY ${sortKey} DESC, totals.bag_id DESC LIMIT ${page.limit + 1}`,
+			);
+			const keyedRows = rows.map((row) => ({ ...row, sort_value: row.sort_key }));
+			return buildPage(keyedRows, page, parseBag);
+		},
+
+		async listRecentValues({ accountId, teamId }, fieldName, bagCount) {
+			const rows = await database.executeSql<{ value: string }>(
+				accountId,
+				sql`
+					SELECT value FROM (
+						SELECT fields ->> ${`$.${fieldName}`} AS value, sort_value FROM live_bags
+						WHERE team_id = ${teamId} ORDER BY sort_value DESC LIMIT ${bagCount}
+					) WHERE value <> '' GROUP BY value ORDER BY max(sort_value) DESC`,
+			);
+			return rows.map((row) => row.value);
+		},
 
 		findBag: reader.findRecord,
 
 		async countBagsByStatus({ accountId, teamId }, searchQuery) {
 			const selectCount = (status: BagStatus) => sql`
-				SELECT count(*) FROM live_bags record WHERE ${joinConditions(buildConditions(teamId, { status, searchQuery }))}`;
+				SELECT count(*) FROM bag_totals totals WHERE ${joinConditions(buildConditions(teamId, { status, searchQuery }))}`;
 			const [counts] = await database.executeSql<Record<BagStatus, number>>(
 				accountId,
 				sql`

@@ -8,6 +8,7 @@ import { ADD_PULLED_TABLES } from "./migrations/005-addPulledTables";
 import { ADD_BREW_SESSIONS } from "./migrations/006-addBrewSessions";
 import { INDEX_SHOTS_BY_AUTHOR } from "./migrations/007-indexShotsByAuthor";
 import { ADD_EDIT_TRACKING } from "./migrations/008-addEditTracking";
+import { CREATE_BAG_TOTALS } from "./migrations/009-createBagTotals";
 import type { SqliteConnection } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
@@ -21,6 +22,7 @@ export const MIGRATIONS = [
 	ADD_BREW_SESSIONS,
 	INDEX_SHOTS_BY_AUTHOR,
 	ADD_EDIT_TRACKING,
+	CREATE_BAG_TOTALS,
 ];
 
 // Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.

@@ -10,8 +10,15 @@ import { countUnsyncedWork, readSyncCounts } from "./tables/syncCounts";
 import { writeSyncState } from "./tables/syncStates";
 import { listWorkspaceSummaries } from "./tables/workspaceSummaries";
 
-// shot_counts follows records, whose delete trigger writes to it.
-const TEAM_TABLES = [sql`records`, sql`shot_counts`, sql`attachments`, sql`sync_states`, sql`key_values`];
+// The rollup tables follow records, whose delete triggers write to them.
+const TEAM_TABLES = [
+	sql`records`,
+	sql`shot_counts`,
+	sql`bag_totals`,
+	sql`attachments`,
+	sql`sync_states`,
+	sql`key_values`,
+];
 
 function createSyncTransaction(executeSql: ExecuteSql, scope: JournalScope): SyncTransaction {
 	const { teamId } = scope;

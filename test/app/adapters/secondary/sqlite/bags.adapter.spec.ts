@@ -1,6 +1,5 @@
 import type { BagFilter } from "@/app/core/bags/bags.gateway";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
-import { BAG_STATUSES } from "@/contract/bag";
 import { addBag, addShot, editRecord, findBag, listShots } from "@/test/support/app/journalActions";
 import { explainQuery } from "@/test/support/app/queryPlans";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
@@ -137,13 +136,27 @@ describe("the top-rated shot", () => {
 });
 
 describe("query plans", () => {
-	it.each(BAG_STATUSES)("list the %s bags from the status index", async (status) => {
-		expect(await explainQuery(app, () => listBagNames({ status }))).toContain(
-			"bags_by_status (team_id=? AND status=?)",
+	it.each([
+		["added", "bag_totals_by_creation"],
+		["roastDate", "bag_totals_by_roast_date"],
+		["rating", "bag_totals_by_rating"],
+		["lastUse", "bag_totals_by_last_use"],
+	] as const)("seek a page in the order %s in %s, without sorting the bags", async (sortOrder, indexName) => {
+		const page = { cursor: { sortValue: "3", id: "bag-id" }, limit: 30 };
+		const plan = await explainQuery(app, () =>
+			app.gateways.bags.listBags(app.scope, { status: "completed", sortOrder }, page),
 		);
+		expect(plan).toContain(`${indexName} (team_id=? AND status=? AND (`);
+		expect(plan).not.toMatch(/SCAN (totals|records)|TEMP B-TREE FOR (LAST TERM OF )?ORDER BY/);
 	});
 
-	it("total a bag's doses without reading a shot row", async () => {
+	it("read a bag's totals by primary key", async () => {
+		const plan = await explainQuery(app, () => findBag(app, "bag-id"));
+		expect(plan).toContain("SEARCH totals USING PRIMARY KEY (team_id=? AND bag_id=?)");
+		expect(plan).not.toMatch(/SCAN (totals|records)/);
+	});
+
+	it("find a bag's latest dose without reading a shot row", async () => {
 		const plan = await explainQuery(app, () => findBag(app, "bag-id"));
 		expect(plan).toContain("USING COVERING INDEX shots_by_bag (bag_id=? AND team_id=?)");
 		expect(plan).not.toMatch(/USING INDEX shots_(?!by_portion_batch_id)/);
