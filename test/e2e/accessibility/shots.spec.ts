@@ -47,6 +47,11 @@ test("a shot's detail and comparison are accessible", async ({ account, openDevi
 	const { page } = await openDevice({ account });
 	await getShotRows(page).nth(1).click();
 	await auditScreen("Shot detail", page.getByRole("img", { name: "Shot photo" }));
+	await pressButton(page, "Compass");
+	await auditSheet(page, "Taste compass");
+	await pressButton(page, "View photo full-screen");
+	await auditScreen("Photo viewer", page.getByRole("dialog", { name: "Shot photo" }).getByRole("img"));
+	await pressButton(page, "Close photo");
 	await pressButton(page, "Delete");
 	await auditSheet(page, "Delete this shot?");
 

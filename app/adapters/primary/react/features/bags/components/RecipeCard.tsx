@@ -20,7 +20,6 @@ interface RecipeCardProps {
 }
 
 export function RecipeCard({ title, shot, setups, children }: RecipeCardProps) {
-	const figures = buildShotFigures(shot);
 	return (
 		<Card aria-label={title} style={styles.card}>
 			<View style={styles.header}>
@@ -30,7 +29,7 @@ export function RecipeCard({ title, shot, setups, children }: RecipeCardProps) {
 					{setups.find((setup) => setup.id === shot.setup_id)?.name ?? "No setup"}
 				</Text>
 			</View>
-			<FigureRow figures={[figures.dose, figures.yield, figures.time, figures.grind]} />
+			<FigureRow figures={buildShotFigures(shot)} />
 			{children}
 		</Card>
 	);

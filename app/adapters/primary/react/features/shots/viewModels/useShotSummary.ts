@@ -17,13 +17,13 @@ export function useShotSummary(shot: Shot) {
 	const authorLabel = useAuthorLabel(shot.author_id);
 	const roastAge = bag && computeShotRoastAge(bag, shot);
 	const contextParts = [
-		setup === null ? "No setup" : setup?.name,
+		setup?.name,
 		roastAge && formatRoastDay(roastAge),
+		shot.temp_c !== null && formatTemperature(shot.temp_c, temperatureUnit),
 		authorLabel && `pulled by ${authorLabel}`,
 	];
 	return {
 		roaster: bag?.roaster,
 		context: contextParts.filter(Boolean).join(" · "),
-		temperature: shot.temp_c === null ? null : formatTemperature(shot.temp_c, temperatureUnit),
 	};
 }
