@@ -45,6 +45,7 @@ const SIGNED_IN_ROUTES: RouteCases<Exclude<keyof StackRoutes, SignedOutRoute | "
 	Grinder: { heading: "Dial", getParams: ({ equipmentId }) => ({ grinderId: equipmentId }) },
 	DialForm: { heading: "Edit dial", getParams: ({ equipmentId }) => ({ grinderId: equipmentId }) },
 	SetupForm: { heading: "Edit setup", getParams: ({ setupId }) => ({ setupId }) },
+	QuickSetup: { heading: "New setup" },
 	Import: { heading: "Import" },
 	Export: { heading: "Export" },
 	Account: { heading: "Account" },

@@ -9,6 +9,7 @@ import { BagDetailScreen } from "@/app/adapters/primary/react/features/bags/scre
 import { BagFormScreen } from "@/app/adapters/primary/react/features/bags/screens/BagFormScreen";
 import { CompareShotsScreen } from "@/app/adapters/primary/react/features/dialIn/screens/CompareShotsScreen";
 import { EquipmentFormScreen } from "@/app/adapters/primary/react/features/equipment/screens/EquipmentFormScreen";
+import { QuickSetupScreen } from "@/app/adapters/primary/react/features/equipment/screens/QuickSetupScreen";
 import { SetupFormScreen } from "@/app/adapters/primary/react/features/equipment/screens/SetupFormScreen";
 import { DialFormScreen } from "@/app/adapters/primary/react/features/grinders/screens/DialFormScreen";
 import { GrinderScreen } from "@/app/adapters/primary/react/features/grinders/screens/GrinderScreen";
@@ -52,6 +53,7 @@ export function SignedInNavigator() {
 			<Stack.Screen name="Grinder" getComponent={() => GrinderScreen} />
 			<Stack.Screen name="DialForm" getComponent={() => DialFormScreen} />
 			<Stack.Screen name="SetupForm" getComponent={() => SetupFormScreen} />
+			<Stack.Screen name="QuickSetup" getComponent={() => QuickSetupScreen} />
 			<Stack.Screen name="Import" getComponent={() => ImportScreen} />
 			<Stack.Screen name="Export" getComponent={() => ExportScreen} />
 			<Stack.Screen name="Account" getComponent={() => AccountScreen} />

@@ -26,12 +26,13 @@ export type StackRoutes = {
 	ShotForm: ShotFormParams;
 	ShotDetail: { shotId: string };
 	CompareShots: { shotId: string };
-	BagForm: { bagId?: string; copyFromBagId?: string; returnTo?: "ShotForm" };
+	BagForm: { bagId?: string; copyFromBagId?: string; returnTo?: "ShotForm" | "Shots" };
 	BagDetail: { bagId: string };
 	EquipmentForm: { equipmentId?: string; kind?: EquipmentKind; returnTo?: "SetupForm" };
 	Grinder: { grinderId: string };
 	DialForm: { grinderId: string };
 	SetupForm: { setupId?: string; createdEquipmentId?: string; returnTo?: "ShotForm" };
+	QuickSetup: undefined;
 	Import: undefined;
 	Export: undefined;
 	Account: undefined;

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { colors, type Tone } from "@/app/adapters/primary/react/theme/colors";
-import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
+import type { Tone } from "@/app/adapters/primary/react/theme/colors";
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
 
 import { Button, type Action } from "./Button";
-import { Icon, type IconName } from "./Icon";
+import type { IconName } from "./Icon";
+import { IconBadge } from "./IconBadge";
 import { Text } from "./Text";
 
 const MAX_TEXT_WIDTH = 300;
@@ -19,13 +20,11 @@ type EmptyStateProps = {
 	children?: ReactNode;
 };
 
-export function EmptyState({ icon, title, message, action, iconTone = "crema", children }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, action, iconTone, children }: EmptyStateProps) {
 	const textStyle = [styles.text, { maxWidth: MAX_TEXT_WIDTH * useWindowDimensions().fontScale }];
 	return (
 		<View style={styles.container}>
-			<View style={styles.badge}>
-				<Icon name={icon} size={30} tone={iconTone} />
-			</View>
+			<IconBadge icon={icon} tone={iconTone} />
 			<Text role="heading" variant="heading" align="center" style={textStyle}>
 				{title}
 			</Text>
@@ -47,17 +46,6 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		gap: spacing.sm,
 		paddingVertical: spacing.xl,
-	},
-	badge: {
-		width: 84,
-		height: 84,
-		alignItems: "center",
-		justifyContent: "center",
-		marginBottom: spacing.sm,
-		borderRadius: radii.pill,
-		borderWidth: 10,
-		borderColor: colors.card,
-		backgroundColor: colors.selected,
 	},
 	text: { width: "100%" },
 	action: { marginTop: spacing.gap, paddingHorizontal: spacing.lg },

@@ -10,7 +10,7 @@ type IconButtonProps = {
 	icon: IconName;
 	label: string;
 	onPress: () => void;
-	variant?: "raised" | "plain";
+	variant?: "raised" | "primary" | "plain";
 	tone?: Tone;
 	isRepeatable?: boolean;
 };
@@ -28,7 +28,7 @@ export function IconButton({
 			aria-label={label}
 			isRepeatable={isRepeatable}
 			onPress={() => onPress()}
-			style={[styles.button, variant === "raised" && styles.raised]}
+			style={[styles.button, variant !== "plain" && styles[variant]]}
 		>
 			<Icon name={icon} size={21} tone={tone} />
 		</Touchable>
@@ -43,5 +43,6 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		borderRadius: radii.pill,
 	},
+	primary: { backgroundColor: colors.copper },
 	raised: { backgroundColor: colors.raised },
 });

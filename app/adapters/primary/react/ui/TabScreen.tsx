@@ -7,6 +7,7 @@ import { sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
 import type { Action } from "./Button";
 import { Chip } from "./Chip";
 import { FloatingButton } from "./FloatingButton";
+import { IconButton } from "./IconButton";
 import { ScreenBody } from "./ScreenBody";
 import { ScreenFrame } from "./ScreenFrame";
 import { Text } from "./Text";
@@ -16,6 +17,8 @@ type TabScreenProps = {
 	title: string;
 	children: ReactNode;
 	trailing?: ReactNode;
+	/** A "+" in the header, for a list whose rows a floating button would obscure. */
+	addAction?: Action;
 	floatingAction?: Action;
 	isScrollable?: boolean;
 	/** False for a screen whose content names the open workspace. */
@@ -38,6 +41,7 @@ export function TabScreen({
 	title,
 	children,
 	trailing,
+	addAction,
 	floatingAction,
 	isScrollable = true,
 	hasWorkspaceChip = true,
@@ -56,6 +60,7 @@ export function TabScreen({
 				</Text>
 				{workspaceName !== null && <WorkspaceChip name={workspaceName} />}
 				{trailing}
+				{addAction && <IconButton {...addAction} icon="add" variant="primary" tone="onCopper" />}
 			</View>
 			<ScreenBody
 				isScrollable={isScrollable}

@@ -42,11 +42,14 @@ export function SignInScreen({ route }: ScreenProps<"SignIn">) {
 				disabled={viewModel.isSigningIn}
 				onPress={viewModel.submitEmail}
 			/>
-			<View style={styles.links}>
-				<Button variant="link" label="Create account" onPress={viewModel.openCreateAccount} />
-				<Button variant="link" label="Forgot password?" onPress={viewModel.openForgotPassword} />
-			</View>
-			<Text variant="caption" tone="faint" align="center" style={styles.footnote}>
+			<Button variant="link" label="Forgot password?" onPress={viewModel.openForgotPassword} />
+			<Button
+				variant="accent"
+				label="Create account"
+				onPress={viewModel.openCreateAccount}
+				style={styles.createAccount}
+			/>
+			<Text variant="caption" tone="faint" align="center">
 				Private by default. No ads, no tracking.
 			</Text>
 		</FormScreen>
@@ -56,12 +59,5 @@ export function SignInScreen({ route }: ScreenProps<"SignIn">) {
 const styles = StyleSheet.create({
 	brand: { alignItems: "center", gap: spacing.gap, marginTop: "auto", paddingBottom: spacing.margin },
 	submit: { marginTop: spacing.sm },
-	links: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		justifyContent: "space-between",
-		columnGap: spacing.gap,
-		paddingHorizontal: spacing.xs,
-	},
-	footnote: { marginTop: "auto" },
+	createAccount: { marginTop: "auto" },
 });

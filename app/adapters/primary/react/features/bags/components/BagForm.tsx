@@ -27,7 +27,12 @@ export function BagForm({ isDeleted, ...options }: BagFormOptions & { isDeleted?
 
 	return (
 		<RecordFormScreen noun="bag" isNew={!bag} isDeleted={isDeleted} submission={submission}>
-			<FormTextField name="roaster" label="Roaster" {...buildNameFieldProps("name")} />
+			<FormTextField
+				autoFocus={options.defaultValues.roaster === ""}
+				name="roaster"
+				label="Roaster"
+				{...buildNameFieldProps("name")}
+			/>
 			<FormTextField name="name" label="Coffee name" {...buildNameFieldProps("weight_g")} />
 			<FieldRow>
 				<FormTextField

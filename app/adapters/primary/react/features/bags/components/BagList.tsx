@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
-import { sizes } from "@/app/adapters/primary/react/theme/layout";
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 
@@ -49,5 +49,5 @@ export function BagList({ bags, onEndReached }: { bags: Bag[]; onEndReached: () 
 }
 
 const styles = StyleSheet.create({
-	content: { paddingBottom: sizes.floatingButtonClearance },
+	content: { paddingBottom: spacing.margin },
 });

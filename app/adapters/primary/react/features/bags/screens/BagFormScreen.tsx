@@ -23,7 +23,7 @@ function EditBagForm({ bagId }: { bagId: string }) {
 	);
 }
 
-function CopyBagForm({ sourceBagId, returnTo }: { sourceBagId: string; returnTo?: "ShotForm" }) {
+function CopyBagForm({ sourceBagId, returnTo }: { sourceBagId: string; returnTo?: "ShotForm" | "Shots" }) {
 	const query = useBagQuery(sourceBagId);
 	return (
 		<RecordLoader noun="bag" query={query}>

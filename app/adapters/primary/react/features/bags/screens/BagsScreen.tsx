@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 
+import { FirstShotBanner } from "@/app/adapters/primary/react/features/firstRun/components/FirstShotBanner";
 import { FirstSyncGate } from "@/app/adapters/primary/react/features/sync/components/FirstSyncGate";
 import { SyncBanner } from "@/app/adapters/primary/react/features/sync/components/SyncBanner";
 import type { TabRoutes } from "@/app/adapters/primary/react/navigation/routes";
@@ -51,7 +52,7 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 		<TabScreen
 			title="Bags"
 			isScrollable={false}
-			floatingAction={query.data?.length ? addAction : undefined}
+			addAction={query.data?.length ? addAction : undefined}
 			trailing={
 				<IconButton
 					icon={isSearching ? "close" : "search"}
@@ -64,6 +65,7 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 				<SearchField autoFocus label="Search bags" value={searchText} onChangeText={setSearchText} />
 			)}
 			<SyncBanner />
+			{status !== "completed" && Boolean(query.data?.length) && <FirstShotBanner />}
 			<SegmentedControl label="Bag status" options={segments} value={status} onChange={selectStatus} />
 			<QueryState query={query} errorTitle="Your bags couldn’t be loaded">
 				{(bags) =>

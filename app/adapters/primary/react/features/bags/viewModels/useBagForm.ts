@@ -9,7 +9,7 @@ export interface BagFormOptions {
 	/** Null for a new bag. */
 	bag: Bag | null;
 	defaultValues: BagFormValues;
-	returnTo?: "ShotForm";
+	returnTo?: "ShotForm" | "Shots";
 }
 
 export function useBagQuery(bagId: string) {
@@ -20,8 +20,8 @@ export function useBagForm({ bag, defaultValues, returnTo }: BagFormOptions) {
 	const navigation = useStackNavigation();
 
 	function leaveForm(bagId: string) {
-		if (returnTo) navigation.popTo(returnTo, { createdBagId: bagId }, { merge: true });
-		else if (bag) navigation.goBack();
+		if (returnTo === "ShotForm") navigation.popTo(returnTo, { createdBagId: bagId }, { merge: true });
+		else if (bag || returnTo === "Shots") navigation.goBack();
 		else navigation.popTo("Tabs", { screen: "Bags", params: { status: "unopened" } });
 	}
 

@@ -20,7 +20,7 @@ export function EquipmentScreen() {
 	};
 
 	return (
-		<TabScreen title="Equipment" floatingAction={hasRecords ? addAction : undefined}>
+		<TabScreen title="Equipment" addAction={hasRecords ? addAction : undefined}>
 			<SyncBanner />
 			<QueryState query={query} errorTitle="Your equipment couldn’t be loaded">
 				{(inventory) =>
@@ -31,9 +31,13 @@ export function EquipmentScreen() {
 							<EmptyState
 								icon="construct-outline"
 								title="No equipment yet"
-								message="Add your grinder, basket and machine, then combine them in a setup for your shots."
-								action={addAction}
+								message="Name your machine and grinder, and Pucknote makes a setup for your shots."
+								action={{
+									label: "Add machine and grinder",
+									onPress: () => navigation.navigate("QuickSetup"),
+								}}
 							>
+								<Button variant="link" {...addAction} />
 								<Button
 									variant="link"
 									label="New setup"

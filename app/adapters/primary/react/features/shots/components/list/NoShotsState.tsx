@@ -1,6 +1,6 @@
+import { FirstRun } from "@/app/adapters/primary/react/features/firstRun/components/FirstRun";
 import { FirstSyncGate } from "@/app/adapters/primary/react/features/sync/components/FirstSyncGate";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
-import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 
 import { useEmptyJournal } from "../../viewModels/useShotList";
 
@@ -12,11 +12,7 @@ export function NoShotsState() {
 		: undefined;
 	return (
 		<FirstSyncGate action={action}>
-			<EmptyState
-				icon="cafe-outline"
-				title="No shots yet — add a bag, then pull your first shot."
-				action={action}
-			/>
+			<FirstRun />
 		</FirstSyncGate>
 	);
 }
