@@ -54,7 +54,13 @@ async function writeWithParents(writer: TeamWriter, records: ServerRecord[]) {
 	const writtenRecords = records
 		.filter(({ id }) => !rejectedIds.has(id))
 		.map((record) => ancestors.unlinkPurgedParents(record));
-	await writer.putRecords([...ancestors.listChangedRecords(), ...writtenRecords]);
+	const parents = [];
+	for (const changedParent of ancestors.listChangedRecords()) {
+		const parent = dropResolvedConflicts(changedParent);
+		await deleteResolvedFiles(writer, changedParent, parent);
+		parents.push(parent);
+	}
+	await writer.putRecords([...parents, ...writtenRecords]);
 	return { writtenRecords, rejections };
 }
 
@@ -75,16 +81,19 @@ export async function applyStage(
 		if ("rejection" in resolution) outcome.rejected.push(resolution.rejection);
 		else if (resolution.record === stored) outcome.accepted.push({ id, table, winner: stored });
 		else {
-			const { record } = resolution;
-			const rejection = validateChange(record, stored, context.quotaMessage);
-			// A client that sends no edit ids need not send the paths of the files that it has seen either.
-			const isTrackedDelete = pushed.edit_id && record.deleted_at !== null && stored?.deleted_at === null;
+			const rejection = validateChange(resolution.record, stored, context.quotaMessage);
 			if (rejection) outcome.rejected.push(rejection);
-			else changedRecords.push(isTrackedDelete ? await keepUnseenFiles(writer, record, pushed) : record);
+			else changedRecords.push(resolution.record);
 		}
 	}
 
-	const records = await undeleteRecordsInUse(writer, table, changedRecords);
+	const records = [];
+	for (const record of await undeleteRecordsInUse(writer, table, changedRecords)) {
+		const pushed = stage.records.get(record.id);
+		const isNewlyDeleted = record.deleted_at !== null && storedById.get(record.id)?.deleted_at === null;
+		// A client that sends no edit ids need not send the paths of the files that it has seen either.
+		records.push(isNewlyDeleted && pushed?.edit_id ? await keepUnseenFiles(writer, record, pushed) : record);
+	}
 	const { writtenRecords, rejections } = await writeWithParents(writer, records);
 	outcome.rejected.push(...rejections);
 	for (const record of writtenRecords) {

@@ -192,3 +192,25 @@ it("restores a photo from a phone that was away until its shot was purged", asyn
 
 	expect(await findShot(ownerPhone, shotId)).toMatchObject({ dose_g: 18, photo: { syncStatus: "synced" } });
 });
+
+describe.each(SYNC_ORDERS)(
+	"a bag that is deleted unseen with its photo, and used by a shot that syncs $order",
+	({ syncPhones }) => {
+		beforeEach(async () => {
+			const otherBagId = await addBag(ownerPhone);
+			await syncOwnerFirst();
+			await member.request("PUT", `/bags/${otherBagId}/photo`, await drawJpeg(MEMBER_WIDTH));
+			await addShot(memberPhone, otherBagId);
+			await ownerPhone.store.dispatch(deleteRecord({ table: "bags", id: otherBagId }));
+			await syncPhones();
+		});
+
+		it("comes back without a conflict", async () => {
+			expect(await listConflicts(memberPhone)).toEqual([]);
+		});
+
+		it("leaves no second copy of the photo", async () => {
+			expect(await listConflictFiles()).toEqual([]);
+		});
+	},
+);

@@ -1,6 +1,6 @@
 import type { PushRecord } from "@/contract/api/sync";
 import { SYNC_LIMITS } from "@/contract/limits";
-import type { TestAccount } from "@/test/support/server/accounts";
+import { createTestMember, type TestAccount } from "@/test/support/server/accounts";
 import {
 	buildBag,
 	buildDelete,
@@ -8,10 +8,12 @@ import {
 	pullRecord,
 	pushSequentially,
 } from "@/test/support/server/syncClient";
+import type { TestServer } from "@/test/support/server/testServer";
 import { registerServerHooks } from "@/test/support/sync/serverFixture";
 
+let server: TestServer;
 let owner: TestAccount;
-registerServerHooks((fixture) => ({ owner } = fixture));
+registerServerHooks((fixture) => ({ server, owner } = fixture));
 
 const bag = buildBag();
 const kenyaEdit = buildEdit(bag, 1, { origin: "Kenya" });
@@ -132,5 +134,29 @@ describe("a dismissed version", () => {
 		await pushVersions(bag, peruEdit, kenyaEdit);
 		const staleRecord = await pullRecord(owner, bag);
 		expect((await pushVersions(dismissal, buildEdit(staleRecord, 3))).lost).toEqual([]);
+	});
+});
+
+describe("after the owner's dismissal", () => {
+	const dismissal = { ...peruEdit, resolved_edit_ids: [kenyaEdit.edit_id!] };
+	let member: TestAccount;
+	beforeEach(async () => {
+		member = await createTestMember(server, owner);
+	});
+
+	it("a conflict with no known editor stays for each other member", async () => {
+		await pushVersions(
+			bag,
+			{ ...peruEdit, conflicts: [{ ...kenyaEdit, edit_id: kenyaEdit.edit_id! }] },
+			dismissal,
+		);
+		expect((await pullRecord(member, bag)).conflicts).toHaveLength(1);
+	});
+
+	it("a former member's conflict is dropped", async () => {
+		await pushSequentially(member, bag, kenyaEdit);
+		await owner.request("DELETE", `/team/members/${member.userId}`);
+		await pushVersions(peruEdit, dismissal);
+		expect((await pullRecord(await createTestMember(server, owner), bag)).conflicts).toBeUndefined();
 	});
 });
