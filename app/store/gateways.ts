@@ -19,6 +19,7 @@ import type { PhotoPickerGateway } from "@/app/core/photos/photoCapture.gateway"
 import type { AttachmentFilesGateway } from "@/app/core/attachments/attachmentFiles.gateway";
 import type { ShareLinkGateway } from "@/app/core/sharing/shareLinks.gateway";
 import type { ShotGateway } from "@/app/core/shots/shots.gateway";
+import type { StockGateway } from "@/app/core/stock/stock.gateway";
 import type { SyncGateway } from "@/app/core/sync/sync.gateway";
 import type { SyncQueues } from "@/app/core/sync/syncQueues";
 import type { SyncStoreGateway } from "@/app/core/sync/syncStore.gateway";
@@ -54,6 +55,7 @@ export interface Gateways extends DeviceGateways {
 	shareLinks: ShareLinkGateway;
 	shots: ShotGateway;
 	snapshots: SnapshotGateway;
+	stock: StockGateway;
 	sync: SyncGateway;
 	syncQueues: SyncQueues;
 	syncStore: SyncStoreGateway;

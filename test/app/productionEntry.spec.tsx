@@ -41,6 +41,8 @@ const SIGNED_IN_ROUTES: RouteCases<Exclude<keyof StackRoutes, SignedOutRoute | "
 	CompareShots: { heading: "Compare shots", getParams: ({ shotId }) => ({ shotId }) },
 	BagForm: { heading: "Edit bag", getParams: ({ bagId }) => ({ bagId }) },
 	BagDetail: { heading: "Bag", getParams: ({ bagId }) => ({ bagId }) },
+	CoffeeUseForm: { heading: "Used elsewhere", getParams: ({ bagId }) => ({ bagId }) },
+	PortionBatchForm: { heading: "Freeze portions", getParams: ({ bagId }) => ({ bagId }) },
 	EquipmentForm: { heading: "Edit item", getParams: ({ equipmentId }) => ({ equipmentId }) },
 	Grinder: { heading: "Dial", getParams: ({ equipmentId }) => ({ grinderId: equipmentId }) },
 	DialForm: { heading: "Edit dial", getParams: ({ equipmentId }) => ({ grinderId: equipmentId }) },

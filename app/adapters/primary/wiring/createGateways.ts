@@ -17,6 +17,7 @@ import { createLogAdapter } from "@/app/adapters/secondary/sqlite/log.adapter";
 import { createShotAdapter } from "@/app/adapters/secondary/sqlite/shots.adapter";
 import { createSnapshotAdapter } from "@/app/adapters/secondary/sqlite/snapshots.adapter";
 import type { SqliteDriver } from "@/app/adapters/secondary/sqlite/sqliteDriver";
+import { createStockAdapter } from "@/app/adapters/secondary/sqlite/stock.adapter";
 import { createSyncStoreAdapter } from "@/app/adapters/secondary/sqlite/syncStore.adapter";
 import { createSyncQueues } from "@/app/core/sync/syncQueues";
 import type { DeviceGateways, Gateways } from "@/app/store/gateways";
@@ -49,6 +50,7 @@ export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayO
 		shareLinks: createShareLinkAdapter(sessionClient),
 		shots: createShotAdapter(database),
 		snapshots: createSnapshotAdapter(database),
+		stock: createStockAdapter(database),
 		sync: createSyncAdapter(sessionClient),
 		syncQueues: createSyncQueues(),
 		syncStore: createSyncStoreAdapter(database),

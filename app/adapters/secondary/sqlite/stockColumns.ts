@@ -11,6 +11,9 @@ export const IS_SUPERSEDED_USE = sql`EXISTS (
 const FROM_BAG_USES = sql`
 	FROM live_coffee_uses used WHERE used.fields ->> '$.bag_id' = +record.id AND used.team_id = record.team_id`;
 
+export const USED_GRAMS = sql`(SELECT total(used.fields ->> '$.amount_g') ${FROM_BAG_USES} AND NOT ${IS_SUPERSEDED_USE})`;
+export const OFFSET_GRAMS = sql`(SELECT total(used.fields ->> '$.offset_g') ${FROM_BAG_USES})`;
+
 const FROM_BAG_BATCHES = sql`
 	FROM live_portion_batches batch WHERE batch.fields ->> '$.bag_id' = +record.id AND batch.team_id = record.team_id`;
 
@@ -33,8 +36,8 @@ export interface StockColumns {
 
 /** The `StockColumns` of the bag `record`. */
 export const STOCK_COLUMNS = sql`
-	(SELECT total(used.fields ->> '$.amount_g') ${FROM_BAG_USES} AND NOT ${IS_SUPERSEDED_USE}) AS used_g,
-	(SELECT total(used.fields ->> '$.offset_g') ${FROM_BAG_USES}) AS offset_g,
+	${USED_GRAMS} AS used_g,
+	${OFFSET_GRAMS} AS offset_g,
 	(
 		SELECT json_group_array(
 			json_set(batch.fields, '$.id', batch.id, '$.takenCount', ${TAKEN_PORTION_COUNT})

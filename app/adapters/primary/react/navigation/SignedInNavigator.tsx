@@ -21,6 +21,8 @@ import { ExportScreen } from "@/app/adapters/primary/react/features/transfer/scr
 import { ImportScreen } from "@/app/adapters/primary/react/features/transfer/screens/ImportScreen";
 import { ShotDetailScreen } from "@/app/adapters/primary/react/features/shots/screens/ShotDetailScreen";
 import { ShotFormScreen } from "@/app/adapters/primary/react/features/shots/screens/ShotFormScreen";
+import { CoffeeUseFormScreen } from "@/app/adapters/primary/react/features/stock/screens/CoffeeUseFormScreen";
+import { PortionBatchFormScreen } from "@/app/adapters/primary/react/features/stock/screens/PortionBatchFormScreen";
 import { ReviewScreen } from "@/app/adapters/primary/react/features/sync/screens/ReviewScreen";
 
 import { renderScreenBoundary } from "./renderScreenBoundary";
@@ -49,6 +51,8 @@ export function SignedInNavigator() {
 			<Stack.Screen name="CompareShots" getComponent={() => CompareShotsScreen} />
 			<Stack.Screen name="BagDetail" getComponent={() => BagDetailScreen} />
 			<Stack.Screen name="BagForm" getComponent={() => BagFormScreen} />
+			<Stack.Screen name="CoffeeUseForm" getComponent={() => CoffeeUseFormScreen} />
+			<Stack.Screen name="PortionBatchForm" getComponent={() => PortionBatchFormScreen} />
 			<Stack.Screen name="EquipmentForm" getComponent={() => EquipmentFormScreen} />
 			<Stack.Screen name="Grinder" getComponent={() => GrinderScreen} />
 			<Stack.Screen name="DialForm" getComponent={() => DialFormScreen} />

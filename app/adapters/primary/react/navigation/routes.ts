@@ -28,6 +28,8 @@ export type StackRoutes = {
 	CompareShots: { shotId: string };
 	BagForm: { bagId?: string; copyFromBagId?: string; returnTo?: "ShotForm" | "Shots" };
 	BagDetail: { bagId: string };
+	CoffeeUseForm: { bagId: string; coffeeUseId?: string };
+	PortionBatchForm: { bagId: string; batchId?: string };
 	EquipmentForm: { equipmentId?: string; kind?: EquipmentKind; returnTo?: "SetupForm" };
 	Grinder: { grinderId: string };
 	DialForm: { grinderId: string };

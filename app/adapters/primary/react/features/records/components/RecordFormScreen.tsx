@@ -10,16 +10,24 @@ import { DeletedRecordBanner } from "./DeletedRecordBanner";
 
 interface RecordFormScreenProps {
 	noun: string;
+	newTitle?: string;
 	isNew: boolean;
 	isDeleted?: boolean;
 	submission: FormSubmission;
 	children: ReactNode;
 }
 
-export function RecordFormScreen({ noun, isNew, isDeleted, submission, children }: RecordFormScreenProps) {
+export function RecordFormScreen({
+	noun,
+	newTitle = `New ${noun}`,
+	isNew,
+	isDeleted,
+	submission,
+	children,
+}: RecordFormScreenProps) {
 	return (
 		<FormScreen
-			title={isNew ? `New ${noun}` : `Edit ${noun}`}
+			title={isNew ? newTitle : `Edit ${noun}`}
 			leading="close"
 			submitCount={submission.submitCount}
 			footer={

@@ -35,17 +35,15 @@ export function useReview() {
 			);
 	}
 
-	function openParentBag({ fields }: StoredRecord) {
-		navigation.navigate("BagDetail", { bagId: String(fields.bag_id) });
-	}
-
 	const formOpeners: Record<TableName, (record: StoredRecord) => void> = {
 		equipment: ({ id }) => navigation.navigate("EquipmentForm", { equipmentId: id }),
 		setups: ({ id }) => navigation.navigate("SetupForm", { setupId: id }),
 		bags: ({ id }) => navigation.navigate("BagForm", { bagId: id }),
 		shots: ({ id }) => navigation.navigate("ShotForm", { shotId: id }),
-		portion_batches: openParentBag,
-		coffee_uses: openParentBag,
+		portion_batches: ({ id, fields }) =>
+			navigation.navigate("PortionBatchForm", { bagId: String(fields.bag_id), batchId: id }),
+		coffee_uses: ({ id, fields }) =>
+			navigation.navigate("CoffeeUseForm", { bagId: String(fields.bag_id), coffeeUseId: id }),
 	};
 
 	return {
