@@ -40,6 +40,7 @@ export const COFFEE_USE_KIND = defineRecordKind(coffeeUseFieldsSchema, {
 	label: "Use of coffee",
 	nouns: { singular: "use of coffee", plural: "uses of coffee" },
 	searchableFields: [],
+	fieldGroups: [["amount_g", "portion_batch_id", "portion_count"]],
 	attachments: [],
 	fields: {
 		bag_id: { label: "Bag", type: "reference", table: "bags", onDelete: "cascade" },

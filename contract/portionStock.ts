@@ -1,7 +1,7 @@
 import { roundDecimal } from "./decimal";
 import type { PortionBatchFields } from "./portionBatch";
 
-/** `takenCount` is the number of portions that live shots and uses took. It can exceed `portion_count`. */
+/** `takenCount` is the number of portions that live shots and uses took. */
 export type PortionBatch = PortionBatchFields & { id: string; takenCount: number };
 
 export type PortionStock = {
@@ -11,8 +11,18 @@ export type PortionStock = {
 	portionBatches: PortionBatch[];
 };
 
+/** Two offline phones can both take a batch's last portion. The excess then counts against the next batches. */
+export function carryOverExcessPortions(batches: PortionBatch[]): PortionBatch[] {
+	let excessCount = 0;
+	return batches.map((batch) => {
+		const takenCount = Math.min(batch.takenCount + excessCount, batch.portion_count);
+		excessCount += batch.takenCount - takenCount;
+		return { ...batch, takenCount };
+	});
+}
+
 export function countPortionsLeft(batches: PortionBatch[]): number {
-	return batches.reduce((count, batch) => count + Math.max(0, batch.portion_count - batch.takenCount), 0);
+	return batches.reduce((count, batch) => count + batch.portion_count - batch.takenCount, 0);
 }
 
 export function hasPortionsLeft(batch: PortionBatch): boolean {

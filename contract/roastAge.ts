@@ -22,25 +22,38 @@ function getLocalEpochDay(date: Date): number {
 }
 
 /**
- * The age on the local calendar day of `date`. Null without a `roast_date`, or before it.
- * With `portionFreezeDate`, it is the age of a portion that has been frozen since that day.
+ * The days that the coffee has been frozen by the local calendar day of `date`. With `portionFreezeDate`, the coffee
+ * is a portion that left the bag on that day and has been frozen since.
  */
+export function countFrozenDays(bag: BagDates, date: Date, portionFreezeDate: string | null = null): number {
+	const currentDay = getLocalEpochDay(date);
+	const roastDay = bag.roast_date === null ? -Infinity : parseEpochDay(bag.roast_date);
+	const clampToLifetime = (calendarDate: string | null) =>
+		calendarDate === null
+			? currentDay
+			: Math.min(Math.max(parseEpochDay(calendarDate), roastDay), currentDay);
+
+	const lastDayInBag = clampToLifetime(portionFreezeDate);
+	const bagFrozenDays =
+		Math.min(clampToLifetime(bag.thaw_date), lastDayInBag) - clampToLifetime(bag.freeze_date);
+	return Math.max(0, bagFrozenDays) + (currentDay - lastDayInBag);
+}
+
+/** The age on the local calendar day of `date`. Null without a `roast_date`, or before it. */
 export function computeRoastAge(
 	bag: BagDates,
 	date: Date,
 	portionFreezeDate: string | null = null,
 ): RoastAge | null {
 	if (bag.roast_date === null) return null;
-	const roastDay = parseEpochDay(bag.roast_date);
-	const currentDay = getLocalEpochDay(date);
-	if (currentDay < roastDay) return null;
+	const daysSinceRoast = getLocalEpochDay(date) - parseEpochDay(bag.roast_date);
+	if (daysSinceRoast < 0) return null;
+	return { daysSinceRoast, unfrozenDays: daysSinceRoast - countFrozenDays(bag, date, portionFreezeDate) };
+}
 
-	const portionFreezeDay = portionFreezeDate === null ? currentDay : parseEpochDay(portionFreezeDate);
-	const lastDayInBag = Math.max(roastDay, Math.min(portionFreezeDay, currentDay));
-	const freezeDay = bag.freeze_date === null ? currentDay : parseEpochDay(bag.freeze_date);
-	const thawDay = bag.thaw_date === null ? currentDay : parseEpochDay(bag.thaw_date);
-	const frozenDays = Math.max(0, Math.min(thawDay, lastDayInBag) - Math.max(freezeDay, roastDay));
-	return { daysSinceRoast: currentDay - roastDay, unfrozenDays: lastDayInBag - roastDay - frozenDays };
+/** The age in days that a portion keeps from its `freezeDate` on. */
+export function computePortionAgeDays(bag: BagDates, freezeDate: string): number | null {
+	return computeRoastAge(bag, new Date(`${freezeDate}T12:00`))?.unfrozenDays ?? null;
 }
 
 /** The age of the coffee in `shot`, which may have come from a frozen portion. */

@@ -81,6 +81,7 @@ export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {
 	nouns: { singular: "shot", plural: "shots" },
 	searchableFields: ["descriptors", "notes"],
 	fieldGroups: [
+		["bag_id", "portion_batch_id"],
 		["setup_id", "equipment_ids"],
 		["time_s", "time_source"],
 		["strength", "extraction"],

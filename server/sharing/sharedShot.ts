@@ -1,5 +1,7 @@
 import type { z } from "zod";
 
+import type { ServerRecord } from "@/contract/api/sync";
+import { computePortionAgeDays } from "@/contract/roastAge";
 import { bagFieldsSchema } from "@/contract/bag";
 import { equipmentFieldsSchema } from "@/contract/equipment";
 import { shotFieldsSchema } from "@/contract/shot";
@@ -9,7 +11,7 @@ import { findRecords } from "@/server/sync/recordRows";
 
 const TOKEN_PATTERN = /^[\w-]{43}$/;
 
-// These three lists are everything that a share link discloses, besides the photo.
+// These three lists are everything that a share link discloses, besides the photo and `frozenPortion`.
 const publicShotSchema = shotFieldsSchema.pick({
 	dose_g: true,
 	yield_g: true,
@@ -36,6 +38,8 @@ export interface SharedShot {
 	shot: z.output<typeof publicShotSchema>;
 	bag: z.output<typeof publicBagSchema>;
 	equipment: z.output<typeof publicEquipmentSchema>[];
+	/** Null unless the shot took one. `ageDays` is null without a roast date. */
+	frozenPortion: { ageDays: number | null } | null;
 	hasPhoto: boolean;
 }
 
@@ -49,12 +53,20 @@ async function findActiveLink(database: Database, token: string) {
 		.executeTakeFirst();
 }
 
+async function findFrozenPortion(database: Database, teamId: string, bag: ServerRecord, batchId: string) {
+	const [batch] = await findRecords(database, teamId, "portion_batches", [batchId]);
+	if (batch?.deleted_at !== null || batch.fields.bag_id !== bag.id) return null;
+	return {
+		ageDays: computePortionAgeDays(bagFieldsSchema.parse(bag.fields), String(batch.fields.freeze_date)),
+	};
+}
+
 export async function findSharedShot(database: Database, token: string): Promise<SharedShot | undefined> {
 	const link = await findActiveLink(database, token);
 	if (!link) return undefined;
 	const [shot] = await findRecords(database, link.team_id, "shots", [link.shot_id]);
 	if (!shot || shot.deleted_at) return undefined;
-	const { bag_id, equipment_ids } = shotFieldsSchema.parse(shot.fields);
+	const { bag_id, equipment_ids, portion_batch_id } = shotFieldsSchema.parse(shot.fields);
 	const [bag] = await findRecords(database, link.team_id, "bags", [bag_id]);
 	if (!bag) return undefined;
 	const equipment = await findRecords(database, link.team_id, "equipment", equipment_ids);
@@ -62,6 +74,10 @@ export async function findSharedShot(database: Database, token: string): Promise
 		shot: publicShotSchema.parse(shot.fields),
 		bag: publicBagSchema.parse(bag.fields),
 		equipment: equipment.map(({ fields }) => publicEquipmentSchema.parse(fields)),
+		frozenPortion:
+			portion_batch_id === null
+				? null
+				: await findFrozenPortion(database, link.team_id, bag, portion_batch_id),
 		hasPhoto: Boolean(shot.fields.photo_path),
 	};
 }

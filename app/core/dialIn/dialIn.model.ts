@@ -1,3 +1,4 @@
+import type { BagFreezeDates } from "./dialIn.gateway";
 import type { Dial } from "@/app/core/grinders/dial.model";
 import type { TimePrediction } from "@/app/core/shotTime/shotTime.model";
 import type { Recipe, ShotFields } from "@/contract/shot";
@@ -37,6 +38,8 @@ export interface GrinderHistory {
 	shots: HistoryShot[];
 	/** The ids of the team's baskets and machines. */
 	brewerIds: string[];
+	/** Of the bags of `shots`. A bag that is absent counts as never frozen. */
+	freezeDates?: BagFreezeDates[];
 }
 
 /** The advice after a shot, or the starting recipe for a bag. "Try it" applies only `changes` to an open form. */

@@ -19,6 +19,9 @@ interface BagDialIn {
 	suggestion: Suggestion | null;
 }
 
+/** The tables from which a `GrinderHistory` is read. */
+const HISTORY_TABLES = ["shots", "equipment", "bags", "portion_batches"] as const;
+
 export const dialInQueries = queryApi.injectEndpoints({
 	endpoints: (build) => ({
 		findShotSuggestion: build.query<Suggestion | null, string>({
@@ -26,7 +29,7 @@ export const dialInQueries = queryApi.injectEndpoints({
 				const shot = await gateways.shots.findShot(scope, shotId);
 				return shot && readAdvice(gateways, scope, shot);
 			}),
-			providesTags: ["shots", "equipment"],
+			providesTags: HISTORY_TABLES,
 		}),
 		getBagDialIn: build.query<BagDialIn, string>({
 			queryFn: createQueryFn(async (gateways, scope, bagId) => {
@@ -42,7 +45,7 @@ export const dialInQueries = queryApi.injectEndpoints({
 					suggestion: await readBagSuggestion(gateways, scope, bagId, setup),
 				};
 			}),
-			providesTags: ["shots", "bags", "setups", "equipment"],
+			providesTags: [...HISTORY_TABLES, "setups"],
 		}),
 		/**
 		 * The account's best shot, else anyone's. An unrated shot is a candidate only while it is charted, because
@@ -71,13 +74,13 @@ export const dialInQueries = queryApi.injectEndpoints({
 			queryFn: createQueryFn((gateways, scope, { equipmentIds, cursor }) =>
 				readGrinderHistory(gateways, scope, equipmentIds, cursor),
 			),
-			providesTags: ["shots", "equipment"],
+			providesTags: HISTORY_TABLES,
 		}),
 		getGrinderCurve: build.query<GrinderCurve | null, string>({
 			queryFn: createQueryFn(async (gateways, scope, grinderId) =>
 				buildGrinderCurve(await readGrinderHistory(gateways, scope, [grinderId])),
 			),
-			providesTags: ["shots", "equipment"],
+			providesTags: HISTORY_TABLES,
 		}),
 		/** The shot before `shotId` in its bag, else the bag's latest other shot. */
 		findComparisonShotId: build.query<string | null, string>({

@@ -30,8 +30,19 @@ export async function readGrinderHistory(
 		readDial(gateways, scope, grinder),
 		gateways.grinders.listGrinderShots(scope, { grinderId }, { cursor, limit: MODEL_SHOT_COUNT }),
 	]);
+	const freezeDates = await gateways.dialIn.listFreezeDates(
+		scope,
+		shots.map((shot) => shot.bag_id),
+	);
 	const brewers = equipment.filter(({ kind }) => kind === "basket" || kind === "machine");
-	return { readerId: scope.accountId, grinderId, dial, shots, brewerIds: brewers.map(({ id }) => id) };
+	return {
+		readerId: scope.accountId,
+		grinderId,
+		dial,
+		shots,
+		freezeDates,
+		brewerIds: brewers.map(({ id }) => id),
+	};
 }
 
 export async function readAdvice(

@@ -1,3 +1,4 @@
+import { countFrozenDays } from "@/contract/roastAge";
 import { fitShotTimeModel } from "@/app/core/shotTime/fitShotTimeModel";
 import type { ShotTimeModel, TimedShot } from "@/app/core/shotTime/shotTime.model";
 import type { ShotFields } from "@/contract/shot";
@@ -17,8 +18,26 @@ export function getBrewerKey(
 	return brewerIds.filter((id) => equipment_ids.includes(id)).join();
 }
 
+function countShotFrozenDays(
+	{ bag_id, portion_batch_id, pulled_at }: ShotFields,
+	history: GrinderHistory,
+): number {
+	const bag = history.freezeDates?.find(({ id }) => id === bag_id);
+	if (!bag) return 0;
+	return countFrozenDays(
+		bag,
+		new Date(pulled_at),
+		portion_batch_id && bag.freezeDatesByBatchId[portion_batch_id],
+	);
+}
+
 export function convertToTimedShot(shot: ShotFields, history: GrinderHistory): TimedShot {
-	return { ...shot, brewerKey: getBrewerKey(shot, history), measuredTime_s: getMeasuredTime(shot) };
+	return {
+		...shot,
+		brewerKey: getBrewerKey(shot, history),
+		frozenDays: countShotFrozenDays(shot, history),
+		measuredTime_s: getMeasuredTime(shot),
+	};
 }
 
 export function fitShots(shotsFromNewest: readonly ShotFields[], history: GrinderHistory): ShotTimeModel {

@@ -46,7 +46,7 @@ export class TimeRegression {
 	private readonly slope: State;
 	private readonly levels = new Map<string, State>();
 	private readonly noise = { variance: VARIANCES.betweenShots, weight: NOISE_PRIOR_WEIGHT };
-	private readonly lastBagShots = new Map<string, { day: number; position: number | null }>();
+	private readonly lastBagShots = new Map<string, { ageingDay: number; position: number | null }>();
 	private lastDay: number | undefined;
 
 	constructor(private readonly scale: DialScale) {
@@ -56,7 +56,7 @@ export class TimeRegression {
 
 	/** Takes shots oldest first. `weight` is 1 for a time that was certainly measured. */
 	observeShot(shot: ShotConditions, logTime: number, weight: number): void {
-		const { day, position, move, bagLevel, drift, terms } = this.encodeShot(shot);
+		const { day, ageingDay, position, move, bagLevel, drift, terms } = this.encodeShot(shot);
 		this.filter.addDrift(bagLevel, drift.bag);
 		this.filter.addDrift(this.grinderLevel, drift.grinder);
 		if (this.isFalseMove(move, logTime - this.filter.estimateSum(terms).mean)) {
@@ -73,7 +73,7 @@ export class TimeRegression {
 		this.filter.addDrift(bagLevel, LASTING_CHANGE_PROBABILITY * OUTLIER_SQUARED_SCORE * outlierVariance);
 
 		this.learnNoise(squaredScore, weight * (noiseVariance / errorVariance) ** 2);
-		this.lastBagShots.set(shot.bag_id, { day, position });
+		this.lastBagShots.set(shot.bag_id, { ageingDay, position });
 		this.lastDay = day;
 	}
 
@@ -116,8 +116,17 @@ export class TimeRegression {
 	}
 
 	/** The regression's terms for `shot`, and the variance that drift has added since the last shots. */
-	private encodeShot({ bag_id, brewerKey, pulled_at, grind, dose_g, yield_g }: ShotConditions) {
+	private encodeShot({
+		bag_id,
+		brewerKey,
+		pulled_at,
+		grind,
+		dose_g,
+		yield_g,
+		frozenDays = 0,
+	}: ShotConditions) {
 		const day = Date.parse(pulled_at) / millisecondsInDay;
+		const ageingDay = day - frozenDays;
 		const position = this.scale.findPosition(grind);
 		const bagLevel = this.getOrAddLevel(`bag ${bag_id}`, VARIANCES.betweenBags);
 		const terms: Terms = [
@@ -134,15 +143,15 @@ export class TimeRegression {
 				: { state: this.slope, weight: position - this.scale.medianPosition },
 		];
 
-		const lastBagShot = this.lastBagShots.get(bag_id) ?? { day, position };
+		const lastBagShot = this.lastBagShots.get(bag_id) ?? { ageingDay, position };
 		const move = position === null ? 0 : position - (lastBagShot.position ?? position);
 		const bagDrift =
-			VARIANCES.driftPerDay * Math.abs(day - lastBagShot.day) +
+			VARIANCES.driftPerDay * Math.abs(ageingDay - lastBagShot.ageingDay) +
 			(VARIANCES.driftPerAdjustment * Math.abs(move)) / this.scale.adjustmentSize;
 		const drift = {
 			bag: Math.min(bagDrift, VARIANCES.betweenBags),
 			grinder: VARIANCES.driftPerDay * Math.abs(day - (this.lastDay ?? day)),
 		};
-		return { day, position, move, bagLevel, drift, terms };
+		return { day, ageingDay, position, move, bagLevel, drift, terms };
 	}
 }

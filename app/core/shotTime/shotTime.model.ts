@@ -9,6 +9,8 @@ export interface ShotConditions extends Pick<
 > {
 	/** Equal for shots that used the same basket and machine. */
 	brewerKey: string;
+	/** The days before `pulled_at` on which the coffee did not age. Defaults to 0. */
+	frozenDays?: number;
 }
 
 export interface TimedShot extends ShotConditions {

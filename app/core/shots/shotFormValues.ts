@@ -22,6 +22,8 @@ export type RecipeInputName = (typeof RECIPE_INPUT_NAMES)[number];
 /** The whole state of the shot form, valid or not. */
 export const shotFormValuesSchema = z.object({
 	bag_id: z.string().nullable(),
+	/** Null until the user chooses between the bag and its frozen portions. It applies only to `bagId`. */
+	portionChoice: z.object({ bagId: z.string(), batchId: z.string().nullable() }).nullable(),
 	setup_id: z.string().nullable(),
 	equipment_ids: z.array(z.string()),
 	dose_g: z.string(),
@@ -61,6 +63,7 @@ export type ShotFormValues = z.infer<typeof shotFormValuesSchema>;
 
 export const BLANK_SHOT_VALUES: ShotFormValues = {
 	bag_id: null,
+	portionChoice: null,
 	setup_id: null,
 	equipment_ids: [],
 	dose_g: "",

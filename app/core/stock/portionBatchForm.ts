@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { Bag } from "@/app/core/bags/bags.gateway";
+import { STARTER_RECIPE } from "@/app/core/shots/recipe";
 import { countShotsLeft } from "@/contract/bagStock";
 import { formatCount } from "@/contract/counts";
 import { formatDecimal } from "@/contract/decimal";
@@ -30,7 +31,7 @@ function findCountError(
 	batch: PortionBatch | null,
 	{ portion_count, portion_g }: PortionBatchFormOutput,
 ) {
-	const takenCount = batch ? Math.min(batch.takenCount, batch.portion_count) : 0;
+	const takenCount = batch?.takenCount ?? 0;
 	if (portion_count < takenCount) return `You have already used ${formatCount(takenCount, "portion")}`;
 	const maxCount = takenCount + countShotsLeft(computeAvailableGrams(bag, batch), portion_g);
 	if (portion_count <= maxCount) return null;
@@ -52,8 +53,9 @@ export function createPortionBatchFormSchema(bag: Bag, batch: PortionBatch | nul
 		});
 }
 
-/** As many portions of `doseGrams` as the bag holds. */
-export function buildNewBatchValues(bag: Bag, doseGrams: number, today: string): PortionBatchFormValues {
+/** As many portions of its last dose as the bag holds. */
+export function buildNewBatchValues(bag: Bag, today: string): PortionBatchFormValues {
+	const doseGrams = bag.lastDoseGrams ?? STARTER_RECIPE.dose_g;
 	const portionCount = Math.max(1, countShotsLeft(computeLooseGrams(bag), doseGrams));
 	return {
 		portion_count: String(portionCount),

@@ -1,6 +1,7 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
+import { formatCount } from "@/contract/counts";
 import { EQUIPMENT_KINDS, formatEquipmentName } from "@/contract/equipment";
 import { capitalizeText } from "@/server/capitalizeText";
 import { compileTemplate } from "@/server/html";
@@ -28,12 +29,20 @@ function renderDetailCard(heading: string, allRows: DetailRow[]): string {
 	return rows.length > 0 ? renderCard({ heading, rows }) : "";
 }
 
-export function renderCoffeeCard({ origin, process, roast_level, roast_date }: SharedShot["bag"]): string {
+function formatFrozenPortion({ ageDays }: NonNullable<SharedShot["frozenPortion"]>): string {
+	return ageDays === null ? "As a single dose" : `${formatCount(ageDays, "day")} off roast`;
+}
+
+export function renderCoffeeCard(
+	{ origin, process, roast_level, roast_date }: SharedShot["bag"],
+	frozenPortion: SharedShot["frozenPortion"],
+): string {
 	return renderDetailCard("Coffee", [
 		{ label: "Origin", value: origin },
 		{ label: "Process", value: process },
 		{ label: "Roast", value: roast_level && capitalizeText(roast_level) },
 		{ label: "Roasted", value: roast_date && format(parseISO(roast_date), "d MMMM yyyy") },
+		{ label: "Frozen", value: frozenPortion && formatFrozenPortion(frozenPortion) },
 	]);
 }
 

@@ -62,7 +62,7 @@ function formatRecipe(shot: SharedShot["shot"]) {
 }
 
 export function renderShotPage(basePath: string, token: string, sharedShot: SharedShot): string {
-	const { shot, bag, equipment, hasPhoto } = sharedShot;
+	const { shot, bag, equipment, frozenPortion, hasPhoto } = sharedShot;
 	const recipe = formatRecipe(shot);
 	return renderLayout({
 		basePath,
@@ -73,7 +73,7 @@ export function renderShotPage(basePath: string, token: string, sharedShot: Shar
 			recipe,
 			photoUrl: hasPhoto ? `${basePath}/s/${token}/photo` : null,
 			tasteHtml: renderTasteCard(shot),
-			detailsHtml: renderCoffeeCard(bag) + renderEquipmentCard(equipment),
+			detailsHtml: renderCoffeeCard(bag, frozenPortion) + renderEquipmentCard(equipment),
 		}),
 	});
 }

@@ -4,7 +4,7 @@ import { STARTER_RECIPE } from "@/app/core/shots/recipe";
 import type { BagStatus } from "@/contract/bag";
 import { computeCoffeeCost } from "@/contract/bagFigures";
 import { computeRemainingGrams } from "@/contract/bagStock";
-import type { PortionBatch } from "@/contract/portionStock";
+import { carryOverExcessPortions, type PortionBatch } from "@/contract/portionStock";
 
 import type { AccountDatabase } from "./AccountDatabase";
 import { ALREADY_DEDUCTED_GRAMS } from "./deductedBrews";
@@ -69,7 +69,7 @@ function parseBag(row: BagRow): Bag {
 		usedGrams: row.used_g,
 		consumedGrams,
 		remainingGrams: computeRemainingGrams(bag, consumedGrams),
-		portionBatches: JSON.parse(row.portion_batches) as PortionBatch[],
+		portionBatches: carryOverExcessPortions(JSON.parse(row.portion_batches) as PortionBatch[]),
 		isLastShotFromPortion: row.is_last_shot_from_portion === 1,
 	};
 }

@@ -1,3 +1,4 @@
+import type { BagDates } from "@/contract/roastAge";
 import type { BagCoffee, DialInGateway } from "@/app/core/dialIn/dialIn.gateway";
 import { buildSearchText } from "@/app/core/journal/searchText";
 
@@ -11,6 +12,27 @@ const MAX_CODE_POINT = "\u{10FFFF}";
 
 export function createDialInAdapter(database: AccountDatabase): DialInGateway {
 	return {
+		async listFreezeDates({ accountId, teamId }, bagIds) {
+			const rows = await database.executeSql<BagDates & { id: string; batches: string }>(
+				accountId,
+				sql`
+					SELECT bag.id,
+						bag.fields ->> '$.roast_date' AS roast_date,
+						bag.fields ->> '$.freeze_date' AS freeze_date,
+						bag.fields ->> '$.thaw_date' AS thaw_date,
+						(
+							SELECT json_group_object(batch.id, batch.fields ->> '$.freeze_date') FROM live_portion_batches batch
+							WHERE batch.fields ->> '$.bag_id' = +bag.id AND batch.team_id = bag.team_id
+						) AS batches
+					FROM json_each(${JSON.stringify([...new Set(bagIds)])}) requested
+					CROSS JOIN live_bags bag ON bag.id = requested.value AND bag.team_id = ${teamId}`,
+			);
+			return rows.map(({ batches, ...bag }) => ({
+				...bag,
+				freezeDatesByBatchId: JSON.parse(batches) as Record<string, string>,
+			}));
+		},
+
 		listBagCoffees({ accountId, teamId }, { roaster, name }, bagIds) {
 			// A bag's search text starts with its roaster and name.
 			const prefix = buildSearchText("bags", { roaster, name });

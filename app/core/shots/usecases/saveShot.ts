@@ -4,6 +4,7 @@ import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { pickChangedFields } from "@/app/core/journal/changedFields";
 import type { JournalWriter } from "@/app/core/journal/JournalWriter";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
+import { getOriginalBatchId, resolvePortionBatchId } from "@/app/core/stock/shotPortion";
 import type { AppThunk } from "@/app/store/types";
 
 import { getShotDraftKey, type ShotDraft } from "../shotDraft";
@@ -23,9 +24,9 @@ async function assertNotDeleted(writer: JournalWriter, table: "bags" | "setups",
 
 /** Writes the shot and its photo and deletes its draft, all in one transaction. `draft.values` must be valid. */
 export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
-	return async (dispatch, getState, { clock }) => {
+	return async (dispatch, getState, { bags, clock }) => {
 		const { shotId, values, initialValues } = draft;
-		const { accountId } = selectJournalScope(getState());
+		const scope = selectJournalScope(getState());
 		const schema = createShotFormSchema(draft, () => clock.getTime());
 		const savedAt = new Date(clock.getTime()).toISOString();
 
@@ -34,7 +35,9 @@ export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 			return { ...fields, pulled_at: fields.pulled_at ?? savedAt };
 		}
 
-		const fields = parseFields(values);
+		const formFields = parseFields(values);
+		const bag = await bags.findBag(scope, formFields.bag_id);
+		const fields = { ...formFields, portion_batch_id: bag && resolvePortionBatchId(draft, bag) };
 		await dispatch(
 			writeJournal(async (writer) => {
 				await assertNotDeleted(writer, "bags", fields.bag_id);
@@ -44,9 +47,12 @@ export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 					? null
 					: {
 							originalFields: draft.originalFields,
-							changes: pickChangedFields(parseFields(initialValues), fields),
+							changes: pickChangedFields(
+								{ ...parseFields(initialValues), portion_batch_id: getOriginalBatchId(draft) },
+								fields,
+							),
 						};
-				await writer.saveForm("shots", shotId, { ...fields, author_id: accountId }, edit);
+				await writer.saveForm("shots", shotId, { ...fields, author_id: scope.accountId }, edit);
 
 				const photoKey = { table: "shots", id: shotId, slot: "photo" } as const;
 				const seenPath = getSeenPath(draft.originalFields, "photo");

@@ -1,5 +1,3 @@
-import { parseISO } from "date-fns/parseISO";
-
 import { formatGrams, formatShortDate } from "@/app/adapters/primary/react/features/bags/bagText";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import type { CoffeeUse } from "@/app/core/stock/stock.gateway";
@@ -8,7 +6,7 @@ import { USE_PURPOSE } from "@/contract/coffeeUse";
 import { formatCount } from "@/contract/counts";
 import { formatDecimal } from "@/contract/decimal";
 import { countPortionsLeft, hasPortionsLeft, type PortionBatch } from "@/contract/portionStock";
-import { computeRoastAge } from "@/contract/roastAge";
+import { computePortionAgeDays } from "@/contract/roastAge";
 
 /** The weight of each portion that is left. Null if there are none, or their weights differ. */
 export function findCommonPortionGrams(batches: PortionBatch[]): number | null {
@@ -30,8 +28,8 @@ export function formatPortionsLeft({ portionBatches }: Bag): string | null {
 /** "Frozen on day 14", for the next portion. Null without one, or without a roast date. */
 export function formatPortionAge(bag: Bag): string | null {
 	const batch = bag.portionBatches.find(hasPortionsLeft);
-	const age = batch && computeRoastAge(bag, parseISO(batch.freeze_date));
-	return age ? `Frozen on day ${age.unfrozenDays}` : null;
+	const ageDays = batch ? computePortionAgeDays(bag, batch.freeze_date) : null;
+	return ageDays === null ? null : `Frozen on day ${ageDays}`;
 }
 
 /** "596 g at home, about 16 days at your pace" */

@@ -1,3 +1,4 @@
+import { PortionInput } from "@/app/adapters/primary/react/features/stock/components/PortionInput";
 import { DrinkInput } from "@/app/adapters/primary/react/features/shots/components/form/DrinkInput";
 import { GrindInput } from "@/app/adapters/primary/react/features/shots/components/form/GrindInput";
 import {
@@ -36,6 +37,7 @@ export function BrewResult({ entry: { draft, showView } }: { entry: ShotEntry })
 			<Card>
 				<MeasurementInput editor={editor} name="dose_g" />
 				<GrindInput editor={editor} autoFocus={draft.values.grind === ""} />
+				<PortionInput editor={editor} />
 			</Card>
 			<DrinkInput editor={editor} />
 			<DiscardSheet title="Discard this shot?" {...form.discardSheetProps} />

@@ -1,3 +1,4 @@
+import { usePortionInput } from "@/app/adapters/primary/react/features/stock/viewModels/usePortionInput";
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useDeferredValue, useMemo } from "react";
 import { useWatch } from "react-hook-form";
@@ -36,6 +37,7 @@ export function useDraftSuggestion(editor: ShotEditor): Suggestion | null {
 	});
 	// Deferred, so that fitting the model never delays a drag on the compass.
 	const shot = useDeferredValue(currentShot);
+	const portion_batch_id = usePortionInput(editor)?.selectedBatch?.id ?? null;
 	const { currentData: history } = dialInQueries.useGetGrinderHistoryQuery(
 		shot
 			? { equipmentIds: shot.equipment_ids, cursor: { sortValue: shot.pulled_at, id: shot.id } }
@@ -44,7 +46,10 @@ export function useDraftSuggestion(editor: ShotEditor): Suggestion | null {
 	const suggestion = useMemo(() => {
 		if (!shot || !history) return null;
 		// An edit that dates the shot later puts its stored version into its own history.
-		return suggestNextShot(shot, { ...history, shots: history.shots.filter(({ id }) => id !== shot.id) });
-	}, [shot, history]);
+		return suggestNextShot(
+			{ ...shot, portion_batch_id },
+			{ ...history, shots: history.shots.filter(({ id }) => id !== shot.id) },
+		);
+	}, [shot, portion_batch_id, history]);
 	return suggestion?.kind === "recordTaste" ? null : suggestion;
 }

@@ -1,3 +1,4 @@
+import { usePortionInput } from "@/app/adapters/primary/react/features/stock/viewModels/usePortionInput";
 import { parseISO } from "date-fns/parseISO";
 import { useFormState, useWatch } from "react-hook-form";
 
@@ -13,11 +14,11 @@ import type { ShotEditor } from "./useShotEditor";
 
 const LOADING_TITLE = "…";
 
-function describeBag(bag: Bag, pulledOn: Date): string {
-	const roastAge = computeRoastAge(bag, pulledOn);
+function describeBag(bag: Bag, pulledOn: Date, portionFreezeDate: string | undefined): string {
+	const roastAge = computeRoastAge(bag, pulledOn, portionFreezeDate);
 	return [
 		bag.status === "completed" ? "Completed" : `${formatGrams(bag.remainingGrams)} left`,
-		roastAge && `day ${roastAge.daysSinceRoast}`,
+		roastAge && `day ${roastAge.unfrozenDays}`,
 		bag.status === "unopened" && "opens when you save",
 	]
 		.filter(Boolean)
@@ -30,7 +31,9 @@ function describeShotEquipment(equipment: Equipment[]): string {
 	return equipment.some((item) => item.retired_at !== null) ? `Contains retired item · ${names}` : names;
 }
 
-export function useBagAndSetupInputs({ form: { control } }: ShotEditor) {
+export function useBagAndSetupInputs(editor: ShotEditor) {
+	const { control } = editor.form;
+	const portionFreezeDate = usePortionInput(editor)?.selectedBatch?.freeze_date;
 	const today = useToday();
 	const [bag_id, setup_id, equipment_ids, pulledAt, interruptedAt] = useWatch({
 		control,
@@ -44,7 +47,7 @@ export function useBagAndSetupInputs({ form: { control } }: ShotEditor) {
 		bagId: bag_id,
 		bagTitle: bag === null ? "Choose a bag" : (bag?.name ?? LOADING_TITLE),
 		bagSubtitle: bag
-			? describeBag(bag, parseISO(pulledAt ?? interruptedAt ?? today))
+			? describeBag(bag, parseISO(pulledAt ?? interruptedAt ?? today), portionFreezeDate)
 			: "The coffee in this shot",
 		bagError: errors.bag_id?.message,
 		setupId: setup_id,

@@ -13,10 +13,9 @@ import type { Bag } from "@/app/core/bags/bags.gateway";
 import { useStockCard } from "../viewModels/useStockCard";
 import { StockEntryRow } from "./StockEntryRow";
 
-export function StockCard({ bag, shotCostText }: { bag: Bag; shotCostText?: string | null }) {
+export function StockCard({ bag }: { bag: Bag }) {
 	const model = useStockCard(bag);
-	const { entries, usesQuery } = model;
-	const figures = shotCostText ? [...model.figures, { label: "A shot", value: shotCostText }] : model.figures;
+	const { figures, entries, usesQuery } = model;
 	if (figures.length === 0 && entries.length === 0) return null;
 	return (
 		<Card aria-label="Stock">

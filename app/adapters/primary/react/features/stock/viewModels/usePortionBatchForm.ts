@@ -21,8 +21,6 @@ export interface PortionBatchFormProps {
 	bag: Bag;
 	/** Null for a new batch. */
 	batch: PortionBatch | null;
-	/** The initial weight of a new batch's portions. */
-	doseGrams: number;
 }
 
 function formatOutcome(bag: Bag, batch: PortionBatch | null, fields: PortionBatchFormOutput): string {
@@ -30,7 +28,7 @@ function formatOutcome(bag: Bag, batch: PortionBatch | null, fields: PortionBatc
 	return `${formatGrams(frozenGrams)} frozen, ${formatGrams(computeAvailableGrams(bag, batch) - frozenGrams)} left in the bag`;
 }
 
-export function usePortionBatchForm({ bag, batch, doseGrams }: PortionBatchFormProps) {
+export function usePortionBatchForm({ bag, batch }: PortionBatchFormProps) {
 	const dispatch = useAppDispatch();
 	const navigation = useStackNavigation();
 	const today = useToday();
@@ -38,7 +36,7 @@ export function usePortionBatchForm({ bag, batch, doseGrams }: PortionBatchFormP
 	const { form, submission, closeForm } = useRecordForm({
 		record: batch,
 		schema,
-		defaultValues: batch ? buildBatchEditValues(batch) : buildNewBatchValues(bag, doseGrams, today),
+		defaultValues: batch ? buildBatchEditValues(batch) : buildNewBatchValues(bag, today),
 		saveRecord: (id, originalFields, fields) =>
 			saveStockRecord(bag, { table: "portion_batches", id, originalFields, fields }),
 		onSaved: () => navigation.goBack(),

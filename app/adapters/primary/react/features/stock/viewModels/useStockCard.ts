@@ -7,6 +7,7 @@ import type { Bag } from "@/app/core/bags/bags.gateway";
 import { stockQueries } from "@/app/core/stock/stock.queries";
 import { formatCount } from "@/contract/counts";
 import { formatDecimal, roundDecimal } from "@/contract/decimal";
+import { formatMoney } from "@/contract/money";
 import { computeFrozenGrams, computeLooseGrams, countPortionsLeft } from "@/contract/portionStock";
 
 import { findCommonPortionGrams, formatCoffeeUse, formatGramsChange, formatPortionBatch } from "../stockText";
@@ -52,6 +53,7 @@ export function useStockCard(bag: Bag) {
 	const usesQuery = stockQueries.useListCoffeeUsesInfiniteQuery(bag.id);
 	const { items: uses = [], loadNextPage } = usePagedItems(usesQuery);
 	const isInStock = bag.status !== "completed";
+	const costFigures = bag.shotCost ? [{ label: "A shot", value: formatMoney(bag.shotCost) }] : [];
 
 	const openUseForm = (coffeeUseId?: string) =>
 		navigation.navigate("CoffeeUseForm", { bagId: bag.id, coffeeUseId });
@@ -78,7 +80,7 @@ export function useStockCard(bag: Bag) {
 
 	return {
 		isInStock,
-		figures: isInStock ? buildFigures(bag) : [],
+		figures: isInStock ? [...buildFigures(bag), ...costFigures] : costFigures,
 		entries,
 		usesQuery,
 		loadNextPage,

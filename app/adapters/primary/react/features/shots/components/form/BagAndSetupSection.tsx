@@ -1,3 +1,4 @@
+import { PortionInput } from "@/app/adapters/primary/react/features/stock/components/PortionInput";
 import { useState } from "react";
 
 import { BagPickerSheet } from "@/app/adapters/primary/react/features/bags/components/BagPickerSheet";
@@ -39,6 +40,7 @@ export function BagAndSetupSection({ editor }: { editor: ShotEditor }) {
 				/>
 			</ListGroup>
 			<FieldError message={inputs.bagError} />
+			<PortionInput editor={editor} />
 			<BagPickerSheet
 				purpose="shot"
 				isOpen={openPicker === "bag"}
