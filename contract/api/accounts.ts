@@ -36,7 +36,10 @@ export const confirmResetRequestSchema = verifyCodeRequestSchema.extend({ passwo
 export const refreshRequestSchema = z.object({
 	refresh_token: z.string().min(1).max(200),
 	team_id: idSchema.optional(),
+	/** True when the user has not switched to `team_id`, so that the next sign-in does not open it. */
+	is_background: z.boolean().optional(),
 });
+export type RefreshRequest = z.infer<typeof refreshRequestSchema>;
 export const displayNameSchema = createTextSchema("Your name", TEXT_LIMITS.displayName);
 /** A blank name is null. */
 export const updateAccountRequestSchema = z.object({

@@ -123,7 +123,8 @@ export const authRoutes: RoutePlugin = async (app, dependencies) => {
 				response: sessionResponses,
 			},
 		},
-		({ body }) => refreshSession(dependencies, body.refresh_token, body.team_id),
+		({ body }) =>
+			refreshSession(dependencies, body.refresh_token, body.team_id, { isBackground: body.is_background }),
 	);
 
 	app.get(

@@ -96,6 +96,7 @@ export async function refreshSession(
 	dependencies: Dependencies,
 	refreshToken: string,
 	teamId?: string,
+	{ isBackground = false } = {},
 ): Promise<SessionResponse> {
 	const { database, settings, clock } = dependencies;
 	const refreshHash = computeKeyedHash(settings.authSecret, refreshToken);
@@ -124,7 +125,7 @@ export async function refreshSession(
 		});
 	});
 	if (!response) throw createUnauthorizedError();
-	if (teamId) {
+	if (teamId && !isBackground) {
 		// Outside the transaction: a password reset locks the user and then the sessions, which could deadlock.
 		await database
 			.updateTable("users")

@@ -27,10 +27,13 @@ test("a deleted account's other phone exports its journal, then erases it", asyn
 
 	await account.sendRequest("DELETE", "/account", { password: account.password });
 	await device.launchApp();
-	await auditScreen("Account deleted", page.getByText("Workspace to export"));
+	await auditScreen("Account deleted", page.getByText("This account has been deleted"));
 
 	await pressButton(page, "Export");
-	const { content } = await receiveSharedFile(getButton(page, "Export CSV"));
+	await auditScreen("Export, two workspaces", page.getByRole("radio", { name: "Kitchen counter" }));
+	await pressButton(page, "Export CSV");
+	await auditScreen("Export, not synced", page.getByRole("dialog"));
+	const { content } = await receiveSharedFile(getButton(page, "Export anyway"));
 	expect(content.toString()).toContain("Guji Hambela");
 
 	await pressButton(page, "Back");
@@ -38,6 +41,22 @@ test("a deleted account's other phone exports its journal, then erases it", asyn
 	await auditScreen("Erase sheet", page.getByRole("dialog"));
 	await confirmSheet(page, "Erase");
 	await expect(page.getByText("Every shot makes the next one better.")).toBeVisible();
+});
+
+test("Delete account exports the workspace that will be erased, while another is open", async ({
+	account,
+	backend,
+	openDevice,
+}) => {
+	await account.joinTeam(await backend.createAccount());
+	const { page } = await openDevice({ account });
+	await openSettings(page, "Account details");
+	await page.getByRole("button", { name: "Delete account" }).click();
+	await pressButton(page, "Export");
+
+	const { name, content } = await receiveSharedFile(getButton(page, "Export CSV"));
+	expect(name).toMatch(/-kitchen-counter\.csv$/);
+	expect(content.toString()).toContain("Guji Hambela");
 });
 
 test("an heir is told, sees whose shots they are, and deletes the workspace", async ({

@@ -26,7 +26,8 @@ test("invite, accept, shared shot and removal", async ({ openDevice, backend, ac
 		await pressButton(ownerPage, "Back");
 	});
 
-	const memberDevice = await openDevice({ account: await backend.createAccount({ email: memberEmail }) });
+	const member = await backend.createAccount({ email: memberEmail });
+	const memberDevice = await openDevice({ account: member });
 	const memberPage = memberDevice.page;
 
 	await test.step("the member accepts and sees the owner's shot", async () => {
@@ -56,22 +57,20 @@ test("invite, accept, shared shot and removal", async ({ openDevice, backend, ac
 		await expect(ownerPage.getByText("Member removed")).toBeVisible();
 	});
 
-	await test.step("the member is told, also after an offline restart, and sends the shot as text", async () => {
+	await test.step("the member is told, also after an offline restart, and moves the shot", async () => {
 		await memberDevice.goOnline();
-		await expect(memberPage.getByText("You’re no longer in “Kitchen counter”")).toBeVisible();
+		await expect(
+			memberPage.getByRole("heading", { name: "You’re no longer in “Kitchen counter”" }),
+		).toBeVisible();
 		await memberDevice.goOffline();
 		await memberDevice.launchApp();
-		await pressButton(memberPage, "Send as text");
-		await expect
-			.poll(() => memberDevice.listSystemCalls())
-			.toEqual([{ name: "shareText", argument: expect.stringContaining("18 → 44 g") }]);
+		await pressButton(memberPage, "Move to my workspace");
+		await expect(getShotRows(memberPage)).toHaveText([/18 → 44 g/]);
 	});
 
-	await test.step("the member continues in their own journal", async () => {
-		await pressButton(memberPage, "Erase and continue");
-		await confirmSheet(memberPage, "Erase");
+	await test.step("the shot and its bag sync to the member's own workspace", async () => {
 		await memberDevice.goOnline();
-		await expect(memberPage.getByText("No shots yet")).toBeVisible();
+		await expect.poll(() => member.pullRecords()).toHaveLength(2);
 	});
 });
 
@@ -103,6 +102,27 @@ test("a member switches to their own workspace and back", async ({ openDevice, b
 	await openSettings(page, "Switch workspace");
 	await page.getByRole("button", { name: "Kitchen counter" }).click();
 	await expect(getShotRows(page)).toHaveCount(1);
+});
+
+test("a shot left in another workspace syncs on reconnecting", async ({ openDevice, backend, account }) => {
+	const member = await backend.createAccount();
+	const ownTeamName = member.session.team.name;
+	await member.joinTeam(account);
+	const device = await openDevice({ account: member });
+	const { page } = device;
+	await getShotRows(page).waitFor();
+	await getButton(page, "Workspace: Kitchen counter").waitFor();
+	await device.goOffline();
+	await logShot(page);
+	await pressButton(page, "Back");
+	await pressButton(page, "Workspace: Kitchen counter");
+	await page.getByRole("button", { name: ownTeamName }).click();
+	await getButton(page, `Workspace: ${ownTeamName}`).waitFor();
+	await expect(page.getByText("1 change waiting to sync")).toBeVisible();
+
+	await device.goOnline();
+	await expect(page.getByText("1 change waiting to sync")).toBeHidden();
+	await expect.poll(() => account.pullRecords()).toHaveLength(3);
 });
 
 test("a member leaves the team", async ({ openDevice, backend, account }) => {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 
 import { countUnsyncedWork } from "@/app/core/sync/usecases/countUnsyncedWork";
-import { openWorkspace } from "@/app/core/team/usecases/switchWorkspace";
+import { openWorkspace } from "@/app/core/team/usecases/openWorkspace";
 import { SYNC_LIMITS } from "@/contract/limits";
 import { TABLE_NAMES, type TableName } from "@/contract/records";
 import { restrictConflicts } from "@/server/sync/conflicts";

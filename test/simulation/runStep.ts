@@ -3,7 +3,7 @@ import { milliseconds } from "date-fns/milliseconds";
 import { signOut } from "@/app/core/account/usecases/signOut";
 import { countUnsyncedWork } from "@/app/core/sync/usecases/countUnsyncedWork";
 import { syncNow } from "@/app/core/sync/usecases/syncNow";
-import { openWorkspace } from "@/app/core/team/usecases/switchWorkspace";
+import { openWorkspace } from "@/app/core/team/usecases/openWorkspace";
 import type { ServerRecord } from "@/contract/api/sync";
 import { TABLE_NAMES } from "@/contract/records";
 import { revokeAllAccess } from "@/server/db/revokeAllAccess";

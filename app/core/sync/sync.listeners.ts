@@ -26,9 +26,10 @@ import {
 	selectIsSyncPaused,
 	syncStalled,
 } from "./sync.reducer";
+import { selectPendingCount } from "./sync.selector";
 import type { SyncJob } from "./syncQueues";
 import { loadSyncSummary } from "./usecases/loadSyncSummary";
-import { syncNow } from "./usecases/syncNow";
+import { syncAllWorkspaces } from "./usecases/syncAllWorkspaces";
 
 const WRITE_DEBOUNCE_MS = 3000;
 const STALL_TIMEOUT_MS = 10_000;
@@ -45,7 +46,7 @@ function triggerSync(): AppThunk {
 	return (dispatch, getState) => {
 		const state = getState();
 		if (!selectSession(state) || selectIsSessionExpired(state)) return;
-		dispatch(syncNow()).catch(() => undefined);
+		dispatch(syncAllWorkspaces()).catch(() => undefined);
 	};
 }
 
@@ -69,7 +70,7 @@ export function registerSyncListeners(startListening: StartListening): void {
 		actionCreator: appBackgrounded,
 		async effect(_action, { dispatch, getState }) {
 			await dispatch(loadSyncSummary());
-			if (getState().sync.pendingCount > 0) dispatch(triggerSync());
+			if (selectPendingCount(getState()) > 0) dispatch(triggerSync());
 		},
 	});
 

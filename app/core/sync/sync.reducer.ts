@@ -29,6 +29,9 @@ interface SyncSliceState extends SyncSummary {
 
 const IDLE_JOB = { isRunning: false, failureCount: 0 };
 
+// Downloads are left out of the status: they put none of the user's work at risk.
+const STATUS_JOBS: SyncJob[] = ["records", "uploads", "otherWorkspaces"];
+
 const EMPTY_SUMMARY: SyncSummary = {
 	pendingCount: 0,
 	rejectedCount: 0,
@@ -40,7 +43,7 @@ const initialState: SyncSliceState = {
 	...EMPTY_SUMMARY,
 	isSummaryLoaded: false,
 	otherWorkspaces: [],
-	jobs: { records: IDLE_JOB, uploads: IDLE_JOB, downloads: IDLE_JOB },
+	jobs: { records: IDLE_JOB, uploads: IDLE_JOB, downloads: IDLE_JOB, otherWorkspaces: IDLE_JOB },
 	progress: null,
 	isStalled: false,
 	isConnectionSlow: false,
@@ -93,9 +96,8 @@ export const syncSlice = createSlice({
 			.addCase(sessionOpened, ({ signOutCount }) => ({ ...initialState, signOutCount }))
 			.addCase(sessionClosed, ({ signOutCount }) => ({ ...initialState, signOutCount: signOutCount + 1 })),
 	selectors: {
-		// Downloads are left out of both: they put none of the user's work at risk.
-		selectIsSyncing: ({ jobs }) => jobs.records.isRunning || jobs.uploads.isRunning,
-		selectIsSyncPaused: ({ jobs }) => jobs.records.failureCount + jobs.uploads.failureCount > 0,
+		selectIsSyncing: ({ jobs }) => STATUS_JOBS.some((job) => jobs[job].isRunning),
+		selectIsSyncPaused: ({ jobs }) => STATUS_JOBS.some((job) => jobs[job].failureCount > 0),
 	},
 });
 

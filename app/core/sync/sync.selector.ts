@@ -2,14 +2,22 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { selectIsSessionExpired, selectSession } from "@/app/core/account/account.selector";
 import { selectIsOnline } from "@/app/core/device/device.reducer";
-import { selectHasLostAccess, selectWorkspaces } from "@/app/core/team/team.selector";
+import { selectHasLostAccess, selectIsRemovedFrom, selectWorkspaces } from "@/app/core/team/team.selector";
 import type { AppState } from "@/app/store/types";
 
 import { selectIsSyncing, selectIsSyncPaused } from "./sync.reducer";
 
 /** "idle" alone means that every workspace's changes are sent and the open journal is complete. */
 export type SyncPhase =
-	"expired" | "offline" | "accessLost" | "paused" | "syncing" | "pending" | "needsReview" | "idle";
+	| "expired"
+	| "removed"
+	| "offline"
+	| "accessLost"
+	| "paused"
+	| "syncing"
+	| "pending"
+	| "needsReview"
+	| "idle";
 
 /** The workspaces on this device that are not open and can still sync. */
 export const selectOtherWorkspaceSummaries = createSelector(
@@ -49,6 +57,7 @@ export function selectIsJournalIncomplete({ sync }: AppState): boolean {
 /** The source of every sync status on screen. */
 export function selectSyncPhase(state: AppState): SyncPhase {
 	if (selectIsSessionExpired(state)) return "expired";
+	if (selectIsRemovedFrom(state, selectSession(state)?.team.id)) return "removed";
 	if (!selectIsOnline(state)) return "offline";
 	if (selectIsSyncPaused(state) && selectHasLostAccess(state)) return "accessLost";
 	// A retry stays "paused" until it makes progress, so that the banner does not flicker.

@@ -1,6 +1,7 @@
 import type { AttachmentTransaction } from "@/app/core/attachments/attachmentStore.gateway";
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
 import type { JournalScope, StoredRecord, SyncState } from "@/app/core/journal/journal.model";
+import type { AttachmentKey } from "@/contract/attachments";
 import type { RecordKey } from "@/contract/records";
 
 export interface SyncCounts {
@@ -31,6 +32,8 @@ export interface SyncTransaction extends JournalTransaction, AttachmentTransacti
 	readSyncCounts(): Promise<SyncCounts>;
 	/** Pending and rejected records, oldest first. */
 	listUnsyncedKeys(): Promise<UnsyncedRecordKey[]>;
+	/** Pending and rejected attachments, without the removals. */
+	listUnsentFiles(): Promise<AttachmentKey[]>;
 	/** Live records that refer to `parent` and are pending or rejected, newest first. */
 	listUnsyncedChildren(parent: RecordKey): Promise<StoredRecord[]>;
 	/** Records that the stored version of each record is the server's. */

@@ -1,11 +1,15 @@
-import { describeError } from "@/app/core/errors/describeError";
-import type { Shot } from "@/app/core/shots/shots.gateway";
 import type { UnsyncedWork } from "@/app/core/sync/syncStore.gateway";
-import { listUnsyncedShots } from "@/app/core/sync/usecases/listUnsyncedShots";
+import { countAttachments, countRecords } from "@/app/core/transfer/counts";
+import type { JournalCounts } from "@/app/core/transfer/snapshot.gateway";
 import { createQueryFn, queryApi } from "@/app/store/queryApi";
 import { TABLE_NAMES } from "@/contract/records";
 
-import { countLocalWork, type LocalWork } from "./usecases/localWork";
+import { listUnsentKeys } from "./movedContent";
+
+export interface MovableWork {
+	counts: JournalCounts;
+	draftCount: number;
+}
 
 export const teamQueries = queryApi.injectEndpoints({
 	endpoints: (build) => ({
@@ -18,16 +22,13 @@ export const teamQueries = queryApi.injectEndpoints({
 			}),
 			providesTags: TABLE_NAMES,
 		}),
-		getLocalWork: build.query<LocalWork & { shots: Shot[] }, string>({
-			async queryFn(teamId, { dispatch }) {
-				try {
-					const shots = await dispatch<Promise<Shot[]>>(listUnsyncedShots(teamId));
-					const counts = await dispatch<Promise<LocalWork>>(countLocalWork(teamId));
-					return { data: { ...counts, shots } };
-				} catch (error) {
-					return { error: { message: describeError(error) } };
-				}
-			},
+		countMovableWork: build.query<MovableWork, string>({
+			queryFn: createQueryFn(async ({ syncStore, shots }, { accountId }, teamId) => {
+				const scope = { accountId, teamId };
+				const { recordKeys, attachmentKeys } = await syncStore.runTransaction(scope, listUnsentKeys);
+				const counts = { ...countRecords(recordKeys), ...countAttachments(attachmentKeys) };
+				return { counts, draftCount: (await shots.listDraftShotIds(scope)).length };
+			}),
 			providesTags: [...TABLE_NAMES, "shotDrafts"],
 		}),
 	}),

@@ -14,6 +14,14 @@ export function selectWorkspaces({ team }: AppState): Workspace[] | null {
 	return team.account?.teams ?? null;
 }
 
+export function selectOwnWorkspace(state: AppState): Workspace | null {
+	return selectWorkspaces(state)?.[0] ?? null;
+}
+
+export function selectIsRemovedFrom({ team }: AppState, teamId: string | undefined): boolean {
+	return team.account?.removed_teams.some(({ id }) => id === teamId) ?? false;
+}
+
 /** Workspaces on this device whose membership the server lost to a restore, and so has no removal for. */
 export const selectUnlistedWorkspaces = createSelector(
 	[({ team }: AppState) => team.knownWorkspaces, ({ team }: AppState) => team.account],
@@ -62,7 +70,10 @@ export function selectHasLostAccess(state: AppState): boolean {
 /** A team with a recorded removal whose journal has not been erased from this device. */
 export function selectPendingRemoval(state: AppState): RemovedTeam | null {
 	const { account, knownWorkspaces } = state.team;
-	const knownTeamIds = knownWorkspaces.map(({ id }) => id);
-	const openTeamId = selectSession(state)?.team.id;
-	return account?.removed_teams.find(({ id }) => id === openTeamId || knownTeamIds.includes(id)) ?? null;
+	const deviceTeamIds = [
+		selectSession(state)?.team.id,
+		...knownWorkspaces.map(({ id }) => id),
+		...state.sync.otherWorkspaces.map(({ teamId }) => teamId),
+	];
+	return account?.removed_teams.find(({ id }) => deviceTeamIds.includes(id)) ?? null;
 }

@@ -5,8 +5,8 @@ import type { JournalCounts } from "./snapshot.gateway";
 
 export const transferQueries = queryApi.injectEndpoints({
 	endpoints: (build) => ({
-		countJournalRecords: build.query<JournalCounts, void>({
-			queryFn: createQueryFn(({ snapshots }, scope) => snapshots.countRecords(scope)),
+		countJournalRecords: build.query<JournalCounts, string>({
+			queryFn: createQueryFn(({ snapshots }, scope, teamId) => snapshots.countRecords({ ...scope, teamId })),
 			providesTags: TABLE_NAMES,
 		}),
 	}),

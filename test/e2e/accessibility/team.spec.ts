@@ -59,7 +59,7 @@ test("the removal notice is accessible", async ({ account, backend, openDevice }
 
 	await account.sendRequest("DELETE", `/team/members/${member.session.user.id}`);
 	await device.goOnline();
-	await auditScreen("Removal notice", getButton(page, "Send as text"));
-	await pressButton(page, "Erase and continue");
+	await auditScreen("Removal notice", getButton(page, "Move to my workspace"));
+	await pressButton(page, "Erase instead");
 	await auditSheet(page, "Erase what never synced?");
 });

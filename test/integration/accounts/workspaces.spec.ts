@@ -1,5 +1,6 @@
 import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
-import { selectSyncPhase } from "@/app/core/sync/sync.selector";
+import { selectPendingCount, selectSyncPhase } from "@/app/core/sync/sync.selector";
+import { syncAllWorkspaces } from "@/app/core/sync/usecases/syncAllWorkspaces";
 import { syncNow } from "@/app/core/sync/usecases/syncNow";
 import {
 	selectHasLostAccess,
@@ -13,13 +14,16 @@ import { leaveTeam } from "@/app/core/team/usecases/leaveTeam";
 import { countLocalWork } from "@/app/core/team/usecases/localWork";
 import { acceptInvitation } from "@/app/core/team/usecases/manageTeam";
 import { refreshTeams } from "@/app/core/team/usecases/refreshTeams";
-import { openWorkspace, switchWorkspace } from "@/app/core/team/usecases/switchWorkspace";
+import { openWorkspace } from "@/app/core/team/usecases/openWorkspace";
 import { rejectRecord } from "@/test/support/app/rejectRecord";
-import { editDraft, openDraft } from "@/test/support/app/shotFormActions";
+import { editDraft, listDrafts, openDraft } from "@/test/support/app/shotFormActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { setPhoto } from "@/test/support/app/syncActions";
 import { waitForState } from "@/test/support/app/waitForState";
 import { createTestAccount, createTestMember } from "@/test/support/server/accounts";
+import { pullRecord } from "@/test/support/server/syncClient";
 import { startTestServer, type TestServer } from "@/test/support/server/testServer";
+import { drawJpeg } from "@/test/support/sync/drawJpeg";
 
 import { startPhone } from "./startPhone";
 
@@ -38,6 +42,7 @@ async function startMemberPhone() {
 	const shotId = await phone.addBagAndShot();
 	return {
 		phone,
+		owner,
 		member,
 		shotId,
 		sharedTeam: member.session.team,
@@ -79,34 +84,53 @@ describe("accepting an invitation", () => {
 });
 
 describe("switching workspace", () => {
-	test("pushes pending work first", async () => {
-		const { phone, ownTeam, isShotInSharedTeam } = await startMemberPhone();
-		await phone.dispatch(switchWorkspace(ownTeam));
-		expect(await isShotInSharedTeam()).toBe(true);
-	});
-
-	test("does not happen while pending work cannot sync", async () => {
-		const { phone, ownTeam, sharedTeam } = await startMemberPhone();
+	async function switchOffline() {
+		const scenario = await startMemberPhone();
+		const { phone, ownTeam } = scenario;
 		phone.setOnline(false);
-		await expect(phone.dispatch(switchWorkspace(ownTeam))).rejects.toMatchObject({ code: "network" });
-		expect(phone.scope.teamId).toBe(sharedTeam.id);
+		await phone.dispatch(openWorkspace(ownTeam));
+		await waitForState(phone.store, ({ team, sync }) => team.account !== null && sync.isSummaryLoaded);
+		return scenario;
+	}
+
+	async function reconnect(phone: Awaited<ReturnType<typeof startPhone>>) {
+		phone.setOnline(true);
+		await waitForState(phone.store, (state) => selectSyncPhase(state) === "idle");
+	}
+
+	test("keeps counting the changes left behind", async () => {
+		const { phone } = await switchOffline();
+		expect(selectPendingCount(phone.getState())).toBe(2);
 	});
 
-	test("without syncing keeps the work for its own workspace", async () => {
-		const { phone, ownTeam, sharedTeam, isShotInSharedTeam } = await startMemberPhone();
-		await phone.dispatch(openWorkspace(ownTeam));
-		await phone.dispatch(syncNow());
-		expect(await phone.countShots(ownTeam.id)).toBe(0);
-
-		await phone.dispatch(switchWorkspace(sharedTeam));
-		await phone.dispatch(syncNow());
+	test("sends the changes left behind to their own team on reconnecting", async () => {
+		const { phone, ownTeam, isShotInSharedTeam } = await switchOffline();
+		await reconnect(phone);
 		expect(await isShotInSharedTeam()).toBe(true);
+		expect(await phone.countShots(ownTeam.id)).toBe(0);
+	});
+
+	test("sends a photo left behind", async () => {
+		const { phone, owner, ownTeam, shotId } = await startMemberPhone();
+		await setPhoto(phone, shotId, await drawJpeg(16));
+		await phone.dispatch(openWorkspace(ownTeam));
+		await phone.dispatch(syncAllWorkspaces());
+		expect((await pullRecord(owner, { id: shotId })).fields.photo_path).toEqual(expect.any(String));
+	});
+
+	test("renews the expired access tokens of both workspaces at once", async () => {
+		const { phone, sharedTeam } = await switchOffline();
+		await reconnect(phone);
+		server.clock.advanceTime({ hours: 1 });
+		const scopes = [phone.scope, { ...phone.scope, teamId: sharedTeam.id }];
+		await Promise.all(scopes.map((scope) => phone.dispatch(syncNow(scope))));
+		expect(selectSyncPhase(phone.getState())).toBe("idle");
 	});
 
 	test("leaves a draft that still counts as local work", async () => {
 		const { phone, ownTeam } = await startMemberPhone();
 		await addDraft(phone);
-		await phone.dispatch(switchWorkspace(ownTeam));
+		await phone.dispatch(openWorkspace(ownTeam));
 		await waitForState(phone.store, ({ team }) => team.account !== null);
 		expect(await phone.dispatch(countLocalWork())).toMatchObject({ draftCount: 1 });
 	});
@@ -114,7 +138,7 @@ describe("switching workspace", () => {
 	test("is not reverted by a sign-in on a phone that kept its database but lost its session", async () => {
 		const { phone, member, ownTeam } = await startMemberPhone();
 		await phone.signIn(member.email);
-		await phone.dispatch(switchWorkspace(ownTeam));
+		await phone.dispatch(openWorkspace(ownTeam));
 		await waitForState(phone.store, ({ team }) => team.refreshedAtMs !== null);
 		const restoredPhone = await startPhone(server, null, { sqliteDriver: phone.sqliteDriver });
 		await restoredPhone.signIn(member.email);
@@ -123,12 +147,20 @@ describe("switching workspace", () => {
 
 	test("decides which workspace a new sign-in opens", async () => {
 		const { phone, member, ownTeam } = await startMemberPhone();
-		await phone.dispatch(switchWorkspace(ownTeam));
-		await waitForState(phone.store, ({ team }) => team.refreshedAtMs !== null);
+		await phone.dispatch(openWorkspace(ownTeam));
+		await phone.dispatch(syncAllWorkspaces());
 		const newPhone = await startPhone(server, null);
 		await newPhone.signIn(member.email);
 		expect(newPhone.scope.teamId).toBe(ownTeam.id);
 	});
+});
+
+test("syncing a workspace that is not open does not change which one a new sign-in opens", async () => {
+	const { phone, member, ownTeam, sharedTeam } = await startMemberPhone();
+	await phone.dispatch(syncNow({ ...phone.scope, teamId: ownTeam.id }));
+	const newPhone = await startPhone(server, null);
+	await newPhone.signIn(member.email);
+	expect(newPhone.scope.teamId).toBe(sharedTeam.id);
 });
 
 describe("a membership that the server lost to a restore", () => {
@@ -200,12 +232,18 @@ describe("a removal from a workspace that is not open", () => {
 	async function startRemovedPhone() {
 		const scenario = await startMemberPhone();
 		const { phone, ownTeam, removeMember } = scenario;
+		await removeMember();
 		await phone.dispatch(openWorkspace(ownTeam));
 		await phone.addBagAndShot();
-		await removeMember();
+		await phone.dispatch(syncAllWorkspaces());
 		await phone.dispatch(refreshTeams());
 		return scenario;
 	}
+
+	test("does not pause sync", async () => {
+		const { phone } = await startRemovedPhone();
+		expect(selectSyncPhase(phone.getState())).toBe("idle");
+	});
 
 	test("keeps its notice across a restart", async () => {
 		const { sharedTeam, restartOffline } = await startRemovedPhone();
@@ -235,18 +273,17 @@ describe("leaving a team", () => {
 		expect(await phone.countShots(sharedTeam.id)).toBe(0);
 	});
 
-	test("shows the removal notice instead of erasing a draft", async () => {
-		const { phone, sharedTeam } = await startMemberPhone();
+	test("moves a draft to the user's own workspace", async () => {
+		const { phone } = await startMemberPhone();
 		await addDraft(phone);
 		await phone.dispatch(leaveTeam());
-		expect(selectPendingRemoval(phone.getState())?.id).toBe(sharedTeam.id);
+		expect(await listDrafts(phone)).toMatchObject([{ values: { notes: "Sweet finish" } }]);
 	});
 
-	test("keeps a rejected shot for the removal notice", async () => {
-		const { phone, shotId, sharedTeam } = await startMemberPhone();
+	test("moves a rejected shot to the user's own workspace", async () => {
+		const { phone, shotId, ownTeam } = await startMemberPhone();
 		await rejectRecord(phone, { table: "shots", id: shotId });
 		await phone.dispatch(leaveTeam());
-		expect(selectPendingRemoval(phone.getState())?.id).toBe(sharedTeam.id);
-		expect(await phone.countShots(sharedTeam.id)).toBe(1);
+		expect(await phone.countShots(ownTeam.id)).toBe(1);
 	});
 });

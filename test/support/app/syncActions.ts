@@ -1,5 +1,6 @@
 import { setImmediate as waitForNextTick } from "node:timers/promises";
 
+import { selectJournalScope } from "@/app/core/account/account.selector";
 import { meteringChanged } from "@/app/core/device/device.reducer";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import { syncNow } from "@/app/core/sync/usecases/syncNow";
@@ -32,7 +33,9 @@ export async function syncInOrder(...apps: TestApp[]): Promise<void> {
 	for (const { store, gateways } of apps) {
 		await store.dispatch(syncNow());
 		// Waits for the downloads that the sync started.
-		await gateways.syncQueues.downloads.runExclusively(async () => {});
+		await gateways.syncQueues
+			.getQueue("downloads", selectJournalScope(store.getState()))
+			.runExclusively(async () => {});
 	}
 	await flushBackgroundWork();
 }

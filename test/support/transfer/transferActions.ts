@@ -42,14 +42,16 @@ export function getLastSharedFile(app: TestApp) {
 	return app.device.documents.sharedFiles.at(-1)!;
 }
 
-export async function shareCsv(app: TestApp) {
-	const file = await app.store.dispatch(exportShotsCsv());
+export async function shareCsv(app: TestApp, teamName = "Kitchen counter") {
+	const file = await app.store.dispatch(exportShotsCsv({ id: app.scope.teamId, name: teamName }));
 	await file.openShareSheet();
 	return getLastSharedFile(app);
 }
 
 export async function shareBackup(app: TestApp) {
-	const { file, missingAttachments } = await app.store.dispatch(exportBackup());
+	const { file, missingAttachments } = await app.store.dispatch(
+		exportBackup({ id: app.scope.teamId, name: "Kitchen counter" }),
+	);
 	await file.openShareSheet();
 	return { ...getLastSharedFile(app), missingAttachments };
 }

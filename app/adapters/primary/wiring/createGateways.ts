@@ -19,7 +19,7 @@ import { createSnapshotAdapter } from "@/app/adapters/secondary/sqlite/snapshots
 import type { SqliteDriver } from "@/app/adapters/secondary/sqlite/sqliteDriver";
 import { createStockAdapter } from "@/app/adapters/secondary/sqlite/stock.adapter";
 import { createSyncStoreAdapter } from "@/app/adapters/secondary/sqlite/syncStore.adapter";
-import { createSyncQueues } from "@/app/core/sync/syncQueues";
+import { SyncQueues } from "@/app/core/sync/syncQueues";
 import type { DeviceGateways, Gateways } from "@/app/store/gateways";
 
 interface GatewayOptions {
@@ -52,7 +52,7 @@ export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayO
 		snapshots: createSnapshotAdapter(database),
 		stock: createStockAdapter(database),
 		sync: createSyncAdapter(sessionClient),
-		syncQueues: createSyncQueues(),
+		syncQueues: new SyncQueues(),
 		syncStore: createSyncStoreAdapter(database),
 		team: createTeamAdapter(sessionClient),
 	};

@@ -2,7 +2,7 @@ import type { Session } from "@/app/core/account/session.gateway";
 import { TaskQueue } from "@/app/core/concurrency/TaskQueue";
 import { GatewayError, hasErrorCode } from "@/app/core/errors/GatewayError";
 import type { JournalScope } from "@/app/core/journal/journal.model";
-import { sessionResponseSchema } from "@/contract/api/accounts";
+import { type RefreshRequest, sessionResponseSchema } from "@/contract/api/accounts";
 
 import { createJsonReader, type HttpClient, type HttpRequest } from "./HttpClient";
 import type { SessionStore, StoredSession } from "./SessionStore";
@@ -13,6 +13,8 @@ export class SessionClient {
 	private readonly queue = new TaskQueue();
 	/** `team` is the open workspace. The tokens can be for another team until a request names this one. */
 	private session: StoredSession | null = null;
+	/** By team id, the access tokens for workspaces that are not open. */
+	private readonly backgroundTokens = new Map<string, string>();
 
 	constructor(
 		private readonly http: HttpClient,
@@ -34,6 +36,7 @@ export class SessionClient {
 				return { session, suspendedAccountIds: accountIds.filter((id) => id !== session.user.id) };
 			});
 			this.session = session;
+			this.backgroundTokens.clear();
 			return session;
 		});
 	}
@@ -52,6 +55,7 @@ export class SessionClient {
 				unrevokedTokens: [...unrevokedTokens, accessToken],
 			}));
 			this.session = null;
+			this.backgroundTokens.clear();
 		});
 	}
 
@@ -63,10 +67,7 @@ export class SessionClient {
 		for (;;) {
 			const accessToken = this.getSession(accountId, teamId).access_token;
 			try {
-				const result = await this.http.sendRequest({ ...request, accessToken });
-				// Drops a response that arrives after a sign-out or an account switch.
-				this.getSession(accountId);
-				return result;
+				return await this.sendWithToken(accountId, { ...request, accessToken });
 			} catch (error) {
 				if (hasErrorCode(error, "unauthorized") && !hasRefreshed) {
 					hasRefreshed = true;
@@ -85,7 +86,56 @@ export class SessionClient {
 		{ accountId, teamId }: JournalScope,
 		request: HttpRequest<Result>,
 	): Promise<Result> {
-		return this.sendRequest(accountId, { ...request, query: { ...request.query, team: teamId } });
+		const teamRequest = { ...request, query: { ...request.query, team: teamId } };
+		return teamId === this.session?.team.id
+			? this.sendRequest(accountId, teamRequest)
+			: this.sendBackgroundRequest({ accountId, teamId }, teamRequest);
+	}
+
+	private async sendWithToken<Result>(accountId: string, request: HttpRequest<Result>): Promise<Result> {
+		const result = await this.http.sendRequest(request);
+		// Drops a response that arrives after a sign-out or an account switch.
+		this.getSession(accountId);
+		return result;
+	}
+
+	private async sendBackgroundRequest<Result>(
+		scope: JournalScope,
+		request: HttpRequest<Result>,
+	): Promise<Result> {
+		const accessToken = await this.getBackgroundToken(scope);
+		try {
+			return await this.sendWithToken(scope.accountId, { ...request, accessToken });
+		} catch (error) {
+			if (!hasErrorCode(error, "unauthorized")) throw error;
+			const newAccessToken = await this.getBackgroundToken(scope, accessToken);
+			return this.sendWithToken(scope.accountId, { ...request, accessToken: newAccessToken });
+		}
+	}
+
+	/** The open workspace keeps its own access token, so requests for both can be in flight. */
+	private getBackgroundToken(
+		{ accountId, teamId }: JournalScope,
+		rejectedAccessToken?: string,
+	): Promise<string> {
+		return this.queue.runTask(async () => {
+			const session = this.getSession(accountId);
+			const cachedToken = this.backgroundTokens.get(teamId);
+			if (cachedToken !== undefined && cachedToken !== rejectedAccessToken) return cachedToken;
+			const { access_token, refresh_token } = await this.requestTokens({
+				refresh_token: session.refresh_token,
+				team_id: teamId,
+				is_background: true,
+			});
+			await this.storeSession({ ...session, refresh_token });
+			this.backgroundTokens.set(teamId, access_token);
+			return access_token;
+		});
+	}
+
+	private requestTokens(json: RefreshRequest) {
+		const readResponse = createJsonReader(sessionResponseSchema);
+		return this.http.sendRequest({ method: "POST", path: "/auth/refresh", json, readResponse });
 	}
 
 	private refreshTokens(accountId: string, rejectedAccessToken: string, teamId?: string): Promise<void> {
@@ -93,11 +143,9 @@ export class SessionClient {
 			const session = this.getSession(accountId, teamId);
 			// A concurrent request has refreshed already.
 			if (session.access_token !== rejectedAccessToken) return;
-			const refreshedSession = await this.http.sendRequest({
-				method: "POST",
-				path: "/auth/refresh",
-				json: { refresh_token: session.refresh_token, team_id: teamId },
-				readResponse: createJsonReader(sessionResponseSchema),
+			const refreshedSession = await this.requestTokens({
+				refresh_token: session.refresh_token,
+				team_id: teamId,
 			});
 			// The server moves a removed member to their own team, but only the user changes the open workspace.
 			await this.storeSession({ ...refreshedSession, team: session.team });

@@ -6,7 +6,7 @@ import { createJournalTransaction } from "./journal.adapter";
 import { type ExecuteSql, sql } from "./sql";
 import { createAttachmentTransaction, markAttachmentsPending } from "./tables/attachments";
 import * as recordSync from "./tables/recordSync";
-import { countUnsyncedWork, readSyncCounts } from "./tables/syncCounts";
+import { countUnsyncedWork, listUnsentFiles, readSyncCounts } from "./tables/syncCounts";
 import { writeSyncState } from "./tables/syncStates";
 import { listWorkspaceSummaries } from "./tables/workspaceSummaries";
 
@@ -28,6 +28,7 @@ function createSyncTransaction(executeSql: ExecuteSql, scope: JournalScope): Syn
 		writeSyncState: (state) => writeSyncState(executeSql, teamId, state),
 		readSyncCounts: () => readSyncCounts(executeSql, teamId),
 		listUnsyncedKeys: () => recordSync.listUnsyncedKeys(executeSql, teamId),
+		listUnsentFiles: () => listUnsentFiles(executeSql, teamId),
 		listUnsyncedChildren: (parent) => recordSync.listUnsyncedChildren(executeSql, teamId, parent),
 		markRecordsSynced: (keys) => recordSync.markRecordsSynced(executeSql, teamId, keys),
 		listRecordsToReview: (limit) => recordSync.listRecordsToReview(executeSql, teamId, limit),

@@ -1,4 +1,5 @@
 import { GatewayError, type GatewayErrorCode, hasErrorCode } from "@/app/core/errors/GatewayError";
+import type { JournalScope } from "@/app/core/journal/journal.model";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { runJob } from "@/app/core/sync/engine/runJob";
 import type { SyncRun } from "@/app/core/sync/engine/SyncRun";
@@ -91,7 +92,7 @@ async function storeOutcome(run: SyncRun, sent: StoredAttachment, changes: Chang
 }
 
 async function pullOutcomes(run: SyncRun): Promise<void> {
-	if (run.isJournalOpen) await run.dispatch(syncRecords());
+	if (run.isActive) await run.dispatch(syncRecords(run.scope));
 }
 
 async function uploadAttachment(run: SyncRun, failures: TransferFailures, key: AttachmentKey): Promise<void> {
@@ -128,13 +129,15 @@ function listDueUploads(run: SyncRun): Promise<AttachmentKey[]> {
 	return run.runTransaction((transaction) => transaction.listDueUploads(currentTimestamp));
 }
 
+async function runPasses(run: SyncRun): Promise<void> {
+	for (let passIndex = 0; passIndex < PASS_COUNT; passIndex++) {
+		const keys = await listDueUploads(run);
+		if (keys.length === 0) return;
+		await runPass(run, keys);
+	}
+}
+
 /** Sends the unsynced attachments and removals of synced records. The pull that follows marks them as synced. */
-export function uploadAttachments() {
-	return runJob("uploads", async (run) => {
-		for (let passIndex = 0; passIndex < PASS_COUNT; passIndex++) {
-			const keys = await listDueUploads(run);
-			if (keys.length === 0) return;
-			await runPass(run, keys);
-		}
-	});
+export function uploadAttachments(scope?: JournalScope) {
+	return runJob("uploads", runPasses, scope);
 }

@@ -1,4 +1,8 @@
-import { selectIsCurrentScope, selectJournalScope } from "@/app/core/account/account.selector";
+import {
+	selectIsCurrentScope,
+	selectJournalKey,
+	selectJournalScope,
+} from "@/app/core/account/account.selector";
 import { GatewayError } from "@/app/core/errors/GatewayError";
 import { recordsChanged } from "@/app/core/journal/journal.events";
 import type { JournalScope } from "@/app/core/journal/journal.model";
@@ -13,11 +17,11 @@ const REFRESH_INTERVAL_MS = 1000;
 // A push of this many shots needs about 5 kbit/s to finish within its timeout, and a full one 100 kbit/s.
 const SLOW_CONNECTION_BATCH_SIZE = 50;
 
-/** One run of a sync job, bound to the journal that was open when it started. */
+/** One run of a sync job, in one workspace. A sign-out or a workspace switch ends it. */
 export class SyncRun {
-	readonly scope: JournalScope;
 	/** The most records in a push or a pull page after a timeout. Undefined otherwise. */
 	readonly reducedBatchSize: number | undefined;
+	private readonly openJournalKey: string | null;
 	private readonly signOutCount: number;
 	private readonly changedTables = new Set<TableName>();
 	private lastRefreshMs = -Infinity;
@@ -26,22 +30,30 @@ export class SyncRun {
 		readonly dispatch: AppDispatch,
 		readonly getState: () => AppState,
 		readonly gateways: Gateways,
+		readonly scope: JournalScope = selectJournalScope(getState()),
 	) {
-		this.scope = selectJournalScope(getState());
+		this.openJournalKey = selectJournalKey(getState());
 		this.reducedBatchSize = getState().sync.isConnectionSlow ? SLOW_CONNECTION_BATCH_SIZE : undefined;
 		this.signOutCount = getState().sync.signOutCount;
 	}
 
-	get isJournalOpen(): boolean {
+	get isActive(): boolean {
 		const state = this.getState();
-		return selectIsCurrentScope(state, this.scope) && state.sync.signOutCount === this.signOutCount;
+		return selectJournalKey(state) === this.openJournalKey && state.sync.signOutCount === this.signOutCount;
 	}
 
-	/** Rejects with `session_changed` once the journal is closed, which drops a late response. */
+	get isJournalOpen(): boolean {
+		return this.isActive && selectIsCurrentScope(this.getState(), this.scope);
+	}
+
+	/** Rejects with `session_changed` once the run has ended, which drops a late response. */
 	runTransaction<Result>(work: (transaction: SyncTransaction) => Promise<Result>): Promise<Result> {
 		return this.gateways.syncStore.runTransaction(this.scope, (transaction) => {
-			if (this.isJournalOpen) return work(transaction);
-			throw new GatewayError("session_changed", `The journal of teamId ${this.scope.teamId} was closed`);
+			if (this.isActive) return work(transaction);
+			throw new GatewayError(
+				"session_changed",
+				`The session changed during a sync of teamId ${this.scope.teamId}`,
+			);
 		});
 	}
 
@@ -56,7 +68,7 @@ export class SyncRun {
 	}
 
 	flushChanges(): void {
-		if (this.changedTables.size === 0 || !this.isJournalOpen) return;
+		if (this.changedTables.size === 0 || !this.isActive) return;
 		this.lastRefreshMs = this.gateways.clock.getTime();
 		this.dispatch(recordsChanged({ tables: [...this.changedTables], origin: "sync" }));
 		this.changedTables.clear();

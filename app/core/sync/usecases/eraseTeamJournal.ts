@@ -9,9 +9,9 @@ export function eraseTeamJournal(teamId: string): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { syncQueues, syncStore }) => {
 		const scope = { ...selectJournalScope(getState()), teamId };
 		// Between two syncs, so that a response in flight cannot write rows back.
-		await syncQueues.records.runExclusively(() =>
-			syncStore.runTransaction(scope, (transaction) => transaction.eraseTeam()),
-		);
+		await syncQueues
+			.getQueue("records", scope)
+			.runExclusively(() => syncStore.runTransaction(scope, (transaction) => transaction.eraseTeam()));
 		dispatch(recordsChanged({ tables: TABLE_NAMES, origin: "sync" }));
 		await dispatch(deleteUnusedAttachmentFiles());
 	};

@@ -1,4 +1,5 @@
 import { hasErrorCode } from "@/app/core/errors/GatewayError";
+import type { JournalScope } from "@/app/core/journal/journal.model";
 import { TABLE_NAMES } from "@/contract/records";
 
 import { storePosition } from "../engine/exchange";
@@ -36,17 +37,19 @@ function finishSync(run: SyncRun): Promise<void> {
 	});
 }
 
-/** Pushes the open journal's pending records, then pulls its changes. */
-export function syncRecords() {
-	return runJob("records", async (run) => {
-		try {
-			await exchangeChanges(run);
-		} catch (error) {
-			if (!hasErrorCode(error, "history_changed")) throw error;
-			await resetHistory(run);
-			await exchangeChanges(run);
-		}
-		await finishSync(run);
-		await run.dispatch(loadSyncSummary());
-	});
+async function runSync(run: SyncRun): Promise<void> {
+	try {
+		await exchangeChanges(run);
+	} catch (error) {
+		if (!hasErrorCode(error, "history_changed")) throw error;
+		await resetHistory(run);
+		await exchangeChanges(run);
+	}
+	await finishSync(run);
+	await run.dispatch(loadSyncSummary());
+}
+
+/** Pushes the pending records of `scope`, by default the open workspace, then pulls its changes. */
+export function syncRecords(scope?: JournalScope) {
+	return runJob("records", runSync, scope);
 }

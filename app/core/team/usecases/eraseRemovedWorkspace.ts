@@ -3,7 +3,8 @@ import { eraseTeamJournal } from "@/app/core/sync/usecases/eraseTeamJournal";
 import type { AppThunk } from "@/app/store/types";
 
 import { workspaceErased } from "../team.reducer";
-import { openWorkspace } from "./switchWorkspace";
+import { selectIsRemovedFrom, selectOwnWorkspace } from "../team.selector";
+import { openWorkspace } from "./openWorkspace";
 import { saveTeamCache } from "./teamCache";
 
 /**
@@ -12,13 +13,12 @@ import { saveTeamCache } from "./teamCache";
  */
 export function eraseRemovedWorkspace(teamId: string): AppThunk<Promise<void>> {
 	return async (dispatch, getState) => {
-		const { account } = getState().team;
-		if (!account?.removed_teams.some(({ id }) => id === teamId)) return;
+		if (!selectIsRemovedFrom(getState(), teamId)) return;
 
 		await dispatch(eraseTeamJournal(teamId));
 		dispatch(workspaceErased({ teamId }));
 		await dispatch(saveTeamCache());
-		const [ownTeam] = account.teams;
+		const ownTeam = selectOwnWorkspace(getState());
 		if (ownTeam && selectJournalScope(getState()).teamId === teamId) await dispatch(openWorkspace(ownTeam));
 	};
 }

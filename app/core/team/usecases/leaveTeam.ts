@@ -1,18 +1,19 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
+import { countUnsyncedWork } from "@/app/core/sync/usecases/countUnsyncedWork";
+import { syncNow } from "@/app/core/sync/usecases/syncNow";
 import type { AppThunk } from "@/app/store/types";
 
-import { eraseRemovedWorkspace } from "./eraseRemovedWorkspace";
-import { countLocalWork, syncPendingWork } from "./localWork";
 import { removeMember } from "./manageTeam";
+import { moveLocalWork } from "./moveLocalWork";
 
-/** Syncs and leaves the open workspace. If local work remains, the removal notice precedes the erasure. */
+/** Syncs and leaves the open workspace. Local work that remains moves to the user's own workspace. */
 export function leaveTeam(): AppThunk<Promise<{ isErased: boolean }>> {
 	return async (dispatch, getState) => {
 		const { accountId, teamId } = selectJournalScope(getState());
-		await dispatch(syncPendingWork());
+		const { recordCount, photoCount } = await dispatch(countUnsyncedWork(teamId));
+		if (recordCount + photoCount > 0) await dispatch(syncNow());
 		await dispatch(removeMember(accountId));
-		const { recordCount, photoCount, draftCount } = await dispatch(countLocalWork(teamId));
-		if (recordCount + photoCount + draftCount === 0) await dispatch(eraseRemovedWorkspace(teamId));
+		await dispatch(moveLocalWork(teamId));
 		return { isErased: selectJournalScope(getState()).teamId !== teamId };
 	};
 }

@@ -1,7 +1,6 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import type { UnsyncedWork } from "@/app/core/sync/syncStore.gateway";
 import { countUnsyncedWork } from "@/app/core/sync/usecases/countUnsyncedWork";
-import { syncNow } from "@/app/core/sync/usecases/syncNow";
 import type { AppThunk } from "@/app/store/types";
 
 /** Everything that exists only on this device. */
@@ -18,14 +17,5 @@ export function countLocalWork(teamId?: string): AppThunk<Promise<LocalWork>> {
 		let draftCount = 0;
 		for (const id of teamIds) draftCount += (await shots.listDraftShotIds({ ...scope, teamId: id })).length;
 		return { ...(await dispatch(countUnsyncedWork(teamId))), draftCount };
-	};
-}
-
-/** Syncs the open workspace only if it has something to send, so that it otherwise succeeds offline. */
-export function syncPendingWork(): AppThunk<Promise<void>> {
-	return async (dispatch, getState) => {
-		const { teamId } = selectJournalScope(getState());
-		const { recordCount, photoCount } = await dispatch(countUnsyncedWork(teamId));
-		if (recordCount + photoCount > 0) await dispatch(syncNow());
 	};
 }

@@ -1,5 +1,6 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import type { AppThunk } from "@/app/store/types";
+import type { TeamSummary } from "@/contract/api/accounts";
 import { type AttachmentKey, SLOT_NAMES } from "@/contract/attachments";
 import { TABLE_NAMES } from "@/contract/records";
 
@@ -17,10 +18,13 @@ export interface BackupExport {
 	missingAttachments: AttachmentKey[];
 }
 
-export function exportBackup(task?: TaskOptions): AppThunk<Promise<BackupExport>> {
+export function exportBackup(
+	team: Pick<TeamSummary, "id" | "name">,
+	task?: TaskOptions,
+): AppThunk<Promise<BackupExport>> {
 	return async (dispatch, getState, gateways) => {
 		const { snapshots, clock, screenLock } = gateways;
-		const scope = selectJournalScope(getState());
+		const scope = { ...selectJournalScope(getState()), teamId: team.id };
 		const progress = new ProgressTracker(clock, task);
 		const recordFileNames: string[] = [];
 		const attachmentKeys: AttachmentKey[] = [];
@@ -65,7 +69,11 @@ export function exportBackup(task?: TaskOptions): AppThunk<Promise<BackupExport>
 
 		const allowScreenLock = screenLock.preventScreenLock();
 		try {
-			const file = await writeExportFile(gateways, { contentName: "backup", fileType: "zip" }, writeArchive);
+			const file = await writeExportFile(
+				gateways,
+				{ contentName: "backup", teamName: team.name, fileType: "zip" },
+				writeArchive,
+			);
 			return { file, missingAttachments };
 		} finally {
 			allowScreenLock();

@@ -2,6 +2,7 @@ import { format } from "date-fns/format";
 
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import type { AppThunk } from "@/app/store/types";
+import type { TeamSummary } from "@/contract/api/accounts";
 import { roundDecimal } from "@/contract/decimal";
 import { formatEquipmentName } from "@/contract/equipment";
 import { computeRatio } from "@/contract/ratio";
@@ -62,27 +63,34 @@ function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: P
 	});
 }
 
-export function exportShotsCsv(task?: TaskOptions): AppThunk<Promise<ExportFile>> {
+export function exportShotsCsv(
+	team: Pick<TeamSummary, "id" | "name">,
+	task?: TaskOptions,
+): AppThunk<Promise<ExportFile>> {
 	return async (_dispatch, getState, gateways) => {
-		const scope = selectJournalScope(getState());
+		const scope = { ...selectJournalScope(getState()), teamId: team.id };
 		const progress = new ProgressTracker(gateways.clock, task);
 		const counts = await gateways.snapshots.countRecords(scope);
 		const parents: ParentsById = { bags: new Map(), setups: new Map(), equipment: new Map() };
 		let writtenShotCount = 0;
 
-		return writeExportFile(gateways, { contentName: "shots", fileType: "csv" }, async (file) => {
-			appendCsvHeader(file, LOG_HEADERS);
-			await gateways.snapshots.readSnapshot(scope, async (records) => {
-				const rows: CsvCell[][] = [];
-				for (const record of records) {
-					if (record.table === "shots") rows.push(buildShotCells(record, parents));
-					else if (record.table === "bags" || record.table === "setups" || record.table === "equipment")
-						addParent(parents, record);
-				}
-				appendCsvRows(file, rows);
-				writtenShotCount += rows.length;
-				await progress.reportProgress("Writing shots", writtenShotCount / counts.shots);
-			});
-		});
+		return writeExportFile(
+			gateways,
+			{ contentName: "shots", teamName: team.name, fileType: "csv" },
+			async (file) => {
+				appendCsvHeader(file, LOG_HEADERS);
+				await gateways.snapshots.readSnapshot(scope, async (records) => {
+					const rows: CsvCell[][] = [];
+					for (const record of records) {
+						if (record.table === "shots") rows.push(buildShotCells(record, parents));
+						else if (record.table === "bags" || record.table === "setups" || record.table === "equipment")
+							addParent(parents, record);
+					}
+					appendCsvRows(file, rows);
+					writtenShotCount += rows.length;
+					await progress.reportProgress("Writing shots", writtenShotCount / counts.shots);
+				});
+			},
+		);
 	};
 }

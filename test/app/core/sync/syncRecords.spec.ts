@@ -1,7 +1,7 @@
 import { sessionOpened } from "@/app/core/account/account.reducer";
 import { signOut } from "@/app/core/account/usecases/signOut";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
-import { openWorkspace } from "@/app/core/team/usecases/switchWorkspace";
+import { openWorkspace } from "@/app/core/team/usecases/openWorkspace";
 import { isPurged } from "@/contract/versions";
 import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
 import {

@@ -13,7 +13,6 @@ import { QuickSetupScreen } from "@/app/adapters/primary/react/features/equipmen
 import { SetupFormScreen } from "@/app/adapters/primary/react/features/equipment/screens/SetupFormScreen";
 import { DialFormScreen } from "@/app/adapters/primary/react/features/grinders/screens/DialFormScreen";
 import { GrinderScreen } from "@/app/adapters/primary/react/features/grinders/screens/GrinderScreen";
-import { RemovalGate } from "@/app/adapters/primary/react/features/team/components/RemovalGate";
 import { MembersScreen } from "@/app/adapters/primary/react/features/team/screens/MembersScreen";
 import { TeamScreen } from "@/app/adapters/primary/react/features/team/screens/TeamScreen";
 import { WorkspacesScreen } from "@/app/adapters/primary/react/features/team/screens/WorkspacesScreen";
@@ -36,11 +35,7 @@ export function SignedInNavigator() {
 	const isSessionExpired = useIsSessionExpired();
 	return (
 		<Stack.Navigator screenLayout={renderScreenBoundary} screenOptions={{ headerShown: false }}>
-			<Stack.Screen
-				name="Tabs"
-				getComponent={() => TabNavigator}
-				layout={({ children }) => <RemovalGate>{children}</RemovalGate>}
-			/>
+			<Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
 			{/* A full-screen back swipe on iOS would take sideways drags from the compass. */}
 			<Stack.Screen
 				name="ShotForm"

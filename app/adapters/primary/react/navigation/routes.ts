@@ -36,7 +36,7 @@ export type StackRoutes = {
 	SetupForm: { setupId?: string; createdEquipmentId?: string; returnTo?: "ShotForm" };
 	QuickSetup: undefined;
 	Import: undefined;
-	Export: undefined;
+	Export: { teamId?: string } | undefined;
 	Account: undefined;
 	DisplayName: undefined;
 	ChangePassword: { email: string; challengeId: string };

@@ -1,4 +1,5 @@
 import type { SyncCounts, UnsyncedWork } from "@/app/core/sync/syncStore.gateway";
+import type { AttachmentKey } from "@/contract/attachments";
 
 import { type ExecuteSql, sql, type Sql } from "../sql";
 import { SENDABLE_ATTACHMENTS } from "./attachments";
@@ -31,4 +32,10 @@ export async function countUnsyncedWork(
 		SELECT (${COUNT_UNSYNCED_RECORDS} AND team_id = coalesce(${teamId}, team_id)) AS recordCount,
 			(${COUNT_UNSYNCED_ATTACHMENTS} AND attachment.team_id = coalesce(${teamId}, attachment.team_id)) AS photoCount`);
 	return counts as UnsyncedWork;
+}
+
+export function listUnsentFiles(executeSql: ExecuteSql, teamId: string): Promise<AttachmentKey[]> {
+	return executeSql(sql`
+		SELECT record.table_name AS "table", record.id, attachment.slot FROM ${SENDABLE_ATTACHMENTS}
+		WHERE attachment.team_id = ${teamId} AND attachment.sync_status <> 'synced' AND attachment.file_name IS NOT NULL`);
 }

@@ -1,5 +1,7 @@
 import type { UnsyncedWork } from "@/app/core/sync/syncStore.gateway";
+import type { MovableWork } from "@/app/core/team/team.queries";
 import type { LocalWork } from "@/app/core/team/usecases/localWork";
+import { listCountPhrases } from "@/app/core/transfer/counts";
 import type { Role } from "@/contract/api/accounts";
 import type { TeamResponse } from "@/contract/api/team";
 import { formatCount } from "@/contract/counts";
@@ -29,4 +31,11 @@ export function describeLocalWork(work: LocalWork): string | null {
 		work.draftCount > 0 && formatCount(work.draftCount, "unfinished shot"),
 	];
 	return parts.filter(Boolean).join(", and ") || null;
+}
+
+/** "2 shots, 1 photo and 1 unfinished shot", or "" when all counts are zero. */
+export function describeMovableWork({ counts, draftCount }: MovableWork): string {
+	const phrases = listCountPhrases(counts);
+	if (draftCount > 0) phrases.push(formatCount(draftCount, "unfinished shot"));
+	return [phrases.slice(0, -1).join(", "), phrases.at(-1)].filter(Boolean).join(" and ");
 }

@@ -13,7 +13,8 @@ import { CURRENT_PASSWORD_INPUT_PROPS } from "../components/inputProps";
 import { useDeleteAccountForm } from "../viewModels/useDeleteAccountForm";
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">) {
-	const { form, refresh, outcomes, canDelete, isDeleting, errorMessage, submitForm } = useDeleteAccountForm();
+	const { form, refresh, outcomes, workspacesToExport, canDelete, isDeleting, errorMessage, submitForm } =
+		useDeleteAccountForm();
 	return (
 		<FormScreen
 			title="Delete account"
@@ -41,11 +42,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
 					))}
 				</ListGroup>
 			)}
-			<Banner
-				icon="share-outline"
-				text="Want a copy of your journal first?"
-				action={{ label: "Export", onPress: () => navigation.navigate("Export") }}
-			/>
+			{workspacesToExport.map(({ id, name }) => (
+				<Banner
+					key={id}
+					icon="share-outline"
+					text={`Want a copy of “${name}” first?`}
+					action={{ label: "Export", onPress: () => navigation.navigate("Export", { teamId: id }) }}
+				/>
+			))}
 			<FormTextField
 				control={form.control}
 				name="password"

@@ -12,9 +12,13 @@ import { hasErrorCode } from "@/app/core/errors/GatewayError";
 import type { Workspace } from "@/app/core/team/team.model";
 import { deleteAccountRequestSchema } from "@/contract/api/accounts";
 
-function describeOutcome({ role, successor_email }: Workspace, unsyncedWork: string | null): string {
-	if (role === "owner" && successor_email === null)
-		return "Erased, with all its bags, equipment, shots and photos.";
+function isErasedWithAccount({ role, successor_email }: Workspace): boolean {
+	return role === "owner" && successor_email === null;
+}
+
+function describeOutcome(workspace: Workspace, unsyncedWork: string | null): string {
+	const { role, successor_email } = workspace;
+	if (isErasedWithAccount(workspace)) return "Erased, with all its bags, equipment, shots and photos.";
 	const membership =
 		role === "owner" ? `Passes to ${successor_email}, its longest-standing member.` : "You leave this team.";
 	const loss = unsyncedWork ? ` ${unsyncedWork} waiting to sync will be lost.` : "";
@@ -43,6 +47,11 @@ export function useDeleteAccountForm() {
 		},
 	);
 
+	const atRiskWorkspaces = workspaces.filter(
+		(workspace) =>
+			isErasedWithAccount(workspace) || workspace.hasLostAccess || workspace.unsyncedWork !== null,
+	);
+
 	return {
 		form,
 		refresh,
@@ -51,6 +60,7 @@ export function useDeleteAccountForm() {
 			name: workspace.name,
 			description: describeOutcome(workspace, workspace.unsyncedWork),
 		})),
+		workspacesToExport: atRiskWorkspaces.length > 0 ? atRiskWorkspaces : workspaces.slice(0, 1),
 		// The user confirms `outcomes`, so they must be current.
 		canDelete: refresh.canSendRequests && !refresh.isRefreshing && refresh.errorMessage === undefined,
 		isDeleting: isRunning,

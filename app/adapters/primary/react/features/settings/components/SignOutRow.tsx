@@ -4,10 +4,10 @@ import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { useSignOut } from "../viewModels/useSignOut";
 
 export function SignOutRow() {
-	const { localWork, requestSignOut, sheetProps } = useSignOut();
+	const { localWork, openSheet, sheetProps } = useSignOut();
 	return (
 		<>
-			<ListRow icon="log-out-outline" title="Sign out" chevron="none" onPress={requestSignOut} />
+			<ListRow icon="log-out-outline" title="Sign out" chevron="none" onPress={openSheet} />
 			<ConfirmSheet
 				{...sheetProps}
 				title="Sign out?"

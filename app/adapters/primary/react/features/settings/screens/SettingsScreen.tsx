@@ -2,6 +2,7 @@ import { TemperatureUnitRow } from "@/app/adapters/primary/react/features/shots/
 import { SyncStatusRow } from "@/app/adapters/primary/react/features/sync/components/SyncStatusRow";
 import { InvitationCard } from "@/app/adapters/primary/react/features/team/components/InvitationCard";
 import { OwnershipCard } from "@/app/adapters/primary/react/features/team/components/OwnershipCard";
+import { RemovalNotice } from "@/app/adapters/primary/react/features/team/components/RemovalNotice";
 import { describeMembers } from "@/app/adapters/primary/react/features/team/teamLabels";
 import { TransferRows } from "@/app/adapters/primary/react/features/transfer/components/TransferRows";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
@@ -33,6 +34,7 @@ export function SettingsScreen() {
 	const openWorkspaces = () => navigation.navigate("Workspaces");
 	return (
 		<TabScreen title="Settings" hasWorkspaceChip={false}>
+			<RemovalNotice />
 			{invitations.map((invitation) => (
 				<InvitationCard key={invitation.id} invitation={invitation} />
 			))}
@@ -78,18 +80,6 @@ export function SettingsScreen() {
 					/>
 				)}
 			</ListGroup>
-			{otherWorkspaces.map(
-				({ id, name, unsyncedWork, hasLostAccess }) =>
-					unsyncedWork &&
-					!hasLostAccess && (
-						<Banner
-							key={id}
-							icon="cloud-upload-outline"
-							text={`${unsyncedWork} in “${name}” will sync when you open it`}
-							action={{ label: "Switch", onPress: openWorkspaces }}
-						/>
-					),
-			)}
 
 			<SectionHeading title="Sync" />
 			<SyncStatusRow />

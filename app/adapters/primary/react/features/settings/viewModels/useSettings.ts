@@ -2,19 +2,16 @@ import { useProfile } from "@/app/adapters/primary/react/features/account/viewMo
 import { useTeam } from "@/app/adapters/primary/react/features/team/viewModels/useTeam";
 import { useWorkspaces } from "@/app/adapters/primary/react/features/team/viewModels/useWorkspaces";
 import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
-import {
-	selectHasLostAccess,
-	selectNewlyOwnedTeams,
-	selectReceivedInvitations,
-} from "@/app/core/team/team.selector";
+import { selectNewlyOwnedTeams, selectReceivedInvitations } from "@/app/core/team/team.selector";
 
 export function useSettings() {
 	const profile = useProfile();
 	const newlyOwnedTeams = useAppSelector(selectNewlyOwnedTeams);
 	const invitations = useAppSelector(selectReceivedInvitations);
-	const hasLostAccess = useAppSelector(selectHasLostAccess);
 	const { teamName, isOwner, details } = useTeam();
-	const otherWorkspaces = useWorkspaces().filter(({ isOpen }) => !isOpen);
+	const workspaces = useWorkspaces();
+	const hasLostAccess = workspaces.some((workspace) => workspace.isOpen && workspace.hasLostAccess);
+	const otherWorkspaces = workspaces.filter(({ isOpen }) => !isOpen);
 	return {
 		profile,
 		newlyOwnedTeams,

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { RemovalNotice } from "@/app/adapters/primary/react/features/team/components/RemovalNotice";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { ProgressBar } from "@/app/adapters/primary/react/ui/ProgressBar";
@@ -37,6 +38,8 @@ function StatusBanner({
 			/>
 		);
 	}
+	// `RemovalNotice` explains it.
+	if (phase === "removed") return null;
 	if (phase === "accessLost") {
 		return <Banner icon="alert-circle-outline" text={`${ACCESS_LOST_TEXT}. See Settings.`} />;
 	}
@@ -55,6 +58,7 @@ export function SyncBanner() {
 	const status = useSyncStatus();
 	return (
 		<>
+			<RemovalNotice />
 			{status.reviewNotices.map(({ key, text, action }) => (
 				<Banner key={key} icon="alert-circle-outline" tone="danger" text={text} action={action} />
 			))}

@@ -15,7 +15,8 @@ function describeStatus({ phase, pendingCount, progress }: SyncStatusViewModel):
 	const pendingText = pendingCount > 0 ? formatPendingText(pendingCount) : null;
 	if (phase === "expired") return { icon: "lock-closed-outline", title: pendingText ?? "Sign in to sync" };
 	if (phase === "offline") return { icon: "cloud-offline-outline", title: pendingText ?? "Offline" };
-	if (phase === "accessLost") return { icon: "alert-circle-outline", title: ACCESS_LOST_TEXT };
+	if (phase === "accessLost" || phase === "removed")
+		return { icon: "alert-circle-outline", title: ACCESS_LOST_TEXT };
 	if (phase === "paused") return { icon: "time-outline", title: PAUSED_TEXT };
 	if (phase === "syncing")
 		return { icon: "sync-outline", title: progress ? formatProgressText(progress) : "Syncing…" };

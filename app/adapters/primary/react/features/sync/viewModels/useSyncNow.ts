@@ -2,9 +2,9 @@ import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
 import { useToast } from "@/app/adapters/primary/react/ui/Toast";
 import { describeError } from "@/app/core/errors/describeError";
-import { syncNow } from "@/app/core/sync/usecases/syncNow";
+import { syncAccount } from "@/app/core/sync/usecases/syncAllWorkspaces";
 
-export function useSyncNow(startSync = syncNow) {
+export function useSyncNow(startSync = syncAccount) {
 	const dispatch = useAppDispatch();
 	const { showErrorToast } = useToast();
 	return useAsyncAction(async () => {

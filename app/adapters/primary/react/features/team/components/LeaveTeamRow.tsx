@@ -1,3 +1,4 @@
+import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import type { Member } from "@/app/core/team/team.model";
@@ -8,7 +9,7 @@ import { useLeaveTeam } from "../viewModels/useLeaveTeam";
 type LeaveTeamRowProps = { teamName: string; successor?: Member; disabled: boolean };
 
 export function LeaveTeamRow({ teamName, successor, disabled }: LeaveTeamRowProps) {
-	const { requestConfirmation, sheetProps } = useLeaveTeam();
+	const { localWork, openSheet, sheetProps } = useLeaveTeam(teamName);
 	return (
 		<>
 			<ListRow
@@ -18,7 +19,7 @@ export function LeaveTeamRow({ teamName, successor, disabled }: LeaveTeamRowProp
 				tone="danger"
 				chevron="none"
 				disabled={disabled}
-				onPress={() => requestConfirmation(teamName)}
+				onPress={openSheet}
 			/>
 			<ConfirmSheet
 				{...sheetProps}
@@ -26,7 +27,14 @@ export function LeaveTeamRow({ teamName, successor, disabled }: LeaveTeamRowProp
 				message="Its workspace is erased from this phone, and the links you created in it stop working. The shots you logged stay with the team."
 				confirmLabel="Leave team"
 				isDestructive
-			/>
+			>
+				{localWork && (
+					<Banner
+						icon="alert-circle-outline"
+						text={`This phone has ${localWork}. Whatever can’t be sent first moves to your own workspace.`}
+					/>
+				)}
+			</ConfirmSheet>
 		</>
 	);
 }

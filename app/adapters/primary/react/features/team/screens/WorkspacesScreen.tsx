@@ -1,7 +1,3 @@
-import { ActivityIndicator } from "react-native";
-
-import { colors } from "@/app/adapters/primary/react/theme/colors";
-import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
 import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { Pill } from "@/app/adapters/primary/react/ui/Pill";
@@ -15,7 +11,7 @@ import { useWorkspaceSwitch } from "../viewModels/useWorkspaceSwitch";
 
 export function WorkspacesScreen() {
 	const workspaces = useWorkspaces();
-	const { selectWorkspace, busyTeamId, unsyncedSheetProps } = useWorkspaceSwitch();
+	const selectWorkspace = useWorkspaceSwitch();
 	return (
 		<StackScreen title="Workspaces">
 			<ListGroup>
@@ -32,27 +28,14 @@ export function WorkspacesScreen() {
 						]
 							.filter(Boolean)
 							.join(" · ")}
-						trailing={
-							<>
-								{workspace.isOpen && <Pill label="Current" tone="crema" icon="checkmark" />}
-								{workspace.id === busyTeamId && (
-									<ActivityIndicator aria-label="Syncing" color={colors.crema} />
-								)}
-							</>
-						}
+						trailing={workspace.isOpen && <Pill label="Current" tone="crema" icon="checkmark" />}
 						onPress={workspace.isOpen ? undefined : () => selectWorkspace(workspace)}
 					/>
 				))}
 			</ListGroup>
 			<Text variant="detail" tone="faint">
-				Each workspace has its own bags, equipment and shots. Your changes sync before you switch.
+				Each workspace has its own bags, equipment and shots. Your changes sync whichever one is open.
 			</Text>
-			<ConfirmSheet
-				{...unsyncedSheetProps}
-				title="Switch without syncing?"
-				message="Your changes here couldn’t be synced. They stay on this phone, and sync when you open this workspace again."
-				confirmLabel="Switch anyway"
-			/>
 		</StackScreen>
 	);
 }

@@ -4,7 +4,7 @@ import { useToastAction } from "@/app/adapters/primary/react/hooks/useToastActio
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import type { ReceivedInvitation } from "@/app/core/team/team.model";
 import { acceptInvitation, deleteInvitation } from "@/app/core/team/usecases/manageTeam";
-import { switchWorkspace } from "@/app/core/team/usecases/switchWorkspace";
+import { openWorkspace } from "@/app/core/team/usecases/openWorkspace";
 
 /** Reports through toasts, because an answered or expired invitation's card unmounts. */
 export function useInvitationAnswer(invitation: ReceivedInvitation) {
@@ -15,11 +15,10 @@ export function useInvitationAnswer(invitation: ReceivedInvitation) {
 
 	const accepting = useAsyncAction(async () => {
 		const hasJoined = await runWithToast(acceptInvitation(invitation), `You’ve joined “${team_name}”`);
-		if (!hasJoined) return;
-		// If pending work cannot sync, the switch is left to the Workspaces screen, which explains that.
-		await dispatch(
-			switchWorkspace({ id: team_id, name: team_name, role: "member" }, () => !navigation.isFocused()),
-		);
+		// A switch unmounts every screen, so it is skipped if the user has moved on to another.
+		if (hasJoined && navigation.isFocused()) {
+			await dispatch(openWorkspace({ id: team_id, name: team_name, role: "member" }));
+		}
 	});
 	const declining = useAsyncAction(async () => {
 		await runWithToast(deleteInvitation(id), "Invitation declined");

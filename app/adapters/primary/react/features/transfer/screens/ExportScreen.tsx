@@ -1,7 +1,12 @@
+import { View } from "react-native";
+
+import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
+import { Chip } from "@/app/adapters/primary/react/ui/Chip";
 import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
+import { LoadingState } from "@/app/adapters/primary/react/ui/LoadingState";
 import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
@@ -9,20 +14,38 @@ import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
 import { formatAttachmentCounts, listCountPhrases } from "@/app/core/transfer/counts";
 import type { JournalCounts } from "@/app/core/transfer/snapshot.gateway";
+import type { TeamSummary } from "@/contract/api/accounts";
 import { formatCount } from "@/contract/counts";
 
 import { TaskButton } from "../components/TaskButton";
-import type { CancellableTask } from "../viewModels/useCancellableTask";
-import { useExport } from "../viewModels/useExport";
+import { type ExportViewModel, useExport } from "../viewModels/useExport";
+import { useExportWorkspace } from "../viewModels/useExportWorkspace";
 
-interface ExportCardsProps {
+interface ExportCardsProps extends ExportViewModel {
 	counts: JournalCounts;
-	backupTask: CancellableTask;
-	csvTask: CancellableTask;
+	teamName: string;
 }
 
-function ExportCards({ counts, backupTask, csvTask }: ExportCardsProps) {
+function ExportCards({
+	counts,
+	teamName,
+	isJournalFetched,
+	fetching,
+	backupTask,
+	csvTask,
+}: ExportCardsProps) {
 	const countPhrases = listCountPhrases(counts);
+	if (!isJournalFetched && countPhrases.length === 0) {
+		if (fetching.isRunning) return <LoadingState message={`Fetching “${teamName}”…`} />;
+		return (
+			<EmptyState
+				icon="cloud-download-outline"
+				title={`“${teamName}” isn’t on this phone`}
+				message="It has to sync before it can be exported."
+				action={{ label: "Try again", onPress: fetching.runAction }}
+			/>
+		);
+	}
 	if (countPhrases.length === 0) {
 		return (
 			<EmptyState
@@ -38,8 +61,8 @@ function ExportCards({ counts, backupTask, csvTask }: ExportCardsProps) {
 				<Eyebrow>Zip file</Eyebrow>
 				<Text variant="title">Full backup</Text>
 				<Text tone="soft">
-					Your whole journal, ready to import into any Pucknote account. Photos missing from this phone are
-					downloaded first.
+					{isJournalFetched ? `Everything in “${teamName}”` : `The part of “${teamName}” fetched so far`},
+					ready to import into any Pucknote account. Whatever this phone lacks is downloaded first.
 				</Text>
 				<WrapRow>
 					{countPhrases.map((phrase) => (
@@ -74,27 +97,38 @@ function ExportCards({ counts, backupTask, csvTask }: ExportCardsProps) {
 	);
 }
 
-export function ExportScreen() {
-	const model = useExport();
+function WorkspaceExport({ team }: { team: TeamSummary }) {
+	const model = useExport(team);
+	return (
+		<>
+			<QueryState query={model.countsQuery}>
+				{(counts) => <ExportCards {...model} counts={counts} teamName={team.name} />}
+			</QueryState>
+			<ConfirmSheet {...model.gapSheetProps} confirmLabel="Export anyway" />
+		</>
+	);
+}
+
+export function ExportScreen({ route }: ScreenProps<"Export">) {
+	const { workspaces, team, selectTeamId } = useExportWorkspace(route.params?.teamId);
 	return (
 		<StackScreen title="Export">
-			<QueryState query={model.countsQuery}>
-				{(counts) => <ExportCards counts={counts} backupTask={model.backupTask} csvTask={model.csvTask} />}
-			</QueryState>
-			<ConfirmSheet
-				isOpen={model.missingAttachments.length > 0}
-				onClose={model.dismissIncompleteBackup}
-				title={`${formatAttachmentCounts(model.missingAttachments)} ${model.missingAttachments.length === 1 ? "is" : "are"} missing`}
-				message={
-					model.isAccountDeleted
-						? "Everything on this phone is in the backup. A deleted account can’t download the rest."
-						: "Everything else is in the backup. To include what couldn’t be downloaded, check your connection and export again."
-				}
-				confirmLabel="Export anyway"
-				onConfirm={model.incompleteBackupSharing.runAction}
-				isBusy={model.incompleteBackupSharing.isRunning}
-				error={model.incompleteBackupSharing.errorMessage}
-			/>
+			{workspaces.length > 1 && (
+				<View role="radiogroup" aria-label="Workspace to export">
+					<WrapRow variant="chips">
+						{workspaces.map(({ id, name }) => (
+							<Chip
+								key={id}
+								variant="option"
+								label={name}
+								isSelected={id === team?.id}
+								onPress={() => selectTeamId(id)}
+							/>
+						))}
+					</WrapRow>
+				</View>
+			)}
+			{team && <WorkspaceExport key={team.id} team={team} />}
 		</StackScreen>
 	);
 }

@@ -1,44 +1,81 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
-import { selectIsAccountDeleted } from "@/app/core/account/account.selector";
+import { selectLastSyncedAt } from "@/app/core/sync/sync.selector";
+import type { TaskOptions } from "@/app/core/transfer/ProgressTracker";
 import { transferQueries } from "@/app/core/transfer/transfer.queries";
 import { type BackupExport, exportBackup } from "@/app/core/transfer/usecases/exportBackup";
 import { exportShotsCsv } from "@/app/core/transfer/usecases/exportShotsCsv";
+import { type StaleJournal, syncForExport } from "@/app/core/transfer/usecases/syncForExport";
+import type { TeamSummary } from "@/contract/api/accounts";
 
+import { describeExportGaps } from "../exportGapText";
 import { useCancellableTask } from "./useCancellableTask";
 
 const FAILURE_MESSAGE = "The export failed. Check that your phone has free space and try again.";
 
-export function useExport() {
+type ExportResult = BackupExport & { staleJournal: StaleJournal | null };
+
+export function useExport(team: TeamSummary) {
 	const dispatch = useAppDispatch();
-	const countsQuery = transferQueries.useCountJournalRecordsQuery();
-	const [incompleteBackup, setIncompleteBackup] = useState<BackupExport | null>(null);
+	const countsQuery = transferQueries.useCountJournalRecordsQuery(team.id);
+	const lastSyncedAt = useAppSelector((state) => selectLastSyncedAt(state, team.id));
+	const [incompleteExport, setIncompleteExport] = useState<ExportResult | null>(null);
+
+	// A workspace that is not open is stale or absent on this device, and so would be its counts.
+	const fetching = useAsyncAction(async () => {
+		await dispatch(syncForExport(team.id));
+	});
+	const startFetching = useEffectEvent(fetching.runAction);
+	useEffect(() => void startFetching(), []);
+
+	function syncFirst({ onProgress, signal }: TaskOptions) {
+		onProgress?.({ stepLabel: "Syncing", fraction: 0 });
+		return dispatch(syncForExport(team.id, signal));
+	}
+
+	async function shareIfComplete(result: ExportResult): Promise<void> {
+		if (result.staleJournal === null && result.missingAttachments.length === 0)
+			await result.file.openShareSheet();
+		else setIncompleteExport(result);
+	}
 
 	const csvTask = useCancellableTask(async (task) => {
-		const file = await dispatch(exportShotsCsv(task));
-		await file.openShareSheet();
+		const staleJournal = await syncFirst(task);
+		await shareIfComplete({
+			file: await dispatch(exportShotsCsv(team, task)),
+			missingAttachments: [],
+			staleJournal,
+		});
 	}, FAILURE_MESSAGE);
 
 	const backupTask = useCancellableTask(async (task) => {
-		const backup = await dispatch(exportBackup(task));
-		if (backup.missingAttachments.length > 0) setIncompleteBackup(backup);
-		else await backup.file.openShareSheet();
+		const staleJournal = await syncFirst(task);
+		await shareIfComplete({ ...(await dispatch(exportBackup(team, task))), staleJournal });
 	}, FAILURE_MESSAGE);
 
-	const incompleteBackupSharing = useAsyncAction(async () => {
-		await incompleteBackup?.file.openShareSheet();
-		setIncompleteBackup(null);
+	const sharing = useAsyncAction(async () => {
+		await incompleteExport?.file.openShareSheet();
+		setIncompleteExport(null);
 	}, FAILURE_MESSAGE);
 
+	const { staleJournal = null, missingAttachments = [] } = incompleteExport ?? {};
 	return {
 		countsQuery,
+		isJournalFetched: lastSyncedAt !== null,
+		fetching,
 		csvTask,
 		backupTask,
-		missingAttachments: incompleteBackup?.missingAttachments ?? [],
-		isAccountDeleted: useAppSelector(selectIsAccountDeleted),
-		incompleteBackupSharing,
-		dismissIncompleteBackup: () => setIncompleteBackup(null),
+		gapSheetProps: {
+			...describeExportGaps(staleJournal, missingAttachments),
+			isOpen: incompleteExport !== null,
+			isBusy: sharing.isRunning,
+			error: sharing.errorMessage,
+			onConfirm: sharing.runAction,
+			onClose: () => setIncompleteExport(null),
+		},
 	};
 }
+
+export type ExportViewModel = ReturnType<typeof useExport>;
