@@ -13,6 +13,8 @@ export interface GrinderGateway {
 		filter: GrinderShotFilter,
 		page: PageRequest,
 	): Promise<RecordView<"shots">[]>;
+	/** The `grind` of the grinder's latest shots, newest first. */
+	listUsedSettings(scope: JournalScope, grinderId: string | null, limit: number): Promise<string[]>;
 	/** The total `dose_g` of the grinder's shots. */
 	sumDoses(scope: JournalScope, grinderId: string): Promise<number>;
 }

@@ -38,7 +38,8 @@ export const grinderQueries = queryApi.injectEndpoints({
 				const usedSettings = await readUsedSettings(gateways, scope, grinder?.id ?? null);
 				return { usedSettings, corrections: grinder ?? {} };
 			}),
-			keepUnusedDataFor: 0,
+			// In seconds: long enough for the form to subscribe to a preloaded result.
+			keepUnusedDataFor: 1,
 		}),
 	}),
 });

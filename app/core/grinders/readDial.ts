@@ -5,16 +5,15 @@ import type { Gateways } from "@/app/store/gateways";
 import type { Dial } from "./dial.model";
 import { inferDial } from "./inferDial";
 
-const DIAL_SAMPLE_PAGE = { cursor: null, limit: 100 };
+const DIAL_SAMPLE_SIZE = 100;
 
 /** The settings of the grinder's latest shots, newest first. */
-export async function readUsedSettings(
+export function readUsedSettings(
 	{ grinders }: Gateways,
 	scope: JournalScope,
 	grinderId: string | null,
 ): Promise<string[]> {
-	const shots = await grinders.listGrinderShots(scope, { grinderId }, DIAL_SAMPLE_PAGE);
-	return shots.map((shot) => shot.grind);
+	return grinders.listUsedSettings(scope, grinderId, DIAL_SAMPLE_SIZE);
 }
 
 /** The shots that name no grinder share one dial, which a null `grinder` selects. */

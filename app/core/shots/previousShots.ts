@@ -8,7 +8,7 @@ const LATEST_SHOT_PAGE = { cursor: null, limit: 1 };
 const RECENT_SHOTS_PAGE = { cursor: null, limit: 20 };
 
 /** The latest shot of the first of `filters` that has one. */
-export async function findLatestShot(
+async function findLatestShot(
 	{ shots }: Gateways,
 	scope: JournalScope,
 	filters: ShotFilter[],
@@ -18,6 +18,11 @@ export async function findLatestShot(
 		if (shot) return shot;
 	}
 	return undefined;
+}
+
+/** The account's latest shot of `bagId`, else anyone's. */
+export function findLatestBagShot(gateways: Gateways, scope: JournalScope, bagId: string) {
+	return findLatestShot(gateways, scope, [{ bagId, authorId: scope.accountId }, { bagId }]);
 }
 
 /** The shot whose setup the account's next shot of `bagId` takes. */

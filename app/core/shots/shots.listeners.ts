@@ -1,12 +1,16 @@
 import { sessionOpened } from "@/app/core/account/account.reducer";
+import { upNextQueries } from "@/app/core/upNext/upNext.queries";
 import type { StartListening } from "@/app/store/types";
 
 import { prefetchShots } from "./usecases/prefetchShots";
 
-/** Reads the first page of the Shots tab as soon as a journal opens, without waiting for the tab to render. */
+/** Reads the Shots tab's first page and Up next as soon as a journal opens, before the tab renders. */
 export function registerShotPrefetchListener(startListening: StartListening): void {
 	startListening({
 		actionCreator: sessionOpened,
-		effect: (_action, { dispatch }) => dispatch(prefetchShots({})),
+		effect: (_action, { dispatch }) => {
+			dispatch(prefetchShots({}));
+			void dispatch(upNextQueries.endpoints.findUpNext.initiate(null, { subscribe: false }));
+		},
 	});
 }

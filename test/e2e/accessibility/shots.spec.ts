@@ -1,7 +1,7 @@
 import { seedSampleJournal } from "@/dev/sample/seedSampleJournal";
 
 import { getButton, getTextField, pressButton } from "../support/pageActions";
-import { getShotRows, openNewShot, tapCompass } from "../support/shotActions";
+import { getShotRows, openNewShot, tapCompass, timeShot } from "../support/shotActions";
 import { auditScreen, auditSheet, test } from "./audit";
 
 test.beforeEach(({ account }) => seedSampleJournal(account));
@@ -41,6 +41,18 @@ test("the shot form is accessible", async ({ account, openDevice }) => {
 	await auditScreen("New shot, invalid", page.getByText("Yield must be between"));
 	await pressButton(page, "Close");
 	await auditSheet(page, "Discard");
+});
+
+test("the timer and its result are accessible", async ({ account, openDevice }) => {
+	const { page } = await openDevice({ account });
+	await pressButton(page, "Pull this shot");
+	await auditScreen("Timer, ready", page.getByRole("timer"));
+
+	await timeShot(page, 28);
+	await pressButton(page, "Other drink");
+	await auditScreen("Timer result", page.getByText("What came out"));
+	await pressButton(page, "Close");
+	await auditSheet(page, "Discard this shot?");
 });
 
 test("a shot's detail and comparison are accessible", async ({ account, openDevice }) => {

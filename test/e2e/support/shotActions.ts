@@ -30,6 +30,17 @@ export async function tapCompass(page: Page, { x, y }: { x: number; y: number })
 	await compass.tap({ position: { x: x * width, y: y * height } });
 }
 
+/** Taps Start timer and Stop timer. The page's clock stays fixed afterwards. */
+export async function timeShot(page: Page, seconds: number) {
+	const startTimeMs = Date.now();
+	await page.clock.setFixedTime(startTimeMs);
+	await page.getByRole("button", { name: "Start timer" }).tap();
+	const stopButton = page.getByRole("button", { name: "Stop timer" });
+	await expect(stopButton).toBeVisible();
+	await page.clock.setFixedTime(startTimeMs + seconds * 1000);
+	await stopButton.tap();
+}
+
 /** Ends on Shot detail. */
 export async function saveShot(page: Page) {
 	await page.getByRole("button", { name: "Save shot" }).click();

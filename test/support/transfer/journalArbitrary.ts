@@ -58,6 +58,7 @@ const shotFields = fc.record({
 	time_s: createMeasurement(SHOT_RANGES.time_s),
 	temp_c: fc.option(createMeasurement(SHOT_RANGES.temp_c)),
 	grind: text,
+	drink: fc.option(text),
 	strength: compassAxis,
 	extraction: compassAxis,
 	descriptors: fc.array(text, { maxLength: 4 }),

@@ -1,4 +1,5 @@
-import type { GrinderGateway } from "@/app/core/grinders/grinders.gateway";
+import type { GrinderGateway, GrinderShotFilter } from "@/app/core/grinders/grinders.gateway";
+import type { PageRequest } from "@/app/core/journal/journal.model";
 
 import type { AccountDatabase } from "./AccountDatabase";
 import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
@@ -16,31 +17,45 @@ function selectEquipmentLists(teamId: string, grinderId: string | null): Sql {
 			AND ${grinderId === null ? hasNoGrinder : sql`instr(equipment_ids, ${grinderId})`}`;
 }
 
+function selectGrinderShots(
+	columns: Sql,
+	teamId: string,
+	{ grinderId, bagId }: GrinderShotFilter,
+	{ cursor, limit }: PageRequest,
+): Sql {
+	// The unary plus on the left disables the equipment index, since the bag index is the more selective
+	// one. On the right it removes the column's affinity, which would rule out an expression index.
+	const matchesFilter = bagId
+		? sql`shot.bag_id = ${bagId} AND +(shot.fields -> '$.equipment_ids') = lists.equipment_ids`
+		: sql`shot.fields -> '$.equipment_ids' = +lists.equipment_ids`;
+	const isBeforeCursor = cursor
+		? sql`(shot.sort_value, shot.id) < (${cursor.sortValue}, ${cursor.id})`
+		: sql`TRUE`;
+	// A view has no rowid, so the subquery repeats the definition of `live_shots`.
+	return sql`
+		SELECT ${columns} FROM (${selectEquipmentLists(teamId, grinderId)}) lists
+		CROSS JOIN records record ON record.rowid IN (
+			SELECT shot.rowid FROM records shot
+			WHERE shot.table_name = 'shots' AND shot.deleted_at IS NULL AND shot.team_id = ${teamId}
+				AND ${matchesFilter} AND ${isBeforeCursor}
+			ORDER BY shot.sort_value DESC, shot.id DESC LIMIT ${limit}
+		)
+		ORDER BY record.sort_value DESC, record.id DESC LIMIT ${limit}`;
+}
+
 export function createGrinderAdapter(database: AccountDatabase): GrinderGateway {
 	return {
-		async listGrinderShots({ accountId, teamId }, { grinderId, bagId }, { cursor, limit }) {
-			// The unary plus on the left disables the equipment index, since the bag index is the more selective
-			// one. On the right it removes the column's affinity, which would rule out an expression index.
-			const matchesFilter = bagId
-				? sql`shot.bag_id = ${bagId} AND +(shot.fields -> '$.equipment_ids') = lists.equipment_ids`
-				: sql`shot.fields -> '$.equipment_ids' = +lists.equipment_ids`;
-			const isBeforeCursor = cursor
-				? sql`(shot.sort_value, shot.id) < (${cursor.sortValue}, ${cursor.id})`
-				: sql`TRUE`;
-			// A view has no rowid, so the subquery repeats the definition of `live_shots`.
-			const rows = await database.executeSql<RecordViewRow>(
-				accountId,
-				sql`
-					SELECT ${RECORD_VIEW_COLUMNS} FROM (${selectEquipmentLists(teamId, grinderId)}) lists
-					CROSS JOIN records record ON record.rowid IN (
-						SELECT shot.rowid FROM records shot
-						WHERE shot.table_name = 'shots' AND shot.deleted_at IS NULL AND shot.team_id = ${teamId}
-							AND ${matchesFilter} AND ${isBeforeCursor}
-						ORDER BY shot.sort_value DESC, shot.id DESC LIMIT ${limit}
-					)
-					ORDER BY record.sort_value DESC, record.id DESC LIMIT ${limit}`,
-			);
+		async listGrinderShots({ accountId, teamId }, filter, page) {
+			const statement = selectGrinderShots(RECORD_VIEW_COLUMNS, teamId, filter, page);
+			const rows = await database.executeSql<RecordViewRow>(accountId, statement);
 			return rows.map(parseRecordView<"shots">);
+		},
+
+		async listUsedSettings({ accountId, teamId }, grinderId, limit) {
+			const column = sql`record.fields ->> '$.grind' AS grind`;
+			const statement = selectGrinderShots(column, teamId, { grinderId }, { cursor: null, limit });
+			const rows = await database.executeSql<{ grind: string }>(accountId, statement);
+			return rows.map((row) => row.grind);
 		},
 
 		async sumDoses({ accountId, teamId }, grinderId) {

@@ -112,16 +112,18 @@ function loadNewShotValues(
 /** Resolves to null when the shot to edit no longer exists. */
 export function openShotForm(request: ShotFormRequest): AppThunk<Promise<OpenedShotForm | null>> {
 	return async (dispatch, getState, { keyValues, ids, clock, shots }) => {
-		const storedDraft = await dispatch(findStoredDraft(request));
+		const scope = selectJournalScope(getState());
+		const [storedDraft, temperatureUnit] = await Promise.all([
+			dispatch(findStoredDraft(request)),
+			readTemperatureUnit(keyValues, scope.accountId),
+		]);
 		const isDraftRequested = Boolean(request.shotId ?? request.draftShotId);
 		if (storedDraft && (isDraftRequested || (await dispatch(isShotInProgress(storedDraft))))) {
 			return { draft: await dispatch(restoreDraft(storedDraft)), isRestored: true };
 		}
 
-		const scope = selectJournalScope(getState());
 		const shot = request.shotId ? await shots.findShot(scope, request.shotId) : null;
 		if (request.shotId && !shot) return null;
-		const temperatureUnit = await readTemperatureUnit(keyValues, scope.accountId);
 		const values = shot
 			? buildShotEditValues(shot, temperatureUnit)
 			: await dispatch(loadNewShotValues(request, temperatureUnit));

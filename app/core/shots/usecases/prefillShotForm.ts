@@ -6,7 +6,7 @@ import type { Recipe } from "@/contract/shot";
 
 import {
 	describeRecipeSource,
-	findLatestShot,
+	findLatestBagShot,
 	findRecipeSourceShot,
 	findSetupSourceShot,
 } from "../previousShots";
@@ -55,10 +55,7 @@ function loadSelectionChanges(
 				setupId: selection.setup_id,
 			});
 			if (grinderShot) return grinderShot;
-			const bagShot = await findLatestShot(gateways, scope, [
-				{ bagId, authorId: scope.accountId },
-				{ bagId },
-			]);
+			const bagShot = await findLatestBagShot(gateways, scope, bagId);
 			return bagShot ? { ...bagShot, grind: "" } : null;
 		}
 

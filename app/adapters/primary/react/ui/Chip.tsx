@@ -17,6 +17,8 @@ type ChipProps = {
 	isSelected?: boolean;
 	icon?: IconName;
 	disabled?: boolean;
+	/** Pass false if a press moves another chip under the finger. */
+	isRepeatable?: boolean;
 	"aria-label"?: string;
 };
 

@@ -20,7 +20,7 @@ export function BrewResult({ entry: { draft, showView } }: { entry: ShotEntry })
 	const form = useShotForm(draft);
 	const { editor } = form;
 	const { bag } = useBagAndSetup(draft.values);
-	const allFieldsAction = { label: "Add details", onPress: () => showView("form", editor.getDraft()) };
+	const allFieldsAction = { label: "Details", onPress: () => showView("form", editor.getDraft()) };
 	return (
 		<FormScreen
 			title={bag?.name}

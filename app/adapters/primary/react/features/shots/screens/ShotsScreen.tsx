@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { FirstSyncGate } from "@/app/adapters/primary/react/features/sync/components/FirstSyncGate";
 import { SyncBanner } from "@/app/adapters/primary/react/features/sync/components/SyncBanner";
+import { UpNextSection } from "@/app/adapters/primary/react/features/upNext/components/UpNextSection";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { EmptyListView } from "@/app/adapters/primary/react/ui/EmptyListView";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
@@ -21,10 +22,16 @@ export function ShotsScreen() {
 	const navigation = useStackNavigation();
 	const { filter, isFiltered, updateFilter, clearFilter, shotsQuery, loadNextPage } = useShotList();
 	const [isSearchOpen, setIsSearchOpen] = useState(false);
+	const [chosenBagId, setChosenBagId] = useState<string | null>(null);
 	const isJournalEmpty = shotsQuery.data?.length === 0 && !isFiltered;
 	const hasNoMatches = shotsQuery.data?.length === 0 && isFiltered;
-	const newShotAction = { label: "New shot", onPress: () => navigation.navigate("ShotForm", {}) };
+	const newShotAction = {
+		label: "New shot",
+		onPress: () =>
+			navigation.navigate("ShotForm", { preferredBagId: filter.bagId ?? chosenBagId ?? undefined }),
+	};
 	const showAllAction = { label: "Show all shots", onPress: clearFilter };
+	const filterChips = <ShotFilterChips filter={filter} onChange={updateFilter} />;
 
 	function toggleSearch() {
 		if (filter.searchQuery) updateFilter({ searchQuery: undefined });
@@ -34,7 +41,18 @@ export function ShotsScreen() {
 	function renderShots() {
 		const { data: shots, error, refetch } = shotsQuery;
 		if (!shots && error) return <ErrorState title="Your shots couldn’t be loaded" onRetry={refetch} />;
-		if (shots?.length !== 0) return <ShotList shots={shots} filter={filter} onEndReached={loadNextPage} />;
+		if (shots?.length !== 0) {
+			const isUpNextVisible = shots !== undefined && !isFiltered && !isSearchOpen;
+			return (
+				<ShotList
+					shots={shots}
+					filter={filter}
+					header={isUpNextVisible && <UpNextSection chosenBagId={chosenBagId} onChooseBag={setChosenBagId} />}
+					filterChips={shots && filterChips}
+					onEndReached={loadNextPage}
+				/>
+			);
+		}
 		return (
 			<EmptyListView>
 				{isJournalEmpty ? (
@@ -80,7 +98,7 @@ export function ShotsScreen() {
 			)}
 			<SyncBanner />
 			<DraftBanner />
-			{!isJournalEmpty && <ShotFilterChips filter={filter} onChange={updateFilter} />}
+			{isFiltered && !shotsQuery.data?.length && filterChips}
 			{renderShots()}
 		</TabScreen>
 	);

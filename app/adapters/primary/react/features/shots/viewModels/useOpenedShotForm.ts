@@ -2,12 +2,12 @@ import { useEffect, useState } from "react";
 
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import type { FormSuggestionParams } from "@/app/core/dialIn/formSuggestionRequest";
-import { preloadFormSuggestion } from "@/app/core/dialIn/usecases/preloadFormSuggestion";
 import {
 	type OpenedShotForm,
 	openShotForm,
 	type ShotFormRequest,
 } from "@/app/core/shots/usecases/openShotForm";
+import { preloadFormQueries } from "@/app/core/shots/usecases/preloadFormQueries";
 
 /** Loads the form's starting state once. It is not a cached query, because a refresh would reset the form. */
 export function useOpenedShotForm(initialRequest: ShotFormRequest & FormSuggestionParams) {
@@ -18,7 +18,7 @@ export function useOpenedShotForm(initialRequest: ShotFormRequest & FormSuggesti
 	useEffect(() => {
 		async function loadForm() {
 			const openedForm = await dispatch(openShotForm(request));
-			if (openedForm) await dispatch(preloadFormSuggestion(openedForm.draft, request));
+			if (openedForm) await dispatch(preloadFormQueries(openedForm.draft, request));
 			return openedForm;
 		}
 		loadForm().then(

@@ -15,6 +15,7 @@ import { typography } from "@/app/adapters/primary/react/theme/typography";
 import { FieldError } from "@/app/adapters/primary/react/ui/FieldError";
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { useHasLargeText } from "@/app/adapters/primary/react/ui/useHasLargeText";
 
 const MAX_FONT_SCALE = 1.2;
 /** The width of a tabular digit in `typography.figure`. */
@@ -75,6 +76,7 @@ export function Stepper({
 	const inputRef = useRef<TextInput>(null);
 	const [isFocused, setIsFocused] = useState(false);
 	const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+	const hasLargeText = useHasLargeText();
 	const name = label.toLowerCase();
 
 	// Typing must not resize the input: with selectTextOnFocus, Android selects all the text again on the
@@ -94,13 +96,13 @@ export function Stepper({
 	return (
 		<View style={styles.container}>
 			<View style={styles.row}>
-				<View style={styles.label}>
+				<View style={hasLargeText ? styles.labelLine : styles.label}>
 					<Text variant="label">{label}</Text>
 					<Text variant={note ? "captionStrong" : "caption"} tone={note ? "crema" : "faint"}>
 						{note ?? caveat ?? hint}
 					</Text>
 				</View>
-				<View style={styles.controls}>
+				<View style={[styles.controls, hasLargeText && styles.controlsLine]}>
 					{areButtonsVisible && (
 						<IconButton isRepeatable icon="remove" label={`Decrease ${name}`} onPress={() => applyStep(-1)} />
 					)}
@@ -168,11 +170,20 @@ const styles = StyleSheet.create({
 	container: { gap: spacing.xs },
 	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
 	label: { flexGrow: 1 },
+	labelLine: {
+		width: "100%",
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "baseline",
+		columnGap: spacing.sm,
+		marginBottom: spacing.xs,
+	},
 	controls: {
 		width: FIELD_WIDTH + 2 * (sizes.touchTarget + spacing.xs),
 		flexDirection: "row",
 		gap: spacing.xs,
 	},
+	controlsLine: { width: "100%" },
 	field: {
 		flex: 1,
 		flexDirection: "row",

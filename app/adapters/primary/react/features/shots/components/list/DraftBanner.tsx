@@ -13,10 +13,11 @@ export function DraftBanner() {
 
 	const { shotId, isNewShot, updatedAt, brewSession } = draft;
 	const resumeDraft = () => navigation.navigate("ShotForm", isNewShot ? { draftShotId: shotId } : { shotId });
+	const label = brewSession ? "Timer started" : `Unfinished ${isNewShot ? "shot" : "edit"}`;
 	return (
 		<Banner
 			icon={brewSession ? "stopwatch-outline" : "create-outline"}
-			text={`Unfinished ${isNewShot ? "shot" : "edit"} · ${formatDayAndTime(updatedAt, today)}`}
+			text={`${label} · ${formatDayAndTime(updatedAt, today)}`}
 			action={{ label: "Resume", onPress: resumeDraft }}
 		/>
 	);

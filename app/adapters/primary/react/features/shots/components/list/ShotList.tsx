@@ -1,6 +1,6 @@
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
-import { memo, useCallback, useEffect, useRef } from "react";
+import { memo, type ReactNode, useCallback, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
@@ -13,6 +13,7 @@ import {
 import { useIsPainted } from "@/app/adapters/primary/react/hooks/useIsPainted";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
+import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { LoadingState } from "@/app/adapters/primary/react/ui/LoadingState";
 import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
@@ -29,6 +30,10 @@ interface ShotListProps {
 	shots: Shot[] | undefined;
 	/** A change scrolls the list to its top. */
 	filter: ShotFilter;
+	/** Scrolls with the rows. */
+	header: ReactNode;
+	/** Shares a line with the first heading. */
+	filterChips: ReactNode;
 	onEndReached: () => void;
 }
 
@@ -44,7 +49,7 @@ function getHeading(shot: Shot, previousShot: Shot | undefined, today: string): 
 		: formatDayHeading(date, today);
 }
 
-export function ShotList({ shots, filter, onEndReached }: ShotListProps) {
+export function ShotList({ shots, filter, header, filterChips, onEndReached }: ShotListProps) {
 	const today = useToday();
 	const listRef = useRef<FlashListRef<Shot>>(null);
 	const isFirstPagePainted = useIsPainted(shots !== undefined);
@@ -52,10 +57,15 @@ export function ShotList({ shots, filter, onEndReached }: ShotListProps) {
 	useEffect(() => listRef.current?.scrollToTop(), [filter]);
 	const renderItem = useCallback(
 		({ item, index }: ListRenderItemInfo<Shot>) => (
-			<ShotListItem shot={item} today={today} heading={getHeading(item, shots?.[index - 1], today)} />
+			<ShotListItem
+				shot={item}
+				today={today}
+				heading={index === 0 ? null : getHeading(item, shots?.[index - 1], today)}
+			/>
 		),
 		[shots, today],
 	);
+	const firstHeading = shots?.[0] && getHeading(shots[0], undefined, today);
 
 	return (
 		<RecyclingList
@@ -65,6 +75,19 @@ export function ShotList({ shots, filter, onEndReached }: ShotListProps) {
 			keyExtractor={(shot) => shot.id}
 			renderItem={renderItem}
 			drawDistance={isFirstPagePainted ? DRAW_DISTANCE : 0}
+			ListHeaderComponent={
+				<View testID="shot-list-header" style={styles.item}>
+					{header}
+					<View style={styles.filterRow}>
+						{firstHeading && (
+							<Eyebrow role="heading" tone="faint" style={styles.firstHeading}>
+								{firstHeading}
+							</Eyebrow>
+						)}
+						{filterChips}
+					</View>
+				</View>
+			}
 			ListEmptyComponent={LoadingState}
 			onEndReached={onEndReached}
 			onEndReachedThreshold={2}
@@ -100,5 +123,8 @@ const ShotListItem = memo(function ShotListItem({ shot, heading, today }: ShotLi
 
 const styles = StyleSheet.create({
 	content: { paddingBottom: sizes.floatingButtonClearance },
+	// If both do not fit on one line, the heading stays next to its rows.
+	filterRow: { flexDirection: "row", flexWrap: "wrap-reverse", alignItems: "center", gap: spacing.gap },
+	firstHeading: { flexGrow: 1, paddingLeft: 2 },
 	item: { gap: spacing.gap, paddingBottom: spacing.gap },
 });

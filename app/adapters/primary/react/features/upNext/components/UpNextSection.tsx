@@ -1,0 +1,65 @@
+import { memo } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import { AdviceErrorBanner } from "@/app/adapters/primary/react/features/dialIn/components/AdviceErrorBanner";
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
+import { Card } from "@/app/adapters/primary/react/ui/Card";
+import { Chip } from "@/app/adapters/primary/react/ui/Chip";
+import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
+
+import { describeBagChip } from "../upNextText";
+import { useUpNext } from "../viewModels/useUpNext";
+import { UpNextCard } from "./UpNextCard";
+
+/** The usual height of the loaded card, so that the rows below barely move when it arrives. */
+const PLACEHOLDER_HEIGHT = 226;
+
+interface UpNextSectionProps {
+	/** Null for the user's default bag. */
+	chosenBagId: string | null;
+	onChooseBag: (bagId: string) => void;
+}
+
+export const UpNextSection = memo(function UpNextSection({ chosenBagId, onChooseBag }: UpNextSectionProps) {
+	const { upNext, isError, refetch } = useUpNext(chosenBagId);
+	if (isError) return <AdviceErrorBanner onRetry={refetch} />;
+	if (upNext === null) return null;
+	if (upNext === undefined) {
+		return (
+			<Card variant="accent" style={styles.placeholder}>
+				<Eyebrow>Up next</Eyebrow>
+			</Card>
+		);
+	}
+	return (
+		<>
+			<UpNextCard upNext={upNext} />
+			{upNext.otherBags.length > 0 && (
+				<ScrollView
+					horizontal
+					showsHorizontalScrollIndicator={false}
+					style={styles.chipRow}
+					contentContainerStyle={styles.chips}
+				>
+					{upNext.otherBags.map((bag) => (
+						<Chip
+							key={bag.id}
+							variant="action"
+							icon={bag.isFrozen ? "snow-outline" : undefined}
+							label={describeBagChip(bag)}
+							aria-label={`Switch to ${describeBagChip(bag)}${bag.isFrozen ? ", frozen" : ""}`}
+							isRepeatable={false}
+							onPress={() => onChooseBag(bag.id)}
+						/>
+					))}
+				</ScrollView>
+			)}
+		</>
+	);
+});
+
+const styles = StyleSheet.create({
+	placeholder: { height: PLACEHOLDER_HEIGHT },
+	chipRow: { marginVertical: -spacing.xs },
+	chips: { gap: spacing.sm },
+});

@@ -1,0 +1,57 @@
+import { parseISO } from "date-fns/parseISO";
+
+import { formatGrams } from "@/app/adapters/primary/react/features/bags/bagText";
+import { buildRecipeFigures, getTargetLabel } from "@/app/adapters/primary/react/features/brew/brewText";
+import type { Figure } from "@/app/adapters/primary/react/ui/FigureRow";
+import type { Bag } from "@/app/core/bags/bags.gateway";
+import type { Suggestion } from "@/app/core/dialIn/dialIn.model";
+import type { AvailableBag } from "@/app/core/shots/shots.gateway";
+import type { UpNext } from "@/app/core/upNext/readUpNext";
+import { computeRoastAge } from "@/contract/roastAge";
+
+/** "178 g left · day 12" */
+export function describeBagState(bag: Bag, today: string): string {
+	const roastAge = computeRoastAge(bag, parseISO(today));
+	const stockText = `${formatGrams(bag.remainingGrams)} left`;
+	return roastAge ? `${stockText} · day ${roastAge.unfrozenDays}` : stockText;
+}
+
+export function describeBagChip({ name, isOpen, drink }: AvailableBag): string {
+	const detail = isOpen ? drink : "unopened";
+	return detail ? `${name} · ${detail}` : name;
+}
+
+/** Highlights the figures that the user has to change. */
+export function buildUpNextFigures({ recipe, suggestion, timeTarget, grinderMove }: UpNext): Figure[] {
+	const changes = { ...suggestion?.changes, ...(grinderMove && { grind: recipe.grind }) };
+	return [
+		...buildRecipeFigures(recipe, changes),
+		{ label: getTargetLabel(timeTarget), value: `${timeTarget.low_s}–${timeTarget.high_s}`, unit: "s" },
+	];
+}
+
+function describeSuggestion(suggestion: Suggestion | null): string {
+	if (!suggestion) return "A good place to start. Whatever happens, Pucknote says what to change.";
+	const { kind, changes, grindDirection, headline } = suggestion;
+	if (kind === "recordTaste") return "As last time. Say how it tastes to get advice.";
+	// A reason is worded for its own shot's screen.
+	const reason = suggestion.reason.replace(/^It /, "The last one ").replace("this one", "the last one");
+	const isShownByFigures = changes.temp_c === undefined && (!grindDirection || changes.grind !== undefined);
+	return isShownByFigures ? reason : `${reason} ${headline}.`;
+}
+
+function describeGrinderMove({ grinderMove, recipe, otherBags }: UpNext, teammateName: string | null) {
+	if (!grinderMove) return null;
+	const { fromGrind, otherBagId } = grinderMove;
+	const move = `from ${fromGrind} to ${recipe.grind}`;
+	if (teammateName) return `The grinder was last used by ${teammateName}: turn it ${move}.`;
+	if (!otherBagId) return `Turn the grinder ${move}.`;
+	const bagName = otherBags.find(({ id }) => id === otherBagId)?.name ?? "another coffee";
+	return `The grinder was last used for ${bagName}: turn it ${move}.`;
+}
+
+export function describeUpNext(upNext: UpNext, teammateName: string | null): string {
+	return [describeSuggestion(upNext.suggestion), describeGrinderMove(upNext, teammateName)]
+		.filter(Boolean)
+		.join(" ");
+}

@@ -1,0 +1,82 @@
+import type { Bag } from "@/app/core/bags/bags.gateway";
+import { findTimeTarget, type PlannedRecipe, type TimeTarget } from "@/app/core/brew/timeTarget";
+import { hasSameGrind } from "@/app/core/dialIn/comparability";
+import type { Suggestion } from "@/app/core/dialIn/dialIn.model";
+import { readBagSuggestion } from "@/app/core/dialIn/readSuggestions";
+import { findNextSetup } from "@/app/core/equipment/equipmentLists";
+import type { JournalScope } from "@/app/core/journal/journal.model";
+import { findLatestBagShot, findSetupSourceShot } from "@/app/core/shots/previousShots";
+import { STARTER_RECIPE } from "@/app/core/shots/recipe";
+import type { AvailableBag } from "@/app/core/shots/shots.gateway";
+import type { Gateways } from "@/app/store/gateways";
+
+const MAX_BAG_COUNT = 8;
+
+/** The grinder's setting after its latest shot, where that differs from the recipe's. */
+export interface GrinderMove {
+	fromGrind: string;
+	/** Set if a teammate pulled that shot. */
+	teammateId: string | null;
+	/** Set if that shot was of another bag. */
+	otherBagId: string | null;
+}
+
+export interface UpNext {
+	bag: Bag;
+	otherBags: AvailableBag[];
+	/** Null when no shot on the grinder gives a starting point. `recipe.grind` is then blank. */
+	suggestion: Suggestion | null;
+	recipe: PlannedRecipe;
+	timeTarget: TimeTarget;
+	grinderMove: GrinderMove | null;
+}
+
+async function readUnadvisedRecipe(
+	gateways: Gateways,
+	scope: JournalScope,
+	bagId: string,
+): Promise<PlannedRecipe> {
+	const { dose_g, yield_g } = (await findLatestBagShot(gateways, scope, bagId)) ?? STARTER_RECIPE;
+	return { dose_g, yield_g, grind: "" };
+}
+
+/** The account's next shot of `chosenBagId`, or else of its default bag. Null when every bag is completed. */
+export async function readUpNext(
+	gateways: Gateways,
+	scope: JournalScope,
+	chosenBagId: string | null,
+): Promise<UpNext | null> {
+	const [bags, setups, equipment] = await Promise.all([
+		gateways.shots.listAvailableBags(scope, MAX_BAG_COUNT),
+		gateways.equipment.listSetups(scope),
+		gateways.equipment.listEquipment(scope),
+	]);
+	const bagId = (bags.find(({ id }) => id === chosenBagId) ?? bags[0])?.id;
+	if (!bagId) return null;
+
+	const setup = findNextSetup(await findSetupSourceShot(gateways, scope, bagId), setups, equipment);
+	const grinderId = setup?.grinder_id ?? null;
+	const [suggestion, bag, [lastShot]] = await Promise.all([
+		readBagSuggestion(gateways, scope, bagId, setup),
+		gateways.bags.findBag(scope, bagId),
+		gateways.grinders.listGrinderShots(scope, { grinderId }, { cursor: null, limit: 1 }),
+	]);
+	if (!bag) return null;
+
+	const recipe = suggestion?.recipe ?? (await readUnadvisedRecipe(gateways, scope, bagId));
+	const mustMoveGrinder = lastShot && suggestion && !hasSameGrind(lastShot, recipe);
+	return {
+		bag,
+		otherBags: bags.filter(({ id, isOpen, isFrozen }) => id !== bagId && (isOpen || !isFrozen)),
+		suggestion,
+		recipe,
+		timeTarget: findTimeTarget(recipe, suggestion),
+		grinderMove: mustMoveGrinder
+			? {
+					fromGrind: lastShot.grind,
+					teammateId: lastShot.author_id === scope.accountId ? null : lastShot.author_id,
+					otherBagId: lastShot.bag_id === bagId ? null : lastShot.bag_id,
+				}
+			: null,
+	};
+}

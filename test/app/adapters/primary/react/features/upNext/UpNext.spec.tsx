@@ -1,0 +1,69 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { addOwnShot, addTeammateShot } from "@/test/support/app/householdActions";
+import { addBag, editRecord } from "@/test/support/app/journalActions";
+import { renderApp } from "@/test/support/app/renderApp";
+import { pressButton } from "@/test/support/app/screenActions";
+import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+
+let app: TestApp;
+let bagId: string;
+let decafId: string;
+
+beforeEach(async () => {
+	app = await startTestApp();
+	bagId = await addBag(app);
+	decafId = await addBag(app, { name: "Huila Decaf" });
+});
+
+function expectCardText(pattern: RegExp) {
+	return waitFor(() => expect(screen.getByLabelText("Up next")).toHaveTextContent(pattern));
+}
+
+it("advises a finer grind after a fast shot", async () => {
+	await addOwnShot(app, bagId, { time_s: 18, grind: "14" });
+	await renderApp(app);
+	await expectCardText(
+		/Grind(1\d(\.\d)?)Expect\d+–\d+sThe last one ran fast\. Turn the grinder from 14 to \1\./,
+	);
+});
+
+it("keeps the user's coffee, and says that a teammate moved the grinder", async () => {
+	await addOwnShot(app, bagId, { grind: "14", rating: 5 });
+	await addTeammateShot(app, decafId, { grind: "10" });
+	await renderApp(app);
+	await expectCardText(/Guji Hambela.*last used by a teammate: turn it from 10 to 14\./);
+});
+
+it("does not mention the grinder when a teammate left it at the same setting", async () => {
+	await addOwnShot(app, bagId, { grind: "14", rating: 5 });
+	await addTeammateShot(app, decafId, { grind: "14.0" });
+	await renderApp(app);
+	await expectCardText(/You liked the last one, so change nothing\.(?!.*grinder)/);
+});
+
+it("is absent when every bag is completed", async () => {
+	await addOwnShot(app, bagId);
+	for (const id of [bagId, decafId]) await editRecord(app, "bags", id, { status: "completed" });
+	await renderApp(app);
+	await screen.findByTestId("shot-row");
+	await waitFor(() => expect(screen.queryByText("Up next")).not.toBeOnTheScreen());
+});
+
+describe("another coffee's chip", () => {
+	beforeEach(async () => {
+		await addOwnShot(app, decafId, { grind: "10", rating: 5, drink: "flat white" });
+		await addOwnShot(app, bagId, { grind: "14" });
+		await renderApp(app);
+		await pressButton("Switch to Huila Decaf · flat white");
+	});
+
+	it("shows its recipe and the grinder's move", async () => {
+		await expectCardText(/Huila Decaf.*last used for Guji Hambela: turn it from 14 to 10\./);
+	});
+
+	it("sets the bag of New shot", async () => {
+		await pressButton("New shot");
+		expect(await screen.findByRole("button", { name: /^Bag: Huila Decaf/ })).toBeOnTheScreen();
+	});
+});
