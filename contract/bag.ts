@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { LIST_LIMITS, TEXT_LIMITS } from "./limits";
+import { TEXT_LIMITS } from "./limits";
 import { currencySchema } from "./money";
-import { calendarDateSchema, createRangeSchema, idSchema, timestampSchema } from "./primitives";
+import { calendarDateSchema, createRangeSchema, timestampSchema } from "./primitives";
 import { ratingSchema } from "./rating";
 import { defineRecordKind } from "./recordKind";
 import { createRequiredTextSchema, createTextSchema } from "./text";
@@ -38,10 +38,6 @@ export const bagFieldsSchema = z.object({
 	weight_g: createRangeSchema("Weight", BAG_RANGES.weight_g),
 	adjustment_g: createRangeSchema("Adjustment", BAG_RANGES.adjustment_g).default(0),
 	remaining_set_at: timestampSchema.nullable().default(null),
-	// Parallel lists of the brews that an import left out and deducted through `adjustment_g`.
-	// They keep a brew that is imported later, on any device, from being deducted twice.
-	deducted_shot_ids: z.array(idSchema).max(LIST_LIMITS.deductedBrews).nullable().default(null),
-	deducted_doses_g: z.array(z.number()).max(LIST_LIMITS.deductedBrews).nullable().default(null),
 	// The price of the whole bag, in major units of `currency`. Read both through `getBagPrice`.
 	price: createRangeSchema("Price", BAG_RANGES.price).nullable().default(null),
 	currency: currencySchema.nullable().default(null),
@@ -64,7 +60,7 @@ export const BAG_KIND = defineRecordKind(bagFieldsSchema, {
 	searchableFields: ["roaster", "name", "origin", "process", "variety", "tasting_notes", "notes"],
 	attachments: ["photo"],
 	fieldGroups: [
-		["weight_g", "adjustment_g", "remaining_set_at", "deducted_shot_ids", "deducted_doses_g"],
+		["weight_g", "adjustment_g", "remaining_set_at"],
 		["price", "currency"],
 	],
 	fields: {
@@ -82,8 +78,6 @@ export const BAG_KIND = defineRecordKind(bagFieldsSchema, {
 		weight_g: { label: "Weight", type: "number", unit: "g" },
 		adjustment_g: { label: "Remaining", type: "number", unit: "g" },
 		remaining_set_at: { label: null, type: "timestamp" },
-		deducted_shot_ids: { label: null, type: "text" },
-		deducted_doses_g: { label: null, type: "number", unit: "g" },
 		price: { label: "Price", type: "number" },
 		currency: { label: "Currency", type: "text" },
 		rating: { label: "Rating", type: "number" },

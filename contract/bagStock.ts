@@ -17,14 +17,9 @@ export function computeAdjustmentGrams(
 	return roundDecimal(remainingGrams - weightGrams + consumedGrams);
 }
 
-function isRemainingSet({ remaining_set_at, adjustment_g, deducted_shot_ids }: BagFields): boolean {
-	// Unless an import made it, an adjustment is also the result of setting Remaining.
-	return remaining_set_at !== null || (adjustment_g !== 0 && deducted_shot_ids === null);
-}
-
 /** Returns the stock of `bag` at `weightGrams`. The remaining grams follow the weight unless the user set them. */
 export function changeBagWeight(bag: BagFields, weightGrams: number): BagStock {
-	const offsetGrams = isRemainingSet(bag) ? bag.weight_g - weightGrams : 0;
+	const offsetGrams = bag.remaining_set_at === null ? 0 : bag.weight_g - weightGrams;
 	return { weight_g: weightGrams, adjustment_g: roundDecimal(bag.adjustment_g + offsetGrams) };
 }
 

@@ -3,6 +3,9 @@ import { ATTACHMENT_FIELD_NAMES } from "./attachments";
 import { SYNC_LIMITS } from "./limits";
 import { FIELD_DEFAULTS, FIELD_NAMES, TABLE_NAMES, type TableName } from "./records";
 
+/** Older than any edit, so an import on any device loses to every later edit or delete of the same record. */
+export const IMPORT_TIMESTAMP = "2000-01-01T00:00:00.000Z";
+
 /** A purged tombstone keeps only its id and its timestamps. */
 export function isPurged({ fields, deleted_at }: RecordVersion): boolean {
 	return deleted_at !== null && Object.keys(fields).length === 0;

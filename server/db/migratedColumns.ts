@@ -7,8 +7,7 @@ interface InitialColumns {
 	setups: "name" | "grinder_id" | "basket_id" | "machine_id" | "accessory_ids" | "retired_at";
 	bags:
 		| "roaster" | "name" | "origin" | "process" | "roast_level" | "roast_date" | "freeze_date" | "thaw_date"
-		| "weight_g" | "adjustment_g" | "deducted_shot_ids" | "deducted_doses_g"
-		| "status" | "opened_at" | "completed_at" | "notes";
+		| "weight_g" | "adjustment_g" | "status" | "opened_at" | "completed_at" | "notes";
 	shots:
 		| "bag_id" | "setup_id" | "equipment_ids" | "dose_g" | "yield_g" | "time_s" | "grind" | "temp_c"
 		| "strength" | "extraction" | "descriptors" | "notes" | "rating" | "pulled_at" | "author_id";

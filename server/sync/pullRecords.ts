@@ -8,6 +8,7 @@ import type { Dependencies } from "@/server/dependencies";
 
 import { parseMicroseconds, toChangeTimestamp } from "./changeTimestamp";
 import { readLatestCheckpoint } from "./checkpoints";
+import { addDeductedBrews } from "./deductedBrews";
 import { findRows, selectTeamRows, toServerRecord } from "./recordRows";
 import { PAGE_BYTES, readRowsUpToBytes } from "./rowBytes";
 
@@ -106,6 +107,7 @@ export function pullRecords(
 			const page = await readPage(scope, since, checkpoint, query.limit ?? SYNC_LIMITS.pullRowCount);
 			const hasMore = page.cursor < checkpoint;
 			const preview = hasMore && since === INITIAL_CURSOR ? await readPreview(scope) : undefined;
+			await addDeductedBrews(snapshot, scope, [...page.rows, ...(preview?.rows ?? [])]);
 			return { ...page, has_more: hasMore, preview, checkpoint, server_time: clock.now().toISOString() };
 		});
 }

@@ -15,6 +15,7 @@ import type { Dependencies } from "@/server/dependencies";
 import { findQuotaMessage } from "@/server/quotas";
 import { listMembers, type MembershipKey } from "@/server/teams/membership";
 
+import { addDeductedBrews, convertPushedBags } from "./deductedBrews";
 import { applyStage, splitIntoStages } from "./pushStages";
 import { SERVER_FIELD_NAMES } from "./recordRows";
 import { createRejection } from "./rejections";
@@ -91,7 +92,11 @@ export function pushRecords(
 			quotaMessage,
 		};
 		const outcomes = [];
-		for (const stage of splitIntoStages(records)) outcomes.push(await applyStage(writer, stage, context));
+		const converted = await convertPushedBags(writer, records);
+		for (const stage of splitIntoStages(converted.records))
+			outcomes.push(await applyStage(writer, stage, context));
+		// The client did not send these, so the response leaves out their outcomes.
+		for (const stage of splitIntoStages(converted.uses)) await applyStage(writer, stage, context);
 		const response = {
 			accepted: outcomes.flatMap(({ accepted }) => accepted),
 			rejected: [...rejections, ...outcomes.flatMap(({ rejected }) => rejected)],
@@ -99,6 +104,12 @@ export function pushRecords(
 			checkpoint: writer.checkpoint,
 			server_time: dependencies.clock.now().toISOString(),
 		};
-		return restrictToTables(response, listRequestedTables(query));
+		const tables = listRequestedTables(query);
+		const winners = response.accepted.flatMap(({ winner }) => winner ?? []);
+		await addDeductedBrews(writer.transaction, { teamId, tables }, [
+			...winners,
+			...(response.changes?.rows ?? []),
+		]);
+		return restrictToTables(response, tables);
 	});
 }

@@ -1,4 +1,5 @@
 import type { PushRecord, PushResponse, ServerRecord } from "@/contract/api/sync";
+import { SYNC_LIMITS } from "@/contract/limits";
 import type { TableName } from "@/contract/records";
 import { getPushRank, undeleteRecord } from "@/contract/versions";
 import { deleteResolvedFiles, keepUnseenFiles } from "@/server/attachments/conflictFiles";
@@ -25,8 +26,8 @@ export function splitIntoStages(records: PushRecord[]): PushStage[] {
 	for (const record of records.toSorted((left, right) => getPushRank(left) - getPushRank(right))) {
 		const rank = getPushRank(record);
 		const lastStage = stages.at(-1);
-		if (lastStage?.rank === rank && !lastStage.records.has(record.id))
-			lastStage.records.set(record.id, record);
+		const hasCapacity = lastStage?.rank === rank && lastStage.records.size < SYNC_LIMITS.pushRecordCount;
+		if (hasCapacity && !lastStage.records.has(record.id)) lastStage.records.set(record.id, record);
 		else stages.push({ table: record.table, rank, records: new Map([[record.id, record]]) });
 	}
 	return stages;

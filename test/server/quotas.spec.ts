@@ -1,7 +1,5 @@
-import { randomUUID } from "node:crypto";
-
 import { MEGABYTE } from "@/contract/byteCounts";
-import { LIST_LIMITS } from "@/contract/limits";
+import { TEXT_LIMITS } from "@/contract/limits";
 import { purgeTombstones } from "@/server/sync/purgeTombstones";
 import { createTestAccount, type TestAccount } from "@/test/support/server/accounts";
 import { formatOutcome } from "@/test/support/server/apiClient";
@@ -25,10 +23,8 @@ beforeEach(async () => {
 afterAll(() => server.stop());
 
 describe("a team that has used its quota for records", () => {
-	const largeFields = {
-		deducted_shot_ids: Array.from({ length: LIST_LIMITS.deductedBrews }, () => randomUUID()),
-	};
-	const largeBags = [buildBag(largeFields), buildBag(largeFields), buildBag(largeFields)];
+	const largeFields = { notes: "甘".repeat(TEXT_LIMITS.notes) };
+	const largeBags = Array.from({ length: 170 }, () => buildBag(largeFields));
 	beforeEach(() => pushRecords(owner, largeBags));
 
 	it.each([

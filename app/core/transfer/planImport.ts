@@ -58,6 +58,12 @@ async function findStoredStates(batch: ImportBatch, lookup: JournalLookup, progr
 	return states;
 }
 
+/** The key, as a shot, of the brew that `record` deducts. Null unless it is a use with no other effect. */
+function findLeftOutBrewKey({ table, fields }: BatchRecord): string | null {
+	if (table !== "coffee_uses" || fields.shot_id === null || fields.offset_g > 0) return null;
+	return formatRecordKey({ table: "shots", id: fields.shot_id });
+}
+
 /**
  * Leaves out a record whose required parent is deleted or absent, and unlinks any other such parent. The server
  * would otherwise restore a deleted record that is in use, which would undo the user's delete.
@@ -75,6 +81,9 @@ async function resolveReferences(batch: ImportBatch, states: StoredStates, progr
 			return;
 		}
 		const requiredParent = lostParents.find(({ reference }) => reference.isRequired);
+		const brewKey = findLeftOutBrewKey(record);
+		// The brew's own row reports a lost bag, and a stored shot already deducts its dose.
+		if (brewKey && (requiredParent || states.has(brewKey))) return;
 		if (requiredParent) {
 			const isDeleted = states.has(formatRecordKey(requiredParent));
 			const cause = isDeleted ? "was deleted from your journal" : "can’t be imported";

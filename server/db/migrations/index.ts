@@ -15,6 +15,7 @@ import { coffeeDetailsAndTdsMigration } from "./012_coffee_details_and_tds";
 import { drinkMigration } from "./013_drink";
 import { stockMigration } from "./014_stock";
 import { conflictsMigration } from "./015_conflicts";
+import { brewUsesMigration } from "./016_brew_uses";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -33,4 +34,5 @@ export const MIGRATIONS = {
 	"013_drink": drinkMigration,
 	"014_stock": stockMigration,
 	"015_conflicts": conflictsMigration,
+	"016_brew_uses": brewUsesMigration,
 } satisfies Record<string, Migration>;

@@ -1,7 +1,5 @@
-import { randomUUID } from "node:crypto";
-
 import { DEFAULT_CONFLICT_COUNT, type PushRecord } from "@/contract/api/sync";
-import { LIST_LIMITS, SYNC_LIMITS, TEXT_LIMITS } from "@/contract/limits";
+import { SYNC_LIMITS } from "@/contract/limits";
 import { addBag, editRecord, findBag } from "@/test/support/app/journalActions";
 import { dismissAllConflicts, listConflicts, readReview } from "@/test/support/app/reviewActions";
 import type { TestApp } from "@/test/support/app/startTestApp";
@@ -18,6 +16,11 @@ import {
 import type { TestServer } from "@/test/support/server/testServer";
 import { registerServerHooks } from "@/test/support/sync/serverFixture";
 import { startSyncedPhone } from "@/test/support/sync/startSyncedPhone";
+
+jest.mock(
+	"@/contract/limits",
+	() => jest.requireActual("@/test/support/sync/largeNoteLimits").LARGE_NOTE_LIMITS,
+);
 
 let server: TestServer;
 let owner: TestAccount;
@@ -56,12 +59,9 @@ describe("twelve conflicts on a record", () => {
 	});
 });
 
-describe("the largest valid bag, with six conflicts of its size", () => {
+describe("a bag of 645 kB, with six conflicts of its size", () => {
 	const bag = buildBag({
-		notes: "甘".repeat(TEXT_LIMITS.notes),
-		deducted_shot_ids: Array.from({ length: LIST_LIMITS.deductedBrews }, () => randomUUID()),
-		// No number has a longer JSON text.
-		deducted_doses_g: Array(LIST_LIMITS.deductedBrews).fill(-0.0000012345678901234567),
+		notes: "甘".repeat(215_000),
 	});
 	const edits = buildConcurrentEdits(bag, 7);
 	let phone: TestApp;

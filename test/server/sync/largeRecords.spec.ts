@@ -1,8 +1,5 @@
-import { randomUUID } from "node:crypto";
-
 import type { KyselyPlugin } from "kysely";
 
-import { LIST_LIMITS } from "@/contract/limits";
 import type { Dependencies } from "@/server/dependencies";
 import { pullRecords } from "@/server/sync/pullRecords";
 import { purgeTombstones } from "@/server/sync/purgeTombstones";
@@ -22,8 +19,12 @@ import {
 import type { TestServer } from "@/test/support/server/testServer";
 import { registerServerHooks } from "@/test/support/sync/serverFixture";
 
-const deductedShotIds = Array.from({ length: LIST_LIMITS.deductedBrews }, () => randomUUID());
-const bags = Array.from({ length: 8 }, () => buildBag({ deducted_shot_ids: deductedShotIds }));
+jest.mock(
+	"@/contract/limits",
+	() => jest.requireActual("@/test/support/sync/largeNoteLimits").LARGE_NOTE_LIMITS,
+);
+
+const bags = Array.from({ length: 8 }, () => buildBag({ notes: "a".repeat(390_000) }));
 const BAG_BYTES = JSON.stringify(bags[0]).length;
 
 let server: TestServer;

@@ -7,7 +7,6 @@ import { computeRemainingGrams } from "@/contract/bagStock";
 import { carryOverExcessPortions, type PortionBatch } from "@/contract/portionStock";
 
 import type { AccountDatabase } from "./AccountDatabase";
-import { ALREADY_DEDUCTED_GRAMS } from "./deductedBrews";
 import { createRecordReader } from "./recordReader";
 import { buildPage, parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
 import { buildTermCondition } from "./searchConditions";
@@ -48,7 +47,7 @@ const BAG_COLUMNS = sql`
 	${buildAttachmentViewColumn("photo")} AS photo,
 	(SELECT shot.dose_g ${FROM_BAG_SHOTS} ORDER BY shot.sort_value DESC, shot.id DESC LIMIT 1) AS last_dose_g,
 	totals.dose_mg / 1000.0 / totals.shot_count AS mean_dose_g,
-	totals.dose_mg / 1000.0 - ${ALREADY_DEDUCTED_GRAMS} AS dosed_g,
+	totals.dose_mg / 1000.0 AS dosed_g,
 	(SELECT min(shot.sort_value) ${FROM_BAG_SHOTS}) AS first_pulled_at`;
 
 function parseBag(row: BagRow): Bag {

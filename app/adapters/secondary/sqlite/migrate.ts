@@ -9,6 +9,7 @@ import { ADD_BREW_SESSIONS } from "./migrations/006-addBrewSessions";
 import { INDEX_SHOTS_BY_AUTHOR } from "./migrations/007-indexShotsByAuthor";
 import { ADD_EDIT_TRACKING } from "./migrations/008-addEditTracking";
 import { CREATE_BAG_TOTALS } from "./migrations/009-createBagTotals";
+import { CONVERT_DEDUCTED_BREWS } from "./migrations/010-convertDeductedBrews";
 import type { SqliteConnection } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
@@ -23,6 +24,7 @@ export const MIGRATIONS = [
 	INDEX_SHOTS_BY_AUTHOR,
 	ADD_EDIT_TRACKING,
 	CREATE_BAG_TOTALS,
+	CONVERT_DEDUCTED_BREWS,
 ];
 
 // Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.

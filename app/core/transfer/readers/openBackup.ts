@@ -10,6 +10,7 @@ import {
 	SLOT_NAMES,
 } from "@/contract/attachments";
 import { formatCount } from "@/contract/counts";
+import { convertDeductedBrews } from "@/contract/deductedBrews";
 import { findExceededJsonLimit } from "@/contract/jsonStructure";
 import {
 	FIELD_NAMES,
@@ -81,10 +82,13 @@ export async function openBackup(manifestFile: SourceFile, files: SourceFile[]):
 				async (fileName) => {
 					const file = filesByName.get(fileName);
 					if (!file) throw new DamagedFileError("This backup");
-					for (const { table, id, fields } of await parseFile(file, recordFileSchema)) {
+					for (const { table, id, fields: storedFields } of await parseFile(file, recordFileSchema)) {
 						if (!isTableName(table)) throw new RuleViolationError(NEWER_BACKUP_MESSAGE);
 						const row = { label: `${getRecordKind(table).label} ${id}`, cells: [] };
+						const { fields, uses } =
+							table === "bags" ? convertDeductedBrews(id, storedFields) : { fields: storedFields, uses: [] };
 						batch.addRecord({ table, id, fields, row, unknownFields: pickUnknownFields(table, fields) });
+						for (const use of uses) batch.addRecord({ ...use, row });
 						for (const key of listAttachmentKeys({ table, id })) addAttachment(key);
 					}
 				},

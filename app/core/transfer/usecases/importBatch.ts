@@ -6,6 +6,7 @@ import type { StoredRecord } from "@/app/core/journal/journal.model";
 import type { AppThunk } from "@/app/store/types";
 import type { AttachmentKey } from "@/contract/attachments";
 import { type RecordContent, TABLE_NAMES } from "@/contract/records";
+import { IMPORT_TIMESTAMP } from "@/contract/versions";
 
 import { countAttachments } from "../counts";
 import { DamagedFileError, type SourceFile } from "../files/sourceFile";
@@ -13,8 +14,6 @@ import type { ImportBatch } from "../ImportBatch";
 import { type ImportPlan, planImport } from "../planImport";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 
-/** Older than any edit, so an import on any device loses to every later edit or delete of the same record. */
-const IMPORT_TIMESTAMP = "2000-01-01T00:00:00.000Z";
 const WRITE_CHUNK_SIZE = 500;
 
 export interface ImportResult extends Pick<ImportPlan, "newCounts" | "rejectedRows"> {

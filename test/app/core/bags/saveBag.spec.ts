@@ -1,3 +1,5 @@
+import { convertDeductedBrews } from "@/contract/deductedBrews";
+import { buildBagFields } from "@/test/support/recordFields";
 import {
 	bagFormSchema,
 	type BagFormValues,
@@ -109,8 +111,9 @@ describe("an edited bag", () => {
 		},
 	);
 
-	it("keeps a Remaining that is stored only as an adjustment when the weight is corrected", async () => {
-		const bagId = await addBag(app, { adjustment_g: -30 });
+	it("keeps a Remaining that release 1.0 stored only as an adjustment when the weight is corrected", async () => {
+		const releaseFields = { ...buildBagFields({ adjustment_g: -30 }), deducted_shot_ids: null };
+		const bagId = await addBag(app, convertDeductedBrews(app.gateways.ids.createId(), releaseFields).fields);
 		const saveForm = await openForm(bagId);
 		await saveForm({ weight_g: "340" });
 		expect(await findBag(app, bagId)).toMatchObject({ remainingGrams: 220 });
@@ -131,9 +134,8 @@ describe("an edited bag", () => {
 		expect(await findBag(app, bagId)).toMatchObject({ weight_g: 250, remainingGrams: 262 });
 	});
 
-	it("follows a corrected weight, less the brews that an import deducted", async () => {
-		const deductedBrews = { deducted_shot_ids: [app.gateways.ids.createId()], deducted_doses_g: [30] };
-		const bagId = await addBag(app, { adjustment_g: -30, ...deductedBrews });
+	it("follows a corrected weight, less what an import deducted", async () => {
+		const bagId = await addBag(app, { adjustment_g: -30 });
 		const saveForm = await openForm(bagId);
 		await saveForm({ weight_g: "340" });
 		expect(await findBag(app, bagId)).toMatchObject({ remainingGrams: 310, adjustment_g: -30 });

@@ -129,8 +129,7 @@ export async function openBeanconqueror(
 		return {
 			...bean,
 			id: disambiguateId(deriveRecordId("bean", bean)),
-			gramsByShotId: new Map(),
-			brewTimestamps: [],
+			brews: [],
 		};
 	});
 	const equipmentItems = listEquipment(backup);

@@ -1,5 +1,7 @@
+import { lightFormat } from "date-fns/lightFormat";
+
 import { roundDecimal } from "@/contract/decimal";
-import { LIST_LIMITS } from "@/contract/limits";
+import { deriveBrewUseId } from "@/contract/deductedBrews";
 import { timestampSchema } from "@/contract/primitives";
 
 import type { ImportBatch } from "../../ImportBatch";
@@ -10,15 +12,13 @@ import { type Bean, type Brew, getCreatedAt } from "./beanconquerorSchema";
 /** A bean with its bag id and all its brews, espresso or not. */
 export interface BeanUsage extends Bean {
 	id: string;
-	/** The coffee that each brew took from the bag. */
-	gramsByShotId: Map<string, number>;
-	brewTimestamps: string[];
+	/** `grams` is the coffee that the brew took from the bag. */
+	brews: { shotId: string; grams: number; brewedAt: string | null }[];
 }
 
 export function addBrewToUsage(bean: BeanUsage, brew: Brew, shotId: string): void {
-	bean.gramsByShotId.set(shotId, parseSmallNumber(brew.bean_weight_in || brew.grind_weight) ?? 0);
-	const brewedAt = getCreatedAt(brew);
-	if (brewedAt) bean.brewTimestamps.push(brewedAt);
+	const grams = parseSmallNumber(brew.bean_weight_in || brew.grind_weight) ?? 0;
+	bean.brews.push({ shotId, grams, brewedAt: getCreatedAt(brew) });
 }
 
 function joinDistinct(texts: string[]): string | null {
@@ -26,7 +26,7 @@ function joinDistinct(texts: string[]): string | null {
 }
 
 function readStatusFields(bean: BeanUsage, createdAt: string) {
-	const brewTimestamps = [...bean.brewTimestamps].sort();
+	const brewTimestamps = bean.brews.flatMap(({ brewedAt }) => brewedAt ?? []).sort();
 	const openedAt = timestampSchema.safeParse(bean.openDate).data ?? brewTimestamps[0] ?? null;
 	if (!bean.finished) return { status: openedAt ? "open" : "unopened", opened_at: openedAt };
 	return {
@@ -36,22 +36,30 @@ function readStatusFields(bean: BeanUsage, createdAt: string) {
 	};
 }
 
-/** `adjustment_g` deducts all the coffee that is not the dose of an imported shot. */
-function buildStockFields(bean: BeanUsage, dosesByShotId: Map<string, number>) {
-	const brews = Array.from(bean.gramsByShotId, ([shotId, grams]) => ({ shotId, grams }));
-	let adjustmentGrams = 0;
-	for (const { shotId, grams } of brews) adjustmentGrams += (dosesByShotId.get(shotId) ?? 0) - grams;
-	const deductedBrews = brews
-		.filter(({ shotId, grams }) => grams > 0 && !dosesByShotId.has(shotId))
-		.slice(0, LIST_LIMITS.deductedBrews);
-	return {
-		adjustment_g: roundDecimal(adjustmentGrams),
-		deducted_shot_ids: deductedBrews.map((brew) => brew.shotId),
-		deducted_doses_g: deductedBrews.map((brew) => brew.grams),
-	};
+/** Deducts what the imported shots took from the bag beyond their doses. */
+function computeAdjustment({ brews }: BeanUsage, dosesByShotId: Map<string, number>): number {
+	return roundDecimal(
+		brews.reduce((sum, { shotId, grams }) => sum + (dosesByShotId.get(shotId) ?? grams) - grams, 0),
+	);
 }
 
-/** Call it after the shots are in `batch`, because they determine each bag's `adjustment_g`. */
+function addLeftOutBrews(bean: BeanUsage, dosesByShotId: Map<string, number>, batch: ImportBatch): void {
+	for (const { shotId, grams, brewedAt } of bean.brews) {
+		if (grams <= 0 || dosesByShotId.has(shotId)) continue;
+		const fields = {
+			bag_id: bean.id,
+			purpose: "imported_brew",
+			amount_g: grams,
+			use_date: brewedAt && lightFormat(brewedAt, "yyyy-MM-dd"),
+			shot_id: shotId,
+			created_at: brewedAt ?? batch.context.currentTimestamp,
+		};
+		const row = { label: `Brew of “${bean.name}”`, cells: [] };
+		batch.addRecord({ table: "coffee_uses", id: deriveBrewUseId(bean.id, shotId), fields, row });
+	}
+}
+
+/** Call it after the shots are in `batch`, because they determine each bag's `adjustment_g` and uses. */
 export function readBeans(beans: BeanUsage[], batch: ImportBatch): void {
 	const dosesByShotId = new Map(batch.records.shots.map((shot) => [shot.id, shot.fields.dose_g]));
 	for (const bean of beans) {
@@ -60,7 +68,7 @@ export function readBeans(beans: BeanUsage[], batch: ImportBatch): void {
 			name: batch.applyFallback("coffee", bean.name),
 			roaster: batch.applyFallback("roaster", bean.roaster),
 			weight_g: parseBagWeight(batch.applyFallback("bagWeight", bean.weight)),
-			...buildStockFields(bean, dosesByShotId),
+			adjustment_g: computeAdjustment(bean, dosesByShotId),
 			origin: joinDistinct([...bean.bean_information.map((part) => part.country), bean.country]),
 			process: joinDistinct(bean.bean_information.map((part) => part.processing)),
 			roast_date: readCalendarDate(bean.roastingDate, "dayFirst"),
@@ -71,5 +79,6 @@ export function readBeans(beans: BeanUsage[], batch: ImportBatch): void {
 			...readStatusFields(bean, createdAt),
 		};
 		batch.addRecord({ table: "bags", id: bean.id, fields, row: { label: `Bag “${bean.name}”`, cells: [] } });
+		addLeftOutBrews(bean, dosesByShotId, batch);
 	}
 }
