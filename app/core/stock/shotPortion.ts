@@ -11,7 +11,10 @@ type PortionDraft = Pick<ShotDraft, "originalFields"> & {
 };
 
 /** The oldest portion, once the bag has less than a dose or its last shot took a portion. */
-function findDefaultBatchId(bag: Bag, { dose_g, pulled_at }: PortionDraft["values"]): string | null {
+export function findDefaultBatchId(
+	bag: Bag,
+	{ dose_g, pulled_at }: Omit<PortionDraft["values"], "portionChoice">,
+): string | null {
 	const batch = bag.portionBatches.find(hasPortionsLeft);
 	if (!batch || (pulled_at !== null && parseISO(pulled_at) < parseISO(batch.freeze_date))) return null;
 	const doseGrams = parseDecimal(dose_g, "g") ?? batch.portion_g;

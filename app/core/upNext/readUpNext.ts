@@ -8,9 +8,14 @@ import type { JournalScope } from "@/app/core/journal/journal.model";
 import { findLatestBagShot, findSetupSourceShot } from "@/app/core/shots/previousShots";
 import { STARTER_RECIPE } from "@/app/core/shots/recipe";
 import type { AvailableBag } from "@/app/core/shots/shots.gateway";
+import { findDefaultBatchId } from "@/app/core/stock/shotPortion";
 import type { Gateways } from "@/app/store/gateways";
+import { countPortionsLeft, findPortionBatch } from "@/contract/portionStock";
 
 const MAX_BAG_COUNT = 8;
+const OPEN_BAGS_PAGE = { cursor: null, limit: 40 };
+
+export type OtherBag = AvailableBag & { portionCount: number };
 
 /** The grinder's setting after its latest shot, where that differs from the recipe's. */
 export interface GrinderMove {
@@ -23,12 +28,19 @@ export interface GrinderMove {
 
 export interface UpNext {
 	bag: Bag;
-	otherBags: AvailableBag[];
+	/** Set if the shot takes a frozen portion. */
+	portionFreezeDate: string | undefined;
+	otherBags: OtherBag[];
 	/** Null when no shot on the grinder gives a starting point. `recipe.grind` is then blank. */
 	suggestion: Suggestion | null;
 	recipe: PlannedRecipe;
 	timeTarget: TimeTarget;
 	grinderMove: GrinderMove | null;
+}
+
+function addPortionCount(bag: AvailableBag, openBags: Bag[]): OtherBag {
+	const batches = openBags.find(({ id }) => id === bag.id)?.portionBatches ?? [];
+	return { ...bag, portionCount: countPortionsLeft(batches) };
 }
 
 async function readUnadvisedRecipe(
@@ -56,18 +68,23 @@ export async function readUpNext(
 
 	const setup = findNextSetup(await findSetupSourceShot(gateways, scope, bagId), setups, equipment);
 	const grinderId = setup?.grinder_id ?? null;
-	const [suggestion, bag, [lastShot]] = await Promise.all([
+	const [suggestion, bag, [lastShot], openBags] = await Promise.all([
 		readBagSuggestion(gateways, scope, bagId, setup),
 		gateways.bags.findBag(scope, bagId),
 		gateways.grinders.listGrinderShots(scope, { grinderId }, { cursor: null, limit: 1 }),
+		gateways.bags.listBags(scope, { status: "open" }, OPEN_BAGS_PAGE),
 	]);
 	if (!bag) return null;
 
 	const recipe = suggestion?.recipe ?? (await readUnadvisedRecipe(gateways, scope, bagId));
 	const mustMoveGrinder = lastShot && suggestion && !hasSameGrind(lastShot, recipe);
+	const batchId = findDefaultBatchId(bag, { dose_g: String(recipe.dose_g), pulled_at: null });
 	return {
 		bag,
-		otherBags: bags.filter(({ id, isOpen, isFrozen }) => id !== bagId && (isOpen || !isFrozen)),
+		portionFreezeDate: findPortionBatch(bag, batchId)?.freeze_date,
+		otherBags: bags
+			.filter(({ id, isOpen, isFrozen }) => id !== bagId && (isOpen || !isFrozen))
+			.map((otherBag) => addPortionCount(otherBag, openBags.items)),
 		suggestion,
 		recipe,
 		timeTarget: findTimeTarget(recipe, suggestion),

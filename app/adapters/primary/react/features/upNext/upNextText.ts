@@ -3,22 +3,21 @@ import { parseISO } from "date-fns/parseISO";
 import { formatGrams } from "@/app/adapters/primary/react/features/bags/bagText";
 import { buildRecipeFigures, getTargetLabel } from "@/app/adapters/primary/react/features/brew/brewText";
 import type { Figure } from "@/app/adapters/primary/react/ui/FigureRow";
-import type { Bag } from "@/app/core/bags/bags.gateway";
 import type { Suggestion } from "@/app/core/dialIn/dialIn.model";
-import type { AvailableBag } from "@/app/core/shots/shots.gateway";
-import type { UpNext } from "@/app/core/upNext/readUpNext";
+import type { OtherBag, UpNext } from "@/app/core/upNext/readUpNext";
+import { formatCount } from "@/contract/counts";
 import { computeRoastAge } from "@/contract/roastAge";
 
 /** "178 g left · day 12" */
-export function describeBagState(bag: Bag, today: string): string {
-	const roastAge = computeRoastAge(bag, parseISO(today));
+export function describeBagState({ bag, portionFreezeDate }: UpNext, today: string): string {
+	const roastAge = computeRoastAge(bag, parseISO(today), portionFreezeDate);
 	const stockText = `${formatGrams(bag.remainingGrams)} left`;
 	return roastAge ? `${stockText} · day ${roastAge.unfrozenDays}` : stockText;
 }
 
-export function describeBagChip({ name, isOpen, drink }: AvailableBag): string {
-	const detail = isOpen ? drink : "unopened";
-	return detail ? `${name} · ${detail}` : name;
+export function describeBagChip({ name, isOpen, drink, portionCount }: OtherBag): string {
+	const portionsText = portionCount > 0 && formatCount(portionCount, "portion");
+	return [name, isOpen ? drink : "unopened", portionsText].filter(Boolean).join(" · ");
 }
 
 /** Highlights the figures that the user has to change. */

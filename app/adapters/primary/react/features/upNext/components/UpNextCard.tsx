@@ -34,7 +34,7 @@ export function UpNextCard({ upNext }: { upNext: UpNext }) {
 			<View style={styles.heading}>
 				<Eyebrow role="heading">Up next</Eyebrow>
 				<Text variant="caption" tone="soft">
-					{describeBagState(bag, today)}
+					{describeBagState(upNext, today)}
 				</Text>
 			</View>
 			<View>

@@ -45,7 +45,7 @@ export const UpNextSection = memo(function UpNextSection({ chosenBagId, onChoose
 						<Chip
 							key={bag.id}
 							variant="action"
-							icon={bag.isFrozen ? "snow-outline" : undefined}
+							icon={bag.isFrozen || bag.portionCount > 0 ? "snow-outline" : undefined}
 							label={describeBagChip(bag)}
 							aria-label={`Switch to ${describeBagChip(bag)}${bag.isFrozen ? ", frozen" : ""}`}
 							isRepeatable={false}

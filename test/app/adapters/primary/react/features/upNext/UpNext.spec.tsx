@@ -1,7 +1,7 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { addOwnShot, addTeammateShot } from "@/test/support/app/householdActions";
-import { addBag, editRecord } from "@/test/support/app/journalActions";
+import { addBag, addPortionBatch, editRecord, listShots } from "@/test/support/app/journalActions";
 import { renderApp } from "@/test/support/app/renderApp";
 import { pressButton } from "@/test/support/app/screenActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
@@ -48,6 +48,41 @@ it("is absent when every bag is completed", async () => {
 	await renderApp(app);
 	await screen.findByTestId("shot-row");
 	await waitFor(() => expect(screen.queryByText("Up next")).not.toBeOnTheScreen());
+});
+
+it("counts another coffee's frozen portions on its chip", async () => {
+	await addOwnShot(app, decafId);
+	await addPortionBatch(app, decafId, { portion_count: 7 });
+	await addOwnShot(app, bagId);
+	await renderApp(app);
+	expect(await screen.findByText("Huila Decaf · 7 portions")).toBeOnTheScreen();
+});
+
+it("saves the advised recipe with the timed shot", async () => {
+	await addOwnShot(app, bagId, { time_s: 18, grind: "14" });
+	await renderApp(app);
+	await pressButton("Pull this shot");
+	await pressButton("Start timer");
+	app.device.clock.timeMs += 27_000;
+	await pressButton("Stop timer");
+	await pressButton("Save shot");
+	await screen.findByLabelText("Shot summary");
+
+	const [shot] = await listShots(app);
+	expect(shot).toMatchObject({ bag_id: bagId, time_s: 27 });
+	expect(Number(shot?.grind)).toBeLessThan(14);
+});
+
+it("gives way to a bag filter, which New shot follows", async () => {
+	await addOwnShot(app, decafId);
+	await addOwnShot(app, bagId);
+	await renderApp(app);
+	await pressButton("Filter by bag: All bags");
+	await fireEventAsync.press(await screen.findByRole("radio", { name: /Huila Decaf/ }));
+	expect(screen.queryByText("Up next")).not.toBeOnTheScreen();
+
+	await pressButton("New shot");
+	expect(await screen.findByRole("button", { name: /^Bag: Huila Decaf/ })).toBeOnTheScreen();
 });
 
 describe("another coffee's chip", () => {
