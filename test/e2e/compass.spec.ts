@@ -78,7 +78,11 @@ test("Clear resets both axes", async ({ device }) => {
 
 test("a long press sets the compass", async ({ device }) => {
 	await openNewShot(device.page);
-	await device.page.getByTestId("taste-compass").click({ delay: 800 });
+	// The recent settings load last, and move the compass down.
+	await device.page.getByText("Recent").waitFor();
+	const compass = device.page.getByTestId("taste-compass");
+	await compass.evaluate((element) => element.scrollIntoView({ block: "center" }));
+	await compass.click({ delay: 800 });
 	await expect(getAxis(device, "Extraction")).toHaveAttribute("aria-valuetext", "0. Balanced");
 });
 

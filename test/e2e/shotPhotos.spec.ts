@@ -67,7 +67,7 @@ test("a photo that a proxy refuses waits in Review, and Fix sends it again", asy
 	await takePhoto(device, { width: 800, height: 600 });
 	await saveShot(page);
 	await page.getByRole("button", { name: "Back" }).click();
-	await page.getByRole("button", { name: "Review" }).click();
+	await page.getByRole("button", { name: "Review", exact: true }).click();
 	await expect(page.getByText("Its photo is too large for the server")).toBeVisible();
 
 	await page.unroute(photoUrls);

@@ -1,18 +1,6 @@
-import type { Page } from "@playwright/test";
-
+import { countInputEvents } from "./support/countInputEvents";
 import { expect, test } from "./support/oneShotFixture";
 import { openNewShot, saveShot, tapCompass, timeShot } from "./support/shotActions";
-
-/** Returns a handle to the counts of the input events that reach the page from now on. */
-function countInputEvents(page: Page) {
-	return page.evaluateHandle(() => {
-		const counts = { tapCount: 0, keystrokeCount: 0, scrollCount: 0 };
-		addEventListener("pointerdown", () => counts.tapCount++, { capture: true });
-		addEventListener("input", () => counts.keystrokeCount++, { capture: true });
-		addEventListener("scroll", () => counts.scrollCount++, { capture: true });
-		return counts;
-	});
-}
 
 test("the same shot again takes 2 taps", async ({ device: { page } }) => {
 	const counts = await countInputEvents(page);

@@ -36,6 +36,8 @@ export interface ShotGateway {
 	 * the account used last, then the one that anyone did, then the newest.
 	 */
 	listAvailableBags(scope: JournalScope, limit: number): Promise<AvailableBag[]>;
+	/** The distinct authors of the journal's shots. */
+	listAuthorIds(scope: JournalScope): Promise<string[]>;
 	/** The descriptors of the recent shots: the account's own most used first, then its teammates'. */
 	listFrequentDescriptors(scope: JournalScope, limit: number): Promise<string[]>;
 	/** The ids of the shots that have a draft, most recently changed first. */

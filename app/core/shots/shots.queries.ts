@@ -27,6 +27,10 @@ export const shotQueries = queryApi.injectEndpoints({
 			}),
 			providesTags: ["shots", "bags"],
 		}),
+		listAuthorIds: build.query<string[], void>({
+			queryFn: createQueryFn(({ shots }, scope) => shots.listAuthorIds(scope)),
+			providesTags: ["shots"],
+		}),
 		listShotDrafts: build.query<ShotDraft[], void>({
 			queryFn: createQueryFn(readShotDrafts),
 			providesTags: ["shotDrafts"],

@@ -93,6 +93,26 @@ export function createShotAdapter(database: AccountDatabase): ShotGateway {
 			}));
 		},
 
+		async listAuthorIds({ accountId, teamId }) {
+			// The recursion seeks the index once per author, where DISTINCT would read every shot.
+			const rows = await database.executeSql<{ author_id: string }>(
+				accountId,
+				sql`
+					WITH RECURSIVE authors (author_id) AS (
+						VALUES ('')
+						UNION ALL
+						SELECT (
+							SELECT fields ->> '$.author_id' FROM live_shots
+							WHERE fields ->> '$.author_id' > authors.author_id ORDER BY 1 LIMIT 1
+						) FROM authors WHERE author_id IS NOT NULL
+					)
+					SELECT author_id FROM authors WHERE EXISTS (
+						SELECT 1 FROM live_shots WHERE fields ->> '$.author_id' = authors.author_id AND team_id = ${teamId}
+					)`,
+			);
+			return rows.map((row) => row.author_id);
+		},
+
 		async listFrequentDescriptors({ accountId, teamId }, limit) {
 			const rows = await database.executeSql<{ descriptor: string }>(
 				accountId,

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { addBag, addShot, listShots } from "@/test/support/app/journalActions";
+import { explainQuery } from "@/test/support/app/queryPlans";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 
 let app: TestApp;
@@ -36,3 +37,22 @@ it.each(["NARINO", "creme", "BRÛLÉE", "jasmine narino", "100%"])(
 		expect((await listShots(app, { searchQuery })).map((shot) => shot.id)).toEqual([shotId]);
 	},
 );
+
+describe("listAuthorIds", () => {
+	it("lists each author once", async () => {
+		const authorIds = [randomUUID(), randomUUID()].sort();
+		for (const author_id of [...authorIds, ...authorIds, null]) await addShot(app, bagId, { author_id });
+		expect(await app.gateways.shots.listAuthorIds(app.scope)).toEqual(authorIds);
+	});
+
+	it("omits the authors of another team", async () => {
+		await addShot(app, bagId, { author_id: randomUUID() });
+		expect(await app.gateways.shots.listAuthorIds({ ...app.scope, teamId: randomUUID() })).toEqual([]);
+	});
+
+	it("reads shots only by searching the author index", async () => {
+		const plan = await explainQuery(app, () => app.gateways.shots.listAuthorIds(app.scope));
+		const indexSearch = expect.stringMatching(/^SEARCH .*shots_by_author/);
+		expect(plan.split("\n").filter((step) => step.includes("records"))).toEqual([indexSearch, indexSearch]);
+	});
+});

@@ -9,6 +9,8 @@ import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
 
 import { PhotoImage } from "./PhotoImage";
 
+const MAX_SCALE = 3;
+
 interface PhotoViewerProps {
 	fileName: string | null;
 	label: string;
@@ -30,7 +32,7 @@ export function PhotoViewer({ fileName, label, aspectRatio, onClose }: PhotoView
 		>
 			{/* On Android, a modal is outside the app's own gesture root. */}
 			<GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.viewer}>
-				<ResumableZoom extendGestures>
+				<ResumableZoom extendGestures maxScale={MAX_SCALE}>
 					<PhotoImage
 						label={label}
 						fileName={fileName}

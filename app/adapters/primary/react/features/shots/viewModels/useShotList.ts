@@ -31,7 +31,7 @@ export function useShotList() {
 
 	return {
 		filter,
-		isFiltered: Boolean(filter.bagId ?? filter.setupId ?? queryFilter.searchQuery),
+		isFiltered: Boolean(filter.bagId ?? filter.setupId ?? filter.authorId ?? queryFilter.searchQuery),
 		updateFilter,
 		clearFilter: () => setFilter({}),
 		shotsQuery: {

@@ -20,6 +20,7 @@ export function useShotSummary(shot: Shot) {
 		setup?.name,
 		roastAge && formatRoastDay(roastAge),
 		shot.temp_c !== null && formatTemperature(shot.temp_c, temperatureUnit),
+		shot.drink,
 		authorLabel && `pulled by ${authorLabel}`,
 	];
 	return {

@@ -22,8 +22,14 @@ function buildDotsPath(size: number): string {
 	).join("");
 }
 
+interface CompassGridProps {
+	size: number;
+	/** False while the marker covers the centre. */
+	hasCenterLabel: boolean;
+}
+
 /** The selectable points and the axis labels, as children of `CompassPlot`. */
-export const CompassGrid = memo(function CompassGrid({ size }: { size: number }) {
+export const CompassGrid = memo(function CompassGrid({ size, hasCenterLabel }: CompassGridProps) {
 	const center = size / 2;
 	const labels = [
 		{ text: "STRONG", fill: colors.faint, transform: `translate(${center} ${LABEL_BASELINE_INSET})` },
@@ -51,14 +57,16 @@ export const CompassGrid = memo(function CompassGrid({ size }: { size: number })
 					{text}
 				</SvgText>
 			))}
-			<G fill={colors.faint} fontSize={CENTER_FONT_SIZE} letterSpacing={0}>
-				<SvgText x={center} y={center - 1}>
-					JUST
-				</SvgText>
-				<SvgText x={center} y={center + CENTER_FONT_SIZE}>
-					RIGHT
-				</SvgText>
-			</G>
+			{hasCenterLabel && (
+				<G fill={colors.faint} fontSize={CENTER_FONT_SIZE} letterSpacing={0}>
+					<SvgText x={center} y={center - 1}>
+						JUST
+					</SvgText>
+					<SvgText x={center} y={center + CENTER_FONT_SIZE}>
+						RIGHT
+					</SvgText>
+				</G>
+			)}
 		</G>
 	);
 });

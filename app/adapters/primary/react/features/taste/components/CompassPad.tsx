@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { sizes } from "@/app/adapters/primary/react/theme/layout";
+import { matchesTasteWord } from "@/app/core/shots/tasteWords";
 import type { CompassPoint } from "@/contract/compass";
 
 import { findNearestPoint, getPlotPosition, type PlotPosition } from "../compassGeometry";
@@ -66,7 +67,7 @@ export function CompassPad({ point, onChange }: CompassPadProps) {
 			>
 				{size > 0 && (
 					<CompassPlot size={size} point={point}>
-						<CompassGrid size={size} />
+						<CompassGrid size={size} hasCenterLabel={!matchesTasteWord(point, "balanced")} />
 					</CompassPlot>
 				)}
 				<View style={StyleSheet.absoluteFill}>

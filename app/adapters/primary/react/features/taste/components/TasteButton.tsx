@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
 		flex: 1,
 		minHeight: sizes.control,
 		justifyContent: "center",
-		padding: spacing.xs,
+		paddingHorizontal: spacing.xs,
 		borderRadius: radii.control,
 		borderWidth: 1,
 		borderColor: colors.line,

@@ -19,9 +19,9 @@ async function openShotDetail() {
 
 it("shows every field", async () => {
 	const taste = { extraction: -2, strength: 2, descriptors: ["berry"], rating: 4, notes: "Sharp finish" };
-	await addShot(app, await addBag(app), { ...taste, temp_c: 93 });
+	await addShot(app, await addBag(app), { ...taste, temp_c: 93, drink: "flat white" });
 	await openShotDetail();
-	const recipeTexts = ["18", "36", "1:2.0", "28", "12", /93 °C/];
+	const recipeTexts = ["18", "36", "1:2.0", "28", "12", /93 °C/, /flat white/];
 	for (const text of [...recipeTexts, "Under-extracted, strong", "berry", "Sharp finish"]) {
 		expect(screen.getByText(text)).toBeOnTheScreen();
 	}

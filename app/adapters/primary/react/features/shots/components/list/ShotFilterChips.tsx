@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { BagPickerSheet } from "@/app/adapters/primary/react/features/bags/components/BagPickerSheet";
 import { SetupPickerSheet } from "@/app/adapters/primary/react/features/equipment/components/SetupPickerSheet";
+import { PersonFilterChip } from "@/app/adapters/primary/react/features/team/components/PersonFilterChip";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Chip } from "@/app/adapters/primary/react/ui/Chip";
 import type { ShotFilter } from "@/app/core/shots/shots.gateway";
@@ -34,6 +35,7 @@ export function ShotFilterChips({ filter, onChange }: ShotFilterChipsProps) {
 				isSelected={filter.setupId !== undefined}
 				onPress={() => setOpenPicker("setup")}
 			/>
+			<PersonFilterChip authorId={filter.authorId} onChange={(authorId) => onChange({ authorId })} />
 			<BagPickerSheet
 				purpose="filter"
 				isOpen={openPicker === "bag"}
@@ -53,5 +55,11 @@ export function ShotFilterChips({ filter, onChange }: ShotFilterChipsProps) {
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", gap: spacing.sm, marginVertical: -spacing.xs },
+	row: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		flexShrink: 1,
+		columnGap: spacing.sm,
+		marginVertical: -spacing.xs,
+	},
 });
