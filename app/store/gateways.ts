@@ -6,6 +6,7 @@ import type {
 	ClipboardGateway,
 	ClockGateway,
 	IdGateway,
+	LocaleGateway,
 	ScreenLockGateway,
 	ShareSheetGateway,
 	SystemSettingsGateway,
@@ -33,6 +34,7 @@ export interface DeviceGateways {
 	clock: ClockGateway;
 	documents: DocumentGateway;
 	ids: IdGateway;
+	locale: LocaleGateway;
 	attachmentFiles: AttachmentFilesGateway;
 	photoPicker: PhotoPickerGateway;
 	screenLock: ScreenLockGateway;

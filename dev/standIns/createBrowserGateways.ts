@@ -20,6 +20,7 @@ export function createBrowserGateways(): DeviceGateways {
 		screenLock: expoScreenLock,
 
 		documents: browserDocuments,
+		locale: { getCurrencyCode: () => "EUR" },
 		attachmentFiles: browserAttachmentFiles,
 		photoPicker: {
 			...expoPhotoPicker,

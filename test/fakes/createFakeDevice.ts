@@ -11,6 +11,7 @@ export function createFakeDevice() {
 		clock: new FakeClock(),
 		documents: new InMemoryDocuments(),
 		ids: { createId: (): string => randomUUID() },
+		locale: { getCurrencyCode: (): string | null => "EUR" },
 		attachmentFiles,
 		clipboard: {
 			copiedTexts: [] as string[],

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
+import { formatPriceInput, parsePrice } from "@/app/core/money/priceInput";
 import { BAG_RANGES, bagFieldsSchema } from "@/contract/bag";
+import { getBagPrice } from "@/contract/bagFigures";
 import { changeBagWeight, computeRemainingGrams } from "@/contract/bagStock";
 import { formatDecimal, parseDecimal } from "@/contract/decimal";
 import { createDecimalInputSchema, createOptionalTextInputSchema } from "@/contract/formInputs";
@@ -14,12 +16,25 @@ function isInOrder(earlierDate: string | null, laterDate: string | null): boolea
 	return earlierDate === null || laterDate === null || earlierDate <= laterDate;
 }
 
+function findPriceError(text: string, currency: string | null): string | undefined {
+	if (text.trim() === "") return undefined;
+	const { price, error } = parsePrice(text, currency);
+	return price ? shape.price.safeParse(price.amount).error?.issues[0]?.message : error;
+}
+
 export const bagFormSchema = z
 	.object({
 		roaster: shape.roaster,
 		name: shape.name,
 		origin: createOptionalTextInputSchema(shape.origin.unwrap()),
 		process: createOptionalTextInputSchema(shape.process.unwrap()),
+		variety: createOptionalTextInputSchema(shape.variety.unwrap()),
+		is_decaf: shape.is_decaf.unwrap(),
+		tasting_notes: createOptionalTextInputSchema(shape.tasting_notes.unwrap()),
+		price: z.string(),
+		currency: shape.currency.unwrap(),
+		draftPhotoFileName: z.string().nullable(),
+		isSavedPhotoRemoved: z.boolean(),
 		roast_level: shape.roast_level.unwrap(),
 		roast_date: shape.roast_date.unwrap(),
 		freeze_date: shape.freeze_date.unwrap(),
@@ -44,6 +59,14 @@ export const bagFormSchema = z
 	.refine((bag) => isInOrder(bag.freeze_date, bag.thaw_date), {
 		path: ["thaw_date"],
 		error: "Thaw date can’t be before the freeze date",
+	})
+	.superRefine((bag, context) => {
+		const message = findPriceError(bag.price, bag.currency);
+		if (message) context.addIssue({ code: "custom", path: ["price"], message });
+	})
+	.transform((bag) => {
+		const { price } = parsePrice(bag.price, bag.currency);
+		return { ...bag, price: price?.amount ?? null, currency: price?.currency ?? null };
 	});
 
 export type BagFormValues = z.input<typeof bagFormSchema>;
@@ -54,6 +77,13 @@ export const NEW_BAG_VALUES: BagFormValues = {
 	name: "",
 	origin: "",
 	process: "",
+	variety: "",
+	is_decaf: false,
+	tasting_notes: "",
+	price: "",
+	currency: null,
+	draftPhotoFileName: null,
+	isSavedPhotoRemoved: false,
 	roast_level: null,
 	roast_date: null,
 	freeze_date: null,
@@ -63,14 +93,20 @@ export const NEW_BAG_VALUES: BagFormValues = {
 	notes: "",
 };
 
-/** The values for a new bag of the same coffee: full, and without any of the dates of `bag`. */
+/** The values for a new bag of the same coffee: full, and without the dates or the verdict of `bag`. */
 export function buildBagCopyValues(bag: Bag): BagFormValues {
+	const price = getBagPrice(bag);
 	return {
 		...NEW_BAG_VALUES,
 		roaster: bag.roaster,
 		name: bag.name,
 		origin: bag.origin ?? "",
 		process: bag.process ?? "",
+		variety: bag.variety ?? "",
+		is_decaf: bag.is_decaf,
+		tasting_notes: bag.tasting_notes ?? "",
+		price: price ? formatPriceInput(price) : "",
+		currency: bag.currency,
 		roast_level: bag.roast_level,
 		weight_g: String(bag.weight_g),
 		notes: bag.notes ?? "",

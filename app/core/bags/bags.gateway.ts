@@ -22,6 +22,8 @@ export type Bag = RecordView<"bags"> &
 		isLastShotFromPortion: boolean;
 	};
 
+export type BagVerdict = Pick<Bag, "rating" | "would_buy_again">;
+
 /** Each is descending, and lists the bags without a value last. */
 export type BagSortOrder = "added" | "roastDate" | "rating" | "lastUse";
 

@@ -2,9 +2,10 @@ import type { Page, PageCursor } from "@/app/core/journal/journal.model";
 import { createQueryFn, PAGING_OPTIONS, queryApi } from "@/app/store/queryApi";
 import type { BagStatus } from "@/contract/bag";
 
-import type { Bag, BagFilter } from "./bags.gateway";
+import type { Bag, BagFilter, SuggestedBagField } from "./bags.gateway";
 
 const PAGE_SIZE = 30;
+const SUGGESTION_BAG_COUNT = 300;
 
 /** The tables from which a `Bag` is derived. */
 export const BAG_TABLES = ["bags", "shots", "coffee_uses", "portion_batches"] as const;
@@ -21,6 +22,12 @@ export const bagQueries = queryApi.injectEndpoints({
 		findBag: build.query<Bag | null, string>({
 			queryFn: createQueryFn(({ bags }, scope, id) => bags.findBag(scope, id)),
 			providesTags: BAG_TABLES,
+		}),
+		listRecentBagValues: build.query<string[], SuggestedBagField>({
+			queryFn: createQueryFn(({ bags }, scope, fieldName) =>
+				bags.listRecentValues(scope, fieldName, SUGGESTION_BAG_COUNT),
+			),
+			providesTags: ["bags"],
 		}),
 		countBagsByStatus: build.query<Record<BagStatus, number>, string | void>({
 			queryFn: createQueryFn(({ bags }, scope, searchQuery) =>

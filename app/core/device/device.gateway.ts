@@ -9,6 +9,11 @@ export interface IdGateway {
 	createId(): string;
 }
 
+export interface LocaleGateway {
+	/** The ISO 4217 code for the device's region, if it has one. */
+	getCurrencyCode(): string | null;
+}
+
 export interface SystemSettingsGateway {
 	openAppSettings(): Promise<void>;
 }

@@ -3,6 +3,7 @@ import type { DeviceGateways } from "@/app/store/gateways";
 import { expoClipboard } from "./expoClipboard";
 import { expoDocuments } from "./expoDocuments";
 import { expoAttachmentFiles } from "./expoAttachmentFiles";
+import { expoLocale } from "./expoLocale";
 import { expoPhotoPicker } from "./expoPhotoPicker";
 import { expoScreenLock } from "./expoScreenLock";
 import { expoSystemSettings } from "./expoSystemSettings";
@@ -17,6 +18,7 @@ export function createDeviceGateways(): DeviceGateways {
 		clock: systemClock,
 		documents: expoDocuments,
 		ids: randomIds,
+		locale: expoLocale,
 		attachmentFiles: expoAttachmentFiles,
 		photoPicker: expoPhotoPicker,
 		screenLock: expoScreenLock,

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { selectJournalScope } from "@/app/core/account/account.selector";
+import { readBagDraft } from "@/app/core/bags/bagDraft";
 import type { AppThunk } from "@/app/store/types";
 
 export const DRAFT_FILE_PREFIX = "draft-";
@@ -9,16 +10,19 @@ const CLEANUP_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 /** Deletes the account's files that no row or draft refers to. */
 export function deleteUnusedAttachmentFiles(): AppThunk<Promise<void>> {
-	return async (_dispatch, getState, { attachmentFiles, shots, syncStore }) => {
+	return async (_dispatch, getState, { attachmentFiles, keyValues, shots, syncStore }) => {
 		const scope = selectJournalScope(getState());
 		// Files first: each is written inside the transaction that adds its row, which the read below waits for.
 		const fileNames = await attachmentFiles.listFileNames(scope.accountId);
 		const usedNames = new Set(
 			await syncStore.runTransaction(scope, (transaction) => transaction.listAttachmentFileNames()),
 		);
+		const bagDraft = await readBagDraft(keyValues, scope.accountId);
+		const isInBagDraft = (fileName: string) =>
+			bagDraft?.isPickingPhoto || bagDraft?.changes.draftPhotoFileName === fileName;
 		for (const fileName of fileNames) {
 			const isUsed = fileName.startsWith(DRAFT_FILE_PREFIX)
-				? await shots.isDraftPhotoInUse(scope.accountId, fileName)
+				? isInBagDraft(fileName) || (await shots.isDraftPhotoInUse(scope.accountId, fileName))
 				: usedNames.has(fileName);
 			if (!isUsed) await attachmentFiles.deleteFile(scope.accountId, fileName);
 		}

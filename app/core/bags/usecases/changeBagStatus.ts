@@ -4,7 +4,7 @@ import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import type { AppThunk } from "@/app/store/types";
 import type { BagFields, BagStatus } from "@/contract/bag";
 
-import type { Bag } from "../bags.gateway";
+import type { Bag, BagVerdict } from "../bags.gateway";
 
 function buildStatusFields(bag: Bag, status: BagStatus, timestamp: string): Partial<BagFields> {
 	switch (status) {
@@ -17,17 +17,24 @@ function buildStatusFields(bag: Bag, status: BagStatus, timestamp: string): Part
 	}
 }
 
-export function changeBagStatus(bagId: string, status: BagStatus): AppThunk<Promise<void>> {
+export function changeBagStatus(
+	bagId: string,
+	status: BagStatus,
+	verdict: Partial<BagVerdict> = {},
+): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { bags }) => {
 		const bag = await bags.findBag(selectJournalScope(getState()), bagId);
 		if (!bag) throw new RuleViolationError("This bag is no longer in your journal.");
-		if (bag.status === status) return;
+		if (bag.status === status && Object.keys(verdict).length === 0) return;
 		if (status === "unopened" && bag.shotCount > 0) {
 			throw new RuleViolationError("A bag with shots can’t go back to unopened.");
 		}
 		await dispatch(
 			writeJournal((writer) =>
-				writer.updateRecord("bags", bagId, buildStatusFields(bag, status, writer.currentTimestamp)),
+				writer.updateRecord("bags", bagId, {
+					...buildStatusFields(bag, status, writer.currentTimestamp),
+					...verdict,
+				}),
 			),
 		);
 	};

@@ -1,6 +1,7 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import { pickChangedFields } from "@/app/core/journal/changedFields";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
+import { writeFormPhoto } from "@/app/core/photos/usecases/draftPhoto";
 import type { AppThunk } from "@/app/store/types";
 import type { BagFields } from "@/contract/bag";
 import { changeBagWeight, computeAdjustmentGrams, computeRemainingGrams } from "@/contract/bagStock";
@@ -22,11 +23,15 @@ function buildStockFields(bag: Bag | null, { weight_g, remaining_g }: StockInput
 	return { weight_g, adjustment_g, remaining_set_at: timestamp };
 }
 
-/** `originalBag` is the bag as the form loaded it, or null for a new bag. */
+/**
+ * `originalBag` is the bag as the form loaded it, or null for a new bag.
+ * `inheritedPhotoFileName` is the photo of the bag that a new one copies.
+ */
 export function saveBag(
 	bagId: string,
 	originalBag: Bag | null,
-	{ remaining_g, ...fields }: BagFormOutput,
+	{ remaining_g, draftPhotoFileName, isSavedPhotoRemoved, ...fields }: BagFormOutput,
+	inheritedPhotoFileName: string | null = null,
 ): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { bags, clock }) => {
 		// Read again, because sync can add shots or change the weight while the form is open.
@@ -37,8 +42,15 @@ export function saveBag(
 		const stockFields = buildStockFields(currentBag, { weight_g, remaining_g }, timestamp);
 		const stockChanges = currentBag ? pickChangedFields<BagFields>(currentBag, stockFields) : stockFields;
 		const edit = originalBag && { originalFields: originalBag, changes: { ...changes, ...stockChanges } };
+		const photoValues = {
+			draftPhotoFileName: draftPhotoFileName ?? (isSavedPhotoRemoved ? null : inheritedPhotoFileName),
+			isSavedPhotoRemoved: isSavedPhotoRemoved && originalBag !== null,
+		};
 		await dispatch(
-			writeJournal((writer) => writer.saveForm("bags", bagId, { ...fields, ...stockFields }, edit)),
+			writeJournal(async (writer) => {
+				await writer.saveForm("bags", bagId, { ...fields, ...stockFields }, edit);
+				await dispatch(writeFormPhoto(writer, { table: "bags", id: bagId }, photoValues, { ...originalBag }));
+			}),
 		);
 	};
 }

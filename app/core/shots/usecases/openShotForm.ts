@@ -1,5 +1,4 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
-import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { readTemperatureUnit } from "@/app/core/preferences/temperatureUnit";
 import type { AppThunk } from "@/app/store/types";
 import type { Recipe } from "@/contract/shot";
@@ -7,7 +6,7 @@ import type { TemperatureUnit } from "@/contract/temperature";
 
 import { readShotDraft, readShotDrafts, type ShotDraft } from "../shotDraft";
 import { BLANK_SHOT_VALUES, buildShotEditValues, type ShotFormValues } from "../shotFormValues";
-import { deleteDraftPhoto, recoverDraftPhoto } from "./draftPhoto";
+import { deleteDraftPhoto, recoverDraftPhoto } from "@/app/core/photos/usecases/draftPhoto";
 import { loadBagChanges, loadRecipeChanges } from "./prefillShotForm";
 import { storeShotDraft } from "./storeShotDraft";
 
@@ -65,11 +64,7 @@ function restoreDraft(storedDraft: ShotDraft): AppThunk<Promise<ShotDraft>> {
 		const draft = { ...storedDraft, values };
 		if (!storedDraft.values.isPickingPhoto) return draft;
 
-		// The draft must open even when the interrupted photo cannot be read.
-		const recoveredFileName = await dispatch(recoverDraftPhoto()).catch((error) => {
-			dispatch(logFailure("photo recovery", error));
-			return null;
-		});
+		const recoveredFileName = await dispatch(recoverDraftPhoto());
 		if (recoveredFileName === null) return draft;
 		const draftWithPhoto = { ...draft, values: { ...values, draftPhotoFileName: recoveredFileName } };
 		await dispatch(storeShotDraft(draftWithPhoto));

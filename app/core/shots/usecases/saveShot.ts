@@ -1,5 +1,4 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
-import { getSeenPath } from "@/app/core/attachments/seenPath";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { pickChangedFields } from "@/app/core/journal/changedFields";
 import type { JournalWriter } from "@/app/core/journal/JournalWriter";
@@ -10,7 +9,7 @@ import type { AppThunk } from "@/app/store/types";
 import { getShotDraftKey, type ShotDraft } from "../shotDraft";
 import { createShotFormSchema } from "../shotFormSchema";
 import type { ShotFormValues } from "../shotFormValues";
-import { copyDraftPhoto, deleteDraftPhoto } from "./draftPhoto";
+import { deleteDraftPhoto, writeFormPhoto } from "@/app/core/photos/usecases/draftPhoto";
 
 const DELETED_PARENT_MESSAGES = {
 	bags: "That bag has been deleted. Choose another one.",
@@ -53,19 +52,7 @@ export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 							),
 						};
 				await writer.saveForm("shots", shotId, { ...fields, author_id: scope.accountId }, edit);
-
-				const photoKey = { table: "shots", id: shotId, slot: "photo" } as const;
-				const seenPath = getSeenPath(draft.originalFields, "photo");
-				if (values.draftPhotoFileName !== null) {
-					// Copied within the transaction, so the clean-up never finds the copy without its row.
-					await writer.setAttachment(
-						photoKey,
-						await dispatch(copyDraftPhoto(values.draftPhotoFileName)),
-						seenPath,
-					);
-				} else if (values.isSavedPhotoRemoved) {
-					await writer.setAttachment(photoKey, null, seenPath);
-				}
+				await dispatch(writeFormPhoto(writer, { table: "shots", id: shotId }, values, draft.originalFields));
 				await writer.transaction.deleteValue(getShotDraftKey(shotId));
 			}),
 		);

@@ -3,7 +3,7 @@ import { queryApi } from "@/app/store/queryApi";
 import type { AppThunk } from "@/app/store/types";
 
 import { getShotDraftKey, hasUnsavedChanges, type ShotDraft } from "../shotDraft";
-import { deleteDraftPhoto } from "./draftPhoto";
+import { deleteDraftPhoto } from "@/app/core/photos/usecases/draftPhoto";
 
 /** Writes `draft` to disk, or deletes it once it has no unsaved changes. */
 export function storeShotDraft(draft: ShotDraft): AppThunk<Promise<void>> {

@@ -1,5 +1,5 @@
 import { signOut } from "@/app/core/account/usecases/signOut";
-import { pickDraftPhoto, recoverDraftPhoto } from "@/app/core/shots/usecases/draftPhoto";
+import { pickDraftPhoto, recoverDraftPhoto } from "@/app/core/photos/usecases/draftPhoto";
 import { createTemporaryPhoto } from "@/test/support/app/shotFormActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 

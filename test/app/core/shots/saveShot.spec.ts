@@ -2,7 +2,7 @@ import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { saveTemperatureUnit } from "@/app/core/preferences/usecases/saveTemperatureUnit";
 import type { ShotFormValues } from "@/app/core/shots/shotFormValues";
 import { deleteShot } from "@/app/core/shots/usecases/deleteShot";
-import { pickDraftPhoto } from "@/app/core/shots/usecases/draftPhoto";
+import { pickDraftPhoto } from "@/app/core/photos/usecases/draftPhoto";
 import { loadSetupChanges } from "@/app/core/shots/usecases/prefillShotForm";
 import { saveShot } from "@/app/core/shots/usecases/saveShot";
 import {

@@ -2,7 +2,7 @@ import { deleteUnusedAttachmentFiles } from "@/app/core/attachments/usecases/del
 import { getShotDraftKey } from "@/app/core/shots/shotDraft";
 import type { ShotFormValues } from "@/app/core/shots/shotFormValues";
 import { deleteShot } from "@/app/core/shots/usecases/deleteShot";
-import { pickDraftPhoto } from "@/app/core/shots/usecases/draftPhoto";
+import { pickDraftPhoto } from "@/app/core/photos/usecases/draftPhoto";
 import type { ShotFormRequest } from "@/app/core/shots/usecases/openShotForm";
 import { saveShot } from "@/app/core/shots/usecases/saveShot";
 import { discardShotDraft, storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";

@@ -5,13 +5,15 @@ import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { BagFormValues } from "@/app/core/bags/bagForm";
 
 import { type BagFormOptions, useBagForm } from "../viewModels/useBagForm";
-import { BagDateField, RemainingField, RoastLevelField } from "./BagFormFields";
+import { BagDateField, RemainingField, RoastLevelField, WeightShortcuts } from "./BagFormFields";
 import { BagStatusCard } from "./BagStatusCard";
 import { FieldRow } from "./FieldRow";
+import { MoreDetailsSection } from "./MoreDetailsSection";
+import { SuggestionChips } from "./SuggestionChips";
 
 export function BagForm({ isDeleted, ...options }: BagFormOptions & { isDeleted?: boolean }) {
 	const { bag } = options;
-	const { form, submission } = useBagForm(options);
+	const { form, submission, photo } = useBagForm(options);
 	const { control } = form;
 
 	function buildNameFieldProps(nextFieldName: keyof BagFormValues) {
@@ -33,6 +35,7 @@ export function BagForm({ isDeleted, ...options }: BagFormOptions & { isDeleted?
 				label="Roaster"
 				{...buildNameFieldProps("name")}
 			/>
+			<SuggestionChips control={control} name="roaster" onSelected={() => form.setFocus("name")} />
 			<FormTextField name="name" label="Coffee name" {...buildNameFieldProps("weight_g")} />
 			<FieldRow>
 				<FormTextField
@@ -45,23 +48,25 @@ export function BagForm({ isDeleted, ...options }: BagFormOptions & { isDeleted?
 				/>
 				<RemainingField control={control} bag={bag} />
 			</FieldRow>
+			<WeightShortcuts control={control} />
 			<BagDateField control={control} name="roast_date" label="Roast date" />
 			<RoastLevelField control={control} />
-			<FieldRow>
-				<FormTextField
-					name="origin"
-					label="Origin"
-					placeholder="Optional"
-					{...buildNameFieldProps("process")}
-				/>
-				<FormTextField
-					name="process"
-					label="Process"
-					placeholder="Optional"
-					{...buildNameFieldProps("notes")}
-				/>
-			</FieldRow>
+			<FormTextField
+				name="origin"
+				label="Origin"
+				placeholder="Optional"
+				{...buildNameFieldProps("process")}
+			/>
+			<SuggestionChips control={control} name="origin" />
+			<FormTextField
+				name="process"
+				label="Process"
+				placeholder="Optional"
+				{...buildNameFieldProps("notes")}
+			/>
+			<SuggestionChips control={control} name="process" />
 			<FormTextField control={control} name="notes" label="Notes" placeholder="Optional" multiline />
+			<MoreDetailsSection control={control} photo={photo} />
 
 			<SectionHeading title="Freezer" />
 			<FieldRow>

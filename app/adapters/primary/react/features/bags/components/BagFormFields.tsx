@@ -1,25 +1,62 @@
 import { endOfDay } from "date-fns/endOfDay";
 import { parseISO } from "date-fns/parseISO";
-import { type Control, useController, useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 
 import { getCalendarDate } from "@/app/adapters/primary/react/format/dates";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
+import { Chip } from "@/app/adapters/primary/react/ui/Chip";
 import { DateField } from "@/app/adapters/primary/react/ui/datePicker/DateField";
 import { Field } from "@/app/adapters/primary/react/ui/Field";
 import { SegmentedControl } from "@/app/adapters/primary/react/ui/SegmentedControl";
 import { TextField } from "@/app/adapters/primary/react/ui/TextField";
-import { type BagFormOutput, type BagFormValues, computeRemainingText } from "@/app/core/bags/bagForm";
+import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
+import { computeRemainingText } from "@/app/core/bags/bagForm";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { ROAST_LEVELS } from "@/contract/bag";
+import { parseDecimal } from "@/contract/decimal";
 import type { BagDates } from "@/contract/roastAge";
 
 import { ROAST_LEVEL_LABELS } from "../bagText";
-
-interface BagFieldProps {
-	control: Control<BagFormValues, unknown, BagFormOutput>;
-}
+import type { BagFieldProps } from "../viewModels/bagFormApi";
 
 const ROAST_LEVEL_OPTIONS = ROAST_LEVELS.map((value) => ({ value, label: ROAST_LEVEL_LABELS[value] }));
+
+const COMMON_WEIGHTS = [
+	{ label: "250 g", grams: 250 },
+	{ label: "12 oz", grams: 340 },
+	{ label: "1 kg", grams: 1000 },
+];
+
+export function WeightShortcuts({ control }: BagFieldProps) {
+	const { field } = useController({ control, name: "weight_g" });
+	return (
+		<WrapRow variant="chips">
+			{COMMON_WEIGHTS.map(({ label, grams }) => (
+				<Chip
+					key={label}
+					variant="action"
+					label={label}
+					isSelected={parseDecimal(field.value, "g") === grams}
+					onPress={() => field.onChange(String(grams))}
+				/>
+			))}
+		</WrapRow>
+	);
+}
+
+export function DecafField({ control }: BagFieldProps) {
+	const { field } = useController({ control, name: "is_decaf" });
+	return (
+		<WrapRow variant="chips">
+			<Chip
+				icon={field.value ? "checkbox" : "square-outline"}
+				label="Decaf"
+				isSelected={field.value}
+				onPress={() => field.onChange(!field.value)}
+			/>
+		</WrapRow>
+	);
+}
 
 /** Pressing the selected level clears it. */
 export function RoastLevelField({ control }: BagFieldProps) {

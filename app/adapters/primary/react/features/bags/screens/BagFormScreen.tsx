@@ -28,7 +28,12 @@ function CopyBagForm({ sourceBagId, returnTo }: { sourceBagId: string; returnTo?
 	return (
 		<RecordLoader noun="bag" query={query}>
 			{(sourceBag) => (
-				<BagForm bag={null} defaultValues={buildBagCopyValues(sourceBag)} returnTo={returnTo} />
+				<BagForm
+					bag={null}
+					sourceBag={sourceBag}
+					defaultValues={buildBagCopyValues(sourceBag)}
+					returnTo={returnTo}
+				/>
 			)}
 		</RecordLoader>
 	);

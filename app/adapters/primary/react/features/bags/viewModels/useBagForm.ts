@@ -1,13 +1,21 @@
+import { useState } from "react";
+
 import { useRecordForm } from "@/app/adapters/primary/react/features/records/viewModels/useRecordForm";
+import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { bagFormSchema, type BagFormValues } from "@/app/core/bags/bagForm";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { bagQueries } from "@/app/core/bags/bags.queries";
 import { saveBag } from "@/app/core/bags/usecases/saveBag";
+import { getDefaultCurrency } from "@/app/core/money/usecases/getDefaultCurrency";
+
+import { useBagPhoto } from "./useBagPhoto";
 
 export interface BagFormOptions {
 	/** Null for a new bag. */
 	bag: Bag | null;
+	/** The bag that a new one copies. */
+	sourceBag?: Bag;
 	defaultValues: BagFormValues;
 	returnTo?: "ShotForm" | "Shots";
 }
@@ -16,8 +24,12 @@ export function useBagQuery(bagId: string) {
 	return bagQueries.useFindBagQuery(bagId);
 }
 
-export function useBagForm({ bag, defaultValues, returnTo }: BagFormOptions) {
+export function useBagForm({ bag, sourceBag, defaultValues, returnTo }: BagFormOptions) {
+	const dispatch = useAppDispatch();
 	const navigation = useStackNavigation();
+	const [currency] = useState(() => defaultValues.currency ?? dispatch(getDefaultCurrency()));
+	// A photo can be copied only once its full file is on this device.
+	const inheritedPhoto = sourceBag?.photo?.fileName ? sourceBag.photo : null;
 
 	function leaveForm(bagId: string) {
 		if (returnTo === "ShotForm") navigation.popTo(returnTo, { createdBagId: bagId }, { merge: true });
@@ -25,11 +37,14 @@ export function useBagForm({ bag, defaultValues, returnTo }: BagFormOptions) {
 		else navigation.popTo("Tabs", { screen: "Bags", params: { status: "unopened" } });
 	}
 
-	return useRecordForm({
+	const { form, submission } = useRecordForm({
 		record: bag,
 		schema: bagFormSchema,
-		defaultValues,
-		saveRecord: saveBag,
+		defaultValues: { ...defaultValues, currency },
+		saveRecord: (bagId, originalBag, output) => saveBag(bagId, originalBag, output, inheritedPhoto?.fileName),
 		onSaved: leaveForm,
 	});
+	const formId = bag ? `edit/${bag.id}` : `new/${sourceBag?.id ?? ""}`;
+	const photo = useBagPhoto(form, formId, bag?.photo ?? inheritedPhoto);
+	return { form, submission, photo };
 }

@@ -11,7 +11,7 @@ import { BagAndSetupSection } from "./BagAndSetupSection";
 import { CompassInput } from "./CompassInput";
 import { DescriptorInput } from "./DescriptorInput";
 import { DrinkInput } from "./DrinkInput";
-import { PhotoInput } from "./PhotoInput";
+import { ShotPhotoInput } from "./ShotPhotoInput";
 import { PulledAtInput } from "./PulledAtInput";
 import { RatingInput } from "./RatingInput";
 import { RecipeSection } from "./RecipeSection";
@@ -29,7 +29,7 @@ export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor:
 			<DraftSuggestionCard editor={editor} />
 			<DrinkInput editor={editor} />
 			<FormTextField control={editor.form.control} name="notes" label="Notes" multiline />
-			<PhotoInput editor={editor} />
+			<ShotPhotoInput editor={editor} />
 			<PulledAtInput editor={editor} />
 		</>
 	);

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from "react-native";
 
-import { PhotoImage } from "@/app/adapters/primary/react/features/photos/components/PhotoImage";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { FormError } from "@/app/adapters/primary/react/ui/FormError";
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
 
-import { usePhotoInput } from "../../viewModels/usePhotoInput";
-import type { ShotEditor } from "../../viewModels/useShotEditor";
+import { type PhotoInputOptions, usePhotoInput } from "../viewModels/usePhotoInput";
+import { PhotoImage } from "./PhotoImage";
 
 const SOURCE_BUTTONS = [
 	{ source: "camera", label: "Camera", icon: "camera-outline" },
@@ -19,13 +18,17 @@ const ACCESS_DENIED_MESSAGES = {
 	library: "Photo access is denied. You can still save without a photo.",
 };
 
-export function PhotoInput({ editor }: { editor: ShotEditor }) {
-	const input = usePhotoInput(editor);
+export function PhotoInput(options: PhotoInputOptions) {
+	const input = usePhotoInput(options);
 	return (
 		<>
 			{input.hasPhoto && (
 				<View>
-					<PhotoImage label="Shot photo" fileName={input.fileName} style={styles.preview} />
+					<PhotoImage
+						label={`${options.recordLabel} photo`}
+						fileName={input.fileName}
+						style={styles.preview}
+					/>
 					<View style={styles.removeButton}>
 						<IconButton icon="trash-outline" tone="danger" label="Remove photo" onPress={input.removePhoto} />
 					</View>

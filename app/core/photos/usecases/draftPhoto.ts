@@ -1,9 +1,14 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
-import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
-import { logFailure } from "@/app/core/log/usecases/logFailure";
-import type { PhotoSource } from "@/app/core/photos/photoCapture.gateway";
+import { getSeenPath } from "@/app/core/attachments/seenPath";
 import { DRAFT_FILE_PREFIX } from "@/app/core/attachments/usecases/deleteUnusedAttachmentFiles";
+import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import type { JournalWriter } from "@/app/core/journal/JournalWriter";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import type { AppThunk } from "@/app/store/types";
+import type { RecordFields, RecordKey } from "@/contract/records";
+
+import type { PhotoFormValues } from "../photo.model";
+import type { PhotoSource } from "../photoCapture.gateway";
 
 export function openAppSettings(): AppThunk<Promise<void>> {
 	return (_dispatch, _getState, { systemSettings }) => systemSettings.openAppSettings();
@@ -35,7 +40,11 @@ export function pickDraftPhoto(source: PhotoSource): AppThunk<Promise<string | n
 /** Like `pickDraftPhoto`, for a picker that finished after the system had killed the app. */
 export function recoverDraftPhoto(): AppThunk<Promise<string | null>> {
 	return (dispatch, _getState, { photoPicker }) =>
-		dispatch(importDraftPhoto(() => photoPicker.recoverInterruptedPhoto()));
+		dispatch(importDraftPhoto(() => photoPicker.recoverInterruptedPhoto())).catch((error: unknown) => {
+			// The draft must open even when the interrupted photo cannot be read.
+			dispatch(logFailure("photo recovery", error));
+			return null;
+		});
 }
 
 /** Resolves to the name of a permanent copy. The draft keeps its file, in case the save then fails. */
@@ -49,6 +58,25 @@ export function copyDraftPhoto(draftFileName: string): AppThunk<Promise<string>>
 		const fileName = `${ids.createId()}.jpg`;
 		await attachmentFiles.importFile(accountId, fileName, draftUri);
 		return fileName;
+	};
+}
+
+/** `originalFields` are the record's as its form loaded them. */
+export function writeFormPhoto(
+	writer: JournalWriter,
+	recordKey: RecordKey,
+	{ draftPhotoFileName, isSavedPhotoRemoved }: PhotoFormValues,
+	originalFields: RecordFields,
+): AppThunk<Promise<void>> {
+	return async (dispatch) => {
+		if (draftPhotoFileName === null && !isSavedPhotoRemoved) return;
+		// Copied within the transaction, so the clean-up never finds the copy without its row.
+		const fileName = draftPhotoFileName === null ? null : await dispatch(copyDraftPhoto(draftPhotoFileName));
+		await writer.setAttachment(
+			{ ...recordKey, slot: "photo" },
+			fileName,
+			getSeenPath(originalFields, "photo"),
+		);
 	};
 }
 

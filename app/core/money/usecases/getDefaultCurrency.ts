@@ -1,0 +1,5 @@
+import type { AppThunk } from "@/app/store/types";
+
+export function getDefaultCurrency(): AppThunk<string> {
+	return (_dispatch, _getState, { locale }) => locale.getCurrencyCode() ?? "USD";
+}
