@@ -23,6 +23,13 @@ function buildStockFields(bag: Bag | null, { weight_g, remaining_g }: StockInput
 	return { weight_g, adjustment_g, remaining_set_at: timestamp };
 }
 
+/** Price and currency are written together, so that an amount never takes a currency that sync changed meanwhile. */
+function pickBagChanges(originalBag: Bag, fields: Partial<BagFields>): Partial<BagFields> {
+	const changes = pickChangedFields<BagFields>(originalBag, fields);
+	const { price, currency } = fields;
+	return "price" in changes || "currency" in changes ? { ...changes, price, currency } : changes;
+}
+
 /**
  * `originalBag` is the bag as the form loaded it, or null for a new bag.
  * `inheritedPhotoFileName` is the photo of the bag that a new one copies.
@@ -36,7 +43,7 @@ export function saveBag(
 	return async (dispatch, getState, { bags, clock }) => {
 		// Read again, because sync can add shots or change the weight while the form is open.
 		const currentBag = await bags.findBag(selectJournalScope(getState()), bagId);
-		const changes = originalBag ? pickChangedFields<BagFields>(originalBag, fields) : fields;
+		const changes = originalBag ? pickBagChanges(originalBag, fields) : fields;
 		const { weight_g } = { ...fields, ...currentBag, ...changes };
 		const timestamp = new Date(clock.getTime()).toISOString();
 		const stockFields = buildStockFields(currentBag, { weight_g, remaining_g }, timestamp);

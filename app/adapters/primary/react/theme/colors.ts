@@ -22,6 +22,17 @@ export const colors = {
 	danger: "#F0766A",
 } as const;
 
+/** The grounds of a bag without a photo. Text on them is `onCopper`. */
+export const coverColors = [
+	"#D9BC92",
+	"#94B39A",
+	"#C796A3",
+	"#93AEC4",
+	"#D69B73",
+	"#B9B57F",
+	"#B0A0C9",
+] as const;
+
 /** The foreground colours that text and icons may use. */
 export const TONES = [
 	"ink",

@@ -7,9 +7,11 @@ import type { BagStatus, RoastLevel } from "@/contract/bag";
 import { countShotsLeft } from "@/contract/bagStock";
 import { formatCount } from "@/contract/counts";
 import { formatDecimal } from "@/contract/decimal";
+import { formatMoney } from "@/contract/money";
 import { type BagDates, computeRoastAge, isFrozen, type RoastAge } from "@/contract/roastAge";
 
 const MAX_DAYS_WITHOUT_YEAR = 183;
+const LOW_STOCK_SHOT_COUNT = 3;
 
 export const BAG_STATUS_LABELS: Record<BagStatus, string> = {
 	open: "Open",
@@ -75,4 +77,28 @@ export function describeAgeAndStock(bag: Bag, today: string, doseGrams: number |
 		? `${formatCount(age.daysSinceRoast, "day")} off roast${formatUnfrozenSuffix(age)}`
 		: describeRoastDate(bag, today);
 	return [ageText, describeShotsLeft(bag, doseGrams)].filter(Boolean).join(" · ");
+}
+
+/** "★ 4.3" */
+export function formatBagRating({ overallRating }: Pick<Bag, "overallRating">): string | null {
+	return overallRating === null ? null : `★ ${formatDecimal(overallRating, 1)}`;
+}
+
+/** "Runs out in 2 shots", for an open bag that is nearly empty. */
+export function describeLowStock({ status, remainingGrams, lastDoseGrams }: Bag): string | null {
+	if (status !== "open" || lastDoseGrams === null || remainingGrams === 0) return null;
+	const shotCount = countShotsLeft(remainingGrams, lastDoseGrams);
+	if (shotCount > LOW_STOCK_SHOT_COUNT) return null;
+	return shotCount === 0 ? "Under 1 shot left" : `Runs out in ${formatCount(shotCount, "shot")}`;
+}
+
+/** "€1.15 a shot" */
+export function describeShotCost({ shotCost }: Bag): string | null {
+	return shotCost && `${formatMoney(shotCost)} a shot`;
+}
+
+/** "Kenya · Washed · SL28 · Light roast" */
+export function describeCoffee({ origin, process, variety, roast_level }: Bag): string {
+	const roastText = roast_level && `${ROAST_LEVEL_LABELS[roast_level]} roast`;
+	return [origin, process, variety, roastText].filter(Boolean).join(" · ");
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SyncStatusPill } from "@/app/adapters/primary/react/features/sync/components/SyncStatusPill";
@@ -7,50 +8,71 @@ import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { ProgressRing } from "@/app/adapters/primary/react/ui/ProgressRing";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { useIsNarrowWindow } from "@/app/adapters/primary/react/ui/useIsNarrowWindow";
 import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
 import type { Bag } from "@/app/core/bags/bags.gateway";
+import { combineSyncStatuses } from "@/app/core/sync/combineSyncStatuses";
 import { isFrozen } from "@/contract/roastAge";
 
-import { formatGrams, ROAST_LEVEL_LABELS } from "../bagText";
+import { formatBagRating, formatGrams } from "../bagText";
+import { BagCover } from "./BagCover";
 
 interface BagCardProps {
 	bag: Bag;
-	caption: string;
+	/** The lines below the name. */
+	children: ReactNode;
 	/** Makes the card a list row, which truncates long names. */
 	onPress?: () => void;
 }
 
-export function BagCard({ bag, caption, onPress }: BagCardProps) {
+export function BagCard({ bag, children, onPress }: BagCardProps) {
+	const isNarrow = useIsNarrowWindow();
 	const maxLineCount = onPress ? 2 : undefined;
 	return (
 		<Card testID={onPress ? "bag-card" : "bag-summary"} onPress={onPress} style={styles.card}>
+			{!isNarrow && <BagCover bag={bag} />}
 			<View style={styles.texts}>
 				<Eyebrow numberOfLines={maxLineCount}>{bag.roaster}</Eyebrow>
 				<Text variant="heading" numberOfLines={maxLineCount}>
 					{bag.name}
 				</Text>
-				<Text variant="detail" tone="soft">
-					{caption}
-				</Text>
+				{children}
 				<BagPills bag={bag} />
 			</View>
-			<ProgressRing
-				progress={Math.min(1, bag.remainingGrams / bag.weight_g)}
-				label={formatGrams(bag.remainingGrams)}
-			/>
+			<View style={styles.aside}>
+				{isNarrow && <BagCover bag={bag} />}
+				<BagFigure bag={bag} />
+			</View>
 		</Card>
 	);
 }
 
+/** The remaining coffee or, for a completed bag, its rating. */
+function BagFigure({ bag }: { bag: Bag }) {
+	if (bag.status === "completed") {
+		return (
+			<Text variant="heading" tone="crema" maxFontSizeMultiplier={1.3}>
+				{formatBagRating(bag)}
+			</Text>
+		);
+	}
+	return (
+		<ProgressRing
+			progress={Math.min(1, bag.remainingGrams / bag.weight_g)}
+			label={formatGrams(bag.remainingGrams)}
+		/>
+	);
+}
+
 function BagPills({ bag }: { bag: Bag }) {
+	const syncStatus = combineSyncStatuses(bag, bag.photo);
 	const pills = [
-		bag.syncStatus === "error" && <SyncStatusPill key="sync" syncStatus={bag.syncStatus} />,
+		syncStatus === "error" && <SyncStatusPill key="sync" syncStatus={syncStatus} />,
 		bag.status !== "completed" && isFrozen(bag) && (
 			<Pill key="frozen" icon="snow" tone="crema" label="Frozen" />
 		),
-		bag.origin && <Pill key="origin" label={bag.origin} />,
-		bag.process && <Pill key="process" label={bag.process} />,
-		bag.roast_level && <Pill key="roastLevel" label={ROAST_LEVEL_LABELS[bag.roast_level]} />,
+		bag.would_buy_again && <Pill key="verdict" icon="heart" tone="balanced" label="Would buy again" />,
+		bag.is_decaf && !/decaf/i.test(bag.name) && <Pill key="decaf" label="Decaf" />,
 	].filter(Boolean);
 	if (pills.length === 0) return null;
 	return (
@@ -62,6 +84,7 @@ function BagPills({ bag }: { bag: Bag }) {
 
 const styles = StyleSheet.create({
 	card: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
-	texts: { flex: 1, gap: 2 },
+	texts: { flex: 1, gap: 1 },
+	aside: { alignItems: "center", gap: spacing.sm },
 	pills: { marginTop: spacing.xs },
 });

@@ -2,17 +2,18 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BagDialInSection } from "@/app/adapters/primary/react/features/dialIn/components/BagDialInSection";
+import { RecordPhoto } from "@/app/adapters/primary/react/features/photos/components/RecordPhoto";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import { formatCount } from "@/contract/counts";
 
-import { describeAgeAndStock } from "../bagText";
 import type { BagDetail } from "../viewModels/useBagDetail";
 import { BagActions } from "./BagActions";
-import { BagCard } from "./BagCard";
 import { BagDetailsCard } from "./BagDetailsCard";
 import { BagRecipes } from "./BagRecipes";
+import { BagSummaryCard } from "./BagSummaryCard";
 import { CompleteBagPrompt } from "./CompleteBagPrompt";
+import { VerdictCard } from "./VerdictCard";
 
 export const BagDetailHeader = memo(function BagDetailHeader({
 	detail,
@@ -21,10 +22,11 @@ export const BagDetailHeader = memo(function BagDetailHeader({
 	detail: BagDetail;
 	today: string;
 }) {
-	const { bag, shots } = detail;
+	const { bag } = detail;
 	return (
 		<View style={styles.header}>
-			<BagCard bag={bag} caption={describeAgeAndStock(bag, today, shots[0]?.dose_g)} />
+			<BagSummaryCard bag={bag} today={today} />
+			{bag.status === "completed" && <VerdictCard bag={bag} />}
 			<CompleteBagPrompt bagId={bag.id} />
 			<BagRecipes {...detail} />
 			{detail.dialIn.isSettled && (
@@ -32,6 +34,7 @@ export const BagDetailHeader = memo(function BagDetailHeader({
 					<BagDialInSection bag={bag} dialIn={detail.dialIn} />
 					<BagDetailsCard bag={bag} today={today} />
 					<BagActions bag={bag} today={today} />
+					{bag.photo && <RecordPhoto photo={bag.photo} label="Bag photo" />}
 					{bag.shotCount > 0 && <SectionHeading title={formatCount(bag.shotCount, "shot")} />}
 				</>
 			)}

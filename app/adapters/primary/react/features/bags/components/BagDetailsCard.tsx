@@ -7,28 +7,23 @@ import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { useHasLargeText } from "@/app/adapters/primary/react/ui/useHasLargeText";
 import type { Bag } from "@/app/core/bags/bags.gateway";
+import { getBagPrice } from "@/contract/bagFigures";
+import { formatMoney } from "@/contract/money";
 
 import { BAG_STATUS_LABELS, formatGrams, formatShortDate } from "../bagText";
-
-const MAX_PILL_TEXT_LENGTH = 20;
-
-/** Returns `text` only if its pill on the bag's card may be truncated. */
-function pickLongText(text: string | null): string | null {
-	return text !== null && text.length > MAX_PILL_TEXT_LENGTH ? text : null;
-}
 
 export function BagDetailsCard({ bag, today }: { bag: Bag; today: string }) {
 	const cellStyle = [styles.cell, useHasLargeText() && styles.wideCell];
 	const formatOptionalDate = (isoDate: string | null) => isoDate && formatShortDate(isoDate, today);
+	const price = getBagPrice(bag);
 	const fields = [
 		{ label: "Weight", value: formatGrams(bag.weight_g) },
+		{ label: "Price", value: price && formatMoney(price) },
 		{ label: "Roasted", value: formatOptionalDate(bag.roast_date) },
 		{ label: "Frozen", value: formatOptionalDate(bag.freeze_date) },
 		{ label: "Thawed", value: formatOptionalDate(bag.thaw_date) },
 		{ label: "Opened", value: formatOptionalDate(bag.opened_at) },
 		{ label: "Completed", value: formatOptionalDate(bag.completed_at) },
-		{ label: "Origin", value: pickLongText(bag.origin) },
-		{ label: "Process", value: pickLongText(bag.process) },
 	].filter((field) => field.value !== null);
 
 	return (

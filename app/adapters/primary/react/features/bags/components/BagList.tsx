@@ -1,28 +1,15 @@
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
-import { memo, useRef } from "react";
+import { useRef } from "react";
 import { StyleSheet } from "react-native";
 
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
-import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 
-import { describeRoastDate } from "../bagText";
-import { BagCard } from "./BagCard";
+import { BagRow } from "./BagRow";
 import { RowSeparator } from "./RowSeparator";
-
-const BagRow = memo(function BagRow({ bag, today }: { bag: Bag; today: string }) {
-	const navigation = useStackNavigation();
-	return (
-		<BagCard
-			bag={bag}
-			caption={describeRoastDate(bag, today)}
-			onPress={() => navigation.navigate("BagDetail", { bagId: bag.id })}
-		/>
-	);
-});
 
 export function BagList({ bags, onEndReached }: { bags: Bag[]; onEndReached: () => void }) {
 	const today = useToday();

@@ -48,6 +48,7 @@ export function BagRecipes({
 					</Text>
 				)}
 				<RepeatShotButton
+					variant={bag.status === "completed" ? "secondary" : "primary"}
 					label="Pull this again"
 					bag={bag}
 					shot={latestShot}

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -5,11 +6,13 @@ import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 
-import { useCompleteBagPrompt } from "../viewModels/useCompleteBagPrompt";
+import { useEmptyBag } from "../viewModels/useEmptyBag";
+import { VerdictSheet } from "./VerdictSheet";
 
 /** Renders nothing unless the bag is open with 0 g remaining. */
 export function CompleteBagPrompt({ bagId }: { bagId: string }) {
-	const { emptyBag, completeBag } = useCompleteBagPrompt(bagId);
+	const emptyBag = useEmptyBag(bagId);
+	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	if (!emptyBag) return null;
 	return (
 		<Card variant="accent" aria-label="Empty bag" style={styles.card}>
@@ -19,7 +22,8 @@ export function CompleteBagPrompt({ bagId }: { bagId: string }) {
 					{emptyBag.name} has 0 g left.
 				</Text>
 			</View>
-			<Button size="compact" label="Mark completed" onPress={completeBag} />
+			<Button size="compact" label="Mark completed" onPress={() => setIsSheetOpen(true)} />
+			{isSheetOpen && <VerdictSheet bag={emptyBag} onClose={() => setIsSheetOpen(false)} />}
 		</Card>
 	);
 }

@@ -16,6 +16,7 @@ import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
 import type { BagStatus } from "@/contract/bag";
 
 import { BagList } from "../components/BagList";
+import { BagSortButton } from "../components/BagSortButton";
 import { useBagList } from "../viewModels/useBagList";
 
 const EMPTY_SEGMENT_TEXTS = {
@@ -35,10 +36,8 @@ const NO_MATCH_TEXTS = {
 export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, "Bags">) {
 	const stackNavigation = useStackNavigation();
 	const selectStatus = (status: BagStatus) => navigation.setParams({ status });
-	const { status, segments, query, loadNextPage, searchText, setSearchText } = useBagList(
-		route.params?.status,
-		selectStatus,
-	);
+	const { status, segments, query, loadNextPage, searchText, setSearchText, sortOrder, setSortOrder } =
+		useBagList(route.params?.status, selectStatus);
 	const isSearching = searchText !== null;
 
 	function openBagForm() {
@@ -54,11 +53,14 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 			isScrollable={false}
 			addAction={query.data?.length ? addAction : undefined}
 			trailing={
-				<IconButton
-					icon={isSearching ? "close" : "search"}
-					label={isSearching ? "Close search" : "Search"}
-					onPress={() => setSearchText(isSearching ? null : "")}
-				/>
+				<>
+					<BagSortButton value={sortOrder} onChange={setSortOrder} />
+					<IconButton
+						icon={isSearching ? "close" : "search"}
+						label={isSearching ? "Close search" : "Search"}
+						onPress={() => setSearchText(isSearching ? null : "")}
+					/>
+				</>
 			}
 		>
 			{isSearching && (
@@ -70,8 +72,12 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 			<QueryState query={query} errorTitle="Your bags couldn’t be loaded">
 				{(bags) =>
 					bags.length > 0 ? (
-						// The key resets the scroll position for each segment and search.
-						<BagList key={`${status}:${searchText ?? ""}`} bags={bags} onEndReached={loadNextPage} />
+						// The key resets the scroll position for each segment, order and search.
+						<BagList
+							key={`${status}:${sortOrder}:${searchText ?? ""}`}
+							bags={bags}
+							onEndReached={loadNextPage}
+						/>
 					) : (
 						<EmptyListView>
 							{searchText ? (

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
+import type { BagSortOrder } from "@/app/core/bags/bags.gateway";
 import { bagQueries } from "@/app/core/bags/bags.queries";
 import { BAG_STATUSES, type BagStatus } from "@/contract/bag";
 
@@ -26,6 +27,7 @@ export function useBagList(selectedStatus: BagStatus | undefined, selectStatus: 
 	// Null while the search field is hidden.
 	const [searchText, setSearchText] = useState<string | null>(null);
 	const searchQuery = searchText?.trim() ?? "";
+	const [sortOrder, setSortOrder] = useState<BagSortOrder>("added");
 
 	const countsQuery = bagQueries.useCountBagsByStatusQuery(searchQuery);
 	const counts = countsQuery.data;
@@ -34,7 +36,7 @@ export function useBagList(selectedStatus: BagStatus | undefined, selectStatus: 
 		if (selectedStatus === "unopened") selectStatus("open");
 	});
 
-	const bagsQuery = bagQueries.useListBagsInfiniteQuery({ status, searchQuery });
+	const bagsQuery = bagQueries.useListBagsInfiniteQuery({ status, searchQuery, sortOrder });
 	const { items, loadNextPage } = usePagedItems(bagsQuery);
 	// After a failed load, `items` still holds the previous segment's bags.
 	const hasLoadFailed = bagsQuery.isError && !bagsQuery.currentData;
@@ -53,5 +55,7 @@ export function useBagList(selectedStatus: BagStatus | undefined, selectStatus: 
 		loadNextPage,
 		searchText,
 		setSearchText,
+		sortOrder,
+		setSortOrder,
 	};
 }

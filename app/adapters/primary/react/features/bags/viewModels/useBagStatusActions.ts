@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { useToastAction } from "@/app/adapters/primary/react/hooks/useToastAction";
 import type { ActionTile } from "@/app/adapters/primary/react/ui/ActionTiles";
 import type { Bag } from "@/app/core/bags/bags.gateway";
@@ -6,15 +8,18 @@ import type { BagStatus } from "@/contract/bag";
 
 type Transition = Pick<ActionTile, "label" | "icon"> & { status: BagStatus; successMessage: string };
 
-const PRIMARY_TRANSITIONS: Record<BagStatus, Transition> = {
-	unopened: { label: "Open", icon: "cut-outline", status: "open", successMessage: "Bag opened" },
-	open: {
-		label: "Mark completed",
-		icon: "checkmark-done",
-		status: "completed",
-		successMessage: "Bag completed",
-	},
-	completed: { label: "Reopen", icon: "refresh", status: "open", successMessage: "Bag reopened" },
+const OPEN_TRANSITION: Transition = {
+	label: "Open",
+	icon: "cut-outline",
+	status: "open",
+	successMessage: "Bag opened",
+};
+
+const REOPEN_TRANSITION: Transition = {
+	label: "Reopen",
+	icon: "refresh",
+	status: "open",
+	successMessage: "Bag reopened",
 };
 
 const UNDO_OPEN_TRANSITION: Transition = {
@@ -26,14 +31,22 @@ const UNDO_OPEN_TRANSITION: Transition = {
 
 export function useBagStatusActions(bag: Bag) {
 	const runWithToast = useToastAction();
+	const [isVerdictSheetOpen, setIsVerdictSheetOpen] = useState(false);
 
 	function buildAction({ label, icon, status, successMessage }: Transition) {
 		return { label, icon, onPress: () => runWithToast(changeBagStatus(bag.id, status), successMessage) };
 	}
 
+	const primaryActions = {
+		unopened: buildAction(OPEN_TRANSITION),
+		open: { label: "Mark completed", icon: "checkmark-done", onPress: () => setIsVerdictSheetOpen(true) },
+		completed: buildAction(REOPEN_TRANSITION),
+	} satisfies Record<BagStatus, ActionTile>;
+
 	return {
-		primaryAction: buildAction(PRIMARY_TRANSITIONS[bag.status]),
-		reopenAction: buildAction(PRIMARY_TRANSITIONS.completed),
+		primaryAction: primaryActions[bag.status],
+		reopenAction: primaryActions.completed,
+		verdictSheetProps: isVerdictSheetOpen ? { bag, onClose: () => setIsVerdictSheetOpen(false) } : null,
 		undoOpenAction: bag.status === "open" && bag.shotCount === 0 ? buildAction(UNDO_OPEN_TRANSITION) : null,
 	};
 }

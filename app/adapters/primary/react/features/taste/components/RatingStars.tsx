@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { formatRating } from "@/app/adapters/primary/react/features/shots/formatRating";
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Icon } from "@/app/adapters/primary/react/ui/Icon";
 import { Touchable } from "@/app/adapters/primary/react/ui/Touchable";
 import { SHOT_RANGES } from "@/contract/shot";
@@ -10,9 +11,10 @@ const RATINGS = Array.from({ length: SHOT_RANGES.rating.max }, (_, index) => ind
 interface RatingStarsProps {
 	value: number | null;
 	onChange: (rating: number | null) => void;
+	starSize?: number;
 }
 
-export function RatingStars({ value, onChange }: RatingStarsProps) {
+export function RatingStars({ value, onChange, starSize = 24 }: RatingStarsProps) {
 	return (
 		<View role="radiogroup" aria-label="Rating" style={styles.stars}>
 			{RATINGS.map((rating) => {
@@ -28,7 +30,11 @@ export function RatingStars({ value, onChange }: RatingStarsProps) {
 						onPress={() => onChange(isSelected ? null : rating)}
 						style={styles.star}
 					>
-						<Icon name={isFilled ? "star" : "star-outline"} size={24} tone={isFilled ? "crema" : "faint"} />
+						<Icon
+							name={isFilled ? "star" : "star-outline"}
+							size={starSize}
+							tone={isFilled ? "crema" : "faint"}
+						/>
 					</Touchable>
 				);
 			})}
@@ -38,5 +44,5 @@ export function RatingStars({ value, onChange }: RatingStarsProps) {
 
 const styles = StyleSheet.create({
 	stars: { flexDirection: "row" },
-	star: { alignItems: "center", justifyContent: "center" },
+	star: { alignItems: "center", justifyContent: "center", paddingHorizontal: spacing.sm },
 });
