@@ -23,6 +23,7 @@ const AMBIGUOUS_GROUPING = /^[1-9][.,]\d{3}$/;
 const UNIT_SPELLINGS = {
 	g: ["g", "gr", "gram", "grams"],
 	s: ["s", "sec", "secs", "second", "seconds"],
+	"%": ["%"],
 	"°C": ["°c", "c", "°"],
 	"°F": ["°f", "f", "°"],
 };

@@ -153,6 +153,7 @@ export function buildSampleJournal(now = new Date()) {
 			grind: "12.5",
 			yield_g: 38,
 			time_s: 30,
+			tds_percent: 9.6,
 			extraction: 0,
 			strength: 0,
 			rating: 5,

@@ -1,4 +1,7 @@
+import { buildAttachmentRoute } from "@/contract/api/attachments";
+
 import type { Account } from "../backend/account";
+import { drawBagPhoto } from "./drawBagPhoto";
 import { drawCupPhoto } from "./drawCupPhoto";
 import { buildSampleJournal } from "./sampleJournal";
 
@@ -10,5 +13,11 @@ export async function seedSampleJournal(account: Account): Promise<void> {
 	for (const [index, shotId] of photoShotIds.entries()) {
 		await account.uploadPhoto(shotId, await drawCupPhoto({ cremaColor: CREMA_COLORS[index] }));
 	}
+	const photoBag = records.find(({ table }) => table === "bags")!;
+	await account.sendRequest(
+		"PUT",
+		buildAttachmentRoute({ table: "bags", id: photoBag.id, slot: "photo" }),
+		await drawBagPhoto(),
+	);
 	await account.sendRequest("PATCH", "/team", { name: "Kitchen counter" });
 }

@@ -45,6 +45,7 @@ export function createShotFormSchema(
 			grind: shape.grind,
 			temperature: createDecimalInputSchema("Temperature", temperatureUnit, temperatureSchema.nullable()),
 			drink: createOptionalTextInputSchema(shape.drink.unwrap()),
+			tds_percent: createDecimalInputSchema("TDS", "%", shape.tds_percent.unwrap()),
 			notes: createOptionalTextInputSchema(shape.notes.unwrap()),
 			pulled_at: z.string().nullable().refine(isValidPulledAt, "A shot can’t be dated in the future"),
 		})
@@ -63,6 +64,7 @@ export function createShotFormSchema(
 			grind: values.grind,
 			temp_c: resolveCelsius(values.temperature, values.prefilledCelsius, temperatureUnit),
 			drink: values.drink,
+			tds_percent: values.tds_percent,
 			extraction: values.extraction,
 			strength: values.strength,
 			descriptors: appendDescriptors(values.descriptors, values.descriptorText),

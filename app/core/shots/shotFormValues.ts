@@ -43,6 +43,7 @@ export const shotFormValuesSchema = z.object({
 	drink: z.string(),
 	/** False while `drink` follows the bag. */
 	isDrinkChosen: z.boolean(),
+	tds_percent: z.string(),
 	extraction: z.number().nullable(),
 	strength: z.number().nullable(),
 	descriptors: z.array(z.string()),
@@ -78,6 +79,7 @@ export const BLANK_SHOT_VALUES: ShotFormValues = {
 	recipeSource: null,
 	drink: "",
 	isDrinkChosen: false,
+	tds_percent: "",
 	extraction: null,
 	strength: null,
 	descriptors: [],
@@ -137,6 +139,7 @@ export function buildShotEditValues(shot: Shot, temperatureUnit: TemperatureUnit
 		equipment_ids: shot.equipment_ids,
 		time_source: shot.time_source,
 		drink: shot.drink ?? "",
+		tds_percent: shot.tds_percent === null ? "" : formatDecimal(shot.tds_percent),
 		extraction: shot.extraction,
 		strength: shot.strength,
 		descriptors: shot.descriptors,

@@ -10,6 +10,8 @@ test("the bag list and form are accessible", async ({ account, openDevice }) => 
 	const { page } = await openDevice({ account });
 	await openBagSegment(page, "Open");
 	await auditScreen("Bags", getBagCard(page));
+	await pressButton(page, "Sort");
+	await auditSheet(page, "Sort by");
 
 	await pressButton(page, "Add bag");
 	await pressButton(page, "Save bag");
@@ -19,6 +21,10 @@ test("the bag list and form are accessible", async ({ account, openDevice }) => 
 	await getBagCard(page).click();
 	await pressButton(page, "Edit bag");
 	await auditScreen("Edit bag", getButton(page, "Save bag"));
+	await pressButton(page, "Currency: EUR");
+	await auditSheet(page, "Currency");
+	await pressButton(page, "Mark completed");
+	await auditSheet(page, "How was Guji Hambela?");
 });
 
 test("a bag's detail is accessible in each status", async ({ account, openDevice }) => {

@@ -7,6 +7,7 @@ import { createSharedShot, shareShot } from "@/test/support/server/sharedShots";
 import {
 	buildBag,
 	buildDelete,
+	buildEdit,
 	buildEquipment,
 	buildShot,
 	pushRecords,
@@ -164,5 +165,29 @@ describe("the public photo", () => {
 		await owner.request("DELETE", `/shots/${shot.id}/share`);
 
 		expect((await server.request("GET", `${pagePath}/photo`)).statusCode).toBe(404);
+	});
+});
+
+describe("the page of a shot from a priced bag", () => {
+	it("does not differ from that of a bag without a price", async () => {
+		const bag = buildBag();
+		const shot = buildShot(bag);
+		await pushRecords(owner, [bag, shot]);
+		const pagePath = await shareShot(owner, shot);
+		const unpricedHtml = (await server.request("GET", pagePath)).body;
+
+		await pushRecords(owner, [buildEdit(bag, 1, { price: 987.65, currency: "CHF" })]);
+
+		expect((await server.request("GET", pagePath)).body).toBe(unpricedHtml);
+	});
+
+	it("shows neither the price nor the cost of the shot", async () => {
+		const html = await getPageHtml({
+			bag: { price: 987.65, currency: "EUR", weight_g: 250 },
+			shot: { dose_g: 18 },
+		});
+
+		expect(html).toContain("Guji Hambela");
+		expect(html).not.toMatch(/987\.65|71\.11|€|\bEUR\b/);
 	});
 });

@@ -5,6 +5,7 @@ import { idSchema } from "@/contract/primitives";
 
 import { deriveId } from "../derivedIds";
 import type { ImportBatch } from "../ImportBatch";
+import { readBagDetailCells } from "./bagDetailCells";
 import { type DateOrder, readCalendarDate, readDate } from "./dateCells";
 import { type CellReader, type LogRow, RowError } from "./log.model";
 import { readBagWeight } from "./numberCells";
@@ -87,7 +88,7 @@ export class ImpliedBags {
 		}
 		if (hasUnreadableDetails) {
 			this.batch.notices.push(
-				"A roast date or roast level that Pucknote can’t read goes into the bag’s notes.",
+				"A bag detail that Pucknote can’t read, such as a price with no currency, goes into the bag’s notes.",
 			);
 		}
 	}
@@ -106,9 +107,11 @@ export class ImpliedBags {
 		const dateCell = this.readCell(row, "roastDate");
 		const roastLevel = ROAST_LEVELS.find((level) => level === levelCell.toLowerCase().replace(/ roast$/, ""));
 		const roastDate = readCalendarDate(dateCell, this.roastDateOrder);
+		const details = readBagDetailCells((field) => this.readCell(row, field));
 		const unreadValues = [
 			levelCell !== "" && !roastLevel && `Roast level: ${levelCell}`,
 			dateCell !== "" && !roastDate && `Roast date: ${dateCell}`,
+			...details.unreadValues,
 		];
 		const result = bagDetailsSchema.safeParse({
 			name: this.batch.applyFallback("coffee", this.readCell(row, "coffee")),
@@ -116,6 +119,7 @@ export class ImpliedBags {
 			weight_g: readBagWeight(this.batch.applyFallback("bagWeight", this.readCell(row, "bagWeight"))),
 			origin: this.readCell(row, "origin") || null,
 			process: this.readCell(row, "process") || null,
+			...details.fields,
 			roast_level: roastLevel,
 			roast_date: roastDate,
 			notes: unreadValues.filter(Boolean).join("\n") || null,

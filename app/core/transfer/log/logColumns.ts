@@ -33,6 +33,15 @@ export const LOG_COLUMNS = [
 	{ field: "shotId", header: "Pucknote shot ID" },
 	// A new column goes last, so that a spreadsheet's references to the others stay valid.
 	{ field: "drink", header: "Drink" },
+	{ field: "variety", header: "Variety" },
+	{ field: "decaf", header: "Decaf" },
+	{ field: "bagTastingNotes", header: "Bag tasting notes" },
+	{ field: "bagPrice", header: "Bag price" },
+	{ field: "currency", header: "Currency" },
+	{ field: "bagRating", header: "Bag rating" },
+	{ field: "wouldBuyAgain", header: "Would buy again" },
+	{ field: "tds", header: "TDS (%)" },
+	{ field: "extractionYield", header: "Extraction yield (%)" },
 ] as const;
 
 export type LogField = (typeof LOG_COLUMNS)[number]["field"];
@@ -42,10 +51,10 @@ export type ColumnMapping = Partial<Record<LogField, number>>;
 
 export const LOG_HEADERS: string[] = LOG_COLUMNS.map((column) => column.header);
 
-const ID_FIELDS: LogField[] = ["bagId", "shotId"];
+const GENERATED_FIELDS: LogField[] = ["extractionYield", "bagId", "shotId"];
 
 /** The columns that the user can choose from. */
-export const MAPPABLE_COLUMNS = LOG_COLUMNS.filter((column) => !ID_FIELDS.includes(column.field));
+export const MAPPABLE_COLUMNS = LOG_COLUMNS.filter((column) => !GENERATED_FIELDS.includes(column.field));
 
 export const STANDARD_COLUMN_MAPPING: ColumnMapping = Object.fromEntries(
 	LOG_COLUMNS.map((column, index) => [column.field, index]),

@@ -92,6 +92,7 @@ export const readYield = createNumberReader("Yield", parseYield);
 export const readDuration = createNumberReader("Time", parseDuration);
 export const readTemperature = createNumberReader("Temperature", parseTemperature);
 export const readCompassAxis = createNumberReader("Compass value", parseSmallNumber);
+export const readTds = createNumberReader("TDS", (cell) => parseSmallNumber(cell, "%"));
 export const readBagWeight = createNumberReader("Bag weight", parseBagWeight);
 
 const readRatingValue = createNumberReader("Rating", parseSmallNumber);

@@ -19,6 +19,7 @@ import {
 	readDuration,
 	readRating,
 	readRatio,
+	readTds,
 	readTemperature,
 	readYield,
 } from "./numberCells";
@@ -95,8 +96,9 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 				? computeYield(doseCell, readCell(row, "ratio"))
 				: readYield(readCell(row, "yield")),
 			time_s: readDuration(readCell(row, "time")),
-			// Apps write 0 for a temperature that was not entered.
+			// Apps write 0 for a temperature or TDS that was not entered.
 			temp_c: readTemperature(readCell(row, "temperature")) || null,
+			tds_percent: readTds(readCell(row, "tds")) || null,
 			rating: readRating(readCell(row, "rating"), conventions.ratingScale),
 			strength: readCompassAxis(readCell(row, "strength")),
 			extraction: readCompassAxis(readCell(row, "extraction")),

@@ -5,12 +5,14 @@ import type { AppThunk } from "@/app/store/types";
 import type { TeamSummary } from "@/contract/api/accounts";
 import { roundDecimal } from "@/contract/decimal";
 import { formatEquipmentName } from "@/contract/equipment";
+import { computeExtractionYield } from "@/contract/extractionYield";
 import { computeRatio } from "@/contract/ratio";
 import type { FieldsByTable, RecordContent } from "@/contract/records";
 
 import type { ExportFile } from "../documents.gateway";
 import { appendCsvHeader, appendCsvRows, type CsvCell, formatListCell } from "../files/csvText";
 import { writeExportFile } from "../files/writeExportFile";
+import { buildBagDetailCells } from "../log/bagDetailCells";
 import { buildEquipmentCells, buildLogCells, LOG_HEADERS } from "../log/logColumns";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 
@@ -57,6 +59,9 @@ function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: P
 		roastLevel: bag?.roast_level,
 		roastDate: bag?.roast_date,
 		bagWeight: bag?.weight_g,
+		...(bag && buildBagDetailCells(bag)),
+		tds: shot.tds_percent,
+		extractionYield: shot.tds_percent && roundDecimal(computeExtractionYield(shot, shot.tds_percent)),
 		bagId: shot.bag_id,
 		shotId: id,
 		drink: shot.drink,

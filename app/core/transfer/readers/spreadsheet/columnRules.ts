@@ -1,5 +1,6 @@
-import { SHOT_RANGES } from "@/contract/shot";
+import { SHOT_RANGES, shotFieldsSchema } from "@/contract/shot";
 
+import { parseBooleanCell } from "../../log/bagDetailCells";
 import { parseDateCell, parseTimeOfDay } from "../../log/dateCells";
 import type { LogField } from "../../log/logColumns";
 import { parseDuration, parseSmallNumber } from "../../log/numberCells";
@@ -18,6 +19,10 @@ const isTimeOfDay = (cell: string) => parseTimeOfDay(cell) !== null;
 const isShotDuration = (cell: string) => (parseDuration(cell) ?? Infinity) <= SHOT_RANGES.time_s.max;
 const isNumeric = (cell: string) => /^[-−+~]?[.,]?\d/.test(cell);
 const isWeight = (cell: string) => parseSmallNumber(cell, "g") !== null;
+const isBoolean = (cell: string) => parseBooleanCell(cell) !== undefined;
+// The TDS of water is in ppm, and far above this range.
+const isTds = (cell: string) =>
+	shotFieldsSchema.shape.tds_percent.safeParse(parseSmallNumber(cell, "%") ?? NaN).success;
 const isName = (cell: string) => !isWeight(cell);
 
 /** Can name a date, a time of day or a duration. */
@@ -44,6 +49,12 @@ export const COLUMN_RULES: ColumnRule[] = [
 	{ field: "bagWeight", patterns: [/\b(bag|pack|package) (weight|size|g|oz)\b/] },
 	{ field: "origin", patterns: [/\b(origine?|origen|country|herkunft|herkomst)\b/], acceptsCell: isName },
 	{ field: "process", patterns: [/\b(process(ing|o)?|proceso|aufbereitung)\b/], acceptsCell: isName },
+	{ field: "variety", patterns: [/^variet(y|al)$/], acceptsCell: isName },
+	{ field: "decaf", patterns: [/^decaf(feinated)?$/], acceptsCell: isBoolean },
+	{ field: "bagPrice", patterns: [/^(bag )?price$|^bag cost$|^(price|cost) per bag$/] },
+	{ field: "currency", patterns: [/^currency$/] },
+	{ field: "wouldBuyAgain", patterns: [/^(would )?buy again$/], acceptsCell: isBoolean },
+	{ field: "tds", patterns: [/^(drink |beverage )?tds( %)?$/], acceptsCell: isTds },
 	{
 		field: "date",
 		patterns: [

@@ -7,6 +7,7 @@ import type { Shot } from "@/app/core/shots/shots.gateway";
 import { formatCompassLabel, getCompassPoint } from "@/contract/compass";
 import { formatDecimal } from "@/contract/decimal";
 import { formatEquipmentName } from "@/contract/equipment";
+import { describeTds } from "@/contract/extractionYield";
 import { formatRatio } from "@/contract/ratio";
 import { formatTemperature, type TemperatureUnit } from "@/contract/temperature";
 
@@ -64,6 +65,7 @@ export function buildComparisonRows(
 			({ temp_c }) => (temp_c === null ? null : formatTemperature(temp_c, unit)),
 			differences.temperature,
 		),
+		buildRow("TDS", describeTds),
 		buildRow("Rating", ({ rating }) => (rating === null ? null : formatRating(rating))),
 		buildRow("Bag", getBagName),
 		buildRow("Setup", (shot) => setups.find(({ id }) => id === shot.setup_id)?.name ?? null),

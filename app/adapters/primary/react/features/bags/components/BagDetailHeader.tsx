@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { BagDialInSection } from "@/app/adapters/primary/react/features/dialIn/components/BagDialInSection";
 import { RecordPhoto } from "@/app/adapters/primary/react/features/photos/components/RecordPhoto";
+import { StockCard } from "@/app/adapters/primary/react/features/stock/components/StockCard";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import { formatCount } from "@/contract/counts";
@@ -29,6 +30,7 @@ export const BagDetailHeader = memo(function BagDetailHeader({
 			{bag.status === "completed" && <VerdictCard bag={bag} />}
 			<CompleteBagPrompt bagId={bag.id} />
 			<BagRecipes {...detail} />
+			<StockCard bag={bag} />
 			{detail.dialIn.isSettled && (
 				<>
 					<BagDialInSection bag={bag} dialIn={detail.dialIn} />

@@ -1,11 +1,9 @@
 import { useNoShotsText } from "@/app/adapters/primary/react/features/sync/viewModels/useFirstSyncStatus";
-import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
-import { selectSession } from "@/app/core/account/account.selector";
 import { describeRecipeSource } from "@/app/core/shots/previousShots";
 
 import type { BagDetail } from "../viewModels/useBagDetail";
@@ -17,11 +15,11 @@ export function BagRecipes({
 	bag,
 	shots: [latestShot],
 	bestShot,
+	accountId,
 	setups,
 	dialIn: { suggestion },
 }: BagDetail) {
 	const navigation = useStackNavigation();
-	const accountId = useAppSelector(selectSession)?.user.id;
 	const noShotsText = useNoShotsText();
 
 	if (!latestShot) {

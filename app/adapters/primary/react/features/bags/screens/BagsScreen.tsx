@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 
 import { FirstShotBanner } from "@/app/adapters/primary/react/features/firstRun/components/FirstShotBanner";
+import { CoffeeAtHomeLine } from "@/app/adapters/primary/react/features/stock/components/CoffeeAtHomeLine";
 import { FirstSyncGate } from "@/app/adapters/primary/react/features/sync/components/FirstSyncGate";
 import { SyncBanner } from "@/app/adapters/primary/react/features/sync/components/SyncBanner";
 import type { TabRoutes } from "@/app/adapters/primary/react/navigation/routes";
@@ -69,6 +70,7 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 			<SyncBanner />
 			{status !== "completed" && Boolean(query.data?.length) && <FirstShotBanner />}
 			<SegmentedControl label="Bag status" options={segments} value={status} onChange={selectStatus} />
+			{status !== "completed" && !isSearching && <CoffeeAtHomeLine />}
 			<QueryState query={query} errorTitle="Your bags couldn’t be loaded">
 				{(bags) =>
 					bags.length > 0 ? (

@@ -4,7 +4,9 @@ import {
 	type BagDialInState,
 	useBagDialIn,
 } from "@/app/adapters/primary/react/features/dialIn/viewModels/useBagDialIn";
+import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
+import { selectSession } from "@/app/core/account/account.selector";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { bagQueries } from "@/app/core/bags/bags.queries";
 import { dialInQueries } from "@/app/core/dialIn/dialIn.queries";
@@ -18,6 +20,7 @@ export interface BagDetail {
 	/** The loaded pages, newest first. */
 	shots: Shot[];
 	bestShot: Shot | null;
+	accountId: string | undefined;
 	setups: Setup[];
 	equipment: Equipment[];
 	/** Does not delay the cards above it. Those below it render once it has settled. */
@@ -26,6 +29,7 @@ export interface BagDetail {
 
 /** `data` is undefined until every query has loaded, so that the layout never shifts. It is null for a deleted bag. */
 export function useBagDetail(bagId: string) {
+	const accountId = useAppSelector(selectSession)?.user.id;
 	const bagQuery = bagQueries.useFindBagQuery(bagId);
 	const shotsQuery = shotQueries.useListShotsInfiniteQuery({ bagId });
 	const bestShotQuery = dialInQueries.useFindBestShotQuery(bagId);
@@ -43,8 +47,8 @@ export function useBagDetail(bagId: string) {
 	const data = useMemo((): BagDetail | null | undefined => {
 		if (bag === null) return null;
 		if (!bag || !shots || !setups || !equipment || bestShot === undefined) return undefined;
-		return { bag, shots, bestShot, setups, equipment, dialIn };
-	}, [bag, shots, bestShot, setups, equipment, dialIn]);
+		return { bag, shots, bestShot, accountId, setups, equipment, dialIn };
+	}, [bag, shots, bestShot, accountId, setups, equipment, dialIn]);
 
 	return {
 		data,

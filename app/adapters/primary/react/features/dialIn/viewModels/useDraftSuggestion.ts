@@ -13,8 +13,8 @@ import type { ShotFormValues } from "@/app/core/shots/shotFormValues";
 
 /** Null while `values` are invalid, or hold neither a measured time nor a taste. */
 function parsePulledShot(editor: ShotEditor, values: ShotFormValues): HistoryShot | null {
-	// Advice ignores notes, so typing them must not refit the model.
-	const fields = editor.schema.safeParse({ ...values, notes: "" }).data;
+	// Advice ignores notes and TDS, so typing them must not refit the model.
+	const fields = editor.schema.safeParse({ ...values, notes: "", tds_percent: "" }).data;
 	if (!fields) return null;
 	const pulled_at = fields.pulled_at ?? editor.getDraft().updatedAt;
 	const shot = {
@@ -23,7 +23,6 @@ function parsePulledShot(editor: ShotEditor, values: ShotFormValues): HistorySho
 		pulled_at,
 		created_at: pulled_at,
 		author_id: null,
-		tds_percent: null,
 		portion_batch_id: null,
 	};
 	return getMeasuredTime(shot) === null && getVerdict(shot) === "unknown" ? null : shot;

@@ -1,3 +1,4 @@
+import { TdsSettingRow } from "@/app/adapters/primary/react/features/shots/components/TdsSettingRow";
 import { TemperatureUnitRow } from "@/app/adapters/primary/react/features/shots/components/TemperatureUnitRow";
 import { SyncStatusRow } from "@/app/adapters/primary/react/features/sync/components/SyncStatusRow";
 import { InvitationCard } from "@/app/adapters/primary/react/features/team/components/InvitationCard";
@@ -90,6 +91,7 @@ export function SettingsScreen() {
 			<SectionHeading title="This phone" />
 			<ListGroup>
 				<TemperatureUnitRow />
+				<TdsSettingRow />
 			</ListGroup>
 			<ListGroup>
 				<CopyLogRow />

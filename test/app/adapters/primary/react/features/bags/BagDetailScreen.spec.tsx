@@ -35,6 +35,8 @@ it("completes a bag at 0 g from its prompt", async () => {
 	await renderBagDetail(app);
 	const prompt = await screen.findByLabelText("Empty bag");
 	await fireEventAsync.press(within(prompt).getByRole("button", { name: "Mark completed" }));
+	const sheet = await screen.findByLabelText("How was Guji Hambela?");
+	await fireEventAsync.press(within(sheet).getByRole("button", { name: "Mark completed" }));
 	await screen.findByRole("button", { name: "Reopen" });
 	expect(await findBag(app, bagId)).toMatchObject({ status: "completed" });
 });
@@ -71,8 +73,10 @@ it("copies the coffee into a full, unopened bag without dates on Buy again", asy
 	await screen.findByRole("tab", { name: "Unopened 1", selected: true });
 	await screen.findByText("No roast date");
 	expect(screen.getByTestId("bag-card")).toHaveTextContent(
-		["Harbour Lane", "Guji Hambela", "No roast date", "Ethiopia", "250 g"].join(""),
+		["HL", "Harbour Lane", "Guji Hambela", "No roast date", "250 g"].join(""),
 	);
+	await pressButton("Harbour Lane");
+	expect(await screen.findByText("Ethiopia")).toBeOnTheScreen();
 });
 
 it("deletes a bag without shots after confirmation", async () => {

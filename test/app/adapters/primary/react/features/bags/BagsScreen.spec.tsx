@@ -25,7 +25,7 @@ it("shows a bag's roaster, name, roast date, age and remaining grams", async () 
 	await addBag(app, { roast_date: "2026-03-01", status: "open" });
 	await renderBagsTab(app);
 	expect(await screen.findByTestId("bag-card")).toHaveTextContent(
-		["Harbour Lane", "Guji Hambela", "Roasted 1 Mar · 10 days ago", "250 g"].join(""),
+		["HL", "Harbour Lane", "Guji Hambela", "Roasted 1 Mar · 10 days ago", "250 g"].join(""),
 	);
 });
 

@@ -10,6 +10,7 @@ import { FigureRow } from "@/app/adapters/primary/react/ui/FigureRow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { combineSyncStatuses } from "@/app/core/sync/combineSyncStatuses";
+import { describeTds } from "@/contract/extractionYield";
 import { formatRatio } from "@/contract/ratio";
 
 import { buildShotFigures } from "../../buildShotFigures";
@@ -39,6 +40,11 @@ export function ShotSummaryCard({ shot }: { shot: Shot }) {
 				</Text>
 			</View>
 			<FigureRow figures={buildShotFigures(shot)} />
+			{shot.tds_percent !== null && (
+				<Text variant="detail" tone="soft">
+					TDS {describeTds(shot)}
+				</Text>
+			)}
 		</Card>
 	);
 }

@@ -11,10 +11,11 @@ import { BagAndSetupSection } from "./BagAndSetupSection";
 import { CompassInput } from "./CompassInput";
 import { DescriptorInput } from "./DescriptorInput";
 import { DrinkInput } from "./DrinkInput";
-import { ShotPhotoInput } from "./ShotPhotoInput";
 import { PulledAtInput } from "./PulledAtInput";
 import { RatingInput } from "./RatingInput";
 import { RecipeSection } from "./RecipeSection";
+import { ShotPhotoInput } from "./ShotPhotoInput";
+import { TdsInput } from "./TdsInput";
 
 export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor: ShotEditor }) {
 	return (
@@ -27,6 +28,7 @@ export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor:
 			<RatingInput editor={editor} />
 			{/* Below the taste inputs, so that a change in its height moves none of them. */}
 			<DraftSuggestionCard editor={editor} />
+			<TdsInput editor={editor} />
 			<DrinkInput editor={editor} />
 			<FormTextField control={editor.form.control} name="notes" label="Notes" multiline />
 			<ShotPhotoInput editor={editor} />
