@@ -83,6 +83,7 @@ async function syncUntilQuiescent(world: World): Promise<void> {
 }
 
 async function assertInvariants(world: World): Promise<void> {
+	if (world.errors.length > 0) throw world.errors[0];
 	for (const [teamId, log] of world.logsByTeamId) {
 		const { rows } = await pullRecords(world.server.dependencies, teamId, { tables: TABLE_NAMES.join() });
 		const outcome = { teamId, records: rows.sort((left, right) => left.id.localeCompare(right.id)) };
@@ -131,7 +132,11 @@ export async function runHistory(server: TestServer, { olderAppTables, steps }: 
 			await runWithLimits(SMALL_BATCH_LIMITS, () => runSteps(world, steps));
 			for (const device of world.devices) await device.updateApp();
 			await syncUntilQuiescent(world);
-			if (world.errors.length > 0) throw world.errors[0];
+			await assertInvariants(world);
+			// Random steps seldom dismiss another user's conflict.
+			if (world.devices[0]!.store.getState().sync.conflictCount === 0) return;
+			await runSteps(world, [buildUserStep(0, "dismissConflict")]);
+			await syncUntilQuiescent(world);
 			await assertInvariants(world);
 		});
 	} finally {

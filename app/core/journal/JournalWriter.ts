@@ -99,7 +99,8 @@ export class JournalWriter {
 		await this.resubmitRejectedAttachments({ table, id });
 	}
 
-	async deleteRecord(key: RecordKey) {
+	/** With `keepsUnsentFiles`, the record's unsent files are still uploaded, and wait in Review. */
+	async deleteRecord(key: RecordKey, { keepsUnsentFiles = false } = {}) {
 		const [previous] = await this.transaction.findRecords([key]);
 		if (!previous || previous.deleted_at !== null) return;
 		if (await this.transaction.isReferenced(key)) {
@@ -109,7 +110,7 @@ export class JournalWriter {
 			{ ...key, fields: previous.fields, deleted_at: this.currentTimestamp },
 			previous,
 		);
-		// An unsent file would otherwise be uploaded, and return in Review.
+		if (keepsUnsentFiles) return;
 		const attachments = await this.transaction.findAttachments(listAttachmentKeys(key));
 		await this.transaction.eraseAttachments(attachments.filter(isUnsentUpload));
 	}

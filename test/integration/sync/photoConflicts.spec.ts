@@ -9,7 +9,7 @@ import { dismissAllConflicts, listConflicts, restoreFirstConflict } from "@/test
 import type { ShotDraft } from "@/app/core/shots/shotDraft";
 import { saveShot } from "@/app/core/shots/usecases/saveShot";
 import { purgeTombstones } from "@/server/sync/purgeTombstones";
-import { addBag, addShot } from "@/test/support/app/journalActions";
+import { addBag, addShot, editRecord } from "@/test/support/app/journalActions";
 import { editDraft, findShot, openDraft } from "@/test/support/app/shotFormActions";
 import { setPhoto, syncInOrder } from "@/test/support/app/syncActions";
 import { pullRecord } from "@/test/support/server/syncClient";
@@ -177,6 +177,19 @@ it("raises no conflict for an unsent photo whose own phone deletes the shot", as
 	await deleteShot(memberPhone);
 	await syncMemberFirst();
 	expect(await listConflicts(memberPhone)).toEqual([]);
+});
+
+it("keeps an unsent photo whose shot is deleted again from Review", async () => {
+	await deleteShot(memberPhone);
+	ownerPhone.device.clock.timeMs += OWNER_LEAD_MS;
+	await editRecord(ownerPhone, "shots", shotId, { rating: 5 });
+	await syncMemberFirst();
+	await addMemberPhoto();
+
+	await restoreFirstConflict(memberPhone);
+	await syncMemberFirst();
+
+	expect(await listConflictFiles()).toHaveLength(1);
 });
 
 it("restores a photo from a phone that was away until its shot was purged", async () => {

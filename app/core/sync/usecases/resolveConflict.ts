@@ -43,7 +43,7 @@ async function restoreFields(writer: JournalWriter, { record, loser }: Conflict)
 	const fieldNames = isDelete ? FIELD_NAMES[table] : listLostFields(record, loser);
 	const replacedNames = fieldNames.filter((name) => !isEmptyValue(fields[name]));
 	await writer.addConflict(record, replacedNames, { is_replaced: true });
-	if (isDelete) return writer.deleteRecord({ table, id });
+	if (isDelete) return writer.deleteRecord({ table, id }, { keepsUnsentFiles: true });
 
 	if (isPurged(record) && fieldNames.length === 0) {
 		throw new RuleViolationError("Only the phone that made this change can still restore it.");
