@@ -62,6 +62,7 @@ test("invite, accept, shared shot and removal", async ({ openDevice, backend, ac
 		await expect(
 			memberPage.getByRole("heading", { name: "You’re no longer in “Kitchen counter”" }),
 		).toBeVisible();
+		await getButton(memberPage, "Move to my workspace").waitFor();
 		await memberDevice.goOffline();
 		await memberDevice.launchApp();
 		await pressButton(memberPage, "Move to my workspace");

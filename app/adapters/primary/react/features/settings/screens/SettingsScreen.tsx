@@ -25,9 +25,9 @@ export function SettingsScreen() {
 		profile,
 		newlyOwnedTeams,
 		invitations,
-		hasLostAccess,
+		isUnlisted,
 		teamName,
-		isOwner,
+		membershipText,
 		details,
 		otherWorkspaces,
 	} = useSettings();
@@ -52,7 +52,7 @@ export function SettingsScreen() {
 			</ListGroup>
 
 			<SectionHeading title="Team" />
-			{hasLostAccess && (
+			{isUnlisted && (
 				<Banner
 					tone="danger"
 					icon="alert-circle"
@@ -63,7 +63,7 @@ export function SettingsScreen() {
 				<ListRow
 					icon="home-outline"
 					title={teamName}
-					subtitle={isOwner ? "You are the owner" : "You are a member"}
+					subtitle={membershipText}
 					onPress={() => navigation.navigate("Team")}
 				/>
 				<ListRow

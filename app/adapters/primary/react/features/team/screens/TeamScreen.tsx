@@ -16,7 +16,7 @@ export function TeamScreen() {
 	const owner = details?.members.find(({ role }) => role === "owner");
 	const disabled = !refresh.canSendRequests;
 	return (
-		<FormScreen title="Team">
+		<FormScreen title="Team" subtitle={null}>
 			<RefreshStatus refresh={refresh} offlineMessage="Team changes need a connection" />
 			{isOwner ? (
 				<NameForm

@@ -12,7 +12,7 @@ import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
-import { formatAttachmentCounts, listCountPhrases } from "@/app/core/transfer/counts";
+import { listCountPhrases } from "@/app/core/transfer/counts";
 import type { JournalCounts } from "@/app/core/transfer/snapshot.gateway";
 import type { TeamSummary } from "@/contract/api/accounts";
 import { formatCount } from "@/contract/counts";

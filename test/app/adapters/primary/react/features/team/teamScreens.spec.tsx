@@ -190,6 +190,12 @@ describe("the removal notice", () => {
 		expect(await listShots({ ...app, scope: { ...app.scope, teamId: OWN_TEAM.id } })).toHaveLength(1);
 	});
 
+	test("is not contradicted by Settings", async () => {
+		await renderRemovalNotice(1);
+		await pressTab(/Settings/);
+		expect(await screen.findByText("You’re no longer a member")).toBeOnTheScreen();
+	});
+
 	test("leaves Settings usable", async () => {
 		await renderRemovalNotice(1);
 		await pressTab(/Settings/);
