@@ -8,6 +8,7 @@ import { refreshTeams } from "@/app/core/team/usecases/refreshTeams";
 import {
 	addBag,
 	addEquipment,
+	addRecord,
 	addSetup,
 	addShot,
 	findBag,
@@ -96,8 +97,9 @@ test("moves a record of a kind that was added later", async () => {
 
 test("keeps a bag's remaining coffee", async () => {
 	await addShot(phone, bagId, { dose_g: 20 });
+	await addRecord(phone, "coffee_uses", { bag_id: bagId, amount_g: 12 });
 	await moveAndSync();
-	expect(await findBag(phone, bagId)).toMatchObject({ remainingGrams: 212, shotCount: 1 });
+	expect(await findBag(phone, bagId)).toMatchObject({ remainingGrams: 200, shotCount: 1 });
 });
 
 test("erases the team's workspace and ends the notice", async () => {

@@ -1,5 +1,6 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
+import type { Bag } from "@/app/core/bags/bags.gateway";
 import { pickChangedFields } from "@/app/core/journal/changedFields";
 import type { JournalScope, StoredRecord } from "@/app/core/journal/journal.model";
 import type { JournalWriter } from "@/app/core/journal/JournalWriter";
@@ -10,7 +11,6 @@ import { refreshShotDrafts } from "@/app/core/shots/usecases/storeShotDraft";
 import type { Gateways } from "@/app/store/gateways";
 import type { AppThunk } from "@/app/store/types";
 import { ATTACHMENT_FIELD_NAMES } from "@/contract/attachments";
-import type { BagFields } from "@/contract/bag";
 import { computeAdjustmentGrams } from "@/contract/bagStock";
 import type { RecordFields, RecordKey } from "@/contract/records";
 import { listParentKeys } from "@/contract/references";
@@ -31,32 +31,37 @@ function omitAttachmentFields(fields: RecordFields): RecordFields {
 	);
 }
 
-/** By bag id, the fields that keep a bag's remaining coffee unchanged without the shots that stay with the team. */
-async function readStockFields({ bags }: Gateways, source: JournalScope, records: StoredRecord[]) {
-	const dosedGramsByBagId = new Map<unknown, number>();
-	for (const { fields } of records.filter(({ table }) => table === "shots")) {
-		dosedGramsByBagId.set(fields.bag_id, (dosedGramsByBagId.get(fields.bag_id) ?? 0) + Number(fields.dose_g));
-	}
-	const fieldsByBagId = new Map<string, Pick<BagFields, "adjustment_g">>();
+/** Lists the bags among `records` that `target` lacks, as they read in `source`. */
+async function listNewBags(
+	{ bags }: Gateways,
+	source: JournalScope,
+	target: JournalScope,
+	records: StoredRecord[],
+) {
+	const newBags: Bag[] = [];
 	for (const { id } of records.filter(({ table }) => table === "bags")) {
 		const bag = await bags.findBag(source, id);
-		if (!bag) continue;
-		const adjustment_g = computeAdjustmentGrams(
-			bag.weight_g,
-			dosedGramsByBagId.get(id) ?? 0,
-			bag.remainingGrams,
-		);
-		fieldsByBagId.set(id, { adjustment_g });
+		if (bag && !(await bags.findBag(target, id))) newBags.push(bag);
 	}
-	return fieldsByBagId;
+	return newBags;
 }
 
-/** If the target already has `record`, it takes only the unsent changes, and not `newRecordFields`. */
-function copyRecord(writer: JournalWriter, record: StoredRecord, newRecordFields?: RecordFields) {
+/** Gives the copy of a bag its original's remaining grams, although most of its shots stay with the team. */
+function restoreRemainingGrams({ id, remainingGrams }: Bag): AppThunk<Promise<void>> {
+	return async (dispatch, getState, { bags }) => {
+		const copy = await bags.findBag(selectJournalScope(getState()), id);
+		if (!copy || copy.remainingGrams === remainingGrams) return;
+		const adjustment_g = computeAdjustmentGrams(copy.weight_g, copy.consumedGrams, remainingGrams);
+		await dispatch(writeJournal((writer) => writer.updateRecord("bags", id, { adjustment_g })));
+	};
+}
+
+/** If the target already has `record`, it takes only the unsent changes. */
+function copyRecord(writer: JournalWriter, record: StoredRecord) {
 	const fields = omitAttachmentFields(record.fields);
 	const originalFields = getServerVersion(record)?.fields ?? {};
 	const edit = { originalFields, changes: pickChangedFields(originalFields, fields) };
-	return writer.saveForm(record.table, record.id, { ...fields, ...newRecordFields }, edit);
+	return writer.saveForm(record.table, record.id, fields, edit);
 }
 
 /** A synced `attachment` never replaces the target's own. */
@@ -74,14 +79,15 @@ function copyLocalWork(source: JournalScope): AppThunk<Promise<void>> {
 		const { records, attachments } = await gateways.syncStore.runTransaction(source, (transaction) =>
 			readMovedContent(transaction, drafts.flatMap(listDraftKeys)),
 		);
-		const stockFieldsById = await readStockFields(gateways, source, records);
+		const newBags = await listNewBags(gateways, source, target, records);
 
 		await dispatch(
 			writeJournal(async (writer) => {
-				for (const record of records) await copyRecord(writer, record, stockFieldsById.get(record.id));
+				for (const record of records) await copyRecord(writer, record);
 				for (const attachment of attachments) await copyAttachment(writer, attachment);
 			}),
 		);
+		for (const bag of newBags) await dispatch(restoreRemainingGrams(bag));
 		for (const draft of drafts)
 			await gateways.keyValues.writeValue(target, getShotDraftKey(draft.shotId), draft);
 		dispatch(refreshShotDrafts());
