@@ -34,8 +34,8 @@ function createNodeProject(displayName, directories) {
 		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.spec.ts`),
 		testPathIgnorePatterns: [DEVICE_ADAPTER_SPECS],
 		setupFilesAfterEnv: [UNREF_TIMERS],
-		transform: { "\\.[jt]sx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
-		transformIgnorePatterns: ["/node_modules/(?!uuid/)"],
+		transform: { "\\.m?[jt]sx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+		transformIgnorePatterns: ["/node_modules/(?!(d3-array|internmap|uuid)/)"],
 		moduleNameMapper: rootAlias,
 	};
 }

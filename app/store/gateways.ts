@@ -14,6 +14,7 @@ import type {
 import type { DialInGateway } from "@/app/core/dialIn/dialIn.gateway";
 import type { EquipmentGateway } from "@/app/core/equipment/equipment.gateway";
 import type { GrinderGateway } from "@/app/core/grinders/grinders.gateway";
+import type { InsightsGateway } from "@/app/core/insights/insights.gateway";
 import type { DatabaseGateway, JournalGateway, KeyValueGateway } from "@/app/core/journal/journal.gateway";
 import type { LogGateway } from "@/app/core/log/log.gateway";
 import type { PhotoPickerGateway } from "@/app/core/photos/photoCapture.gateway";
@@ -50,6 +51,7 @@ export interface Gateways extends DeviceGateways {
 	dialIn: DialInGateway;
 	equipment: EquipmentGateway;
 	grinders: GrinderGateway;
+	insights: InsightsGateway;
 	journal: JournalGateway;
 	keyValues: KeyValueGateway;
 	log: LogGateway;

@@ -6,7 +6,12 @@ export interface Coffee {
 	descriptors: string[];
 }
 
-function defineCoffee(roaster: string, name: string, fields: Partial<BagFields>, descriptors: string[]) {
+export function defineCoffee(
+	roaster: string,
+	name: string,
+	fields: Partial<BagFields>,
+	descriptors: string[],
+) {
 	return { fields: { roaster, name, currency: "EUR", ...fields }, descriptors };
 }
 

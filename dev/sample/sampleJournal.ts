@@ -3,10 +3,12 @@ import { format, parse, subDays, subHours } from "date-fns";
 import type { ShotFields } from "@/contract/shot";
 
 import { type Coffee, COFFEES } from "./coffees";
+import { PAST_BAGS } from "./pastBags";
 import { buildBag, buildEquipment, buildSetup, buildShot, type SeedRecord } from "./records";
 
-/** The first shots of a bag: too coarse, closer, slightly too fine. */
+/** The first shots of a bag: far too coarse, too coarse, closer, slightly too fine. */
 const DIAL_IN_STEPS = [
+	{ grindOffset: 3, time_s: 17, extraction: -5, strength: -3, rating: 1, descriptors: ["sour", "thin"] },
 	{ grindOffset: 2, time_s: 20, extraction: -4, strength: -2, rating: 2, descriptors: ["sour", "thin"] },
 	{ grindOffset: 1, time_s: 24, extraction: -2, strength: -1, rating: 3, descriptors: ["sour"] },
 	{ grindOffset: -0.5, time_s: 33, extraction: 2, strength: 1, rating: 3, descriptors: ["bitter"] },
@@ -37,9 +39,11 @@ interface ShotSeries {
 	formatGrind?: (position: number) => string;
 	dose_g?: number;
 	isCompleted?: boolean;
+	/** The series starts with this many of the last `DIAL_IN_STEPS`. */
+	dialInStepCount?: number;
 }
 
-/** Builds two months of one household's espresso, ending on the latest morning before `now`. */
+/** Builds a year of one household's espresso, ending on the latest morning before `now`. */
 export function buildSampleJournal(now = new Date()) {
 	const lastDay = subHours(now, 8);
 	const getDate = (daysAgo: number) => format(subDays(lastDay, daysAgo), "yyyy-MM-dd");
@@ -57,7 +61,9 @@ export function buildSampleJournal(now = new Date()) {
 		formatGrind = String,
 		dose_g = 18,
 		isCompleted,
+		dialInStepCount = 2,
 	}: ShotSeries) {
+		const dialInSteps = DIAL_IN_STEPS.slice(-dialInStepCount);
 		const firstShotDaysAgo = lastShotDaysAgo + shotCount - 1;
 		const bag = buildBag({
 			...coffee.fields,
@@ -69,7 +75,7 @@ export function buildSampleJournal(now = new Date()) {
 		});
 		const shots = Array.from({ length: shotCount }, (_, index) => {
 			const { grindOffset, ...result } =
-				DIAL_IN_STEPS[index] ?? DIALLED_IN_STEPS[(index - DIAL_IN_STEPS.length) % DIALLED_IN_STEPS.length]!;
+				dialInSteps[index] ?? DIALLED_IN_STEPS[(index - dialInStepCount) % DIALLED_IN_STEPS.length]!;
 			const pulled_at = getTimestamp(firstShotDaysAgo - index, timeOfDay);
 			const recipe = { dose_g, yield_g: dose_g * 2, grind: formatGrind(grind + grindOffset), temp_c: 92 };
 			return buildShot(
@@ -209,6 +215,14 @@ export function buildSampleJournal(now = new Date()) {
 			formatGrind: formatHandGrinderSetting,
 			isCompleted: true,
 		},
+		...PAST_BAGS.map((bag) => ({
+			...bag,
+			setup: morningBar,
+			shotCount: 13,
+			timeOfDay: "7:45",
+			grind: 13,
+			isCompleted: true,
+		})),
 	];
 
 	const records: SeedRecord[] = [

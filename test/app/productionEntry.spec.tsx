@@ -48,6 +48,19 @@ const SIGNED_IN_ROUTES: RouteCases<Exclude<keyof StackRoutes, SignedOutRoute | "
 	DialForm: { heading: "Edit dial", getParams: ({ equipmentId }) => ({ grinderId: equipmentId }) },
 	SetupForm: { heading: "Edit setup", getParams: ({ setupId }) => ({ setupId }) },
 	QuickSetup: { heading: "New setup" },
+	InsightBags: {
+		heading: "Shots to dial in",
+		getParams: () => ({
+			title: "Shots to dial in",
+			subtitle: "All time",
+			filter: { personId: "", unit: "month", startDate: null },
+			selection: { kind: "dialledIn" },
+		}),
+	},
+	InsightShots: {
+		heading: "All shots",
+		getParams: () => ({ title: "All shots", subtitle: "All time", filter: {} }),
+	},
 	Import: { heading: "Import" },
 	Export: { heading: "Export" },
 	Account: { heading: "Account" },
@@ -60,7 +73,7 @@ const SIGNED_IN_ROUTES: RouteCases<Exclude<keyof StackRoutes, SignedOutRoute | "
 	Review: { heading: "Review" },
 };
 
-const TAB_NAMES: (keyof TabRoutes)[] = ["Shots", "Bags", "Equipment", "Settings"];
+const TAB_NAMES: (keyof TabRoutes)[] = ["Shots", "Bags", "Insights", "Equipment", "Settings"];
 
 /** Renders an offline journal with one record of each kind. */
 async function renderJournal({ isSignedIn }: { isSignedIn: boolean }): Promise<RecordIds> {

@@ -17,7 +17,7 @@ test("from sign-in to a shared photo, the app contacts only its own server", asy
 
 	await signIn(page, account);
 	await expect(getShotRows(page).first()).toBeVisible();
-	for (const name of ["Bags", "Equipment", "Settings", "Shots"])
+	for (const name of ["Bags", "Insights", "Equipment", "Settings", "Shots"])
 		await page.getByRole("tab", { name }).click();
 	await openNewShot(page);
 	await device.pickPhoto(page.getByRole("button", { name: "Camera" }), await drawCupPhoto());

@@ -17,6 +17,11 @@ export function getVerdict(shot: ShotFields): Verdict {
 	return inferTaste(shot) ? "loved" : "unknown";
 }
 
+/** True if the shot has a rating or a taste. */
+export function isJudgedShot(shot: ShotFields): boolean {
+	return shot.rating !== null || getVerdict(shot) !== "unknown";
+}
+
 export function isGoodShot(shot: ShotFields): boolean {
 	const verdict = getVerdict(shot);
 	return verdict === "loved" || verdict === "liked";

@@ -13,6 +13,9 @@ export interface ShotFilter {
 	bagId?: string;
 	setupId?: string;
 	authorId?: string;
+	/** Timestamps. The first bound is inclusive and the second exclusive. */
+	pulledFrom?: string;
+	pulledBefore?: string;
 	/** Every term must start a word in the shot's descriptors or notes, or in its bag. */
 	searchQuery?: string;
 }

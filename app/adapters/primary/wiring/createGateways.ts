@@ -11,6 +11,7 @@ import { createBagAdapter } from "@/app/adapters/secondary/sqlite/bags.adapter";
 import { createDialInAdapter } from "@/app/adapters/secondary/sqlite/dialIn.adapter";
 import { createEquipmentAdapter } from "@/app/adapters/secondary/sqlite/equipment.adapter";
 import { createGrinderAdapter } from "@/app/adapters/secondary/sqlite/grinders.adapter";
+import { createInsightsAdapter } from "@/app/adapters/secondary/sqlite/insights/insights.adapter";
 import { createJournalAdapter } from "@/app/adapters/secondary/sqlite/journal.adapter";
 import { createKeyValueAdapter } from "@/app/adapters/secondary/sqlite/keyValues.adapter";
 import { createLogAdapter } from "@/app/adapters/secondary/sqlite/log.adapter";
@@ -43,6 +44,7 @@ export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayO
 		dialIn: createDialInAdapter(database),
 		equipment: createEquipmentAdapter(database),
 		grinders: createGrinderAdapter(database),
+		insights: createInsightsAdapter(database),
 		journal: createJournalAdapter(database),
 		keyValues,
 		log: createLogAdapter(keyValues),

@@ -10,6 +10,7 @@ import { INDEX_SHOTS_BY_AUTHOR } from "./migrations/007-indexShotsByAuthor";
 import { ADD_EDIT_TRACKING } from "./migrations/008-addEditTracking";
 import { CREATE_BAG_TOTALS } from "./migrations/009-createBagTotals";
 import { CONVERT_DEDUCTED_BREWS } from "./migrations/010-convertDeductedBrews";
+import { CREATE_BAG_SUMMARIES } from "./migrations/011-createBagSummaries";
 import type { SqliteConnection } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
@@ -25,6 +26,7 @@ export const MIGRATIONS = [
 	ADD_EDIT_TRACKING,
 	CREATE_BAG_TOTALS,
 	CONVERT_DEDUCTED_BREWS,
+	CREATE_BAG_SUMMARIES,
 ];
 
 // Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.

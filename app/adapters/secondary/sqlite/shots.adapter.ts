@@ -38,7 +38,8 @@ function parseShot(row: ShotRow): Shot {
 	return { ...parseRecordView<"shots">(row), bagName: row.bag_name, photo };
 }
 
-function buildConditions(teamId: string, { bagId, setupId, authorId }: ShotFilter): Sql[] {
+function buildConditions(teamId: string, filter: ShotFilter): Sql[] {
+	const { bagId, setupId, authorId, pulledFrom, pulledBefore } = filter;
 	const conditions = [sql`record.team_id = ${teamId}`];
 	if (bagId) conditions.push(sql`record.bag_id = ${bagId}`);
 	// The unary plus disables the other indexes, since the bag index is the most selective one.
@@ -46,6 +47,8 @@ function buildConditions(teamId: string, { bagId, setupId, authorId }: ShotFilte
 		conditions.push(bagId ? sql`+record.setup_id = ${setupId}` : sql`record.setup_id = ${setupId}`);
 	const author = sql`record.fields ->> '$.author_id'`;
 	if (authorId) conditions.push(bagId ? sql`+(${author}) = ${authorId}` : sql`${author} = ${authorId}`);
+	if (pulledFrom) conditions.push(sql`record.sort_value >= ${pulledFrom}`);
+	if (pulledBefore) conditions.push(sql`record.sort_value < ${pulledBefore}`);
 	return conditions;
 }
 

@@ -2,6 +2,7 @@ import type { JournalScope } from "@/app/core/journal/journal.model";
 import type { SyncStoreGateway, SyncTransaction } from "@/app/core/sync/syncStore.gateway";
 
 import type { AccountDatabase } from "./AccountDatabase";
+import { SUMMARY_TABLES } from "./insights/summarySources";
 import { createJournalTransaction } from "./journal.adapter";
 import { type ExecuteSql, sql } from "./sql";
 import { createAttachmentTransaction, markAttachmentsPending } from "./tables/attachments";
@@ -15,6 +16,7 @@ const TEAM_TABLES = [
 	sql`records`,
 	sql`shot_counts`,
 	sql`bag_totals`,
+	...SUMMARY_TABLES,
 	sql`attachments`,
 	sql`sync_states`,
 	sql`key_values`,

@@ -16,6 +16,8 @@ import { GrinderScreen } from "@/app/adapters/primary/react/features/grinders/sc
 import { MembersScreen } from "@/app/adapters/primary/react/features/team/screens/MembersScreen";
 import { TeamScreen } from "@/app/adapters/primary/react/features/team/screens/TeamScreen";
 import { WorkspacesScreen } from "@/app/adapters/primary/react/features/team/screens/WorkspacesScreen";
+import { InsightBagsScreen } from "@/app/adapters/primary/react/features/insights/screens/InsightBagsScreen";
+import { InsightShotsScreen } from "@/app/adapters/primary/react/features/insights/screens/InsightShotsScreen";
 import { ExportScreen } from "@/app/adapters/primary/react/features/transfer/screens/ExportScreen";
 import { ImportScreen } from "@/app/adapters/primary/react/features/transfer/screens/ImportScreen";
 import { ShotDetailScreen } from "@/app/adapters/primary/react/features/shots/screens/ShotDetailScreen";
@@ -53,6 +55,8 @@ export function SignedInNavigator() {
 			<Stack.Screen name="DialForm" getComponent={() => DialFormScreen} />
 			<Stack.Screen name="SetupForm" getComponent={() => SetupFormScreen} />
 			<Stack.Screen name="QuickSetup" getComponent={() => QuickSetupScreen} />
+			<Stack.Screen name="InsightBags" getComponent={() => InsightBagsScreen} />
+			<Stack.Screen name="InsightShots" getComponent={() => InsightShotsScreen} />
 			<Stack.Screen name="Import" getComponent={() => ImportScreen} />
 			<Stack.Screen name="Export" getComponent={() => ExportScreen} />
 			<Stack.Screen name="Account" getComponent={() => AccountScreen} />

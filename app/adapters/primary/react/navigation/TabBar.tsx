@@ -11,6 +11,7 @@ import { Touchable } from "@/app/adapters/primary/react/ui/Touchable";
 const TAB_ICONS: Record<string, IconName> = {
 	Shots: "cafe",
 	Bags: "bag",
+	Insights: "stats-chart",
 	Equipment: "construct",
 	Settings: "settings",
 };
@@ -36,7 +37,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 						style={styles.tab}
 					>
 						{icon && <Icon name={icon} size={24} tone={tone} />}
-						<Text variant="captionStrong" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+						<Text
+							variant="captionStrong"
+							tone={tone}
+							numberOfLines={1}
+							adjustsFontSizeToFit
+							maxFontSizeMultiplier={1.2}
+						>
 							{route.name}
 						</Text>
 						{route.name === "Settings" && <TeamNoticeBadge />}

@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from "@react-navigat
 
 import { BagsScreen } from "@/app/adapters/primary/react/features/bags/screens/BagsScreen";
 import { EquipmentScreen } from "@/app/adapters/primary/react/features/equipment/screens/EquipmentScreen";
+import { InsightsScreen } from "@/app/adapters/primary/react/features/insights/screens/InsightsScreen";
 import { SettingsScreen } from "@/app/adapters/primary/react/features/settings/screens/SettingsScreen";
 import { ShotsScreen } from "@/app/adapters/primary/react/features/shots/screens/ShotsScreen";
 
@@ -24,6 +25,7 @@ export function TabNavigator() {
 		>
 			<Tabs.Screen name="Shots" getComponent={() => ShotsScreen} />
 			<Tabs.Screen name="Bags" getComponent={() => BagsScreen} />
+			<Tabs.Screen name="Insights" getComponent={() => InsightsScreen} />
 			<Tabs.Screen name="Equipment" getComponent={() => EquipmentScreen} />
 			<Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
 		</Tabs.Navigator>

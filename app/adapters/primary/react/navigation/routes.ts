@@ -3,12 +3,15 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-n
 
 import type { BagStatus } from "@/contract/bag";
 import type { FormSuggestionParams } from "@/app/core/dialIn/formSuggestionRequest";
+import type { SelectedBagsRequest } from "@/app/core/insights/insights.queries";
+import type { ShotFilter } from "@/app/core/shots/shots.gateway";
 import type { ShotFormRequest } from "@/app/core/shots/usecases/openShotForm";
 import type { EquipmentKind } from "@/contract/equipment";
 
 export type TabRoutes = {
 	Shots: undefined;
 	Bags: { status: BagStatus } | undefined;
+	Insights: undefined;
 	Equipment: undefined;
 	Settings: undefined;
 };
@@ -35,6 +38,8 @@ export type StackRoutes = {
 	DialForm: { grinderId: string };
 	SetupForm: { setupId?: string; createdEquipmentId?: string; returnTo?: "ShotForm" };
 	QuickSetup: undefined;
+	InsightBags: SelectedBagsRequest & { title: string; subtitle: string };
+	InsightShots: { filter: ShotFilter; title: string; subtitle: string };
 	Import: undefined;
 	Export: { teamId?: string } | undefined;
 	Account: undefined;

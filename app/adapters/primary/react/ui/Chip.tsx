@@ -15,6 +15,7 @@ type ChipProps = {
 	/** A "toggle" has the checkbox role and an "option" the radio role; "dropdown" and "action" are buttons. */
 	variant?: "toggle" | "option" | "dropdown" | "action";
 	isSelected?: boolean;
+	isCompact?: boolean;
 	icon?: IconName;
 	disabled?: boolean;
 	/** Pass false if a press moves another chip under the finger. */
@@ -22,7 +23,15 @@ type ChipProps = {
 	"aria-label"?: string;
 };
 
-export function Chip({ label, onPress, variant = "toggle", isSelected = false, icon, ...props }: ChipProps) {
+export function Chip({
+	label,
+	onPress,
+	variant = "toggle",
+	isSelected = false,
+	isCompact,
+	icon,
+	...props
+}: ChipProps) {
 	const tone = isSelected ? "crema" : "soft";
 	const role = ROLES[variant];
 	return (
@@ -35,7 +44,7 @@ export function Chip({ label, onPress, variant = "toggle", isSelected = false, i
 			style={styles.target}
 			{...props}
 		>
-			<View style={[styles.chip, isSelected && styles.selected]}>
+			<View style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}>
 				{icon && <Icon name={icon} size={14} tone={tone} />}
 				<Text variant="detailStrong" tone={tone} numberOfLines={1} style={styles.label}>
 					{label}
@@ -60,6 +69,7 @@ const styles = StyleSheet.create({
 		borderColor: colors.line,
 		backgroundColor: colors.card,
 	},
+	compact: { paddingHorizontal: 9 },
 	selected: { borderColor: colors.accentEdge, backgroundColor: colors.selected },
 	label: { flexShrink: 1 },
 });

@@ -4,30 +4,52 @@ import type { Tone } from "@/app/adapters/primary/react/theme/colors";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 import { useIsNarrowWindow } from "./useIsNarrowWindow";
 
-export type Figure = { label: string; value: string | number; unit?: string; tone?: Tone };
+export type Figure = {
+	label: string;
+	value: string | number;
+	unit?: string;
+	tone?: Tone;
+	onPress?: () => void;
+};
+
+function FigureCell({ label, value, unit, tone, onPress }: Figure) {
+	const valueVariant = useIsNarrowWindow() ? "title" : "figure";
+	const content = (
+		<>
+			<Text variant="caption" tone="faint">
+				{label}
+			</Text>
+			<View style={styles.measurement}>
+				<Text variant={valueVariant} tone={tone} style={styles.value}>
+					{value}
+				</Text>
+				{unit ? (
+					<Text variant="detailStrong" tone="faint">
+						{unit}
+					</Text>
+				) : null}
+			</View>
+		</>
+	);
+	return onPress ? (
+		<Touchable onPress={() => onPress()} style={styles.figure}>
+			{content}
+		</Touchable>
+	) : (
+		<View accessible style={styles.figure}>
+			{content}
+		</View>
+	);
+}
 
 export function FigureRow({ figures }: { figures: readonly Figure[] }) {
-	const valueVariant = useIsNarrowWindow() ? "title" : "figure";
 	return (
 		<View style={styles.row}>
-			{figures.map(({ label, value, unit, tone }) => (
-				<View key={label} accessible style={styles.figure}>
-					<Text variant="caption" tone="faint">
-						{label}
-					</Text>
-					<View style={styles.measurement}>
-						<Text variant={valueVariant} tone={tone} style={styles.value}>
-							{value}
-						</Text>
-						{unit ? (
-							<Text variant="detailStrong" tone="faint">
-								{unit}
-							</Text>
-						) : null}
-					</View>
-				</View>
+			{figures.map((figure, index) => (
+				<FigureCell key={index} {...figure} />
 			))}
 		</View>
 	);

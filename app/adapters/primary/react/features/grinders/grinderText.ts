@@ -1,20 +1,15 @@
+import { formatWeight } from "@/app/adapters/primary/react/format/weights";
 import type { GrinderCurve } from "@/app/core/dialIn/grinderCurve";
 import type { Dial } from "@/app/core/grinders/dial.model";
 import { formatPosition } from "@/app/core/grinders/dialPositions";
 import { LETTERS } from "@/app/core/grinders/notations";
 import { formatCount } from "@/contract/counts";
-import { formatDecimal } from "@/contract/decimal";
 import { FINER_DIRECTION } from "@/contract/dial";
 
-const GRAMS_PER_KILOGRAM = 1000;
 const POSITION_NOUNS = { number: "number", dotted: "click", lettered: "letter", text: "step" };
 
 export function describeUsage(shotCount: number, groundGrams: number): string {
-	const weight =
-		groundGrams < GRAMS_PER_KILOGRAM
-			? `${formatDecimal(groundGrams, 0)} g`
-			: `${formatDecimal(groundGrams / GRAMS_PER_KILOGRAM, 1)} kg`;
-	return `${formatCount(shotCount, "shot")} · ${weight} ground`;
+	return `${formatCount(shotCount, "shot")} · ${formatWeight(groundGrams)} ground`;
 }
 
 export function describeAdjustment(dial: Dial, { size, gain_s }: GrinderCurve["adjustment"]): string {

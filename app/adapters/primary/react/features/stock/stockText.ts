@@ -1,10 +1,10 @@
 import { formatGrams, formatShortDate } from "@/app/adapters/primary/react/features/bags/bagText";
+import { formatWeight } from "@/app/adapters/primary/react/format/weights";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import type { CoffeeUse } from "@/app/core/stock/stock.gateway";
 import type { CoffeeAtHome } from "@/app/core/stock/stock.queries";
 import { USE_PURPOSE } from "@/contract/coffeeUse";
 import { formatCount } from "@/contract/counts";
-import { formatDecimal } from "@/contract/decimal";
 import { countPortionsLeft, hasPortionsLeft, type PortionBatch } from "@/contract/portionStock";
 import { computePortionAgeDays } from "@/contract/roastAge";
 
@@ -34,7 +34,7 @@ export function formatPortionAge(bag: Bag): string | null {
 
 /** "596 g at home, about 16 days at your pace" */
 export function formatCoffeeAtHome({ grams, dayCount }: CoffeeAtHome): string {
-	const weightText = grams < 1000 ? `${formatDecimal(grams, 0)} g` : `${formatDecimal(grams / 1000, 1)} kg`;
+	const weightText = formatWeight(grams);
 	if (dayCount === null) return `${weightText} at home`;
 	return `${weightText} at home, ${dayCount === 0 ? "under a day" : `about ${formatCount(dayCount, "day")}`} at your pace`;
 }

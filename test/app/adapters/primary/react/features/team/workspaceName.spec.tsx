@@ -18,10 +18,13 @@ async function renderWorkspaces(otherWorkspaces: Workspace[]) {
 describe("with two workspaces", () => {
 	beforeEach(() => renderWorkspaces([buildWorkspace()]));
 
-	it.each(["Shots", "Bags", "Equipment", "Settings"])("%s names the open one", async (tabName) => {
-		await pressTab(tabName);
-		expect(await screen.findByText("Kitchen counter")).toBeVisible();
-	});
+	it.each(["Shots", "Bags", "Insights", "Equipment", "Settings"])(
+		"%s names the open one",
+		async (tabName) => {
+			await pressTab(tabName);
+			expect(await screen.findByText("Kitchen counter")).toBeVisible();
+		},
+	);
 
 	it("a form names the open one", async () => {
 		await pressTab("Bags");

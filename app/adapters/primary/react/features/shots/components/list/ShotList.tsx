@@ -31,9 +31,9 @@ interface ShotListProps {
 	/** A change scrolls the list to its top. */
 	filter: ShotFilter;
 	/** Scrolls with the rows. */
-	header: ReactNode;
+	header?: ReactNode;
 	/** Shares a line with the first heading. */
-	filterChips: ReactNode;
+	filterChips?: ReactNode;
 	onEndReached: () => void;
 }
 

@@ -1,0 +1,143 @@
+import { group } from "d3-array";
+
+import { type BagRecords, type BagSummary, summarizeBag } from "@/app/core/insights/summarizeBag";
+import type { JournalScope } from "@/app/core/journal/journal.model";
+
+import type { AccountDatabase } from "../AccountDatabase";
+import { parseFields, parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "../recordViews";
+import { type ExecuteSql, sql, type Sql } from "../sql";
+import { IS_SUPERSEDED_USE } from "../stockColumns";
+import { SUMMARY_TABLES } from "./summarySources";
+
+/** Bags per transaction. Other queries and saves run between two batches. */
+const BATCH_SIZE = 25;
+const TIME_ZONE_KEY = "summaryTimeZone";
+
+/** Includes an offset from `Date`, whose cached time zone can lag behind that of `Intl`. */
+function serializeTimeZone(): string {
+	return JSON.stringify([
+		Intl.DateTimeFormat().resolvedOptions().timeZone,
+		new Date(2020, 0).getTimezoneOffset(),
+	]);
+}
+
+/** Summaries hold local dates, so a change of time zone makes them all stale. */
+async function recordTimeZone(executeSql: ExecuteSql, teamId: string): Promise<void> {
+	const changedRows = await executeSql(sql`
+		INSERT INTO key_values VALUES (${teamId}, ${TIME_ZONE_KEY}, ${serializeTimeZone()})
+		ON CONFLICT DO UPDATE SET value = excluded.value WHERE value <> excluded.value RETURNING key`);
+	if (changedRows.length === 0) return;
+	await executeSql(
+		sql`INSERT OR IGNORE INTO stale_bags SELECT team_id, bag_id FROM bag_summaries WHERE team_id = ${teamId}`,
+	);
+}
+
+/** Skips a bag if both its records and its stored summary end before `startDate`. */
+async function listStaleBagIds(executeSql: ExecuteSql, teamId: string, startDate: string | null) {
+	// `last_pulled_at` is in UTC, which is less than a day behind any local time.
+	const mayBeInPeriod = sql`
+		NOT EXISTS (
+			SELECT 1 FROM bag_totals WHERE team_id = stale.team_id AND bag_id = stale.bag_id
+				AND max(coalesce(last_pulled_at, last_use_date), coalesce(last_use_date, '')) < date(${startDate}, '-1 day')
+		) OR bag_id IN (
+			SELECT bag_id FROM bag_summaries WHERE team_id = ${teamId} AND person_id = '' AND last_date >= ${startDate}
+		)`;
+	const rows = await executeSql<{ bag_id: string }>(sql`
+		SELECT bag_id FROM stale_bags stale
+		WHERE team_id = ${teamId} AND (${startDate === null ? sql`TRUE` : mayBeInPeriod})`);
+	return rows.map((row) => row.bag_id);
+}
+
+async function readBagRecords(executeSql: ExecuteSql, teamId: string, selectBagIds: Sql) {
+	const isInTeam = sql`record.team_id = ${teamId}`;
+	const rows = await executeSql<RecordViewRow & { bag_id: string }>(sql`
+		WITH batch AS MATERIALIZED (${selectBagIds})
+		SELECT batch.value AS bag_id, ${RECORD_VIEW_COLUMNS}
+		FROM batch CROSS JOIN live_bags record ON record.id = batch.value AND ${isInTeam}
+		UNION ALL SELECT batch.value, ${RECORD_VIEW_COLUMNS}
+		FROM batch CROSS JOIN live_shots record ON record.bag_id = batch.value AND ${isInTeam}
+		UNION ALL SELECT batch.value, ${RECORD_VIEW_COLUMNS}
+		FROM batch CROSS JOIN live_portion_batches record ON record.fields ->> '$.bag_id' = +batch.value AND ${isInTeam}
+		UNION ALL SELECT batch.value, ${RECORD_VIEW_COLUMNS}
+		FROM batch CROSS JOIN (SELECT * FROM live_coffee_uses used WHERE NOT ${IS_SUPERSEDED_USE}) record
+			ON record.fields ->> '$.bag_id' = +batch.value AND ${isInTeam}
+		ORDER BY sort_value, id`);
+
+	const rowsByBagId = group(
+		rows,
+		(row) => row.bag_id,
+		(row) => row.table_name,
+	);
+	return [...rowsByBagId].flatMap(([bagId, rowsByTable]) => {
+		const [bagRow] = rowsByTable.get("bags") ?? [];
+		if (!bagRow) return [];
+		const batches = (rowsByTable.get("portion_batches") ?? []).map(parseRecordView<"portion_batches">);
+		const records: BagRecords = {
+			bag: parseFields<"bags">(bagRow),
+			shots: (rowsByTable.get("shots") ?? []).map(parseFields<"shots">),
+			uses: (rowsByTable.get("coffee_uses") ?? []).map(parseFields<"coffee_uses">),
+			freezeDatesByBatchId: new Map(batches.map((batch) => [batch.id, batch.freeze_date])),
+		};
+		return { bagId, records };
+	});
+}
+
+/** Each row lists its values in the column order of `table`, without the leading `team_id`. */
+async function insertRows(executeSql: ExecuteSql, teamId: string, table: Sql, rows: unknown[][]) {
+	const columns = rows[0]?.map((_value, index) => `value ->> ${index}`);
+	if (!columns) return;
+	await executeSql(sql`
+		WITH input_rows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(rows)}))
+		INSERT INTO ${table} SELECT ${teamId}, ${sql([columns.join(", ")])} FROM input_rows`);
+}
+
+async function insertSummaries(
+	executeSql: ExecuteSql,
+	teamId: string,
+	summaries: (BagSummary & { bagId: string })[],
+) {
+	const summaryRows = summaries.map(
+		({ personId, lastDate, bagId, coffeeKey, rating, wouldBuyAgain, dialInShotCount }) => {
+			return [personId, lastDate, bagId, coffeeKey, rating, wouldBuyAgain, dialInShotCount];
+		},
+	);
+	const usageRows = summaries.flatMap(({ personId, currency, bagId, usage }) =>
+		usage.map(({ unit, date, shotCount, grams, cost, doseCost }) => {
+			return [personId, unit, date, currency ?? "", bagId, shotCount, grams, cost, doseCost];
+		}),
+	);
+	const ratingRows = summaries.flatMap(({ personId, lastDate, bagId, ratings }) =>
+		ratings.map((row) => [personId, row.dimension, lastDate, bagId, row.key, row.label, row.rating]),
+	);
+	await insertRows(executeSql, teamId, sql`bag_summaries`, summaryRows);
+	await insertRows(executeSql, teamId, sql`bag_summary_usage`, usageRows);
+	await insertRows(executeSql, teamId, sql`bag_summary_ratings`, ratingRows);
+}
+
+async function replaceSummaries(executeSql: ExecuteSql, teamId: string, bagIds: string[]): Promise<void> {
+	const selectBagIds = sql`SELECT value FROM json_each(${JSON.stringify(bagIds)})`;
+	for (const table of SUMMARY_TABLES) {
+		// The unary plus keeps SQLite from scanning the team's rows by the primary key.
+		await executeSql(sql`DELETE FROM ${table} WHERE bag_id IN (${selectBagIds}) AND +team_id = ${teamId}`);
+	}
+	const bags = await readBagRecords(executeSql, teamId, selectBagIds);
+	const summaries = bags.flatMap(({ bagId, records }) =>
+		summarizeBag(records).map((summary) => ({ ...summary, bagId })),
+	);
+	await insertSummaries(executeSql, teamId, summaries);
+}
+
+export async function refreshSummaries(
+	database: AccountDatabase,
+	{ accountId, teamId }: JournalScope,
+	startDate: string | null,
+): Promise<void> {
+	const staleBagIds = await database.runTransaction(accountId, async (executeSql) => {
+		await recordTimeZone(executeSql, teamId);
+		return listStaleBagIds(executeSql, teamId, startDate);
+	});
+	for (let index = 0; index < staleBagIds.length; index += BATCH_SIZE) {
+		const bagIds = staleBagIds.slice(index, index + BATCH_SIZE);
+		await database.runTransaction(accountId, (executeSql) => replaceSummaries(executeSql, teamId, bagIds));
+	}
+}

@@ -1,0 +1,48 @@
+import type { JournalScope, Page, PageRequest } from "@/app/core/journal/journal.model";
+
+import type {
+	BagCounts,
+	BagSelection,
+	Coffee,
+	DialInCounts,
+	Dimension,
+	InsightsFilter,
+	RatingGroup,
+	SelectedBag,
+	Usage,
+} from "./insights.model";
+
+export interface DatedUsage extends Usage {
+	/** The first date of the day or month. */
+	date: string;
+	currency: string | null;
+}
+
+/** Every read but `refreshSummaries` sees only the stored summaries, and never a shot. */
+export interface InsightsGateway {
+	/** Stores `summarizeBag` for each changed bag that may have been used since `startDate`. */
+	refreshSummaries(scope: JournalScope, startDate: string | null): Promise<void>;
+	/** One row per date and currency, oldest first. */
+	listUsage(scope: JournalScope, filter: InsightsFilter): Promise<DatedUsage[]>;
+	countBags(scope: JournalScope, filter: InsightsFilter, dimension: Dimension): Promise<BagCounts>;
+	listRatingGroups(scope: JournalScope, filter: InsightsFilter, dimension: Dimension): Promise<RatingGroup[]>;
+	/** The coffees whose latest verdict is "would buy again", or that have none and reach `minRating`. Best first. */
+	listCoffeesToBuy(
+		scope: JournalScope,
+		filter: InsightsFilter,
+		options: { minRating: number; limit: number },
+	): Promise<Pick<Coffee, "key" | "bagId" | "rating" | "bagCount">[]>;
+	/** Null if no bag was dialled in. */
+	countDialInShots(
+		scope: JournalScope,
+		filter: InsightsFilter,
+		trendBagCount: number,
+	): Promise<DialInCounts | null>;
+	/** Most recently used first. */
+	listSelectedBags(
+		scope: JournalScope,
+		filter: InsightsFilter,
+		selection: BagSelection,
+		page: PageRequest,
+	): Promise<Page<SelectedBag>>;
+}

@@ -1,0 +1,56 @@
+import { sort } from "d3-array";
+
+import type { JournalScope } from "@/app/core/journal/journal.model";
+import type { Gateways } from "@/app/store/gateways";
+
+import { rankGroups, TREND_BAG_COUNT } from "./findings";
+import type { Coffee, Insights, InsightsFilter, InsightsRequest } from "./insights.model";
+import { buildFilter, buildTimeline, fitsChartOfDays, sumUsage } from "./timeline";
+
+const BUY_AGAIN_OPTIONS = { minRating: 4, limit: 10 };
+
+async function readCoffeesToBuy({ bags, insights }: Gateways, scope: JournalScope, filter: InsightsFilter) {
+	const coffees: Coffee[] = [];
+	for (const coffee of await insights.listCoffeesToBuy(scope, filter, BUY_AGAIN_OPTIONS)) {
+		const bag = await bags.findBag(scope, coffee.bagId);
+		if (bag) coffees.push({ ...coffee, name: bag.name, roaster: bag.roaster, shotCost: bag.shotCost });
+	}
+	return coffees;
+}
+
+/** A journal that is only days old is read by day, whatever the period, so that its chart has several bars. */
+async function readUsage({ insights }: Gateways, scope: JournalScope, filter: InsightsFilter, today: string) {
+	const usage = await insights.listUsage(scope, filter);
+	if (filter.unit === "day" || !fitsChartOfDays(usage, "month", today)) return { filter, usage };
+	const dayFilter: InsightsFilter = { ...filter, unit: "day" };
+	const dayUsage = await insights.listUsage(scope, dayFilter);
+	return fitsChartOfDays(dayUsage, "day", today) ? { filter: dayFilter, usage: dayUsage } : { filter, usage };
+}
+
+export async function readInsights(
+	gateways: Gateways,
+	scope: JournalScope,
+	request: InsightsRequest,
+): Promise<Insights> {
+	const { insights } = gateways;
+	const { dimension, today } = request;
+	const periodFilter = buildFilter(request);
+	await insights.refreshSummaries(scope, periodFilter.startDate);
+	const { filter, usage } = await readUsage(gateways, scope, periodFilter, today);
+	const [bagCounts, groups, dialIn, coffeesToBuy] = await Promise.all([
+		insights.countBags(scope, filter, dimension),
+		insights.listRatingGroups(scope, filter, dimension),
+		insights.countDialInShots(scope, filter, TREND_BAG_COUNT),
+		readCoffeesToBuy(gateways, scope, filter),
+	]);
+	return {
+		request,
+		filter,
+		totals: sumUsage(usage),
+		timeline: buildTimeline(filter, today, usage),
+		bagCounts,
+		ratingGroups: dimension === "roastAge" ? sort(groups, (group) => group.key) : rankGroups(groups),
+		coffeesToBuy,
+		dialIn,
+	};
+}
