@@ -1,6 +1,7 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
 import { findGrinder, findNextSetup } from "@/app/core/equipment/equipmentLists";
+import { isSettingOfPreviousGrinder } from "@/app/core/grinders/isSettingOfPreviousGrinder";
 import type { AppThunk } from "@/app/store/types";
 import type { Recipe } from "@/contract/shot";
 
@@ -35,7 +36,7 @@ function loadInventory(): AppThunk<Promise<[Setup[], Equipment[]]>> {
 
 /**
  * Applies `selection`, and gives the untouched inputs the account's latest recipe for the bag on the selected grinder.
- * A grind that the user did not type is replaced when the grinder changes, by a blank if need be.
+ * When the grinder changes, a grind of the previous one is replaced, by a blank if need be.
  */
 function loadSelectionChanges(
 	selection: SetupValues & Pick<ShotFormValues, "bag_id">,
@@ -59,7 +60,10 @@ function loadSelectionChanges(
 			return bagShot ? { ...bagShot, grind: "" } : null;
 		}
 
-		const keepsGrind = values.isGrindTyped || grinderId === findGrinderId(values);
+		const grinderIds = { previous: findGrinderId(values), next: grinderId };
+		const keepsGrind =
+			grinderId === grinderIds.previous ||
+			(values.isGrindTyped && !(await isSettingOfPreviousGrinder(gateways, scope, values.grind, grinderIds)));
 		const touchedInputs = values.touchedInputs.filter((name) => name !== "grind" || keepsGrind);
 		const sourceShot = selection.bag_id === null ? null : await findSourceShot(selection.bag_id);
 		const changes = omitTouchedInputs(buildRecipeValues(sourceShot, temperatureUnit), touchedInputs);
@@ -71,7 +75,7 @@ function loadSelectionChanges(
 		if (!values.isDrinkChosen) {
 			changes.drink = sourceShot?.author_id === scope.accountId ? (sourceShot.drink ?? "") : "";
 		}
-		return { ...changes, ...selection, touchedInputs };
+		return { ...changes, ...selection, touchedInputs, isGrindTyped: values.isGrindTyped && keepsGrind };
 	};
 }
 

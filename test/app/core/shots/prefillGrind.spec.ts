@@ -32,6 +32,10 @@ async function selectSetup(draft: ShotDraft, setupId: string | null) {
 	return editDraft(draft, await app.store.dispatch(loadSetupChanges(setupId, draft)));
 }
 
+async function openWithTypedGrind(grind: string) {
+	return editDraft(await openDraft(app), { grind, isGrindTyped: true, touchedInputs: ["grind"] });
+}
+
 async function openDuplicate(shotId: string) {
 	return openDraft(app, { bagId, recipe: (await findShot(app, shotId))! });
 }
@@ -67,13 +71,23 @@ describe("choosing a setup with another grinder", () => {
 		expect((await selectSetup(await openDuplicate(latest.shotId), first.setupId)).values.grind).toBe("22");
 	});
 
-	it("keeps a setting that the user typed for this shot", async () => {
-		const draft = editDraft(await openDraft(app), {
-			grind: "21",
-			isGrindTyped: true,
-			touchedInputs: ["grind"],
+	it("keeps a setting that was typed for the chosen grinder", async () => {
+		expect((await selectSetup(await openWithTypedGrind("21"), first.setupId)).values.grind).toBe("21");
+	});
+
+	it("replaces a setting that was typed for the previous grinder", async () => {
+		expect((await selectSetup(await openWithTypedGrind("1.7"), first.setupId)).values).toMatchObject({
+			grind: "22",
+			isGrindTyped: false,
 		});
-		expect((await selectSetup(draft, first.setupId)).values.grind).toBe("21");
+	});
+
+	it.each([
+		["1.7", ""],
+		["7C", "7C"],
+	])("turns the typed setting %j into %j for a grinder without shots", async (grind, expected) => {
+		const setupId = await addSetup(app, { grinder_id: await addEquipment(app) });
+		expect((await selectSetup(await openWithTypedGrind(grind), setupId)).values.grind).toBe(expected);
 	});
 
 	it("keeps the recorded setting of an edited shot", async () => {

@@ -20,13 +20,14 @@ export function useGrindInput(editor: ShotEditor) {
 		grinderQueries.useGetDialSourcesQuery(equipmentIds).currentData ?? NO_DIAL_SOURCES;
 	const storedDial = useMemo(() => inferDial(usedSettings, corrections), [usedSettings, corrections]);
 	// A typed setting is evidence too, and the only evidence on a grinder's first shot.
-	const [typedSetting, setTypedSetting] = useState(() => (form.getValues("isGrindTyped") ? text : ""));
-	const dial = typedSetting === "" ? storedDial : inferDial([typedSetting, ...usedSettings], corrections);
+	const [typedSetting, setTypedSetting] = useState(text);
+	const isGrindTyped = useWatch({ control: form.control, name: "isGrindTyped" });
+	const dial = isGrindTyped ? inferDial([typedSetting, ...usedSettings], corrections) : storedDial;
 	const position = parsePosition(dial, text);
 
 	function changeSetting(setting: string, isTyped: boolean) {
 		setText(setting);
-		setTypedSetting(isTyped ? setting : "");
+		setTypedSetting(setting);
 		if (form.getValues("isGrindTyped") !== isTyped) form.setValue("isGrindTyped", isTyped);
 	}
 
