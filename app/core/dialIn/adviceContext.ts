@@ -1,4 +1,5 @@
 import type { Dial } from "@/app/core/grinders/dial.model";
+import { limitToLikelyRange } from "@/app/core/grinders/dialPositions";
 import type { ShotTimeModel, TimePrediction } from "@/app/core/shotTime/shotTime.model";
 import type { CompassPoint } from "@/contract/compass";
 import { computeRatio } from "@/contract/ratio";
@@ -35,7 +36,7 @@ function judgeFlow(shot: ShotFields, lastShot: ShotFields | undefined, target: T
 		return isConfirmedByTaste ? flowFault : findFlowFault(shot, target, TIME_TOLERANCES.wide);
 	}
 	const isSecondMiss = lastShot && findMeasuredFlowFault(lastShot, target, TIME_TOLERANCES.none);
-	return findFlowFault(shot, target, isSecondMiss ? TIME_TOLERANCES.narrow : TIME_TOLERANCES.usual);
+	return isSecondMiss ? flowFault : findFlowFault(shot, target);
 }
 
 export function buildAdviceContext(shot: ShotFields, history: GrinderHistory): AdviceContext {
@@ -55,7 +56,7 @@ export function buildAdviceContext(shot: ShotFields, history: GrinderHistory): A
 		target,
 		flowFault: judgeFlow(shot, bagShots[0], target),
 		tasteFault: findTasteFault(shot),
-		dial: history.dial,
+		dial: limitToLikelyRange(history.dial),
 		model,
 		predictTime: (changes) => model.predictTime({ ...conditions, ...changes }),
 	};

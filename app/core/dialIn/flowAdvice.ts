@@ -6,7 +6,6 @@ import { SHOT_RANGES } from "@/contract/shot";
 
 import { type AdviceContext, describeFaults } from "./adviceContext";
 import type { Adjustment, Advice, RecipeChanges } from "./dialIn.model";
-import { adviseOnDrift, adviseOnWrongTurn } from "./flowTrends";
 import { MIN_EFFECT, planGrindMove } from "./grindMove";
 import {
 	CORRECTION_SIGNS,
@@ -71,17 +70,14 @@ function correctFlow(
 	return { kind: "puckPreparation", changes, reason: `${limit}, so stir the grounds and tamp level.` };
 }
 
-/** Null when both the time and the ratio are near enough to the target. */
-export function adviseOnFlowAndRatio(context: AdviceContext): Advice | null {
+export function adviseOnFlow(context: AdviceContext): Advice | null {
+	return context.flowFault && correctFlow(context, context.flowFault, {}, describeFaults(context));
+}
+
+/** Returns to the target's ratio, and corrects the flow that is expected at that yield. */
+export function adviseOnRatio(context: AdviceContext): Advice | null {
 	const { shot, target, flowFault, predictTime } = context;
-	if (!hasRatioFault(shot, target, flowFault)) {
-		return (
-			flowFault &&
-			(adviseOnDrift(context, flowFault) ??
-				adviseOnWrongTurn(context, flowFault) ??
-				correctFlow(context, flowFault, {}, describeFaults(context)))
-		);
-	}
+	if (!hasRatioFault(shot, target, flowFault)) return null;
 	const yield_g = clamp(Math.round(shot.dose_g * target.ratio), SHOT_RANGES.yield_g);
 	const ratioClause = `${yield_g < shot.yield_g ? "went on to" : "stopped at"} ${formatRatio(shot)}`;
 	const finding = describeFaults(context, ratioClause);

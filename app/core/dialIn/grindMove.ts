@@ -46,5 +46,7 @@ export function planGrindMove({ shot, model, dial }: AdviceContext, effect: numb
 	const grind = isUnderOneStep
 		? stepSetting(dial, shot.grind, move > 0 ? 1 : -1)
 		: formatSetting(dial, position + move);
-	return grind === null ? null : { changes: { grind }, grindDirection };
+	if (grind !== null) return { changes: { grind }, grindDirection };
+	const mayDialContinue = move > 0 && dial.likelyMax !== null;
+	return mayDialContinue ? { changes: {}, grindDirection } : null;
 }

@@ -1,4 +1,4 @@
-import { formatSetting } from "@/app/core/grinders/dialPositions";
+import { formatSetting, limitToLikelyRange } from "@/app/core/grinders/dialPositions";
 import { normalizeSearchText } from "@/app/core/journal/searchText";
 import { pickRecipe } from "@/app/core/shots/recipe";
 import { convertToLogTime } from "@/app/core/shotTime/logTime";
@@ -97,7 +97,7 @@ function correctForDrift(shot: HistoryShot, history: GrinderHistory, model: Shot
 		convertToLogTime(predictTime(convertToTimedShot(shot, history)).time_s);
 	const drift = predictLogTime(model) - predictLogTime(earlierModel);
 	if (Math.abs(drift) < MIN_DRIFT) return shot.grind;
-	const grind = formatSetting(history.dial, position + computeMove(model, -drift));
+	const grind = formatSetting(limitToLikelyRange(history.dial), position + computeMove(model, -drift));
 	return hasSameGrind({ grind }, shot) ? shot.grind : grind;
 }
 

@@ -3,7 +3,8 @@ import { pickRecipe } from "@/app/core/shots/recipe";
 import { type AdviceContext, buildAdviceContext } from "./adviceContext";
 import { adviseBestShot } from "./bestShotAdvice";
 import type { Advice, GrinderHistory, HistoryShot, Suggestion } from "./dialIn.model";
-import { adviseOnFlowAndRatio } from "./flowAdvice";
+import { adviseOnFlow, adviseOnRatio } from "./flowAdvice";
+import { adviseOnDrift, adviseOnTimeJump, adviseOnWrongTurn } from "./flowTrends";
 import { findGrindDirection } from "./grindMove";
 import { describeAdvice, describeExpectation } from "./suggestionText";
 import { adviseOnTaste } from "./tasteAdvice";
@@ -30,7 +31,11 @@ export function suggestNextShot(shot: HistoryShot, history: GrinderHistory): Sug
 	const advice =
 		adviseKeeping(context) ??
 		adviseBestShot(context) ??
-		adviseOnFlowAndRatio(context) ??
+		adviseOnRatio(context) ??
+		adviseOnTimeJump(context) ??
+		adviseOnDrift(context) ??
+		adviseOnWrongTurn(context) ??
+		adviseOnFlow(context) ??
 		adviseOnTaste(context) ??
 		requestTaste(context);
 

@@ -9,7 +9,7 @@ import { getVerdict, isGoodShot } from "./verdict";
 export const CONVENTIONAL_TARGET: Target = { ratio: 2, low_s: 25, high_s: 32 };
 
 /** How far outside the target a time may lie, as a factor. */
-export const TIME_TOLERANCES = { none: 1, narrow: 1.05, usual: 1.12, wide: 1.35 };
+export const TIME_TOLERANCES = { none: 1, usual: 1.12, wide: 1.35 };
 /** How far a ratio may stray, as a factor. A gusher overshoots by accident, and a choked shot is cut short. */
 const RATIO_TOLERANCES = { usual: 1.55, explainedByFlow: 1.35 };
 

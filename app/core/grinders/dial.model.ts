@@ -10,6 +10,8 @@ export interface SettingFormat {
 	separator: string;
 	minFractionDigits: number;
 	isLowerCase: boolean;
+	/** The text that precedes most settings, such as "#". */
+	prefix: string;
 	/** The text that follows most settings, such as " clicks". */
 	suffix: string;
 }
@@ -25,6 +27,8 @@ export interface Dial {
 	min: number;
 	/** Null unless the user has stated it, since espresso settings rarely reach the top of a dial. */
 	max: number | null;
+	/** Where the used settings suggest that the dial ends. Null if they do not, or if `max` is stated. */
+	likelyMax: number | null;
 	step: number;
 	/** Null unless the user has stated it. Settings alone do not show it; shot times do. */
 	finer: FinerDirection | null;

@@ -21,6 +21,11 @@ export function isPositionInRange({ min, max }: Dial, position: number): boolean
 	return position >= min && position <= (max ?? Infinity);
 }
 
+/** The dial whose settings advice may name. Typing and stepping may exceed `likelyMax`. */
+export function limitToLikelyRange(dial: Dial): Dial {
+	return { ...dial, max: dial.max ?? dial.likelyMax };
+}
+
 /** Fractional for a position between two steps. */
 function computeStepIndex({ min, step }: Dial, position: number): number {
 	return roundDecimal((position - min) / step, 6);
@@ -33,7 +38,7 @@ export function snapPosition(dial: Dial, position: number): number {
 	return roundDecimal(dial.min + stepIndex * dial.step, MAX_FRACTION_DIGITS);
 }
 
-/** The setting nearest to `position` that the dial has, without the user's suffix. */
+/** The setting nearest to `position` that the dial has, without the user's prefix and suffix. */
 export function formatPosition(dial: Dial, position: number): string {
 	const ringParts: number[] = [];
 	let firstPart = snapPosition(dial, position);
@@ -46,7 +51,7 @@ export function formatPosition(dial: Dial, position: number): string {
 
 /** The setting nearest to `position` that the dial has, as the user would write it. */
 export function formatSetting(dial: Dial, position: number): string {
-	return formatPosition(dial, position) + dial.format.suffix;
+	return dial.format.prefix + formatPosition(dial, position) + dial.format.suffix;
 }
 
 /** The next higher (1) or lower (-1) setting. Null at the dial's end, or if `setting` has no position. */

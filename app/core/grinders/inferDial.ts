@@ -20,12 +20,19 @@ const STEPS_FROM_LARGEST = [10, 5, 1, 0.5, 0.25, 0.1, 0.05, 0.01];
 const MAX_STEP_TO_SETTING_RATIO = 0.05;
 const TYPO_LIKELIHOOD = 0.0005;
 
+const COMMON_MAX_NUMBERS = [3, 5, 10, 11, 15, 16, 18, 20, 25, 30, 40, 50, 60, 80, 90, 100];
+
 /** Of equally frequent values, returns the first. */
 function findMostFrequent<Value>(values: readonly Value[]): Value | undefined {
 	const counts = new Map<Value, number>();
 	for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
 	const maxCount = Math.max(...counts.values());
 	return values.find((value) => counts.get(value) === maxCount);
+}
+
+function findMajority(values: readonly string[]): string | undefined {
+	const candidate = findMostFrequent(values);
+	return values.filter((value) => value === candidate).length > values.length / 2 ? candidate : undefined;
 }
 
 function listParts(settings: readonly ParsedSetting[], partIndex: number): number[] {
@@ -69,24 +76,33 @@ function inferNumberStep(settings: readonly ParsedSetting[], format: SettingForm
 function inferFormat(settings: readonly ParsedSetting[], notation: DialNotation): SettingFormat {
 	const integerSettings = settings.filter(({ parts }) => parts.every(Number.isInteger));
 	const separators = settings.map(({ separator }) => separator).filter((separator) => separator !== null);
-	const suffix = findMostFrequent(settings.map((setting) => setting.suffix)) ?? "";
-	const suffixCount = settings.filter((setting) => setting.suffix === suffix).length;
 	return {
 		separator: findMostFrequent(separators) ?? (notation === "lettered" ? "" : "."),
 		// Only an integer shows whether the user pads it: "3" or "3.0".
 		minFractionDigits: findMostFrequent(integerSettings.map(({ fractionDigits }) => fractionDigits)) ?? 0,
 		isLowerCase: findMostFrequent(settings.map(({ isLowerCase }) => isLowerCase)) ?? false,
-		suffix: suffixCount > settings.length / 2 ? suffix : "",
+		prefix: findMajority(settings.map(({ prefix }) => prefix)) ?? "",
+		suffix: findMajority(settings.map(({ suffix }) => suffix)) ?? "",
 	};
 }
 
 /** Numbers start at 0 or at 1, so a dial is taken to start at 1 until a lower setting has been used. */
 function inferMin(settings: readonly ParsedSetting[], dial: Pick<Dial, "notation" | "ringSizes" | "step">) {
+	const lowestNumber = Math.min(...listParts(settings, 0));
+	if (lowestNumber < 0)
+		return roundDecimal(Math.floor(roundDecimal(lowestNumber / dial.step, 6)) * dial.step, 6);
 	const startsAtZero =
 		dial.notation === "dotted" ||
 		(dial.notation === "number" && !Number.isInteger(roundDecimal(1 / dial.step, 6))) ||
-		listParts(settings, 0).some((number) => number < 1);
+		lowestNumber < 1;
 	return startsAtZero ? 0 : (dial.ringSizes[0] ?? 1);
+}
+
+/** Espresso rarely reaches a dial's top, so the settings must span it from 1 to a common maximum. */
+function inferLikelyMax(settings: readonly ParsedSetting[]): number | null {
+	const numbers = listParts(settings, 0);
+	const highestNumber = Math.max(...numbers);
+	return Math.min(...numbers) <= 1 && COMMON_MAX_NUMBERS.includes(highestNumber) ? highestNumber : null;
 }
 
 function listStatedRingSizes(notation: DialNotation, corrections: DialCorrections) {
@@ -114,10 +130,12 @@ export function inferDial(settingsFromNewest: readonly string[], corrections: Di
 			statedRingSizes[index] ?? inferRingSize(listParts(knownSettings, index + 1), commonSizes),
 	);
 	const scale = { notation, ringSizes, step };
+	const max = parsePosition(scale, maxSetting);
 	return {
 		...scale,
 		min: parsePosition(scale, minSetting) ?? inferMin(knownSettings, scale),
-		max: parsePosition(scale, maxSetting),
+		max,
+		likelyMax: max === null && notation === "number" ? inferLikelyMax(knownSettings) : null,
 		finer: FINER_DIRECTION.values.find((value) => value === corrections.dial_finer) ?? null,
 		format,
 	};

@@ -13,26 +13,32 @@ export interface ParsedSetting {
 	separator: string | null;
 	fractionDigits: number;
 	isLowerCase: boolean;
+	/** The text before the setting: "#" or "Niche ". */
+	prefix: string;
 	/** The text after the setting: " clicks", " (purged)" or "@500rpm". */
 	suffix: string;
 }
 
+type UnprefixedSetting = Omit<ParsedSetting, "prefix">;
+
+// A single letter may be part of the setting, as in "B 4", and several words are free text.
+const PREFIX = /^([a-z]{2,}[.:]? )?#?/i;
 // Outside brackets or "@", a digit may be part of the setting, as in "0/26" or "1 turn 5 clicks".
 const SUFFIX = String.raw`(\s*[@(].*|[^\d¼-¾]*)$`;
 const DOTTED_SETTING = new RegExp(String.raw`^(\d{1,2})([.,:/-])(\d{1,2})\2(\d{1,2})${SUFFIX}`);
 const LETTERED_SETTING = new RegExp(String.raw`^(\d{1,2})( ?[./-]? ?)([a-z])(?![a-z])${SUFFIX}`, "i");
 const NUMBER_SETTING = new RegExp(
-	String.raw`^(?=[.,]?\d)(\d{0,4})(?:([.,])(\d{0,${MAX_FRACTION_DIGITS}}))?${SUFFIX}`,
+	String.raw`^(?=-?[.,]?\d)(-?\d{0,4})(?:([.,])(\d{0,${MAX_FRACTION_DIGITS}}))?${SUFFIX}`,
 );
 
-function parseDottedSetting(text: string): ParsedSetting | null {
+function parseDottedSetting(text: string): UnprefixedSetting | null {
 	const [, turn, separator = "", number, click, suffix] = DOTTED_SETTING.exec(text) ?? [];
 	if (suffix === undefined) return null;
 	const parts = [turn, number, click].map(Number);
 	return { notation: "dotted", parts, separator, fractionDigits: 0, isLowerCase: false, suffix };
 }
 
-function parseLetteredSetting(text: string): ParsedSetting | null {
+function parseLetteredSetting(text: string): UnprefixedSetting | null {
 	const [, number, separator = "", letter = "", suffix] = LETTERED_SETTING.exec(text) ?? [];
 	if (suffix === undefined) return null;
 	const parts = [Number(number), LETTERS.indexOf(letter.toUpperCase())];
@@ -40,7 +46,7 @@ function parseLetteredSetting(text: string): ParsedSetting | null {
 	return { notation: "lettered", parts, separator, fractionDigits: 0, isLowerCase, suffix };
 }
 
-function parseNumberSetting(text: string): ParsedSetting | null {
+function parseNumberSetting(text: string): UnprefixedSetting | null {
 	const [, integer, separator = "", fraction = "", suffix] = NUMBER_SETTING.exec(text) ?? [];
 	if (suffix === undefined) return null;
 	return {
@@ -55,11 +61,13 @@ function parseNumberSetting(text: string): ParsedSetting | null {
 
 /** Returns null for free text. */
 export function parseSetting(setting: string): ParsedSetting | null {
-	const text = setting.trim();
-	return parseDottedSetting(text) ?? parseLetteredSetting(text) ?? parseNumberSetting(text);
+	const prefix = PREFIX.exec(setting.trim())?.[0] ?? "";
+	const text = setting.trim().slice(prefix.length);
+	const parsedSetting = parseDottedSetting(text) ?? parseLetteredSetting(text) ?? parseNumberSetting(text);
+	return parsedSetting && { ...parsedSetting, prefix };
 }
 
-/** The inverse of `parseSetting`, without the suffix. */
+/** The inverse of `parseSetting`, without the prefix and suffix. */
 export function formatParts(notation: DialNotation, parts: number[], format: SettingFormat): string {
 	const [number = 0, letterIndex = 0] = parts;
 	if (notation === "dotted") return parts.join(format.separator);

@@ -131,6 +131,28 @@ describe("at 1.0 on a dial of 1.0 to 3.0", () => {
 	});
 });
 
+describe("on a dial that has been used from 1.0 to 3.0", () => {
+	const earlierShots = buildCalibrationShots(["3.0", "2.3", "1.7", "1.0"]);
+
+	it("a choked shot goes no further than 3.0", () => {
+		expect(suggestAfter([...earlierShots, { grind: "2.8", time_s: 55 }]).changes).toEqual({ grind: "3.0" });
+	});
+
+	it("a choked shot at 3.0 gets a direction without a setting", () => {
+		expect(suggestAfter([...earlierShots, { grind: "3.0", time_s: 55 }]).headline).toBe("Grind coarser");
+	});
+
+	it("a choked shot at a stated maximum gets less coffee", () => {
+		const shots = [...earlierShots, { grind: "3.0", time_s: 55 }];
+		expect(suggestAfter(shots, { dial_max: "3.0" }).changes).toEqual({ dose_g: 17 });
+	});
+});
+
+it("corrects a time just off target after another miss", () => {
+	const shots = [...KNOWN_GRINDER, { grind: "16", time_s: 15 }, { grind: "13", time_s: 24 }];
+	expect(suggestAfter(shots).headline).toBe("Grind finer: 13 → 12");
+});
+
 it("changes the dose when the target lies between two clicks", () => {
 	const clicks = [
 		{ grind: "4", time_s: 48 },

@@ -12,11 +12,14 @@ describe("parsePosition", () => {
 		["12 (purged 2 g)", 12],
 		["12, too fine", 12],
 		["4.6@500rpm", 4.6],
+		["#12", 12],
+		["Niche 12.5", 12.5],
+		["-1.5", -1.5],
 	])("reads %j on a number dial as %d", (setting, expected) => {
 		expect(parsePosition(inferDial(["12"]), setting)).toBe(expected);
 	});
 
-	it.each(["", ".", "fine", "0/26", "12-13", "2½", "1 turn 5 clicks", "3E", "1.2.3"])(
+	it.each(["", ".", "fine", "0/26", "12-13", "2½", "1 turn 5 clicks", "3E", "1.2.3", "B 4", "just past 3"])(
 		"finds no position for %j on a number dial",
 		(setting) => {
 			expect(parsePosition(inferDial(["12"]), setting)).toBeNull();
@@ -54,6 +57,8 @@ describe("formatSetting", () => {
 		[["12", "12.5"], 11.37, "11.5"],
 		[["12 clicks", "14 clicks"], 13, "13 clicks"],
 		[["12 (purged)", "14"], 13, "13"],
+		[["#12", "#14"], 13, "#13"],
+		[["0.5", "-1.5"], -0.6, "-0.5"],
 	])("follows %j to write %d as %s", (settings, position, expected) => {
 		expect(formatSetting(inferDial(settings), position)).toBe(expected);
 	});

@@ -66,6 +66,18 @@ describe("range", () => {
 	it("starts at 0 once a setting below 1 has been used", () => {
 		expect(inferDial(["1.0", "0.8"]).min).toBe(0);
 	});
+
+	it("starts at the lowest negative setting", () => {
+		expect(inferDial(["1", "-0.5", "-1.5"]).min).toBe(-1.5);
+	});
+
+	it.each([
+		[["1.0", "1.4", "3.0"], 3],
+		[["1.3", "2", "1"], null],
+		[["8", "9", "10"], null],
+	])("of %j likely ends at %s", (settings, expected) => {
+		expect(inferDial(settings).likelyMax).toBe(expected);
+	});
 });
 
 describe("corrections", () => {

@@ -25,6 +25,7 @@ export function getLastLetter({ ringSizes: [letterCount = 0] }: Dial): string {
 
 function describeRange(dial: Dial): string {
 	const lowestSetting = formatPosition(dial, dial.min);
+	if (dial.likelyMax !== null) return `Probably ${lowestSetting} to ${formatPosition(dial, dial.likelyMax)}`;
 	return dial.max === null
 		? `${lowestSetting} and up`
 		: `${lowestSetting} to ${formatPosition(dial, dial.max)}`;

@@ -69,6 +69,14 @@ it("replaces the chart with an explanation once the dial is free text", async ()
 	expect(await screen.findByText(/^Free text has no steps to measure/)).toBeOnTheScreen();
 });
 
+it("shows the range that the settings suggest", async () => {
+	await renderGrinder([
+		["3.0", 14],
+		["1.0", 30],
+	]);
+	expect(screen.getByRole("button", { name: "Range: Probably 1.0 to 3.0" })).toBeOnTheScreen();
+});
+
 it("saves a corrected range", async () => {
 	await renderGrinder([["12", 28]]);
 	await pressButton("Range: 1 and up");
