@@ -34,6 +34,8 @@ const OUTLIER_SQUARED_SCORE = 3 ** 2;
 const LASTING_CHANGE_PROBABILITY = 0.1;
 /** A move that should double or halve the time cannot hide in the noise. */
 const LARGE_MOVE_EFFECT = Math.log(2);
+/** At 15% for each adjustment, this is three standard deviations between bags. */
+const UNUSUAL_START_ADJUSTMENT_COUNT = 6;
 /** So large that the bag's level is learnt again from one shot. */
 const LEVEL_RESET_VARIANCE = 10;
 
@@ -59,7 +61,9 @@ export class TimeRegression {
 		const { day, ageingDay, position, move, bagLevel, drift, terms } = this.encodeShot(shot);
 		this.filter.addDrift(bagLevel, drift.bag);
 		this.filter.addDrift(this.grinderLevel, drift.grinder);
-		if (this.isFalseMove(move, logTime - this.filter.estimateSum(terms).mean)) {
+		const error = logTime - this.filter.estimateSum(terms).mean;
+		const isNewBag = !this.lastBagShots.has(shot.bag_id);
+		if (isNewBag ? this.isUnusualStart(position, error) : this.isFalseMove(move, error)) {
 			this.filter.addDrift(bagLevel, LEVEL_RESET_VARIANCE);
 		}
 
@@ -92,14 +96,28 @@ export class TimeRegression {
 	}
 
 	/**
+	 * Whether a bag's first `position` is far from the other bags', with a time that no known slope explains, as
+	 * after the dial is zeroed. Comparing its times with theirs can reverse the slope's sign.
+	 */
+	private isUnusualStart(position: number | null, error: number): boolean {
+		const { medianPosition, adjustmentSize } = this.scale;
+		const move = (position ?? medianPosition) - medianPosition;
+		const isFar = Math.abs(move) > UNUSUAL_START_ADJUSTMENT_COUNT * adjustmentSize;
+		return isFar && (!this.isSlopeKnown() || this.isFalseMove(move, error));
+	}
+
+	private isSlopeKnown(): boolean {
+		const { mean, variance } = this.getSlope();
+		return mean ** 2 / variance > OUTLIER_SQUARED_SCORE;
+	}
+
+	/**
 	 * Whether a large `move` had less than a third of its known effect, as when 21 is typed for 12 or the dial
 	 * is zeroed. Such a shot has too much leverage to show as an outlier, and would flatten the slope.
 	 */
 	private isFalseMove(move: number, error: number): boolean {
-		const { mean, variance } = this.getSlope();
-		const effect = mean * move;
-		const isSlopeKnown = mean ** 2 / variance > OUTLIER_SQUARED_SCORE;
-		return isSlopeKnown && Math.abs(effect) > LARGE_MOVE_EFFECT && (effect + error) / effect < 1 / 3;
+		const effect = this.getSlope().mean * move;
+		return this.isSlopeKnown() && Math.abs(effect) > LARGE_MOVE_EFFECT && (effect + error) / effect < 1 / 3;
 	}
 
 	/** Keeps a weighted mean of the noise variances that the prediction errors imply. */

@@ -9,7 +9,7 @@ import { clamp, findMedian } from "./statistics";
 const ADJUSTMENT_FRACTION = { usual: 0.1, max: 0.3 };
 /** A typo such as 125 for 12.5 is far from the median setting, both as a factor and in adjustments. */
 const TYPO_DISTANCE = { factor: 4, adjustmentCount: 6 };
-/** A setting is no typo if more shots than this were pulled near it. */
+/** A setting is no typo if more shots of one bag than this were pulled near it. */
 const MAX_TYPO_SHOT_COUNT = 2;
 
 /** A shot that misses the usual time by more than this, in log time, gets more than an ordinary adjustment. */
@@ -35,8 +35,7 @@ export function inferDialScale(shots: readonly TimedShot[], dial: Dial): DialSca
 		const position = parsePosition(dial, grind);
 		return position === null ? [] : [{ bag_id, measuredTime_s, position }];
 	});
-	const positions = positionedShots.map(({ position }) => position);
-	const medianPosition = findMedian(positions) ?? 0;
+	const medianPosition = findMedian(positionedShots.map(({ position }) => position)) ?? 0;
 	const defaultSize = Math.max(dial.step, ADJUSTMENT_FRACTION.usual * medianPosition);
 	const adjustmentSize = clamp(findMedian([defaultSize, ...listAdjustments(positionedShots)]) ?? 0, {
 		min: dial.step,
@@ -46,10 +45,14 @@ export function inferDialScale(shots: readonly TimedShot[], dial: Dial): DialSca
 	const isFar = (first: number, second: number) =>
 		Math.abs(first - second) > TYPO_DISTANCE.adjustmentCount * defaultSize &&
 		Math.max(first, second) > TYPO_DISTANCE.factor * Math.min(first, second);
+	const isUsedByBag = (position: number) => {
+		const bagIds = positionedShots
+			.filter((shot) => !isFar(position, shot.position))
+			.map((shot) => shot.bag_id);
+		return bagIds.some((bagId) => bagIds.filter((other) => other === bagId).length > MAX_TYPO_SHOT_COUNT);
+	};
 	const isTypo = (position: number) =>
-		!isPositionInRange(dial, position) ||
-		(isFar(position, medianPosition) &&
-			positions.filter((other) => !isFar(position, other)).length <= MAX_TYPO_SHOT_COUNT);
+		!isPositionInRange(dial, position) || (isFar(position, medianPosition) && !isUsedByBag(position));
 	return {
 		adjustmentSize,
 		medianPosition,

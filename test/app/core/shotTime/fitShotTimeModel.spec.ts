@@ -82,6 +82,20 @@ describe("a prediction", () => {
 		expectTimeNear(model.predictNext({ grind: "14" }), 19);
 	});
 
+	it("recognises the same typo in three bags", () => {
+		const typos = ["first", "second", "third"].map((bag_id) => ({ bag_id, grind: "125" }));
+		expect(fitShots([...buildSweep(), ...typos]).findPosition("125")).toBeNull();
+	});
+
+	it("keeps the dial's direction when a fast bag starts at a much lower setting", () => {
+		const earlierBags = ["a", "b", "c", "d"].flatMap((bag_id) => buildTimes([30, 32], { bag_id }));
+		const newBag = [10, 14, 18].map((measuredTime_s, index) => ({
+			grind: String(3 - index),
+			measuredTime_s,
+		}));
+		expect(fitShots([...earlierBags, ...newBag]).slope.mean).toBeLessThan(-0.1);
+	});
+
 	it("tolerates an imported run of one carried-over time", () => {
 		const carriedOver = buildSweep().map((shot) => ({ ...shot, bag_id: "second", measuredTime_s: 25 }));
 		expectTimeNear(fitShots([...carriedOver, ...buildSweep()]).predictNext({ grind: "14" }), 19);
