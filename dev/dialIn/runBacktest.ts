@@ -23,10 +23,11 @@ function formatScore(name: string, changes: readonly GrindChange[]): string {
 	const { changeCount, predictedCount, error_s, baselineError_s, coverage } = scoreGrindChanges(changes);
 	const counts = `${name}: ${predictedCount} of ${changeCount} grind changes predicted`;
 	if (predictedCount === 0) return counts;
+	const comparison = baselineError_s > 0 ? `${(error_s / baselineError_s).toFixed(2)} of` : "against";
 	return [
 		counts,
 		`mean error ${error_s.toFixed(1)} s`,
-		`${(error_s / baselineError_s).toFixed(2)} of "same time as the bag's last shot" (${baselineError_s.toFixed(1)} s)`,
+		`${comparison} "same time as the bag's last shot" (${baselineError_s.toFixed(1)} s)`,
 		`${Math.round(coverage * 100)}% inside the 80% range`,
 	].join(", ");
 }

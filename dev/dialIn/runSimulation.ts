@@ -5,7 +5,14 @@ import { z } from "zod";
 import { formatTimeRange } from "@/app/core/dialIn/suggestionText";
 import { CONVENTIONAL_TARGET } from "@/app/core/dialIn/target";
 
-import { computeHitRate, SCENARIOS, simulateDialIns, TOLERATED_WINDOW } from "./simulation";
+import { simulateIdealDialIns } from "./idealAdviser";
+import {
+	computeHitRate,
+	SCENARIOS,
+	simulateDialIns,
+	type SimulatedShot,
+	TOLERATED_WINDOW,
+} from "./simulation";
 
 const optionsSchema = z.object({
 	seed: z.coerce.number().int().default(1),
@@ -15,9 +22,8 @@ const optionsSchema = z.object({
 const { values } = parseArgs({ options: { seed: { type: "string" }, count: { type: "string" } } });
 const { seed, count } = optionsSchema.parse(values);
 
-for (const [name, scenario] of Object.entries(SCENARIOS)) {
-	const runs = simulateDialIns(scenario, seed, count);
-	console.log(`A ${name}, by shot ${scenario.shotCount}, in ${count} runs with seed ${seed}:`);
+function printHitRates(title: string, runs: readonly SimulatedShot[][]): void {
+	console.log(`${title}, in ${count} runs with seed ${seed}:`);
 	for (const [label, measure, window] of [
 		["a shot timed at", "time_s", TOLERATED_WINDOW],
 		["a shot timed at", "time_s", CONVENTIONAL_TARGET],
@@ -28,3 +34,9 @@ for (const [name, scenario] of Object.entries(SCENARIOS)) {
 		);
 	}
 }
+
+for (const [name, scenario] of Object.entries(SCENARIOS)) {
+	printHitRates(`A ${name}, by shot ${scenario.shotCount}`, simulateDialIns(scenario, seed, count));
+}
+const { shotCount } = SCENARIOS["known grinder"];
+printHitRates(`An ideal adviser, by shot ${shotCount}`, simulateIdealDialIns(shotCount, seed, count));

@@ -16,10 +16,11 @@ import {
 	findIndexOfMin,
 	findSettingIndex,
 	SIMULATED_GRINDERS,
+	type SimulatedCoffee,
 	type SimulatedGrinder,
 } from "./simulatedGrinders";
 
-const NOISE = { time: 0.1, yield: 0.03, channelPercentage: 4, channelTimeFactor: 0.7 };
+export const NOISE = { time: 0.1, yield: 0.03, channelPercentage: 4, channelTimeFactor: 0.7 };
 const KNOWN_GRINDER = { bagCount: 3, shotsPerBag: 10 };
 const START_TIME_MS = Date.UTC(2026, 0, 1);
 
@@ -35,8 +36,18 @@ export interface SimulatedShot {
 	trueTime_s: number;
 }
 
+export function pickCoffee(random: SeededRandom): SimulatedCoffee {
+	return { idealGap: random.pickFactor(0.1), gapExponent: random.pickNumber(2.5, 3.5) };
+}
+
+export function addNoise(random: SeededRandom, time_s: number): number {
+	const channelFactor = random.pickBoolean(NOISE.channelPercentage) ? NOISE.channelTimeFactor : 1;
+	return clamp(Math.round(time_s * channelFactor * random.pickFactor(NOISE.time)), SHOT_RANGES.time_s);
+}
+
 /** The app is not told where the dial ends, so a turn past the end stops there. */
 function findNearestSetting({ settings }: SimulatedGrinder, dial: Dial, advisedSetting: string): number {
+	if (settings.includes(advisedSetting)) return settings.indexOf(advisedSetting);
 	const getPosition = (setting: string) => parsePosition(dial, setting) ?? Infinity;
 	const advisedPosition = getPosition(advisedSetting);
 	return findIndexOfMin(settings.map((setting) => Math.abs(getPosition(setting) - advisedPosition)));
@@ -55,14 +66,14 @@ class SimulatedBarista {
 	/** Starts a new coffee at the setting where it takes `timeFactor` times the ideal time. */
 	pullBag(timeFactor: number, shotCount: number, intervalMs: number): SimulatedShot[] {
 		const { grinder, random, shots } = this;
-		const coffee = { idealGap: random.pickFactor(0.1), gapExponent: random.pickNumber(2.5, 3.5) };
+		const coffee = pickCoffee(random);
 		const bag_id = random.createId();
 		let recipe = { settingIndex: findSettingIndex(grinder, coffee, timeFactor), dose_g: 18, yield_g: 36 };
 		return Array.from({ length: shotCount }, () => {
 			const { settingIndex, dose_g } = recipe;
 			const trueTime_s = Math.round(computeTrueTime(grinder, coffee, recipe));
 			const yield_g = roundDecimal(recipe.yield_g * random.pickFactor(NOISE.yield), 1);
-			const time_s = this.addNoise(computeTrueTime(grinder, coffee, { ...recipe, yield_g }));
+			const time_s = addNoise(random, computeTrueTime(grinder, coffee, { ...recipe, yield_g }));
 			const pulled_at = new Date((this.timeMs += intervalMs)).toISOString();
 			const fields = { bag_id, dose_g, yield_g, time_s, grind: grinder.settings[settingIndex], pulled_at };
 			const shot = { ...shotFieldsSchema.parse({ ...fields, created_at: pulled_at }), id: random.createId() };
@@ -73,11 +84,6 @@ class SimulatedBarista {
 			recipe = { ...advised, settingIndex: findNearestSetting(grinder, dial, advised.grind) };
 			return { time_s, trueTime_s };
 		});
-	}
-
-	private addNoise(time_s: number): number {
-		const channelFactor = this.random.pickBoolean(NOISE.channelPercentage) ? NOISE.channelTimeFactor : 1;
-		return clamp(Math.round(time_s * channelFactor * this.random.pickFactor(NOISE.time)), SHOT_RANGES.time_s);
 	}
 }
 
@@ -91,7 +97,12 @@ export const SCENARIOS = {
 	"new grinder": { isGrinderKnown: false, shotCount: 5 },
 } satisfies Record<string, Scenario>;
 
-/** Each run dials in a bag whose first shot is twice too fast or too slow. Returns the shots of each run. */
+/** Runs alternate between a first shot that is twice too fast and one that is twice too slow. */
+export function getFirstTimeFactor(runIndex: number): number {
+	return runIndex % 2 === 0 ? 0.5 : 2;
+}
+
+/** Each run dials in one bag. Returns the shots of each run. */
 export function simulateDialIns(
 	{ isGrinderKnown, shotCount }: Scenario,
 	seed: number,
@@ -103,7 +114,7 @@ export function simulateDialIns(
 		for (let bagIndex = 0; isGrinderKnown && bagIndex < KNOWN_GRINDER.bagCount; bagIndex++) {
 			barista.pullBag(random.pickFactor(0.4), KNOWN_GRINDER.shotsPerBag, millisecondsInDay);
 		}
-		return barista.pullBag(runIndex % 2 === 0 ? 0.5 : 2, shotCount, 10 * millisecondsInMinute);
+		return barista.pullBag(getFirstTimeFactor(runIndex), shotCount, 10 * millisecondsInMinute);
 	});
 }
 
