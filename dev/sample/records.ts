@@ -43,6 +43,17 @@ export function buildBag(fields: Partial<BagFields> = {}) {
 	return buildRecord("bags", fields);
 }
 
+export function buildPortionBatch(
+	bag: SeedRecord<"bags">,
+	fields: Partial<FieldsByTable["portion_batches"]> = {},
+) {
+	return buildRecord("portion_batches", { bag_id: bag.id, ...fields });
+}
+
+export function buildCoffeeUse(bag: SeedRecord<"bags">, fields: Partial<FieldsByTable["coffee_uses"]> = {}) {
+	return buildRecord("coffee_uses", { bag_id: bag.id, ...fields });
+}
+
 export function buildShot(
 	bag: SeedRecord<"bags">,
 	fields: Partial<ShotFields> = {},

@@ -4,6 +4,7 @@ import type { ShotFields } from "@/contract/shot";
 
 import { type Coffee, COFFEES } from "./coffees";
 import { PAST_BAGS } from "./pastBags";
+import { buildPortionedBag } from "./portionedBag";
 import { buildBag, buildEquipment, buildSetup, buildShot, type SeedRecord } from "./records";
 
 /** The first shots of a bag: far too coarse, too coarse, closer, slightly too fine. */
@@ -228,6 +229,7 @@ export function buildSampleJournal(now = new Date()) {
 	const records: SeedRecord[] = [
 		...[grinder, basket, machine, puckScreen, handGrinder, morningBar, travelKit, guji],
 		...gujiShots,
+		...buildPortionedBag(morningBar, { getDate, getTimestamp }),
 		...series.flatMap(buildSeries),
 		buildBag({ ...COFFEES.nyeri.fields, roast_date: getDate(4) }),
 		buildBag({ ...COFFEES.tarrazu.fields, roast_date: getDate(30), freeze_date: getDate(21) }),

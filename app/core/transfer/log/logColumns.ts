@@ -42,6 +42,8 @@ export const LOG_COLUMNS = [
 	{ field: "wouldBuyAgain", header: "Would buy again" },
 	{ field: "tds", header: "TDS (%)" },
 	{ field: "extractionYield", header: "Extraction yield (%)" },
+	{ field: "portionFreezeDate", header: "Portion frozen on" },
+	{ field: "unfrozenDays", header: "Unfrozen age (days)" },
 ] as const;
 
 export type LogField = (typeof LOG_COLUMNS)[number]["field"];
@@ -51,7 +53,13 @@ export type ColumnMapping = Partial<Record<LogField, number>>;
 
 export const LOG_HEADERS: string[] = LOG_COLUMNS.map((column) => column.header);
 
-const GENERATED_FIELDS: LogField[] = ["extractionYield", "bagId", "shotId"];
+const GENERATED_FIELDS: LogField[] = [
+	"extractionYield",
+	"portionFreezeDate",
+	"unfrozenDays",
+	"bagId",
+	"shotId",
+];
 
 /** The columns that the user can choose from. */
 export const MAPPABLE_COLUMNS = LOG_COLUMNS.filter((column) => !GENERATED_FIELDS.includes(column.field));

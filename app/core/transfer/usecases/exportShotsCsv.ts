@@ -8,6 +8,7 @@ import { formatEquipmentName } from "@/contract/equipment";
 import { computeExtractionYield } from "@/contract/extractionYield";
 import { computeRatio } from "@/contract/ratio";
 import type { FieldsByTable, RecordContent } from "@/contract/records";
+import { computeRoastAge } from "@/contract/roastAge";
 
 import type { ExportFile } from "../documents.gateway";
 import { appendCsvHeader, appendCsvRows, type CsvCell, formatListCell } from "../files/csvText";
@@ -16,14 +17,25 @@ import { buildBagDetailCells } from "../log/bagDetailCells";
 import { buildEquipmentCells, buildLogCells, LOG_HEADERS } from "../log/logColumns";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 
-type ParentTable = "bags" | "setups" | "equipment";
+type ParentTable = "bags" | "setups" | "equipment" | "portion_batches";
 type ParentsById = { [Table in ParentTable]: Map<string, FieldsByTable[Table]> };
+
+function isParent(record: RecordContent, parents: ParentsById): record is RecordContent<ParentTable> {
+	return record.table in parents;
+}
 
 function addParent<Table extends ParentTable>(
 	parents: ParentsById,
 	{ table, id, fields }: RecordContent<Table>,
 ) {
 	parents[table].set(id, fields);
+}
+
+function buildAgeCells(shot: FieldsByTable["shots"], bag: FieldsByTable["bags"], parents: ParentsById) {
+	const batch = shot.portion_batch_id === null ? null : parents.portion_batches.get(shot.portion_batch_id);
+	const portionFreezeDate = batch?.bag_id === shot.bag_id ? batch.freeze_date : null;
+	const age = computeRoastAge(bag, new Date(shot.pulled_at), portionFreezeDate);
+	return { portionFreezeDate, unfrozenDays: age?.unfrozenDays };
 }
 
 function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: ParentsById): CsvCell[] {
@@ -60,6 +72,7 @@ function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: P
 		roastDate: bag?.roast_date,
 		bagWeight: bag?.weight_g,
 		...(bag && buildBagDetailCells(bag)),
+		...(bag && buildAgeCells(shot, bag, parents)),
 		tds: shot.tds_percent,
 		extractionYield: shot.tds_percent && roundDecimal(computeExtractionYield(shot, shot.tds_percent)),
 		bagId: shot.bag_id,
@@ -76,7 +89,12 @@ export function exportShotsCsv(
 		const scope = { ...selectJournalScope(getState()), teamId: team.id };
 		const progress = new ProgressTracker(gateways.clock, task);
 		const counts = await gateways.snapshots.countRecords(scope);
-		const parents: ParentsById = { bags: new Map(), setups: new Map(), equipment: new Map() };
+		const parents: ParentsById = {
+			bags: new Map(),
+			setups: new Map(),
+			equipment: new Map(),
+			portion_batches: new Map(),
+		};
 		let writtenShotCount = 0;
 
 		return writeExportFile(
@@ -88,8 +106,7 @@ export function exportShotsCsv(
 					const rows: CsvCell[][] = [];
 					for (const record of records) {
 						if (record.table === "shots") rows.push(buildShotCells(record, parents));
-						else if (record.table === "bags" || record.table === "setups" || record.table === "equipment")
-							addParent(parents, record);
+						else if (isParent(record, parents)) addParent(parents, record);
 					}
 					appendCsvRows(file, rows);
 					writtenShotCount += rows.length;

@@ -3,11 +3,13 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
 import type { Bag } from "@/app/core/bags/bags.gateway";
+import { findDefaultBatchId } from "@/app/core/stock/shotPortion";
 import type { BagStatus, RoastLevel } from "@/contract/bag";
 import { countShotsLeft } from "@/contract/bagStock";
 import { formatCount } from "@/contract/counts";
 import { formatDecimal } from "@/contract/decimal";
 import { formatMoney } from "@/contract/money";
+import { findPortionBatch } from "@/contract/portionStock";
 import { type BagDates, computeRoastAge, isFrozen, type RoastAge } from "@/contract/roastAge";
 
 const MAX_DAYS_WITHOUT_YEAR = 183;
@@ -72,7 +74,8 @@ function describeShotsLeft(bag: Bag, doseGrams: number | undefined): string | nu
 
 /** "12 days off roast · about 9 shots left". `doseGrams` is the dose of the bag's latest shot, if it has one. */
 export function describeAgeAndStock(bag: Bag, today: string, doseGrams: number | undefined): string {
-	const age = computeRoastAge(bag, parseISO(today));
+	const nextBatchId = findDefaultBatchId(bag, { dose_g: String(doseGrams ?? ""), pulled_at: null });
+	const age = computeRoastAge(bag, parseISO(today), findPortionBatch(bag, nextBatchId)?.freeze_date);
 	const ageText = age
 		? `${formatCount(age.daysSinceRoast, "day")} off roast${formatUnfrozenSuffix(age)}`
 		: describeRoastDate(bag, today);

@@ -14,6 +14,7 @@ import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { shotQueries } from "@/app/core/shots/shots.queries";
+import { stockQueries } from "@/app/core/stock/stock.queries";
 
 export interface BagDetail {
 	bag: Bag;
@@ -35,6 +36,8 @@ export function useBagDetail(bagId: string) {
 	const bestShotQuery = dialInQueries.useFindBestShotQuery(bagId);
 	const setupsQuery = equipmentQueries.useListSetupsQuery();
 	const equipmentQuery = equipmentQueries.useListEquipmentQuery();
+	// Queued ahead of the dial-in, so that the Stock card has its rows before the cards below it render.
+	stockQueries.useListCoffeeUsesInfiniteQuery(bagId);
 	const dialIn = useBagDialIn(bagId);
 	const queries = [bagQuery, shotsQuery, bestShotQuery, setupsQuery, equipmentQuery];
 

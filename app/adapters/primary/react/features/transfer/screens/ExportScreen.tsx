@@ -33,6 +33,7 @@ function ExportCards({
 	fetching,
 	backupTask,
 	csvTask,
+	stockTask,
 }: ExportCardsProps) {
 	const countPhrases = listCountPhrases(counts);
 	if (!isJournalFetched && countPhrases.length === 0) {
@@ -73,7 +74,7 @@ function ExportCards({
 					task={backupTask}
 					label="Export backup"
 					icon="share-outline"
-					disabled={csvTask.isRunning}
+					disabled={csvTask.isRunning || stockTask.isRunning}
 				/>
 			</Card>
 			<Card>
@@ -90,9 +91,23 @@ function ExportCards({
 					variant="secondary"
 					label="Export CSV"
 					icon="grid-outline"
-					disabled={backupTask.isRunning || counts.shots === 0}
+					disabled={backupTask.isRunning || stockTask.isRunning || counts.shots === 0}
 				/>
 			</Card>
+			{counts.coffee_uses + counts.portion_batches > 0 && (
+				<Card>
+					<Eyebrow>CSV file</Eyebrow>
+					<Text variant="title">Stock spreadsheet</Text>
+					<Text tone="soft">One row for each time that you froze portions or used coffee elsewhere.</Text>
+					<TaskButton
+						task={stockTask}
+						variant="secondary"
+						label="Export stock"
+						icon="grid-outline"
+						disabled={backupTask.isRunning || csvTask.isRunning}
+					/>
+				</Card>
+			)}
 		</>
 	);
 }

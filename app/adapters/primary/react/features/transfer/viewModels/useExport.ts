@@ -7,6 +7,7 @@ import type { TaskOptions } from "@/app/core/transfer/ProgressTracker";
 import { transferQueries } from "@/app/core/transfer/transfer.queries";
 import { type BackupExport, exportBackup } from "@/app/core/transfer/usecases/exportBackup";
 import { exportShotsCsv } from "@/app/core/transfer/usecases/exportShotsCsv";
+import { exportStockCsv } from "@/app/core/transfer/usecases/exportStockCsv";
 import { type StaleJournal, syncForExport } from "@/app/core/transfer/usecases/syncForExport";
 import type { TeamSummary } from "@/contract/api/accounts";
 
@@ -41,14 +42,14 @@ export function useExport(team: TeamSummary) {
 		else setIncompleteExport(result);
 	}
 
-	const csvTask = useCancellableTask(async (task) => {
+	async function shareCsv(exportCsv: typeof exportShotsCsv, task: TaskOptions): Promise<void> {
 		const staleJournal = await syncFirst(task);
-		await shareIfComplete({
-			file: await dispatch(exportShotsCsv(team, task)),
-			missingAttachments: [],
-			staleJournal,
-		});
-	}, FAILURE_MESSAGE);
+		const file = await dispatch(exportCsv(team, task));
+		await shareIfComplete({ file, missingAttachments: [], staleJournal });
+	}
+
+	const csvTask = useCancellableTask((task) => shareCsv(exportShotsCsv, task), FAILURE_MESSAGE);
+	const stockTask = useCancellableTask((task) => shareCsv(exportStockCsv, task), FAILURE_MESSAGE);
 
 	const backupTask = useCancellableTask(async (task) => {
 		const staleJournal = await syncFirst(task);
@@ -66,6 +67,7 @@ export function useExport(team: TeamSummary) {
 		isJournalFetched: lastSyncedAt !== null,
 		fetching,
 		csvTask,
+		stockTask,
 		backupTask,
 		gapSheetProps: {
 			...describeExportGaps(staleJournal, missingAttachments),
