@@ -83,7 +83,8 @@ export default function createAppConfig(): ExpoConfig {
 			[
 				"expo-image-picker",
 				{
-					cameraPermission: "Pucknote uses the camera when you take a photo of a shot or a bag for your journal.",
+					cameraPermission:
+						"Pucknote uses the camera when you take a photo of a shot or a bag for your journal.",
 					photosPermission:
 						"Pucknote opens your photos when you choose one to add to a shot or a bag in your journal.",
 					microphonePermission: false,

@@ -37,6 +37,9 @@ export function parsePrice(text: string, selectedCurrency: string | null): Price
 	if (candidates.length > 1 && !isSelected) return { error: `Choose which currency “${marker}” is` };
 	const currency = isSelected ? selectedCurrency : candidates[0];
 	if (!currency) return { error: "Price needs a currency" };
+	if (prefix.trim() !== "" && !matchCurrencyMarker(prefix.trim()).includes(currency)) {
+		return { error: `“${prefix.trim()}” doesn’t match ${currency}` };
+	}
 
 	const fractionDigits = getFractionDigits(currency);
 	const amount = parseAmount(amountText, fractionDigits);

@@ -50,6 +50,7 @@ describe("parsePrice", () => {
 
 	it.each([
 		["$18", "Choose which currency “$” is"],
+		["€12 USD", "“€” doesn’t match USD"],
 		["12 beans", "“beans” isn’t a currency that Pucknote knows"],
 		["12.3456", "Price has too many decimals for EUR"],
 		["18,5 yen", "Price has too many decimals for JPY"],

@@ -100,8 +100,7 @@ export function describeShotCost({ shotCost }: Bag): string | null {
 	return shotCost && `${formatMoney(shotCost)} a shot`;
 }
 
-/** "Kenya · Washed · SL28 · Light roast" */
-export function describeCoffee({ origin, process, variety, roast_level }: Bag): string {
-	const roastText = roast_level && `${ROAST_LEVEL_LABELS[roast_level]} roast`;
-	return [origin, process, variety, roastText].filter(Boolean).join(" · ");
+/** "Kenya · Washed · SL28" */
+export function describeCoffee({ origin, process, variety }: Bag): string {
+	return [origin, process, variety].filter(Boolean).join(" · ");
 }

@@ -21,28 +21,33 @@ interface BagCardProps {
 	bag: Bag;
 	/** The lines below the name. */
 	children: ReactNode;
+	/** Spans the width of the card. */
+	footer?: ReactNode;
 	/** Makes the card a list row, which truncates long names. */
 	onPress?: () => void;
 }
 
-export function BagCard({ bag, children, onPress }: BagCardProps) {
+export function BagCard({ bag, children, footer, onPress }: BagCardProps) {
 	const isNarrow = useIsNarrowWindow();
 	const maxLineCount = onPress ? 2 : undefined;
 	return (
-		<Card testID={onPress ? "bag-card" : "bag-summary"} onPress={onPress} style={styles.card}>
-			{!isNarrow && <BagCover bag={bag} />}
-			<View style={styles.texts}>
-				<Eyebrow numberOfLines={maxLineCount}>{bag.roaster}</Eyebrow>
-				<Text variant="heading" numberOfLines={maxLineCount}>
-					{bag.name}
-				</Text>
-				{children}
-				<BagPills bag={bag} />
+		<Card testID={onPress ? "bag-card" : "bag-summary"} onPress={onPress}>
+			<View style={styles.row}>
+				{!isNarrow && <BagCover bag={bag} />}
+				<View style={styles.texts}>
+					<Eyebrow numberOfLines={maxLineCount}>{bag.roaster}</Eyebrow>
+					<Text variant="heading" numberOfLines={maxLineCount}>
+						{bag.name}
+					</Text>
+					{children}
+					<BagPills bag={bag} isListRow={onPress !== undefined} />
+				</View>
+				<View style={styles.aside}>
+					{isNarrow && <BagCover bag={bag} />}
+					<BagFigure bag={bag} />
+				</View>
 			</View>
-			<View style={styles.aside}>
-				{isNarrow && <BagCover bag={bag} />}
-				<BagFigure bag={bag} />
-			</View>
+			{footer}
 		</Card>
 	);
 }
@@ -64,14 +69,16 @@ function BagFigure({ bag }: { bag: Bag }) {
 	);
 }
 
-function BagPills({ bag }: { bag: Bag }) {
+function BagPills({ bag, isListRow }: { bag: Bag; isListRow: boolean }) {
 	const syncStatus = combineSyncStatuses(bag, bag.photo);
 	const pills = [
 		syncStatus === "error" && <SyncStatusPill key="sync" syncStatus={syncStatus} />,
 		bag.status !== "completed" && isFrozen(bag) && (
 			<Pill key="frozen" icon="snow" tone="crema" label="Frozen" />
 		),
-		bag.would_buy_again && <Pill key="verdict" icon="heart" tone="balanced" label="Would buy again" />,
+		isListRow && bag.would_buy_again && (
+			<Pill key="verdict" icon="heart" tone="balanced" label="Would buy again" />
+		),
 		bag.is_decaf && !/decaf/i.test(bag.name) && <Pill key="decaf" label="Decaf" />,
 	].filter(Boolean);
 	if (pills.length === 0) return null;
@@ -83,7 +90,7 @@ function BagPills({ bag }: { bag: Bag }) {
 }
 
 const styles = StyleSheet.create({
-	card: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
+	row: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
 	texts: { flex: 1, gap: 1 },
 	aside: { alignItems: "center", gap: spacing.sm },
 	pills: { marginTop: spacing.xs },

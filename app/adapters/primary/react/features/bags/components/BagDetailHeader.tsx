@@ -30,10 +30,11 @@ export const BagDetailHeader = memo(function BagDetailHeader({
 			{bag.status === "completed" && <VerdictCard bag={bag} />}
 			<CompleteBagPrompt bagId={bag.id} />
 			<BagRecipes {...detail} />
-			<StockCard bag={bag} />
 			{detail.dialIn.isSettled && (
 				<>
-					<BagDialInSection bag={bag} dialIn={detail.dialIn} />
+					<BagDialInSection bag={bag} dialIn={detail.dialIn}>
+						<StockCard bag={bag} />
+					</BagDialInSection>
 					<BagDetailsCard bag={bag} today={today} />
 					<BagActions bag={bag} today={today} />
 					{bag.photo && <RecordPhoto photo={bag.photo} label="Bag photo" />}

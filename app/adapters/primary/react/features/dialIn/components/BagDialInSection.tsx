@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+
 import type { Bag } from "@/app/core/bags/bags.gateway";
 
 import type { BagDialInState } from "../viewModels/useBagDialIn";
@@ -5,8 +7,15 @@ import { AdviceErrorBanner } from "./AdviceErrorBanner";
 import { DialInCard } from "./DialInCard";
 import { NextShotCard } from "./NextShotCard";
 
+interface BagDialInSectionProps {
+	bag: Bag;
+	dialIn: BagDialInState;
+	/** Rendered between the advice and the charts. */
+	children: ReactNode;
+}
+
 /** Advice to keep the recipe is left to `BagRecipes`, whose button already repeats it. */
-export function BagDialInSection({ bag, dialIn }: { bag: Bag; dialIn: BagDialInState }) {
+export function BagDialInSection({ bag, dialIn, children }: BagDialInSectionProps) {
 	const { suggestion, chartedShots, hasError, refetch } = dialIn;
 	return (
 		<>
@@ -14,6 +23,7 @@ export function BagDialInSection({ bag, dialIn }: { bag: Bag; dialIn: BagDialInS
 			{suggestion && suggestion.kind !== "keep" && bag.status !== "completed" && (
 				<NextShotCard bagId={bag.id} suggestion={suggestion} />
 			)}
+			{children}
 			{chartedShots && <DialInCard shots={chartedShots} bagShotCount={bag.shotCount} />}
 		</>
 	);

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { renderBagsTab } from "@/test/support/app/bagScreens";
-import { addBag } from "@/test/support/app/journalActions";
+import { addBag, addPortionBatch, addShot } from "@/test/support/app/journalActions";
 import { rejectRecord } from "@/test/support/app/rejectRecord";
 import { fillField, pressButton, pressTab } from "@/test/support/app/screenActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
@@ -26,6 +26,27 @@ it("shows a bag's roaster, name, roast date, age and remaining grams", async () 
 	await renderBagsTab(app);
 	expect(await screen.findByTestId("bag-card")).toHaveTextContent(
 		["HL", "Harbour Lane", "Guji Hambela", "Roasted 1 Mar · 10 days ago", "250 g"].join(""),
+	);
+});
+
+it("shows a bag's rating and the cost of a shot", async () => {
+	await addShot(app, await addBag(app, { price: 16, currency: "EUR" }), { dose_g: 18, rating: 4 });
+	await renderBagsTab(app);
+	expect(await screen.findByText("★ 4 · 1 shot · €1.15 a shot")).toBeOnTheScreen();
+});
+
+it("warns when a bag is about to run out", async () => {
+	await addShot(app, await addBag(app, { weight_g: 60 }), { dose_g: 18 });
+	await renderBagsTab(app);
+	expect(await screen.findByText("Runs out in 2 shots")).toBeOnTheScreen();
+});
+
+it("shows the age of the portions once a bag has no loose dose", async () => {
+	const bagId = await addBag(app, { weight_g: 126, roast_date: "2026-02-01", status: "open" });
+	await addPortionBatch(app, bagId, { portion_count: 7, portion_g: 18, freeze_date: "2026-02-15" });
+	await renderBagsTab(app);
+	expect(await screen.findByTestId("bag-card")).toHaveTextContent(
+		/Frozen on day 14.*7 frozen portions of 18 g/,
 	);
 });
 
