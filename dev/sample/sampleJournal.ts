@@ -39,6 +39,7 @@ interface ShotSeries {
 	grind: number;
 	formatGrind?: (position: number) => string;
 	dose_g?: number;
+	drink?: string;
 	isCompleted?: boolean;
 	/** The series starts with this many of the last `DIAL_IN_STEPS`. */
 	dialInStepCount?: number;
@@ -61,6 +62,7 @@ export function buildSampleJournal(now = new Date()) {
 		grind,
 		formatGrind = String,
 		dose_g = 18,
+		drink,
 		isCompleted,
 		dialInStepCount = 2,
 	}: ShotSeries) {
@@ -78,7 +80,13 @@ export function buildSampleJournal(now = new Date()) {
 			const { grindOffset, ...result } =
 				dialInSteps[index] ?? DIALLED_IN_STEPS[(index - dialInStepCount) % DIALLED_IN_STEPS.length]!;
 			const pulled_at = getTimestamp(firstShotDaysAgo - index, timeOfDay);
-			const recipe = { dose_g, yield_g: dose_g * 2, grind: formatGrind(grind + grindOffset), temp_c: 92 };
+			const recipe = {
+				dose_g,
+				yield_g: dose_g * 2,
+				grind: formatGrind(grind + grindOffset),
+				temp_c: 92,
+				drink,
+			};
 			return buildShot(
 				bag,
 				{ ...recipe, descriptors: coffee.descriptors, ...result, pulled_at, created_at: pulled_at },
@@ -179,6 +187,7 @@ export function buildSampleJournal(now = new Date()) {
 			timeOfDay: "20:15",
 			grind: 10,
 			dose_g: 17,
+			drink: "flat white",
 		},
 		{
 			coffee: COFFEES.house,

@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { PortionInput } from "@/app/adapters/primary/react/features/stock/components/PortionInput";
 import { DrinkInput } from "@/app/adapters/primary/react/features/shots/components/form/DrinkInput";
 import { GrindInput } from "@/app/adapters/primary/react/features/shots/components/form/GrindInput";
@@ -28,7 +30,11 @@ export function BrewResult({ entry: { draft, showView } }: { entry: ShotEntry })
 			submitCount={form.submitCount}
 			footer={<ShotFormFooter form={form} secondaryAction={allFieldsAction} />}
 		>
-			<SectionHeading title="What came out" trailing={<RatioPill editor={editor} />} />
+			<SectionHeading
+				title="What came out"
+				style={styles.firstHeading}
+				trailing={<RatioPill editor={editor} />}
+			/>
 			<Card>
 				<MeasurementInput editor={editor} name="yield_g" />
 				<TimeInput editor={editor} />
@@ -44,3 +50,7 @@ export function BrewResult({ entry: { draft, showView } }: { entry: ShotEntry })
 		</FormScreen>
 	);
 }
+
+const styles = StyleSheet.create({
+	firstHeading: { marginTop: 0 },
+});
