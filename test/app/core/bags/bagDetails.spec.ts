@@ -12,6 +12,7 @@ import { pickDraftPhoto } from "@/app/core/photos/usecases/draftPhoto";
 import { addBag, editRecord, findBag } from "@/test/support/app/journalActions";
 import { createTemporaryPhoto } from "@/test/support/app/shotFormActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { importFiles, shareBackup } from "@/test/support/transfer/transferActions";
 
 const VALUES: BagFormValues = {
 	...NEW_BAG_VALUES,
@@ -100,6 +101,15 @@ describe("a copy of a bag", () => {
 			photo: null,
 		});
 	});
+});
+
+it("restores a bag's photo from a backup", async () => {
+	const bag = await saveNewBag({ draftPhotoFileName: await pickPhoto() });
+	const emptyApp = await startTestApp();
+
+	await importFiles(emptyApp, await shareBackup(app));
+
+	expect(await findBag(emptyApp, bag.id)).toMatchObject({ photo: { fileName: expect.any(String) } });
 });
 
 it.each(["sl28", "blackcurrant"])("finds a bag by its variety or tasting note %j", async (searchQuery) => {
