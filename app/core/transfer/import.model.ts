@@ -1,9 +1,7 @@
 import type { FieldsByTable, RecordKey, TableName } from "@/contract/records";
 
-import type { ImportBatch } from "./ImportBatch";
 import type { DateOrder } from "./log/dateCells";
 import type { ColumnMapping } from "./log/logColumns";
-import type { ProgressTracker } from "./ProgressTracker";
 
 export type ImportFormat = "backup" | "beanconqueror" | "visualizer" | "spreadsheet";
 
@@ -72,15 +70,4 @@ export interface BrewMethod {
 	name: string;
 	rowCount: number;
 	isEspresso: boolean;
-}
-
-/** Parsed files of one format. */
-export interface ImportSource {
-	format: ImportFormat;
-	/** The header of each of `SourceRow.cells`. */
-	headers: string[];
-	/** An example value for each header. Present only where the user can correct `ImportOptions.columns`. */
-	columnExamples?: string[];
-	defaultOptions: ImportOptions;
-	readRecords(batch: ImportBatch, progress: ProgressTracker): Promise<void>;
 }

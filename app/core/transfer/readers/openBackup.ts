@@ -29,7 +29,8 @@ import {
 	recordFileSchema,
 } from "../backupFormat";
 import { DamagedFileError, readJson, type SourceFile } from "../files/sourceFile";
-import { DEFAULT_IMPORT_OPTIONS, type ImportSource } from "../import.model";
+import { DEFAULT_IMPORT_OPTIONS } from "../import.model";
+import type { ImportSource } from "../ImportSource";
 
 // For one record. A full batch of such records is within the server's limits, so none can block sync.
 const UNKNOWN_FIELD_LIMITS = { length: 100_000, depth: 8, containerCount: 50 };

@@ -4,7 +4,7 @@ import { MANIFEST_FILE_NAME } from "../backupFormat";
 import type { PickedFile } from "../documents.gateway";
 import { isZipFile, listZipEntries } from "../files/readZip";
 import { parseJson, readText, SAVE_AS_CSV_ADVICE, type SourceFile } from "../files/sourceFile";
-import type { ImportSource } from "../import.model";
+import type { ImportSource } from "../ImportSource";
 import { assertWithinLimit } from "../importLimits";
 import type { ProgressTracker } from "../ProgressTracker";
 import { isBeanconquerorBackup, openBeanconqueror, PART_FILE_NAME } from "./beanconqueror/openBeanconqueror";

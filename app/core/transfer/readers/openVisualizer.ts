@@ -6,7 +6,8 @@ import { formatDecimal } from "@/contract/decimal";
 
 import { deriveId } from "../derivedIds";
 import { readJson, type SourceFile } from "../files/sourceFile";
-import { DEFAULT_IMPORT_OPTIONS, type ImportSource } from "../import.model";
+import { DEFAULT_IMPORT_OPTIONS } from "../import.model";
+import type { ImportSource } from "../ImportSource";
 import type { LogRow } from "../log/log.model";
 import { buildLogCells, LOG_HEADERS, STANDARD_COLUMN_MAPPING } from "../log/logColumns";
 import { parseSmallNumber } from "../log/numberCells";

@@ -2,7 +2,7 @@ import { lightFormat } from "date-fns/lightFormat";
 
 import type { AppThunk } from "@/app/store/types";
 
-import type { ImportSource } from "../import.model";
+import type { ImportSource } from "../ImportSource";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 import { openImportSource } from "../readers/openImportSource";
 

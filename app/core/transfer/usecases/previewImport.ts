@@ -1,7 +1,8 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import type { AppThunk } from "@/app/store/types";
 
-import type { ImportOptions, ImportSource } from "../import.model";
+import type { ImportOptions } from "../import.model";
+import type { ImportSource } from "../ImportSource";
 import { ImportBatch } from "../ImportBatch";
 import { type ImportPlan, type JournalLookup, planImport } from "../planImport";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";

@@ -6,7 +6,8 @@ import { formatDecimal } from "@/contract/decimal";
 import { createIdDisambiguator } from "../../derivedIds";
 import { formatListCell } from "../../files/csvText";
 import { DamagedFileError, readJson, type SourceFile } from "../../files/sourceFile";
-import { DEFAULT_IMPORT_OPTIONS, type ImportSource } from "../../import.model";
+import { DEFAULT_IMPORT_OPTIONS } from "../../import.model";
+import type { ImportSource } from "../../ImportSource";
 import { assertWithinLimit } from "../../importLimits";
 import type { EquipmentReference, LogRow } from "../../log/log.model";
 import {

@@ -1,7 +1,8 @@
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { formatCount } from "@/contract/counts";
 
-import { DEFAULT_IMPORT_OPTIONS, type ImportSource } from "../../import.model";
+import { DEFAULT_IMPORT_OPTIONS } from "../../import.model";
+import type { ImportSource } from "../../ImportSource";
 import type { ImportBatch } from "../../ImportBatch";
 import { isMissingValue, type Log, type LogRow } from "../../log/log.model";
 import { findMappedColumn } from "../../log/logColumns";
