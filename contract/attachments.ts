@@ -1,5 +1,6 @@
 import { PHOTO_LIMITS } from "./limits";
 import { formatRecordKey, getRecordKind, type RecordFields, type RecordKey, type TableName } from "./records";
+import { CURVE_LIMITS } from "./weightCurve";
 
 interface SlotDefinition {
 	contentType: string;
@@ -16,6 +17,12 @@ export const ATTACHMENT_SLOTS = {
 		fileExtension: "jpg",
 		maxBytes: PHOTO_LIMITS.uploadBytes,
 		hasThumbnail: true,
+	},
+	curve: {
+		contentType: "application/json",
+		fileExtension: "curve",
+		maxBytes: CURVE_LIMITS.byteCount,
+		hasThumbnail: false,
 	},
 } satisfies Record<string, SlotDefinition>;
 

@@ -12,16 +12,19 @@ export const SHOT_RANGES = {
 	dose_g: { min: 5, max: 30, unit: "g" },
 	yield_g: { min: 5, max: 150, unit: "g" },
 	time_s: { min: 1, max: 120, unit: "s" },
+	first_drip_s: { min: 0, max: 120, unit: "s" },
 	temp_c: { min: 80, max: 100, unit: "°C" },
 	rating: RATING_RANGE,
 	tds_percent: { min: 0.5, max: 30, unit: "%" },
 } as const;
 
-/** Every source but "carried_over" is a measurement of this shot. */
+/** Every source but "carried_over" is a measurement of this shot. All but "first_drip" start with the pump. */
 export const TIME_SOURCE = defineOpenEnum("Timing", {
 	carried_over: "Carried over",
 	typed: "Typed",
 	timer: "Timer",
+	scale: "Scale",
+	first_drip: "From the first drip",
 });
 
 // A setup's accessories, plus its grinder, basket and machine.
@@ -49,6 +52,8 @@ export const shotFieldsSchema = z.object({
 	time_s: createRangeSchema("Time", SHOT_RANGES.time_s),
 	// Null if unknown, as for an imported shot.
 	time_source: TIME_SOURCE.schema.nullable().default(null),
+	// Counted from the start of the pump.
+	first_drip_s: createRangeSchema("First drip", SHOT_RANGES.first_drip_s).nullable().default(null),
 	grind: createRequiredTextSchema("Grind", TEXT_LIMITS.grind),
 	temp_c: createRangeSchema("Temperature", SHOT_RANGES.temp_c).nullable().default(null),
 	tds_percent: createRangeSchema("TDS", SHOT_RANGES.tds_percent).nullable().default(null),
@@ -76,6 +81,10 @@ export type Recipe = Pick<
 	"setup_id" | "equipment_ids" | "dose_g" | "yield_g" | "time_s" | "grind" | "temp_c"
 >;
 
+export function getTimeLabel({ time_source }: Pick<ShotFields, "time_source">): string {
+	return time_source === "first_drip" ? "From drip" : "Time";
+}
+
 export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {
 	label: "Shot",
 	nouns: { singular: "shot", plural: "shots" },
@@ -83,10 +92,10 @@ export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {
 	fieldGroups: [
 		["bag_id", "portion_batch_id"],
 		["setup_id", "equipment_ids"],
-		["time_s", "time_source"],
+		["time_s", "time_source", "first_drip_s"],
 		["strength", "extraction"],
 	],
-	attachments: ["photo"],
+	attachments: ["photo", "curve"],
 	fields: {
 		bag_id: { label: "Bag", type: "reference", table: "bags", onDelete: "restrict" },
 		portion_batch_id: {
@@ -101,6 +110,7 @@ export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {
 		yield_g: { label: "Yield", type: "number", unit: "g" },
 		time_s: { label: "Time", type: "number", unit: "s" },
 		time_source: { label: "Timing", type: "choice", labels: TIME_SOURCE.labels },
+		first_drip_s: { label: "First drip", type: "number", unit: "s" },
 		grind: { label: "Grind", type: "text" },
 		tds_percent: { label: "TDS", type: "number", unit: "%" },
 		temp_c: { label: "Temperature", type: "temperature" },

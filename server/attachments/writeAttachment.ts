@@ -10,6 +10,7 @@ import {
 	readAttachmentState,
 } from "@/contract/attachments";
 import { computeEditTimestamp, isClockAhead } from "@/contract/versions";
+import { decodeWeightCurve, encodeWeightCurve } from "@/contract/weightCurve";
 import type { Database } from "@/server/db/database";
 import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
@@ -53,6 +54,11 @@ const ENCODERS: Record<AttachmentSlot, (upload: Buffer) => Promise<EncodedAttach
 	async photo(upload) {
 		const { image, thumbnail } = await encodePhoto(upload);
 		return { content: image, thumbnail };
+	},
+	async curve(upload) {
+		const curve = decodeWeightCurve(upload);
+		if (!curve) throw new ApiError("invalid_request", "This file is not a weight curve.");
+		return { content: Buffer.from(encodeWeightCurve(curve)), thumbnail: null };
 	},
 };
 

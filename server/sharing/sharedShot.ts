@@ -5,17 +5,20 @@ import { computePortionAgeDays } from "@/contract/roastAge";
 import { bagFieldsSchema } from "@/contract/bag";
 import { equipmentFieldsSchema } from "@/contract/equipment";
 import { shotFieldsSchema } from "@/contract/shot";
+import { decodeWeightCurve, type WeightCurve } from "@/contract/weightCurve";
 import { readAttachment } from "@/server/attachments/readAttachments";
 import type { Database } from "@/server/db/database";
 import { findRecords } from "@/server/sync/recordRows";
 
 const TOKEN_PATTERN = /^[\w-]{43}$/;
 
-// These three lists are everything that a share link discloses, besides the photo and `frozenPortion`.
+// These three lists are everything that a share link discloses, besides the attachments and `frozenPortion`.
 const publicShotSchema = shotFieldsSchema.pick({
 	dose_g: true,
 	yield_g: true,
 	time_s: true,
+	time_source: true,
+	first_drip_s: true,
 	grind: true,
 	temp_c: true,
 	strength: true,
@@ -41,6 +44,7 @@ export interface SharedShot {
 	/** Null unless the shot took one. `ageDays` is null without a roast date. */
 	frozenPortion: { ageDays: number | null } | null;
 	hasPhoto: boolean;
+	curve: WeightCurve | null;
 }
 
 async function findActiveLink(database: Database, token: string) {
@@ -70,6 +74,7 @@ export async function findSharedShot(database: Database, token: string): Promise
 	const [bag] = await findRecords(database, link.team_id, "bags", [bag_id]);
 	if (!bag) return undefined;
 	const equipment = await findRecords(database, link.team_id, "equipment", equipment_ids);
+	const curveBytes = await readAttachment(database, link.team_id, { table: "shots", id: shot.id, slot: "curve" });
 	return {
 		shot: publicShotSchema.parse(shot.fields),
 		bag: publicBagSchema.parse(bag.fields),
@@ -79,6 +84,7 @@ export async function findSharedShot(database: Database, token: string): Promise
 				? null
 				: await findFrozenPortion(database, link.team_id, bag, portion_batch_id),
 		hasPhoto: Boolean(shot.fields.photo_path),
+		curve: curveBytes ? decodeWeightCurve(curveBytes) : null,
 	};
 }
 

@@ -8,6 +8,7 @@ import { discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection
 import { dismissConflict } from "@/app/core/sync/usecases/resolveConflict";
 import type { RecordKey, TableName } from "@/contract/records";
 import { listDifferingFields } from "@/contract/versions";
+import { encodeWeightCurve, type WeightCurve } from "@/contract/weightCurve";
 import { getPhotoKey } from "@/test/support/app/syncActions";
 
 import { assertRestoreUndoable } from "./conflictInvariants";
@@ -90,6 +91,19 @@ export class SimulatedUser {
 		this.log.addPhotoWrite(this.step.deviceIndex, shotId, updatedAt);
 		for (const path of seenPaths) this.log.releasedPhotoPaths.add(path);
 		if (jpeg) this.log.addedPhotoPaths.add(buildPhotoPath(shotId, jpeg));
+	}
+
+	async setCurve(curve: WeightCurve) {
+		const id = this.chooseId("shots");
+		if (!id) return;
+		const { ids, attachmentFiles } = this.device.gateways;
+		const fileName = `${ids.createId()}.curve`;
+		await this.device.runUseCase(
+			writeJournal(async (writer) => {
+				await attachmentFiles.writeFile(this.userId, fileName, encodeWeightCurve(curve));
+				await writer.setAttachment({ table: "shots", id, slot: "curve" }, fileName);
+			}),
+		);
 	}
 
 	async openPhoto() {

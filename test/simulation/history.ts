@@ -19,6 +19,7 @@ const USER_ACTION_WEIGHTS = {
 	removePhoto: 1,
 	openPhoto: 1,
 	resendPhotos: 1,
+	setCurve: 1,
 	importFile: 1,
 	restoreConflict: 2,
 	dismissConflict: 2,

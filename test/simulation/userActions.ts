@@ -80,6 +80,7 @@ export const USER_ACTIONS: Record<UserActionName, (user: SimulatedUser) => Promi
 
 	openPhoto: (user) => user.openPhoto(),
 
+	setCurve: (user) => user.setCurve({ hz: 5, weights_dg: [0, 1 + (user.step.choice % 1000)] }),
 	resendPhotos: (user) => user.resendAttachments(),
 
 	async importFile(user) {

@@ -42,6 +42,11 @@ export function createShotFormSchema(
 			dose_g: createDecimalInputSchema("Dose", "g", shape.dose_g),
 			yield_g: createDecimalInputSchema("Yield", "g", shape.yield_g),
 			time_s: createDecimalInputSchema("Time", "s", shape.time_s),
+			// It has no input, so the user could not correct an error.
+			first_drip_s: z
+				.number()
+				.nullable()
+				.transform((seconds) => shape.first_drip_s.catch(null).parse(seconds)),
 			grind: shape.grind,
 			temperature: createDecimalInputSchema("Temperature", temperatureUnit, temperatureSchema.nullable()),
 			drink: createOptionalTextInputSchema(shape.drink.unwrap()),
@@ -61,6 +66,7 @@ export function createShotFormSchema(
 			yield_g: values.yield_g,
 			time_s: values.time_s,
 			time_source: values.time_source,
+			first_drip_s: values.first_drip_s,
 			grind: values.grind,
 			temp_c: resolveCelsius(values.temperature, values.prefilledCelsius, temperatureUnit),
 			drink: values.drink,

@@ -30,6 +30,9 @@ export const shotFormValuesSchema = z.object({
 	yield_g: z.string(),
 	time_s: z.string(),
 	time_source: TIME_SOURCE.schema.nullable(),
+	first_drip_s: z.number().nullable(),
+	/** From `storeDraftCurve`. The samples stay in that file. */
+	draftCurveFileName: z.string().nullable(),
 	grind: z.string(),
 	/** False for a setting that was copied or stepped from an earlier shot, and so belongs to its grinder. */
 	isGrindTyped: z.boolean(),
@@ -71,6 +74,8 @@ export const BLANK_SHOT_VALUES: ShotFormValues = {
 	yield_g: "",
 	time_s: "",
 	time_source: null,
+	first_drip_s: null,
+	draftCurveFileName: null,
 	grind: "",
 	isGrindTyped: false,
 	temperature: "",
@@ -138,6 +143,7 @@ export function buildShotEditValues(shot: Shot, temperatureUnit: TemperatureUnit
 		setup_id: shot.setup_id,
 		equipment_ids: shot.equipment_ids,
 		time_source: shot.time_source,
+		first_drip_s: shot.first_drip_s,
 		drink: shot.drink ?? "",
 		tds_percent: shot.tds_percent === null ? "" : formatDecimal(shot.tds_percent),
 		extraction: shot.extraction,

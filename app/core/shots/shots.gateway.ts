@@ -5,6 +5,7 @@ import type { SearchExcerpt } from "@/app/core/journal/searchExcerpt";
 export type Shot = RecordView<"shots"> & {
 	bagName: string | null;
 	photo: AttachmentView | null;
+	curve: AttachmentView | null;
 	/** The text that a search matched. */
 	excerpt?: SearchExcerpt;
 };
@@ -46,5 +47,5 @@ export interface ShotGateway {
 	/** The ids of the shots that have a draft, most recently changed first. */
 	listDraftShotIds(scope: JournalScope): Promise<string[]>;
 	/** True when a draft in any of the account's teams holds `fileName`, or is picking a photo that may be it. */
-	isDraftPhotoInUse(accountId: string, fileName: string): Promise<boolean>;
+	isDraftFileInUse(accountId: string, fileName: string): Promise<boolean>;
 }

@@ -8,6 +8,8 @@ import {
 	type RecordKey,
 	type TableName,
 } from "@/contract/records";
+import { formatAttachmentKey } from "@/contract/attachments";
+import { encodeWeightCurve, type WeightCurve } from "@/contract/weightCurve";
 
 import type { SourceFile } from "./files/sourceFile";
 import type {
@@ -83,6 +85,12 @@ export class ImportBatch {
 			isImplied,
 		});
 		return result.data;
+	}
+
+	addCurve(shotId: string, curve: WeightCurve): void {
+		const name = formatAttachmentKey({ table: "shots", id: shotId, slot: "curve" });
+		const bytes = encodeWeightCurve(curve);
+		this.attachmentFiles.set(name, { name, byteCount: bytes.length, readContent: async () => bytes });
 	}
 
 	rejectRow({ table, id }: RecordKey, row: SourceRow, reason: string): void {

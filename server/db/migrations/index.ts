@@ -16,6 +16,7 @@ import { drinkMigration } from "./013_drink";
 import { stockMigration } from "./014_stock";
 import { conflictsMigration } from "./015_conflicts";
 import { brewUsesMigration } from "./016_brew_uses";
+import { firstDripMigration } from "./017_first_drip";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -35,4 +36,5 @@ export const MIGRATIONS = {
 	"014_stock": stockMigration,
 	"015_conflicts": conflictsMigration,
 	"016_brew_uses": brewUsesMigration,
+	"017_first_drip": firstDripMigration,
 } satisfies Record<string, Migration>;

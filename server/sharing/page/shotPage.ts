@@ -1,9 +1,11 @@
 import { formatDecimal } from "@/contract/decimal";
 import { formatRatio } from "@/contract/ratio";
+import { getTimeLabel } from "@/contract/shot";
 import { formatTemperature, TEMPERATURE_UNITS } from "@/contract/temperature";
 import { compileTemplate } from "@/server/html";
 
 import type { SharedShot } from "../sharedShot";
+import { renderCurveCard } from "./curveCard";
 import { renderCoffeeCard, renderEquipmentCard } from "./detailCards";
 import { renderLayout } from "./layout";
 import { renderTasteCard } from "./tasteCard";
@@ -12,6 +14,7 @@ interface ShotContent {
 	bag: SharedShot["bag"];
 	recipe: ReturnType<typeof formatRecipe>;
 	photoUrl: string | null;
+	curveHtml: string;
 	tasteHtml: string;
 	detailsHtml: string;
 }
@@ -28,13 +31,14 @@ const renderContent = compileTemplate<ShotContent>(`
 				<div><dt>Dose</dt><dd><%= it.recipe.dose %><small>g</small></dd></div>
 				<div><dt>Yield</dt><dd><%= it.recipe.yield %><small>g</small></dd></div>
 				<div><dt>Ratio</dt><dd class="ratio"><%= it.recipe.ratio %></dd></div>
-				<div><dt>Time</dt><dd><%= it.recipe.time %><small>s</small></dd></div>
+				<div><dt><%= it.recipe.timeLabel %></dt><dd><%= it.recipe.time %><small>s</small></dd></div>
 			</dl>
 			<ul class="pills">
 				<li>Grind <%= it.recipe.grind %></li>
 				<% if (it.recipe.temperature) { %><li>Temperature <%= it.recipe.temperature %></li><% } %>
 			</ul>
 		</section>
+		<%~ it.curveHtml %>
 		<%~ it.tasteHtml %>
 	</div>
 	<% if (it.photoUrl || it.detailsHtml) { %>
@@ -55,6 +59,7 @@ function formatRecipe(shot: SharedShot["shot"]) {
 		dose: formatDecimal(shot.dose_g),
 		yield: formatDecimal(shot.yield_g),
 		ratio: formatRatio(shot),
+		timeLabel: getTimeLabel(shot),
 		time: formatDecimal(shot.time_s),
 		grind: shot.grind,
 		temperature: shot.temp_c === null ? null : formatTemperatureInAllUnits(shot.temp_c),
@@ -72,6 +77,7 @@ export function renderShotPage(basePath: string, token: string, sharedShot: Shar
 			bag,
 			recipe,
 			photoUrl: hasPhoto ? `${basePath}/s/${token}/photo` : null,
+			curveHtml: renderCurveCard(sharedShot),
 			tasteHtml: renderTasteCard(shot),
 			detailsHtml: renderCoffeeCard(bag, frozenPortion) + renderEquipmentCard(equipment),
 		}),

@@ -9,6 +9,7 @@ export const STYLESHEET = `
 	--ink: #f6eee4;
 	--soft: #bfae9f;
 	--faint: #9c8b7e;
+	--copper: #db7c45;
 	--crema: #edb873;
 	--under: #d9cb5c;
 	--over: #c98bb0;
@@ -55,6 +56,12 @@ dt { color: var(--faint); font-size: 0.8125rem; }
 .rating .filled { fill: var(--crema); stroke: var(--crema); }
 .taste-label { font-size: 1.125rem; font-weight: 700; }
 .notes { color: var(--soft); white-space: pre-wrap; }
+
+.curve-figures { color: var(--faint); font-size: 0.8125rem; }
+.curve { width: 100%; fill: var(--faint); font-size: 11px; }
+.curve path { stroke: var(--line); }
+.curve polygon { fill: var(--copper); fill-opacity: 0.15; }
+.curve polyline { fill: none; stroke: var(--copper); stroke-width: 3; stroke-linecap: round; stroke-linejoin: round; }
 
 .compass { width: 100%; max-height: 300px; border-radius: 14px; background: var(--raised); color: var(--faint); fill: currentColor; }
 .compass text { font-size: 11px; font-weight: 800; letter-spacing: 0.08em; text-anchor: middle; }

@@ -5,6 +5,8 @@ import { createSharedShot } from "./sharedShots";
 import { buildEdit } from "./syncClient";
 import type { TestServer } from "./testServer";
 
+const TEST_CURVE = { hz: 5, weights_dg: [0, 4, 8] };
+
 export const CALLER_KINDS = ["anonymous", "nonMember", "removedMember", "member", "owner"] as const;
 
 /** `anonymous` has no access token. `nonMember` is signed in to another team. */
@@ -176,6 +178,9 @@ export const ROUTE_TABLE: RouteRow[] = [
 		getBody: ({ shot }) => [{ table: "shots", id: shot.id, slot: "photo", path: "" }],
 		outcomes: allowAnyMember("200"),
 	},
+	{ method: "PUT", pattern: "/shots/:id/curve", getParameter: getShotId, getBody: () => TEST_CURVE, outcomes: allowTeamMembers("200") },
+	{ method: "GET", pattern: "/shots/:id/curve", getParameter: getShotId, outcomes: allowTeamMembers("200") },
+	{ method: "DELETE", pattern: "/shots/:id/curve", getParameter: getShotId, outcomes: allowTeamMembers("204") },
 	{ method: "POST", pattern: "/shots/:id/share", getParameter: getShotId, outcomes: allowTeamMembers("200") },
 	{ method: "GET", pattern: "/shots/:id/share", getParameter: getShotId, outcomes: allowTeamMembers("200") },
 	{

@@ -12,6 +12,7 @@ import { buildAttachmentViewColumn, parseAttachmentView } from "./tables/attachm
 interface ShotRow extends RecordViewRow {
 	bag_name: string | null;
 	photo: string | null;
+	curve: string | null;
 }
 
 interface AvailableBagRow extends Pick<AvailableBag, "id" | "name" | "drink"> {
@@ -30,12 +31,14 @@ const SELECT_SHOTS = sql`
 			SELECT bag.fields ->> '$.name' FROM records bag
 			WHERE bag.id = record.bag_id AND bag.table_name = 'bags' AND bag.team_id = record.team_id
 		) AS bag_name,
-		${buildAttachmentViewColumn("photo")} AS photo
+		${buildAttachmentViewColumn("photo")} AS photo,
+		${buildAttachmentViewColumn("curve")} AS curve
 	FROM live_shots record`;
 
 function parseShot(row: ShotRow): Shot {
 	const photo = parseAttachmentView(row.photo);
-	return { ...parseRecordView<"shots">(row), bagName: row.bag_name, photo };
+	const curve = parseAttachmentView(row.curve);
+	return { ...parseRecordView<"shots">(row), bagName: row.bag_name, photo, curve };
 }
 
 function buildConditions(teamId: string, filter: ShotFilter): Sql[] {
@@ -142,13 +145,16 @@ export function createShotAdapter(database: AccountDatabase): ShotGateway {
 			return rows.map((row) => row.key.slice(SHOT_DRAFT_KEY_PREFIX.length));
 		},
 
-		async isDraftPhotoInUse(accountId, fileName) {
+		async isDraftFileInUse(accountId, fileName) {
 			const rows = await database.executeSql(
 				accountId,
 				sql`
 					SELECT key FROM key_values
 					WHERE key GLOB ${DRAFT_KEY_PATTERN}
-						AND (value ->> '$.values.draftPhotoFileName' = ${fileName} OR value ->> '$.values.isPickingPhoto')`,
+						AND (
+							${fileName} IN (value ->> '$.values.draftPhotoFileName', value ->> '$.values.draftCurveFileName')
+							OR value ->> '$.values.isPickingPhoto'
+						)`,
 			);
 			return rows.length > 0;
 		},

@@ -22,7 +22,7 @@ export function deleteUnusedAttachmentFiles(): AppThunk<Promise<void>> {
 			bagDraft?.isPickingPhoto || bagDraft?.changes.draftPhotoFileName === fileName;
 		for (const fileName of fileNames) {
 			const isUsed = fileName.startsWith(DRAFT_FILE_PREFIX)
-				? isInBagDraft(fileName) || (await shots.isDraftPhotoInUse(scope.accountId, fileName))
+				? isInBagDraft(fileName) || (await shots.isDraftFileInUse(scope.accountId, fileName))
 				: usedNames.has(fileName);
 			if (!isUsed) await attachmentFiles.deleteFile(scope.accountId, fileName);
 		}

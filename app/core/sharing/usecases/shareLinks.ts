@@ -20,7 +20,7 @@ export function createShareLink(shotId: string): AppThunk<Promise<void>> {
 		async function isShotSynced() {
 			const shot = await shots.findShot(selectJournalScope(getState()), shotId);
 			if (!shot) throw new RuleViolationError("This shot has been deleted.");
-			return shot.syncStatus === "synced" && (shot.photo === null || shot.photo.syncStatus === "synced");
+			return [shot, shot.photo, shot.curve].every((part) => part === null || part.syncStatus === "synced");
 		}
 
 		if (!(await isShotSynced())) {

@@ -1,4 +1,5 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
+import { writeDraftCurve } from "@/app/core/curves/usecases/draftCurve";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { pickChangedFields } from "@/app/core/journal/changedFields";
 import type { JournalWriter } from "@/app/core/journal/JournalWriter";
@@ -9,7 +10,8 @@ import type { AppThunk } from "@/app/store/types";
 import { getShotDraftKey, type ShotDraft } from "../shotDraft";
 import { createShotFormSchema } from "../shotFormSchema";
 import type { ShotFormValues } from "../shotFormValues";
-import { deleteDraftPhoto, writeFormPhoto } from "@/app/core/photos/usecases/draftPhoto";
+import { writeFormPhoto } from "@/app/core/photos/usecases/draftPhoto";
+import { deleteDraftFiles } from "./deleteDraftFiles";
 
 const DELETED_PARENT_MESSAGES = {
 	bags: "That bag has been deleted. Choose another one.",
@@ -21,7 +23,7 @@ async function assertNotDeleted(writer: JournalWriter, table: "bags" | "setups",
 	if (record?.deleted_at) throw new RuleViolationError(DELETED_PARENT_MESSAGES[table]);
 }
 
-/** Writes the shot and its photo and deletes its draft, all in one transaction. `draft.values` must be valid. */
+/** Writes the shot and its attachments and deletes its draft, all in one transaction. `draft.values` must be valid. */
 export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { bags, clock }) => {
 		const { shotId, values, initialValues } = draft;
@@ -53,9 +55,10 @@ export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 						};
 				await writer.saveForm("shots", shotId, { ...fields, author_id: scope.accountId }, edit);
 				await dispatch(writeFormPhoto(writer, { table: "shots", id: shotId }, values, draft.originalFields));
+				await dispatch(writeDraftCurve(writer, draft));
 				await writer.transaction.deleteValue(getShotDraftKey(shotId));
 			}),
 		);
-		await dispatch(deleteDraftPhoto(values.draftPhotoFileName));
+		await dispatch(deleteDraftFiles(values));
 	};
 }

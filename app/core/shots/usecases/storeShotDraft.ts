@@ -3,7 +3,7 @@ import { queryApi } from "@/app/store/queryApi";
 import type { AppThunk } from "@/app/store/types";
 
 import { getShotDraftKey, hasUnsavedChanges, type ShotDraft } from "../shotDraft";
-import { deleteDraftPhoto } from "@/app/core/photos/usecases/draftPhoto";
+import { deleteDraftFiles } from "./deleteDraftFiles";
 
 /** Writes `draft` to disk, or deletes it once it has no unsaved changes. */
 export function storeShotDraft(draft: ShotDraft): AppThunk<Promise<void>> {
@@ -19,7 +19,7 @@ export function discardShotDraft({ shotId, values }: ShotDraft): AppThunk<Promis
 	return async (dispatch, getState, { keyValues }) => {
 		await keyValues.deleteValue(selectJournalScope(getState()), getShotDraftKey(shotId));
 		dispatch(refreshShotDrafts());
-		await dispatch(deleteDraftPhoto(values.draftPhotoFileName));
+		await dispatch(deleteDraftFiles(values));
 	};
 }
 

@@ -1,3 +1,4 @@
+import type { WeightCurve } from "@/contract/weightCurve";
 import type { EquipmentKind } from "@/contract/equipment";
 
 import type { SourceRow } from "../import.model";
@@ -20,6 +21,8 @@ export interface LogRow extends SourceRow {
 	equipment?: EquipmentReference[];
 	/** A brew method that the user classifies as espresso or not. */
 	method?: { id: string; name: string };
+	/** From `buildWeightCurve`. */
+	curve?: WeightCurve | null;
 }
 
 export interface Log {

@@ -118,6 +118,7 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 			const shot = readShotFields(row, rowIndex);
 			const fields = { ...shot, created_at: shot.pulled_at, author_id: batch.context.scope.accountId };
 			batch.addRecord({ ...key, fields, row: sourceRow });
+			if (row.curve) batch.addCurve(row.shotId, row.curve);
 		} catch (error) {
 			if (!(error instanceof RowError)) throw error;
 			batch.rejectRow(key, sourceRow, error.message);

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { formatCount } from "@/contract/counts";
 import { formatDecimal } from "@/contract/decimal";
+import { buildWeightCurve } from "@/contract/weightCurve";
 
 import { deriveId } from "../derivedIds";
 import { readJson, type SourceFile } from "../files/sourceFile";
@@ -14,10 +15,13 @@ import { parseSmallNumber } from "../log/numberCells";
 import { readLog } from "../log/readLog";
 import type { ProgressTracker } from "../ProgressTracker";
 import { convertHtmlToText } from "./htmlText";
-import { lenientNumberTextSchema, lenientTextSchema } from "./lenientSchemas";
+import { createLenientListSchema, lenientNumberTextSchema, lenientTextSchema } from "./lenientSchemas";
 
 const RATING_SCALE = 100;
 const IDENTIFYING_KEYS = ["bean_weight", "drink_weight", "espresso_enjoyment", "profile_title"];
+
+// Visualizer keeps each sample as the machine sent it: as a number or as text.
+const seriesSchema = createLenientListSchema(lenientTextSchema.transform(Number.parseFloat));
 
 const shotSchema = z.object({
 	id: lenientTextSchema,
@@ -34,6 +38,8 @@ const shotSchema = z.object({
 	espresso_notes: lenientTextSchema,
 	espresso_enjoyment: lenientNumberTextSchema,
 	private_notes: lenientTextSchema,
+	timeframe: seriesSchema,
+	data: z.object({ espresso_weight: seriesSchema }).nullish().catch(null),
 });
 
 type VisualizerShot = z.output<typeof shotSchema>;
@@ -67,7 +73,8 @@ function buildRow(shot: VisualizerShot, fileName: string): LogRow {
 		roastDate: shot.roast_date,
 	};
 	const shotId = deriveId("visualizer", ...(shot.id ? [shot.id] : Object.values(values)));
-	return { label: fileName, shotId, cells: buildLogCells({ ...values, shotId }) };
+	const samples = shot.timeframe.map((timeSeconds, index) => ({ timeSeconds, grams: shot.data?.espresso_weight[index] ?? NaN }));
+	return { label: fileName, shotId, cells: buildLogCells({ ...values, shotId }), curve: buildWeightCurve(samples) };
 }
 
 /** One unreadable file among many is reported as a rejected row. It throws only when no file is a shot. */
@@ -111,7 +118,7 @@ export async function openVisualizer(files: SourceFile[], progress: ProgressTrac
 					`${formatCount(copyCount, "file repeats", "files repeat")} another file’s shot, which is added once.`,
 				);
 			}
-			batch.notices.push("Graphs, profiles and other details that Pucknote has no field for stay behind.");
+			batch.notices.push("Pressure graphs, profiles and other details that Pucknote has no field for stay behind.");
 		},
 	};
 }

@@ -28,9 +28,12 @@ export async function countUnsyncedWork(
 	executeSql: ExecuteSql,
 	teamId: string | null = null,
 ): Promise<UnsyncedWork> {
+	const attachmentCount = sql`${COUNT_UNSYNCED_ATTACHMENTS} AND attachment.team_id = coalesce(${teamId}, attachment.team_id)`;
+	// To the user, a curve is a part of its shot, so the two are one change.
 	const [counts] = await executeSql<UnsyncedWork>(sql`
-		SELECT (${COUNT_UNSYNCED_RECORDS} AND team_id = coalesce(${teamId}, team_id)) AS recordCount,
-			(${COUNT_UNSYNCED_ATTACHMENTS} AND attachment.team_id = coalesce(${teamId}, attachment.team_id)) AS photoCount`);
+		SELECT (${COUNT_UNSYNCED_RECORDS} AND team_id = coalesce(${teamId}, team_id)) +
+			(${attachmentCount} AND slot <> 'photo' AND record.sync_status = 'synced') AS recordCount,
+			(${attachmentCount} AND slot = 'photo') AS photoCount`);
 	return counts as UnsyncedWork;
 }
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { CurveComparisonCard } from "@/app/adapters/primary/react/features/curves/components/CurveComparisonCard";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
@@ -21,6 +22,7 @@ export function CompareShotsScreen({ route }: ScreenProps<"CompareShots">) {
 							<ComparedShot label="Left shot" shot={left} onSelect={selectLeftShot} />
 							<ComparedShot label="Right shot" shot={right} onSelect={selectRightShot} />
 						</View>
+{left && right && <CurveComparisonCard left={left} right={right} />}
 						{rows.length > 0 ? (
 							<ComparisonTable rows={rows} />
 						) : (

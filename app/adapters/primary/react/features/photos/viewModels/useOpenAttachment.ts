@@ -7,10 +7,13 @@ import { openAttachment } from "@/app/core/attachments/usecases/downloadAttachme
 import { selectIsOnline } from "@/app/core/device/device.reducer";
 
 /** Call it where an attachment is shown in full. It keeps the file in the cache, and downloads it if needed. */
-export function useOpenAttachment({ table, id, slot, fileName }: AttachmentView) {
+export function useOpenAttachment(attachment: AttachmentView | null) {
+	const { table, id, slot, fileName } = attachment ?? {};
 	const dispatch = useAppDispatch();
 	const isOnline = useAppSelector(selectIsOnline);
-	const { runAction, error } = useAsyncAction(() => dispatch(openAttachment({ table, id, slot })));
+	const { runAction, error } = useAsyncAction(async () => {
+		if (table && id && slot) await dispatch(openAttachment({ table, id, slot }));
+	});
 	const startAction = useEffectEvent(runAction);
 
 	useEffect(() => {

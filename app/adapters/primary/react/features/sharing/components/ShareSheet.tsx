@@ -21,7 +21,7 @@ export function ShareSheet({ shotId, isOpen, onClose }: ShareSheetProps) {
 			isOpen={isOpen}
 			onClose={onClose}
 			title="Share this shot"
-			message="Anyone with the link sees the recipe, taste notes and photo. Your name and e-mail stay private."
+			message="Anyone with the link sees the recipe, taste notes, curve and photo. Your name and e-mail stay private."
 		>
 			<ShareSheetBody {...viewModel} onClose={onClose} />
 		</Sheet>

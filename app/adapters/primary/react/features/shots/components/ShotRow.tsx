@@ -33,7 +33,7 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 	const weights = `${formatDecimal(shot.dose_g)} → ${formatDecimal(shot.yield_g)} g`;
 	const ratio = formatRatio(shot);
 	const time = `${formatDecimal(shot.time_s)} s`;
-	const isRejected = combineSyncStatuses(shot, shot.photo) === "error";
+	const isRejected = combineSyncStatuses(shot, shot.photo, shot.curve) === "error";
 	// Starts with the visible text in its visible order, which voice control matches against.
 	const labelParts = [
 		title,

@@ -1,4 +1,5 @@
 import { CompleteBagPrompt } from "@/app/adapters/primary/react/features/bags/components/CompleteBagPrompt";
+import { ShotCurveCard } from "@/app/adapters/primary/react/features/curves/components/ShotCurveCard";
 import { AdviceErrorBanner } from "@/app/adapters/primary/react/features/dialIn/components/AdviceErrorBanner";
 import { NextShotCard } from "@/app/adapters/primary/react/features/dialIn/components/NextShotCard";
 import { useShotSuggestion } from "@/app/adapters/primary/react/features/dialIn/viewModels/useShotSuggestion";
@@ -53,6 +54,7 @@ function AdviceAndFollowingSections({ shot }: { shot: Shot }) {
 				<NextShotCard bagId={shot.bag_id} suggestion={suggestion} />
 			)}
 			<CompleteBagPrompt bagId={shot.bag_id} />
+{shot.curve && <ShotCurveCard shot={shot} />}
 			<ShotActions shot={shot} />
 			<TasteCard shot={shot} />
 			{shot.photo && <RecordPhoto label="Shot photo" photo={shot.photo} />}

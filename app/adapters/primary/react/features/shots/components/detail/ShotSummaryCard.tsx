@@ -26,7 +26,7 @@ export function ShotSummaryCard({ shot }: { shot: Shot }) {
 					<Eyebrow style={styles.roaster} numberOfLines={1}>
 						{roaster}
 					</Eyebrow>
-					<SyncStatusPill syncStatus={combineSyncStatuses(shot, shot.photo)} />
+					<SyncStatusPill syncStatus={combineSyncStatuses(shot, shot.photo, shot.curve)} />
 					<SharedPill shotId={shot.id} />
 				</View>
 				<Text role="heading" variant="title">
