@@ -20,7 +20,7 @@ const weightCurveSchema = z.object({
 		)
 		.min(2)
 		.max(CURVE_LIMITS.seconds * SAMPLES_PER_SECOND + 1)
-.refine((weights) => weights.some((weight) => weight > 0)),
+		.refine((weights) => weights.some((weight) => weight > 0)),
 });
 
 export type WeightCurve = z.output<typeof weightCurveSchema>;

@@ -19,7 +19,9 @@ export function computePouredGrams({ yield_g, time_s, first_drip_s }: Pour, time
 
 export function buildSampleCurve(pour: Pour): WeightCurve {
 	const times = Array.from({ length: (pour.time_s + DRIP_SECONDS) * 5 + 1 }, (_value, index) => index / 5);
-	return buildWeightCurve(times.map((timeSeconds) => ({ timeSeconds, grams: computePouredGrams(pour, timeSeconds) })))!;
+	return buildWeightCurve(
+		times.map((timeSeconds) => ({ timeSeconds, grams: computePouredGrams(pour, timeSeconds) })),
+	)!;
 }
 
 /** Uploads a curve for each shot of `records` that has a `first_drip_s`. */

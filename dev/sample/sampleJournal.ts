@@ -176,7 +176,13 @@ export function buildSampleJournal(now = new Date()) {
 			notes: "Blueberry and jasmine. Keep this recipe.",
 		},
 	];
-	const gujiShots = gujiShotFields.map((fields) => buildShot(guji, { temp_c: 93, time_source: "scale", first_drip_s: Math.round(fields.time_s / 4), ...fields }, morningBar));
+	const gujiShots = gujiShotFields.map((fields) =>
+		buildShot(
+			guji,
+			{ temp_c: 93, time_source: "scale", first_drip_s: Math.round(fields.time_s! / 4), ...fields },
+			morningBar,
+		),
+	);
 
 	const series: ShotSeries[] = [
 		{

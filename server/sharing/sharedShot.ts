@@ -74,7 +74,11 @@ export async function findSharedShot(database: Database, token: string): Promise
 	const [bag] = await findRecords(database, link.team_id, "bags", [bag_id]);
 	if (!bag) return undefined;
 	const equipment = await findRecords(database, link.team_id, "equipment", equipment_ids);
-	const curveBytes = await readAttachment(database, link.team_id, { table: "shots", id: shot.id, slot: "curve" });
+	const curveBytes = await readAttachment(database, link.team_id, {
+		table: "shots",
+		id: shot.id,
+		slot: "curve",
+	});
 	return {
 		shot: publicShotSchema.parse(shot.fields),
 		bag: publicBagSchema.parse(bag.fields),

@@ -112,12 +112,20 @@ export async function assertPhotosEqual(
 	}
 }
 
-export async function assertCurvesEqual({ server }: World, { gateways, options }: SimulatedDevice, outcome: TeamOutcome) {
+export async function assertCurvesEqual(
+	{ server }: World,
+	{ gateways, options }: SimulatedDevice,
+	outcome: TeamOutcome,
+) {
 	const scope = { accountId: options.session.user.id, teamId: outcome.teamId };
 	for (const { id } of listLiveRecords(outcome, "shots")) {
 		const key = { table: "shots", id, slot: "curve" } as const;
-		const [curve] = await gateways.journal.runTransaction(scope, (transaction) => transaction.findAttachments([key]));
-		const deviceBytes = curve?.fileName ? await gateways.attachmentFiles.readFile(scope.accountId, curve.fileName) : null;
+		const [curve] = await gateways.journal.runTransaction(scope, (transaction) =>
+			transaction.findAttachments([key]),
+		);
+		const deviceBytes = curve?.fileName
+			? await gateways.attachmentFiles.readFile(scope.accountId, curve.fileName)
+			: null;
 		const serverBytes = await readAttachment(server.database, scope.teamId, key);
 		assert.deepEqual([...(deviceBytes ?? [])], [...(serverBytes ?? [])], `Shot ${id} has the wrong curve`);
 	}

@@ -106,7 +106,7 @@ async function assertInvariants(world: World): Promise<void> {
 			await assertRecordsEqual(device, expectedOutcome);
 			await assertBagWeightsAddUp(device, expectedOutcome);
 			await assertPhotosEqual(world, device, expectedOutcome);
-await assertCurvesEqual(world, device, expectedOutcome);
+			await assertCurvesEqual(world, device, expectedOutcome);
 		}
 	}
 }

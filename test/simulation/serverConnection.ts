@@ -39,11 +39,11 @@ export function connectToServer({
 
 		const log = logsByTeamId.get(searchParams.get("team") ?? "");
 		if (pathname.startsWith("/photos/")) {
-		const photoTimestamp = searchParams.get("at");
-		const shotId = pathname.replace("/photos/", "");
-		if (photoTimestamp) log?.addSentPhoto(deviceIndex, shotId, photoTimestamp);
-		if (init.method === "PUT") log?.sentPhotoPaths.add(buildPhotoPath(shotId, init.body as Uint8Array));
-}
+			const photoTimestamp = searchParams.get("at");
+			const shotId = pathname.replace("/photos/", "");
+			if (photoTimestamp) log?.addSentPhoto(deviceIndex, shotId, photoTimestamp);
+			if (init.method === "PUT") log?.sentPhotoPaths.add(buildPhotoPath(shotId, init.body as Uint8Array));
+		}
 
 		let { body } = init;
 		if (pathname === "/sync/push") {

@@ -21,7 +21,8 @@ function adviseKeeping({ shot, isOwnShot }: AdviceContext): Advice | null {
 }
 
 function requestTaste({ shot }: AdviceContext): Advice {
-	const untimedFinding = shot.time_source === "first_drip" ? "It wasn’t timed from the pump’s start" : "It wasn’t timed";
+	const untimedFinding =
+		shot.time_source === "first_drip" ? "It wasn’t timed from the pump’s start" : "It wasn’t timed";
 	const finding = getMeasuredTime(shot) === null ? untimedFinding : "Its time and yield look fine";
 	return { kind: "recordTaste", changes: {}, reason: `${finding}, so the taste decides what to change.` };
 }

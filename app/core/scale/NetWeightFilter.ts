@@ -2,13 +2,18 @@ import type { WeightSample } from "@/contract/weightCurve";
 
 import { computeDuration, computeFlow, computeGain, computeLevel, selectWindow } from "./sampleWindows";
 
-// A pump moves at most about 12 g/s, and a spout can release about 2 g at once.
-const MAX_GRAMS_PER_SECOND = 12;
+// A pump moves at most about 10 g/s, and a spout can release about 2 g at once.
+const MAX_GRAMS_PER_SECOND = 10;
 const MAX_SURGE_GRAMS = 2;
 const NOISE_GRAMS = 0.5;
+const MAX_DRIP_GRAMS = 0.35;
 const STEADY_GRAMS = 0.2;
 // A running machine that touches the scale or the cup shifts the reading by less than this, until it stops.
 const MAX_CONTACT_GRAMS = 10;
+// A scale spreads a sudden load over about this long.
+const JUMP_SECONDS = 0.3;
+// The lightest cup, of paper. It is above any first surge of coffee.
+const MIN_CUP_GRAMS = 4;
 const SETTLING_SECONDS = 0.55;
 // A scale's own smoothing has converged by then, so a reading that still rises is flow.
 const MAX_SETTLING_SECONDS = 2;
@@ -17,6 +22,10 @@ const GRIP_SECONDS = 0.8;
 
 function isScaleZero(grams: number): boolean {
 	return Math.abs(grams) < STEADY_GRAMS;
+}
+
+function isCupStep(grams: number): boolean {
+	return grams > MIN_CUP_GRAMS || grams < -MAX_CONTACT_GRAMS;
 }
 
 function isContinuous(previous: WeightSample, next: WeightSample): boolean {
@@ -33,7 +42,7 @@ function dropGripSamples(samples: WeightSample[]): WeightSample[] {
 	const maxFlow = 1.5 * computeFlow(keptSamples);
 	let peakGrams = anchor.grams;
 	for (const sample of recentSamples) {
-		const maxGrams = anchor.grams + NOISE_GRAMS + maxFlow * (sample.timeSeconds - anchor.timeSeconds);
+		const maxGrams = anchor.grams + MAX_DRIP_GRAMS + maxFlow * (sample.timeSeconds - anchor.timeSeconds);
 		if (sample.grams > maxGrams || sample.grams < peakGrams - STEADY_GRAMS) break;
 		peakGrams = Math.max(peakGrams, sample.grams);
 		keptSamples.push(sample);
@@ -50,9 +59,11 @@ export class NetWeightFilter {
 	samples: WeightSample[] = [];
 	/** The reading of the empty cup. */
 	private zeroGrams = 0;
+	private previousZeroGrams = 0;
 	/** An object that was added during the pour, such as a spoon. */
 	private loadGrams = 0;
-	private lastReading: WeightSample | null = null;
+	/** The last `JUMP_SECONDS` of continuous readings. */
+	private recentReadings: WeightSample[] = [];
 	/** The readings since the last jump. Empty when there is no disturbance. */
 	private pendingReadings: WeightSample[] = [];
 
@@ -71,15 +82,17 @@ export class NetWeightFilter {
 	}
 
 	addReading(reading: WeightSample, isPouring: boolean): void {
-		const previous = this.lastReading;
-		this.lastReading = reading;
+		const previous = this.recentReadings.at(-1);
+		const isJump = this.recentReadings.some((recent) => !isContinuous(recent, reading));
+		this.recentReadings = isJump ? [reading] : selectWindow([...this.recentReadings, reading], JUMP_SECONDS);
 		if (!previous) this.setZero(reading.grams);
 
-		if (previous && !isContinuous(previous, reading)) {
+		if (isJump) {
 			this.pendingReadings = [reading];
 		} else if (!this.isDisturbed) {
 			// The tare of a small residue is no jump, so only the readings at the scale's own zero reveal it.
-			if (!isPouring && previous && isScaleZero(previous.grams) && isScaleZero(reading.grams)) this.setZero(0);
+			if (!isPouring && previous && isScaleZero(previous.grams) && isScaleZero(reading.grams))
+				this.setZero(0);
 			this.acceptReadings([reading]);
 		} else {
 			this.pendingReadings.push(reading);
@@ -129,13 +142,20 @@ export class NetWeightFilter {
 			if (netGrams < trusted.grams - MAX_CONTACT_GRAMS) return;
 			if (stepGrams <= MAX_CONTACT_GRAMS) this.loadGrams = 0;
 			else if (Math.abs(stepGrams - this.loadGrams) > MAX_CONTACT_GRAMS) this.loadGrams = stepGrams;
-		} else if (isSteady && (stepGrams > MAX_SURGE_GRAMS || stepGrams < -MAX_CONTACT_GRAMS)) {
+		} else if (
+			stepGrams < -MIN_CUP_GRAMS &&
+			Math.abs(settled.grams - this.previousZeroGrams) < MAX_SURGE_GRAMS
+		) {
+			// What seemed a cup, such as a resting finger, has gone again.
+			this.setZero(this.previousZeroGrams);
+		} else if (isSteady && isCupStep(computeLevel(readings) - this.zeroGrams - expectedGrams)) {
+			this.previousZeroGrams = this.zeroGrams;
 			this.setZero(computeLevel(readings));
 			this.samples = [];
 			return this.acceptReadings(readings.slice(-1));
-		} else if (Math.abs(stepGrams) > MAX_CONTACT_GRAMS) {
+		} else if (isCupStep(stepGrams + computeGain(readings))) {
 			if (computeDuration(readings) < MAX_SETTLING_SECONDS) return;
-			this.setZero(settled.grams);
+			if (Math.abs(stepGrams) > MAX_CONTACT_GRAMS) this.setZero(settled.grams);
 		}
 		this.samples = samples;
 		this.acceptReadings(readings);

@@ -13,7 +13,10 @@ const POUR_INTERVALS = { count: 3, seconds: 0.5, minGainGrams: 0.05 };
 const END_TIMEOUT_SECONDS = 3;
 // Below this fraction of the target, no flow may be a pre-infusion pause, which lasts 30 s in a blooming shot.
 const PAUSE = { maxTargetFraction: 0.6, timeoutSeconds: 40 };
+const MAX_MEDIAN_LAG_SECONDS = 0.5;
 const DEFAULT_TARGET_GRAMS = 36;
+/** The scale's lag and the drips from the spout add about this much of the flow after the pump has stopped. */
+export const DRIP_ALLOWANCE_SECONDS = 0.6;
 
 export interface ShotProgress {
 	phase: "waiting" | "pouring" | "ended";
@@ -57,17 +60,25 @@ export class ShotDetector {
 		return this.getProgress();
 	}
 
-	/** Ends the shot at the last trusted weight. */
+	/** Ends the shot by hand. If coffee still flows into the cup, the yield includes what will drip. */
 	finish(): ShotProgress {
+		this.endShot(this.filter.isDisturbed ? 0 : computeFlow(this.filter.samples) * DRIP_ALLOWANCE_SECONDS);
+		return this.getProgress();
+	}
+
+	private endShot(dripGrams = 0): void {
 		if (this.phase === "pouring") {
 			const samples = this.filter.listTrustedSamples();
 			const lastGrams = samples.at(-1)?.grams ?? 0;
 			const levelGrams = computeLevel(samples);
 			// The median removes noise, but lags behind a weight that is still rising.
-			this.yieldGrams = roundToTenth(lastGrams - levelGrams > MIN_GAIN_GRAMS ? lastGrams : levelGrams);
+			const measuredGrams = Math.min(
+				Math.max(lastGrams, levelGrams),
+				levelGrams + computeFlow(samples) * MAX_MEDIAN_LAG_SECONDS,
+			);
+			this.yieldGrams = roundToTenth(measuredGrams + dripGrams);
 		}
 		this.phase = "ended";
-		return this.getProgress();
 	}
 
 	getProgress(): ShotProgress {
@@ -102,7 +113,7 @@ export class ShotDetector {
 		const { timeSeconds, grams } = this.getLastSample();
 		if (this.phase !== "pouring" || this.currentSeconds - timeSeconds < END_TIMEOUT_SECONDS) return;
 		if (!this.filter.isCupLifted) return;
-		if (grams >= SHOT_RANGES.yield_g.min) this.finish();
+		if (grams >= SHOT_RANGES.yield_g.min) this.endShot();
 		else this.phase = "waiting";
 	}
 
@@ -115,7 +126,7 @@ export class ShotDetector {
 		} else if (this.phase === "waiting") {
 			if (sample.grams - this.restSample.grams >= MIN_POUR_GRAMS && this.isRising()) this.phase = "pouring";
 		} else if (sample.grams >= SHOT_RANGES.yield_g.min && this.hasFlowEnded()) {
-			this.finish();
+			this.endShot();
 		}
 	}
 

@@ -33,7 +33,9 @@ export async function createTeamFixture(server: TestServer) {
 	const member = await createTestMember(server, owner);
 	const invitation = await owner.request("POST", "/team/invitations", { email: generateEmail() });
 	const invitationId: string = invitation.json().id;
-	return { server, owner, member, invitationId, ...(await createSharedShot(owner)) };
+	const sharedShot = await createSharedShot(owner);
+	await owner.request("PUT", `/shots/${sharedShot.shot.id}/curve`, TEST_CURVE);
+	return { server, owner, member, invitationId, ...sharedShot };
 }
 
 export function buildRouteUrl({ pattern }: RouteRow, parameter = ""): string {
@@ -178,9 +180,20 @@ export const ROUTE_TABLE: RouteRow[] = [
 		getBody: ({ shot }) => [{ table: "shots", id: shot.id, slot: "photo", path: "" }],
 		outcomes: allowAnyMember("200"),
 	},
-	{ method: "PUT", pattern: "/shots/:id/curve", getParameter: getShotId, getBody: () => TEST_CURVE, outcomes: allowTeamMembers("200") },
+	{
+		method: "PUT",
+		pattern: "/shots/:id/curve",
+		getParameter: getShotId,
+		getBody: () => TEST_CURVE,
+		outcomes: allowTeamMembers("200"),
+	},
 	{ method: "GET", pattern: "/shots/:id/curve", getParameter: getShotId, outcomes: allowTeamMembers("200") },
-	{ method: "DELETE", pattern: "/shots/:id/curve", getParameter: getShotId, outcomes: allowTeamMembers("204") },
+	{
+		method: "DELETE",
+		pattern: "/shots/:id/curve",
+		getParameter: getShotId,
+		outcomes: allowTeamMembers("204"),
+	},
 	{ method: "POST", pattern: "/shots/:id/share", getParameter: getShotId, outcomes: allowTeamMembers("200") },
 	{ method: "GET", pattern: "/shots/:id/share", getParameter: getShotId, outcomes: allowTeamMembers("200") },
 	{

@@ -73,8 +73,16 @@ function buildRow(shot: VisualizerShot, fileName: string): LogRow {
 		roastDate: shot.roast_date,
 	};
 	const shotId = deriveId("visualizer", ...(shot.id ? [shot.id] : Object.values(values)));
-	const samples = shot.timeframe.map((timeSeconds, index) => ({ timeSeconds, grams: shot.data?.espresso_weight[index] ?? NaN }));
-	return { label: fileName, shotId, cells: buildLogCells({ ...values, shotId }), curve: buildWeightCurve(samples) };
+	const samples = shot.timeframe.map((timeSeconds, index) => ({
+		timeSeconds,
+		grams: shot.data?.espresso_weight[index] ?? NaN,
+	}));
+	return {
+		label: fileName,
+		shotId,
+		cells: buildLogCells({ ...values, shotId }),
+		curve: buildWeightCurve(samples),
+	};
 }
 
 /** One unreadable file among many is reported as a rejected row. It throws only when no file is a shot. */
@@ -118,7 +126,9 @@ export async function openVisualizer(files: SourceFile[], progress: ProgressTrac
 					`${formatCount(copyCount, "file repeats", "files repeat")} another file’s shot, which is added once.`,
 				);
 			}
-			batch.notices.push("Pressure graphs, profiles and other details that Pucknote has no field for stay behind.");
+			batch.notices.push(
+				"Pressure graphs, profiles and other details that Pucknote has no field for stay behind.",
+			);
 		},
 	};
 }

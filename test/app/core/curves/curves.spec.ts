@@ -3,16 +3,27 @@ import { alignCurve } from "@/app/core/curves/alignCurve";
 import { storeDraftCurve } from "@/app/core/curves/usecases/draftCurve";
 import { saveShot } from "@/app/core/shots/usecases/saveShot";
 import { discardShotDraft, storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
+import { countUnsyncedWork } from "@/app/core/sync/usecases/countUnsyncedWork";
 import { buildWeightCurve, decodeWeightCurve, type WeightCurve } from "@/contract/weightCurve";
 import { addBag } from "@/test/support/app/journalActions";
 import { editDraft, findShot, openDraft, VALID_RECIPE_VALUES } from "@/test/support/app/shotFormActions";
-import { startTestApp } from "@/test/support/app/startTestApp";
+import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { importFiles, shareBackup } from "@/test/support/transfer/transferActions";
 
 const CURVE: WeightCurve = { hz: 5, weights_dg: [0, 0, 5, 10] };
 
+async function readCurve(app: TestApp, shotId: string) {
+	const shot = await findShot(app, shotId);
+	const bytes = await app.device.attachmentFiles.readFile(app.scope.accountId, shot!.curve!.fileName!);
+	return decodeWeightCurve(bytes!);
+}
+
 describe("buildWeightCurve", () => {
 	it("interpolates samples of another rate", () => {
-		const curve = buildWeightCurve([{ timeSeconds: 0, grams: 0 }, { timeSeconds: 1, grams: 2 }]);
+		const curve = buildWeightCurve([
+			{ timeSeconds: 0, grams: 0 },
+			{ timeSeconds: 1, grams: 2 },
+		]);
 		expect(curve?.weights_dg).toEqual([0, 4, 8, 12, 16, 20]);
 	});
 
@@ -52,9 +63,21 @@ describe("a draft's curve", () => {
 	it("is saved with the shot", async () => {
 		const { app, draft } = await createDraftWithCurve();
 		await app.store.dispatch(saveShot(draft));
-		const shot = await findShot(app, draft.shotId);
-		const bytes = await app.device.attachmentFiles.readFile(app.scope.accountId, shot!.curve!.fileName!);
-		expect(decodeWeightCurve(bytes!)).toEqual(CURVE);
+		expect(await readCurve(app, draft.shotId)).toEqual(CURVE);
+	});
+
+	it("returns from a backup once saved", async () => {
+		const { app, draft } = await createDraftWithCurve();
+		await app.store.dispatch(saveShot(draft));
+		const otherApp = await startTestApp();
+		await importFiles(otherApp, await shareBackup(app));
+		expect(await readCurve(otherApp, draft.shotId)).toEqual(CURVE);
+	});
+
+	it("is not counted as an unsynced photo", async () => {
+		const { app, draft } = await createDraftWithCurve();
+		await app.store.dispatch(saveShot(draft));
+		expect(await app.store.dispatch(countUnsyncedWork())).toEqual({ recordCount: 2, photoCount: 0 });
 	});
 
 	it("survives the clean-up of unused files", async () => {

@@ -238,3 +238,15 @@ describe("the target", () => {
 		});
 	});
 });
+
+describe("a time from the first drip", () => {
+	const dripTimedShot = { time_s: 14, time_source: "first_drip" } as const;
+
+	it("is not judged against a target that starts with the pump", () => {
+		expect(suggestAfter([dripTimedShot]).reason).toContain("It wasn’t timed from the pump’s start");
+	});
+
+	it("does not change the expected time", () => {
+		expect(suggestAfter([{}, dripTimedShot]).expectedTime?.time_s).toBe(28);
+	});
+});

@@ -40,7 +40,9 @@ describe("Visualizer shots", () => {
 		const series = { timeframe: ["0.0", "0.2", "0.4"], data: { espresso_weight: ["0.0", null, 1.2] } };
 		const { plan } = await previewFiles(app, buildShotFile("first", series));
 
-		expect(decodeWeightCurve(await plan.newAttachments[0]!.file.readContent())?.weights_dg).toEqual([0, 6, 12]);
+		expect(decodeWeightCurve(await plan.newAttachments[0]!.file.readContent())?.weights_dg).toEqual([
+			0, 6, 12,
+		]);
 	});
 
 	it("puts many files of one coffee into one bag", async () => {

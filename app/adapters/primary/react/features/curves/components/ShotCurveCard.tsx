@@ -20,14 +20,26 @@ export function ShotCurveCard({ shot }: { shot: Shot }) {
 		<Card aria-label="Weight">
 			<View style={styles.heading}>
 				<Eyebrow>Weight</Eyebrow>
-				{curve && <Text variant="caption" tone="faint">{formatCurveFigures(curve, shot.first_drip_s)}</Text>}
+				{curve && (
+					<Text variant="caption" tone="faint">
+						{formatCurveFigures(curve, shot.first_drip_s)}
+					</Text>
+				)}
 			</View>
-			{curve ? <CurveChart curve={curve} targetGrams={shot.yield_g} {...reference} /> : <MissingCurve {...curveState} />}
+			{curve ? (
+				<CurveChart curve={curve} targetGrams={shot.yield_g} {...reference} />
+			) : (
+				<MissingCurve {...curveState} />
+			)}
 		</Card>
 	);
 }
 
-function describeMissingCurve({ isUnreadable, isOnline, hasFailed }: ReturnType<typeof useShotCurve>): string {
+function describeMissingCurve({
+	isUnreadable,
+	isOnline,
+	hasFailed,
+}: ReturnType<typeof useShotCurve>): string {
 	if (isUnreadable) return "This curve can’t be read.";
 	if (!hasFailed) return "Loading the curve…";
 	return isOnline ? "The curve couldn’t be downloaded." : "Connect to see this shot’s curve.";
@@ -37,13 +49,23 @@ function MissingCurve(curveState: ReturnType<typeof useShotCurve>) {
 	const { hasFailed, isOnline, retryDownload } = curveState;
 	return (
 		<View style={styles.placeholder}>
-			<Text variant="detail" tone="soft" align="center">{describeMissingCurve(curveState)}</Text>
-			{hasFailed && isOnline && <Button variant="secondary" label="Try again" onPress={() => void retryDownload()} />}
+			<Text variant="detail" tone="soft" align="center">
+				{describeMissingCurve(curveState)}
+			</Text>
+			{hasFailed && isOnline && (
+				<Button variant="secondary" label="Try again" onPress={() => void retryDownload()} />
+			)}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", columnGap: spacing.gap },
+	heading: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		columnGap: spacing.gap,
+	},
 	placeholder: { minHeight: CURVE_CHART_HEIGHT, justifyContent: "center", gap: spacing.sm },
 });

@@ -20,5 +20,8 @@ export function useBestShotCurve(
 		() => shot && curve && alignCurve(curve, shot, { time_source, first_drip_s }),
 		[shot, curve, time_source, first_drip_s],
 	);
-	return { referenceCurve, referenceLabel: shot?.rating ? `Best shot, ${formatCount(shot.rating, "star")}` : "Best shot" };
+	return {
+		referenceCurve,
+		referenceLabel: shot?.rating ? `Best shot, ${formatCount(shot.rating, "star")}` : "Best shot",
+	};
 }

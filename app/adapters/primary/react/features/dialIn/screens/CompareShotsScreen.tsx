@@ -22,7 +22,7 @@ export function CompareShotsScreen({ route }: ScreenProps<"CompareShots">) {
 							<ComparedShot label="Left shot" shot={left} onSelect={selectLeftShot} />
 							<ComparedShot label="Right shot" shot={right} onSelect={selectRightShot} />
 						</View>
-{left && right && <CurveComparisonCard left={left} right={right} />}
+						{left && right && <CurveComparisonCard left={left} right={right} />}
 						{rows.length > 0 ? (
 							<ComparisonTable rows={rows} />
 						) : (

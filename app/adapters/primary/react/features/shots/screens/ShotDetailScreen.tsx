@@ -54,7 +54,7 @@ function AdviceAndFollowingSections({ shot }: { shot: Shot }) {
 				<NextShotCard bagId={shot.bag_id} suggestion={suggestion} />
 			)}
 			<CompleteBagPrompt bagId={shot.bag_id} />
-{shot.curve && <ShotCurveCard shot={shot} />}
+			{shot.curve && <ShotCurveCard shot={shot} />}
 			<ShotActions shot={shot} />
 			<TasteCard shot={shot} />
 			{shot.photo && <RecordPhoto label="Shot photo" photo={shot.photo} />}
