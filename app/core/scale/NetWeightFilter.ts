@@ -19,6 +19,7 @@ const SETTLING_SECONDS = 0.55;
 const MAX_SETTLING_SECONDS = 2;
 // A hand touches the cup for about this long before the reading jumps.
 const GRIP_SECONDS = 0.8;
+const MAX_FLOW_GROWTH = 1.5;
 
 function isScaleZero(grams: number): boolean {
 	return Math.abs(grams) < STEADY_GRAMS;
@@ -39,11 +40,19 @@ function dropGripSamples(samples: WeightSample[]): WeightSample[] {
 	const [anchor, ...recentSamples] = selectWindow(samples, GRIP_SECONDS);
 	if (!anchor) return samples;
 	const keptSamples = samples.slice(0, samples.length - recentSamples.length);
-	const maxFlow = 1.5 * computeFlow(keptSamples);
+	const maxFlow = MAX_FLOW_GROWTH * computeFlow(keptSamples);
 	let peakGrams = anchor.grams;
 	for (const sample of recentSamples) {
 		const maxGrams = anchor.grams + MAX_DRIP_GRAMS + maxFlow * (sample.timeSeconds - anchor.timeSeconds);
-		if (sample.grams > maxGrams || sample.grams < peakGrams - STEADY_GRAMS) break;
+		const previous = keptSamples.at(-1) ?? anchor;
+		const maxGain =
+			MAX_DRIP_GRAMS +
+			MAX_FLOW_GROWTH * computeFlow(keptSamples) * (sample.timeSeconds - previous.timeSeconds);
+		if (
+			sample.grams > Math.min(maxGrams, previous.grams + maxGain) ||
+			sample.grams < peakGrams - STEADY_GRAMS
+		)
+			break;
 		peakGrams = Math.max(peakGrams, sample.grams);
 		keptSamples.push(sample);
 	}

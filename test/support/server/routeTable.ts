@@ -35,6 +35,8 @@ export async function createTeamFixture(server: TestServer) {
 	const invitationId: string = invitation.json().id;
 	const sharedShot = await createSharedShot(owner);
 	await owner.request("PUT", `/shots/${sharedShot.shot.id}/curve`, TEST_CURVE);
+	const photo = await owner.request("GET", `/photos/${sharedShot.shot.id}`);
+	await owner.request("PUT", `/bags/${sharedShot.bag.id}/photo`, photo.rawPayload);
 	return { server, owner, member, invitationId, ...sharedShot };
 }
 
@@ -179,6 +181,25 @@ export const ROUTE_TABLE: RouteRow[] = [
 		pattern: "/thumbnails",
 		getBody: ({ shot }) => [{ table: "shots", id: shot.id, slot: "photo", path: "" }],
 		outcomes: allowAnyMember("200"),
+	},
+	{
+		method: "PUT",
+		pattern: "/bags/:id/photo",
+		getParameter: ({ bag }) => bag.id,
+		getBody: async ({ owner, bag }) => (await owner.request("GET", `/bags/${bag.id}/photo`)).rawPayload,
+		outcomes: allowTeamMembers("200"),
+	},
+	{
+		method: "GET",
+		pattern: "/bags/:id/photo",
+		getParameter: ({ bag }) => bag.id,
+		outcomes: allowTeamMembers("200"),
+	},
+	{
+		method: "DELETE",
+		pattern: "/bags/:id/photo",
+		getParameter: ({ bag }) => bag.id,
+		outcomes: allowTeamMembers("204"),
 	},
 	{
 		method: "PUT",
