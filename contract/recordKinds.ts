@@ -1,4 +1,6 @@
 import { BAG_KIND } from "./bag";
+import { CARE_COMPLETION_KIND } from "./careCompletion";
+import { CARE_TASK_KIND } from "./careTask";
 import { COFFEE_USE_KIND } from "./coffeeUse";
 import { EQUIPMENT_KIND } from "./equipment";
 import { PORTION_BATCH_KIND } from "./portionBatch";
@@ -13,4 +15,6 @@ export const RECORD_KINDS = {
 	portion_batches: PORTION_BATCH_KIND,
 	shots: SHOT_KIND,
 	coffee_uses: COFFEE_USE_KIND,
+	care_tasks: CARE_TASK_KIND,
+	care_completions: CARE_COMPLETION_KIND,
 };

@@ -2,6 +2,7 @@ import type { AccountGateway } from "@/app/core/account/account.gateway";
 import type { SessionGateway } from "@/app/core/account/session.gateway";
 import type { SessionStorageGateway } from "@/app/core/account/sessionStorage.gateway";
 import type { BagGateway } from "@/app/core/bags/bags.gateway";
+import type { CareGateway } from "@/app/core/care/care.gateway";
 import type {
 	ClipboardGateway,
 	ClockGateway,
@@ -60,6 +61,7 @@ export interface Gateways extends DeviceGateways {
 	shots: ShotGateway;
 	snapshots: SnapshotGateway;
 	stock: StockGateway;
+	care: CareGateway;
 	sync: SyncGateway;
 	syncQueues: SyncQueues;
 	syncStore: SyncStoreGateway;

@@ -35,6 +35,17 @@ export function buildEquipment(fields: Partial<EquipmentFields> = {}) {
 	return buildRecord("equipment", fields);
 }
 
+export function buildCareTask(
+	item: SeedRecord<"equipment">,
+	fields: Partial<FieldsByTable["care_tasks"]> = {},
+) {
+	return buildRecord("care_tasks", { equipment_id: item.id, ...fields });
+}
+
+export function buildCareCompletion(task: SeedRecord<"care_tasks">, created_at: string) {
+	return buildRecord("care_completions", { task_id: task.id, created_at });
+}
+
 export function buildSetup(fields: Partial<SetupFields> = {}) {
 	return buildRecord("setups", fields);
 }

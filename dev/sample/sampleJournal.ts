@@ -2,6 +2,7 @@ import { format, parse, subDays, subHours } from "date-fns";
 
 import type { ShotFields } from "@/contract/shot";
 
+import { buildCareRecords } from "./careTasks";
 import { type Coffee, COFFEES } from "./coffees";
 import { PAST_BAGS } from "./pastBags";
 import { buildPortionedBag } from "./portionedBag";
@@ -244,6 +245,7 @@ export function buildSampleJournal(now = new Date()) {
 	const records: SeedRecord[] = [
 		...[grinder, basket, machine, puckScreen, handGrinder, morningBar, travelKit, guji],
 		...gujiShots,
+		...buildCareRecords(grinder, machine, lastDay),
 		...buildPortionedBag(morningBar, { getDate, getTimestamp }),
 		...series.flatMap(buildSeries),
 		buildBag({ ...COFFEES.nyeri.fields, roast_date: getDate(4) }),

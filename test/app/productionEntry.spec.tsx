@@ -46,6 +46,8 @@ const SIGNED_IN_ROUTES: RouteCases<Exclude<keyof StackRoutes, SignedOutRoute | "
 	EquipmentForm: { heading: "Edit item", getParams: ({ equipmentId }) => ({ equipmentId }) },
 	Grinder: { heading: "Dial", getParams: ({ equipmentId }) => ({ grinderId: equipmentId }) },
 	DialForm: { heading: "Edit dial", getParams: ({ equipmentId }) => ({ grinderId: equipmentId }) },
+	EquipmentDetail: { heading: "Care", getParams: ({ equipmentId }) => ({ equipmentId }) },
+	CareTaskForm: { heading: "New task", getParams: ({ equipmentId }) => ({ equipmentId }) },
 	SetupForm: { heading: "Edit setup", getParams: ({ setupId }) => ({ setupId }) },
 	QuickSetup: { heading: "New setup" },
 	InsightBags: {

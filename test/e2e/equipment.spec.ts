@@ -23,7 +23,7 @@ async function expectEveryShotToShow(page: Page, equipmentName: string) {
 	for (const row of await getShotRows(page).all()) {
 		await row.click();
 		await expect(page.getByRole("button", { name: "Duplicate as new shot" })).toBeVisible();
-		await expect(page.getByText(equipmentName).filter({ visible: true })).toBeVisible();
+		await expect(page.getByText(equipmentName, { exact: true }).filter({ visible: true })).toBeVisible();
 		await pressButton(page, "Back");
 	}
 }
@@ -48,7 +48,7 @@ test("acceptance 6: retire grinder", async ({ account, openDevice }) => {
 	await pressButton(page, "Retire");
 	await pressButton(page, "Close");
 	await pressButton(page, "Back");
-	await expect(page.getByRole("group", { name: "Retired" })).toContainText("Niche Zero");
+	await expect(page.getByTestId("Retired entry")).toContainText("Niche Zero");
 	await expectGrinderOptions(page, ["1Zpresso JX-Pro"]);
 	await expectEveryShotToShow(page, "Niche Zero");
 

@@ -21,6 +21,18 @@ export const RECORD_GENERATORS: { [Table in TableName]: RecordGenerator<FieldsBy
 		buildFields: () => ({ ...DEFAULT_FIELDS.equipment, kind: "grinder" }),
 		buildChanges: (choice) => ({ retired_at: choice % 2 === 0 ? null : TIMESTAMP }),
 	},
+	care_tasks: {
+		weight: 1,
+		markerField: "name",
+		buildFields: () => DEFAULT_FIELDS.care_tasks,
+		buildChanges: (choice) => ({ interval_amount: 1 + choice }),
+	},
+	care_completions: {
+		weight: 1,
+		markerField: "created_at",
+		buildFields: () => ({}),
+		buildChanges: () => ({}),
+	},
 	setups: { weight: 1, markerField: "name", buildFields: () => ({}), buildChanges: () => ({}) },
 	bags: {
 		weight: 2,

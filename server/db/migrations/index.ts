@@ -17,6 +17,7 @@ import { stockMigration } from "./014_stock";
 import { conflictsMigration } from "./015_conflicts";
 import { brewUsesMigration } from "./016_brew_uses";
 import { firstDripMigration } from "./017_first_drip";
+import { careMigration } from "./018_care";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -37,4 +38,5 @@ export const MIGRATIONS = {
 	"015_conflicts": conflictsMigration,
 	"016_brew_uses": brewUsesMigration,
 	"017_first_drip": firstDripMigration,
+	"018_care": careMigration,
 } satisfies Record<string, Migration>;

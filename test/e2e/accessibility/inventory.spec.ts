@@ -54,7 +54,7 @@ test("the equipment screens are accessible", async ({ account, openDevice }) => 
 	await pressButton(page, "Save item");
 	await auditScreen("New item, invalid", page.getByRole("alert"));
 	await pressButton(page, "Close");
-	await page.getByRole("group", { name: "Grinders" }).getByRole("button").click();
+	await page.getByTestId("Grinders entry").getByRole("button").click();
 	await auditScreen("Grinder", page.getByRole("img", { name: /^Time by grind setting/ }));
 	await pressButton(page, "Range: 0 to 50");
 	await auditScreen("Edit dial", getButton(page, "Save dial"));

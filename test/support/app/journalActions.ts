@@ -38,6 +38,14 @@ export function addEquipment(app: TestApp, overrides?: Changes<"equipment">) {
 	return addRecord(app, "equipment", buildEquipmentFields(overrides));
 }
 
+export function addCareTask(app: TestApp, equipmentId: string, overrides?: Changes<"care_tasks">) {
+	return addRecord(app, "care_tasks", {
+		...DEFAULT_FIELDS.care_tasks,
+		equipment_id: equipmentId,
+		...overrides,
+	});
+}
+
 export function addSetup(app: TestApp, overrides?: Changes<"setups">) {
 	return addRecord(app, "setups", buildSetupFields(overrides));
 }

@@ -8,6 +8,7 @@ import { createSyncAdapter } from "@/app/adapters/secondary/http/sync.adapter";
 import { createTeamAdapter } from "@/app/adapters/secondary/http/team.adapter";
 import { AccountDatabase } from "@/app/adapters/secondary/sqlite/AccountDatabase";
 import { createBagAdapter } from "@/app/adapters/secondary/sqlite/bags.adapter";
+import { createCareAdapter } from "@/app/adapters/secondary/sqlite/care.adapter";
 import { createDialInAdapter } from "@/app/adapters/secondary/sqlite/dialIn.adapter";
 import { createEquipmentAdapter } from "@/app/adapters/secondary/sqlite/equipment.adapter";
 import { createGrinderAdapter } from "@/app/adapters/secondary/sqlite/grinders.adapter";
@@ -53,6 +54,7 @@ export function createGateways({ apiUrl, fetch, sqliteDriver, device }: GatewayO
 		shots: createShotAdapter(database),
 		snapshots: createSnapshotAdapter(database),
 		stock: createStockAdapter(database),
+		care: createCareAdapter(database),
 		sync: createSyncAdapter(sessionClient),
 		syncQueues: new SyncQueues(),
 		syncStore: createSyncStoreAdapter(database),

@@ -5,22 +5,29 @@ import type { AccountDatabase } from "./AccountDatabase";
 import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
 import { sql } from "./sql";
 
+/** `countRows` has a row of `shot_counts` for each record that it uses, whose id is `recordId`. */
 const SOURCES = {
-	equipment: { view: sql`live_equipment`, usesRecord: sql`instr(counts.equipment_ids, record.id)` },
-	setups: { view: sql`live_setups`, usesRecord: sql`counts.setup_id = record.id` },
+	equipment: {
+		view: sql`live_equipment`,
+		countRows: sql`shot_counts counts, json_each(counts.equipment_ids) item`,
+		recordId: sql`CAST(item.value AS TEXT)`,
+	},
+	setups: { view: sql`live_setups`, countRows: sql`shot_counts counts`, recordId: sql`counts.setup_id` },
 };
 
 export function createEquipmentAdapter(database: AccountDatabase): EquipmentGateway {
 	async function listWithShotCounts<Table extends keyof typeof SOURCES>(scope: JournalScope, table: Table) {
-		const { view, usesRecord } = SOURCES[table];
+		const { view, countRows, recordId } = SOURCES[table];
 		const rows = await database.executeSql<RecordViewRow & { shot_count: number }>(
 			scope.accountId,
 			sql`
-				SELECT ${RECORD_VIEW_COLUMNS},
-					(
-						SELECT total(shot_count) FROM shot_counts counts WHERE counts.team_id = record.team_id AND ${usesRecord}
-					) AS shot_count
-				FROM ${view} record WHERE record.team_id = ${scope.teamId}
+				SELECT ${RECORD_VIEW_COLUMNS}, coalesce(usage.shot_count, 0) AS shot_count
+				FROM ${view} record
+				LEFT JOIN (
+					SELECT ${recordId} AS record_id, total(counts.shot_count) AS shot_count
+					FROM ${countRows} WHERE counts.team_id = ${scope.teamId} GROUP BY record_id
+				) usage ON usage.record_id = record.id
+				WHERE record.team_id = ${scope.teamId}
 				ORDER BY record.sort_value, record.id`,
 		);
 		return rows.map((row) => ({ ...parseRecordView<Table>(row), shotCount: row.shot_count }));

@@ -7,7 +7,9 @@ import { DisplayNameScreen } from "@/app/adapters/primary/react/features/account
 import { useIsSessionExpired } from "@/app/adapters/primary/react/features/account/viewModels/useIsSessionExpired";
 import { BagDetailScreen } from "@/app/adapters/primary/react/features/bags/screens/BagDetailScreen";
 import { BagFormScreen } from "@/app/adapters/primary/react/features/bags/screens/BagFormScreen";
+import { CareTaskFormScreen } from "@/app/adapters/primary/react/features/care/screens/CareTaskFormScreen";
 import { CompareShotsScreen } from "@/app/adapters/primary/react/features/dialIn/screens/CompareShotsScreen";
+import { EquipmentDetailScreen } from "@/app/adapters/primary/react/features/equipment/screens/EquipmentDetailScreen";
 import { EquipmentFormScreen } from "@/app/adapters/primary/react/features/equipment/screens/EquipmentFormScreen";
 import { QuickSetupScreen } from "@/app/adapters/primary/react/features/equipment/screens/QuickSetupScreen";
 import { SetupFormScreen } from "@/app/adapters/primary/react/features/equipment/screens/SetupFormScreen";
@@ -51,6 +53,8 @@ export function SignedInNavigator() {
 			<Stack.Screen name="CoffeeUseForm" getComponent={() => CoffeeUseFormScreen} />
 			<Stack.Screen name="PortionBatchForm" getComponent={() => PortionBatchFormScreen} />
 			<Stack.Screen name="EquipmentForm" getComponent={() => EquipmentFormScreen} />
+			<Stack.Screen name="EquipmentDetail" getComponent={() => EquipmentDetailScreen} />
+			<Stack.Screen name="CareTaskForm" getComponent={() => CareTaskFormScreen} />
 			<Stack.Screen name="Grinder" getComponent={() => GrinderScreen} />
 			<Stack.Screen name="DialForm" getComponent={() => DialFormScreen} />
 			<Stack.Screen name="SetupForm" getComponent={() => SetupFormScreen} />

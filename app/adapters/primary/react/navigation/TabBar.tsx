@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
 
+import { CareDueBadge } from "@/app/adapters/primary/react/features/care/components/CareDueBadge";
 import { TeamNoticeBadge } from "@/app/adapters/primary/react/features/team/components/TeamNoticeBadge";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -46,6 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 						>
 							{route.name}
 						</Text>
+						{route.name === "Equipment" && <CareDueBadge />}
 						{route.name === "Settings" && <TeamNoticeBadge />}
 					</Touchable>
 				);

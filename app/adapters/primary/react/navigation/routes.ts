@@ -34,6 +34,8 @@ export type StackRoutes = {
 	CoffeeUseForm: { bagId: string; coffeeUseId?: string };
 	PortionBatchForm: { bagId: string; batchId?: string };
 	EquipmentForm: { equipmentId?: string; kind?: EquipmentKind; returnTo?: "SetupForm" };
+	EquipmentDetail: { equipmentId: string };
+	CareTaskForm: { equipmentId: string } | { taskId: string };
 	Grinder: { grinderId: string };
 	DialForm: { grinderId: string };
 	SetupForm: { setupId?: string; createdEquipmentId?: string; returnTo?: "ShotForm" };

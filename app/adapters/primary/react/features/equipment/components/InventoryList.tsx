@@ -1,87 +1,94 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { CareTaskRow } from "@/app/adapters/primary/react/features/care/components/CareTaskRow";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
-import { spacing } from "@/app/adapters/primary/react/theme/layout";
+import { colors } from "@/app/adapters/primary/react/theme/colors";
+import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
-import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
+import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
-import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
-import { listActiveEquipment } from "@/app/core/equipment/equipmentLists";
-import { EQUIPMENT_KINDS } from "@/contract/equipment";
+import type { CareStatus } from "@/app/core/care/careStatus";
+import type { Equipment } from "@/app/core/equipment/equipment.gateway";
+import { describeEquipment } from "@/app/core/equipment/equipmentLists";
 
-import { KIND_PRESENTATION } from "../equipmentKinds";
+import { buildInventoryEntries, type InventoryEntry, SETUPS_TITLE } from "../inventoryEntries";
 import type { Inventory } from "../viewModels/useInventory";
 import { EquipmentRow, SetupRow } from "./InventoryRows";
 
-export function InventoryList({ equipment, setups }: Inventory) {
-	const navigation = useStackNavigation();
-	const activeSetups = setups.filter((setup) => setup.retired_at === null);
-	const retiredSetups = setups.filter((setup) => setup.retired_at !== null);
-	const retiredItems = equipment.filter((item) => item.retired_at !== null);
-
-	const renderSetup = (setup: Setup) => <SetupRow key={setup.id} setup={setup} equipment={equipment} />;
-	const renderItem = (item: Equipment) => <EquipmentRow key={item.id} item={item} />;
-
+export function InventoryList({
+	inventory,
+	careStatuses,
+}: {
+	inventory: Inventory;
+	careStatuses: CareStatus[];
+}) {
 	return (
-		<>
-			<Section
-				title="Setups"
-				trailing={
-					<Button variant="link" label="New setup" onPress={() => navigation.navigate("SetupForm", {})} />
-				}
-			>
-				{activeSetups.length === 0 && (
-					<ListRow
-						title="No setups yet"
-						subtitle="Combine a grinder, basket and machine, then choose them for a shot in one tap."
-					/>
-				)}
-				{activeSetups.map(renderSetup)}
-			</Section>
-			{EQUIPMENT_KINDS.map((kind) => {
-				const items = listActiveEquipment(kind, equipment);
-				if (items.length === 0) return null;
-				return (
-					<Section key={kind} title={KIND_PRESENTATION[kind].pluralLabel}>
-						{items.map(renderItem)}
-					</Section>
-				);
-			})}
-			{retiredItems.length + retiredSetups.length > 0 && (
-				<Section title="Retired">
-					{retiredItems.map(renderItem)}
-					{retiredSetups.map(renderSetup)}
-				</Section>
+		<RecyclingList
+			data={buildInventoryEntries(inventory, careStatuses)}
+			keyExtractor={(entry) => entry.key}
+			getItemType={(entry) => entry.type}
+			renderItem={({ item: entry }) => (
+				<View style={[styles.entry, entry.isLast && styles.lastEntry]}>
+					{entry.isFirst && <InventoryHeading title={entry.sectionTitle} />}
+					<View
+						testID={`${entry.sectionTitle} entry`}
+						style={[styles.row, entry.isFirst && styles.firstRow, entry.isLast && styles.lastRow]}
+					>
+						<InventoryRow entry={entry} equipment={inventory.equipment} />
+					</View>
+				</View>
 			)}
-		</>
+			// By default a new first row is inserted above the viewport.
+			maintainVisibleContentPosition={{ disabled: true }}
+			showsVerticalScrollIndicator={false}
+		/>
 	);
 }
 
-function Section({
-	title,
-	trailing,
-	children,
-}: {
-	title: string;
-	trailing?: ReactNode;
-	children: ReactNode;
-}) {
+function InventoryHeading({ title }: { title: string }) {
+	const navigation = useStackNavigation();
+	if (title !== SETUPS_TITLE) return <SectionHeading title={title} />;
 	return (
-		<View role="group" aria-label={title} style={styles.section}>
-			<SectionHeading
-				title={title}
-				trailing={trailing}
-				style={trailing ? styles.headingWithButton : undefined}
-			/>
-			<ListGroup>{children}</ListGroup>
-		</View>
+		<SectionHeading
+			title={title}
+			trailing={
+				<Button variant="link" label="New setup" onPress={() => navigation.navigate("SetupForm", {})} />
+			}
+			style={styles.headingWithButton}
+		/>
 	);
+}
+
+function InventoryRow({ entry, equipment }: { entry: InventoryEntry; equipment: Equipment[] }) {
+	switch (entry.type) {
+		case "care":
+			return (
+				<CareTaskRow
+					status={entry.status}
+					equipmentName={describeEquipment([entry.status.task.equipment_id], equipment)}
+				/>
+			);
+		case "setup":
+			return <SetupRow setup={entry.setup} equipment={equipment} />;
+		case "item":
+			return <EquipmentRow item={entry.item} />;
+		case "noSetups":
+			return (
+				<ListRow
+					title="No setups yet"
+					subtitle="Combine a grinder, basket and machine, then choose them for a shot in one tap."
+				/>
+			);
+	}
 }
 
 const styles = StyleSheet.create({
-	section: { gap: spacing.gap },
-	// Keeps the button's touch target inside the scroll view, which clips it otherwise.
+	entry: { gap: spacing.gap },
+	lastEntry: { paddingBottom: spacing.gap },
+	row: { backgroundColor: colors.card, borderColor: colors.line, borderWidth: 1, borderBottomWidth: 0 },
+	firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+	lastRow: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+	// Keeps the button's touch target inside its cell, which clips it otherwise.
 	headingWithButton: { marginTop: 0 },
 });

@@ -45,7 +45,7 @@ export function EquipmentRow({ item }: { item: Equipment }) {
 			onPress={() =>
 				item.kind === "grinder"
 					? navigation.navigate("Grinder", { grinderId: item.id })
-					: navigation.navigate("EquipmentForm", { equipmentId: item.id })
+					: navigation.navigate("EquipmentDetail", { equipmentId: item.id })
 			}
 		/>
 	);

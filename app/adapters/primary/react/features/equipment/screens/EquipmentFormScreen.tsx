@@ -2,16 +2,15 @@ import { RecordLoader } from "@/app/adapters/primary/react/features/records/comp
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 
 import { EquipmentForm } from "../components/EquipmentForm";
-import { useInventory } from "../viewModels/useInventory";
+import { useEquipmentItem } from "../viewModels/useInventory";
 
 export function EquipmentFormScreen({ route }: ScreenProps<"EquipmentForm">) {
 	const { equipmentId, kind, returnTo } = route.params;
-	const query = useInventory();
+	const query = useEquipmentItem(equipmentId);
 	if (!equipmentId) return <EquipmentForm item={null} defaultKind={kind} returnTo={returnTo} />;
 
-	const currentItem = query.data && (query.data.equipment.find(({ id }) => id === equipmentId) ?? null);
 	return (
-		<RecordLoader noun="item" query={{ ...query, data: currentItem }}>
+		<RecordLoader noun="item" query={query}>
 			{(item, isDeleted) => <EquipmentForm item={item} isDeleted={isDeleted} />}
 		</RecordLoader>
 	);

@@ -29,10 +29,12 @@ export function useEquipmentForm({ item, defaultKind = "grinder", returnTo }: Eq
 	const { data: setups = [] } = equipmentQueries.useListSetupsQuery();
 	const containingSetups = item ? listSetupsContaining(item.id, setups) : [];
 
-	/** Also leaves the Grinder screen under the form, if the item is not a grinder any more. */
-	function leaveForm(isGrinder: boolean) {
-		const isAboveGrinderScreen = navigation.getState().routes.at(-2)?.name === "Grinder";
-		navigation.pop(isAboveGrinderScreen && !isGrinder ? 2 : 1);
+	/** Also leaves the item's screen under the form, unless it suits `kind`, which is null for a deleted item. */
+	function leaveForm(kind: EquipmentKind | null) {
+		const previousRoute = navigation.getState().routes.at(-2)?.name;
+		const isAboveItemScreen = previousRoute === "Grinder" || previousRoute === "EquipmentDetail";
+		const expectedRoute = kind === "grinder" ? "Grinder" : "EquipmentDetail";
+		navigation.pop(isAboveItemScreen && (kind === null || previousRoute !== expectedRoute) ? 2 : 1);
 	}
 
 	const recordForm = useRecordForm({
@@ -42,7 +44,7 @@ export function useEquipmentForm({ item, defaultKind = "grinder", returnTo }: Eq
 		saveRecord: saveEquipment,
 		onSaved(equipmentId) {
 			if (returnTo) navigation.popTo(returnTo, { createdEquipmentId: equipmentId }, { merge: true });
-			else leaveForm(recordForm.form.getValues("kind") === "grinder");
+			else leaveForm(recordForm.form.getValues("kind"));
 		},
 	});
 
@@ -52,7 +54,7 @@ export function useEquipmentForm({ item, defaultKind = "grinder", returnTo }: Eq
 		...recordForm,
 		closeForm() {
 			recordForm.submission.guard.allowLeave();
-			leaveForm(false);
+			leaveForm(null);
 		},
 		kindRestriction: item && !isKindEdited ? describeKindRestriction(item, setups) : null,
 		deleteRestriction: item && describeDeleteRestriction(item, containingSetups),

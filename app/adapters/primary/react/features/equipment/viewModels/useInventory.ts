@@ -25,3 +25,12 @@ export function useInventory() {
 		refetch: () => Promise.all([equipmentQuery.refetch(), setupsQuery.refetch()]),
 	};
 }
+
+/** `data` is null if no item has `equipmentId`. */
+export function useEquipmentItem(equipmentId: string | undefined) {
+	const query = useInventory();
+	return {
+		...query,
+		data: query.data && (query.data.equipment.find(({ id }) => id === equipmentId) ?? null),
+	};
+}

@@ -1,3 +1,5 @@
+import { CareCard } from "@/app/adapters/primary/react/features/care/components/CareCard";
+import { EquipmentSummaryCard } from "@/app/adapters/primary/react/features/equipment/components/EquipmentSummaryCard";
 import { DeletedRecordState } from "@/app/adapters/primary/react/features/records/components/DeletedRecordState";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
@@ -5,8 +7,8 @@ import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 
 import { DialCard } from "../components/DialCard";
-import { GrinderSummaryCard } from "../components/GrinderSummaryCard";
 import { StepEffectCard } from "../components/StepEffectCard";
+import { describeUsage } from "../grinderText";
 import { useGrinder } from "../viewModels/useGrinder";
 
 export function GrinderScreen({ route }: ScreenProps<"Grinder">) {
@@ -20,9 +22,13 @@ export function GrinderScreen({ route }: ScreenProps<"Grinder">) {
 				{(detail) =>
 					detail ? (
 						<>
-							<GrinderSummaryCard {...detail} />
+							<EquipmentSummaryCard
+								item={detail.grinder}
+								usageText={describeUsage(detail.grinder.shotCount, detail.groundGrams)}
+							/>
 							<StepEffectCard {...detail} />
 							<DialCard {...detail} onSelectNotation={setNotation} onEdit={editDial} />
+							<CareCard item={detail.grinder} />
 						</>
 					) : (
 						<DeletedRecordState noun="grinder" />

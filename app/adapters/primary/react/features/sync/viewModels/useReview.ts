@@ -44,6 +44,8 @@ export function useReview() {
 			navigation.navigate("PortionBatchForm", { bagId: String(fields.bag_id), batchId: id }),
 		coffee_uses: ({ id, fields }) =>
 			navigation.navigate("CoffeeUseForm", { bagId: String(fields.bag_id), coffeeUseId: id }),
+		care_tasks: ({ id }) => navigation.navigate("CareTaskForm", { taskId: id }),
+		care_completions: ({ fields }) => navigation.navigate("CareTaskForm", { taskId: String(fields.task_id) }),
 	};
 
 	return {

@@ -34,7 +34,10 @@ function ExportCards({
 	backupTask,
 	csvTask,
 	stockTask,
+	careExportTask,
 }: ExportCardsProps) {
+	const isOtherTaskRunning = (task: typeof backupTask) =>
+		[backupTask, csvTask, stockTask, careExportTask].some((other) => other !== task && other.isRunning);
 	const countPhrases = listCountPhrases(counts);
 	if (!isJournalFetched && countPhrases.length === 0) {
 		if (fetching.isRunning) return <LoadingState message={`Fetching “${teamName}”…`} />;
@@ -74,7 +77,7 @@ function ExportCards({
 					task={backupTask}
 					label="Export backup"
 					icon="share-outline"
-					disabled={csvTask.isRunning || stockTask.isRunning}
+					disabled={isOtherTaskRunning(backupTask)}
 				/>
 			</Card>
 			<Card>
@@ -91,7 +94,7 @@ function ExportCards({
 					variant="secondary"
 					label="Export CSV"
 					icon="grid-outline"
-					disabled={backupTask.isRunning || stockTask.isRunning || counts.shots === 0}
+					disabled={isOtherTaskRunning(csvTask) || counts.shots === 0}
 				/>
 			</Card>
 			{counts.coffee_uses + counts.portion_batches > 0 && (
@@ -104,7 +107,21 @@ function ExportCards({
 						variant="secondary"
 						label="Export stock"
 						icon="grid-outline"
-						disabled={backupTask.isRunning || csvTask.isRunning}
+						disabled={isOtherTaskRunning(stockTask)}
+					/>
+				</Card>
+			)}
+			{counts.care_tasks > 0 && (
+				<Card>
+					<Eyebrow>CSV file</Eyebrow>
+					<Text variant="title">Care spreadsheet</Text>
+					<Text tone="soft">Your equipment’s tasks, and each time that one was done.</Text>
+					<TaskButton
+						task={careExportTask}
+						variant="secondary"
+						label="Export care"
+						icon="grid-outline"
+						disabled={isOtherTaskRunning(careExportTask)}
 					/>
 				</Card>
 			)}

@@ -6,6 +6,7 @@ import { selectLastSyncedAt } from "@/app/core/sync/sync.selector";
 import type { TaskOptions } from "@/app/core/transfer/ProgressTracker";
 import { transferQueries } from "@/app/core/transfer/transfer.queries";
 import { type BackupExport, exportBackup } from "@/app/core/transfer/usecases/exportBackup";
+import { exportCareCsv } from "@/app/core/transfer/usecases/exportCareCsv";
 import { exportShotsCsv } from "@/app/core/transfer/usecases/exportShotsCsv";
 import { exportStockCsv } from "@/app/core/transfer/usecases/exportStockCsv";
 import { type StaleJournal, syncForExport } from "@/app/core/transfer/usecases/syncForExport";
@@ -50,6 +51,7 @@ export function useExport(team: TeamSummary) {
 
 	const csvTask = useCancellableTask((task) => shareCsv(exportShotsCsv, task), FAILURE_MESSAGE);
 	const stockTask = useCancellableTask((task) => shareCsv(exportStockCsv, task), FAILURE_MESSAGE);
+	const careExportTask = useCancellableTask((task) => shareCsv(exportCareCsv, task), FAILURE_MESSAGE);
 
 	const backupTask = useCancellableTask(async (task) => {
 		const staleJournal = await syncFirst(task);
@@ -68,6 +70,7 @@ export function useExport(team: TeamSummary) {
 		fetching,
 		csvTask,
 		stockTask,
+		careExportTask,
 		backupTask,
 		gapSheetProps: {
 			...describeExportGaps(staleJournal, missingAttachments),

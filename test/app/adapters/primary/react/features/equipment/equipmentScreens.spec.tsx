@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, within } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
 
 import { addBag, addEquipment, addSetup, addShot } from "@/test/support/app/journalActions";
 import { rejectRecord } from "@/test/support/app/rejectRecord";
@@ -21,8 +21,8 @@ async function renderEquipmentTab() {
 	await pressTab("Equipment");
 }
 
-async function findRow(sectionTitle: string, rowTitle: string) {
-	return within(await screen.findByLabelText(sectionTitle)).findByText(rowTitle);
+function findRow(sectionTitle: string, rowTitle: string) {
+	return waitFor(() => within(screen.getByTestId(`${sectionTitle} entry`)).getByText(rowTitle));
 }
 
 async function renderForm(sectionTitle: string, rowTitle: string) {
@@ -37,6 +37,12 @@ describe("the Equipment tab", () => {
 		await renderEquipmentTab();
 		expect(await findRow("Retired", "Niche Zero")).toBeOnTheScreen();
 		expect(screen.queryByText("Grinders")).not.toBeOnTheScreen();
+	});
+
+	it("mounts only the rows near the viewport", async () => {
+		for (let index = 0; index < 100; index++) await addEquipment(app);
+		await renderEquipmentTab();
+		expect((await screen.findAllByTestId("equipment-row")).length).toBeLessThan(40);
 	});
 
 	it("flags a setup that contains a retired item", async () => {

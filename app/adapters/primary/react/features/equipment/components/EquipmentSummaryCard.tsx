@@ -4,23 +4,22 @@ import { useNoShotsText } from "@/app/adapters/primary/react/features/sync/viewM
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
-import type { GrinderDetail } from "@/app/core/grinders/grinders.queries";
+import type { Equipment } from "@/app/core/equipment/equipment.gateway";
 
-import { describeUsage } from "../grinderText";
-
-export function GrinderSummaryCard({ grinder, groundGrams }: GrinderDetail) {
+/** `usageText` is shown for an item that has shots. */
+export function EquipmentSummaryCard({ item, usageText }: { item: Equipment; usageText: string }) {
 	const noShotsText = useNoShotsText();
 	return (
 		<Card style={styles.card}>
-			{grinder.brand !== "" && <Eyebrow>{grinder.brand}</Eyebrow>}
-			<Text variant="title">{grinder.model}</Text>
+			{item.brand !== "" && <Eyebrow>{item.brand}</Eyebrow>}
+			<Text variant="title">{item.model}</Text>
 			<Text variant="detail" tone="soft">
-				{grinder.shotCount === 0 ? noShotsText : describeUsage(grinder.shotCount, groundGrams)}
-				{grinder.retired_at !== null && " · retired"}
+				{item.shotCount === 0 ? noShotsText : usageText}
+				{item.retired_at !== null && " · retired"}
 			</Text>
-			{grinder.notes ? (
+			{item.notes ? (
 				<Text selectable variant="detail" tone="faint">
-					{grinder.notes}
+					{item.notes}
 				</Text>
 			) : null}
 		</Card>
