@@ -11,6 +11,7 @@ import { ADD_EDIT_TRACKING } from "./migrations/008-addEditTracking";
 import { CREATE_BAG_TOTALS } from "./migrations/009-createBagTotals";
 import { CONVERT_DEDUCTED_BREWS } from "./migrations/010-convertDeductedBrews";
 import { CREATE_BAG_SUMMARIES } from "./migrations/011-createBagSummaries";
+import { CREATE_SHOT_WORDS } from "./migrations/012-createShotWords";
 import type { SqliteConnection } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
@@ -27,6 +28,7 @@ export const MIGRATIONS = [
 	CREATE_BAG_TOTALS,
 	CONVERT_DEDUCTED_BREWS,
 	CREATE_BAG_SUMMARIES,
+	CREATE_SHOT_WORDS,
 ];
 
 // Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.

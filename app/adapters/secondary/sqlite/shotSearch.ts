@@ -22,14 +22,18 @@ export function buildSearchGroups(teamId: string, terms: string[]): Sql[][] {
 		(term) => sql`${buildTermCondition(term)} OR record.bag_id IN (${selectMatchingBagIds(teamId, [term])})`,
 	);
 	const matchingBagIds = selectMatchingBagIds(teamId, terms);
-	// Starts the scan of the time index at the group's newest shot, and skips it if no bag matches.
-	const newestSortValue = sql`
-		SELECT max((SELECT max(sort_value) FROM live_shots WHERE bag_id = bag.id AND team_id = ${teamId}))
-		FROM (${matchingBagIds}) bag`;
+	// Limits the scan to the period in which a shot holds a term, and skips it if none does.
+	const fromMatchingWords = sql`FROM shot_words WHERE (${hasOwnMatch}) AND team_id = ${teamId}`;
 	return [
-		[...termConditions, hasOwnMatch],
 		[
-			sql`record.sort_value <= (${newestSortValue})`,
+			sql`record.sort_value >= (SELECT min(min_sort_value) ${fromMatchingWords})`,
+			sql`record.sort_value <= (SELECT max(max_sort_value) ${fromMatchingWords})`,
+			hasOwnMatch,
+			...termConditions,
+		],
+		[
+			// The bound is NULL if no bag matches, which skips the scan. EXISTS would be tested for each shot.
+			sql`record.sort_value > (SELECT '' FROM (${matchingBagIds}))`,
 			sql`+record.bag_id IN (${matchingBagIds})`,
 			sql`NOT (${hasOwnMatch})`,
 		],

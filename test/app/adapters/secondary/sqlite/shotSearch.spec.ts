@@ -1,5 +1,5 @@
 import type { PageCursor } from "@/app/core/journal/journal.model";
-import { addBag, addSetup, addShot, listShots } from "@/test/support/app/journalActions";
+import { addBag, addSetup, addShot, editRecord, listShots } from "@/test/support/app/journalActions";
 import { explainQuery } from "@/test/support/app/queryPlans";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 
@@ -27,6 +27,7 @@ it.each([
 	["หวาน", "รสชาติหวานมาก", "หวาน"],
 	["초콜릿", "다크초콜릿 맛", "초콜릿"],
 	["قهوة", "والقهوة", "قهوة"],
+	["tea", 'A \\ "tea" note', "tea"],
 	["🍑", "peach🍑", "🍑"],
 	["a[1]*?", "Lot a[1]*?", "a[1]*?"],
 ])("finds %j in %j as %j", async (searchQuery, notes, expectedMatch) => {
@@ -53,8 +54,39 @@ it("shortens a long note to the words around the match", async () => {
 
 it("searches in the order of the time index, without sorting", async () => {
 	const plan = await explainQuery(app, () => listShots(app, { searchQuery: "peach" }));
-	expect(plan).toContain("shots_by_time (team_id=? AND sort_value<?)");
+	expect(plan).toContain("shots_by_time (team_id=? AND sort_value>?)");
 	expect(plan).not.toContain("TEMP B-TREE");
+});
+
+it("reads a shot's own text only within the period of the matching words", async () => {
+	for (const notes of ["Peach", "Peachy"]) await addShot(app, bagId, { notes });
+	const page = { cursor: null, limit: 1 };
+	const plan = await explainQuery(app, () =>
+		app.gateways.shots.listShots(app.scope, { searchQuery: "peach" }, page),
+	);
+	expect(plan).toContain("shots_by_time (team_id=? AND sort_value>? AND sort_value<?)");
+});
+
+it.each([
+	{ notes: "Ripe peach" },
+	{ pulled_at: "2020-01-01T08:00:00.000Z" },
+	{ pulled_at: "2030-01-01T08:00:00.000Z" },
+])("still finds a shot after the edit %j", async (changes) => {
+	await editRecord(app, "shots", await addShot(app, bagId, { notes: "Peach" }), changes);
+	expect(await listShots(app, { searchQuery: "peach" })).toHaveLength(1);
+});
+
+it("still finds a word that another shot has lost", async () => {
+	await addShot(app, bagId, { notes: "Peach" });
+	await editRecord(app, "shots", await addShot(app, bagId, { notes: "Peach peach" }), { notes: null });
+	expect(await listShots(app, { searchQuery: "peach" })).toHaveLength(1);
+});
+
+it("keeps no word of an erased journal", async () => {
+	await editRecord(app, "shots", await addShot(app, bagId, { notes: "Peach peach" }), { notes: "Melon" });
+	await app.gateways.syncStore.runTransaction(app.scope, (transaction) => transaction.eraseTeam());
+	const database = app.sqliteDriver.files.get(`${app.scope.accountId}.db`)!;
+	expect(database.all("SELECT * FROM shot_words")).toEqual([]);
 });
 
 describe("a word that is also in the bag's notes", () => {

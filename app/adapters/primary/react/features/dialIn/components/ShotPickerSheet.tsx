@@ -15,6 +15,13 @@ interface ShotPickerSheetProps {
 	onClose: () => void;
 }
 
+/** A search result has the matched text as its second line. */
+function describeShot(shot: Shot): string {
+	const { excerpt } = shot;
+	const recipeText = `${getBagName(shot)} · ${formatRatio(shot)} · ${formatDecimal(shot.time_s)} s · grind ${shot.grind}`;
+	return excerpt ? `${recipeText}\n${excerpt.before}${excerpt.match}${excerpt.after}` : recipeText;
+}
+
 /** Mounted only while open, so that it queries nothing until then. */
 export function ShotPickerSheet({ selectedShot, onSelect, onClose }: ShotPickerSheetProps) {
 	const today = useToday();
@@ -27,7 +34,7 @@ export function ShotPickerSheet({ selectedShot, onSelect, onClose }: ShotPickerS
 			options={picker.shots.map((shot) => ({
 				value: shot.id,
 				title: [formatDayAndTime(shot.pulled_at, today), formatTaste(shot)].filter(Boolean).join(" · "),
-				subtitle: `${getBagName(shot)} · ${formatRatio(shot)} · ${formatDecimal(shot.time_s)} s · grind ${shot.grind}`,
+				subtitle: describeShot(shot),
 				isSelected: shot.id === selectedShot?.id,
 			}))}
 			onSelect={onSelect}
