@@ -1,3 +1,5 @@
+import { group } from "d3-array";
+
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
 import type { Bag } from "@/app/core/bags/bags.gateway";
@@ -11,11 +13,11 @@ import { refreshShotDrafts } from "@/app/core/shots/usecases/storeShotDraft";
 import type { Gateways } from "@/app/store/gateways";
 import type { AppThunk } from "@/app/store/types";
 import { ATTACHMENT_FIELD_NAMES } from "@/contract/attachments";
-import { computeAdjustmentGrams } from "@/contract/bagStock";
 import type { RecordFields, RecordKey } from "@/contract/records";
 import { listParentKeys } from "@/contract/references";
 
 import { readMovedContent } from "../movedContent";
+import { copyBagStock } from "../movedStock";
 import { selectIsRemovedFrom, selectOwnWorkspace } from "../team.selector";
 import { eraseRemovedWorkspace } from "./eraseRemovedWorkspace";
 import { openWorkspace } from "./openWorkspace";
@@ -46,16 +48,6 @@ async function listNewBags(
 	return newBags;
 }
 
-/** Gives the copy of a bag its original's remaining grams, although most of its shots stay with the team. */
-function restoreRemainingGrams({ id, remainingGrams }: Bag): AppThunk<Promise<void>> {
-	return async (dispatch, getState, { bags }) => {
-		const copy = await bags.findBag(selectJournalScope(getState()), id);
-		if (!copy || copy.remainingGrams === remainingGrams) return;
-		const adjustment_g = computeAdjustmentGrams(copy.weight_g, copy.consumedGrams, remainingGrams);
-		await dispatch(writeJournal((writer) => writer.updateRecord("bags", id, { adjustment_g })));
-	};
-}
-
 /** If the target already has `record`, it takes only the unsent changes. */
 function copyRecord(writer: JournalWriter, record: StoredRecord) {
 	const fields = omitAttachmentFields(record.fields);
@@ -80,14 +72,15 @@ function copyLocalWork(source: JournalScope): AppThunk<Promise<void>> {
 			readMovedContent(transaction, drafts.flatMap(listDraftKeys)),
 		);
 		const newBags = await listNewBags(gateways, source, target, records);
+		const recordsByBagId = group(records, ({ fields }) => fields.bag_id);
 
 		await dispatch(
 			writeJournal(async (writer) => {
 				for (const record of records) await copyRecord(writer, record);
+				for (const bag of newBags) await copyBagStock(writer, bag, recordsByBagId.get(bag.id) ?? []);
 				for (const attachment of attachments) await copyAttachment(writer, attachment);
 			}),
 		);
-		for (const bag of newBags) await dispatch(restoreRemainingGrams(bag));
 		for (const draft of drafts)
 			await gateways.keyValues.writeValue(target, getShotDraftKey(draft.shotId), draft);
 		dispatch(refreshShotDrafts());
