@@ -20,6 +20,9 @@ export const colors = {
 	overExtracted: "#C98BB0",
 	balanced: "#62BE98",
 	danger: "#F0766A",
+
+	/** Invisible, but not transparent: on Android, Gesture Handler passes touches through a view without a background. */
+	touchBlocker: "#00000001",
 } as const;
 
 /** The grounds of a bag without a photo. Text on them is `onCopper`. */

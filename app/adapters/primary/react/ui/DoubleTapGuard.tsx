@@ -1,6 +1,8 @@
 import { createContext, use, useCallback, useEffect, useRef, useState, type ReactNode } from "react";
 import { I18nManager, StyleSheet, View, type GestureResponderEvent } from "react-native";
 
+import { colors } from "@/app/adapters/primary/react/theme/colors";
+
 const BLOCK_DURATION_MS = 600;
 const BLOCK_RADIUS = 32;
 // A right-to-left layout mirrors `left`, but not the coordinates of a touch.
@@ -40,7 +42,7 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
 			<BlockSecondTapContext value={blockSecondTap}>{children}</BlockSecondTapContext>
 			{blockedPoint && (
 				<View
-					collapsable={false}
+					testID="double-tap-blocker"
 					style={[
 						styles.blocker,
 						{ [LEFT_EDGE]: blockedPoint.x - BLOCK_RADIUS, top: blockedPoint.y - BLOCK_RADIUS },
@@ -53,5 +55,10 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
 	root: { flex: 1, overflow: "hidden" },
-	blocker: { position: "absolute", width: 2 * BLOCK_RADIUS, height: 2 * BLOCK_RADIUS },
+	blocker: {
+		position: "absolute",
+		width: 2 * BLOCK_RADIUS,
+		height: 2 * BLOCK_RADIUS,
+		backgroundColor: colors.touchBlocker,
+	},
 });
