@@ -7,13 +7,13 @@ import { computeLooseGrams, hasPortionsLeft } from "@/contract/portionStock";
 import { shotFieldsSchema } from "@/contract/shot";
 
 type PortionDraft = Pick<ShotDraft, "originalFields"> & {
-	values: Pick<ShotDraft["values"], "portionChoice" | "dose_g" | "pulled_at">;
+	values: Pick<ShotDraft["values"], "portionChoice" | "dose_g" | "pulled_at" | "interruptedAt">;
 };
 
 /** The oldest portion, once the bag has less than a dose or its last shot took a portion. */
 export function findDefaultBatchId(
 	bag: Bag,
-	{ dose_g, pulled_at }: Omit<PortionDraft["values"], "portionChoice">,
+	{ dose_g, pulled_at }: Pick<ShotDraft["values"], "dose_g" | "pulled_at">,
 ): string | null {
 	const batch = bag.portionBatches.find(hasPortionsLeft);
 	if (!batch || (pulled_at !== null && parseISO(pulled_at) < parseISO(batch.freeze_date))) return null;
@@ -28,9 +28,9 @@ export function getOriginalBatchId({ originalFields }: Pick<ShotDraft, "original
 
 /** The `portion_batch_id` with which `draft` would be saved to `bag`. */
 export function resolvePortionBatchId(draft: PortionDraft, bag: Bag): string | null {
-	const { portionChoice } = draft.values;
+	const { portionChoice, dose_g, pulled_at, interruptedAt } = draft.values;
 	if (portionChoice?.bagId === bag.id) return portionChoice.batchId;
 	return draft.originalFields.bag_id === bag.id
 		? getOriginalBatchId(draft)
-		: findDefaultBatchId(bag, draft.values);
+		: findDefaultBatchId(bag, { dose_g, pulled_at: pulled_at ?? interruptedAt });
 }

@@ -76,6 +76,11 @@ describe("with 10 g in the bag and 10 × 18 g frozen,", () => {
 		expect((await readStock()).portionCount).toBe(10);
 	});
 
+	it("a resumed draft from before the freeze takes none", async () => {
+		await saveNewShot({ interruptedAt: "2026-01-12T08:00:00.000Z" });
+		expect((await readStock()).portionCount).toBe(10);
+	});
+
 	it("a deleted shot gives its portion back", async () => {
 		await app.store.dispatch(deleteRecord({ table: "shots", id: await saveNewShot() }));
 		expect(await readStock()).toEqual({ looseGrams: 10, portionCount: 10 });

@@ -8,14 +8,14 @@ import { findPortionBatch, hasPortionsLeft } from "@/contract/portionStock";
 
 /** Null until the shot's bag has loaded. */
 export function usePortionInput(editor: ShotEditor) {
-	const [bagId, portionChoice, dose_g, pulled_at] = useWatch({
+	const [bagId, portionChoice, dose_g, pulled_at, interruptedAt] = useWatch({
 		control: editor.form.control,
-		name: ["bag_id", "portionChoice", "dose_g", "pulled_at"],
+		name: ["bag_id", "portionChoice", "dose_g", "pulled_at", "interruptedAt"],
 	});
 	const { currentData: bag } = bagQueries.useFindBagQuery(bagId ?? skipToken);
 	if (!bag) return null;
 
-	const draft = { ...editor.getDraft(), values: { portionChoice, dose_g, pulled_at } };
+	const draft = { ...editor.getDraft(), values: { portionChoice, dose_g, pulled_at, interruptedAt } };
 	const selectedBatch = findPortionBatch(bag, resolvePortionBatchId(draft, bag));
 	const ownBatchIds = [selectedBatch?.id, getOriginalBatchId(draft)];
 	return {
