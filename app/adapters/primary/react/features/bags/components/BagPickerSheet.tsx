@@ -15,8 +15,13 @@ interface BagPickerSheetProps {
 	onAdd?: () => void;
 }
 
-function getEmptyMessage(hasError: boolean, searchQuery: string): string {
+function getEmptyMessage({
+	hasError,
+	isJournalIncomplete,
+	searchQuery,
+}: ReturnType<typeof useBagPicker>): string {
 	if (hasError) return "Your bags couldn’t be loaded. Close this and try again.";
+	if (isJournalIncomplete) return "Your bags haven’t all been fetched yet.";
 	return searchQuery ? "No bag matches your search." : "You have no open or unopened bags.";
 }
 
@@ -51,7 +56,7 @@ function BagPicker({ onClose, selectedId, onSelect, purpose, onAdd }: BagPickerS
 			addAction={onAdd && { label: "Add bag", onPress: onAdd }}
 			search={picker.isSearchable ? search : undefined}
 			onEndReached={picker.loadNextPage}
-			emptyMessage={getEmptyMessage(picker.hasError, picker.searchQuery)}
+			emptyMessage={getEmptyMessage(picker)}
 		/>
 	);
 }

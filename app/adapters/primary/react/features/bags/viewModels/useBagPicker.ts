@@ -1,7 +1,9 @@
 import { useState } from "react";
 
+import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
 import { bagQueries } from "@/app/core/bags/bags.queries";
+import { selectIsJournalIncomplete } from "@/app/core/sync/sync.selector";
 
 const MAX_BAG_COUNT_WITHOUT_SEARCH = 7;
 
@@ -20,6 +22,7 @@ export function useBagPicker(secondStatus: "unopened" | "completed") {
 	return {
 		isLoading: queries.some((query) => query.isLoading),
 		hasError: queries.some((query) => query.isError),
+		isJournalIncomplete: useAppSelector(selectIsJournalIncomplete),
 		bags: openQuery.hasNextPage ? openBags : [...openBags, ...secondBags],
 		loadNextPage: openQuery.hasNextPage ? loadOpenPage : loadSecondPage,
 		isSearchable: bagCount > MAX_BAG_COUNT_WITHOUT_SEARCH,

@@ -54,3 +54,10 @@ it("can be searched once it has eight bags", async () => {
 	await waitFor(() => expect(getBagOptions().length).toBe(1));
 	expect(screen.getByRole("radio", { name: "Sealed bag" })).toBeOnTheScreen();
 });
+
+it("does not say that an unfetched journal has no bags", async () => {
+	await renderApp(await startTestApp());
+	await pressButton("New shot");
+	await pressButton(/^Bag/);
+	expect(await screen.findByText("Your bags haven’t all been fetched yet.")).toBeOnTheScreen();
+});
