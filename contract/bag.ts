@@ -62,6 +62,8 @@ export const BAG_KIND = defineRecordKind(bagFieldsSchema, {
 	fieldGroups: [
 		["weight_g", "adjustment_g", "remaining_set_at"],
 		["price", "currency"],
+		["status", "completed_at"],
+		["freeze_date", "thaw_date"],
 	],
 	fields: {
 		roaster: { label: "Roaster", type: "text" },

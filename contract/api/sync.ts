@@ -43,8 +43,8 @@ const recordVersionSchema = z.object({
 const losingVersionSchema = recordVersionSchema.required({ edit_id: true }).extend({
 	/** Present when what lost is a file. `slot` can be one that only a newer app has. */
 	attachment: z.object({ slot: z.string(), path: z.string() }).optional(),
-	/** True for the values that restoring another conflict replaced. */
-	is_replaced: z.boolean().optional(),
+	/** Present for the values that restoring another conflict replaced: who restored it, and when. */
+	replacement: z.object({ user_id: idSchema, replaced_at: timestampSchema }).optional(),
 	/** The users who have dismissed it, and do not see it. No response has this property. */
 	dismissed_by: z.array(idSchema).optional(),
 });

@@ -58,11 +58,11 @@ export function addConflict(
 		edit_id = hashVersion(loser),
 		field_edits,
 		attachment,
-		is_replaced,
+		replacement,
 	} = loser;
 	const { conflicts = [] } = record;
 	if (conflicts.some((conflict) => conflict.edit_id === edit_id)) return record;
-	const conflict = { fields, updated_at, deleted_at, edit_id, field_edits, attachment, is_replaced };
+	const conflict = { fields, updated_at, deleted_at, edit_id, field_edits, attachment, replacement };
 	return { ...mergeEditIds(record, loser), conflicts: [...conflicts, conflict] };
 }
 

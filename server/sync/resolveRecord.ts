@@ -120,7 +120,7 @@ function validateUnknownConflicts(
 	return listUnknownConflicts(pushed, stored).flatMap((loser) => {
 		const resolution = buildVersion({ id, table, ...loser }, {}, context);
 		if (loser.attachment || "rejection" in resolution) return [];
-		return [{ ...resolution.record, is_replaced: loser.is_replaced }];
+		return [{ ...resolution.record, replacement: loser.replacement }];
 	});
 }
 

@@ -52,7 +52,7 @@ export function assertOnlySavedContent(log: WriteLog, { records }: TeamOutcome):
 export function assertNoFalseConflict(log: WriteLog, { records }: TeamOutcome): void {
 	const openIds = records
 		.flatMap(({ conflicts = [] }) => conflicts)
-		.filter(({ attachment, is_replaced }) => !attachment && !is_replaced)
+		.filter(({ attachment, replacement }) => !attachment && !replacement)
 		.map(({ edit_id }) => edit_id);
 	for (const loserId of [...openIds, ...log.resolvedIds]) {
 		const isConcurrent = ({ versionId }: SavedWrite) =>

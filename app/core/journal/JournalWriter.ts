@@ -116,7 +116,7 @@ export class JournalWriter {
 	}
 
 	/** Keeps the values of `fieldNames` in `stored` for Review. Call it before the write that overwrites them. */
-	async addConflict(stored: StoredRecord, fieldNames: string[], flags?: Pick<LosingVersion, "is_replaced">) {
+	async addConflict(stored: StoredRecord, fieldNames: string[], flags?: Pick<LosingVersion, "replacement">) {
 		if (stored.deleted_at !== null || fieldNames.length === 0) return;
 		const loser = buildOverwrittenVersion(stored, fieldNames, this.ids.createId(), this.userId);
 		const conflicts = [...(stored.conflicts ?? []), { ...loser, ...flags }];

@@ -7,6 +7,7 @@ import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { listEditorIds } from "@/contract/conflicts";
 import { dismissAllConflicts, listConflicts, restoreFirstConflict } from "@/test/support/app/reviewActions";
 import { listDifferences } from "@/app/adapters/primary/react/features/sync/conflictTexts";
+import type { BagFields } from "@/contract/bag";
 import { SYNC_LIMITS } from "@/contract/limits";
 import type { ShotFields } from "@/contract/shot";
 import { addBag, addShot, editRecord, findBag } from "@/test/support/app/journalActions";
@@ -107,6 +108,13 @@ describe("a note that Restore replaces", () => {
 		expect((await findShot(memberPhone, shotId))?.notes).toBe("Sour");
 	});
 
+	it("names the restorer on its editor's phone", async () => {
+		await syncMemberFirst();
+		expect(await listConflicts(ownerPhone)).toMatchObject([
+			{ loser: { replacement: { user_id: member.userId } } },
+		]);
+	});
+
 	it("can be brought back by its editor after the restorer dismisses it", async () => {
 		await dismissAllConflicts(memberPhone);
 		await syncMemberFirst();
@@ -160,5 +168,30 @@ describe("a bag's losing correction from 232 g to 154 g", () => {
 		await editBagConcurrently({ weight_g: 1000 });
 		await restoreFirstConflict(memberPhone);
 		expect((await findBag(memberPhone, bagId))?.remainingGrams).toBe(154);
+	});
+});
+
+describe("a bag's restored", () => {
+	async function restoreMemberEdit(memberChanges: Partial<BagFields>, ownerChanges: Partial<BagFields>) {
+		await editRecord(memberPhone, "bags", bagId, memberChanges);
+		ownerPhone.device.clock.timeMs += OWNER_LEAD_MS;
+		await editRecord(ownerPhone, "bags", bagId, ownerChanges);
+		await syncOwnerFirst();
+		await restoreFirstConflict(memberPhone);
+	}
+
+	it("freeze does not take the other phone's thaw date", async () => {
+		await restoreMemberEdit(
+			{ freeze_date: "2026-03-05" },
+			{ freeze_date: "2026-03-02", thaw_date: "2026-03-03" },
+		);
+		expect(await findBag(memberPhone, bagId)).toMatchObject({ freeze_date: "2026-03-05", thaw_date: null });
+	});
+
+	it("reopening does not take the other phone's completion date", async () => {
+		await editRecord(ownerPhone, "bags", bagId, { status: "completed" });
+		await syncOwnerFirst();
+		await restoreMemberEdit({ status: "open" }, { completed_at: "2026-03-03T08:00:00.000Z" });
+		expect(await findBag(memberPhone, bagId)).toMatchObject({ status: "open", completed_at: null });
 	});
 });

@@ -3,13 +3,16 @@ import { createTestAccount, createTestMember, type TestAccount } from "@/test/su
 import type { TestServer } from "@/test/support/server/testServer";
 import { registerServerHooks } from "@/test/support/sync/serverFixture";
 import { startSyncedPhone } from "@/test/support/sync/startSyncedPhone";
+import { bagFormSchema, buildBagEditValues } from "@/app/core/bags/bagForm";
+import type { Bag } from "@/app/core/bags/bags.gateway";
+import { saveBag } from "@/app/core/bags/usecases/saveBag";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { listEditorIds } from "@/contract/conflicts";
 import { dismissAllConflicts, listConflicts, restoreFirstConflict } from "@/test/support/app/reviewActions";
 import type { ShotDraft } from "@/app/core/shots/shotDraft";
 import { saveShot } from "@/app/core/shots/usecases/saveShot";
 import { purgeTombstones } from "@/server/sync/purgeTombstones";
-import { addBag, addShot, editRecord } from "@/test/support/app/journalActions";
+import { addBag, addShot, editRecord, findBag } from "@/test/support/app/journalActions";
 import { editDraft, findShot, openDraft } from "@/test/support/app/shotFormActions";
 import { setPhoto, syncInOrder } from "@/test/support/app/syncActions";
 import { pullRecord } from "@/test/support/server/syncClient";
@@ -169,6 +172,33 @@ describe("a form that removes the photo", () => {
 		await syncMemberFirst();
 		await saveRemoval(draft);
 		expect(await listConflicts(memberPhone)).toHaveLength(1);
+	});
+});
+
+describe("a bag form that removes the photo", () => {
+	async function addMemberBagPhoto() {
+		await member.request("PUT", `/bags/${bagId}/photo`, await drawJpeg(MEMBER_WIDTH));
+		await syncInOrder(ownerPhone);
+	}
+
+	async function saveRemoval(loadedBag: Bag) {
+		const output = bagFormSchema.parse({ ...buildBagEditValues(loadedBag), isSavedPhotoRemoved: true });
+		ownerPhone.device.clock.timeMs += OWNER_LEAD_MS;
+		await ownerPhone.store.dispatch(saveBag(bagId, loadedBag, output));
+		await syncOwnerFirst();
+	}
+
+	it("raises no conflict for the one that it loaded", async () => {
+		await addMemberBagPhoto();
+		await saveRemoval((await findBag(ownerPhone, bagId))!);
+		expect(await listConflicts(memberPhone)).toEqual([]);
+	});
+
+	it("keeps one that arrived while it was open", async () => {
+		const loadedBag = (await findBag(ownerPhone, bagId))!;
+		await addMemberBagPhoto();
+		await saveRemoval(loadedBag);
+		expect(await listConflicts(memberPhone)).toMatchObject([{ loser: { attachment: { slot: "photo" } } }]);
 	});
 });
 

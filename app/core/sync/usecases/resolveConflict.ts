@@ -42,7 +42,8 @@ async function restoreFields(writer: JournalWriter, { record, loser }: Conflict)
 	const isDelete = loser.deleted_at !== null;
 	const fieldNames = isDelete ? FIELD_NAMES[table] : listLostFields(record, loser);
 	const replacedNames = fieldNames.filter((name) => !isEmptyValue(fields[name]));
-	await writer.addConflict(record, replacedNames, { is_replaced: true });
+	const replacement = { user_id: writer.userId, replaced_at: writer.currentTimestamp };
+	await writer.addConflict(record, replacedNames, { replacement });
 	if (isDelete) return writer.deleteRecord({ table, id }, { keepsUnsentFiles: true });
 
 	if (isPurged(record) && fieldNames.length === 0) {

@@ -51,7 +51,7 @@ describe("a shot form that is open while another device's notes arrive", () => {
 		await syncInOrder(otherApp, app);
 		expect(await findStoredRecord(app, "shots", shotId)).toMatchObject({
 			fields: { notes: "Jammy" },
-			conflicts: [{ is_replaced: true, fields: { notes: "Sour" } }],
+			conflicts: [{ replacement: expect.anything(), fields: { notes: "Sour" } }],
 		});
 	});
 

@@ -132,7 +132,7 @@ describe("a conflict", () => {
 	});
 
 	it.each([
-		["Restore", restoreConflict, "Kenya", [{ is_replaced: true, fields: { origin: "Peru" } }]],
+		["Restore", restoreConflict, "Kenya", [{ replacement: expect.anything(), fields: { origin: "Peru" } }]],
 		["Dismiss", dismissConflict, "Peru", undefined],
 	])(
 		"is settled for the whole team by %s",

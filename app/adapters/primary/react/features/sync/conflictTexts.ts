@@ -34,11 +34,12 @@ export function describeConflict({ record, loser }: Conflict) {
 			: `Another phone changed the ${slot} before this one reached it. Restore puts it on the ${noun}.`;
 		return { ...texts, verb: "Added", keptHeading: "Now", otherHeading: `This ${slot}`, explanation };
 	}
-	if (loser.is_replaced) {
+	if (loser.replacement) {
 		const explanation = record.deleted_at
 			? `This ${noun} was deleted again from Review. Undo brings it back.`
 			: "A restored edit replaced this. Undo brings it back.";
-		return { ...texts, verb: null, otherHeading: "Before", restoreLabel: "Undo", explanation };
+		const verb = record.deleted_at ? "Deleted" : "Replaced";
+		return { ...texts, verb, otherHeading: "Before", restoreLabel: "Undo", explanation };
 	}
 	if (loser.deleted_at) {
 		const explanation = `Another phone edited this ${noun} afterwards, so it was kept.`;

@@ -63,6 +63,7 @@ export function ConflictCard({ item, context, onRestore, onDismiss }: ConflictCa
 	const { record, loser } = item;
 	const { verb, explanation, restoreLabel } = describeConflict(item);
 	const { editorNames, teammateNames } = useConflictEditors(item);
+	const changedAt = loser.replacement?.replaced_at ?? loser.updated_at;
 	return (
 		<ReviewCard
 			{...describeRecord(record.deleted_at ? { ...record, ...loser } : record, context)}
@@ -70,12 +71,10 @@ export function ConflictCard({ item, context, onRestore, onDismiss }: ConflictCa
 			secondaryAction={{ label: "Dismiss", onPress: onDismiss }}
 		>
 			<View style={styles.summary}>
-				{verb !== null && (
-					<Text variant="label" tone="crema">
-						{verb}
-						{editorNames && ` by ${editorNames}`} · {formatDayAndTime(loser.updated_at, context.today)}
-					</Text>
-				)}
+				<Text variant="label" tone="crema">
+					{verb}
+					{editorNames && ` by ${editorNames}`} · {formatDayAndTime(changedAt, context.today)}
+				</Text>
 				<Text variant="detail" tone="soft">
 					{explanation}
 				</Text>

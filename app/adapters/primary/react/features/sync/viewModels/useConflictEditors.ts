@@ -19,10 +19,11 @@ function selectIsTeammate(state: AppState, userId: string): boolean {
 /** Each text is empty if it names no one. The teammates still see the conflict after the user dismisses it. */
 export function useConflictEditors({ record, loser }: Conflict) {
 	const editorIds = listEditorIds(record, loser);
+	const bylineIds = loser.replacement ? [loser.replacement.user_id] : editorIds;
 	// Refreshes the team if the editor joined since it was cached.
-	useAuthorLabel(editorIds.at(-1) ?? null);
+	useAuthorLabel(bylineIds.at(-1) ?? null);
 	return {
-		editorNames: useAppSelector((state) => selectNames(state, editorIds)),
+		editorNames: useAppSelector((state) => selectNames(state, bylineIds)),
 		teammateNames: useAppSelector((state) =>
 			selectNames(
 				state,

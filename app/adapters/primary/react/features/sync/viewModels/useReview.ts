@@ -31,7 +31,7 @@ export function useReview() {
 		else
 			void runWithToast(
 				restoreConflict(item.record, item.loser.edit_id),
-				item.loser.is_replaced ? "Undone" : "Restored",
+				item.loser.replacement ? "Undone" : "Restored",
 			);
 	}
 

@@ -98,6 +98,13 @@ describe("Review of an edit that lost", () => {
 		expect(await screen.findByLabelText("Weight. Now: 340 g. This edit: 200 g")).toBeVisible();
 	});
 
+	it("says who restored it on the card that undoes the Restore", async () => {
+		await editRecord(otherApp, "bags", bagId, { weight_g: 340 });
+		await openReview();
+		await pressButton("Restore");
+		expect(await screen.findByText(/^Replaced by you · /)).toBeVisible();
+	});
+
 	it("brings a deleted bag back on Restore", async () => {
 		await otherApp.store.dispatch(deleteRecord({ table: "bags", id: bagId }));
 		await openReview();
