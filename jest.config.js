@@ -16,7 +16,13 @@ const UNTRANSPILED_PACKAGES = [
 	"@reduxjs",
 	"@shopify/flash-list",
 	"d3-",
+	"dom-serializer",
+	"domelementtype",
+	"domhandler",
+	"domutils",
+	"entities",
 	"expo",
+	"htmlparser2",
 	"immer",
 	"internmap",
 	"react-native",
@@ -35,7 +41,7 @@ function createNodeProject(displayName, directories) {
 		testPathIgnorePatterns: [DEVICE_ADAPTER_SPECS],
 		setupFilesAfterEnv: [UNREF_TIMERS],
 		transform: { "\\.m?[jt]sx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
-		transformIgnorePatterns: ["/node_modules/(?!(d3-array|internmap|uuid)/)"],
+		transformIgnorePatterns: ["/node_modules/(?!(d3-array|dom[a-z-]+|entities|htmlparser2|internmap|uuid)/)"],
 		moduleNameMapper: rootAlias,
 	};
 }

@@ -45,6 +45,7 @@ async function buildPreview(paths: string[], overrides: Partial<ImportOptions>) 
 			currentTimestamp: now.toISOString(),
 			existingEquipment: [],
 			existingSetups: [],
+			findStoredBagIds: async () => new Set(),
 		},
 	);
 	await source.readRecords(batch, progress);

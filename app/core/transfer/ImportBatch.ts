@@ -28,6 +28,8 @@ export interface ImportContext {
 	currentTimestamp: string;
 	existingEquipment: Equipment[];
 	existingSetups: Setup[];
+	/** Returns those of `ids` that the journal stores, live or deleted. */
+	findStoredBagIds(ids: string[]): Promise<Set<string>>;
 }
 
 interface RecordCandidate<Table extends TableName> {

@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import { bagFieldsSchema } from "@/contract/bag";
 import { createDecimalInputSchema } from "@/contract/formInputs";
@@ -10,6 +10,10 @@ import type { ImportBatch } from "./ImportBatch";
 
 const FALLBACK_SCHEMAS: Record<FallbackName, z.ZodType> = {
 	date: calendarDateSchema,
+	year: z
+		.string()
+		.trim()
+		.regex(/^(19|20)\d\d$/, { error: "Enter a year like 2026" }),
 	dose: createDecimalInputSchema("Dose", "g", shotFieldsSchema.shape.dose_g),
 	grind: shotFieldsSchema.shape.grind,
 	coffee: bagFieldsSchema.shape.name,

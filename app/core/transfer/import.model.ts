@@ -5,7 +5,7 @@ import type { ColumnMapping } from "./log/logColumns";
 
 export type ImportFormat = "backup" | "beanconqueror" | "visualizer" | "spreadsheet";
 
-export const FALLBACK_NAMES = ["date", "dose", "grind", "coffee", "roaster", "bagWeight"] as const;
+export const FALLBACK_NAMES = ["date", "year", "dose", "grind", "coffee", "roaster", "bagWeight"] as const;
 export type FallbackName = (typeof FALLBACK_NAMES)[number];
 
 /** What the user can change in the preview. */
@@ -27,6 +27,7 @@ export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
 	columns: {},
 	fallbacks: {
 		date: "",
+		year: "",
 		dose: "",
 		grind: "",
 		coffee: "Imported coffee",

@@ -21,6 +21,10 @@ const STORED_METHOD = 0;
 // Deflate expands at most 1,032 times, so one chunk inflates to 17 MB at worst.
 const INFLATE_CHUNK_BYTES = 16 * 1024;
 
+export interface ZipEntryFile extends SourceFile {
+	path: string;
+}
+
 interface ZipEntry {
 	path: string;
 	method: number;
@@ -137,17 +141,18 @@ export async function isZipFile(file: PickedFile): Promise<boolean> {
 }
 
 /** Reads only the directory. An entry's content is read on demand. */
-export async function listZipEntries(zipFile: PickedFile): Promise<SourceFile[]> {
+export async function listZipEntries(zipFile: PickedFile): Promise<ZipEntryFile[]> {
 	assertWithinLimit("zipBytes", zipFile.byteCount);
 	const { entryCount, offset, byteCount } = await locateDirectory(zipFile);
 	assertWithinLimit("zipEntryCount", entryCount);
 
-	const files: SourceFile[] = [];
+	const files: ZipEntryFile[] = [];
 	let directory = await readRange(zipFile, offset, byteCount);
 	while (files.length < entryCount) {
 		if (readInteger(directory, 0, 4) !== DIRECTORY_HEADER.signature) throw new DamagedFileError(zipFile.name);
 		const { entry, headerByteCount } = parseDirectoryHeader(directory);
 		files.push({
+			path: entry.path,
 			name: entry.path.slice(entry.path.lastIndexOf("/") + 1),
 			byteCount: entry.byteCount,
 			readContent: () => readEntry(zipFile, entry),

@@ -4,7 +4,11 @@ import { findExceededJsonLimit } from "@/contract/jsonStructure";
 
 import { assertWithinLimit, JSON_FILE_LIMITS } from "../importLimits";
 
-export const SAVE_AS_CSV_ADVICE = "In your spreadsheet app, choose Save As or Export, then CSV UTF-8.";
+export const SPREADSHEET_ADVICE =
+	"Choose the Excel workbook (.xlsx) itself, or save the sheet as .xlsx or CSV UTF-8.";
+
+const JSON_FILE_NAME = /\.json$/i;
+const JSON_START = /^\s*(?:\{|\[\s*[{\]])/;
 
 const JSON_LIMIT_MESSAGES = {
 	depth: `is nested too deeply. A JSON file can have up to ${formatCount(JSON_FILE_LIMITS.depth, "level")}.`,
@@ -31,8 +35,12 @@ export async function readText(file: SourceFile): Promise<string> {
 	try {
 		return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
 	} catch (cause) {
-		throw new RuleViolationError(`${file.name} isn’t UTF-8 text. ${SAVE_AS_CSV_ADVICE}`, { cause });
+		throw new RuleViolationError(`${file.name} isn’t UTF-8 text. ${SPREADSHEET_ADVICE}`, { cause });
 	}
+}
+
+export function isJsonFile(fileName: string, text: string): boolean {
+	return JSON_FILE_NAME.test(fileName) || JSON_START.test(text);
 }
 
 export function parseJson(text: string, fileName: string): unknown {

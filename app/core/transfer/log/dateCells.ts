@@ -21,7 +21,7 @@ const MONTH_NAMES_BY_LANGUAGE = [
 	"januari februari maart april mei juni juli augustus september oktober november december",
 ].map((names) => names.split(" "));
 const MAX_DATE_LENGTH = 60;
-const TIME_SUFFIX =
+export const TIME_SUFFIX =
 	/(?:^|[\sT,]+)(?:at )?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?([+-][01]\d(?::?[0-5]\d)?)?$/i;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b(?: of)?/;
@@ -62,7 +62,7 @@ export function parseTimeOfDay(cell: string): string | null {
 }
 
 /** Reads a month's number, or its name abbreviated to three letters or more. Returns NaN for other text. */
-function parseMonth(text: string): number {
+export function parseMonth(text: string): number {
 	if (text.length < 3) return Number(text);
 	for (const names of MONTH_NAMES_BY_LANGUAGE) {
 		const index = names.findIndex((name) => name.startsWith(text));

@@ -4,13 +4,15 @@ import type { ImportBatch } from "../ImportBatch";
 import type { ProgressTracker } from "../ProgressTracker";
 import { type DateOrder, parseDateCell } from "./dateCells";
 import { DateOrderDetector } from "./DateOrderDetector";
+import { insertYear, isDateWithoutYear, standardizeDate } from "./dateSpellings";
 import type { CellReader, Log } from "./log.model";
 import { parseSmallNumber } from "./numberCells";
 
 export const RATING_SCALES = [5, 10, 100] as const;
+const MAX_OUTLIER_SHARE = 0.05;
 
 /** Properties that only whole columns determine. */
-interface LogConventions {
+export interface LogConventions {
 	shotDateOrder: DateOrder;
 	roastDateOrder: DateOrder;
 	ratingScale: number;
@@ -36,14 +38,16 @@ function resolveDateOrder(
 	return batch.options.dateOrder ?? "dayFirst";
 }
 
-function resolveRatingScale(statedScale: number | undefined, maxRating: number, batch: ImportBatch): number {
-	if (maxRating === 0) return SHOT_RANGES.rating.max;
-	let scale = statedScale;
-	if (scale === undefined || maxRating > scale) {
-		scale = batch.options.ratingScale ?? RATING_SCALES.find((candidate) => maxRating <= candidate) ?? 100;
-		batch.assumedRatingScale = scale;
-	}
-	return scale;
+/** Returns `statedScale`, or else the smallest scale, that fits all of `ratings` but their outliers. */
+function resolveRatingScale(statedScale: number | undefined, ratings: number[], batch: ImportBatch): number {
+	if (ratings.length === 0) return SHOT_RANGES.rating.max;
+	// One rating can be an outlier only beside a stated scale or a majority of others.
+	const canHaveOutliers = statedScale !== undefined || ratings.length > 2;
+	const maxOutlierCount = canHaveOutliers ? Math.max(1, ratings.length * MAX_OUTLIER_SHARE) : 0;
+	const fitsScale = (scale: number) => ratings.filter((rating) => rating > scale).length <= maxOutlierCount;
+	if (statedScale !== undefined && fitsScale(statedScale)) return statedScale;
+	batch.assumedRatingScale = batch.options.ratingScale ?? RATING_SCALES.find(fitsScale) ?? 100;
+	return batch.assumedRatingScale;
 }
 
 /** Reads whole columns, and records in `batch` the questions that they leave open. */
@@ -57,23 +61,26 @@ export async function inferConventions(
 	const roastDates = new DateOrderDetector();
 	let firstDateCell = "";
 	let lastDateCell = "";
-	let maxRating = 0;
+	const ratings: number[] = [];
+	const exampleYear = batch.options.fallbacks.year.trim() || batch.context.currentTimestamp.slice(0, 4);
 	let hasFractionalRating = false;
 	let hasVolumeYield = false;
 	await progress.processItems("Checking dates", log.rows, (row) => {
-		const dateCell = readCell(row, "date");
+		const dateText = standardizeDate(readCell(row, "date"));
+		const dateCell = isDateWithoutYear(dateText) ? insertYear(dateText, exampleYear) : dateText;
 		shotDates.addCell(dateCell);
-		roastDates.addCell(readCell(row, "roastDate"));
 		firstDateCell ||= dateCell;
 		lastDateCell = dateCell || lastDateCell;
+		roastDates.addCell(standardizeDate(readCell(row, "roastDate")));
 		const ratingCell = readCell(row, "rating");
-		maxRating = Math.max(maxRating, parseSmallNumber(ratingCell) ?? 0);
+		const rating = parseSmallNumber(ratingCell) ?? 0;
+		if (rating > 0) ratings.push(rating);
 		hasFractionalRating ||= /[.,]0*[1-9]|\//.test(ratingCell);
 		hasVolumeYield ||= /ml$/i.test(readCell(row, "yield"));
 	});
 	if (hasVolumeYield) batch.notices.push("A yield in millilitres is read as grams.");
 
-	const ratingScale = resolveRatingScale(log.ratingScale, maxRating, batch);
+	const ratingScale = resolveRatingScale(log.ratingScale, ratings, batch);
 	if (ratingScale !== SHOT_RANGES.rating.max) {
 		batch.notices.push(`Ratings out of ${ratingScale} become 1 to 5 stars.`);
 	} else if (hasFractionalRating) {

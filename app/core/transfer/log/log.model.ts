@@ -10,6 +10,13 @@ export interface EquipmentReference {
 	name: string;
 }
 
+export interface LogMethod {
+	id: string;
+	name: string;
+	/** The default answer. Without it, `name` decides. */
+	isEspresso?: boolean;
+}
+
 /** One shot of a spreadsheet or of another app, as text cells. */
 export interface LogRow extends SourceRow {
 	shotId: string;
@@ -17,10 +24,14 @@ export interface LogRow extends SourceRow {
 	rejectionReason?: string;
 	/** Set by a reader that adds bags itself. Otherwise the bag is inferred from the cells. */
 	bagId?: string;
+	/** The batch of that bag from which the shot took a frozen portion. */
+	portionBatchId?: string;
+	/** The notes of an inferred bag. */
+	bagNotes?: string;
 	/** Set by a reader that adds equipment itself. Otherwise it is inferred from the cells. */
 	equipment?: EquipmentReference[];
 	/** A brew method that the user classifies as espresso or not. */
-	method?: { id: string; name: string };
+	method?: LogMethod;
 	/** From `buildWeightCurve`. */
 	curve?: WeightCurve | null;
 }
@@ -31,6 +42,8 @@ export interface Log {
 	ratingScale?: number;
 	/** True when the text is exactly what the user typed into an app, and has no spreadsheet's formatting. */
 	isVerbatim?: boolean;
+	/** True when no row can be another kind of brew, whatever its ratio. */
+	isAllEspresso?: boolean;
 }
 
 const MAX_DISPLAY_LENGTH = 40;
@@ -50,8 +63,11 @@ export class CellError extends RowError {
 	}
 }
 
+// "#DIV/0!" and "#NAME?" in any language, and LibreOffice's "Err:502".
+const FORMULA_ERROR = /^(?:#[^\sa-z]{2,12}[!?]|#NV|Err:\d{3})$/;
+
 export function isMissingValue(cell: string): boolean {
-	return /^(?:[-–—?]+|#?n\/?a|nan|null)$/i.test(cell);
+	return /^(?:[-–—?]+|#?n\/?a|nan|null)$/i.test(cell) || FORMULA_ERROR.test(cell);
 }
 
 export type CellReader = (row: SourceRow, field: LogField) => string;

@@ -44,6 +44,7 @@ export const LOG_COLUMNS = [
 	{ field: "extractionYield", header: "Extraction yield (%)" },
 	{ field: "portionFreezeDate", header: "Portion frozen on" },
 	{ field: "unfrozenDays", header: "Unfrozen age (days)" },
+	{ field: "firstDrip", header: "First drip (s)" },
 ] as const;
 
 export type LogField = (typeof LOG_COLUMNS)[number]["field"];

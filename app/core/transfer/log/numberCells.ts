@@ -9,7 +9,8 @@ const FRACTION_DIGITS = 4;
 const MAX_NUMBER_LENGTH = 40;
 const FAHRENHEIT_RANGE = getTemperatureRange("°F");
 const GRAMS_PER_UNIT: Record<string, number> = { kg: 1000, oz: 28.3495, lb: 453.592, ml: 1 };
-const SECONDS_PER_UNIT: Record<string, number> = { ms: 0.001, min: 60, minute: 60, sek: 1, '"': 1, "”": 1 };
+const SECONDS_PER_UNIT: Record<string, number> = { ms: 0.001, min: 60, minute: 60 };
+const SECONDS_SUFFIX = /(?:se[ckg][a-z]{0,6}\.?|["”])$/i;
 
 /** Folds full-width digits, "℉" and the ordinal sign that some keyboards offer in place of a degree sign. */
 function normalizeNumberText(cell: string): string {
@@ -43,12 +44,13 @@ export function parseDuration(cell: string): number | null {
 	const [, typedSeconds] = /^0?0:([1-5]\d):00$/.exec(cell) ?? [];
 	if (typedSeconds) return Number(typedSeconds);
 	const [, hours = "0", minutes, seconds] = /^(?:(\d{1,2}):)?(\d{1,2}):(\d\d(?:[.,]\d+)?)$/.exec(cell) ?? [];
-	if (seconds === undefined) return parseSmallNumber(cell, "s") ?? convertUnit(cell, SECONDS_PER_UNIT);
+	if (seconds === undefined)
+		return parseSmallNumber(cell.replace(SECONDS_SUFFIX, ""), "s") ?? convertUnit(cell, SECONDS_PER_UNIT);
 	const duration = Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds.replace(",", "."));
 	return roundDecimal(duration, FRACTION_DIGITS);
 }
 
-function parseTemperature(cell: string): number | null {
+export function parseTemperature(cell: string): number | null {
 	const degrees = parseSmallNumber(cell, "°C");
 	const fahrenheit = parseSmallNumber(cell, "°F");
 	if (fahrenheit === null) return degrees;
@@ -90,23 +92,16 @@ function createNumberReader(label: string, parseCell: (cell: string) => number |
 export const readDose = createNumberReader("Dose", (cell) => parseSmallNumber(cell, "g"));
 export const readYield = createNumberReader("Yield", parseYield);
 export const readDuration = createNumberReader("Time", parseDuration);
-export const readTemperature = createNumberReader("Temperature", parseTemperature);
-export const readCompassAxis = createNumberReader("Compass value", parseSmallNumber);
-export const readTds = createNumberReader("TDS", (cell) => parseSmallNumber(cell, "%"));
-export const readBagWeight = createNumberReader("Bag weight", parseBagWeight);
 
-const readRatingValue = createNumberReader("Rating", parseSmallNumber);
-
-/** Converts "8", out of `scale`, or "8/10" or "★★★★" to whole stars. Zero or less means not rated. */
-export function readRating(cell: string, scale: number): number | null {
+/** Converts "8", out of `scale`, or "8/10" or "★★★★" to whole stars. Returns null off the scale and for other text. */
+export function parseRating(cell: string, scale: number = SHOT_RANGES.rating.max): number | null {
 	const starCount = cell.match(/[★⭐]/g)?.length;
 	if (starCount && !/\d/.test(cell)) return starCount;
 	const [, valueText = cell, ownScale] =
 		/^(-?[\d.,]+)\s*(?:\/\s*(\d+)|stars?|[★⭐]\uFE0F?)$/i.exec(cell) ?? [];
 	const maxValue = ownScale ? Number(ownScale) : scale;
-	const value = readRatingValue(valueText);
-	if (value === null || value <= 0) return null;
-	if (value > maxValue) throw new CellError("Rating", cell, `is more than ${maxValue}`);
+	const value = parseSmallNumber(valueText);
+	if (value === null || value <= 0 || value > maxValue) return null;
 	return Math.max(SHOT_RANGES.rating.min, Math.round((value * SHOT_RANGES.rating.max) / maxValue));
 }
 

@@ -35,12 +35,38 @@ const beanSchema = itemSchema.extend({
 	weight: lenientNumberTextSchema,
 	country: lenientTextSchema,
 	bean_information: createLenientListSchema(
-		z.object({ country: lenientTextSchema, processing: lenientTextSchema }),
+		z.object({
+			country: lenientTextSchema,
+			processing: lenientTextSchema,
+			variety: lenientTextSchema,
+			region: lenientTextSchema,
+			farm: lenientTextSchema,
+			farmer: lenientTextSchema,
+			elevation: lenientTextSchema,
+			harvest_time: lenientTextSchema,
+			certification: lenientTextSchema,
+		}),
 	),
 	roastingDate: lenientTextSchema,
 	openDate: lenientTextSchema,
 	frozenDate: lenientTextSchema,
 	unfrozenDate: lenientTextSchema,
+	frozenGroupId: lenientTextSchema,
+	frozenNote: lenientTextSchema,
+	buyDate: lenientTextSchema,
+	bestDate: lenientTextSchema,
+	variety: lenientTextSchema,
+	aromatics: lenientTextSchema,
+	roast: lenientTextSchema,
+	roast_custom: lenientTextSchema,
+	roast_range: lenientNumberTextSchema,
+	cost: lenientNumberTextSchema,
+	rating: lenientNumberTextSchema,
+	cupping_points: lenientNumberTextSchema,
+	ean_article_number: lenientTextSchema,
+	url: lenientTextSchema,
+	favourite: flagSchema,
+	decaffeinated: flagSchema,
 });
 
 const brewSchema = recordSchema.extend({
@@ -59,13 +85,27 @@ const brewSchema = recordSchema.extend({
 	brew_time_milliseconds: lenientNumberTextSchema,
 	brew_temperature: lenientNumberTextSchema,
 	rating: lenientNumberTextSchema,
+	tds: lenientNumberTextSchema,
+	coffee_first_drip_time: lenientNumberTextSchema,
+	coffee_first_drip_time_milliseconds: lenientNumberTextSchema,
+	coffee_blooming_time: lenientNumberTextSchema,
+	mill_speed: lenientNumberTextSchema,
+	mill_timer: lenientNumberTextSchema,
+	pressure_profile: lenientTextSchema,
+	coffee_type: lenientTextSchema,
+	favourite: flagSchema,
+	best_brew: flagSchema,
 	cupped_flavor: z
 		.object({ custom_flavors: createLenientListSchema(lenientTextSchema) })
 		.nullish()
 		.catch(null),
 });
 
-const settingsSchema = z.object({ brew_rating: lenientNumberTextSchema });
+const settingsSchema = z.object({
+	brew_rating: lenientNumberTextSchema,
+	bean_rating: lenientNumberTextSchema,
+	currency: lenientTextSchema,
+});
 
 function createCollectionSchema<Item extends z.ZodType>(schema: Item) {
 	return z
@@ -87,7 +127,15 @@ export type Bean = z.output<typeof beanSchema>;
 export type Brew = z.output<typeof brewSchema>;
 export type Item = z.output<typeof itemSchema>;
 export type Preparation = z.output<typeof preparationSchema>;
+export type Settings = z.output<typeof settingsSchema>;
 type BackupRecord = z.output<typeof recordSchema>;
+
+/** A bean with its bag id and all its brews, espresso or not. */
+export interface BeanUsage extends Bean {
+	id: string;
+	/** `grams` is the coffee that the brew took from the bag. */
+	brews: { shotId: string; grams: number; brewedAt: string | null }[];
+}
 
 export function getCreatedAt({ config }: BackupRecord): string | null {
 	return config.unix_timestamp === null ? null : new Date(config.unix_timestamp * 1000).toISOString();

@@ -1,34 +1,31 @@
-import { lightFormat } from "date-fns/lightFormat";
-
 import { formatCount } from "@/contract/counts";
-import { formatDecimal } from "@/contract/decimal";
 
 import { createIdDisambiguator } from "../../derivedIds";
-import { formatListCell } from "../../files/csvText";
 import { DamagedFileError, readJson, type SourceFile } from "../../files/sourceFile";
 import { DEFAULT_IMPORT_OPTIONS } from "../../import.model";
 import type { ImportSource } from "../../ImportSource";
 import { assertWithinLimit } from "../../importLimits";
-import type { EquipmentReference, LogRow } from "../../log/log.model";
-import {
-	buildEquipmentCells,
-	buildLogCells,
-	LOG_HEADERS,
-	STANDARD_COLUMN_MAPPING,
-} from "../../log/logColumns";
-import { describeNonEspresso, readLog } from "../../log/readLog";
+import type { LogRow } from "../../log/log.model";
+import { LOG_HEADERS, STANDARD_COLUMN_MAPPING } from "../../log/logColumns";
+import { readLog } from "../../log/readLog";
 import type { ProgressTracker } from "../../ProgressTracker";
 import {
 	type Backup,
 	backupSchema,
-	type Brew,
+	type BeanUsage,
 	deriveRecordId,
 	getCreatedAt,
 	indexByUuid,
-	type Preparation,
 } from "./beanconquerorSchema";
-import { addBrewToUsage, type BeanUsage, readBeans } from "./readBeans";
-import { ESPRESSO_STYLE, listEquipment, readEquipment } from "./readEquipment";
+import { buildBrewRow, classifyBrew } from "./brewRows";
+import {
+	addPortionBatches,
+	indexBatchIdsByShotId,
+	listFrozenPortions,
+	mergePortions,
+} from "./frozenPortions";
+import { addBrewToUsage, readBeans } from "./readBeans";
+import { listEquipment, readEquipment } from "./readEquipment";
 
 /** The main file holds the first `PART_SIZE` brews and beans, and numbered part files hold the rest. */
 const PART_SIZE = 500;
@@ -48,53 +45,6 @@ function parseBackup(content: unknown, fileName: string): Backup {
 	return result.data;
 }
 
-function classifyBrew(preparation: Preparation | undefined): Pick<LogRow, "method" | "rejectionReason"> {
-	if (!preparation) return { method: { id: "method/unknown", name: "Unknown method" } };
-	const { name, style_type, config } = preparation;
-	if (style_type === "") return { method: { id: `method/${config.uuid}`, name } };
-	return style_type === ESPRESSO_STYLE ? {} : { rejectionReason: describeNonEspresso(name) };
-}
-
-function formatYieldCell(brew: Brew): string {
-	const [quantity, unit] = brew.brew_beverage_quantity
-		? [brew.brew_beverage_quantity, brew.brew_beverage_quantity_type]
-		: [brew.brew_quantity, brew.brew_quantity_type];
-	return quantity && unit === "ML" ? `${quantity} ml` : quantity;
-}
-
-function formatDurationCell({ brew_time, brew_time_milliseconds }: Brew): string {
-	if (brew_time_milliseconds === "") return brew_time;
-	return formatDecimal(Number(brew_time) + Number(brew_time_milliseconds) / 1000, 3);
-}
-
-function buildRow(
-	brew: Brew,
-	shotId: string,
-	bean: BeanUsage | undefined,
-	equipment: EquipmentReference[],
-): LogRow {
-	const brewedAt = getCreatedAt(brew);
-	const cells = buildLogCells({
-		date: brewedAt ?? "",
-		roaster: bean?.roaster,
-		coffee: bean?.name,
-		dose: brew.grind_weight,
-		yield: formatYieldCell(brew),
-		time: formatDurationCell(brew),
-		grind: brew.grind_size,
-		temperature: brew.brew_temperature,
-		rating: brew.rating,
-		descriptors: formatListCell(brew.cupped_flavor?.custom_flavors ?? []),
-		notes: brew.note,
-		...buildEquipmentCells(equipment),
-		bagWeight: bean?.weight,
-		bagId: bean?.id,
-		shotId,
-	});
-	const label = brewedAt ? `Brew of ${lightFormat(brewedAt, "yyyy-MM-dd, H:mm")}` : "Brew without a date";
-	return { label, cells, shotId, bagId: bean?.id, equipment };
-}
-
 function listNotices({ BREWS, BEANS, MILL, PREPARATION }: Backup, hasPartFiles: boolean): string[] {
 	const photoCount = [...BREWS, ...BEANS, ...MILL, ...PREPARATION].reduce(
 		(count, record) => count + record.attachments.length,
@@ -106,7 +56,7 @@ function listNotices({ BREWS, BEANS, MILL, PREPARATION }: Backup, hasPartFiles: 
 			`This may be only the first ${PART_SIZE} brews or bags. If you have more, choose the whole zip file.`,
 		photoCount > 0 &&
 			`${formatCount(photoCount, "photo stays", "photos stay")} behind: a Beanconqueror backup holds no photos.`,
-		"Water, graphs, cupping scores and other details that Pucknote has no field for stay behind.",
+		"Graphs, water, cups, locations, cupping scores and flavour-wheel picks, green beans and home-roasting records stay behind.",
 	].filter((notice) => notice !== false);
 }
 
@@ -146,12 +96,13 @@ export async function openBeanconqueror(
 		const equipmentUuids = [brew.mill, brew.method_of_preparation, ...brew.method_of_preparation_tools];
 		const equipment = equipmentUuids.flatMap((uuid) => equipmentByUuid.get(uuid) ?? []);
 		rows.push({
-			...buildRow(brew, shotId, bean, equipment),
+			...buildBrewRow(brew, shotId, bean, equipment),
 			...classifyBrew(preparationsByUuid.get(brew.method_of_preparation)),
 		});
 	});
 
-	const ratingScale = Number(backup.SETTINGS[0]?.brew_rating) || undefined;
+	const [settings] = backup.SETTINGS;
+	const ratingScale = Number(settings?.brew_rating) || undefined;
 	const notices = listNotices(backup, partFiles.length > 0);
 	return {
 		format: "beanconqueror",
@@ -159,8 +110,17 @@ export async function openBeanconqueror(
 		defaultOptions: { ...DEFAULT_IMPORT_OPTIONS, columns: STANDARD_COLUMN_MAPPING },
 		async readRecords(batch, readProgress) {
 			readEquipment(equipmentItems, batch);
-			await readLog({ rows, ratingScale, isVerbatim: true }, batch, readProgress);
-			readBeans(beans, batch);
+			const portions = await listFrozenPortions(beans, batch);
+			const bagIdsByPortionId = new Map(portions.map(({ bean, bagId }) => [bean.id, bagId]));
+			const batchIdsByShotId = indexBatchIdsByShotId(portions);
+			const linkedRows = rows.map((row) => ({
+				...row,
+				bagId: row.bagId && (bagIdsByPortionId.get(row.bagId) ?? row.bagId),
+				portionBatchId: batchIdsByShotId.get(row.shotId),
+			}));
+			await readLog({ rows: linkedRows, ratingScale, isVerbatim: true }, batch, readProgress);
+			readBeans(mergePortions(beans, portions), settings, batchIdsByShotId, batch);
+			addPortionBatches(portions, batch);
 			batch.notices.push(...notices);
 		},
 	};

@@ -6,23 +6,15 @@ import { timestampSchema } from "@/contract/primitives";
 
 import type { ImportBatch } from "../../ImportBatch";
 import { readCalendarDate } from "../../log/dateCells";
-import { parseBagWeight, parseSmallNumber } from "../../log/numberCells";
-import { type Bean, type Brew, getCreatedAt } from "./beanconquerorSchema";
-
-/** A bean with its bag id and all its brews, espresso or not. */
-export interface BeanUsage extends Bean {
-	id: string;
-	/** `grams` is the coffee that the brew took from the bag. */
-	brews: { shotId: string; grams: number; brewedAt: string | null }[];
-}
+import { parseSmallNumber } from "../../log/numberCells";
+import { listOptionalValueNotices, type OptionalValues } from "../../log/OptionalValues";
+import { readBagFields } from "../../log/readBagFields";
+import { buildBeanCells } from "./beanCells";
+import { type BeanUsage, type Brew, getCreatedAt, type Settings } from "./beanconquerorSchema";
 
 export function addBrewToUsage(bean: BeanUsage, brew: Brew, shotId: string): void {
 	const grams = parseSmallNumber(brew.bean_weight_in || brew.grind_weight) ?? 0;
 	bean.brews.push({ shotId, grams, brewedAt: getCreatedAt(brew) });
-}
-
-function joinDistinct(texts: string[]): string | null {
-	return [...new Set(texts.filter(Boolean))].join(", ") || null;
 }
 
 function readStatusFields(bean: BeanUsage, createdAt: string) {
@@ -43,7 +35,12 @@ function computeAdjustment({ brews }: BeanUsage, dosesByShotId: Map<string, numb
 	);
 }
 
-function addLeftOutBrews(bean: BeanUsage, dosesByShotId: Map<string, number>, batch: ImportBatch): void {
+function addLeftOutBrews(
+	bean: BeanUsage,
+	dosesByShotId: Map<string, number>,
+	batchIdsByShotId: Map<string, string>,
+	batch: ImportBatch,
+): void {
 	for (const { shotId, grams, brewedAt } of bean.brews) {
 		if (grams <= 0 || dosesByShotId.has(shotId)) continue;
 		const fields = {
@@ -52,6 +49,8 @@ function addLeftOutBrews(bean: BeanUsage, dosesByShotId: Map<string, number>, ba
 			amount_g: grams,
 			use_date: brewedAt && lightFormat(brewedAt, "yyyy-MM-dd"),
 			shot_id: shotId,
+			portion_batch_id: batchIdsByShotId.get(shotId),
+			portion_count: batchIdsByShotId.has(shotId) ? 1 : null,
 			created_at: brewedAt ?? batch.context.currentTimestamp,
 		};
 		const row = { label: `Brew of “${bean.name}”`, cells: [] };
@@ -60,25 +59,29 @@ function addLeftOutBrews(bean: BeanUsage, dosesByShotId: Map<string, number>, ba
 }
 
 /** Call it after the shots are in `batch`, because they determine each bag's `adjustment_g` and uses. */
-export function readBeans(beans: BeanUsage[], batch: ImportBatch): void {
+export function readBeans(
+	beans: BeanUsage[],
+	settings: Settings | undefined,
+	batchIdsByShotId: Map<string, string>,
+	batch: ImportBatch,
+): void {
+	const importedValues: OptionalValues[] = [];
 	const dosesByShotId = new Map(batch.records.shots.map((shot) => [shot.id, shot.fields.dose_g]));
 	for (const bean of beans) {
 		const createdAt = getCreatedAt(bean) ?? batch.context.currentTimestamp;
+		const conventions = { roastDateOrder: "dayFirst", isVerbatim: true } as const;
+		const details = readBagFields(buildBeanCells(bean, settings), conventions, batch);
+		importedValues.push(details.values);
 		const fields = {
-			name: batch.applyFallback("coffee", bean.name),
-			roaster: batch.applyFallback("roaster", bean.roaster),
-			weight_g: parseBagWeight(batch.applyFallback("bagWeight", bean.weight)),
+			...details.fields,
 			adjustment_g: computeAdjustment(bean, dosesByShotId),
-			origin: joinDistinct([...bean.bean_information.map((part) => part.country), bean.country]),
-			process: joinDistinct(bean.bean_information.map((part) => part.processing)),
-			roast_date: readCalendarDate(bean.roastingDate, "dayFirst"),
 			freeze_date: readCalendarDate(bean.frozenDate, "dayFirst"),
 			thaw_date: readCalendarDate(bean.unfrozenDate, "dayFirst"),
-			notes: bean.note || null,
 			created_at: createdAt,
 			...readStatusFields(bean, createdAt),
 		};
 		batch.addRecord({ table: "bags", id: bean.id, fields, row: { label: `Bag “${bean.name}”`, cells: [] } });
-		addLeftOutBrews(bean, dosesByShotId, batch);
+		addLeftOutBrews(bean, dosesByShotId, batchIdsByShotId, batch);
 	}
+	batch.notices.push(...listOptionalValueNotices(importedValues, "bag"));
 }

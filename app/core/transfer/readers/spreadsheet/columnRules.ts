@@ -2,20 +2,27 @@ import { SHOT_RANGES, shotFieldsSchema } from "@/contract/shot";
 
 import { parseBooleanCell } from "../../log/bagDetailCells";
 import { parseDateCell, parseTimeOfDay } from "../../log/dateCells";
+import { isDateWithoutYear, standardizeDate, standardizeTime } from "../../log/dateSpellings";
 import type { LogField } from "../../log/logColumns";
 import { parseDuration, parseSmallNumber } from "../../log/numberCells";
 
 interface ColumnRule {
 	field: LogField;
-	/** Matched against normalized headers, best first. */
-	patterns: RegExp[];
+	/** Matched against normalized headers, best first. Without them, a column's values alone decide. */
+	patterns?: RegExp[];
 	exclusion?: RegExp;
 	/** Must hold for at least half of the column's sampled values. */
 	acceptsCell?: (cell: string) => boolean;
 }
 
-const isDate = (cell: string) => parseDateCell(cell) !== null;
-const isTimeOfDay = (cell: string) => parseTimeOfDay(cell) !== null;
+function isDate(cell: string): boolean {
+	const text = standardizeDate(cell);
+	// Without a year or a month's name, it could be a rating: "8/10".
+	return parseDateCell(text) !== null || (/[a-z]{3}/i.test(text) && isDateWithoutYear(text));
+}
+
+const isDateWithTime = (cell: string) => cell.includes(":") && isDate(cell);
+const isTimeOfDay = (cell: string) => parseTimeOfDay(standardizeTime(cell)) !== null;
 const isShotDuration = (cell: string) => (parseDuration(cell) ?? Infinity) <= SHOT_RANGES.time_s.max;
 const isNumeric = (cell: string) => /^[-−+~]?[.,]?\d/.test(cell);
 const isWeight = (cell: string) => parseSmallNumber(cell, "g") !== null;
@@ -27,6 +34,8 @@ const isName = (cell: string) => !isWeight(cell);
 
 /** Can name a date, a time of day or a duration. */
 const AMBIGUOUS_TIME_HEADER = /^(time|zeit|tijd|tid|tempo|tiempo|temps)$/;
+const OTHER_DATE_HEADER =
+	/roast|open|purchase|bought|order|receiv|deliver|harvest|froze|freez|thaw|updated|expir|best before/;
 const OTHER_DURATION_HEADER =
 	/grind|mahl|infusion|preinf|bloom|drip|drop|steam|warm|heat|roast|of day|\b(pi|pre|first|soak|rest|wait|delay|flush)\b/;
 
@@ -54,6 +63,9 @@ export const COLUMN_RULES: ColumnRule[] = [
 	{ field: "bagPrice", patterns: [/^(bag )?price$|^bag cost$|^(price|cost) per bag$/] },
 	{ field: "currency", patterns: [/^currency$/] },
 	{ field: "wouldBuyAgain", patterns: [/^(would )?buy again$/], acceptsCell: isBoolean },
+	{ field: "bagTastingNotes", patterns: [/^(bag|roaster( s)?)( tasting| flavou?r)? notes$/] },
+	{ field: "bagRating", patterns: [/^(bag|bean) rating$/] },
+	{ field: "firstDrip", patterns: [/\b(first|1st) dr[io]ps?\b/], acceptsCell: isShotDuration },
 	{ field: "tds", patterns: [/^(drink |beverage )?tds( %)?$/], acceptsCell: isTds },
 	{
 		field: "date",
@@ -65,10 +77,10 @@ export const COLUMN_RULES: ColumnRule[] = [
 			// A column without a header, or with a header in another script.
 			/^(column \d+)?$/,
 		],
-		exclusion:
-			/roast|open|purchase|bought|order|receiv|deliver|harvest|froze|freez|thaw|updated|expir|best before/,
+		exclusion: OTHER_DATE_HEADER,
 		acceptsCell: isDate,
 	},
+	{ field: "date", exclusion: OTHER_DATE_HEADER, acceptsCell: isDateWithTime },
 	// A date column that cannot be read is still mapped, so that its rows are reported and not dated today.
 	{ field: "date", patterns: [/^(shot |brew )?(date|datum|fecha|timestamp)( time)?$/] },
 	{
@@ -91,7 +103,7 @@ export const COLUMN_RULES: ColumnRule[] = [
 		patterns: [
 			/^(yield|out|output)( g)?$/,
 			/\b(yield|ausbeute|auswaage|ausgabe|bezugsmenge|rendement|en tasse|rendimiento|salida|resa|uit)\b/,
-			/\b(out|output|beverage|extracted)\b|\b(shot|drink|cup|espresso|liquid|final|total|brew) (weight|mass|volume|g|grams)\b/,
+			/\b(out|outweight|output|beverage|extracted)\b|\b(shot|drink|cup|espresso|liquid|final|total|brew) (weight|mass|volume|g|grams)\b/,
 		],
 		// An extraction yield is a percentage, unless its header gives a unit of weight.
 		exclusion:
@@ -101,7 +113,7 @@ export const COLUMN_RULES: ColumnRule[] = [
 	{
 		field: "dose",
 		patterns: [
-			/^(\w+ )?(in|input)( g| grams)?$/,
+			/^(\w+ )?(in|input)( ?(weight|mass|amount|wt))?( g| grams)?$/,
 			/\b(coffee|beans?|grounds?|grinds?) (weight|mass|amount|g|grams)\b|grams of (coffee|beans)/,
 			/^(coffee|beans|grounds|kaffee|bohnen|caff?e|koffie)( g)?$/,
 		],
@@ -127,6 +139,7 @@ export const COLUMN_RULES: ColumnRule[] = [
 		patterns: [
 			/\bgrind(er)? ?(setting|size|level)|^grind$|mahlgrad|molienda|mouture|macinatura|maalgraad/,
 			/\b(grind|setting|clicks)\b/,
+			/^(grinder )?(dial|notch|step)( number| position)?$/,
 		],
 		exclusion: /time|duration|\bsecs?\b|seconds| s$|weight|output|rpm|speed|temp|pressure|machine|change/,
 	},
@@ -160,19 +173,21 @@ export const COLUMN_RULES: ColumnRule[] = [
 	{ field: "setup", patterns: [/^setup$/] },
 	{
 		field: "grinder",
-		patterns: [/^(grinder|muhle|moulin|molinillo|macinino|molen)( name| model)?$/],
+		patterns: [/^(grinder|muhle|moulin|molinillo|macinino|molen)( name| model| used| id)?$/],
 		acceptsCell: isName,
 	},
 	{ field: "grind", patterns: [/^grinder$/] },
-	{ field: "basket", patterns: [/^(basket|sieb)( name| type| size)?$/] },
-	{ field: "machine", patterns: [/^(espresso )?(mas?chine|maquina|macchina)( name| model)?$/] },
+	{ field: "basket", patterns: [/^(basket|sieb)( name| type| size| id)?$/] },
+	{ field: "machine", patterns: [/^(espresso )?(mas?chine|maquina|macchina)( name| model| id)?$/] },
 	{ field: "accessories", patterns: [/^accessor(y|ies)$/] },
 	{
 		field: "coffee",
 		patterns: [
 			/^(coffee|beans?|bag|blend|kaffee|bohnen?|sorte|caff?e|miscela|koffie|bonen)( beans?)?( name| label| type| used)?$/,
 			/^name$/,
+			/^(kaffee|bohnen|koffie|bonen) ?(sorte|name|soort|naam)$|^(name|type) of (coffee|beans?)$/,
 		],
 		acceptsCell: isName,
 	},
+	{ field: "coffee", patterns: [/^(coffee|beans?|bag) ?(id|code|no|nr|number)$/] },
 ];

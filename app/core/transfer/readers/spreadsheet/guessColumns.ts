@@ -1,6 +1,6 @@
 import { normalizeSearchText } from "@/app/core/journal/searchText";
 
-import { type ColumnMapping, LOG_COLUMNS } from "../../log/logColumns";
+import { type ColumnMapping, LOG_COLUMNS, type LogField } from "../../log/logColumns";
 import { COLUMN_RULES } from "./columnRules";
 
 // Where several columns match a field, the shot's own measured value wins over a planned or related one.
@@ -15,15 +15,15 @@ export function normalizeHeader(header: string): string {
 		.trim();
 }
 
-/** Counts the distinct fields that `cells` name, each cell naming at most one. */
-export function countKnownHeaders(cells: string[]): number {
+/** Lists the distinct fields that `cells` name, each cell naming at most one. */
+export function listKnownFields(cells: string[]): LogField[] {
 	const fields = cells
 		.map(normalizeHeader)
 		.flatMap(
 			(header) =>
-				COLUMN_RULES.find((rule) => rule.patterns.some((pattern) => pattern.test(header)))?.field ?? [],
+				COLUMN_RULES.find((rule) => rule.patterns?.some((pattern) => pattern.test(header)))?.field ?? [],
 		);
-	return new Set(fields).size;
+	return [...new Set(fields)];
 }
 
 /** Returns the mapping of a CSV that Pucknote wrote, or null for any other. */
@@ -52,7 +52,8 @@ export function guessColumns(headers: string[], samples: string[][]): ColumnMapp
 			.filter(({ index, values }) => values.length > 0 && !Object.values(mapping).includes(index))
 			.filter(({ header }) => !exclusion?.test(header))
 			.filter(({ values }) => !acceptsCell || values.filter(acceptsCell).length * 2 >= values.length);
-		const matches = patterns.flatMap((pattern) => candidates.filter(({ header }) => pattern.test(header)));
+		const matches =
+			patterns?.flatMap((pattern) => candidates.filter(({ header }) => pattern.test(header))) ?? candidates;
 		const match =
 			matches.find(({ header }) => PREFERRED_HEADER.test(header)) ??
 			matches.find(({ header }) => !SECONDARY_HEADER.test(header)) ??

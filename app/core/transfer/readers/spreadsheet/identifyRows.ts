@@ -6,8 +6,8 @@ import { readDate } from "../../log/dateCells";
 import type { LogRow } from "../../log/log.model";
 import { parseSmallNumber } from "../../log/numberCells";
 import type { ProgressTracker } from "../../ProgressTracker";
+import { formatColumnName, type Table } from "./buildTable";
 import { matchOwnColumns } from "./guessColumns";
-import { formatColumnName, type Table } from "./parseTable";
 
 const EXTRA_CELLS_REASON = "It has more cells than the header, so its values may be in the wrong columns";
 const SUMMARY_REASON = "It’s a summary, not a shot";

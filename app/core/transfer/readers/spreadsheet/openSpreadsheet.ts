@@ -8,25 +8,16 @@ import { isMissingValue, type Log, type LogRow } from "../../log/log.model";
 import { findMappedColumn } from "../../log/logColumns";
 import { readLog } from "../../log/readLog";
 import type { ProgressTracker } from "../../ProgressTracker";
+import { buildTable, type TableRow } from "./buildTable";
 import { createFillDown } from "./fillDown";
 import { guessColumns, matchOwnColumns, normalizeHeader } from "./guessColumns";
 import { createUnitAppender, parseHeaderRatingScale } from "./headerUnits";
 import { identifyRows } from "./identifyRows";
-import { parseTable } from "./parseTable";
 
 const SAMPLE_SIZE = 50;
 const MAX_METHOD_COUNT = 50;
-const METHOD_HEADER = /^(brew |brewing )?method$|^brewer$/;
-
-function assertIsShotLog(headers: string[], rows: LogRow[]): void {
-	const normalizedHeaders = headers.map(normalizeHeader);
-	if (normalizedHeaders.includes("information type") && normalizedHeaders.includes("elapsed")) {
-		throw new RuleViolationError(
-			"This file is one shot’s pressure curve, not a log of shots. In Visualizer, download the shot as JSON instead.",
-		);
-	}
-	if (rows.length === 0) throw new RuleViolationError("This file has a header but no shots.");
-}
+const METHOD_HEADER =
+	/^((brew|brewing|bruh|zet|extraction|prep|preparation) ?)?(methode?|metodo)( (of|de|di) \w+)?$|^(brewer|preparation|zubereitung(sart)?|brew(ing)? (type|style|device))$/;
 
 /** Returns -1 when there is none, or when it has too many distinct values for the user to tick. */
 function findMethodColumn(headers: string[], rows: LogRow[]): number {
@@ -64,14 +55,14 @@ async function resolveLog(
 
 /** `today` is the calendar date that is proposed for a log without a date column. */
 export async function openSpreadsheet(
-	text: string,
+	sheetRows: TableRow[],
 	today: string,
 	progress: ProgressTracker,
 ): Promise<ImportSource> {
-	const table = await parseTable(text, progress);
+	const table = buildTable(sheetRows);
 	const { titleRowCount } = table;
 	const { headers, rows } = await identifyRows(table, progress);
-	assertIsShotLog(headers, rows);
+	if (rows.length === 0) throw new RuleViolationError("This file has a header but no shots.");
 
 	const methodIndex = findMethodColumn(headers, rows);
 	for (const row of rows) {
@@ -90,7 +81,7 @@ export async function openSpreadsheet(
 		defaultOptions: { ...DEFAULT_IMPORT_OPTIONS, columns, fallbacks },
 		async readRecords(batch, readProgress) {
 			const log = ownColumns
-				? { rows, isVerbatim: true }
+				? { rows, isVerbatim: true, isAllEspresso: true }
 				: await resolveLog(headers, rows, batch, readProgress);
 			await readLog(log, batch, readProgress);
 			const unusedHeaders = headers.filter(

@@ -18,11 +18,11 @@ describe("choosing files to import", () => {
 	it.each([
 		["Windows-1252 text", Buffer.from("dose,notes\n18,süß", "latin1")],
 		["UTF-16 text", Buffer.from("\uFEFFdose,yield\n18,36", "utf16le")],
-		["a workbook", zipSync({ "xl/workbook.xml": strToU8("<workbook/>") })],
+		["an OpenDocument file", zipSync({ "content.xml": strToU8("<document/>") })],
 		["an empty file", ""],
-	])("says how to save as CSV in UTF-8 when given %s", async (_description, content) => {
+	])("says that the workbook itself can be chosen when given %s", async (_description, content) => {
 		await expect(previewFiles(app, { name: "log", content })).rejects.toThrow(
-			"choose Save As or Export, then CSV UTF-8",
+			"Choose the Excel workbook (.xlsx) itself",
 		);
 	});
 
@@ -34,7 +34,7 @@ describe("choosing files to import", () => {
 
 	it("refuses JSON of an unknown format", async () => {
 		await expect(previewFiles(app, { name: "notes.json", content: "{}" })).rejects.toThrow(
-			"notes.json isn’t a Visualizer shot",
+			"notes.json isn’t a Visualizer or Decent shot",
 		);
 	});
 
@@ -49,7 +49,9 @@ describe("choosing files to import", () => {
 	it("refuses an oversized file after reading only its signature", async () => {
 		const file = { name: "log.csv", content: new Uint8Array(IMPORT_LIMITS.textFileBytes + 1) };
 
-		await expect(previewFiles(app, file)).rejects.toThrow("A CSV or JSON file can be up to 50 MB");
+		await expect(previewFiles(app, file)).rejects.toThrow(
+			"A spreadsheet, shot or JSON file can be up to 50 MB",
+		);
 		expect(app.device.documents.readByteCounts).toEqual([4]);
 	});
 

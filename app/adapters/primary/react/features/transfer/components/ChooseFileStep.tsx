@@ -14,8 +14,8 @@ import { TaskButton } from "./TaskButton";
 
 const FORMAT_HINTS: { format: ImportFormat; icon: IconName; hint: string }[] = [
 	{ format: "beanconqueror", icon: "cafe-outline", hint: "The zip or JSON backup from its Settings" },
-	{ format: "visualizer", icon: "pulse-outline", hint: "Shots downloaded as JSON. Choose many at once" },
-	{ format: "spreadsheet", icon: "grid-outline", hint: "Any CSV or TSV log with one shot in each row" },
+	{ format: "visualizer", icon: "pulse-outline", hint: "CSV, JSON or .shot files, many at once" },
+	{ format: "spreadsheet", icon: "grid-outline", hint: "Excel or CSV, with one shot in each row" },
 	{ format: "backup", icon: "archive-outline", hint: "The zip file from Export, photos included" },
 ];
 
@@ -36,8 +36,8 @@ export function ChooseFileStep({ pickTask }: { pickTask: CancellableTask }) {
 			</ListGroup>
 			<Text variant="caption" tone="faint">
 				Up to {formatCount(IMPORT_LIMITS.rowCount, "row")} and {formatByteCount(IMPORT_LIMITS.textFileBytes)}{" "}
-				for a CSV or JSON file. A zip file can be up to {formatByteCount(IMPORT_LIMITS.zipBytes)} and unpack
-				to {formatByteCount(IMPORT_LIMITS.totalTextBytes)}, not counting photos.
+				for a spreadsheet or JSON file. A zip file can be up to {formatByteCount(IMPORT_LIMITS.zipBytes)} and
+				unpack to {formatByteCount(IMPORT_LIMITS.totalTextBytes)}, not counting photos.
 			</Text>
 		</StackScreen>
 	);

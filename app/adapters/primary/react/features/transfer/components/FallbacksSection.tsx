@@ -52,6 +52,9 @@ export function FallbacksSection({ missingCounts, errors, options, onChange }: F
 					onClear={() => setFallback("date", "")}
 				/>
 			)}
+			{"year" in missingCounts && (
+				<TextField label="Year" keyboardType="number-pad" maxLength={4} {...getInputProps("year", "row")} />
+			)}
 			{"dose" in missingCounts && (
 				<TextField label="Dose" {...GRAM_INPUT_PROPS} {...getInputProps("dose", "row")} />
 			)}

@@ -1,0 +1,109 @@
+import { strToU8, zipSync } from "fflate";
+
+import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { buildCsvFile, importFiles, previewFiles } from "@/test/support/transfer/transferActions";
+
+// Hermes has no Worker, which fflate would use for a large compressed entry.
+jest.mock("worker_threads", () => ({}));
+
+let app: TestApp;
+beforeEach(async () => {
+	app = await startTestApp();
+});
+
+type Cell = string | number | { serial: number };
+
+const HEADER = ["Dose", "Yield", "Seconds", "Grind"];
+const RECIPE = [18.5, 36, 28, 12];
+const STYLES = '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>';
+
+function formatCell(cell: Cell): string {
+	if (typeof cell === "string") return `<c t="inlineStr"><is><t>${cell}</t></is></c>`;
+	return typeof cell === "number" ? `<c><v>${cell}</v></c>` : `<c s="1"><v>${cell.serial}</v></c>`;
+}
+
+function formatRows(...rows: Cell[][]): string {
+	return rows.map((cells) => `<row>${cells.map(formatCell).join("")}</row>`).join("");
+}
+
+function buildWorkbook(rowsBySheetName: Record<string, string>) {
+	const names = Object.keys(rowsBySheetName);
+	const type = "http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet";
+	const parts = [
+		["xl/styles.xml", STYLES],
+		[
+			"xl/workbook.xml",
+			`<workbook><sheets>${names.map((name) => `<sheet name="${name}" r:id="${name}"/>`).join("")}</sheets></workbook>`,
+		],
+		[
+			"xl/_rels/workbook.xml.rels",
+			`<Relationships>${names.map((name) => `<Relationship Id="${name}" Type="${type}" Target="worksheets/${name}.xml"/>`).join("")}</Relationships>`,
+		],
+		...names.map((name) => [
+			`xl/worksheets/${name}.xml`,
+			`<worksheet><sheetData>${rowsBySheetName[name]}</sheetData></worksheet>`,
+		]),
+	];
+	return {
+		name: "log.xlsx",
+		content: zipSync(Object.fromEntries(parts.map(([path, xml]) => [path, strToU8(xml!)]))),
+	};
+}
+
+describe("an Excel workbook", () => {
+	it("gives a shot for each row", async () => {
+		const { shots } = await previewFiles(app, buildWorkbook({ Log: formatRows(HEADER, RECIPE) }));
+
+		expect(shots).toMatchObject([{ dose_g: 18.5, yield_g: 36, time_s: 28, grind: "12" }]);
+	});
+
+	it("has its dates and times read in the device's time zone", async () => {
+		const Log = formatRows(["Date", "Time", ...HEADER], [{ serial: 46082 }, { serial: 0.3125 }, ...RECIPE]);
+
+		const { shots } = await previewFiles(app, buildWorkbook({ Log }));
+
+		expect(shots[0]?.pulled_at).toBe(new Date(2026, 2, 1, 7, 30).toISOString());
+	});
+
+	it("adds nothing after its CSV was imported", async () => {
+		await importFiles(app, buildCsvFile(`Date,${HEADER}`, `2026-03-01,${RECIPE}`));
+		const Log = formatRows(["Date", ...HEADER], [{ serial: 46082 }, ...RECIPE]);
+
+		expect((await previewFiles(app, buildWorkbook({ Log }))).plan.existingShotCount).toBe(1);
+	});
+
+	it("is read from the sheet with the recipes, and names the others", async () => {
+		const Beans = formatRows(["Roaster", "Coffee", "Origin", "Process", "Price"], ["Oak"], ["Elm"]);
+
+		const { plan } = await previewFiles(app, buildWorkbook({ Beans, Log: formatRows(HEADER, RECIPE) }));
+
+		expect(plan.notices).toContainEqual(expect.stringMatching(/Only the sheet “Log” is imported.*Beans/));
+	});
+
+	it("is read without a Worker when it is large", async () => {
+		const Log = formatRows(HEADER) + formatRows(RECIPE).repeat(7000);
+
+		expect((await previewFiles(app, buildWorkbook({ Log }))).shots).toHaveLength(7000);
+	});
+
+	it("can have formatting down to its last cell", async () => {
+		const Log = `${formatRows(HEADER, RECIPE)}<row r="1048576"><c r="XFD1048576" s="1"/></row>`;
+
+		expect((await previewFiles(app, buildWorkbook({ Log }))).shots).toHaveLength(1);
+	});
+
+	it.each([
+		["100,000 rows", '<row><c r="A999999"><v>1</v></c></row>'],
+		["500 columns", '<row><c r="XFD1"><v>1</v></c></row>'],
+		["5,000,000 cells", '<row><c r="SA99999"><v>1</v></c></row>'],
+		["64 levels", "<group>".repeat(65)],
+	])("is refused past %s", async (limitText, Log) => {
+		await expect(previewFiles(app, buildWorkbook({ Log }))).rejects.toThrow(`up to ${limitText}`);
+	});
+
+	it("is refused when a cell refers to a missing string", async () => {
+		const file = buildWorkbook({ Log: '<row><c t="s"><v>7</v></c></row>' });
+
+		await expect(previewFiles(app, file)).rejects.toThrow("log.xlsx is damaged");
+	});
+});
