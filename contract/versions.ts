@@ -6,6 +6,13 @@ import { FIELD_DEFAULTS, FIELD_NAMES, TABLE_NAMES, type TableName } from "./reco
 /** Older than any edit, so an import on any device loses to every later edit or delete of the same record. */
 export const IMPORT_TIMESTAMP = "2000-01-01T00:00:00.000Z";
 
+/** An undo of an import, and an import after that, each add a millisecond to `IMPORT_TIMESTAMP` and stay below this. */
+export const IMPORT_TIMESTAMP_LIMIT = "2000-01-01T00:01:00.000Z";
+
+export function isImportTimestamp(timestamp: string): boolean {
+	return timestamp < IMPORT_TIMESTAMP_LIMIT;
+}
+
 /** A purged tombstone keeps only its id and its timestamps. */
 export function isPurged({ fields, deleted_at }: RecordVersion): boolean {
 	return deleted_at !== null && Object.keys(fields).length === 0;

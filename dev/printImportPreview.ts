@@ -9,14 +9,20 @@ import { systemClock } from "@/app/adapters/secondary/device/systemClock";
 import type { PickedFile } from "@/app/core/transfer/documents.gateway";
 import type { ImportOptions } from "@/app/core/transfer/import.model";
 import { ImportBatch } from "@/app/core/transfer/ImportBatch";
-import { type JournalLookup, planImport } from "@/app/core/transfer/planImport";
+import type { JournalLookup } from "@/app/core/transfer/plan/plan.model";
+import { planImport } from "@/app/core/transfer/planImport";
 import { ProgressTracker } from "@/app/core/transfer/ProgressTracker";
 import { openImportSource } from "@/app/core/transfer/readers/openImportSource";
 import { formatCount } from "@/contract/counts";
 import type { TableName } from "@/contract/records";
 
 const USAGE = `Usage: npm run -s import-preview -- FILE... [--json] [--options '{"fallbacks":{"dose":"18"}}']`;
-const EMPTY_JOURNAL: JournalLookup = { findRecords: async () => [], findAttachments: async () => [] };
+const EMPTY_JOURNAL: JournalLookup = {
+	findRecords: async () => [],
+	findAttachments: async () => [],
+	listLiveBags: async () => [],
+	listStoredShots: async () => [],
+};
 
 async function openFile(path: string): Promise<PickedFile> {
 	// npm runs a script in the project's root, and sets INIT_CWD to the caller's directory.

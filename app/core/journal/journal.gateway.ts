@@ -2,9 +2,17 @@ import type { z } from "zod";
 
 import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
 import type { AttachmentKey } from "@/contract/attachments";
+import type { DeleteRule } from "@/contract/recordKind";
 import type { RecordKey } from "@/contract/records";
 
-import type { JournalScope, StoredRecord, SyncState } from "./journal.model";
+import type {
+	JournalScope,
+	RecordView,
+	StoredRecord,
+	StoredShot,
+	StoredShotFilter,
+	SyncState,
+} from "./journal.model";
 
 /** One account's database is open at a time. An operation on any other fails with `session_changed`. */
 export interface DatabaseGateway {
@@ -16,13 +24,17 @@ export interface DatabaseGateway {
 export interface JournalTransaction {
 	findRecords(keys: RecordKey[]): Promise<StoredRecord[]>;
 	putRecords(records: StoredRecord[]): Promise<void>;
-	/** True when a live record restricts the deletion of `key`. */
-	isReferenced(key: RecordKey): Promise<boolean>;
+	listLiveBags(): Promise<RecordView<"bags">[]>;
+	listStoredShots(filter: StoredShotFilter): Promise<StoredShot[]>;
+	/** True when a live record refers to `key` under one of `rules`. By default, when one restricts its deletion. */
+	isReferenced(key: RecordKey, rules?: DeleteRule[]): Promise<boolean>;
 	findAttachments(keys: AttachmentKey[]): Promise<StoredAttachment[]>;
 	putAttachments(attachments: StoredAttachment[]): Promise<void>;
 	eraseAttachments(keys: AttachmentKey[]): Promise<void>;
 	readSyncState(): Promise<SyncState>;
-	/** Deletes an entry of `KeyValueGateway`, such as the draft of the record being saved. */
+	/** These three access the team's entries of `KeyValueGateway`, such as the draft of the record being saved. */
+	readValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null>;
+	writeValue(key: string, value: unknown): Promise<void>;
 	deleteValue(key: string): Promise<void>;
 }
 

@@ -24,6 +24,12 @@ export interface StoredRecord extends RecordKey, RecordVersion {
 	resolvedEditIds?: string[];
 }
 
+export type StoredShot = StoredRecord & { fields: FieldsByTable["shots"] };
+
+/** The live shots of some periods, each from its start to before its end, or of a bag; or the unpurged deleted shots. */
+export type StoredShotFilter =
+	{ periods: [start: string, end: string][] } | { bagId: string } | { isDeleted: true };
+
 /** A live record as screens read it. */
 export type RecordView<Table extends TableName> = FieldsByTable[Table] & {
 	id: string;

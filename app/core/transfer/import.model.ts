@@ -8,6 +8,9 @@ export type ImportFormat = "backup" | "beanconqueror" | "visualizer" | "spreadsh
 export const FALLBACK_NAMES = ["date", "year", "dose", "grind", "coffee", "roaster", "bagWeight"] as const;
 export type FallbackName = (typeof FALLBACK_NAMES)[number];
 
+/** The text that replaces a row's cells, by column index. */
+export type RowFix = Record<number, string>;
+
 /** What the user can change in the preview. */
 export interface ImportOptions {
 	columns: ColumnMapping;
@@ -21,6 +24,10 @@ export interface ImportOptions {
 	isFillDownEnabled: boolean;
 	/** Overrides the guess of whether a brew method is espresso. */
 	isEspressoByMethodId: Record<string, boolean>;
+	/** By shot id, the rows that the user corrected or let in. */
+	rowFixes: Record<string, RowFix | undefined>;
+	/** By `formatRecordKey`, the deleted records that the user wants back. */
+	restoredKeys: string[];
 }
 
 export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
@@ -39,13 +46,17 @@ export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
 	ratingScale: null,
 	isFillDownEnabled: false,
 	isEspressoByMethodId: {},
+	rowFixes: {},
+	restoredKeys: [],
 };
 
-/** Where a record came from, to report it and to save it for fixing. */
+/** Where a record came from, to report it and to fix it. */
 export interface SourceRow {
 	/** Shown to the user, such as "Row 12". */
 	label: string;
 	cells: string[];
+	/** True when the source has no id for the row, so that editing the file changes the record's id. */
+	isIdDerivedFromCells?: boolean;
 }
 
 export interface ImportRecord<Table extends TableName> {
@@ -61,10 +72,9 @@ export interface RejectedRow extends RecordKey {
 	row: SourceRow;
 	/** Shown to the user. */
 	reason: string;
+	/** True when the row was not read, because it does not look like a shot. */
+	isSkipped?: boolean;
 }
-
-/** The columns that a CSV of rejected rows has before those of the rows' source. */
-export const REJECTED_ROW_HEADERS = { reason: "Left out because", id: "Pucknote row ID" };
 
 export interface BrewMethod {
 	id: string;

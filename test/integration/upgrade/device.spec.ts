@@ -14,7 +14,7 @@ import { signIn, toTestAccount } from "@/test/support/server/accounts";
 import { formatOutcome } from "@/test/support/server/apiClient";
 import { createInjectFetch } from "@/test/support/server/injectFetch";
 import type { TestServer } from "@/test/support/server/testServer";
-import { importFiles, readPhotoBytes } from "@/test/support/transfer/transferActions";
+import { importFiles, previewFiles, readPhotoBytes } from "@/test/support/transfer/transferActions";
 import {
 	readImageWidth,
 	readJournal,
@@ -144,6 +144,15 @@ describe("a phone updated from release 1.0, offline,", () => {
 			expect(await readJournal(app)).toMatchObject(EXPECTED_JOURNAL);
 		},
 	);
+
+	it.each([
+		["a renamed header", "Notes", "Comments"],
+		["an edited note", "Blackcurrant", "Plum"],
+	])("recognizes the shots of its spreadsheet after %s", async (_name, oldText, newText) => {
+		const { name, content } = readFixture("spreadsheet.csv");
+		const { plan } = await previewFiles(app, { name, content: content.toString().replace(oldText, newText) });
+		expect(plan).toMatchObject({ newRecords: [], existingShotCount: 3 });
+	});
 
 	it("does not deduct a brew again that the first import left out", async () => {
 		await importFiles(app, readFixture("Beanconqueror.json"), { fallbacks: { grind: "12" } });

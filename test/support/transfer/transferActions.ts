@@ -1,9 +1,13 @@
 import type { ImportOptions } from "@/app/core/transfer/import.model";
+import { listPastImports } from "@/app/core/transfer/importHistory";
+import type { LogField } from "@/app/core/transfer/log/logColumns";
 import { exportBackup } from "@/app/core/transfer/usecases/exportBackup";
 import { exportShotsCsv } from "@/app/core/transfer/usecases/exportShotsCsv";
 import { importBatch } from "@/app/core/transfer/usecases/importBatch";
 import { pickImportSource } from "@/app/core/transfer/usecases/pickImportSource";
 import { previewImport } from "@/app/core/transfer/usecases/previewImport";
+import { undoImport } from "@/app/core/transfer/usecases/undoImport";
+import { formatRecordKey } from "@/contract/records";
 import type { TestFile } from "@/test/fakes/InMemoryDocuments";
 import type { TestApp } from "@/test/support/app/startTestApp";
 
@@ -34,8 +38,38 @@ export async function previewFiles(app: TestApp, files: TestFile | TestFile[], c
 }
 
 export async function importFiles(app: TestApp, files: TestFile | TestFile[], changes?: OptionChanges) {
-	const { batch } = await previewFiles(app, files, changes);
-	return app.store.dispatch(importBatch(batch));
+	const { source, batch } = await previewFiles(app, files, changes);
+	return app.store.dispatch(importBatch(batch, source.title));
+}
+
+/** Imports `file` with its first left-out row corrected to `cells`. */
+export async function importWithFix(
+	app: TestApp,
+	file: TestFile,
+	cells: Partial<Record<LogField, string>>,
+	changes?: OptionChanges,
+) {
+	const { batch, plan } = await previewFiles(app, file, changes);
+	const fix = Object.entries(cells).map(([field, text]) => [batch.options.columns[field as LogField], text]);
+	return importFiles(app, file, {
+		...changes,
+		rowFixes: { [plan.rejectedRows[0]!.id]: Object.fromEntries(fix) },
+	});
+}
+
+/** Imports `file` and restores every deleted record that the preview offers. */
+export async function importWithDeleted(app: TestApp, file: TestFile) {
+	const { plan } = await previewFiles(app, file);
+	return importFiles(app, file, { restoredKeys: plan.deletedRecords.map(formatRecordKey) });
+}
+
+export function readPastImports({ gateways, scope }: TestApp) {
+	return gateways.journal.runTransaction(scope, listPastImports);
+}
+
+export async function undoLastImport(app: TestApp) {
+	const [lastImport] = await readPastImports(app);
+	return app.store.dispatch(undoImport(lastImport!.id));
 }
 
 export function getLastSharedFile(app: TestApp) {

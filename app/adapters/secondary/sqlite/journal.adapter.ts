@@ -2,10 +2,10 @@ import type { JournalGateway, JournalTransaction } from "@/app/core/journal/jour
 import type { JournalScope } from "@/app/core/journal/journal.model";
 
 import type { AccountDatabase } from "./AccountDatabase";
-import { buildDeleteValueStatement } from "./keyValues.adapter";
+import { createValueStore } from "./keyValues.adapter";
 import type { ExecuteSql } from "./sql";
 import { eraseAttachments, findAttachments, putAttachments } from "./tables/attachments";
-import { findRecords, isReferenced, putRecords } from "./tables/records";
+import { findRecords, isReferenced, listLiveBags, listStoredShots, putRecords } from "./tables/records";
 import { readSyncState } from "./tables/syncStates";
 
 export function createJournalTransaction(executeSql: ExecuteSql, scope: JournalScope): JournalTransaction {
@@ -13,14 +13,14 @@ export function createJournalTransaction(executeSql: ExecuteSql, scope: JournalS
 	return {
 		findRecords: (keys) => findRecords(executeSql, teamId, keys),
 		putRecords: (records) => putRecords(executeSql, teamId, records),
-		isReferenced: (key) => isReferenced(executeSql, teamId, key),
+		listLiveBags: () => listLiveBags(executeSql, teamId),
+		listStoredShots: (filter) => listStoredShots(executeSql, teamId, filter),
+		isReferenced: (key, rules) => isReferenced(executeSql, teamId, key, rules),
 		findAttachments: (keys) => findAttachments(executeSql, teamId, keys),
 		putAttachments: (attachments) => putAttachments(executeSql, teamId, attachments),
 		eraseAttachments: (keys) => eraseAttachments(executeSql, teamId, keys),
 		readSyncState: () => readSyncState(executeSql, teamId),
-		async deleteValue(key) {
-			await executeSql(buildDeleteValueStatement(scope, key));
-		},
+		...createValueStore(executeSql, scope),
 	};
 }
 

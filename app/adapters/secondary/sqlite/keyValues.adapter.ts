@@ -1,33 +1,38 @@
 import { parseStoredValue } from "@/app/core/device/parseStoredValue";
-import type { KeyValueGateway, ValueScope } from "@/app/core/journal/journal.gateway";
+import type { JournalTransaction, KeyValueGateway, ValueScope } from "@/app/core/journal/journal.gateway";
 
 import type { AccountDatabase } from "./AccountDatabase";
-import { sql, type Sql } from "./sql";
+import { type ExecuteSql, sql } from "./sql";
 
 // The team_id of a value that belongs to the account.
 const NO_TEAM_ID = "";
 
-export function buildDeleteValueStatement({ teamId = NO_TEAM_ID }: ValueScope, key: string): Sql {
-	return sql`DELETE FROM key_values WHERE team_id = ${teamId} AND key = ${key}`;
-}
+type ValueStore = Pick<JournalTransaction, "readValue" | "writeValue" | "deleteValue">;
 
-export function createKeyValueAdapter(database: AccountDatabase): KeyValueGateway {
+export function createValueStore(executeSql: ExecuteSql, { teamId = NO_TEAM_ID }: ValueScope): ValueStore {
 	return {
-		async readValue({ accountId, teamId = NO_TEAM_ID }, key, schema) {
+		async readValue(key, schema) {
 			const statement = sql`SELECT value FROM key_values WHERE team_id = ${teamId} AND key = ${key}`;
-			const [row] = await database.executeSql<{ value: string }>(accountId, statement);
+			const [row] = await executeSql<{ value: string }>(statement);
 			return row ? parseStoredValue(schema, row.value) : null;
 		},
 
-		async writeValue({ accountId, teamId = NO_TEAM_ID }, key, value) {
-			await database.executeSql(
-				accountId,
-				sql`REPLACE INTO key_values VALUES (${teamId}, ${key}, ${JSON.stringify(value)})`,
-			);
+		async writeValue(key, value) {
+			await executeSql(sql`REPLACE INTO key_values VALUES (${teamId}, ${key}, ${JSON.stringify(value)})`);
 		},
 
-		async deleteValue(scope, key) {
-			await database.executeSql(scope.accountId, buildDeleteValueStatement(scope, key));
+		async deleteValue(key) {
+			await executeSql(sql`DELETE FROM key_values WHERE team_id = ${teamId} AND key = ${key}`);
 		},
+	};
+}
+
+export function createKeyValueAdapter(database: AccountDatabase): KeyValueGateway {
+	const openStore = (scope: ValueScope) =>
+		createValueStore((statement) => database.executeSql(scope.accountId, statement), scope);
+	return {
+		readValue: (scope, key, schema) => openStore(scope).readValue(key, schema),
+		writeValue: (scope, key, value) => openStore(scope).writeValue(key, value),
+		deleteValue: (scope, key) => openStore(scope).deleteValue(key),
 	};
 }

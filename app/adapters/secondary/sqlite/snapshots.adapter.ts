@@ -13,6 +13,7 @@ import {
 	type RecordViewRow,
 } from "./recordViews";
 import { type ExecuteSql, sql, type Sql } from "./sql";
+import { IS_SUPERSEDED_USE } from "./stockColumns";
 import { ATTACHMENTS_OF_LIVE_RECORDS } from "./tables/attachments";
 
 const PAGE_SIZE = 500;
@@ -25,17 +26,27 @@ const FILLED_SLOTS = sql`(
 		AND attachment.team_id = record.team_id AND ${HAS_CONTENT}
 )`;
 
+// A snapshot holds no deleted shot, so a use that one supersedes would deduct its grams again where it is restored.
+const IS_SUPERSEDED_BY_DELETED_SHOT = sql`(
+	SELECT ${IS_SUPERSEDED_USE} AND NOT EXISTS (
+		SELECT 1 FROM live_shots WHERE id = used.fields ->> '$.shot_id' AND team_id = used.team_id
+	) FROM (SELECT record.fields, record.team_id) used
+)`;
+
 async function readPage(
 	executeSql: ExecuteSql,
 	teamId: string,
 	table: TableName,
 	page: PageRequest,
 ): Promise<Page<SnapshotRecord>> {
-	const rows = await executeSql<RecordViewRow & { slots: string }>(sql`
-		SELECT ${RECORD_VIEW_COLUMNS}, ${FILLED_SLOTS} AS slots FROM ${getLiveView(table)} record
+	const isEmptiedUse = table === "coffee_uses" ? IS_SUPERSEDED_BY_DELETED_SHOT : sql`FALSE`;
+	const rows = await executeSql<RecordViewRow & { slots: string; is_emptied_use: 0 | 1 }>(sql`
+		SELECT ${RECORD_VIEW_COLUMNS}, ${FILLED_SLOTS} AS slots, ${isEmptiedUse} AS is_emptied_use
+		FROM ${getLiveView(table)} record
 		${buildPageClauses([sql`record.team_id = ${teamId}`], page)}`);
 	return buildPage(rows, page, (row) => {
-		return { table, id: row.id, fields: parseFields(row), slots: JSON.parse(row.slots) } as SnapshotRecord;
+		const fields = row.is_emptied_use ? { ...parseFields(row), amount_g: 0 } : parseFields(row);
+		return { table, id: row.id, fields, slots: JSON.parse(row.slots) } as SnapshotRecord;
 	});
 }
 

@@ -1,11 +1,14 @@
+import { IMPORT_TIMESTAMP_LIMIT } from "@/contract/versions";
+
 import { sql } from "./sql";
 
 // A unary plus drops an id column's text affinity, which would keep SQLite from using an expression index.
 
-/** True when the use `used` is a brew that has since been imported as a shot, even one that was then deleted. */
+/** True when the use `used` is a brew that has since been imported as a shot, even one that the user then deleted. */
 export const IS_SUPERSEDED_USE = sql`EXISTS (
 	SELECT 1 FROM records shot
 	WHERE shot.id = used.fields ->> '$.shot_id' AND shot.table_name = 'shots' AND shot.team_id = used.team_id
+		AND (shot.deleted_at IS NULL OR shot.updated_at >= ${IMPORT_TIMESTAMP_LIMIT})
 )`;
 
 const FROM_BAG_USES = sql`

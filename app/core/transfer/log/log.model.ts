@@ -20,6 +20,8 @@ export interface LogMethod {
 /** One shot of a spreadsheet or of another app, as text cells. */
 export interface LogRow extends SourceRow {
 	shotId: string;
+	/** True once `cells` hold the user's corrections. */
+	isFixed?: boolean;
 	/** Set by a reader that already knows why the row cannot be imported. */
 	rejectionReason?: string;
 	/** Set by a reader that adds bags itself. Otherwise the bag is inferred from the cells. */

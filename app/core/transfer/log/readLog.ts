@@ -1,8 +1,7 @@
 import { formatCount } from "@/contract/counts";
 import { roundDecimal } from "@/contract/decimal";
-import { SHOT_RANGES } from "@/contract/shot";
 
-import type { RejectedRow, SourceRow } from "../import.model";
+import type { RejectedRow } from "../import.model";
 import type { ImportBatch } from "../ImportBatch";
 import type { ProgressTracker } from "../ProgressTracker";
 import { classifyMethod, classifyRatio } from "./brewMethods";
@@ -10,25 +9,20 @@ import { ImpliedBags } from "./ImpliedBags";
 import { ImpliedSetups } from "./ImpliedSetups";
 import { inferConventions } from "./inferConventions";
 import { createCellReader, type Log, type LogRow, RowError } from "./log.model";
-import {
-	normalizeGrind,
-	parseSmallNumber,
-	readDose,
-	readDuration,
-	readRatio,
-	readYield,
-} from "./numberCells";
+import { normalizeGrind, readDose, readDuration, readRatio, readYield } from "./numberCells";
 import { listOptionalValueNotices, OptionalValues } from "./OptionalValues";
 import { readOptionalShotFields } from "./readOptionalShotFields";
+import { applyRowFix } from "./rowFixes";
 import { ShotDates } from "./ShotDates";
 
 /** Adds the shots of `log` to `batch`, with the bags, equipment and setups that they imply. */
 export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTracker): Promise<void> {
 	const readCell = createCellReader(batch.options.columns, log.isVerbatim);
-	const readableRows = log.rows.filter((row) => row.rejectionReason === undefined);
+	const rows = log.rows.map((row) => applyRowFix(row, batch.options));
+	const readableRows = rows.filter((row) => row.rejectionReason === undefined);
 	const conventions = await inferConventions({ ...log, rows: readableRows }, readCell, batch, progress);
 	const bags = new ImpliedBags(batch, readCell, { ...conventions, isVerbatim: log.isVerbatim });
-	const dateCells = log.rows.map((row) => readCell(row, "date"));
+	const dateCells = rows.map((row) => readCell(row, "date"));
 	const dates = new ShotDates(batch, dateCells, conventions);
 	const setups = new ImpliedSetups(batch, readCell);
 	const skippedRows: RejectedRow[] = [];
@@ -40,17 +34,6 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 		const dose = readDose(doseCell);
 		const ratio = readRatio(ratioCell);
 		return dose === null || ratio === null ? null : roundDecimal(dose * ratio);
-	}
-
-	/** Writes "4" as "4/10", because a CSV of the rejected rows alone would not show their scale. */
-	function appendRatingScale(row: SourceRow): SourceRow {
-		const { ratingScale } = conventions;
-		const isBareNumber = parseSmallNumber(readCell(row, "rating")) !== null;
-		if (!isBareNumber || ratingScale === SHOT_RANGES.rating.max) return row;
-		const cells = row.cells.map((cell, index) =>
-			index === columns.rating ? `${cell}/${ratingScale}` : cell,
-		);
-		return { label: row.label, cells };
 	}
 
 	function readShotFields(row: LogRow, rowIndex: number, values: OptionalValues) {
@@ -73,22 +56,22 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 		};
 	}
 
-	await progress.processItems("Reading shots", log.rows, (row, rowIndex) => {
+	await progress.processItems("Reading shots", rows, (row, rowIndex) => {
 		const key = { table: "shots", id: row.shotId } as const;
-		const sourceRow = appendRatingScale(row);
+		const skipRow = (reason: string) => skippedRows.push({ ...key, row, reason, isSkipped: true });
 		const rejectionReason = row.rejectionReason ?? (row.method && classifyMethod(row.method, batch));
-		if (rejectionReason) return skippedRows.push({ ...key, row: sourceRow, reason: rejectionReason });
+		if (rejectionReason) return skipRow(rejectionReason);
 		try {
 			const values = new OptionalValues();
 			const shot = readShotFields(row, rowIndex, values);
-			const ratioReason = log.isAllEspresso ? undefined : classifyRatio(shot, batch);
-			if (ratioReason) throw new RowError(ratioReason);
+			const ratioReason = log.isAllEspresso || row.isFixed ? undefined : classifyRatio(shot, batch);
+			if (ratioReason) return skipRow(ratioReason);
 			const fields = { ...shot, created_at: shot.pulled_at, author_id: batch.context.scope.accountId };
-			if (batch.addRecord({ ...key, fields, row: sourceRow })) importedValues.push(values);
+			if (batch.addRecord({ ...key, fields, row })) importedValues.push(values);
 			if (row.curve) batch.addCurve(row.shotId, row.curve);
 		} catch (error) {
 			if (!(error instanceof RowError)) throw error;
-			batch.rejectRow(key, sourceRow, error.message);
+			batch.rejectRow(key, row, error.message);
 		}
 	});
 

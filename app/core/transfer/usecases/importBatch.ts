@@ -3,14 +3,19 @@ import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { recordsChanged } from "@/app/core/journal/journal.events";
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
+import type { JournalWriter } from "@/app/core/journal/JournalWriter";
+import { createJournalWriter } from "@/app/core/journal/usecases/writeJournal";
 import type { AppThunk } from "@/app/store/types";
 import type { AttachmentKey } from "@/contract/attachments";
-import { type RecordContent, TABLE_NAMES } from "@/contract/records";
+import { formatRecordKey, indexByRecordKey, type RecordContent, TABLE_NAMES } from "@/contract/records";
 import { IMPORT_TIMESTAMP } from "@/contract/versions";
 
-import { countAttachments } from "../counts";
+import { countAttachments, formatJournalCounts } from "../counts";
 import { DamagedFileError, type SourceFile } from "../files/sourceFile";
 import type { ImportBatch } from "../ImportBatch";
+import { addPastImport, type PastImport, type WrittenVersion } from "../importHistory";
+import { buildImportVersion } from "../importVersions";
+import { isUndone } from "../plan/plan.model";
 import { type ImportPlan, planImport } from "../planImport";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 
@@ -18,20 +23,25 @@ const WRITE_CHUNK_SIZE = 500;
 
 export interface ImportResult extends Pick<ImportPlan, "newCounts" | "rejectedRows"> {
 	damagedAttachments: AttachmentKey[];
+	/** Null when no record was written. */
+	pastImport: PastImport | null;
 }
 
-function buildStoredRecord({ table, id, fields }: RecordContent): StoredRecord {
-	return {
-		table,
-		id,
-		fields,
-		updated_at: IMPORT_TIMESTAMP,
-		deleted_at: null,
-		syncStatus: "pending",
-		baseUpdatedAt: null,
-		serverVersion: null,
-		rejectionReason: null,
-	};
+/** `records` are of one table. Restoring a record that the user deleted is an edit, which wins over that delete. */
+async function writeRecords(writer: JournalWriter, records: RecordContent[]): Promise<WrittenVersion[]> {
+	const { transaction } = writer;
+	const tombstones = indexByRecordKey(await transaction.findRecords(records));
+	const importedRecords: StoredRecord[] = [];
+	const restoredRecords: RecordContent[] = [];
+	for (const record of records) {
+		const tombstone = tombstones.get(formatRecordKey(record));
+		if (tombstone && !isUndone(tombstone)) restoredRecords.push(record);
+		else importedRecords.push(buildImportVersion({ ...record, deleted_at: null }, tombstone));
+	}
+	await transaction.putRecords(importedRecords);
+	for (const { table, id, fields } of restoredRecords) await writer.createRecord(table, id, fields);
+	const versions = [...importedRecords, ...(await transaction.findRecords(restoredRecords))];
+	return versions.map(({ table, id, updated_at }) => ({ table, id, updated_at }));
 }
 
 /** Resolves to null for a damaged attachment, which must not make the rest of a backup impossible to restore. */
@@ -44,8 +54,15 @@ async function readIntactFile(file: SourceFile) {
 	}
 }
 
-/** Writes what is new in `batch` in one transaction. A failure or an abort leaves the journal unchanged. */
-export function importBatch(batch: ImportBatch, task?: TaskOptions): AppThunk<Promise<ImportResult>> {
+/**
+ * Writes what is new in `batch` in one transaction, and lists it under `title` for an undo.
+ * A failure or an abort leaves the journal unchanged.
+ */
+export function importBatch(
+	batch: ImportBatch,
+	title: string,
+	task?: TaskOptions,
+): AppThunk<Promise<ImportResult>> {
 	return async (dispatch, _getState, { journal, attachmentFiles, ids, clock, screenLock }) => {
 		if (batch.needsDateOrder)
 			throw new RuleViolationError("Choose whether the day or the month comes first.");
@@ -60,9 +77,17 @@ export function importBatch(batch: ImportBatch, task?: TaskOptions): AppThunk<Pr
 				transaction,
 				progress,
 			);
-			await progress.processChunks("Adding to your journal", newRecords, WRITE_CHUNK_SIZE, (records) =>
-				transaction.putRecords(records.map(buildStoredRecord)),
-			);
+			const writer = await createJournalWriter(transaction, scope, { clock, ids });
+			const versions: WrittenVersion[] = [];
+			for (const table of TABLE_NAMES) {
+				const tableRecords = newRecords.filter((record) => record.table === table);
+				await progress.processChunks(
+					"Adding to your journal",
+					tableRecords,
+					WRITE_CHUNK_SIZE,
+					async (chunk) => versions.push(...(await writeRecords(writer, chunk))),
+				);
+			}
 			const addedKeys: AttachmentKey[] = [];
 			const damagedAttachments: AttachmentKey[] = [];
 			await progress.processItems("Adding photos", newAttachments, async ({ file, ...key }) => {
@@ -74,11 +99,14 @@ export function importBatch(batch: ImportBatch, task?: TaskOptions): AppThunk<Pr
 				await attachmentFiles.writeFile(scope.accountId, fileName, bytes);
 				await transaction.putAttachments([buildPendingAttachment(key, fileName, IMPORT_TIMESTAMP)]);
 			});
-			return {
-				newCounts: { ...newCounts, ...countAttachments(addedKeys) },
-				rejectedRows,
-				damagedAttachments,
-			};
+			const addedCounts = { ...newCounts, ...countAttachments(addedKeys) };
+			let pastImport: PastImport | null = null;
+			if (versions.length > 0) {
+				const summary = formatJournalCounts(addedCounts);
+				pastImport = { id: ids.createId(), title, importedAt: writer.currentTimestamp, summary };
+				await addPastImport(transaction, pastImport, versions);
+			}
+			return { newCounts: addedCounts, rejectedRows, damagedAttachments, pastImport };
 		}
 
 		const allowScreenLock = screenLock.preventScreenLock();

@@ -1,23 +1,26 @@
 import { lightFormat } from "date-fns/lightFormat";
 
 import type { AppThunk } from "@/app/store/types";
+import { formatCount } from "@/contract/counts";
 
 import type { ImportSource } from "../ImportSource";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 import { openImportSource } from "../readers/openImportSource";
 
 export interface PickedSource extends ImportSource {
-	fileNames: string[];
+	/** The file's name, or the number of files. */
+	title: string;
 }
 
 /** Resolves to null when the user cancels the picker. */
 export function pickImportSource(task?: TaskOptions): AppThunk<Promise<PickedSource | null>> {
 	return async (_dispatch, _getState, { documents, clock }) => {
 		const files = await documents.pickFiles();
-		if (files.length === 0) return null;
+		const [firstFile] = files;
+		if (!firstFile) return null;
 		const today = lightFormat(clock.getTime(), "yyyy-MM-dd");
 		const source = await openImportSource(files, today, new ProgressTracker(clock, task));
-		return { ...source, fileNames: files.map((file) => file.name) };
+		return { ...source, title: files.length === 1 ? firstFile.name : formatCount(files.length, "file") };
 	};
 }
 

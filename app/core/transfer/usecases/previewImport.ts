@@ -4,7 +4,8 @@ import type { AppThunk } from "@/app/store/types";
 import type { ImportOptions } from "../import.model";
 import type { ImportSource } from "../ImportSource";
 import { ImportBatch } from "../ImportBatch";
-import { type ImportPlan, type JournalLookup, planImport } from "../planImport";
+import type { JournalLookup } from "../plan/plan.model";
+import { type ImportPlan, planImport } from "../planImport";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 
 export interface ImportPreview {
@@ -39,6 +40,9 @@ export function previewImport(
 			findRecords: (keys) => journal.runTransaction(scope, (transaction) => transaction.findRecords(keys)),
 			findAttachments: (keys) =>
 				journal.runTransaction(scope, (transaction) => transaction.findAttachments(keys)),
+			listLiveBags: () => journal.runTransaction(scope, (transaction) => transaction.listLiveBags()),
+			listStoredShots: (filter) =>
+				journal.runTransaction(scope, (transaction) => transaction.listStoredShots(filter)),
 		};
 		return { batch, plan: await planImport(batch, lookup, progress) };
 	};

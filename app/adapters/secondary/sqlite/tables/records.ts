@@ -1,9 +1,11 @@
-import type { StoredRecord } from "@/app/core/journal/journal.model";
+import type { StoredRecord, StoredShot, StoredShotFilter } from "@/app/core/journal/journal.model";
 import { buildSearchText } from "@/app/core/journal/searchText";
+import type { DeleteRule } from "@/contract/recordKind";
 import type { RecordKey } from "@/contract/records";
 import { listReferencesTo, type Reference } from "@/contract/references";
 
 import { getLiveView, getReferenceColumn } from "../kindSchema";
+import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "../recordViews";
 import { type ExecuteSql, sql, type Sql } from "../sql";
 
 type JsonKey =
@@ -49,6 +51,27 @@ export function buildKeyJoin(teamId: string, keys: RecordKey[]): Sql {
 
 export function findRecords(executeSql: ExecuteSql, teamId: string, keys: RecordKey[]) {
 	return selectRecords(executeSql, buildKeyJoin(teamId, keys));
+}
+
+export async function listLiveBags(executeSql: ExecuteSql, teamId: string) {
+	const statement = sql`SELECT ${RECORD_VIEW_COLUMNS} FROM live_bags record WHERE team_id = ${teamId}`;
+	return (await executeSql<RecordViewRow>(statement)).map(parseRecordView<"bags">);
+}
+
+function buildShotSource(teamId: string, filter: StoredShotFilter): Sql {
+	if ("bagId" in filter) return sql`live_shots record WHERE bag_id = ${filter.bagId} AND team_id = ${teamId}`;
+	if ("periods" in filter) {
+		return sql`
+			json_each(${JSON.stringify(filter.periods)}) period CROSS JOIN live_shots record
+				ON record.team_id = ${teamId} AND sort_value >= period.value ->> 0 AND sort_value < period.value ->> 1`;
+	}
+	return sql`
+		records record INDEXED BY unpurged_tombstones
+		WHERE team_id = ${teamId} AND deleted_at IS NOT NULL AND fields <> '{}' AND table_name = 'shots'`;
+}
+
+export function listStoredShots(executeSql: ExecuteSql, teamId: string, filter: StoredShotFilter) {
+	return selectRecords(executeSql, buildShotSource(teamId, filter)) as Promise<StoredShot[]>;
 }
 
 export async function putRecords(executeSql: ExecuteSql, teamId: string, records: StoredRecord[]) {
@@ -105,8 +128,13 @@ function selectLiveChildren(teamId: string, reference: Reference, parentId: stri
 	return sql`SELECT 1 FROM ${getLiveView(childTable)} WHERE team_id = ${teamId} AND ${refersToParent}`;
 }
 
-export async function isReferenced(executeSql: ExecuteSql, teamId: string, { table, id }: RecordKey) {
-	for (const reference of listReferencesTo(table, "restrict")) {
+export async function isReferenced(
+	executeSql: ExecuteSql,
+	teamId: string,
+	{ table, id }: RecordKey,
+	rules: DeleteRule[] = ["restrict"],
+) {
+	for (const reference of rules.flatMap((rule) => listReferencesTo(table, rule))) {
 		const rows = await executeSql(sql`${selectLiveChildren(teamId, reference, id)} LIMIT 1`);
 		if (rows.length > 0) return true;
 	}

@@ -1,7 +1,6 @@
 import { idSchema } from "@/contract/primitives";
 
 import { createIdDisambiguator, deriveId } from "../../derivedIds";
-import { REJECTED_ROW_HEADERS } from "../../import.model";
 import { readDate } from "../../log/dateCells";
 import type { LogRow } from "../../log/log.model";
 import { parseSmallNumber } from "../../log/numberCells";
@@ -49,35 +48,24 @@ function parseIdCell(cell: string | undefined): string | undefined {
 	return cell ? idSchema.safeParse(cell).data : undefined;
 }
 
-/**
- * Gives each row its shot id, and a reason if it is no shot.
- * It removes the `REJECTED_ROW_HEADERS` columns, so that a fixed row is read as in its original file.
- */
+/** Gives each row its shot id, and a reason if it is no shot. */
 export async function identifyRows(
 	table: Table,
 	progress: ProgressTracker,
 ): Promise<{ headers: string[]; rows: LogRow[] }> {
-	const reasonIndex = table.headerCells.indexOf(REJECTED_ROW_HEADERS.reason);
-	const originalIdIndex = table.headerCells.indexOf(REJECTED_ROW_HEADERS.id);
-	const isSourceColumn = (_cell: string, index: number) => index !== reasonIndex && index !== originalIdIndex;
-	const headerCells = table.headerCells.filter(isSourceColumn);
+	const { headerCells } = table;
 	const headers = headerCells.map((cell, index) => cell || formatColumnName(index));
 	const columnKeys = headers.map((header) => header.toLowerCase());
 	const exportedIdIndex = matchOwnColumns(headers)?.shotId ?? -1;
 
 	const disambiguateId = createIdDisambiguator();
 	const rows: LogRow[] = [];
-	await progress.processItems("Identifying rows", table.rows, ({ rowNumber, cells: allCells }) => {
-		const cells = allCells.filter(isSourceColumn);
+	await progress.processItems("Identifying rows", table.rows, ({ rowNumber, cells }) => {
 		if (!cells.some(Boolean)) return;
-		const originalId = parseIdCell(allCells[originalIdIndex]);
-		const id = originalId ?? parseIdCell(cells[exportedIdIndex]) ?? deriveRowId(cells, columnKeys);
-		const row: LogRow = { label: `Row ${rowNumber}`, cells, shotId: disambiguateId(id) };
-
-		// A spreadsheet drops an empty extra cell when it saves, after which an unfixed row would look valid.
-		const isStillShifted =
-			allCells[reasonIndex]?.endsWith(EXTRA_CELLS_REASON) && originalId === deriveRowId(cells, columnKeys);
-		if (isStillShifted || hasExtraCells(cells, headerCells)) row.rejectionReason = EXTRA_CELLS_REASON;
+		const exportedId = parseIdCell(cells[exportedIdIndex]);
+		const shotId = disambiguateId(exportedId ?? deriveRowId(cells, columnKeys));
+		const row: LogRow = { label: `Row ${rowNumber}`, cells, shotId, isIdDerivedFromCells: !exportedId };
+		if (hasExtraCells(cells, headerCells)) row.rejectionReason = EXTRA_CELLS_REASON;
 		else if (isSummaryRow(cells, rows.at(-1))) row.rejectionReason = SUMMARY_REASON;
 		rows.push(row);
 	});

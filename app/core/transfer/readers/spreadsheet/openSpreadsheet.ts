@@ -7,6 +7,7 @@ import type { ImportBatch } from "../../ImportBatch";
 import { isMissingValue, type Log, type LogRow } from "../../log/log.model";
 import { findMappedColumn } from "../../log/logColumns";
 import { readLog } from "../../log/readLog";
+import { applyRowFix } from "../../log/rowFixes";
 import type { ProgressTracker } from "../../ProgressTracker";
 import { buildTable, type TableRow } from "./buildTable";
 import { createFillDown } from "./fillDown";
@@ -47,7 +48,9 @@ async function resolveLog(
 	const fillDown = createFillDown(batch);
 	const appendUnits = createUnitAppender(headers, batch.options.columns);
 	const resolvedRows: LogRow[] = [];
-	await progress.processItems("Reading cells", rows, (row) => {
+	await progress.processItems("Reading cells", rows, (originalRow) => {
+		// Before the fill, so that the rows below repeat a corrected value.
+		const row = applyRowFix(originalRow, batch.options);
 		resolvedRows.push(row.rejectionReason ? row : { ...row, cells: appendUnits(fillDown(row.cells)) });
 	});
 	return { rows: resolvedRows, ratingScale: parseHeaderRatingScale(headers, batch.options.columns) };

@@ -52,7 +52,7 @@ describe("an import", () => {
 		const { batch } = await previewFiles(app, buildCsvFile(HEADER, ...Array(1200).fill(FIRST_ROW)));
 		app.sqliteDriver.failingStatement = /COMMIT/;
 
-		await expect(app.store.dispatch(importBatch(batch))).rejects.toThrow("SQLITE_FULL");
+		await expect(app.store.dispatch(importBatch(batch, "log.csv"))).rejects.toThrow("SQLITE_FULL");
 
 		expect(await countRecords(app)).toMatchObject({ shots: 0, bags: 0 });
 	});
@@ -60,9 +60,9 @@ describe("an import", () => {
 	it("adds nothing when it is cancelled", async () => {
 		const { batch } = await previewFiles(app, LOG);
 
-		await expect(app.store.dispatch(importBatch(batch, { signal: AbortSignal.abort() }))).rejects.toThrow(
-			"aborted",
-		);
+		await expect(
+			app.store.dispatch(importBatch(batch, "log.csv", { signal: AbortSignal.abort() })),
+		).rejects.toThrow("aborted");
 
 		expect(await listShots(app)).toEqual([]);
 	});
@@ -77,7 +77,7 @@ describe("an import", () => {
 		const { batch } = await previewFiles(app, LOG);
 		await editRecord(app, "shots", (await importFirstShot()).id, { notes: "edited" });
 
-		await app.store.dispatch(importBatch(batch));
+		await app.store.dispatch(importBatch(batch, "log.csv"));
 
 		expect(await listShots(app)).toMatchObject([{ notes: "edited" }]);
 	});

@@ -4,12 +4,14 @@ import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { ImportFormat } from "@/app/core/transfer/import.model";
+import type { PastImport } from "@/app/core/transfer/importHistory";
 import { IMPORT_LIMITS } from "@/app/core/transfer/importLimits";
 import { formatByteCount } from "@/contract/byteCounts";
 import { formatCount } from "@/contract/counts";
 
 import { FORMAT_NAMES } from "../transferText";
 import type { CancellableTask } from "../viewModels/useCancellableTask";
+import { PastImportsSection } from "./PastImportsSection";
 import { TaskButton } from "./TaskButton";
 
 const FORMAT_HINTS: { format: ImportFormat; icon: IconName; hint: string }[] = [
@@ -19,7 +21,12 @@ const FORMAT_HINTS: { format: ImportFormat; icon: IconName; hint: string }[] = [
 	{ format: "backup", icon: "archive-outline", hint: "The zip file from Export, photos included" },
 ];
 
-export function ChooseFileStep({ pickTask }: { pickTask: CancellableTask }) {
+interface ChooseFileStepProps {
+	pickTask: CancellableTask;
+	onUndo: (pastImport: PastImport) => void;
+}
+
+export function ChooseFileStep({ pickTask, onUndo }: ChooseFileStepProps) {
 	return (
 		<StackScreen
 			title="Import"
@@ -39,6 +46,7 @@ export function ChooseFileStep({ pickTask }: { pickTask: CancellableTask }) {
 				for a spreadsheet or JSON file. A zip file can be up to {formatByteCount(IMPORT_LIMITS.zipBytes)} and
 				unpack to {formatByteCount(IMPORT_LIMITS.totalTextBytes)}, not counting photos.
 			</Text>
+			<PastImportsSection onUndo={onUndo} />
 		</StackScreen>
 	);
 }

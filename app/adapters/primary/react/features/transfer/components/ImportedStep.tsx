@@ -4,20 +4,19 @@ import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import { formatAttachmentCounts, formatJournalCounts } from "@/app/core/transfer/counts";
+import type { PastImport } from "@/app/core/transfer/importHistory";
 import type { ImportResult } from "@/app/core/transfer/usecases/importBatch";
 import { formatCount } from "@/contract/counts";
 
-import { SaveRejectedRowsButton } from "./SaveRejectedRowsButton";
-
 interface ImportedStepProps {
 	result: ImportResult;
-	headers: string[];
+	onUndo: (pastImport: PastImport) => void;
 	onReset: () => void;
 }
 
-export function ImportedStep({ result, headers, onReset }: ImportedStepProps) {
+export function ImportedStep({ result, onUndo, onReset }: ImportedStepProps) {
 	const navigation = useStackNavigation();
-	const { rejectedRows, damagedAttachments } = result;
+	const { rejectedRows, damagedAttachments, pastImport } = result;
 	const additions = formatJournalCounts(result.newCounts);
 	return (
 		<StackScreen
@@ -31,6 +30,7 @@ export function ImportedStep({ result, headers, onReset }: ImportedStepProps) {
 				message={additions ? `Added ${additions}.` : "Everything was already in your journal."}
 			>
 				<Button variant="link" label="Import another file" onPress={onReset} />
+				{pastImport && <Button variant="link" label="Undo this import" onPress={() => onUndo(pastImport)} />}
 			</EmptyState>
 			{damagedAttachments.length > 0 && (
 				<Banner
@@ -40,13 +40,10 @@ export function ImportedStep({ result, headers, onReset }: ImportedStepProps) {
 				/>
 			)}
 			{rejectedRows.length > 0 && (
-				<>
-					<Banner
-						icon="information-circle-outline"
-						text={`${formatCount(rejectedRows.length, "row")} left out. You can fix rows in a spreadsheet and import that file.`}
-					/>
-					<SaveRejectedRowsButton headers={headers} rejectedRows={rejectedRows} />
-				</>
+				<Banner
+					icon="information-circle-outline"
+					text={`${formatCount(rejectedRows.length, "row")} left out. To fix any, choose this file again. Nothing is added twice.`}
+				/>
 			)}
 		</StackScreen>
 	);

@@ -12,6 +12,7 @@ import { formatCount } from "@/contract/counts";
 
 import { useImportPreview } from "../viewModels/useImportPreview";
 import { ColumnsSection } from "./ColumnsSection";
+import { DeletedRecordsSection } from "./DeletedRecordsSection";
 import { FallbacksSection } from "./FallbacksSection";
 import { NoticesSection } from "./NoticesSection";
 import { PreviewSummary } from "./PreviewSummary";
@@ -68,16 +69,17 @@ export function PreviewStep({ source, onImported, onReset }: PreviewStepProps) {
 			{preview && !importTask.progress && (
 				<>
 					{needsColumnMapping && columnsSection}
+					<DeletedRecordsSection preview={preview} {...optionProps} />
 					<QuestionsSection batch={preview.batch} isSubmitted={model.submitCount > 0} {...optionProps} />
 					<FallbacksSection
 						missingCounts={preview.batch.missingCounts}
 						errors={model.fallbackErrors}
 						{...optionProps}
 					/>
+					<RejectedRowsSection preview={preview} {...optionProps} />
 					{!needsColumnMapping && columnsSection}
-					<SampleShotsSection preview={preview} />
+					<SampleShotsSection plan={preview.plan} />
 					<NoticesSection notices={preview.plan.notices} />
-					<RejectedRowsSection headers={source.headers} rejectedRows={preview.plan.rejectedRows} />
 				</>
 			)}
 			{!importTask.isRunning && <Button variant="link" label="Start over" onPress={onReset} />}

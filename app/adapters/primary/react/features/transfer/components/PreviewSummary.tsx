@@ -5,14 +5,19 @@ import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { formatJournalCounts } from "@/app/core/transfer/counts";
 import type { ImportPlan } from "@/app/core/transfer/planImport";
 import type { PickedSource } from "@/app/core/transfer/usecases/pickImportSource";
-import { formatCount } from "@/contract/counts";
 import { formatInteger } from "@/contract/decimal";
 
 import { FORMAT_NAMES } from "../transferText";
 
-function describeAdditions({ newCounts, existingShotCount, rejectedRows }: ImportPlan): string {
+function describeAdditions({
+	newCounts,
+	existingShotCount,
+	deletedRecords,
+	rejectedRows,
+}: ImportPlan): string {
 	const additions = formatJournalCounts(newCounts);
 	if (additions) return `Adds ${additions}.`;
+	if (deletedRecords.length > 0) return "Nothing is new, but you can bring back what you deleted.";
 	const isEveryRowRejected = existingShotCount === 0 && rejectedRows.length > 0;
 	return isEveryRowRejected
 		? "No row can be added yet. See below for what is missing."
@@ -20,7 +25,6 @@ function describeAdditions({ newCounts, existingShotCount, rejectedRows }: Impor
 }
 
 export function PreviewSummary({ source, plan }: { source: PickedSource; plan: ImportPlan }) {
-	const { fileNames } = source;
 	const figures = [
 		{ label: "New shots", count: plan.newCounts.shots, tone: "crema" },
 		{ label: "Already here", count: plan.existingShotCount, tone: "ink" },
@@ -30,7 +34,7 @@ export function PreviewSummary({ source, plan }: { source: PickedSource; plan: I
 		<Card testID="import-summary">
 			<Eyebrow>{FORMAT_NAMES[source.format]}</Eyebrow>
 			<Text variant="heading" numberOfLines={2}>
-				{fileNames.length === 1 ? fileNames[0] : formatCount(fileNames.length, "file")}
+				{source.title}
 			</Text>
 			<FigureRow
 				figures={figures.map(({ label, count, tone }) => ({

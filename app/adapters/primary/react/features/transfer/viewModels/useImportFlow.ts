@@ -7,13 +7,17 @@ import {
 	pickImportSource,
 	releasePickedFiles,
 } from "@/app/core/transfer/usecases/pickImportSource";
+import type { UndoResult } from "@/app/core/transfer/usecases/undoImport";
 
 import { useCancellableTask } from "./useCancellableTask";
+import { useUndoImport } from "./useUndoImport";
 
 export function useImportFlow() {
 	const dispatch = useAppDispatch();
 	const [source, setSource] = useState<PickedSource | null>(null);
 	const [result, setResult] = useState<ImportResult | null>(null);
+	const [undoResult, setUndoResult] = useState<UndoResult | null>(null);
+	const undo = useUndoImport(setUndoResult);
 
 	const pickTask = useCancellableTask(
 		async (task) => setSource(await dispatch(pickImportSource(task))),
@@ -25,7 +29,8 @@ export function useImportFlow() {
 	function resetFlow() {
 		setSource(null);
 		setResult(null);
+		setUndoResult(null);
 	}
 
-	return { source, result, pickTask, setResult, resetFlow };
+	return { source, result, undoResult, pickTask, undo, setResult, resetFlow };
 }

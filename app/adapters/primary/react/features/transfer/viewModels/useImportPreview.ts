@@ -5,9 +5,9 @@ import { describeError } from "@/app/core/errors/describeError";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { listFallbackErrors } from "@/app/core/transfer/fallbacks";
 import type { ImportOptions } from "@/app/core/transfer/import.model";
-import type { ImportSource } from "@/app/core/transfer/ImportSource";
 import type { Progress } from "@/app/core/transfer/ProgressTracker";
 import { importBatch, type ImportResult } from "@/app/core/transfer/usecases/importBatch";
+import type { PickedSource } from "@/app/core/transfer/usecases/pickImportSource";
 import { type ImportPreview, previewImport } from "@/app/core/transfer/usecases/previewImport";
 
 import { useCancellableTask } from "./useCancellableTask";
@@ -16,7 +16,7 @@ const DEBOUNCE_MS = 300;
 
 export type ChangeOptions = (changes: Partial<ImportOptions>) => void;
 
-export function useImportPreview(source: ImportSource, onImported: (result: ImportResult) => void) {
+export function useImportPreview(source: PickedSource, onImported: (result: ImportResult) => void) {
 	const dispatch = useAppDispatch();
 	const [options, setOptions] = useState(source.defaultOptions);
 	const [preview, setPreview] = useState<ImportPreview | null>(null);
@@ -57,7 +57,7 @@ export function useImportPreview(source: ImportSource, onImported: (result: Impo
 	const importTask = useCancellableTask(async (task) => {
 		setSubmitCount((count) => count + 1);
 		if (!currentBatch || currentBatch.needsDateOrder || Object.keys(fallbackErrors).length > 0) return;
-		onImported(await dispatch(importBatch(currentBatch, task)));
+		onImported(await dispatch(importBatch(currentBatch, source.title, task)));
 	}, "The import failed, so nothing was added. Check that your phone has free space and try again.");
 
 	return {

@@ -1,0 +1,156 @@
+import { group } from "d3-array";
+import { addDays } from "date-fns/addDays";
+import { startOfDay } from "date-fns/startOfDay";
+import { startOfMinute } from "date-fns/startOfMinute";
+
+import type { StoredShot, StoredShotFilter } from "@/app/core/journal/journal.model";
+import { listFieldEdits } from "@/contract/conflicts";
+import { formatRecordKey } from "@/contract/records";
+import type { ShotFields } from "@/contract/shot";
+
+import type { ImportRecord } from "../import.model";
+import type { ImportBatch } from "../ImportBatch";
+import { IMPORT_LIMITS } from "../importLimits";
+import { type CellReader, createCellReader } from "../log/log.model";
+import type { ProgressTracker } from "../ProgressTracker";
+import { normalizeName } from "./matchBags";
+import { findStoredStates, isUndone, type JournalLookup, STEP_LABEL } from "./plan.model";
+
+const DAY_CHUNK_SIZE = 50;
+const RECIPE_FIELDS = ["dose_g", "yield_g", "time_s", "grind"] as const;
+
+type SheetShot = ImportRecord<"shots">;
+
+/** What a row states beside its recipe. It is compared on nothing else, since that would be a fallback. */
+interface StatedParts {
+	hasCoffee: boolean;
+	hasDate: boolean;
+	hasTimeOfDay: boolean;
+}
+
+interface MatchContext {
+	batch: ImportBatch;
+	coffeeNamesByBagId: Map<string, string>;
+	lookup: JournalLookup;
+	progress: ProgressTracker;
+}
+
+/** A shot without one is stored at midnight plus a millisecond for each row. */
+function hasTimeOfDay({ pulled_at }: ShotFields): boolean {
+	return Date.parse(pulled_at) - startOfDay(pulled_at).getTime() > IMPORT_LIMITS.rowCount;
+}
+
+function readStatedParts({ row, fields }: SheetShot, readCell: CellReader): StatedParts {
+	const hasDate = readCell(row, "date") !== "";
+	return {
+		hasCoffee: readCell(row, "coffee") !== "",
+		hasDate,
+		hasTimeOfDay: hasDate && hasTimeOfDay(fields),
+	};
+}
+
+function formatRecipe(fields: ShotFields): string {
+	return RECIPE_FIELDS.map((name) => fields[name])
+		.join("\n")
+		.toLowerCase();
+}
+
+/** True when `stored` was imported as `shot`, and differs from it only by what the user has edited since. */
+function isEditedCopy(stored: StoredShot, shot: SheetShot): boolean {
+	const editedNames = listFieldEdits(stored).flatMap((edit) => edit.field_names);
+	const differingNames = (["bag_id", ...RECIPE_FIELDS] as const).filter(
+		(name) => stored.fields[name] !== shot.fields[name],
+	);
+	return editedNames.length > 0 && differingNames.every((name) => editedNames.includes(name));
+}
+
+/** Reads the journal's shots of the same days, or bags where there is no date, and keeps the possible matches. */
+async function listCandidates(shots: SheetShot[], { batch, lookup, progress }: MatchContext) {
+	const readCell = createCellReader(batch.options.columns);
+	const days = new Set<string>();
+	const bagIds = new Set<string>();
+	await progress.processItems(STEP_LABEL, shots, (shot) => {
+		if (readCell(shot.row, "date") === "") bagIds.add(shot.fields.bag_id);
+		else days.add(startOfDay(shot.fields.pulled_at).toISOString());
+	});
+	const recipes = new Set(shots.map((shot) => formatRecipe(shot.fields)));
+	const creationTimestamps = new Set(shots.map((shot) => shot.fields.created_at));
+
+	const candidatesById = new Map<string, StoredShot>();
+	async function addCandidates(filter: StoredShotFilter) {
+		for (const stored of await lookup.listStoredShots(filter)) {
+			const isSimilar =
+				recipes.has(formatRecipe(stored.fields)) || creationTimestamps.has(stored.fields.created_at);
+			if (isSimilar && !isUndone(stored)) candidatesById.set(stored.id, stored);
+		}
+	}
+	await progress.processChunks(STEP_LABEL, [...days], DAY_CHUNK_SIZE, (chunk) =>
+		addCandidates({ periods: chunk.map((day) => [day, addDays(day, 1).toISOString()]) }),
+	);
+	await progress.processItems(STEP_LABEL, [...bagIds], (bagId) => addCandidates({ bagId }));
+	await addCandidates({ isDeleted: true });
+	// These are already matched by id.
+	for (const { id } of [...batch.records.shots, ...batch.rejectedRows]) candidatesById.delete(id);
+	return candidatesById;
+}
+
+/**
+ * Gives a spreadsheet's shot the id of the journal's shot with its date, coffee and recipe, unless the journal
+ * has its own id. Each stored shot matches one row, so a further occurrence of the same values is new.
+ */
+export async function matchShots(shots: SheetShot[], context: MatchContext): Promise<SheetShot[]> {
+	const { batch, coffeeNamesByBagId, lookup, progress } = context;
+	const sheetShots = shots.filter((shot) => shot.row.isIdDerivedFromCells);
+	const states = await findStoredStates(sheetShots, lookup, progress);
+	const unknownShots = sheetShots.filter((shot) => !states.has(formatRecordKey(shot)));
+	if (unknownShots.length === 0) return shots;
+	const candidatesById = await listCandidates(unknownShots, context);
+	const storedIdsByShotId = new Map<string, string>();
+
+	async function matchByKey(
+		rows: SheetShot[],
+		formatKey: (fields: ShotFields) => string,
+		isMatch: (stored: StoredShot, shot: SheetShot) => boolean = () => true,
+	) {
+		if (candidatesById.size === 0) return;
+		// Reversed, so that taking from the end prefers live shots.
+		const candidatesByKey = group([...candidatesById.values()].reverse(), (stored) =>
+			formatKey(stored.fields),
+		);
+		await progress.processItems(STEP_LABEL, rows, (shot) => {
+			if (storedIdsByShotId.has(shot.id)) return;
+			const candidates = candidatesByKey.get(formatKey(shot.fields)) ?? [];
+			let stored = candidates.pop();
+			while (stored && !isMatch(stored, shot)) stored = candidates.pop();
+			if (!stored) return;
+			storedIdsByShotId.set(shot.id, stored.id);
+			candidatesById.delete(stored.id);
+		});
+	}
+
+	const createKeyFormatter = (parts: StatedParts) => (fields: ShotFields) =>
+		[
+			parts.hasCoffee && normalizeName(coffeeNamesByBagId.get(fields.bag_id) ?? fields.bag_id),
+			parts.hasDate && startOfDay(fields.pulled_at).getTime(),
+			parts.hasTimeOfDay && startOfMinute(fields.pulled_at).getTime(),
+			formatRecipe(fields),
+		].join("\n");
+
+	const readCell = createCellReader(batch.options.columns);
+	for (const rows of group(unknownShots, (shot) =>
+		JSON.stringify(readStatedParts(shot, readCell)),
+	).values()) {
+		const [firstRow] = rows;
+		if (!firstRow) continue;
+		const parts = readStatedParts(firstRow, readCell);
+		await matchByKey(rows, createKeyFormatter(parts));
+		if (!parts.hasTimeOfDay) continue;
+		await matchByKey(
+			rows,
+			createKeyFormatter({ ...parts, hasTimeOfDay: false }),
+			(stored) => !hasTimeOfDay(stored.fields),
+		);
+	}
+	await matchByKey(unknownShots, (fields) => fields.created_at, isEditedCopy);
+	return shots.map((shot) => ({ ...shot, id: storedIdsByShotId.get(shot.id) ?? shot.id }));
+}

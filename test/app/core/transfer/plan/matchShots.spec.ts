@@ -1,0 +1,124 @@
+import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { addBag, addShot, editRecord, listShots } from "@/test/support/app/journalActions";
+import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { buildCsvFile, importFiles, previewFiles } from "@/test/support/transfer/transferActions";
+
+const HEADER = "date,coffee,dose,yield,time,grind,notes";
+const RENAMED_HEADER = HEADER.replace("dose", "Dose (g)");
+const ROW = "2026-03-01,Guji,18,36,28,12,sour";
+const ALREADY_HERE = { newRecords: [], existingShotCount: 1 };
+
+let app: TestApp;
+beforeEach(async () => {
+	app = await startTestApp();
+});
+
+async function importRows(...rows: string[]) {
+	await importFiles(app, buildCsvFile(HEADER, ...rows));
+	return (await listShots(app))[0]!;
+}
+
+function previewRenamed(...rows: string[]) {
+	return previewFiles(app, buildCsvFile(RENAMED_HEADER, ...rows));
+}
+
+function buildTimedRow(timeOfDay: string) {
+	return ROW.replace("2026-03-01", `2026-03-01 ${timeOfDay}`).replace("sour", timeOfDay);
+}
+
+describe("a spreadsheet's shot is recognized", () => {
+	it("after a header is renamed", async () => {
+		await importRows(ROW);
+
+		expect((await previewRenamed(ROW)).plan).toMatchObject(ALREADY_HERE);
+	});
+
+	it("after the note of one of two equal rows is edited", async () => {
+		await importRows(ROW, ROW);
+
+		const { plan } = await previewFiles(app, buildCsvFile(HEADER, ROW.replace("sour", "sweet"), ROW));
+
+		expect(plan).toMatchObject({ newRecords: [], existingShotCount: 2 });
+	});
+
+	it("after its recipe was edited in the journal", async () => {
+		await editRecord(app, "shots", (await importRows(ROW)).id, { yield_g: 40 });
+
+		expect((await previewRenamed(ROW)).plan).toMatchObject(ALREADY_HERE);
+	});
+
+	it("after its bag was renamed in the journal", async () => {
+		await editRecord(app, "bags", (await importRows(ROW)).bag_id, { name: "Guji Hambela" });
+
+		expect((await previewRenamed(ROW)).plan).toMatchObject(ALREADY_HERE);
+	});
+
+	it("after the row gains a time of day", async () => {
+		await importRows(ROW);
+
+		expect((await previewRenamed(buildTimedRow("07:30"))).plan).toMatchObject(ALREADY_HERE);
+	});
+
+	it("in a log without dates that is imported on another day", async () => {
+		await importFiles(app, buildCsvFile("dose,yield,time,grind", "18,36,28,12"), {
+			fallbacks: { date: "2026-01-01" },
+		});
+
+		const { plan } = await previewFiles(app, buildCsvFile("Dose (g),yield,time,grind", "18,36,28,12"));
+
+		expect(plan).toMatchObject(ALREADY_HERE);
+	});
+
+	it("when it was also logged in the app", async () => {
+		const pulled_at = new Date(2026, 2, 1, 7, 30).toISOString();
+		await addShot(app, await addBag(app, { name: "Guji" }), {
+			dose_g: 18,
+			yield_g: 36,
+			time_s: 28,
+			grind: "12",
+			pulled_at,
+		});
+
+		expect((await previewRenamed(ROW)).plan).toMatchObject(ALREADY_HERE);
+	});
+
+	it("as deleted when the user deleted it", async () => {
+		const { id } = await importRows(ROW);
+		await app.store.dispatch(deleteRecord({ table: "shots", id }));
+
+		expect((await previewRenamed(ROW)).plan).toMatchObject({ newRecords: [], deletedRecords: [{ id }] });
+	});
+});
+
+describe("a spreadsheet's shot is new", () => {
+	it.each([
+		["date", "03-01", "03-02"],
+		["coffee", "Guji", "Huila"],
+		["yield", ",36,", ",37,"],
+		["grind", ",12,", ",11,"],
+	])("with another %s", async (_name, oldText, newText) => {
+		await importRows(ROW);
+
+		expect((await previewRenamed(ROW.replace(oldText, newText))).shots).toHaveLength(1);
+	});
+
+	it("with another coffee than an edited shot", async () => {
+		await editRecord(app, "shots", (await importRows(ROW)).id, { rating: 4 });
+
+		expect((await previewRenamed(ROW.replace("Guji", "Huila"))).shots).toHaveLength(1);
+	});
+
+	it("when it occurs once more than in the journal", async () => {
+		await importRows(ROW, ROW);
+
+		expect((await previewRenamed(ROW, ROW, ROW)).shots).toHaveLength(1);
+	});
+
+	it("at another time of the same day", async () => {
+		await importRows(buildTimedRow("07:30"));
+
+		const { shots } = await previewRenamed(buildTimedRow("15:00"), buildTimedRow("07:30"));
+
+		expect(shots).toMatchObject([{ notes: "15:00" }]);
+	});
+});

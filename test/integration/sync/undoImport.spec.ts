@@ -1,0 +1,197 @@
+import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { undoImport } from "@/app/core/transfer/usecases/undoImport";
+import { formatRecordKey } from "@/contract/records";
+import { addCoffeeUse, addShot, editRecord, findBag, listShots } from "@/test/support/app/journalActions";
+import { listConflicts } from "@/test/support/app/reviewActions";
+import type { TestApp } from "@/test/support/app/startTestApp";
+import { findStoredPhoto, setPhoto, syncInOrder } from "@/test/support/app/syncActions";
+import type { TestAccount } from "@/test/support/server/accounts";
+import type { TestServer } from "@/test/support/server/testServer";
+import { registerServerHooks } from "@/test/support/sync/serverFixture";
+import { startSyncedPhone } from "@/test/support/sync/startSyncedPhone";
+import {
+	buildCsvFile,
+	countRecords,
+	importFiles,
+	importWithDeleted,
+	previewFiles,
+	readPastImports,
+	shareBackup,
+	undoLastImport,
+} from "@/test/support/transfer/transferActions";
+import { drawCupPhoto } from "@/dev/sample/drawCupPhoto";
+
+const LOG = buildCsvFile(
+	"date,coffee,dose,yield,time,grind,grinder,tasse",
+	"2026-03-01,Guji,18,36,28,12,Niche Zero,40",
+	"2026-03-02,Guji,18,38,30,11,Niche Zero,41",
+);
+const NO_RECORDS = { shots: 0, bags: 0, setups: 0, equipment: 0 };
+const ALL_RECORDS = { shots: 2, bags: 1, setups: 1, equipment: 1 };
+
+let server: TestServer;
+let owner: TestAccount;
+registerServerHooks((fixture) => ({ server, owner } = fixture));
+
+let phone: TestApp;
+let otherPhone: TestApp;
+let shotId: string;
+let bagId: string;
+
+const syncPhones = () => syncInOrder(phone, otherPhone, phone);
+const deleteShot = (id: string) => phone.store.dispatch(deleteRecord({ table: "shots", id }));
+
+beforeEach(async () => {
+	phone = await startSyncedPhone(server, owner);
+	otherPhone = await startSyncedPhone(server, owner);
+	await importFiles(phone, LOG);
+	await syncPhones();
+	({ id: shotId, bag_id: bagId } = (await listShots(phone))[0]!);
+});
+
+describe("undoing an import that has synced", () => {
+	it("removes its records from every phone", async () => {
+		const result = await undoLastImport(phone);
+		await syncPhones();
+
+		expect(result).toMatchObject({ removedCounts: ALL_RECORDS, keptCounts: NO_RECORDS });
+		expect(await countRecords(otherPhone)).toMatchObject(NO_RECORDS);
+	});
+
+	it("removes it from the past imports", async () => {
+		await undoLastImport(phone);
+
+		expect(await readPastImports(phone)).toEqual([]);
+	});
+
+	it("changes nothing when it is cancelled", async () => {
+		const [pastImport] = await readPastImports(phone);
+
+		await expect(
+			phone.store.dispatch(undoImport(pastImport!.id, { signal: AbortSignal.abort() })),
+		).rejects.toThrow("aborted");
+
+		expect(await countRecords(phone)).toMatchObject(ALL_RECORDS);
+	});
+
+	it("keeps and reports an edited shot with what it refers to", async () => {
+		await editRecord(otherPhone, "shots", shotId, { rating: 5 });
+		await syncPhones();
+
+		const { keptCounts } = await undoLastImport(phone);
+
+		expect(keptCounts).toMatchObject({ ...ALL_RECORDS, shots: 1 });
+		expect(await listShots(phone)).toMatchObject([{ id: shotId }]);
+	});
+
+	it("keeps a shot that was given a photo", async () => {
+		await setPhoto(phone, shotId, await drawCupPhoto());
+
+		await undoLastImport(phone);
+
+		expect(await listShots(phone)).toMatchObject([{ id: shotId }]);
+	});
+
+	it.each([
+		["a shot", addShot],
+		["a use", addCoffeeUse],
+	])("keeps a bag that has gained %s", async (_name, addChild) => {
+		await addChild(phone, bagId);
+
+		expect((await undoLastImport(phone)).keptCounts).toMatchObject({ ...NO_RECORDS, bags: 1 });
+	});
+
+	it.each(["before", "after"])("loses to an offline edit that reaches the server %s it", async (order) => {
+		await editRecord(otherPhone, "shots", shotId, { rating: 5 });
+		phone.device.clock.timeMs += 60_000;
+		await undoLastImport(phone);
+
+		if (order === "before") await syncInOrder(otherPhone);
+		await syncPhones();
+
+		expect(await listShots(phone)).toMatchObject([{ id: shotId, rating: 5, syncStatus: "synced" }]);
+		expect(await findBag(phone, bagId)).toMatchObject({ name: "Guji" });
+	});
+
+	it("lets any phone import the file again with other columns", async () => {
+		await undoLastImport(phone);
+		await syncPhones();
+
+		await importFiles(otherPhone, LOG, {
+			columns: { date: 0, coffee: 1, dose: 2, time: 4, grind: 5, yield: 7 },
+		});
+		await syncPhones();
+
+		expect(await listShots(phone)).toMatchObject([{ yield_g: 41 }, { yield_g: 40 }]);
+	});
+
+	it("causes no conflict when a shot that is imported again is edited before it syncs", async () => {
+		await undoLastImport(phone);
+		await syncPhones();
+
+		await importFiles(phone, LOG);
+		await editRecord(phone, "shots", shotId, { rating: 5 });
+		await syncPhones();
+
+		expect(await listConflicts(phone)).toEqual([]);
+	});
+
+	it("works again after the file is imported again", async () => {
+		await undoLastImport(phone);
+		await importFiles(phone, LOG);
+		await syncPhones();
+
+		await undoLastImport(phone);
+		await syncPhones();
+
+		expect(await countRecords(otherPhone)).toMatchObject(NO_RECORDS);
+	});
+});
+
+describe("a deleted record that a file holds", () => {
+	it("returns on every phone, without a conflict, when the user chooses it", async () => {
+		await deleteShot(shotId);
+		await syncPhones();
+
+		await importWithDeleted(phone, LOG);
+		await syncPhones();
+
+		expect(await countRecords(otherPhone)).toMatchObject(ALL_RECORDS);
+		expect(await listConflicts(otherPhone)).toEqual([]);
+	});
+
+	it("returns with its deleted bag, and without the shots that were not chosen", async () => {
+		for (const { id } of await listShots(phone)) await deleteShot(id);
+		await phone.store.dispatch(deleteRecord({ table: "bags", id: bagId }));
+
+		await importFiles(phone, LOG, { restoredKeys: [formatRecordKey({ table: "shots", id: shotId })] });
+
+		expect(await countRecords(phone)).toMatchObject({ shots: 1, bags: 1 });
+	});
+
+	it("returns from a backup with its photo", async () => {
+		await setPhoto(phone, shotId, await drawCupPhoto());
+		await syncPhones();
+		const backup = await shareBackup(phone);
+		await deleteShot(shotId);
+		await syncPhones();
+
+		await importWithDeleted(phone, backup);
+		await syncPhones();
+
+		expect(await findStoredPhoto(otherPhone, shotId)).toMatchObject({ path: expect.any(String) });
+		expect(await countRecords(otherPhone)).toMatchObject({ shots: 2, photos: 1 });
+	});
+
+	it("is offered again after the import that restored it is undone", async () => {
+		await deleteShot(shotId);
+		await importWithDeleted(phone, LOG);
+
+		await undoLastImport(phone);
+
+		expect((await previewFiles(phone, LOG)).plan).toMatchObject({
+			newRecords: [],
+			deletedRecords: [{ id: shotId }],
+		});
+	});
+});
