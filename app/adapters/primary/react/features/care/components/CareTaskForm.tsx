@@ -2,9 +2,9 @@ import { useState } from "react";
 
 import { DeleteRecordSheet } from "@/app/adapters/primary/react/features/records/components/DeleteRecordSheet";
 import { RecordFormScreen } from "@/app/adapters/primary/react/features/records/components/RecordFormScreen";
-import { StockDateField } from "@/app/adapters/primary/react/features/stock/components/StockDateField";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Field } from "@/app/adapters/primary/react/ui/Field";
+import { PastDateField } from "@/app/adapters/primary/react/ui/datePicker/PastDateField";
 import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
 import { SegmentedControl } from "@/app/adapters/primary/react/ui/SegmentedControl";
 import type { CareTask } from "@/app/core/care/care.gateway";
@@ -52,7 +52,7 @@ export function CareTaskForm({ equipmentId, task, isDeleted }: CareTaskFormProps
 				enterKeyHint="done"
 				selectTextOnFocus
 			/>
-			<StockDateField
+			<PastDateField
 				control={control}
 				name="completionDate"
 				label={task?.lastCompletion ? "Also done on" : "Last done"}

@@ -1,6 +1,7 @@
 import { formatGrams } from "@/app/adapters/primary/react/features/bags/bagText";
 import { FieldRow } from "@/app/adapters/primary/react/features/bags/components/FieldRow";
 import { RecordFormScreen } from "@/app/adapters/primary/react/features/records/components/RecordFormScreen";
+import { PastDateField } from "@/app/adapters/primary/react/ui/datePicker/PastDateField";
 import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
 import { SegmentedControl } from "@/app/adapters/primary/react/ui/SegmentedControl";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
@@ -12,7 +13,6 @@ import { computeLooseGrams } from "@/contract/portionStock";
 import { useCoffeeUseForm } from "../viewModels/useCoffeeUseForm";
 import { CoffeeSourceChips } from "./CoffeeSourceChips";
 import { DeleteStockButton } from "./DeleteStockButton";
-import { StockDateField } from "./StockDateField";
 
 const PURPOSE_OPTIONS = USE_PURPOSE.values
 	.filter((value) => value !== "imported_brew")
@@ -68,7 +68,7 @@ export function CoffeeUseForm({ bag, coffeeUse, isDeleted }: CoffeeUseFormProps)
 						selectTextOnFocus
 					/>
 				)}
-				<StockDateField control={control} name="use_date" label="Date" />
+				<PastDateField control={control} name="use_date" label="Date" />
 			</FieldRow>
 			<FormTextField control={control} name="notes" label="Note" placeholder="Optional" />
 			{!isNew && !isDeleted && (

@@ -1,11 +1,11 @@
 import { FieldRow } from "@/app/adapters/primary/react/features/bags/components/FieldRow";
 import { RecordFormScreen } from "@/app/adapters/primary/react/features/records/components/RecordFormScreen";
+import { PastDateField } from "@/app/adapters/primary/react/ui/datePicker/PastDateField";
 import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 
 import { type PortionBatchFormProps, usePortionBatchForm } from "../viewModels/usePortionBatchForm";
 import { DeleteStockButton } from "./DeleteStockButton";
-import { StockDateField } from "./StockDateField";
 
 export function PortionBatchForm({ isDeleted, ...props }: PortionBatchFormProps & { isDeleted: boolean }) {
 	const { control, submission, outcomeText, deleteBatch } = usePortionBatchForm(props);
@@ -44,7 +44,7 @@ export function PortionBatchForm({ isDeleted, ...props }: PortionBatchFormProps 
 					{outcomeText}
 				</Text>
 			) : null}
-			<StockDateField control={control} name="freeze_date" label="Frozen on" />
+			<PastDateField control={control} name="freeze_date" label="Frozen on" />
 			<FormTextField
 				control={control}
 				name="notes"

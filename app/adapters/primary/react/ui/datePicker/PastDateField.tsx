@@ -4,19 +4,20 @@ import { type Control, type FieldPath, type FieldValues, useController } from "r
 
 import { getCalendarDate } from "@/app/adapters/primary/react/format/dates";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
-import { DateField } from "@/app/adapters/primary/react/ui/datePicker/DateField";
 
-interface StockDateFieldProps<Values extends FieldValues, Output> {
+import { DateField } from "./DateField";
+
+interface PastDateFieldProps<Values extends FieldValues, Output> {
 	control: Control<Values, unknown, Output>;
 	name: FieldPath<Values>;
 	label: string;
 }
 
 /** Edits a calendar date up to today. */
-export function StockDateField<Values extends FieldValues, Output>({
+export function PastDateField<Values extends FieldValues, Output>({
 	label,
 	...controllerProps
-}: StockDateFieldProps<Values, Output>) {
+}: PastDateFieldProps<Values, Output>) {
 	const maximumDate = endOfDay(parseISO(useToday()));
 	const { field, fieldState } = useController(controllerProps);
 	return (
