@@ -4,7 +4,7 @@ import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { runJob } from "@/app/core/sync/engine/runJob";
 import type { SyncRun } from "@/app/core/sync/engine/SyncRun";
 import { syncRecords } from "@/app/core/sync/usecases/syncRecords";
-import { type AttachmentKey, readAttachmentState } from "@/contract/attachments";
+import { type AttachmentKey, formatAttachmentKey, readAttachmentState } from "@/contract/attachments";
 import { computeEditTimestamp, isClockAhead } from "@/contract/versions";
 
 import { NO_FAILURES, type StoredAttachment } from "../attachment.model";
@@ -13,6 +13,10 @@ import { TransferFailures } from "../TransferFailures";
 const UPLOADS_PER_PULL = 20;
 // A second pass sends the attachments that a pull of the first found the server to have lost.
 const PASS_COUNT = 2;
+// A hanging upload cannot be told from a slow one, so after this long the next starts beside it.
+const OVERDUE_DELAY_MS = 15_000;
+// They share the connection. At 16 kbit/s, this many still finish within their timeouts.
+const MAX_CONCURRENT_UPLOADS = 3;
 const REVIEW_FAILURE_COUNT = 3;
 const HOUR_MS = 60 * 60 * 1000;
 const RETRY_DELAYS_MS = { afterFailures: HOUR_MS, afterRefusal: 24 * HOUR_MS };
@@ -112,21 +116,49 @@ async function uploadAttachment(run: SyncRun, failures: TransferFailures, key: A
 	}
 }
 
+function listOverdueKeys({ gateways, scope }: SyncRun): string[] {
+	return gateways.syncQueues.getOverdueUploads(scope).listKeys();
+}
+
+/** The run that follows retries a failed `upload`, and sends those that `MAX_CONCURRENT_UPLOADS` held back. */
+async function finishOverdueUpload(run: SyncRun, key: AttachmentKey, upload: Promise<void>): Promise<void> {
+	const outcome = upload.then(() => pullOutcomes(run));
+	await Promise.allSettled([
+		run.gateways.syncQueues.getOverdueUploads(run.scope).trackUpload(run, key, outcome),
+	]);
+	if (run.isActive) await run.dispatch(uploadAttachments(run.scope));
+}
+
+/** Settles as `upload` does, or resolves once it is overdue. */
+function waitForUpload(run: SyncRun, key: AttachmentKey, upload: Promise<void>): Promise<void> {
+	return new Promise((resolve, reject) => {
+		const cancelTimer = run.gateways.clock.startTimer(() => {
+			// A job reports its own failure.
+			finishOverdueUpload(run, key, upload).catch(() => undefined);
+			resolve();
+		}, OVERDUE_DELAY_MS);
+		upload.finally(cancelTimer).then(resolve, reject);
+	});
+}
+
 async function runPass(run: SyncRun, keys: AttachmentKey[]): Promise<void> {
 	const failures = new TransferFailures();
-	for (let startIndex = 0; startIndex < keys.length; startIndex += UPLOADS_PER_PULL) {
-		for (const key of keys.slice(startIndex, startIndex + UPLOADS_PER_PULL)) {
-			await uploadAttachment(run, failures, key);
-		}
-		await pullOutcomes(run);
+	for (const [index, key] of keys.entries()) {
+		if (listOverdueKeys(run).length >= MAX_CONCURRENT_UPLOADS) break;
+		if (index > 0 && index % UPLOADS_PER_PULL === 0) await pullOutcomes(run);
+		await waitForUpload(run, key, uploadAttachment(run, failures, key));
 	}
+	await pullOutcomes(run);
 	// An attachment that went to Review has its own retry time, and must not show sync as paused.
 	if ((await listDueUploads(run)).length > 0) failures.throwIfAny();
 }
 
-function listDueUploads(run: SyncRun): Promise<AttachmentKey[]> {
+async function listDueUploads(run: SyncRun): Promise<AttachmentKey[]> {
+	const overdueKeys = listOverdueKeys(run);
+	if (overdueKeys.length >= MAX_CONCURRENT_UPLOADS) return [];
 	const currentTimestamp = new Date(run.gateways.clock.getTime()).toISOString();
-	return run.runTransaction((transaction) => transaction.listDueUploads(currentTimestamp));
+	const keys = await run.runTransaction((transaction) => transaction.listDueUploads(currentTimestamp));
+	return keys.filter((key) => !overdueKeys.includes(formatAttachmentKey(key)));
 }
 
 async function runPasses(run: SyncRun): Promise<void> {

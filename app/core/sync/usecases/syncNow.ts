@@ -7,7 +7,7 @@ import { syncRecords } from "./syncRecords";
 
 /**
  * Resolves once the pending records and attachments of `targetScope`, by default the open workspace, are sent
- * and its changes are pulled.
+ * and its changes are pulled. It does not wait for an overdue upload.
  */
 export function syncNow(targetScope?: JournalScope): AppThunk<Promise<void>> {
 	return async (dispatch, getState) => {

@@ -1,9 +1,12 @@
 import { uploadAttachments } from "@/app/core/attachments/usecases/uploadAttachments";
 import { appForegrounded } from "@/app/core/device/device.reducer";
+import { GatewayError } from "@/app/core/errors/GatewayError";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import { selectIsSyncPaused } from "@/app/core/sync/sync.reducer";
+import { selectSyncPhase } from "@/app/core/sync/sync.selector";
 import { discardRejectedAttachment } from "@/app/core/sync/usecases/discardRejection";
 import { syncRecords } from "@/app/core/sync/usecases/syncRecords";
+import { leaveTeam } from "@/app/core/team/usecases/leaveTeam";
 import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
 import { addBag, addShot } from "@/test/support/app/journalActions";
 import type { TestApp } from "@/test/support/app/startTestApp";
@@ -36,6 +39,21 @@ beforeEach(async () => {
 
 function listFileNames({ gateways, scope }: TestApp) {
 	return gateways.attachmentFiles.listFileNames(scope.accountId);
+}
+
+async function advanceTime(...delaysMs: number[]) {
+	for (const delayMs of delaysMs) {
+		app.device.clock.advanceTime(delayMs);
+		await flushBackgroundWork();
+	}
+}
+
+/** Resolves to its shot's id. It is the newest, so it is transferred first. */
+async function addNewestPhoto() {
+	app.device.clock.timeMs += 1;
+	const newShotId = await addShot(app, bagId);
+	await setPhoto(app, newShotId, SECOND_JPEG);
+	return newShotId;
 }
 
 describe("uploading", () => {
@@ -89,22 +107,76 @@ describe("uploading", () => {
 	});
 });
 
-describe("photos that always fail", () => {
-	/** They are the newest, so they are transferred first. */
-	async function addFailingPhotos(count: number) {
-		for (let index = 0; index < count; index++) {
-			app.device.clock.timeMs += 1;
-			const failingShotId = await addShot(app, bagId);
-			await setPhoto(app, failingShotId, SECOND_JPEG);
-			server.failingAttachmentIds.add(failingShotId);
-		}
-	}
+describe("an upload without a response for 15 s", () => {
+	let uploadSpy: jest.SpyInstance;
+	let rejectUpload: (error: Error) => void;
 
-	async function advanceTime(...delaysMs: number[]) {
-		for (const delayMs of delaysMs) {
-			app.device.clock.advanceTime(delayMs);
-			await flushBackgroundWork();
-		}
+	beforeEach(async () => {
+		uploadSpy = jest
+			.spyOn(server, "uploadAttachment")
+			.mockReturnValueOnce(new Promise((_resolve, reject) => (rejectUpload = reject)));
+		await addNewestPhoto();
+		await advanceTime(3000, 15_000);
+	});
+
+	it("holds back no older photo", async () => {
+		expect((await findStoredPhoto(app, shotId))?.syncStatus).toBe("synced");
+	});
+
+	it("holds back no photo that is added later", async () => {
+		const laterShotId = await addNewestPhoto();
+		await advanceTime(3000);
+		expect((await findStoredPhoto(app, laterShotId))?.syncStatus).toBe("synced");
+	});
+
+	it("shows as pending, not as syncing", () => {
+		expect(selectSyncPhase(app.store.getState())).toBe("pending");
+	});
+
+	it("is not repeated by the next sync", async () => {
+		uploadSpy.mockClear();
+		await syncInOrder(app);
+		expect(uploadSpy).not.toHaveBeenCalled();
+	});
+
+	it("is retried after its timeout", async () => {
+		rejectUpload(new GatewayError("timeout", "The upload is set to time out"));
+		await flushBackgroundWork();
+		expect(selectSyncPhase(app.store.getState())).toBe("idle");
+	});
+
+	it("keeps the user from leaving its team", async () => {
+		await expect(app.store.dispatch(leaveTeam())).rejects.toThrow("A photo is still uploading");
+	});
+});
+
+describe("five uploads on a slow connection", () => {
+	let uploadSpy: jest.SpyInstance;
+
+	beforeEach(async () => {
+		const uploadAttachment = server.uploadAttachment.bind(server);
+		uploadSpy = jest.spyOn(server, "uploadAttachment").mockImplementation(async (...parameters) => {
+			await new Promise<void>((resolve) => app.device.clock.startTimer(resolve, 120_000));
+			return uploadAttachment(...parameters);
+		});
+		for (let index = 0; index < 4; index++) await addNewestPhoto();
+	});
+
+	it("run three at a time", async () => {
+		await advanceTime(...Array(6).fill(15_000));
+		expect(uploadSpy).toHaveBeenCalledTimes(3);
+	});
+
+	it("sync with one request each", async () => {
+		await advanceTime(...Array(20).fill(15_000));
+		expect(selectSyncPhase(app.store.getState())).toBe("idle");
+		expect(uploadSpy).toHaveBeenCalledTimes(5);
+	});
+});
+
+describe("photos that always fail", () => {
+	async function addFailingPhotos(count: number) {
+		for (let index = 0; index < count; index++) server.failingAttachmentIds.add(await addNewestPhoto());
 	}
 
 	it("block no other upload of the same run", async () => {
