@@ -8,6 +8,7 @@ import { createContext, type RefObject, use, useCallback, useRef } from "react";
 import { type LayoutChangeEvent, View, type ViewProps } from "react-native";
 
 import { ErrorListenerContext } from "./ErrorBoundary";
+import { ListLayoutBoundary } from "./ListLayoutBoundary";
 import { RowBoundary } from "./RowBoundary";
 
 const ListRefContext = createContext<RefObject<Pick<FlashListRef<unknown>, "getLayout"> | null>>({
@@ -40,12 +41,14 @@ export function RecyclingList<Item>({ ref, renderItem, ...listProps }: Recycling
 	);
 	return (
 		<ListRefContext value={listRef}>
-			<FlashList
-				{...listProps}
-				ref={listRef}
-				renderItem={renderRowBoundary}
-				CellRendererComponent={ListCell}
-			/>
+			<ListLayoutBoundary onError={onError}>
+				<FlashList
+					{...listProps}
+					ref={listRef}
+					renderItem={renderRowBoundary}
+					CellRendererComponent={ListCell}
+				/>
+			</ListLayoutBoundary>
 		</ListRefContext>
 	);
 }

@@ -1,8 +1,10 @@
+import { RenderStackManager } from "@shopify/flash-list/dist/recyclerview/RenderStackManager";
 import { act, render, screen } from "@testing-library/react-native";
 import { Text, View } from "react-native";
 
 import { ErrorBoundary } from "@/app/adapters/primary/react/ui/ErrorBoundary";
 import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
+import { renderUi } from "@/test/support/app/renderUi";
 
 const TALLER_ROW_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 120 } } };
 
@@ -40,6 +42,39 @@ it("lays the list out again when a row changes size", async () => {
 	await act(async () => handleLayout(TALLER_ROW_EVENT));
 
 	expect(onCommit).toHaveBeenCalled();
+});
+
+describe("an error while the list renders", () => {
+	beforeEach(() => {
+		// React logs every error that a boundary catches.
+		jest.spyOn(console, "error").mockImplementation(() => undefined);
+	});
+
+	it("leaves the rows on screen if it is for the layout of a removed row", async () => {
+		const syncSpy = jest.spyOn(RenderStackManager.prototype, "sync");
+		render(<NameList names={["Guji", "Huila", "Nyeri"]} />);
+		await screen.findByText("Nyeri");
+		// The mounted list's render stack keeps the indexes of all three rows.
+		syncSpy.mock.contexts[0].sync = () => undefined;
+
+		await screen.rerenderAsync(<NameList names={["Huila"]} />);
+
+		expect(await screen.findByText("Huila")).toBeOnTheScreen();
+	});
+
+	it("reaches the screen's boundary if it has another cause", async () => {
+		function FailingHeader(): never {
+			throw new Error("Render failed");
+		}
+
+		await renderUi(
+			<ErrorBoundary>
+				<RecyclingList data={[]} renderItem={null} ListHeaderComponent={<FailingHeader />} />
+			</ErrorBoundary>,
+		);
+
+		expect(await screen.findByText("Something went wrong")).toBeOnTheScreen();
+	});
 });
 
 describe("a row that crashes", () => {
