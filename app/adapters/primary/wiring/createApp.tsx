@@ -10,6 +10,7 @@ import type { DatePickerProps } from "@/app/adapters/primary/react/ui/datePicker
 import { UiProviders } from "@/app/adapters/primary/react/ui/UiProviders";
 import { watchConnection } from "@/app/adapters/primary/runtime/watchConnection";
 import { watchForeground } from "@/app/adapters/primary/runtime/watchForeground";
+import { watchUncaughtErrors } from "@/app/adapters/primary/runtime/watchUncaughtErrors";
 import { startApp } from "@/app/core/account/usecases/startApp";
 import { registerShotPrefetchListener } from "@/app/core/shots/shots.listeners";
 import { createStore } from "@/app/store/createStore";
@@ -26,6 +27,7 @@ export function createApp(gateways: Gateways, DatePicker: ComponentType<DatePick
 	loadFonts(fontAssets).catch(() => undefined);
 
 	return function App() {
+		useEffect(() => watchUncaughtErrors(store.dispatch), []);
 		useEffect(() => watchConnection(store.dispatch), []);
 		useEffect(() => watchForeground(store.dispatch), []);
 

@@ -5,6 +5,8 @@ import type { AppThunk } from "@/app/store/types";
 
 import { summarizeError } from "../summarizeError";
 
+const UNCAUGHT_ERROR_TIMEOUT_MS = 1000;
+
 /** Rejects the type `string`, so that text known only at run time cannot be passed. */
 type StringLiteral<Text extends string> = string extends Text ? never : Text;
 
@@ -12,15 +14,28 @@ function isExpectedError(error: unknown): boolean {
 	return hasErrorCode(error, "session_changed") || (error instanceof RuleViolationError && !error.cause);
 }
 
+function storeFailure(operation: string, error: unknown): AppThunk<Promise<void>> {
+	return async (_dispatch, getState, { clock, log }) => {
+		const session = selectSession(getState());
+		if (!session || isExpectedError(error)) return;
+		const occurredAt = new Date(clock.getTime()).toISOString();
+		await log.addFailure(session.user.id, { operation, details: summarizeError(error), occurredAt });
+	};
+}
+
 /** Adds `error` to the signed-in account's log. It never throws. */
 export function logFailure<Operation extends string>(
 	operation: StringLiteral<Operation>,
 	error: unknown,
 ): AppThunk {
-	return (_dispatch, getState, { clock, log }) => {
-		const session = selectSession(getState());
-		if (!session || isExpectedError(error)) return;
-		const occurredAt = new Date(clock.getTime()).toISOString();
-		void log.addFailure(session.user.id, { operation, details: summarizeError(error), occurredAt });
-	};
+	return (dispatch) => void dispatch(storeFailure(operation, error));
+}
+
+/** Resolves once `error` is stored, or after a timeout if the database is busy. */
+export function logUncaughtError(error: unknown): AppThunk<Promise<void>> {
+	return (dispatch, _getState, { clock }) =>
+		Promise.race([
+			dispatch(storeFailure("uncaught error", error)),
+			new Promise<void>((resolve) => clock.startTimer(resolve, UNCAUGHT_ERROR_TIMEOUT_MS)),
+		]);
 }

@@ -5,8 +5,8 @@ import { useAppDispatch } from "./storeHooks";
 
 export type ScreenName = keyof StackRoutes | keyof TabRoutes;
 
-/** Returns a function that logs an error thrown while `screenName` rendered. */
-export function useCrashLog(screenName: ScreenName) {
+/** Returns a function that logs an error thrown while `screenName` rendered. "Root" is all that surrounds the screens. */
+export function useCrashLog(screenName: ScreenName | "Root") {
 	const dispatch = useAppDispatch();
 	return (error: Error) => dispatch(logFailure(`screen ${screenName}`, error));
 }

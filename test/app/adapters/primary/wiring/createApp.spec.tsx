@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import * as sheets from "@/app/adapters/primary/react/ui/SheetProvider";
 import { renderApp } from "@/test/support/app/renderApp";
 import { createTestGateways } from "@/test/support/app/startTestApp";
 
@@ -22,4 +23,35 @@ it("opens the journal on Retry once the database is readable", async () => {
 	environment.sqliteDriver.failingStatement = null;
 	await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
 	expect(await screen.findByRole("heading", { name: "Shots" })).toBeOnTheScreen();
+});
+
+describe("the log", () => {
+	async function listOperations({ gateways, scope }: ReturnType<typeof createTestGateways>) {
+		return (await gateways.log.listEntries(scope.accountId)).map(({ operation }) => operation);
+	}
+
+	it("has an uncaught error before React Native's handler ends the app", async () => {
+		const environment = createTestGateways();
+		const operationsAtExit = new Promise((resolve) =>
+			ErrorUtils.setGlobalHandler(() => resolve(listOperations(environment))),
+		);
+		await renderApp(environment);
+
+		ErrorUtils.getGlobalHandler()(new TypeError("Handler failed"), true);
+
+		expect(await operationsAtExit).toContain("uncaught error");
+	});
+
+	it("has a render error from outside the screens", async () => {
+		// React logs every error that a boundary catches.
+		jest.spyOn(console, "error").mockImplementation(() => undefined);
+		jest.spyOn(sheets, "SheetProvider").mockImplementation(() => {
+			throw new Error("Render failed");
+		});
+		const environment = createTestGateways();
+
+		await renderApp(environment);
+
+		expect(await listOperations(environment)).toContain("screen Root");
+	});
 });
