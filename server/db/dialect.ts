@@ -10,10 +10,11 @@ import {
 } from "kysely";
 import type { Pool } from "pg";
 
-// The first releases the locks of a process that froze or lost its network inside a transaction. The second is
-// below the socket timeout, because a backend that waits for a lock does not notice that its client is gone.
-const TRANSACTION_TIMEOUTS =
-	"set local idle_in_transaction_session_timeout = '20s'; set local lock_timeout = '7s'";
+import { LOCK_TIMEOUT_MS } from "./pool";
+
+// The first releases the locks of a process that froze or lost its network inside a transaction. The second
+// repeats a session setting that PgBouncer does not restore.
+const TRANSACTION_TIMEOUTS = `set local idle_in_transaction_session_timeout = '20s'; set local lock_timeout = ${LOCK_TIMEOUT_MS}`;
 
 class TransactionTimeoutDriver extends PostgresDriver {
 	override async beginTransaction(connection: DatabaseConnection, settings: TransactionSettings) {

@@ -13,7 +13,8 @@ export function migrateDatabase(
 ): Promise<string[]> {
 	// The migrator accepts a connection, but not a `Transaction`.
 	return database.connection().execute(async (connection) => {
-		await sql`begin; select pg_advisory_xact_lock(hashtext('pucknote migrations'))`.execute(connection);
+		await sql`begin; set local lock_timeout = 0`.execute(connection);
+		await sql`select pg_advisory_xact_lock(hashtext('pucknote migrations'))`.execute(connection);
 		const provider = { getMigrations: async () => migrations };
 		const migrator = new Migrator({ db: connection, provider, disableTransactions: true });
 		const { error, results = [] } = await migrator.migrateToLatest();

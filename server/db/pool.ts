@@ -16,6 +16,13 @@ const CONNECT_TIMEOUT_MS = 6000;
 /** Below every `socketTimeoutMs`, so that an unused connection closes cleanly. */
 const IDLE_TIMEOUT_MS = 6000;
 
+/** Below every `socketTimeoutMs`, because a backend that waits for a lock does not notice that its client is gone. */
+export const LOCK_TIMEOUT_MS = 7000;
+
+// PgBouncer refuses the `options` startup parameter. It restores the first two for each transaction, and leaves
+// the third on whichever server connection ran it.
+const SESSION_SETTINGS = `set timezone = 'UTC'; set datestyle = 'ISO'; set lock_timeout = ${LOCK_TIMEOUT_MS}`;
+
 /** With `CONNECT_TIMEOUT_MS`, the timeout stays below the 15 s that the app waits for a response. */
 export const REQUEST_POOL_LIMITS: PoolLimits = { connectionCount: 10, socketTimeoutMs: 8000 };
 
@@ -28,7 +35,7 @@ function createTypeParsers(): TypeOverrides {
 	for (const typeId of [types.builtins.DATE, types.builtins.TIMESTAMP, types.builtins.TIMESTAMPTZ]) {
 		parsers.setTypeParser(typeId, (text) => text);
 	}
-	// pg's general array parser takes 50 times as long, and a bag can list 10,000 ids.
+	// pg's general array parser takes 50 times as long, and every shot lists its equipment ids.
 	parsers.setTypeParser(UUID_ARRAY_TYPE_ID, (text) => (text === "{}" ? [] : text.slice(1, -1).split(",")));
 	return parsers;
 }
@@ -53,8 +60,7 @@ export function createPool(databaseUrl: string, logger: Logger, limits = REQUEST
 		keepAlive: true,
 		keepAliveInitialDelayMillis: 10_000,
 		stream: () => createSocket(limits.socketTimeoutMs),
-		// PgBouncer refuses the `options` startup parameter, but restores these two settings for each transaction.
-		onConnect: (client) => client.query("set timezone = 'UTC'; set datestyle = 'ISO'"),
+		onConnect: (client) => client.query(SESSION_SETTINGS),
 	});
 	// An "error" event with no listener would end the process. The pool replaces the connection by itself.
 	pool.on("connect", (client) => {

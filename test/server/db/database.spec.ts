@@ -51,13 +51,27 @@ describe("the database connection", () => {
 		]);
 	});
 
-	it("changes only the session settings that PgBouncer restores", async () => {
-		const query = sql`select name from pg_settings where source = 'session' order by name`;
+	it("changes only lock_timeout and the session settings that PgBouncer restores", async () => {
+		const query = sql`select name from pg_settings where source = 'session' order by name collate "C"`;
 
 		expect((await query.execute(server.database)).rows).toEqual([
 			{ name: "DateStyle" },
 			{ name: "TimeZone" },
+			{ name: "lock_timeout" },
 		]);
+	});
+
+	it("leaves no backend waiting for a table lock after a 503", async () => {
+		const { batchDatabase } = server.dependencies;
+		const selectWaitingBackends = sql`
+			select pid from pg_stat_activity where datname = ${databaseName} and wait_event_type = 'Lock'`;
+
+		await batchDatabase.transaction().execute(async (holder) => {
+			await sql`lock table session_tokens`.execute(holder);
+
+			expect(formatOutcome(await account.request("GET", "/team"))).toBe("503 unavailable");
+			expect((await selectWaitingBackends.execute(maintenanceDatabase)).rows).toEqual([]);
+		});
 	});
 
 	it("keeps no prepared statement after counting a rate limit", async () => {
