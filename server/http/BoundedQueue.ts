@@ -19,8 +19,12 @@ export class BoundedQueue {
 	}
 
 	async runTask<Result>(task: () => Promise<Result>): Promise<Result> {
-		if (this.queue.length() >= this.limits.maxWaitingCount) throw this.createOverflowError();
+		if (this.waitingCount >= this.limits.maxWaitingCount) throw this.createOverflowError();
 		return this.queue.push(task) as Promise<Result>;
+	}
+
+	get waitingCount(): number {
+		return this.queue.length();
 	}
 
 	get isIdle(): boolean {

@@ -1,7 +1,14 @@
 import { once } from "node:events";
 import { request as sendHttpRequest } from "node:http";
 
-import { ACCOUNT_QUEUE_LIMITS, MAX_UPLOADS_PER_ACCOUNT } from "@/server/http/accountConcurrency";
+import { sql } from "kysely";
+
+import {
+	ACCOUNT_QUEUE_LIMITS,
+	computeBacklogDelayMs,
+	MAX_DOWNLOADS_PER_ACCOUNT,
+	MAX_UPLOADS_PER_ACCOUNT,
+} from "@/server/http/accountConcurrency";
 import { lockTeam } from "@/server/teams/membership";
 import { createTestAccount, type TestAccount } from "@/test/support/server/accounts";
 import { type ApiResponse, formatOutcome } from "@/test/support/server/apiClient";
@@ -66,6 +73,30 @@ describe("an account whose requests wait for its team's lock", () => {
 		expect(formatOutcome(response)).toBe("200");
 	});
 });
+
+it("refuses only the download past an account's limit", async () => {
+	const transaction = await server.dependencies.batchDatabase.startTransaction().execute();
+	await sql`lock table checkpoints`.execute(transaction);
+	const outcomes = sendConcurrently(MAX_DOWNLOADS_PER_ACCOUNT + 1, () =>
+		account.request("GET", "/sync/pull"),
+	);
+	await Promise.race(outcomes);
+	await transaction.rollback().execute();
+
+	expect((await Promise.all(outcomes)).filter((outcome) => outcome !== "200")).toEqual(["429 rate_limited"]);
+});
+
+it.each([
+	{ durationMs: 16, waitingCount: 0, expectedMs: 0 },
+	{ durationMs: 16, waitingCount: 1, expectedMs: 2 },
+	{ durationMs: 16, waitingCount: 28, expectedMs: 56 },
+	{ durationMs: 7000, waitingCount: 1, expectedMs: 100 },
+])(
+	"waits $expectedMs ms after a handler of $durationMs ms with a backlog of $waitingCount",
+	({ durationMs, waitingCount, expectedMs }) => {
+		expect(computeBacklogDelayMs(durationMs, waitingCount)).toBe(expectedMs);
+	},
+);
 
 describe("stalled uploads", () => {
 	async function startStalledUpload() {
