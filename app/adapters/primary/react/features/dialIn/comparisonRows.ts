@@ -56,7 +56,11 @@ export function buildComparisonRows(
 		buildRow("Dose", (shot) => `${formatDecimal(shot.dose_g)} g`, differences.dose),
 		buildRow("Yield", (shot) => `${formatDecimal(shot.yield_g)} g`, differences.yield),
 		buildRow("Ratio", formatRatio),
-		buildRow("Time", (shot) => `${formatDecimal(shot.time_s)} s`, differences.time),
+		buildRow(
+			"Time",
+			(shot) => `${formatDecimal(shot.time_s)} s${shot.time_source === "first_drip" ? " from drip" : ""}`,
+			differences.time,
+		),
 		hasSameGrinder(left, right, equipment)
 			? buildRow("Grind", (shot) => shot.grind)
 			: buildRow("Grind (different grinders)", (shot) => formatGrindWithGrinder(shot, equipment)),

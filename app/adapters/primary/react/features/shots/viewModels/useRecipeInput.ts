@@ -14,7 +14,9 @@ export function useRecipeInput({ form }: ShotEditor, name: RecipeTextInputName) 
 		const values = form.getValues();
 		if (!values.touchedInputs.includes(name))
 			form.setValue("touchedInputs", addTouchedInputs(values, [name]));
-		if (name === "time_s" && values.time_source !== "typed") form.setValue("time_source", "typed");
+		// A corrected time from the first drip still starts there.
+		const keepsSource = values.time_source === "typed" || values.time_source === "first_drip";
+		if (name === "time_s" && !keepsSource) form.setValue("time_source", "typed");
 	}
 
 	return { text: field.value, error: fieldState.error?.message, setText };

@@ -50,6 +50,18 @@ describe("a pre-filled time", () => {
 	});
 });
 
+it("keeps a corrected time marked as from the first drip", async () => {
+	const [shot] = await listShots(app);
+	await editRecord(app, "shots", shot!.id, { time_source: "first_drip" });
+	await renderApp(app);
+	await userEvent.press(await screen.findByTestId("shot-row"));
+	await pressButton("Edit");
+	await pressButton("Increase time");
+	await pressButton(/^Save/);
+	await screen.findByLabelText("Shot summary");
+	expect(await listShots(app)).toMatchObject([{ time_s: 29, time_source: "first_drip" }]);
+});
+
 describe("Save", () => {
 	it("shows a failed write and keeps the values for another try", async () => {
 		await openNewShot();

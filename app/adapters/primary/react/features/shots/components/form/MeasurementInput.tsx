@@ -37,8 +37,13 @@ export function MeasurementInput({ editor, name, ...stepperProps }: MeasurementI
 	);
 }
 
+const TIME_CAVEATS = new Map([
+	["carried_over", "carried over"],
+	["first_drip", "from first drip"],
+]);
+
 export function TimeInput({ editor }: { editor: ShotEditor }) {
 	const timeSource = useWatch({ control: editor.form.control, name: "time_source" });
-	const caveat = timeSource === "carried_over" ? "carried over" : undefined;
+	const caveat = TIME_CAVEATS.get(timeSource ?? "");
 	return <MeasurementInput editor={editor} name="time_s" caveat={caveat} />;
 }
