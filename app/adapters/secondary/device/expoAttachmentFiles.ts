@@ -2,6 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 
 import type { AttachmentFilesGateway } from "@/app/core/attachments/attachmentFiles.gateway";
 
+import { deleteIfExists } from "./deleteIfExists";
 import { randomIds } from "./randomIds";
 
 function getDirectory(accountId: string) {
@@ -26,8 +27,13 @@ export const expoAttachmentFiles: AttachmentFilesGateway = {
 		createDirectory(accountId);
 		// Write and then move, so that an interrupted write leaves no truncated JPEG under `fileName`.
 		const temporaryFile = new File(Paths.cache, randomIds.createId());
-		temporaryFile.write(bytes);
-		await temporaryFile.move(getFile(accountId, fileName), { overwrite: true });
+		try {
+			temporaryFile.write(bytes);
+			await temporaryFile.move(getFile(accountId, fileName), { overwrite: true });
+		} catch (error) {
+			deleteIfExists(temporaryFile);
+			throw error;
+		}
 	},
 
 	async readFile(accountId, fileName) {
@@ -53,12 +59,10 @@ export const expoAttachmentFiles: AttachmentFilesGateway = {
 	},
 
 	async deleteFile(accountId, fileName) {
-		const file = getFile(accountId, fileName);
-		if (file.exists) file.delete();
+		deleteIfExists(getFile(accountId, fileName));
 	},
 
 	async deleteDirectory(accountId) {
-		const directory = getDirectory(accountId);
-		if (directory.exists) directory.delete();
+		deleteIfExists(getDirectory(accountId));
 	},
 };

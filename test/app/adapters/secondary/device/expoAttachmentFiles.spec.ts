@@ -39,17 +39,27 @@ describe("photo files on a phone", () => {
 		expect(await expoAttachmentFiles.readFile(OWNER_ID, "shot.jpg")).toEqual(REPLACEMENT_BYTES);
 	});
 
-	it("leaves no truncated file when a write fails midway", async () => {
-		jest.spyOn(File.prototype, "write").mockImplementation(function (this: File) {
-			this.create();
-			throw new Error("No space left on device");
+	describe("a write that fails midway", () => {
+		let truncatedFile: File;
+
+		beforeEach(async () => {
+			jest.spyOn(File.prototype, "write").mockImplementation(function (this: File) {
+				this.create();
+				truncatedFile = new File(this.uri);
+				throw new Error("No space left on device");
+			});
+			await expect(expoAttachmentFiles.writeFile(OWNER_ID, "shot.jpg", PHOTO_BYTES)).rejects.toThrow(
+				"No space left",
+			);
 		});
 
-		await expect(expoAttachmentFiles.writeFile(OWNER_ID, "shot.jpg", PHOTO_BYTES)).rejects.toThrow(
-			"No space left",
-		);
+		it("leaves no truncated file in the account's directory", async () => {
+			expect(await expoAttachmentFiles.listFileNames(OWNER_ID)).toEqual([]);
+		});
 
-		expect(await expoAttachmentFiles.listFileNames(OWNER_ID)).toEqual([]);
+		it("leaves no truncated file in the cache", () => {
+			expect(truncatedFile.exists).toBe(false);
+		});
 	});
 
 	it("measures a file in bytes", async () => {
