@@ -72,8 +72,9 @@ function normalizePart(xml: string): { xml: string; cellCount: number } {
 function formatCell(value: unknown): string {
 	if (typeof value === "number") return String(Number(value.toPrecision(15)));
 	if (!(value instanceof Date) || Number.isNaN(value.getTime())) return String(value ?? "");
-	const timestamp = new Date(Math.round(value.getTime() / 1000) * 1000).toISOString();
-	const [date = "", time = ""] = timestamp.split(/[T.]/);
+	// Rounded, because the library can return a time one millisecond early.
+	const timestamp = new Date(Math.round(value.getTime() / 10) * 10).toISOString();
+	const [date = "", time = ""] = timestamp.replace(/(?:\.000)?Z$/, "").split("T");
 	if (date < "1905") return time;
 	return time === "00:00:00" ? date : `${date} ${time}`;
 }
@@ -92,5 +93,6 @@ export async function readWorkbook(fileName: string, parts: ZipEntryFile[], prog
 	const sheets = await readExcelFile(zipSync(contentsByPath, { level: 0 })).catch((cause: unknown) => {
 		throw new DamagedFileError(fileName, cause);
 	});
-	return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((cells) => cells.map(formatCell)) }));
+	// A chart sheet has no `data`.
+	return sheets.map(({ sheet, data = [] }) => ({ name: sheet, rows: data.map((cells) => cells.map(formatCell)) }));
 }

@@ -12,7 +12,8 @@ import { assertWithinLimit } from "../importLimits";
 import type { ProgressTracker } from "../ProgressTracker";
 import { isBeanconquerorBackup, openBeanconqueror, PART_FILE_NAME } from "./beanconqueror/openBeanconqueror";
 import { openBackup } from "./openBackup";
-import { detectShotFormat, openShotFiles } from "./shotFiles/openShotFiles";
+import { openShotFiles } from "./shotFiles/openShotFiles";
+import { hasShotSignature } from "./shotFiles/readShotFile";
 import { openSpreadsheet } from "./spreadsheet/openSpreadsheet";
 import { openWorkbook } from "./spreadsheet/openWorkbook";
 import { parseCsvRows } from "./spreadsheet/parseCsvRows";
@@ -63,7 +64,7 @@ export async function openImportSource(
 	if (otherFiles.length > 0) return openShotFiles(textFiles, progress);
 
 	const text = await readText(mainFile);
-	if (detectShotFormat(text)) return openShotFiles(textFiles, progress);
+	if (hasShotSignature(text)) return openShotFiles(textFiles, progress);
 	if (!isJsonFile(mainFile.name, text))
 		return openSpreadsheet(await parseCsvRows(text, progress), today, progress);
 	const content = parseJson(text, mainFile.name);

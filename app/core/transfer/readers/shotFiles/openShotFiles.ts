@@ -4,7 +4,7 @@ import { formatDecimal } from "@/contract/decimal";
 import { buildWeightCurve } from "@/contract/weightCurve";
 
 import { deriveId } from "../../derivedIds";
-import { isJsonFile, readText, type SourceFile } from "../../files/sourceFile";
+import type { SourceFile } from "../../files/sourceFile";
 import { DEFAULT_IMPORT_OPTIONS } from "../../import.model";
 import type { ImportSource } from "../../ImportSource";
 import { readDate } from "../../log/dateCells";
@@ -14,39 +14,10 @@ import { parseSmallNumber } from "../../log/numberCells";
 import { formatNoteLines, joinNoteLines } from "../../log/OptionalValues";
 import { readLog } from "../../log/readLog";
 import type { ProgressTracker } from "../../ProgressTracker";
-import { readDecentJson, readDecentTcl } from "./readDecentShot";
-import { NotShotFileError, readVisualizerCsv, readVisualizerJson } from "./readVisualizerShot";
+import { readShotFile } from "./readShotFile";
 import type { ShotFile } from "./shotFileSchema";
 
 const RATING_SCALE = 100;
-const SIGNATURE_SEARCH_LENGTH = 1000;
-const SIGNATURES = [
-	{ format: "decentJson", pattern: /^\s*\{[^]*"clock"\s*:/ },
-	{ format: "decentTcl", pattern: /^clock \d{10}\s*$/m },
-	{ format: "visualizerCsv", pattern: /information.type.*elapsed/i },
-] as const;
-
-/** Returns undefined for any other file, and for Visualizer's JSON, which has no fixed start. */
-export function detectShotFormat(text: string) {
-	const start = text.slice(0, SIGNATURE_SEARCH_LENGTH);
-	return SIGNATURES.find(({ pattern }) => pattern.test(start))?.format;
-}
-
-async function readShot(file: SourceFile, progress: ProgressTracker) {
-	const text = await readText(file);
-	const format = detectShotFormat(text);
-	if (format === "decentTcl") return identifyByStartTime(readDecentTcl(text, file.name));
-	if (format === "decentJson") return identifyByStartTime(readDecentJson(text, file.name));
-	if (format === "visualizerCsv") return identifyByStartTime(await readVisualizerCsv(text, progress));
-	if (!isJsonFile(file.name, text)) throw new NotShotFileError(file.name);
-	return readVisualizerJson(text, file.name);
-}
-
-/** Gives one shot the same id in each format that has none. */
-function identifyByStartTime(shot: ShotFile): ShotFile {
-	const start = readDate(shot.start_time, "dayFirst");
-	return { ...shot, id: start?.time ? `${start.date}T${start.time}` : "" };
-}
 
 function buildRow(shot: ShotFile, fileName: string): LogRow {
 	const samples = shot.timeframe.map((timeSeconds, index) => ({
@@ -77,7 +48,7 @@ function buildRow(shot: ShotFile, fileName: string): LogRow {
 		notes: joinNoteLines(values.notes, ...detailLines),
 		tds: shot.drink_tds,
 		temperature: shot.brew_temperature,
-		machine: shot.machine_model,
+		machine: shot.machine_name,
 		shotId,
 	});
 	// A Decent machine also records pour-overs, tea and cleaning runs.
@@ -106,7 +77,7 @@ export async function openShotFiles(files: SourceFile[], progress: ProgressTrack
 	const privateNoteShotIds = new Set<string>();
 	await progress.processItems("Reading the files", files, async (file) => {
 		try {
-			const shot = await readShot(file, progress);
+			const shot = await readShotFile(file, progress);
 			const row = buildRow(shot, file.name);
 			if (shot.private_notes) privateNoteShotIds.add(row.shotId);
 			if (countValues(row) >= countValues(rowsByShotId.get(row.shotId))) rowsByShotId.set(row.shotId, row);

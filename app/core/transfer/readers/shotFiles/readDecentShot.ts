@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { DamagedFileError, parseJson } from "../../files/sourceFile";
+import { DamagedFileError } from "../../files/sourceFile";
 import { assertWithinLimit } from "../../importLimits";
 import { type ShotFile, shotFileSchema } from "./shotFileSchema";
 
@@ -52,9 +52,8 @@ export function readDecentTcl(text: string, fileName: string): ShotFile {
 }
 
 /** Reads a shot in version 2 of Decent's JSON. */
-export function readDecentJson(text: string, fileName: string): ShotFile {
-	// The app writes line breaks and other control characters in strings without escaping them.
-	const content = objectSchema.parse(parseJson(text.replace(/\p{Cc}/gu, " "), fileName));
+export function readDecentJson(json: unknown): ShotFile {
+	const content = objectSchema.parse(json);
 	const readObject = (...path: string[]) =>
 		path.reduce((parent, key) => objectSchema.parse(parent[key]), content);
 	const settings = readObject("app", "data", "settings");

@@ -1,32 +1,18 @@
-import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
-
-import { parseJson } from "../../files/sourceFile";
 import type { ProgressTracker } from "../../ProgressTracker";
 import { normalizeHeader } from "../spreadsheet/guessColumns";
 import { parseCsvRows } from "../spreadsheet/parseCsvRows";
 import { convertHtmlToText } from "./htmlText";
 import { type ShotFile, shotFileSchema } from "./shotFileSchema";
 
-const IDENTIFYING_KEYS = ["bean_weight", "drink_weight", "espresso_enjoyment", "profile_title"];
 const ROW_TYPE_HEADER = "information type";
 
-export function readVisualizerJson(text: string, fileName: string): ShotFile {
-	const content = parseJson(text, fileName);
-	const isShot =
-		typeof content === "object" && content !== null && IDENTIFYING_KEYS.some((key) => key in content);
-	if (!isShot) throw new NotShotFileError(fileName);
+export function readVisualizerJson(content: unknown): ShotFile {
 	const shot = shotFileSchema.parse(content);
 	return {
 		...shot,
 		espresso_notes: convertHtmlToText(shot.espresso_notes),
 		bean_notes: convertHtmlToText(shot.bean_notes),
 	};
-}
-
-export class NotShotFileError extends RuleViolationError {
-	constructor(fileName: string) {
-		super(`${fileName} isn’t a Visualizer or Decent shot. Choose one backup or spreadsheet at a time.`);
-	}
 }
 
 /** Visualizer writes the whole name as both the brand and the model. */
@@ -57,7 +43,7 @@ export async function readVisualizerCsv(text: string, progress: ProgressTracker)
 		brew_temperature: meta.get("brewing temperature"),
 		grinder_setting: meta.get("grinder setting"),
 		grinder_model: joinBrandAndModel(meta.get("grinder brand"), meta.get("grinder model")),
-		machine_model: joinBrandAndModel(meta.get("espresso machine brand"), meta.get("espresso machine model")),
+		machine_name: joinBrandAndModel(meta.get("espresso machine brand"), meta.get("espresso machine model")),
 		bean_brand: meta.get("roastery"),
 		bean_type: meta.get("beans"),
 		bean_notes: meta.get("description"),

@@ -27,7 +27,7 @@ export const shotFileSchema = z.object({
 	private_notes: lenientTextSchema,
 	profile_title: lenientTextSchema,
 	beverage_type: lenientTextSchema,
-	machine_model: lenientTextSchema,
+	machine_name: lenientTextSchema,
 	brew_temperature: lenientNumberTextSchema,
 	tags: createLenientListSchema(lenientTextSchema),
 	timeframe: seriesSchema,

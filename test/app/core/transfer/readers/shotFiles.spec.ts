@@ -93,6 +93,16 @@ describe("a file of one shot", () => {
 		expect(shots).toMatchObject([{ tds_percent: 9.4, notes: "Profile: Long bloom" }]);
 	});
 
+	it("takes no equipment from the machine's model number", async () => {
+		expect((await previewFiles(app, buildTclFile("\tmachine_model 3"))).equipment).toEqual([]);
+	});
+
+	it("can have its keys in any order in Decent's JSON", async () => {
+		const content = JSON.stringify({ app: { app_name: "Other" }, ...JSON.parse(JSON_FILE.content) });
+
+		expect((await previewFiles(app, { ...JSON_FILE, content })).shots).toHaveLength(1);
+	});
+
 	it("can have an unescaped line break in Decent's JSON", async () => {
 		const content = JSON_FILE.content.replace("sweet thick", "sweet\nthick");
 

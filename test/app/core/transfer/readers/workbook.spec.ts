@@ -1,7 +1,6 @@
-import { strToU8, zipSync } from "fflate";
-
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { buildCsvFile, importFiles, previewFiles } from "@/test/support/transfer/transferActions";
+import { buildWorkbook, formatRows } from "@/test/support/transfer/workbookFixture";
 
 // Hermes has no Worker, which fflate would use for a large compressed entry.
 jest.mock("worker_threads", () => ({}));
@@ -11,44 +10,8 @@ beforeEach(async () => {
 	app = await startTestApp();
 });
 
-type Cell = string | number | { serial: number };
-
 const HEADER = ["Dose", "Yield", "Seconds", "Grind"];
 const RECIPE = [18.5, 36, 28, 12];
-const STYLES = '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>';
-
-function formatCell(cell: Cell): string {
-	if (typeof cell === "string") return `<c t="inlineStr"><is><t>${cell}</t></is></c>`;
-	return typeof cell === "number" ? `<c><v>${cell}</v></c>` : `<c s="1"><v>${cell.serial}</v></c>`;
-}
-
-function formatRows(...rows: Cell[][]): string {
-	return rows.map((cells) => `<row>${cells.map(formatCell).join("")}</row>`).join("");
-}
-
-function buildWorkbook(rowsBySheetName: Record<string, string>) {
-	const names = Object.keys(rowsBySheetName);
-	const type = "http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet";
-	const parts = [
-		["xl/styles.xml", STYLES],
-		[
-			"xl/workbook.xml",
-			`<workbook><sheets>${names.map((name) => `<sheet name="${name}" r:id="${name}"/>`).join("")}</sheets></workbook>`,
-		],
-		[
-			"xl/_rels/workbook.xml.rels",
-			`<Relationships>${names.map((name) => `<Relationship Id="${name}" Type="${type}" Target="worksheets/${name}.xml"/>`).join("")}</Relationships>`,
-		],
-		...names.map((name) => [
-			`xl/worksheets/${name}.xml`,
-			`<worksheet><sheetData>${rowsBySheetName[name]}</sheetData></worksheet>`,
-		]),
-	];
-	return {
-		name: "log.xlsx",
-		content: zipSync(Object.fromEntries(parts.map(([path, xml]) => [path, strToU8(xml!)]))),
-	};
-}
 
 describe("an Excel workbook", () => {
 	it("gives a shot for each row", async () => {
@@ -65,6 +28,12 @@ describe("an Excel workbook", () => {
 		expect(shots[0]?.pulled_at).toBe(new Date(2026, 2, 1, 7, 30).toISOString());
 	});
 
+	it("keeps the fraction of a second in a time that is formatted as one", async () => {
+		const Log = formatRows(HEADER, [18, 36, { serial: 28.5 / 86_400 }, 12]);
+
+		expect((await previewFiles(app, buildWorkbook({ Log }))).shots).toMatchObject([{ time_s: 28.5 }]);
+	});
+
 	it("adds nothing after its CSV was imported", async () => {
 		await importFiles(app, buildCsvFile(`Date,${HEADER}`, `2026-03-01,${RECIPE}`));
 		const Log = formatRows(["Date", ...HEADER], [{ serial: 46082 }, ...RECIPE]);
@@ -78,6 +47,12 @@ describe("an Excel workbook", () => {
 		const { plan } = await previewFiles(app, buildWorkbook({ Beans, Log: formatRows(HEADER, RECIPE) }));
 
 		expect(plan.notices).toContainEqual(expect.stringMatching(/Only the sheet “Log” is imported.*Beans/));
+	});
+
+	it("can have a chart sheet", async () => {
+		const file = buildWorkbook({ Log: formatRows(HEADER, RECIPE) }, ["Chart"]);
+
+		expect((await previewFiles(app, file)).shots).toHaveLength(1);
 	});
 
 	it("is read without a Worker when it is large", async () => {
