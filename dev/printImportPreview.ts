@@ -51,7 +51,7 @@ async function buildPreview(paths: string[], overrides: Partial<ImportOptions>) 
 			currentTimestamp: now.toISOString(),
 			existingEquipment: [],
 			existingSetups: [],
-			findStoredBagIds: async () => new Set(),
+			findStoredIds: async () => new Set(),
 		},
 	);
 	await source.readRecords(batch, progress);

@@ -3,17 +3,17 @@ import { buildWorkbook, formatRows } from "@/test/support/transfer/workbookFixtu
 import { expect, test } from "./support/fixtures";
 import { chooseImportFile, confirmImport, openTransferScreen } from "./support/transferActions";
 
-test("a workbook whose dates lack a year is imported once the year is given", async ({ account, openDevice }) => {
+test("a workbook whose dates lack a year is imported once the year is given", async ({
+	account,
+	openDevice,
+}) => {
 	const { page } = await openDevice({ account });
 	const Log = formatRows(["Date", "Dose", "Yield", "Time", "Grind", "Temp"], ["9-Feb", 18.5, 37, 28, 12, 21]);
 	const { name, content } = buildWorkbook({ Log });
 	await openTransferScreen(page, "Import");
-	await page.waitForTimeout(800); await page.screenshot({ path: "/tmp/team/shots/formats/a.png" }); //SCRATCH
 
 	await chooseImportFile(page, { name, content: Buffer.from(content) });
-	await page.waitForTimeout(2000); await page.screenshot({ path: "/tmp/team/shots/formats/b.png" }); //SCRATCH
 	await page.getByRole("textbox", { name: "Year" }).fill("2025");
-	await page.waitForTimeout(2000); await page.screenshot({ path: "/tmp/team/shots/formats/c.png" }); //SCRATCH
 	await confirmImport(page);
 
 	await expect(page.getByText("18.5 → 37 g").first()).toBeVisible();

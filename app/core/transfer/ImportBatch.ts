@@ -29,7 +29,7 @@ export interface ImportContext {
 	existingEquipment: Equipment[];
 	existingSetups: Setup[];
 	/** Returns those of `ids` that the journal stores, live or deleted. */
-	findStoredBagIds(ids: string[]): Promise<Set<string>>;
+	findStoredIds(table: TableName, ids: string[]): Promise<Set<string>>;
 }
 
 interface RecordCandidate<Table extends TableName> {

@@ -36,4 +36,3 @@ export function buildWorkbook(rowsBySheetName: Record<string, string>, chartShee
 		content: zipSync(Object.fromEntries(parts.map(([path, xml]) => [path, strToU8(xml!)]))),
 	};
 }
-

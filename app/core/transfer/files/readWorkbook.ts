@@ -94,5 +94,8 @@ export async function readWorkbook(fileName: string, parts: ZipEntryFile[], prog
 		throw new DamagedFileError(fileName, cause);
 	});
 	// A chart sheet has no `data`.
-	return sheets.map(({ sheet, data = [] }) => ({ name: sheet, rows: data.map((cells) => cells.map(formatCell)) }));
+	return sheets.map(({ sheet, data = [] }) => ({
+		name: sheet,
+		rows: data.map((cells) => cells.map(formatCell)),
+	}));
 }

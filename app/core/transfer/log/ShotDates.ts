@@ -1,3 +1,4 @@
+import { differenceInDays } from "date-fns/differenceInDays";
 import { z } from "zod";
 
 import type { ImportBatch } from "../ImportBatch";
@@ -7,6 +8,8 @@ import type { LogConventions } from "./inferConventions";
 import { CellError, RowError } from "./log.model";
 import type { OptionalValues } from "./OptionalValues";
 
+const MAX_NEW_YEAR_GAP_DAYS = 60;
+
 const timeSchema = z.string();
 
 /** Replaces each undefined date with the nearest one before it. */
@@ -15,11 +18,17 @@ function fillForward(dates: (string | undefined)[]): (string | undefined)[] {
 	return dates.map((date) => (latestDate = date ?? latestDate));
 }
 
+function areDatesClose(date: string, otherDate: string): boolean {
+	return Math.abs(differenceInDays(date, otherDate)) <= MAX_NEW_YEAR_GAP_DAYS;
+}
+
 /** Reads when each shot of a log was pulled. */
 export class ShotDates {
 	hasUntimedShot = false;
 	/** For each row, the nearest full dates above and below it, earliest first. Built on first use. */
 	private dateRanges?: (string | undefined)[][];
+	/** The last date whose year came from the user's fallback. */
+	private previousFallbackDate?: string;
 
 	constructor(
 		private readonly batch: ImportBatch,
@@ -44,7 +53,7 @@ export class ShotDates {
 		return new Date(buildInstant(reading.date, "00:00").getTime() + offsetMs).toISOString();
 	}
 
-	/** Takes the only year that puts `text` between the dates around its row, or else the user's fallback. */
+	/** Takes the only year that puts `text` between the dates around its row, or else counts on from the user's. */
 	private readWithoutYear(text: string, rowIndex: number) {
 		if (!isDateWithoutYear(text)) return null;
 		const readInYear = (year: number | string) =>
@@ -59,7 +68,16 @@ export class ShotDates {
 
 		const year = this.batch.applyFallback("year", "");
 		if (year === "") throw new CellError("Date", text, "needs a year");
-		return readInYear(year);
+		// The fallback is the year of the first such row, and the log may cross a New Year after it.
+		const previousDate = this.previousFallbackDate;
+		const previousYear = Number.parseInt(previousDate ?? year);
+		const reading =
+			[previousYear - 1, previousYear + 1]
+				.map(readInYear)
+				.find((other) => other && previousDate && areDatesClose(other.date, previousDate)) ??
+			readInYear(previousYear);
+		this.previousFallbackDate = reading?.date ?? previousDate;
+		return reading;
 	}
 
 	private listDateRanges() {

@@ -1,3 +1,5 @@
+import { ascending, pairs, sum } from "d3-array";
+
 import { SHOT_RANGES } from "@/contract/shot";
 
 import type { ImportBatch } from "../ImportBatch";
@@ -10,12 +12,14 @@ import { parseSmallNumber } from "./numberCells";
 
 export const RATING_SCALES = [5, 10, 100] as const;
 const MAX_OUTLIER_SHARE = 0.05;
+const DIRECTION_SAMPLE_SIZE = 500;
 
 /** Properties that only whole columns determine. */
 export interface LogConventions {
 	shotDateOrder: DateOrder;
 	roastDateOrder: DateOrder;
 	ratingScale: number;
+	/** True when the date falls from one row to the next more often than it rises. */
 	isNewestFirst: boolean;
 }
 
@@ -59,8 +63,7 @@ export async function inferConventions(
 ): Promise<LogConventions> {
 	const shotDates = new DateOrderDetector();
 	const roastDates = new DateOrderDetector();
-	let firstDateCell = "";
-	let lastDateCell = "";
+	const leadingDateCells = new Set<string>();
 	const ratings: number[] = [];
 	const exampleYear = batch.options.fallbacks.year.trim() || batch.context.currentTimestamp.slice(0, 4);
 	let hasFractionalRating = false;
@@ -69,8 +72,7 @@ export async function inferConventions(
 		const dateText = standardizeDate(readCell(row, "date"));
 		const dateCell = isDateWithoutYear(dateText) ? insertYear(dateText, exampleYear) : dateText;
 		shotDates.addCell(dateCell);
-		firstDateCell ||= dateCell;
-		lastDateCell = dateCell || lastDateCell;
+		if (leadingDateCells.size < DIRECTION_SAMPLE_SIZE) leadingDateCells.add(dateCell);
 		roastDates.addCell(standardizeDate(readCell(row, "roastDate")));
 		const ratingCell = readCell(row, "rating");
 		const rating = parseSmallNumber(ratingCell) ?? 0;
@@ -88,12 +90,11 @@ export async function inferConventions(
 	}
 
 	const shotDateOrder = resolveDateOrder(shotDates, roastDates, batch);
-	const firstDate = parseDateCell(firstDateCell)?.[shotDateOrder];
-	const lastDate = parseDateCell(lastDateCell)?.[shotDateOrder];
+	const leadingDates = [...leadingDateCells].flatMap((cell) => parseDateCell(cell)?.[shotDateOrder] ?? []);
 	return {
 		shotDateOrder,
 		roastDateOrder: resolveDateOrder(roastDates, shotDates, batch),
 		ratingScale,
-		isNewestFirst: Boolean(firstDate && lastDate && firstDate > lastDate),
+		isNewestFirst: sum(pairs(leadingDates, ascending)) > 0,
 	};
 }

@@ -27,10 +27,10 @@ export function previewImport(
 			currentTimestamp: new Date(clock.getTime()).toISOString(),
 			existingEquipment: await equipment.listEquipment(scope),
 			existingSetups: await equipment.listSetups(scope),
-			async findStoredBagIds(ids) {
-				const keys = ids.map((id) => ({ table: "bags", id }) as const);
-				const bags = await journal.runTransaction(scope, (transaction) => transaction.findRecords(keys));
-				return new Set(bags.map((bag) => bag.id));
+			async findStoredIds(table, ids) {
+				const keys = ids.map((id) => ({ table, id }));
+				const records = await journal.runTransaction(scope, (transaction) => transaction.findRecords(keys));
+				return new Set(records.map((record) => record.id));
 			},
 		});
 		await source.readRecords(batch, progress);

@@ -35,7 +35,10 @@ export async function listFrozenPortions(beans: BeanUsage[], batch: ImportBatch)
 			? otherBeans.flatMap((bean) => buildPortion(bean, sourceBean.id) ?? [])
 			: [],
 	);
-	const storedIds = await batch.context.findStoredBagIds(portions.map(({ bean }) => bean.id));
+	const storedIds = await batch.context.findStoredIds(
+		"bags",
+		portions.map(({ bean }) => bean.id),
+	);
 	return portions.filter(({ bean }) => !storedIds.has(bean.id));
 }
 

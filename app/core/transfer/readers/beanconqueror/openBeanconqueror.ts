@@ -119,7 +119,7 @@ export async function openBeanconqueror(
 				portionBatchId: batchIdsByShotId.get(row.shotId),
 			}));
 			await readLog({ rows: linkedRows, ratingScale, isVerbatim: true }, batch, readProgress);
-			readBeans(mergePortions(beans, portions), settings, batchIdsByShotId, batch);
+			await readBeans(mergePortions(beans, portions), settings, batchIdsByShotId, batch);
 			addPortionBatches(portions, batch);
 			batch.notices.push(...notices);
 		},

@@ -1,9 +1,11 @@
 import { lightFormat } from "date-fns/lightFormat";
 
+import type { CoffeeUseFields } from "@/contract/coffeeUse";
 import { roundDecimal } from "@/contract/decimal";
 import { deriveBrewUseId } from "@/contract/deductedBrews";
 import { timestampSchema } from "@/contract/primitives";
 
+import { deriveId } from "../../derivedIds";
 import type { ImportBatch } from "../../ImportBatch";
 import { readCalendarDate } from "../../log/dateCells";
 import { parseSmallNumber } from "../../log/numberCells";
@@ -35,6 +37,22 @@ function computeAdjustment({ brews }: BeanUsage, dosesByShotId: Map<string, numb
 	);
 }
 
+function addBrewUse(
+	id: string,
+	bean: BeanUsage,
+	brewedAt: string | null,
+	useFields: Partial<CoffeeUseFields>,
+	batch: ImportBatch,
+): void {
+	const fields = {
+		...useFields,
+		bag_id: bean.id,
+		use_date: brewedAt && lightFormat(brewedAt, "yyyy-MM-dd"),
+		created_at: brewedAt ?? batch.context.currentTimestamp,
+	};
+	batch.addRecord({ table: "coffee_uses", id, fields, row: { label: `Brew of “${bean.name}”`, cells: [] } });
+}
+
 function addLeftOutBrews(
 	bean: BeanUsage,
 	dosesByShotId: Map<string, number>,
@@ -44,27 +62,50 @@ function addLeftOutBrews(
 	for (const { shotId, grams, brewedAt } of bean.brews) {
 		if (grams <= 0 || dosesByShotId.has(shotId)) continue;
 		const fields = {
-			bag_id: bean.id,
 			purpose: "imported_brew",
 			amount_g: grams,
-			use_date: brewedAt && lightFormat(brewedAt, "yyyy-MM-dd"),
 			shot_id: shotId,
 			portion_batch_id: batchIdsByShotId.get(shotId),
 			portion_count: batchIdsByShotId.has(shotId) ? 1 : null,
-			created_at: brewedAt ?? batch.context.currentTimestamp,
 		};
-		const row = { label: `Brew of “${bean.name}”`, cells: [] };
-		batch.addRecord({ table: "coffee_uses", id: deriveBrewUseId(bean.id, shotId), fields, row });
+		addBrewUse(deriveBrewUseId(bean.id, shotId), bean, brewedAt, fields, batch);
+	}
+}
+
+/** A stored bag keeps its `adjustment_g`, so what a new shot took from it beyond its dose becomes a use. */
+async function addExcessUses(bean: BeanUsage, dosesByShotId: Map<string, number>, batch: ImportBatch) {
+	const brews = bean.brews
+		.map((brew) => ({
+			...brew,
+			excessGrams: roundDecimal(brew.grams - (dosesByShotId.get(brew.shotId) ?? brew.grams)),
+		}))
+		.filter(({ excessGrams }) => excessGrams > 0);
+	if (brews.length === 0) return;
+	const storedBagIds = await batch.context.findStoredIds("bags", [bean.id]);
+	if (!storedBagIds.has(bean.id)) return;
+	const storedShotIds = await batch.context.findStoredIds(
+		"shots",
+		brews.map(({ shotId }) => shotId),
+	);
+	for (const { shotId, excessGrams, brewedAt } of brews) {
+		if (storedShotIds.has(shotId)) continue;
+		addBrewUse(
+			deriveId("excess", shotId),
+			bean,
+			brewedAt,
+			{ purpose: "purge", amount_g: excessGrams },
+			batch,
+		);
 	}
 }
 
 /** Call it after the shots are in `batch`, because they determine each bag's `adjustment_g` and uses. */
-export function readBeans(
+export async function readBeans(
 	beans: BeanUsage[],
 	settings: Settings | undefined,
 	batchIdsByShotId: Map<string, string>,
 	batch: ImportBatch,
-): void {
+): Promise<void> {
 	const importedValues: OptionalValues[] = [];
 	const dosesByShotId = new Map(batch.records.shots.map((shot) => [shot.id, shot.fields.dose_g]));
 	for (const bean of beans) {
@@ -82,6 +123,7 @@ export function readBeans(
 		};
 		batch.addRecord({ table: "bags", id: bean.id, fields, row: { label: `Bag “${bean.name}”`, cells: [] } });
 		addLeftOutBrews(bean, dosesByShotId, batchIdsByShotId, batch);
+		await addExcessUses(bean, dosesByShotId, batch);
 	}
 	batch.notices.push(...listOptionalValueNotices(importedValues, "bag"));
 }

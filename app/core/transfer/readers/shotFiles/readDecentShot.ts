@@ -43,7 +43,8 @@ export function readDecentTcl(text: string, fileName: string): ShotFile {
 	const settings = parseTclEntries(entries.settings ?? "", fileName);
 	return shotFileSchema.parse({
 		...settings,
-		id: "",
+		// In the settings, this is the tablet's nickname for the machine.
+		machine_name: "",
 		start_time: entries.clock,
 		bean_weight: findDose(settings),
 		timeframe: entries.espresso_elapsed?.match(/\S+/g),

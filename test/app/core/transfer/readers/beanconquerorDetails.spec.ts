@@ -95,3 +95,15 @@ describe("Beanconqueror's frozen portions", () => {
 		expect((await previewFiles(app, buildFrozenFile(18))).plan.newRecords).toEqual([]);
 	});
 });
+
+describe("a newer Beanconqueror backup", () => {
+	it("deducts what each brew took beyond its dose exactly once", async () => {
+		const BREWS = ["first", "second"].map((uuid) => buildBrew(uuid, { bean_weight_in: 18.5 }));
+		await importFiles(app, buildBeanconquerorFile({ BREWS: BREWS.slice(0, 1) }));
+
+		await importFiles(app, buildBeanconquerorFile({ BREWS }));
+
+		const [shot] = await listShots(app);
+		expect((await findBag(app, shot!.bag_id))?.remainingGrams).toBe(213);
+	});
+});

@@ -74,6 +74,14 @@ describe("a date without a year", () => {
 		expect(shots[0]?.pulled_at).toBe(new Date(2025, 1, 9).toISOString());
 	});
 
+	it("takes the next year once the log crosses a New Year", async () => {
+		const file = buildLog("Date", "29-Dec", "31-Dec", "2-Jan", "9-Sep");
+
+		const { shots } = await previewFiles(app, file, { fallbacks: { year: "2024" } });
+
+		expect(shots.map((shot) => new Date(shot.pulled_at).getFullYear())).toEqual([2024, 2024, 2025, 2025]);
+	});
+
 	it("takes the year that puts it between the rows around it", async () => {
 		const { shots } = await previewFiles(app, buildLog("Date", "12/30/2025", "1/2 7:00", "1/4/2026"));
 

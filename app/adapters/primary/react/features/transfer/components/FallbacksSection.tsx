@@ -53,7 +53,12 @@ export function FallbacksSection({ missingCounts, errors, options, onChange }: F
 				/>
 			)}
 			{"year" in missingCounts && (
-				<TextField label="Year" keyboardType="number-pad" maxLength={4} {...getInputProps("year", "row")} />
+				<TextField
+					label="Year of the first date that has none"
+					keyboardType="number-pad"
+					maxLength={4}
+					{...getInputProps("year", "row")}
+				/>
 			)}
 			{"dose" in missingCounts && (
 				<TextField label="Dose" {...GRAM_INPUT_PROPS} {...getInputProps("dose", "row")} />
