@@ -45,6 +45,7 @@ export const LOG_COLUMNS = [
 	{ field: "portionFreezeDate", header: "Portion frozen on" },
 	{ field: "unfrozenDays", header: "Unfrozen age (days)" },
 	{ field: "firstDrip", header: "First drip (s)" },
+	{ field: "timeSource", header: "Timing" },
 ] as const;
 
 export type LogField = (typeof LOG_COLUMNS)[number]["field"];
@@ -58,6 +59,7 @@ const GENERATED_FIELDS: LogField[] = [
 	"extractionYield",
 	"portionFreezeDate",
 	"unfrozenDays",
+	"timeSource",
 	"bagId",
 	"shotId",
 ];

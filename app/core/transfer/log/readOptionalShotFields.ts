@@ -33,6 +33,7 @@ export function readOptionalShotFields(
 		temp_c: values.readValue("Temperature", readEnteredCell("temperature"), shape.temp_c, parseTemperature),
 		tds_percent: values.readValue("TDS", readEnteredCell("tds"), shape.tds_percent, parseTds),
 		first_drip_s: values.readValue("First drip", readCell("firstDrip"), shape.first_drip_s, parseDuration),
+		time_source: values.readValue("Timing", readCell("timeSource"), shape.time_source),
 		rating: values.readValue("Rating", readEnteredCell("rating"), shape.rating, parseStars),
 		strength: values.readValue("Strength", readCell("strength"), shape.strength, parseSmallNumber),
 		extraction: values.readValue("Extraction", readCell("extraction"), shape.extraction, parseSmallNumber),

@@ -73,6 +73,7 @@ function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: P
 		bagWeight: bag?.weight_g,
 		...(bag && buildBagDetailCells(bag)),
 		...(bag && buildAgeCells(shot, bag, parents)),
+		timeSource: shot.time_source,
 		firstDrip: shot.first_drip_s,
 		tds: shot.tds_percent,
 		extractionYield: shot.tds_percent && roundDecimal(computeExtractionYield(shot, shot.tds_percent)),

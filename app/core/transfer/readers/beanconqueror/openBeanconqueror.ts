@@ -14,7 +14,6 @@ import {
 	backupSchema,
 	type BeanUsage,
 	deriveRecordId,
-	getCreatedAt,
 	indexByUuid,
 } from "./beanconquerorSchema";
 import { buildBrewRow, classifyBrew } from "./brewRows";

@@ -7,7 +7,6 @@ import { deriveId } from "../../derivedIds";
 import type { SourceFile } from "../../files/sourceFile";
 import { DEFAULT_IMPORT_OPTIONS } from "../../import.model";
 import type { ImportSource } from "../../ImportSource";
-import { readDate } from "../../log/dateCells";
 import type { LogRow } from "../../log/log.model";
 import { buildLogCells, LOG_HEADERS, STANDARD_COLUMN_MAPPING } from "../../log/logColumns";
 import { parseSmallNumber } from "../../log/numberCells";

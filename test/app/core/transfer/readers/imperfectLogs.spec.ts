@@ -158,12 +158,18 @@ describe("a real log", () => {
 
 describe("Pucknote's own CSV", () => {
 	const file = buildCsvFile(
-		"Date,Dose (g),Yield (g),Time (s),Grind,Bag weight (g),Pucknote shot ID",
-		"2026-02-14,12,140,80,20,1.234,",
+		"Date,Dose (g),Yield (g),Time (s),Grind,Bag weight (g),Pucknote shot ID,First drip (s),Timing",
+		"2026-02-14,12,140,80,20,1.234,,6.5,scale",
 	);
 
 	it("has no thousands separator in a bag's weight", async () => {
 		expect((await previewFiles(app, file)).bags).toMatchObject([{ weight_g: 1.234 }]);
+	});
+
+	it("says how each shot was timed", async () => {
+		expect((await previewFiles(app, file)).shots).toMatchObject([
+			{ first_drip_s: 6.5, time_source: "scale" },
+		]);
 	});
 
 	it("holds only shots, whatever their ratio", async () => {
