@@ -25,19 +25,21 @@ test("import and export are accessible", async ({ account, openDevice }) => {
 	await page.getByRole("button", { name: /^Cup/ }).click();
 	await auditSheet(page, "What is “Cup”?");
 	await page.getByRole("button", { name: /^Row 4/ }).click();
-	await auditScreen("Import, fix a row", getButton(page, "Done"));
+	await auditScreen("Import, fix a row", page.getByRole("dialog", { name: "Row 4" }));
 	await pressButton(page, "Done");
 	await pressButton(page, "Import 2 shots");
 	await auditScreen("Import finished", getButton(page, "See your shots"));
-	await pressButton(page, "Import another file");
+	await pressButton(page, "See your shots");
+
+	await openTransferScreen(page, "Export");
+	await auditScreen("Export", getButton(page, "Export backup"));
+	await pressButton(page, "Back");
+
+	await openTransferScreen(page, "Import");
 	await auditScreen("Import, past imports", getButton(page, "Undo the import of log.csv"));
 	await pressButton(page, "Undo the import of log.csv");
 	await auditSheet(page, "Undo this import?");
 	await pressButton(page, "Undo the import of log.csv");
 	await pressButton(page, "Undo import");
 	await auditScreen("Import undone", getButton(page, "Done"));
-	await pressButton(page, "Back");
-
-	await openTransferScreen(page, "Export");
-	await auditScreen("Export", getButton(page, "Export backup"));
 });

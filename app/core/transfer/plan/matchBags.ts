@@ -20,9 +20,9 @@ export function normalizeName(name: string): string {
 
 /** A roaster or roast date that either bag lacks is no difference. */
 function isSameRoast(left: BagFields, right: BagFields): boolean {
+	if (left.roast_date && right.roast_date && left.roast_date !== right.roast_date) return false;
 	const isRoasterUnknown = [left.roaster, right.roaster].includes(DEFAULT_IMPORT_OPTIONS.fallbacks.roaster);
-	const isSameRoaster = isRoasterUnknown || normalizeName(left.roaster) === normalizeName(right.roaster);
-	return isSameRoaster && (!left.roast_date || !right.roast_date || left.roast_date === right.roast_date);
+	return isRoasterUnknown || normalizeName(left.roaster) === normalizeName(right.roaster);
 }
 
 function buildCandidate(bag: RecordView<"bags">) {
@@ -58,13 +58,14 @@ export async function matchBags(
 	const candidates = sort(journalBags.map(buildCandidate), ({ openedMs }) => openedMs);
 	const candidatesByName = group(candidates, ({ bag }) => normalizeName(bag.name));
 	const candidatesByBagId = new Map<string, typeof candidates>();
-	for (const { id, fields } of bags.filter((bag) => bag.isImplied)) {
+	const impliedBags = bags.filter((bag) => bag.isImplied);
+	await progress.processItems(STEP_LABEL, impliedBags, ({ id, fields }) => {
 		const namesakes = candidatesByName.get(normalizeName(fields.name)) ?? [];
 		candidatesByBagId.set(
 			id,
 			namesakes.filter(({ bag }) => isSameRoast(bag, fields)),
 		);
-	}
+	});
 
 	const matchedShots: BatchRecords["shots"] = [];
 	const replacedBagIds = new Set<string>();

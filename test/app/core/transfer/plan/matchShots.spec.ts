@@ -1,5 +1,8 @@
+import { listStoredShots } from "@/app/adapters/secondary/sqlite/tables/records";
+import type { StoredShotFilter } from "@/app/core/journal/journal.model";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { addBag, addShot, editRecord, listShots } from "@/test/support/app/journalActions";
+import { explainQuery } from "@/test/support/app/queryPlans";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { buildCsvFile, importFiles, previewFiles } from "@/test/support/transfer/transferActions";
 
@@ -121,4 +124,21 @@ describe("a spreadsheet's shot is new", () => {
 
 		expect(shots).toMatchObject([{ notes: "15:00" }]);
 	});
+});
+
+it.each<[StoredShotFilter, string]>([
+	[{ periods: [["2026-03-01", "2026-03-02"]] }, "(team_id=? AND sort_value>? AND sort_value<?)"],
+	[{ bagId: "bag" }, "(bag_id=? AND team_id=?)"],
+	[{ isDeleted: true }, "unpurged_tombstones"],
+])("reads the journal's shots for %j through an index", async (filter, expectedSearch) => {
+	const plan = await explainQuery(app, () =>
+		listStoredShots(
+			async ({ text, parameters }) =>
+				app.sqliteDriver.files.get(`${app.scope.accountId}.db`)!.all(text, parameters) as never,
+			app.scope.teamId,
+			filter,
+		),
+	);
+
+	expect(plan).toContain(expectedSearch);
 });

@@ -63,7 +63,7 @@ export function ConflictCard({ item, context, onRestore, onDismiss }: ConflictCa
 	const { record, loser } = item;
 	const { verb, explanation, restoreLabel } = describeConflict(item);
 	const { editorNames, teammateNames } = useConflictEditors(item);
-	const changedAt = loser.replacement?.replaced_at ?? loser.updated_at;
+	const changedAt = loser.replacement?.replaced_at ?? loser.deleted_at ?? loser.updated_at;
 	return (
 		<ReviewCard
 			{...describeRecord(record.deleted_at ? { ...record, ...loser } : record, context)}

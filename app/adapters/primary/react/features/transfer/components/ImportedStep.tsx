@@ -10,11 +10,12 @@ import { formatCount } from "@/contract/counts";
 
 interface ImportedStepProps {
 	result: ImportResult;
+	onFixRows: () => void;
 	onUndo: (pastImport: PastImport) => void;
 	onReset: () => void;
 }
 
-export function ImportedStep({ result, onUndo, onReset }: ImportedStepProps) {
+export function ImportedStep({ result, onFixRows, onUndo, onReset }: ImportedStepProps) {
 	const navigation = useStackNavigation();
 	const { rejectedRows, damagedAttachments, pastImport } = result;
 	const additions = formatJournalCounts(result.newCounts);
@@ -42,7 +43,8 @@ export function ImportedStep({ result, onUndo, onReset }: ImportedStepProps) {
 			{rejectedRows.length > 0 && (
 				<Banner
 					icon="information-circle-outline"
-					text={`${formatCount(rejectedRows.length, "row")} left out. To fix any, choose this file again. Nothing is added twice.`}
+					text={`${formatCount(rejectedRows.length, "row")} left out.`}
+					action={{ label: "Review", onPress: onFixRows }}
 				/>
 			)}
 		</StackScreen>

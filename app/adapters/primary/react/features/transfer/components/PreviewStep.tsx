@@ -6,11 +6,10 @@ import { LoadingState } from "@/app/adapters/primary/react/ui/LoadingState";
 import { useDiscardGuard } from "@/app/adapters/primary/react/ui/useDiscardGuard";
 import { hasRequiredColumns } from "@/app/core/transfer/log/logColumns";
 import type { ImportPlan } from "@/app/core/transfer/planImport";
-import type { ImportResult } from "@/app/core/transfer/usecases/importBatch";
 import type { PickedSource } from "@/app/core/transfer/usecases/pickImportSource";
 import { formatCount } from "@/contract/counts";
 
-import { useImportPreview } from "../viewModels/useImportPreview";
+import { type OnImported, useImportPreview } from "../viewModels/useImportPreview";
 import { ColumnsSection } from "./ColumnsSection";
 import { DeletedRecordsSection } from "./DeletedRecordsSection";
 import { FallbacksSection } from "./FallbacksSection";
@@ -24,7 +23,7 @@ import { TaskProgress } from "./TaskProgress";
 
 interface PreviewStepProps {
 	source: PickedSource;
-	onImported: (result: ImportResult) => void;
+	onImported: OnImported;
 	onReset: () => void;
 }
 

@@ -6,13 +6,16 @@ import { UndoneStep } from "../components/UndoneStep";
 import { useImportFlow } from "../viewModels/useImportFlow";
 
 export function ImportScreen() {
-	const { source, result, undoResult, pickTask, undo, setResult, resetFlow } = useImportFlow();
+	const { source, result, undoResult, pickTask, undo, finishImport, reopenPreview, resetFlow } =
+		useImportFlow();
 
 	function renderStep() {
 		if (undoResult) return <UndoneStep result={undoResult} onReset={resetFlow} />;
 		if (!source) return <ChooseFileStep pickTask={pickTask} onUndo={undo.requestUndo} />;
-		if (!result) return <PreviewStep source={source} onImported={setResult} onReset={resetFlow} />;
-		return <ImportedStep result={result} onUndo={undo.requestUndo} onReset={resetFlow} />;
+		if (!result) return <PreviewStep source={source} onImported={finishImport} onReset={resetFlow} />;
+		return (
+			<ImportedStep result={result} onFixRows={reopenPreview} onUndo={undo.requestUndo} onReset={resetFlow} />
+		);
 	}
 
 	return (

@@ -10,6 +10,7 @@ import {
 import type { UndoResult } from "@/app/core/transfer/usecases/undoImport";
 
 import { useCancellableTask } from "./useCancellableTask";
+import type { OnImported } from "./useImportPreview";
 import { useUndoImport } from "./useUndoImport";
 
 export function useImportFlow() {
@@ -26,11 +27,26 @@ export function useImportFlow() {
 
 	useEffect(() => () => dispatch(releasePickedFiles()), [dispatch]);
 
+	// The source keeps the user's answers, for rows that are fixed after the import.
+	const finishImport: OnImported = (importResult, options) => {
+		setSource(source && { ...source, defaultOptions: options });
+		setResult(importResult);
+	};
+
 	function resetFlow() {
 		setSource(null);
 		setResult(null);
 		setUndoResult(null);
 	}
 
-	return { source, result, undoResult, pickTask, undo, setResult, resetFlow };
+	return {
+		source,
+		result,
+		undoResult,
+		pickTask,
+		undo,
+		finishImport,
+		reopenPreview: () => setResult(null),
+		resetFlow,
+	};
 }

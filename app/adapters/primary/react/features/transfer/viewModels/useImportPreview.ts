@@ -16,7 +16,9 @@ const DEBOUNCE_MS = 300;
 
 export type ChangeOptions = (changes: Partial<ImportOptions>) => void;
 
-export function useImportPreview(source: PickedSource, onImported: (result: ImportResult) => void) {
+export type OnImported = (result: ImportResult, options: ImportOptions) => void;
+
+export function useImportPreview(source: PickedSource, onImported: OnImported) {
 	const dispatch = useAppDispatch();
 	const [options, setOptions] = useState(source.defaultOptions);
 	const [preview, setPreview] = useState<ImportPreview | null>(null);
@@ -57,7 +59,7 @@ export function useImportPreview(source: PickedSource, onImported: (result: Impo
 	const importTask = useCancellableTask(async (task) => {
 		setSubmitCount((count) => count + 1);
 		if (!currentBatch || currentBatch.needsDateOrder || Object.keys(fallbackErrors).length > 0) return;
-		onImported(await dispatch(importBatch(currentBatch, source.title, task)));
+		onImported(await dispatch(importBatch(currentBatch, source.title, task)), options);
 	}, "The import failed, so nothing was added. Check that your phone has free space and try again.");
 
 	return {

@@ -41,6 +41,21 @@ describe("the Import screen", () => {
 		expect(await screen.findByText("Adds 2 shots, 1 bag.")).toBeOnTheScreen();
 	});
 
+	it("keeps the answers for a row that is fixed after the import", async () => {
+		await openPreview(buildCsvFile("dose,yield,time,grind", "18,36,28,12", "180,38,30,12"));
+		await fillField("Coffee name", "Guji");
+		await pressButton("Import 1 shot");
+
+		await pressButton("Review");
+		await pressButton(/^Row 3/);
+		await fillField("Dose (g)", "18");
+		await screen.findByText("This row is ready to import.");
+		await pressButton("Done");
+		await pressButton("Import 1 shot");
+
+		expect(await screen.findByText("Added 1 shot.")).toBeOnTheScreen();
+	});
+
 	it("asks for unrecognized columns before it asks for missing values", async () => {
 		await openPreview(buildCsvFile("Доза,Выход,Время,Помол", "18,36,28,12"));
 
