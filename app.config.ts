@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
 
 const BUNDLE_ID = "app.pucknote.journal";
 const GROUND_COLOR = "#0D0907";
@@ -23,6 +24,24 @@ const BLOCKED_ANDROID_PERMISSIONS = [
 	"USE_FINGERPRINT",
 ];
 
+/**
+ * A Bluetooth scan needs location only up to Android 11. react-native-ble-manager's manifest declares it for every
+ * version, and the library's config plugin does not override those entries.
+ */
+function limitLocationPermissions(config: ExpoConfig): ExpoConfig {
+	return withAndroidManifest(config, (manifestConfig) => {
+		const { manifest } = AndroidConfig.Manifest.ensureToolsAvailable(manifestConfig.modResults);
+		const names = ["android.permission.ACCESS_COARSE_LOCATION", "android.permission.ACCESS_FINE_LOCATION"];
+		manifest["uses-permission"] = [
+			...(manifest["uses-permission"] ?? []).filter((entry) => !names.includes(entry.$["android:name"])),
+			...names.map((name) => ({
+				$: { "android:name": name, "android:maxSdkVersion": "30", "tools:node": "replace" },
+			})),
+		];
+		return manifestConfig;
+	});
+}
+
 /** Expo CLI sets NODE_ENV to "production" whenever it bundles for a release. */
 function readApiUrl(): string | undefined {
 	const apiUrl: string = process.env.API_URL?.trim() ?? "";
@@ -36,7 +55,7 @@ function readApiUrl(): string | undefined {
 }
 
 export default function createAppConfig(): ExpoConfig {
-	return {
+	return limitLocationPermissions({
 		name: "Pucknote",
 		slug: "pucknote",
 		scheme: "pucknote",
@@ -51,6 +70,10 @@ export default function createAppConfig(): ExpoConfig {
 			bundleIdentifier: BUNDLE_ID,
 			buildNumber: "1",
 			config: { usesNonExemptEncryption: false },
+			infoPlist: {
+				NSBluetoothAlwaysUsageDescription:
+					"Pucknote uses Bluetooth to read the weight from your coffee scale.",
+			},
 			privacyManifests: {
 				NSPrivacyTracking: false,
 				NSPrivacyTrackingDomains: [],
@@ -96,5 +119,5 @@ export default function createAppConfig(): ExpoConfig {
 				{ image: "./assets/splash-icon.png", imageWidth: 120, backgroundColor: GROUND_COLOR },
 			],
 		],
-	};
+	});
 }

@@ -20,6 +20,7 @@ import type { DatabaseGateway, JournalGateway, KeyValueGateway } from "@/app/cor
 import type { LogGateway } from "@/app/core/log/log.gateway";
 import type { PhotoPickerGateway } from "@/app/core/photos/photoCapture.gateway";
 import type { AttachmentFilesGateway } from "@/app/core/attachments/attachmentFiles.gateway";
+import type { BluetoothGateway } from "@/app/core/scale/bluetooth.gateway";
 import type { ShareLinkGateway } from "@/app/core/sharing/shareLinks.gateway";
 import type { ShotGateway } from "@/app/core/shots/shots.gateway";
 import type { StockGateway } from "@/app/core/stock/stock.gateway";
@@ -32,6 +33,7 @@ import type { SnapshotGateway } from "@/app/core/transfer/snapshot.gateway";
 
 /** The gateways that the operating system provides. An entry point hands them to the wiring. */
 export interface DeviceGateways {
+	bluetooth: BluetoothGateway;
 	clipboard: ClipboardGateway;
 	clock: ClockGateway;
 	documents: DocumentGateway;

@@ -10,6 +10,7 @@ import { dependencies } from "@/package.json";
 import { ROOT_DIRECTORY, runExpo } from "../expoCli";
 
 const EXPECTED_IOS_PERMISSIONS = [
+	"NSBluetoothAlwaysUsageDescription",
 	"NSCameraUsageDescription",
 	// Added by expo-dev-client, whose build phase removes it from a release.
 	"NSLocalNetworkUsageDescription",
@@ -17,8 +18,19 @@ const EXPECTED_IOS_PERMISSIONS = [
 	"NSPhotoLibraryUsageDescription",
 ];
 
+/** What a Bluetooth scale needs up to Android 11 (API level 30). */
+const LEGACY_BLUETOOTH_PERMISSIONS = [
+	"android.permission.ACCESS_COARSE_LOCATION",
+	"android.permission.ACCESS_FINE_LOCATION",
+	"android.permission.BLUETOOTH",
+	"android.permission.BLUETOOTH_ADMIN",
+];
+
 const EXPECTED_ANDROID_PERMISSIONS = [
+	...LEGACY_BLUETOOTH_PERMISSIONS,
 	"android.permission.ACCESS_NETWORK_STATE",
+	"android.permission.BLUETOOTH_CONNECT",
+	"android.permission.BLUETOOTH_SCAN",
 	"android.permission.CAMERA",
 	"android.permission.INTERNET",
 	"android.permission.VIBRATE",
@@ -60,6 +72,15 @@ async function checkAndroidProject(projectDirectory: string) {
 		if (entry.$["tools:node"] === "remove") permissions.delete(entry.$["android:name"]);
 	}
 	assert.deepEqual(permissions, new Set(EXPECTED_ANDROID_PERMISSIONS));
+
+	// The app's entry is first, and takes precedence over a library's.
+	const findAttributes = (name: string): Record<string, string | undefined> | undefined =>
+		entries.find((entry) => entry.$["android:name"] === name)?.$;
+	for (const name of LEGACY_BLUETOOTH_PERMISSIONS) {
+		assert.equal(findAttributes(name)?.["android:maxSdkVersion"], "30", `${name} must have maxSdkVersion 30`);
+	}
+	const scanAttributes = findAttributes("android.permission.BLUETOOTH_SCAN");
+	assert.equal(scanAttributes?.["android:usesPermissionFlags"], "neverForLocation");
 }
 
 /** Generates both native projects in `projectDirectory`, and checks their permissions and the iOS life cycle. */

@@ -8,6 +8,7 @@ import type { DeviceGateways } from "@/app/store/gateways";
 
 import { browserDocuments } from "./browserDocuments";
 import { browserAttachmentFiles } from "./browserAttachmentFiles";
+import { createBrowserScale } from "./createBrowserScale";
 import { STORAGE_KEYS } from "./storageKeys";
 import { recordSystemCall } from "./systemCalls";
 
@@ -19,6 +20,7 @@ export function createBrowserGateways(): DeviceGateways {
 		ids: randomIds,
 		screenLock: expoScreenLock,
 
+		bluetooth: createBrowserScale(),
 		documents: browserDocuments,
 		locale: { getCurrencyCode: () => "EUR" },
 		attachmentFiles: browserAttachmentFiles,

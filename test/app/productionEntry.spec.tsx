@@ -14,6 +14,7 @@ import { buildSession, startTestApp } from "@/test/support/app/startTestApp";
 jest.mock("expo-constants", () => ({ expoConfig: { extra: { apiUrl: "https://api.example.com" } } }));
 jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null, deleteItemAsync: async () => {} }));
 jest.mock("expo-sqlite", () => ({}));
+jest.mock("react-native-ble-manager", () => ({}));
 
 type RecordIds = Record<"bagId" | "shotId" | "equipmentId" | "setupId", string>;
 type SignedOutRoute = "SignIn" | "CreateAccount" | "ForgotPassword" | "EnterCode";

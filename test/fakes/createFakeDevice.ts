@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { SimulatedScale } from "@/dev/standIns/SimulatedScale";
+
 import { FakeClock } from "./FakeClock";
 import { InMemoryDocuments } from "./InMemoryDocuments";
 import { InMemoryAttachmentFiles } from "./InMemoryAttachmentFiles";
@@ -7,8 +9,10 @@ import { InMemoryAttachmentFiles } from "./InMemoryAttachmentFiles";
 /** `DeviceGateways` whose state a test can set and inspect. */
 export function createFakeDevice() {
 	const attachmentFiles = new InMemoryAttachmentFiles();
+	const clock = new FakeClock();
 	return {
-		clock: new FakeClock(),
+		bluetooth: new SimulatedScale(clock),
+		clock,
 		documents: new InMemoryDocuments(),
 		ids: { createId: (): string => randomUUID() },
 		locale: { getCurrencyCode: (): string | null => "EUR" },

@@ -1,4 +1,5 @@
 import type { ClockGateway } from "@/app/core/device/device.gateway";
+import { sleep } from "@/app/core/device/sleep";
 
 const TIME_SLICE_MS = 50;
 
@@ -29,7 +30,7 @@ export class ProgressTracker {
 	async reportProgress(stepLabel: string, fraction: number): Promise<void> {
 		if (this.clock.getTime() - this.sliceStartMs >= TIME_SLICE_MS) {
 			this.options.onProgress?.({ stepLabel, fraction });
-			await new Promise<void>((resolve) => this.clock.startTimer(resolve, 0));
+			await sleep(this.clock, 0);
 			this.sliceStartMs = this.clock.getTime();
 		}
 		if (this.options.signal?.aborted) throw new Error(`Task aborted at step "${stepLabel}"`);

@@ -9,11 +9,13 @@ import { expoScreenLock } from "./expoScreenLock";
 import { expoSystemSettings } from "./expoSystemSettings";
 import { randomIds } from "./randomIds";
 import { secureSessionStorage } from "./secureSessionStorage";
+import { systemBluetooth } from "./systemBluetooth";
 import { systemClock } from "./systemClock";
 import { systemShareSheet } from "./systemShareSheet";
 
 export function createDeviceGateways(): DeviceGateways {
 	return {
+		bluetooth: systemBluetooth,
 		clipboard: expoClipboard,
 		clock: systemClock,
 		documents: expoDocuments,

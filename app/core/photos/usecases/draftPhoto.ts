@@ -10,10 +10,6 @@ import type { RecordFields, RecordKey } from "@/contract/records";
 import type { PhotoFormValues } from "../photo.model";
 import type { PhotoSource } from "../photoCapture.gateway";
 
-export function openAppSettings(): AppThunk<Promise<void>> {
-	return (_dispatch, _getState, { systemSettings }) => systemSettings.openAppSettings();
-}
-
 function importDraftPhoto(getTemporaryUri: () => Promise<string | null>): AppThunk<Promise<string | null>> {
 	return async (dispatch, getState, { attachmentFiles, photoPicker, ids }) => {
 		try {

@@ -1,9 +1,10 @@
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useOpenAppSettings } from "@/app/adapters/primary/react/hooks/useOpenAppSettings";
 import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
 import type { AttachmentView } from "@/app/core/attachments/attachment.model";
 import type { PhotoFormValues } from "@/app/core/photos/photo.model";
 import { PhotoAccessDeniedError, type PhotoSource } from "@/app/core/photos/photoCapture.gateway";
-import { deleteDraftPhoto, openAppSettings, pickDraftPhoto } from "@/app/core/photos/usecases/draftPhoto";
+import { deleteDraftPhoto, pickDraftPhoto } from "@/app/core/photos/usecases/draftPhoto";
 
 export interface PhotoInputOptions {
 	/** The kind of record, such as "Shot". */
@@ -52,6 +53,6 @@ export function usePhotoInput({
 		errorMessage: deniedSource ? undefined : pick.errorMessage,
 		pickPhoto: pick.runAction,
 		removePhoto,
-		openSettings: () => dispatch(openAppSettings()),
+		openSettings: useOpenAppSettings(),
 	};
 }
