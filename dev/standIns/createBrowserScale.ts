@@ -4,7 +4,7 @@ import { SimulatedScale } from "./SimulatedScale";
 
 const OUTAGE_DURATION_MS = 10_000;
 
-/** While the app is connected to the scale, a menu in the page's corner acts on it. */
+/** While the app is connected to the scale, a menu over the screen's header acts on it. */
 export function createBrowserScale(): SimulatedScale {
 	const scale = new SimulatedScale(systemClock);
 	const actions: Record<string, () => void> = {
@@ -20,7 +20,7 @@ export function createBrowserScale(): SimulatedScale {
 
 	const menu = document.createElement("select");
 	menu.ariaLabel = "Simulated scale";
-	menu.style.cssText = "position: fixed; top: 6px; right: 6px; z-index: 10000; width: 64px; height: 44px";
+	menu.style.cssText = "position: fixed; top: 24px; right: 66px; z-index: 10000; width: 60px; height: 28px";
 	menu.append(...["Scale", ...Object.keys(actions)].map((label) => new Option(label)));
 	menu.addEventListener("change", () => {
 		actions[menu.value]?.();

@@ -74,6 +74,7 @@ const SIGNED_IN_ROUTES: RouteCases<Exclude<keyof StackRoutes, SignedOutRoute | "
 	Members: { heading: "Members" },
 	Workspaces: { heading: "Workspaces" },
 	Review: { heading: "Review" },
+	Scale: { heading: "Bluetooth scale" },
 };
 
 const TAB_NAMES: (keyof TabRoutes)[] = ["Shots", "Bags", "Insights", "Equipment", "Settings"];

@@ -3,7 +3,11 @@ import { z } from "zod";
 import { SHOT_RANGES } from "@/contract/shot";
 
 /** A shot that is being timed. It holds an instant, not a count, so it keeps running while the app does not. */
-export const brewSessionSchema = z.object({ startedAtMs: z.number() });
+export const brewSessionSchema = z.object({
+	startedAtMs: z.number(),
+	/** True if `startedAtMs` is the first drip on a scale, not the start of the pump. */
+	isStartedByDrip: z.boolean().optional(),
+});
 
 export type BrewSession = z.infer<typeof brewSessionSchema>;
 
@@ -17,4 +21,9 @@ export function computeElapsedSeconds(session: BrewSession | null, timeMs: numbe
 export function getBrewPhase(session: BrewSession | null, timeMs: number): BrewPhase {
 	if (!session) return "ready";
 	return computeElapsedSeconds(session, timeMs) > SHOT_RANGES.time_s.max ? "expired" : "running";
+}
+
+/** `stoppedBy` is what determined the end of the time. */
+export function getTimeSource(session: BrewSession | null, stoppedBy: "timer" | "scale") {
+	return session?.isStartedByDrip ? "first_drip" : stoppedBy;
 }

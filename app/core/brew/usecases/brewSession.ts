@@ -3,12 +3,13 @@ import type { ShotDraft } from "@/app/core/shots/shotDraft";
 import { addTouchedInputs, type ShotFormValues } from "@/app/core/shots/shotFormValues";
 import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
 import type { AppThunk } from "@/app/store/types";
+import { formatDecimal } from "@/contract/decimal";
 import { SHOT_RANGES } from "@/contract/shot";
 
-import { type BrewSession, computeElapsedSeconds, getBrewPhase } from "../brew.model";
+import { type BrewSession, computeElapsedSeconds, getBrewPhase, getTimeSource } from "../brew.model";
 
 /** Returns the updated draft without waiting for its write, so that storage never delays or blocks the timer. */
-function updateDraft(
+export function updateDraft(
 	draft: ShotDraft,
 	brewSession: BrewSession | null,
 	changes: Partial<ShotFormValues> = {},
@@ -34,6 +35,20 @@ export function startBrewSession(draft: ShotDraft): AppThunk<ShotDraft> {
 	};
 }
 
+/** `elapsedSeconds` is the time since the first drip, which takes a moment to detect. */
+export function startDripSession(draft: ShotDraft, elapsedSeconds: number): AppThunk<ShotDraft> {
+	return (dispatch, _getState, { clock }) => {
+		const session = { startedAtMs: clock.getTime() - elapsedSeconds * 1000, isStartedByDrip: true };
+		return dispatch(updateDraft(draft, session, { interruptedAt: null }));
+	};
+}
+
+/** Also ends the session, which coffee that was poured onto the scale may have started. */
+export function saveWeighedDose(draft: ShotDraft, doseGrams: number): AppThunk<ShotDraft> {
+	const touchedInputs = addTouchedInputs(draft.values, ["dose_g"]);
+	return updateDraft(draft, null, { dose_g: formatDecimal(doseGrams), touchedInputs });
+}
+
 /**
  * Moves the session's result into `draft.values`. The session continues if it is shorter than any valid shot,
  * as after a double tap on Start.
@@ -50,7 +65,10 @@ export function stopBrewSession(draft: ShotDraft): AppThunk<ShotDraft> {
 		return dispatch(
 			updateDraft(draft, null, {
 				time_s: String(Math.round(elapsedSeconds)),
-				time_source: "timer",
+				time_source: getTimeSource(draft.brewSession, "timer"),
+				// If set, these belong to an earlier timing.
+				first_drip_s: null,
+				draftCurveFileName: null,
 				touchedInputs: addTouchedInputs(draft.values, ["time_s"]),
 			}),
 		);

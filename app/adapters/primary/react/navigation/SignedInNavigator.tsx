@@ -26,6 +26,7 @@ import { ShotDetailScreen } from "@/app/adapters/primary/react/features/shots/sc
 import { ShotFormScreen } from "@/app/adapters/primary/react/features/shots/screens/ShotFormScreen";
 import { CoffeeUseFormScreen } from "@/app/adapters/primary/react/features/stock/screens/CoffeeUseFormScreen";
 import { PortionBatchFormScreen } from "@/app/adapters/primary/react/features/stock/screens/PortionBatchFormScreen";
+import { ScaleScreen } from "@/app/adapters/primary/react/features/scale/screens/ScaleScreen";
 import { ReviewScreen } from "@/app/adapters/primary/react/features/sync/screens/ReviewScreen";
 
 import { renderScreenBoundary } from "./renderScreenBoundary";
@@ -70,6 +71,7 @@ export function SignedInNavigator() {
 			<Stack.Screen name="Team" getComponent={() => TeamScreen} />
 			<Stack.Screen name="Members" getComponent={() => MembersScreen} />
 			<Stack.Screen name="Workspaces" getComponent={() => WorkspacesScreen} />
+			<Stack.Screen name="Scale" getComponent={() => ScaleScreen} />
 			{/* A changed key removes these screens from the stack, which ends the sign-in flow. */}
 			<Stack.Group navigationKey={isSessionExpired ? "expired" : "active"}>{signInScreens}</Stack.Group>
 			<Stack.Screen name="Review" getComponent={() => ReviewScreen} />

@@ -53,6 +53,7 @@ export type StackRoutes = {
 	Members: undefined;
 	Workspaces: undefined;
 	Review: undefined;
+	Scale: undefined;
 	SignIn: { email: string } | undefined;
 	CreateAccount: { email: string };
 	ForgotPassword: { email: string };

@@ -17,3 +17,8 @@ export function buildRecipeFigures(recipe: PlannedRecipe, changes: Partial<Plann
 			: [{ label: "Grind", value: recipe.grind, tone: getTone("grind") } as const]),
 	];
 }
+
+export function describeDoseAndGrind({ dose_g, grind }: PlannedRecipe): string {
+	const dose = `${formatDecimal(dose_g)} g`;
+	return grind === "" ? dose : `${dose} · grind ${grind}`;
+}

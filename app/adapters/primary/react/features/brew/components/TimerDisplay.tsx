@@ -10,6 +10,7 @@ import { formatTimeRange } from "@/app/core/dialIn/suggestionText";
 import { SHOT_RANGES } from "@/contract/shot";
 
 import { getTargetLabel } from "../brewText";
+import { LargeFigure } from "./LargeFigure";
 import { TargetBar } from "./TargetBar";
 
 /** The digits' font size as a fraction of the window's width, at which "88.8 s" fits. */
@@ -50,19 +51,14 @@ export function TimerDisplay(props: TimerDisplayProps) {
 	useAnnouncement(progress.text);
 	return (
 		<View style={styles.display}>
-			<View accessible role="timer" aria-label={`${elapsedTime} seconds`} style={styles.time}>
-				<Text
-					variant="figure"
-					tone={progress.tone}
-					maxFontSizeMultiplier={1}
-					style={{ fontSize, lineHeight: fontSize * 1.2 }}
-				>
-					{elapsedTime}
-				</Text>
-				<Text variant="display" tone="faint" maxFontSizeMultiplier={1}>
-					s
-				</Text>
-			</View>
+			<LargeFigure
+				role="timer"
+				aria-label={`${elapsedTime} seconds`}
+				value={elapsedTime}
+				unit="s"
+				tone={progress.tone}
+				fontSize={fontSize}
+			/>
 			<Text variant="title" tone="soft" align="center">
 				{getTargetLabel(target)} {formatTimeRange(target)}
 			</Text>
@@ -76,5 +72,4 @@ export function TimerDisplay(props: TimerDisplayProps) {
 
 const styles = StyleSheet.create({
 	display: { flexGrow: 1, justifyContent: "center", gap: spacing.sm },
-	time: { flexDirection: "row", alignItems: "baseline", justifyContent: "center", gap: spacing.xs },
 });

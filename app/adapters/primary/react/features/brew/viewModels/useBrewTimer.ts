@@ -7,15 +7,14 @@ import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useDiscardGuard } from "@/app/adapters/primary/react/ui/useDiscardGuard";
 import { cancelBrewSession, stopBrewSession } from "@/app/core/brew/usecases/brewSession";
 import { requiresFullForm } from "@/app/core/brew/usecases/requiresFullForm";
-import { hasUnsavedChanges } from "@/app/core/shots/shotDraft";
+import { hasUnsavedChanges, type ShotDraft } from "@/app/core/shots/shotDraft";
 
 export function useBrewTimer({ draft, previousView, showView, startTimer }: ShotEntry) {
 	const dispatch = useAppDispatch();
 	const discardDraft = useDiscardDraft();
 	const returnsToForm = previousView === "form";
 
-	function stopTimer() {
-		const stoppedDraft = dispatch(stopBrewSession(draft));
+	function showResult(stoppedDraft: ShotDraft) {
 		if (stoppedDraft.brewSession) return;
 		void impactAsync();
 		showView(dispatch(requiresFullForm(stoppedDraft)) ? "form" : "result", stoppedDraft);
@@ -32,9 +31,12 @@ export function useBrewTimer({ draft, previousView, showView, startTimer }: Shot
 
 	return {
 		startTimer: () => startTimer(draft),
-		stopTimer,
+		stopTimer: () => showResult(dispatch(stopBrewSession(draft))),
+		showResult,
 		resetTimer: () => showView("timer", dispatch(cancelBrewSession(draft))),
 		openForm,
 		discardSheetProps: guard.sheetProps,
 	};
 }
+
+export type BrewTimerActions = ReturnType<typeof useBrewTimer>;

@@ -1,3 +1,4 @@
+import { ScaleSettingRow } from "@/app/adapters/primary/react/features/scale/components/ScaleSettingRow";
 import { TdsSettingRow } from "@/app/adapters/primary/react/features/shots/components/TdsSettingRow";
 import { TemperatureUnitRow } from "@/app/adapters/primary/react/features/shots/components/TemperatureUnitRow";
 import { SyncStatusRow } from "@/app/adapters/primary/react/features/sync/components/SyncStatusRow";
@@ -92,6 +93,7 @@ export function SettingsScreen() {
 			<ListGroup>
 				<TemperatureUnitRow />
 				<TdsSettingRow />
+				<ScaleSettingRow />
 			</ListGroup>
 			<ListGroup>
 				<CopyLogRow />

@@ -2,6 +2,7 @@ import { impactAsync } from "expo-haptics";
 import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
+import { useScaleConnection } from "@/app/adapters/primary/react/features/scale/viewModels/useScaleConnection";
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { startBrewSession } from "@/app/core/brew/usecases/brewSession";
 import type { ShotDraft } from "@/app/core/shots/shotDraft";
@@ -24,6 +25,8 @@ export function useShotEntry(openedDraft: ShotDraft, opensTimer = false) {
 		previousView: null,
 		draft: openedDraft,
 	});
+	// A new shot's form connects too, so that the scale is ready when it starts the timer.
+	const scale = useScaleConnection(openedDraft.isNewShot || state.view === "timer");
 
 	useEffect(() => () => void dispatch(refreshShotDrafts()), [dispatch]);
 
@@ -31,13 +34,16 @@ export function useShotEntry(openedDraft: ShotDraft, opensTimer = false) {
 		setState({ view, draft, previousView: view === state.view ? state.previousView : state.view });
 	}
 
-	function startTimer(draft: ShotDraft) {
-		showView("timer", dispatch(startBrewSession(draft)));
+	function startTimer(draft: ShotDraft): ShotDraft {
+		const startedDraft = dispatch(startBrewSession(draft));
+		scale?.tare();
+		showView("timer", startedDraft);
 		Keyboard.dismiss();
 		void impactAsync();
+		return startedDraft;
 	}
 
-	return { ...state, showView, startTimer };
+	return { ...state, scale, showView, startTimer };
 }
 
 export type ShotEntry = ReturnType<typeof useShotEntry>;
