@@ -20,8 +20,11 @@ export interface DatedUsage extends Usage {
 
 /** Every read but `refreshSummaries` sees only the stored summaries, and never a shot. */
 export interface InsightsGateway {
-	/** Stores `summarizeBag` for each changed bag that may have been used since `startDate`. */
-	refreshSummaries(scope: JournalScope, startDate: string | null): Promise<void>;
+	/**
+	 * Stores `summarizeBag` for a limited number of the changed bags that may have been used since `startDate`.
+	 * Returns the count of those that remain.
+	 */
+	refreshSummaries(scope: JournalScope, startDate: string | null): Promise<number>;
 	/** One row per date and currency, oldest first. */
 	listUsage(scope: JournalScope, filter: InsightsFilter): Promise<DatedUsage[]>;
 	countBags(scope: JournalScope, filter: InsightsFilter, dimension: Dimension): Promise<BagCounts>;

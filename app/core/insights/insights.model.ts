@@ -102,6 +102,8 @@ export interface DialInCounts {
 
 export interface Insights {
 	request: InsightsRequest;
+	/** The bags that are not summarized yet. Unless it is 0, the figures are incomplete and must be read again. */
+	staleBagCount: number;
 	filter: InsightsFilter;
 	totals: Totals;
 	timeline: Timeline;

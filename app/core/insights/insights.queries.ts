@@ -21,7 +21,8 @@ export const insightsQueries = queryApi.injectEndpoints({
 		listSelectedBags: build.infiniteQuery<Page<SelectedBag>, SelectedBagsRequest, PageCursor | null>({
 			infiniteQueryOptions: PAGING_OPTIONS,
 			queryFn: createQueryFn(async ({ insights }, scope, { queryArg: { filter, selection }, pageParam }) => {
-				await insights.refreshSummaries(scope, filter.startDate);
+				let staleBagCount = Infinity;
+				while (staleBagCount > 0) staleBagCount = await insights.refreshSummaries(scope, filter.startDate);
 				return insights.listSelectedBags(scope, filter, selection, { cursor: pageParam, limit: PAGE_SIZE });
 			}),
 			providesTags: BAG_TABLES,

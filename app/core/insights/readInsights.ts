@@ -35,7 +35,7 @@ export async function readInsights(
 	const { insights } = gateways;
 	const { dimension, today } = request;
 	const periodFilter = buildFilter(request);
-	await insights.refreshSummaries(scope, periodFilter.startDate);
+	const staleBagCount = await insights.refreshSummaries(scope, periodFilter.startDate);
 	const { filter, usage } = await readUsage(gateways, scope, periodFilter, today);
 	const [bagCounts, groups, dialIn, coffeesToBuy] = await Promise.all([
 		insights.countBags(scope, filter, dimension),
@@ -45,6 +45,7 @@ export async function readInsights(
 	]);
 	return {
 		request,
+		staleBagCount,
 		filter,
 		totals: sumUsage(usage),
 		timeline: buildTimeline(filter, today, usage),

@@ -11,6 +11,8 @@ import { SUMMARY_TABLES } from "./summarySources";
 
 /** Bags per transaction. Other queries and saves run between two batches. */
 const BATCH_SIZE = 25;
+/** Bags per call. RTK Query postpones every refresh while a query is pending, so a call must end soon. */
+const MAX_REFRESH_COUNT = 150;
 const TIME_ZONE_KEY = "summaryTimeZone";
 
 /** Includes an offset from `Date`, whose cached time zone can lag behind that of `Intl`. */
@@ -32,19 +34,23 @@ async function recordTimeZone(executeSql: ExecuteSql, teamId: string): Promise<v
 	);
 }
 
-/** Skips a bag if both its records and its stored summary end before `startDate`. */
+/**
+ * Skips a bag if both its records and its stored summary end before `startDate`.
+ * The order is by date, so that a batch writes few pages of the summary tables.
+ */
 async function listStaleBagIds(executeSql: ExecuteSql, teamId: string, startDate: string | null) {
 	// `last_pulled_at` is in UTC, which is less than a day behind any local time.
+	// A bag without shots may be dated by its completion, which `bag_totals` does not hold.
 	const mayBeInPeriod = sql`
-		NOT EXISTS (
-			SELECT 1 FROM bag_totals WHERE team_id = stale.team_id AND bag_id = stale.bag_id
-				AND max(coalesce(last_pulled_at, last_use_date), coalesce(last_use_date, '')) < date(${startDate}, '-1 day')
-		) OR bag_id IN (
+		totals.last_pulled_at >= date(${startDate}, '-1 day') OR totals.last_use_date >= date(${startDate}, '-1 day')
+		OR totals.last_pulled_at IS NULL
+		OR bag_id IN (
 			SELECT bag_id FROM bag_summaries WHERE team_id = ${teamId} AND person_id = '' AND last_date >= ${startDate}
 		)`;
 	const rows = await executeSql<{ bag_id: string }>(sql`
-		SELECT bag_id FROM stale_bags stale
-		WHERE team_id = ${teamId} AND (${startDate === null ? sql`TRUE` : mayBeInPeriod})`);
+		SELECT bag_id FROM stale_bags LEFT JOIN bag_totals totals USING (team_id, bag_id)
+		WHERE team_id = ${teamId} AND (${startDate === null ? sql`TRUE` : mayBeInPeriod})
+		ORDER BY totals.last_pulled_at`);
 	return rows.map((row) => row.bag_id);
 }
 
@@ -131,13 +137,15 @@ export async function refreshSummaries(
 	database: AccountDatabase,
 	{ accountId, teamId }: JournalScope,
 	startDate: string | null,
-): Promise<void> {
+): Promise<number> {
 	const staleBagIds = await database.runTransaction(accountId, async (executeSql) => {
 		await recordTimeZone(executeSql, teamId);
 		return listStaleBagIds(executeSql, teamId, startDate);
 	});
-	for (let index = 0; index < staleBagIds.length; index += BATCH_SIZE) {
-		const bagIds = staleBagIds.slice(index, index + BATCH_SIZE);
+	const refreshedBagIds = staleBagIds.slice(0, MAX_REFRESH_COUNT);
+	for (let index = 0; index < refreshedBagIds.length; index += BATCH_SIZE) {
+		const bagIds = refreshedBagIds.slice(index, index + BATCH_SIZE);
 		await database.runTransaction(accountId, (executeSql) => replaceSummaries(executeSql, teamId, bagIds));
 	}
+	return staleBagIds.length - refreshedBagIds.length;
 }

@@ -7,7 +7,7 @@ import { formatCount } from "@/contract/counts";
 import { formatMoney, type Money } from "@/contract/money";
 
 const MIN_ROUNDED_AMOUNT = 10;
-const DAYS_PER_WEEK = 7;
+const DAYS_PER_LABEL = 9;
 const MAX_FULL_YEAR_LABEL_COUNT = 6;
 const BAR_NAME_PATTERNS = { day: "EEE d MMM", month: "MMMM yyyy", year: "yyyy" };
 
@@ -59,7 +59,7 @@ export function formatBarName(
 export function listAxisLabels({ unit, bars }: Timeline): string[] {
 	const yearPattern = bars.length > MAX_FULL_YEAR_LABEL_COUNT ? "’yy" : "yyyy";
 	const pattern = { day: "d MMM", month: "MMMMM", year: yearPattern }[unit];
-	const interval = unit === "day" ? DAYS_PER_WEEK : 1;
+	const interval = unit === "day" ? DAYS_PER_LABEL : 1;
 	return bars.map(({ date }, index) =>
 		(bars.length - 1 - index) % interval === 0 ? format(parseISO(date), pattern) : "",
 	);

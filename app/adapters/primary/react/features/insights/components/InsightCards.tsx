@@ -18,12 +18,13 @@ interface InsightCardsProps {
 
 function NoInsightsState({ period }: { period: Period }) {
 	const navigation = useStackNavigation();
+	const advice = period === "all" ? "Log a few" : "Log a few, or choose a longer period,";
 	return (
 		<FirstSyncGate>
 			<EmptyState
 				icon="stats-chart-outline"
 				title={period === "all" ? "No shots to sum up yet" : `No shots in the last ${PERIOD_LABELS[period]}`}
-				message="Log a few, and see what you drink, what it costs and what to buy again."
+				message={`${advice} to see what you drink, what it costs and what to buy again.`}
 				action={{ label: "Go to Shots", onPress: () => navigation.navigate("Tabs", { screen: "Shots" }) }}
 			/>
 		</FirstSyncGate>

@@ -6,18 +6,21 @@ import { PersonFilterChip } from "@/app/adapters/primary/react/features/team/com
 import { useAuthorOptions } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorOptions";
 import { opacities } from "@/app/adapters/primary/react/theme/colors";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
+import { LoadingState } from "@/app/adapters/primary/react/ui/LoadingState";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
 import { useHasLargeText } from "@/app/adapters/primary/react/ui/useHasLargeText";
 import { WorkspaceNameContext } from "@/app/adapters/primary/react/ui/WorkspaceNameContext";
 import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
+import { formatCount } from "@/contract/counts";
 
 import { InsightCards } from "../components/InsightCards";
 import { PeriodChip } from "../components/PeriodChip";
 import { useInsights } from "../viewModels/useInsights";
 
 export function InsightsScreen() {
-	const { query, isOutdated, period, setPeriod, authorId, setAuthorId, setDimension } = useInsights();
+	const { query, isOutdated, staleBagCount, period, setPeriod, authorId, setAuthorId, setDimension } =
+		useInsights();
 	const hasWorkspaceChip = use(WorkspaceNameContext) !== null;
 	const hasTeammates = useAuthorOptions().length > 1 || authorId !== undefined;
 	const hasFilterRow = useHasLargeText() || hasWorkspaceChip || hasTeammates;
@@ -32,13 +35,17 @@ export function InsightsScreen() {
 					<PersonFilterChip authorId={authorId} onChange={setAuthorId} />
 				</WrapRow>
 			)}
-			<QueryState query={query}>
-				{(insights) => (
-					<View aria-busy={isOutdated} style={[styles.cards, isOutdated && styles.outdated]}>
-						<InsightCards insights={insights} onDimensionChange={setDimension} />
-					</View>
-				)}
-			</QueryState>
+			{staleBagCount > 0 ? (
+				<LoadingState message={`Adding up your journal: ${formatCount(staleBagCount, "bag")} to go`} />
+			) : (
+				<QueryState query={query}>
+					{(insights) => (
+						<View aria-busy={isOutdated} style={[styles.cards, isOutdated && styles.outdated]}>
+							<InsightCards insights={insights} onDimensionChange={setDimension} />
+						</View>
+					)}
+				</QueryState>
+			)}
 		</TabScreen>
 	);
 }

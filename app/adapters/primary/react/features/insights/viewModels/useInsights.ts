@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query/react";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
-import { type Dimension, EVERYONE, type Period } from "@/app/core/insights/insights.model";
+import { type Dimension, EVERYONE, type Insights, type Period } from "@/app/core/insights/insights.model";
 import { insightsQueries } from "@/app/core/insights/insights.queries";
 
 export function useInsights() {
@@ -12,15 +12,23 @@ export function useInsights() {
 	const [dimension, setDimension] = useState<Dimension>("origin");
 	const request = { period, personId: authorId ?? EVERYONE, dimension, today: useToday() };
 	// A tab stays mounted. Subscribed, it would be read again after every save on any other screen.
-	const { data, error, refetch } = insightsQueries.useGetInsightsQuery(useIsFocused() ? request : skipToken);
+	const { currentData, isFetching, error, refetch } = insightsQueries.useGetInsightsQuery(
+		useIsFocused() ? request : skipToken,
+	);
+
+	const staleBagCount = error ? 0 : (currentData?.staleBagCount ?? 0);
+	useEffect(() => {
+		if (staleBagCount > 0 && !isFetching) void refetch();
+	}, [staleBagCount, isFetching, refetch]);
 
 	// The previous figures stay while the next ones load, which keeps the scroll position.
-	const [insights, setInsights] = useState(data);
-	if (data && data !== insights) setInsights(data);
+	const [insights, setInsights] = useState<Insights>();
+	if (currentData?.staleBagCount === 0 && currentData !== insights) setInsights(currentData);
 
 	return {
 		query: { data: error ? undefined : insights, error, refetch },
 		isOutdated: insights?.request.period !== period || insights.request.personId !== request.personId,
+		staleBagCount,
 		period,
 		setPeriod,
 		authorId,

@@ -112,6 +112,12 @@ describe("with five shots of one bag", () => {
 	});
 });
 
+it("shows the whole total of more bags than one query summarizes", async () => {
+	for (let index = 0; index < 160; index++) await addRatedBag([3], {});
+	await openInsights();
+	expect(await screen.findByRole("img", { name: /^Shots by day/ })).toHaveAccessibleName(/160 shots/);
+});
+
 it("names a favourite origin, with its count, and opens its bags", async () => {
 	for (const name of ["Nyeri", "Embu", "Kiambu"]) await addRatedBag([4], { name, origin: "Kenya" });
 	for (const name of ["Cerrado", "Mogiana", "Bahia", "Santos"])
