@@ -125,8 +125,9 @@ export type BagSelection =
 
 export interface SelectedBag {
 	id: string;
-	name: string;
-	roaster: string;
+	/** Both are null if the bag is deleted or not pulled yet. */
+	name: string | null;
+	roaster: string | null;
 	lastDate: string;
 	/** The bag's part in the figure: its grams, cost, rating or dial-in shot count. */
 	value: number | null;

@@ -1,6 +1,6 @@
 import { isGoodShot, isJudgedShot } from "@/app/core/dialIn/verdict";
 import type { DateRange, InsightsRequest } from "@/app/core/insights/insights.model";
-import type { FieldsByTable, TableName } from "@/contract/records";
+import { FIELD_DEFAULTS, type FieldsByTable, type TableName } from "@/contract/records";
 import { computeRoastAge } from "@/contract/roastAge";
 
 import type { TestApp } from "../app/startTestApp";
@@ -41,10 +41,21 @@ function listBags(app: TestApp, { personId, period }: InsightsRequest) {
 	const isEveryone = personId === "";
 	const storedShotIds = selectRecords(app, "shots").map((row) => row.id);
 	const allShots = listLiveRecords(app, "shots");
-	const allUses = listLiveRecords(app, "coffee_uses").filter((use) => !storedShotIds.includes(use.shot_id));
-	const batches = listLiveRecords(app, "portion_batches");
+	const liveBags = listLiveRecords(app, "bags");
+	const hasLiveBag = ({ bag_id }: { bag_id: string }) => liveBags.some(({ id }) => id === bag_id);
+	const allUses = listLiveRecords(app, "coffee_uses").filter(
+		(use) => hasLiveBag(use) && !storedShotIds.includes(use.shot_id),
+	);
+	const batches = listLiveRecords(app, "portion_batches").filter(hasLiveBag);
+	const missingBagIds = listDistinct(allShots.filter((shot) => !hasLiveBag(shot)).map((shot) => shot.bag_id));
+	const missingBags = missingBagIds.map((id) => ({
+		...(FIELD_DEFAULTS.bags as FieldsByTable["bags"]),
+		id,
+		roaster: "",
+		name: "",
+	}));
 
-	const bags = listLiveRecords(app, "bags").map((bag) => {
+	const bags = [...liveBags, ...missingBags].map((bag) => {
 		const teamShots = allShots.filter((shot) => shot.bag_id === bag.id);
 		const shots = teamShots.filter((shot) => isEveryone || shot.author_id === personId);
 		const uses = allUses.filter((use) => isEveryone && use.bag_id === bag.id);
@@ -136,7 +147,7 @@ function groupRatings(bags: Bags, { dimension }: InsightsRequest) {
 }
 
 function listCoffeesToBuy(bags: Bags) {
-	const keys = listDistinct(bags.map((bag) => bag.coffeeKey)).sort();
+	const keys = listDistinct(bags.filter((bag) => bag.name !== "").map((bag) => bag.coffeeKey)).sort();
 	return keys.flatMap((key) => {
 		const members = bags.filter((bag) => bag.coffeeKey === key);
 		const rating = computeMean(members.map((bag) => bag.rating));

@@ -10,6 +10,7 @@ import {
 	type Totals,
 } from "@/app/core/insights/insights.model";
 import { buildShotFilter } from "@/app/core/insights/timeline";
+import { SeededRandom } from "@/dev/bench/SeededRandom";
 import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
 import { listShots } from "@/test/support/app/journalActions";
 import type { TestApp } from "@/test/support/app/startTestApp";
@@ -113,6 +114,9 @@ it(
 			setTimeZone("UTC");
 			const server = new InMemorySyncServer();
 			const phones = [await startSyncedApp(server), await startSyncedApp(server)];
+			// Steps pick records in the order of their ids, so a seed must determine those too.
+			const random = new SeededRandom(SEED);
+			for (const { gateways } of phones) gateways.ids.createId = () => random.createId();
 			for (const { phoneIndex, timeZone, writes, isSynced, request } of rounds) {
 				const phone = phones[phoneIndex]!;
 				if (timeZone) setTimeZone(timeZone);
@@ -122,7 +126,12 @@ it(
 				await expectRecomputedFigures(phone, request);
 			}
 		});
-		await fc.assert(property, { numRuns: HISTORY_COUNT, seed: SEED, includeErrorInReport: true });
+		await fc.assert(property, {
+			numRuns: HISTORY_COUNT,
+			seed: SEED,
+			endOnFailure: true,
+			includeErrorInReport: true,
+		});
 	},
 	HISTORY_COUNT * TIMEOUT_PER_HISTORY_MS,
 );

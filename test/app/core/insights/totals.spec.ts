@@ -1,7 +1,10 @@
+import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
+import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
 import { TEAMMATE_ID } from "@/test/support/app/householdActions";
 import { addBag, addCoffeeUse, addShot } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { startSyncedApp, syncInOrder } from "@/test/support/app/syncActions";
 import { getInsights } from "@/test/support/insights/insightsActions";
 import { buildShotFields } from "@/test/support/recordFields";
 import { setTimeZone } from "@/test/support/setTimeZone";
@@ -81,6 +84,17 @@ it("counts a left-out brew once after it is imported as a shot of another bag", 
 	await getInsights(app);
 	await app.store.dispatch(writeJournal((writer) => writer.createRecord("shots", shotId, fields)));
 	expect((await getInsights(app)).totals.grams).toBe(18);
+});
+
+it("counts a shot whose bag another phone deleted", async () => {
+	const server = new InMemorySyncServer();
+	const [phone, otherPhone] = [await startSyncedApp(server), await startSyncedApp(server)];
+	const id = await addBag(phone);
+	await syncInOrder(phone, otherPhone);
+	await otherPhone.store.dispatch(deleteRecord({ table: "bags", id }));
+	await addShot(phone, id, SHOT);
+	await syncInOrder(otherPhone, phone);
+	expect((await getInsights(phone)).totals).toEqual({ shotCount: 1, grams: 18, spending: [] });
 });
 
 describe("the timeline", () => {

@@ -13,7 +13,7 @@ type DialInRow = Record<"bagCount" | "meanShotCount" | "earliest" | "latest", nu
 const ID_LENGTH = 36;
 
 function parseSelectedBag(row: SelectedBagRow): SelectedBag {
-	const { id, name, roaster } = parseRecordView<"bags">(row);
+	const { id, name = null, roaster = null } = parseRecordView<"bags">(row);
 	return { id, name, roaster, lastDate: row.sort_value, value: row.value };
 }
 
@@ -91,14 +91,16 @@ export function createInsightsAdapter(database: AccountDatabase): InsightsGatewa
 			const rows = await database.executeSql<SelectedBagRow>(
 				accountId,
 				sql`
-					SELECT bag.table_name, bag.id, bag.fields, bag.sync_status, page.last_date AS sort_value, page.value FROM (
+					SELECT 'bags' AS table_name, page.bag_id AS id, coalesce(bag.fields, '{}') AS fields, bag.sync_status,
+						page.last_date AS sort_value, page.value
+					FROM (
 						SELECT summary.bag_id, summary.last_date, selected.value
 						FROM (${selectBagValues(teamId, filter, selection)}) selected
 						CROSS JOIN bag_summaries summary INDEXED BY bag_summaries_by_bag
 							ON summary.bag_id = selected.bag_id AND summary.team_id = ${teamId} AND summary.person_id = ${filter.personId}
 						WHERE ${cursor ? sql`(summary.last_date, summary.bag_id) < (${cursor.sortValue}, ${cursor.id})` : sql`TRUE`}
 						ORDER BY summary.last_date DESC, summary.bag_id DESC LIMIT ${page.limit + 1}
-					) page CROSS JOIN live_bags bag ON bag.id = page.bag_id AND bag.team_id = ${teamId}
+					) page LEFT JOIN live_bags bag ON bag.id = page.bag_id AND bag.team_id = ${teamId}
 					ORDER BY page.last_date DESC, page.bag_id DESC`,
 			);
 			return buildPage(rows, page, parseSelectedBag);

@@ -2,6 +2,8 @@ import { group } from "d3-array";
 
 import { type BagRecords, type BagSummary, summarizeBag } from "@/app/core/insights/summarizeBag";
 import type { JournalScope } from "@/app/core/journal/journal.model";
+import type { BagFields } from "@/contract/bag";
+import { FIELD_DEFAULTS } from "@/contract/records";
 
 import type { AccountDatabase } from "../AccountDatabase";
 import { parseFields, parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "../recordViews";
@@ -14,6 +16,9 @@ const BATCH_SIZE = 25;
 /** Bags per call. RTK Query postpones every refresh while a query is pending, so a call must end soon. */
 const MAX_REFRESH_COUNT = 150;
 const TIME_ZONE_KEY = "summaryTimeZone";
+
+/** Stands for a bag that is deleted or not pulled yet, whose shots still count. */
+const MISSING_BAG = { ...FIELD_DEFAULTS.bags, roaster: "", name: "" } as BagFields;
 
 /** Includes an offset from `Date`, whose cached time zone can lag behind that of `Intl`. */
 function serializeTimeZone(): string {
@@ -74,12 +79,11 @@ async function readBagRecords(executeSql: ExecuteSql, teamId: string, selectBagI
 		(row) => row.bag_id,
 		(row) => row.table_name,
 	);
-	return [...rowsByBagId].flatMap(([bagId, rowsByTable]) => {
+	return [...rowsByBagId].map(([bagId, rowsByTable]) => {
 		const [bagRow] = rowsByTable.get("bags") ?? [];
-		if (!bagRow) return [];
 		const batches = (rowsByTable.get("portion_batches") ?? []).map(parseRecordView<"portion_batches">);
 		const records: BagRecords = {
-			bag: parseFields<"bags">(bagRow),
+			bag: bagRow ? parseFields<"bags">(bagRow) : MISSING_BAG,
 			shots: (rowsByTable.get("shots") ?? []).map(parseFields<"shots">),
 			uses: (rowsByTable.get("coffee_uses") ?? []).map(parseFields<"coffee_uses">),
 			freezeDatesByBatchId: new Map(batches.map((batch) => [batch.id, batch.freeze_date])),

@@ -47,7 +47,7 @@ const SUMMARY_TABLES = `
 		bag_id TEXT NOT NULL,
 		PRIMARY KEY (bag_id, team_id)
 	) WITHOUT ROWID;
-	INSERT INTO stale_bags SELECT team_id, id FROM live_bags;
+	INSERT INTO stale_bags SELECT team_id, bag_id FROM bag_totals;
 `;
 
 /** Marks the bag that the record is, or belongs to. */

@@ -2,6 +2,7 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { StyleSheet } from "react-native";
 
+import { getBagName } from "@/app/adapters/primary/react/features/shots/getBagName";
 import { formatWeight } from "@/app/adapters/primary/react/format/weights";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
@@ -34,11 +35,12 @@ function getValueProps(selection: BagSelection, value: number | null) {
 }
 
 export function SelectedBagRow({ bag, selection, onPress }: SelectedBagRowProps) {
+	const lastUse = `last used ${format(parseISO(bag.lastDate), "d MMM yyyy")}`;
 	return (
 		<Card style={styles.card}>
 			<LinkRow
-				title={bag.name}
-				subtitle={`${bag.roaster} · last used ${format(parseISO(bag.lastDate), "d MMM yyyy")}`}
+				title={getBagName({ bagName: bag.name })}
+				subtitle={[bag.roaster, lastUse].filter(Boolean).join(" · ")}
 				{...getValueProps(selection, bag.value)}
 				onPress={onPress}
 			/>
