@@ -5,7 +5,7 @@ import path from "node:path";
 export const ROOT_DIRECTORY = path.resolve(__dirname, "..");
 export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, "dev");
 
-const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
+export const OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" };
 
 interface ExpoOptions {
 	/** Selects the entry: `ROOT_DIRECTORY` for the production one, `DEV_DIRECTORY` for the browser one. */

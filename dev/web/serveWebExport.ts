@@ -9,6 +9,16 @@ import sirv from "sirv";
 
 import { DEV_DIRECTORY, runExpo } from "../expoCli";
 
+/** Serves the web export in `exportDirectory` on a free port. */
+export async function serveDirectory(exportDirectory: string) {
+	const server = createServer(sirv(exportDirectory, { single: true, etag: true })).listen(0, "127.0.0.1");
+	await once(server, "listening");
+	return {
+		url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+		stop: () => server.close().closeAllConnections(),
+	};
+}
+
 /** Makes an optimised web export of the dev entry and serves it on a free port. */
 export async function serveWebExport() {
 	const outputDirectory = await mkdtemp(path.join(tmpdir(), "pucknote-web-"));
@@ -16,12 +26,11 @@ export async function serveWebExport() {
 		projectDirectory: DEV_DIRECTORY,
 	});
 
-	const server = createServer(sirv(outputDirectory, { single: true, etag: true })).listen(0, "127.0.0.1");
-	await once(server, "listening");
+	const server = await serveDirectory(outputDirectory);
 	return {
-		url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+		url: server.url,
 		async stop() {
-			server.close().closeAllConnections();
+			server.stop();
 			await rm(outputDirectory, { recursive: true });
 		},
 	};
