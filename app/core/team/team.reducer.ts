@@ -18,11 +18,18 @@ interface TeamCache {
 }
 
 interface TeamState extends TeamCache {
-	/** Only the response to this refresh is applied. */
-	latestRefreshId: string | null;
+	/** The refreshes that started after the last applied one, oldest first. Any other's response is stale. */
+	pendingRefreshIds: string[];
 	refreshedAtMs: number | null;
 	/** Authors outside `details.members` that have already caused a refresh. */
 	lookedUpAuthorIds: string[];
+}
+
+interface RefreshResult {
+	refreshId: string;
+	account: AccountResponse;
+	details: TeamResponse | null;
+	timeMs: number;
 }
 
 const initialState: TeamState = {
@@ -30,7 +37,7 @@ const initialState: TeamState = {
 	details: null,
 	knownWorkspaces: [],
 	acknowledgedTeamIds: [],
-	latestRefreshId: null,
+	pendingRefreshIds: [],
 	refreshedAtMs: null,
 	lookedUpAuthorIds: [],
 };
@@ -51,12 +58,10 @@ export const teamSlice = createSlice({
 			state.acknowledgedTeamIds = payload.acknowledgedTeamIds;
 		},
 		refreshStarted(state, { payload }: PayloadAction<{ refreshId: string }>) {
-			state.latestRefreshId = payload.refreshId;
+			state.pendingRefreshIds.push(payload.refreshId);
 		},
-		refreshSucceeded(
-			state,
-			{ payload }: PayloadAction<{ account: AccountResponse; details: TeamResponse | null; timeMs: number }>,
-		) {
+		refreshSucceeded(state, { payload }: PayloadAction<RefreshResult>) {
+			state.pendingRefreshIds.splice(0, state.pendingRefreshIds.indexOf(payload.refreshId) + 1);
 			state.account = payload.account;
 			state.details = payload.details;
 			state.refreshedAtMs = payload.timeMs;

@@ -19,8 +19,8 @@ export function refreshTeams(): AppThunk<Promise<void>> {
 		const account = await dispatch(sendRequest(() => gateways.account.getAccount(accountId)));
 		const isMember = account.teams.some(({ id }) => id === teamId);
 		const details = isMember ? await dispatch(sendRequest((scope) => gateways.team.getTeam(scope))) : null;
-		if (getState().team.latestRefreshId !== refreshId) return;
-		dispatch(refreshSucceeded({ account, details, timeMs: gateways.clock.getTime() }));
+		if (!getState().team.pendingRefreshIds.includes(refreshId)) return;
+		dispatch(refreshSucceeded({ refreshId, account, details, timeMs: gateways.clock.getTime() }));
 		await dispatch(saveTeamCache());
 	};
 }

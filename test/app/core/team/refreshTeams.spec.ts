@@ -4,6 +4,7 @@ import { setImmediate as flushTasks } from "node:timers/promises";
 import { appForegrounded, connectionChanged } from "@/app/core/device/device.reducer";
 import { selectAuthorLabel } from "@/app/core/team/author.selector";
 import type { Member } from "@/app/core/team/team.model";
+import { refreshStarted, refreshSucceeded } from "@/app/core/team/team.reducer";
 import { lookUpAuthor, refreshTeams } from "@/app/core/team/usecases/refreshTeams";
 import { buildSession, startTestApp } from "@/test/support/app/startTestApp";
 import { buildMember, buildTeamResponse, createTeamApi } from "@/test/support/app/teamResponses";
@@ -53,6 +54,26 @@ test.each([
 		expect(countRefreshes()).toBe(expectedCount);
 	},
 );
+
+test("a refresh applies its response although a later refresh has started", async () => {
+	const { store, api, session } = await startTeamApp();
+	api.setResponse("GET /team", buildTeamResponse(session, [MEMBER]));
+	const refresh = store.dispatch(refreshTeams());
+	store.dispatch(refreshStarted({ refreshId: "later" }));
+	await refresh;
+	expect(store.getState().team.details?.members).toContainEqual(MEMBER);
+});
+
+test("a refresh drops its response once a later refresh has succeeded", async () => {
+	const { store, session } = await startTeamApp();
+	const account = store.getState().team.account!;
+	const details = buildTeamResponse(session, [MEMBER]);
+	const refresh = store.dispatch(refreshTeams());
+	store.dispatch(refreshStarted({ refreshId: "later" }));
+	store.dispatch(refreshSucceeded({ refreshId: "later", account, details, timeMs: 0 }));
+	await refresh;
+	expect(store.getState().team.details).toEqual(details);
+});
 
 describe("the author label", () => {
 	test("is null in a team of one", async () => {
