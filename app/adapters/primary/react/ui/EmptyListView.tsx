@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { sizes } from "@/app/adapters/primary/react/theme/layout";
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
 
 /** Replaces a list that has no rows. It scrolls and dismisses the keyboard as the list does. */
 export function EmptyListView({ children }: { children: ReactNode }) {
@@ -17,5 +17,5 @@ export function EmptyListView({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-	content: { flexGrow: 1, paddingBottom: sizes.floatingButtonClearance },
+	content: { flexGrow: 1, paddingBottom: spacing.margin },
 });

@@ -10,7 +10,7 @@ type IconButtonProps = {
 	icon: IconName;
 	label: string;
 	onPress: () => void;
-	variant?: "raised" | "primary" | "plain";
+	variant?: "raised" | "plain";
 	tone?: Tone;
 	isRepeatable?: boolean;
 };
@@ -43,6 +43,5 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		borderRadius: radii.pill,
 	},
-	primary: { backgroundColor: colors.copper },
 	raised: { backgroundColor: colors.raised },
 });

@@ -2,12 +2,11 @@ import { type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
-import { sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
+import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
 
-import type { Action } from "./Button";
+import { type Action, Button } from "./Button";
 import { Chip } from "./Chip";
 import { FloatingButton } from "./FloatingButton";
-import { IconButton } from "./IconButton";
 import { ScreenBody } from "./ScreenBody";
 import { ScreenFrame } from "./ScreenFrame";
 import { Text } from "./Text";
@@ -17,7 +16,7 @@ type TabScreenProps = {
 	title: string;
 	children: ReactNode;
 	trailing?: ReactNode;
-	/** A "+" in the header, for a list whose rows a floating button would obscure. */
+	/** A labelled button below the content, for a list whose rows a floating button would obscure. */
 	addAction?: Action;
 	floatingAction?: Action;
 	isScrollable?: boolean;
@@ -60,7 +59,6 @@ export function TabScreen({
 				</Text>
 				{workspaceName !== null && <WorkspaceChip name={workspaceName} />}
 				{trailing}
-				{addAction && <IconButton {...addAction} icon="add" variant="primary" tone="onCopper" />}
 			</View>
 			<ScreenBody
 				isScrollable={isScrollable}
@@ -68,6 +66,7 @@ export function TabScreen({
 			>
 				{children}
 			</ScreenBody>
+			{addAction && <Button {...addAction} style={styles.addButton} />}
 			{floatingAction && <FloatingButton {...floatingAction} />}
 		</ScreenFrame>
 	);
@@ -81,6 +80,13 @@ const styles = StyleSheet.create({
 		gap: spacing.sm,
 		marginHorizontal: spacing.margin,
 		marginBottom: 9,
+	},
+	addButton: {
+		alignSelf: "center",
+		minHeight: sizes.touchTarget + spacing.xs,
+		marginVertical: spacing.sm,
+		paddingHorizontal: 2 * spacing.card,
+		borderRadius: radii.pill,
 	},
 	title: { flexGrow: 1, flexShrink: 1 },
 	// The chip truncates first, but large text must not push it off the screen.
