@@ -32,8 +32,8 @@ export function TasteQuestionCard({ shot }: { shot: Shot }) {
 			<View>
 				<View style={styles.row}>
 					<View style={styles.words}>
-						<Chip label="Weak" {...getWordProps("weak")} />
-						<Chip label="Strong" {...getWordProps("strong")} />
+						<Chip label="Weak" isRepeatable={false} {...getWordProps("weak")} />
+						<Chip label="Strong" isRepeatable={false} {...getWordProps("strong")} />
 					</View>
 					<Button variant="link" label="Compass" onPress={() => setIsCompassOpen(true)} />
 				</View>

@@ -70,6 +70,12 @@ describe("on an untasted shot", () => {
 		expect(screen.getByRole("checkbox", { name: "Sour" })).toBeChecked();
 	});
 
+	it("selects a word before its write finishes", async () => {
+		jest.spyOn(app.gateways.journal, "runTransaction").mockReturnValueOnce(new Promise(() => {}));
+		await userEvent.press(screen.getByRole("checkbox", { name: "Sour" }));
+		expect(await screen.findByRole("checkbox", { name: "Sour", checked: true })).toBeOnTheScreen();
+	});
+
 	it("saves a rating", async () => {
 		await userEvent.press(screen.getByRole("radio", { name: "5 stars" }));
 		expect(await screen.findByRole("radio", { name: "5 stars", checked: true })).toBeOnTheScreen();
