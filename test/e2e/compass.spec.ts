@@ -68,6 +68,13 @@ test("the taste words and their advice fit a 375 × 667 screen", async ({ device
 	}
 });
 
+test("a double tap on a taste word leaves it selected", async ({ device: { page } }) => {
+	await getShotRows(page).click();
+	await page.getByRole("checkbox", { name: "Strong" }).dblclick({ delay: 50 });
+	await page.getByRole("checkbox", { name: "Sour" }).click();
+	await expect(page.getByRole("checkbox", { checked: true })).toHaveText(["Sour", "Strong"]);
+});
+
 test("Clear resets both axes", async ({ device }) => {
 	await openNewShot(device.page);
 	await tapCompass(device.page, { x: 0.8, y: 0.8 });
@@ -78,8 +85,6 @@ test("Clear resets both axes", async ({ device }) => {
 
 test("a long press sets the compass", async ({ device }) => {
 	await openNewShot(device.page);
-	// The recent settings load last, and move the compass down.
-	await device.page.getByText("Recent").waitFor();
 	const compass = device.page.getByTestId("taste-compass");
 	await compass.evaluate((element) => element.scrollIntoView({ block: "center" }));
 	await compass.click({ delay: 800 });

@@ -31,15 +31,13 @@ export const grinderQueries = queryApi.injectEndpoints({
 			}),
 			providesTags: ["equipment", "shots"],
 		}),
-		// Read once per form and untagged, so a sync never moves a chip before a tap.
+		// Untagged, so a sync never moves a chip before a tap.
 		getDialSources: build.query<DialSources, string[]>({
 			queryFn: createQueryFn(async (gateways, scope, equipmentIds) => {
 				const grinder = findGrinder(equipmentIds, await gateways.equipment.listEquipment(scope));
 				const usedSettings = await readUsedSettings(gateways, scope, grinder?.id ?? null);
 				return { usedSettings, corrections: grinder ?? {} };
 			}),
-			// In seconds: long enough for the form to subscribe to a preloaded result.
-			keepUnusedDataFor: 1,
 		}),
 	}),
 });

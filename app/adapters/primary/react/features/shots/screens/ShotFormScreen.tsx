@@ -7,6 +7,7 @@ import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import type { ShotDraft } from "@/app/core/shots/shotDraft";
 
 import { ShotForm, type ShotFormProps } from "../components/form/ShotForm";
+import { useDialSources } from "../viewModels/useGrindInput";
 import { useOpenedShotForm } from "../viewModels/useOpenedShotForm";
 import { useShotEntry } from "../viewModels/useShotEntry";
 
@@ -24,6 +25,8 @@ export function ShotFormScreen({ route: { params } }: ScreenProps<"ShotForm">) {
 
 function OpenedShot({ draft, ...formProps }: Omit<ShotFormProps, "entry"> & { draft: ShotDraft }) {
 	const entry = useShotEntry(draft, formProps.params.opensTimer);
+	// Keeps the recent settings cached while the timer runs, so that they are in the next view's first render.
+	useDialSources(entry.draft.values.equipment_ids);
 	if (entry.view === "timer") return <BrewTimer entry={entry} params={formProps.params} />;
 	if (entry.view === "result") return <BrewResult entry={entry} />;
 	return <ShotForm entry={entry} {...formProps} />;

@@ -11,13 +11,23 @@ import type { ShotEditor } from "./useShotEditor";
 
 const NO_DIAL_SOURCES = { usedSettings: [], corrections: {} };
 
+/** An older cached result is rendered, and then refetched. */
+const MAX_CACHE_AGE_SECONDS = 1;
+
+export function useDialSources(equipmentIds: string[]) {
+	const { currentData } = grinderQueries.useGetDialSourcesQuery(equipmentIds, {
+		refetchOnMountOrArgChange: MAX_CACHE_AGE_SECONDS,
+		selectFromResult: ({ currentData }) => ({ currentData }),
+	});
+	return currentData ?? NO_DIAL_SOURCES;
+}
+
 /** The Grind input, which follows the dial and the history of the form's grinder. */
 export function useGrindInput(editor: ShotEditor) {
 	const { form } = editor;
 	const { text, error, setText } = useRecipeInput(editor, "grind");
 	const equipmentIds = useWatch({ control: form.control, name: "equipment_ids" });
-	const { usedSettings, corrections } =
-		grinderQueries.useGetDialSourcesQuery(equipmentIds).currentData ?? NO_DIAL_SOURCES;
+	const { usedSettings, corrections } = useDialSources(equipmentIds);
 	const storedDial = useMemo(() => inferDial(usedSettings, corrections), [usedSettings, corrections]);
 	// A typed setting is evidence too, and the only evidence on a grinder's first shot.
 	const [typedSetting, setTypedSetting] = useState(text);

@@ -3,8 +3,11 @@ import { stockQueries } from "@/app/core/stock/stock.queries";
 
 import { formatCoffeeAtHome } from "../stockText";
 
-/** Null while it loads, and when no coffee is at home. */
+const NO_BREAK_SPACE = "\u00a0";
+
+/** Null when no coffee is at home. A blank line while it loads, so that the result does not move the list. */
 export function useCoffeeAtHomeText(): string | null {
-	const { data } = stockQueries.useGetCoffeeAtHomeQuery(useToday());
+	const { data, isLoading } = stockQueries.useGetCoffeeAtHomeQuery(useToday());
+	if (isLoading) return NO_BREAK_SPACE;
 	return data && data.grams > 0 ? formatCoffeeAtHome(data) : null;
 }
