@@ -24,6 +24,8 @@ export interface ShotFormRequest {
 	recipe?: Recipe;
 	/** Names the origin of `recipe` in the form's heading, such as "from your best shot". */
 	recipeSource?: string;
+	/** Replaces the drink that is remembered with the bag. An empty string means no drink. */
+	drink?: string;
 }
 
 /** For this long, "New shot" takes an interrupted shot to be the one that is still being pulled. */
@@ -95,9 +97,14 @@ function loadNewShotValues(
 	temperatureUnit: TemperatureUnit,
 ): AppThunk<Promise<ShotFormValues>> {
 	return async (dispatch) => {
-		const { recipe, recipeSource = null } = request;
+		const { recipe, recipeSource = null, drink } = request;
 		const bagId = await dispatch(findInitialBagId(request));
-		const values = { ...BLANK_SHOT_VALUES, bag_id: bagId };
+		const values = {
+			...BLANK_SHOT_VALUES,
+			bag_id: bagId,
+			drink: drink ?? "",
+			isDrinkChosen: drink !== undefined,
+		};
 		const formState = { values, temperatureUnit };
 		if (recipe) return { ...values, ...(await dispatch(loadRecipeChanges(recipe, recipeSource, formState))) };
 		return bagId ? { ...values, ...(await dispatch(loadBagChanges(bagId, formState))) } : values;

@@ -46,6 +46,8 @@ export function useFormSuggestion(editor: ShotEditor) {
 	const hasPendingNotes = Object.keys(suggestion?.inputNotes ?? {}).some(
 		(name) => !(name in suggestedValues),
 	);
+	// Independent of the inputs, so that an edit never inserts the card above them.
+	const isAcceptedRepeat = suggestion?.kind === "keep" && suggestion.shotId === params.suggestionShotId;
 
 	function applySuggestion() {
 		// Until the new result arrives, `data` is the suggestion for the previous bag and grinder.
@@ -55,7 +57,7 @@ export function useFormSuggestion(editor: ShotEditor) {
 	}
 
 	return {
-		suggestion,
+		suggestion: isAcceptedRepeat ? null : suggestion,
 		isApplied,
 		canApply: !isApplied && (hasPendingValues || hasPendingNotes),
 		inputNotes: isApplied ? suggestion.inputNotes : NO_INPUT_NOTES,

@@ -30,6 +30,7 @@ export function useShotActions(shot: Shot) {
 				bagId: shot.bag_id,
 				recipe: pickRecipe(shot),
 				recipeSource: "duplicated",
+				drink: shot.drink ?? "",
 			}),
 		deletion,
 	};
