@@ -1,4 +1,4 @@
-import type { Setup } from "@/app/core/equipment/equipment.gateway";
+import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
 import { findGrinder } from "@/app/core/equipment/equipmentLists";
 import { readDial } from "@/app/core/grinders/readDial";
 import type { JournalScope, PageCursor } from "@/app/core/journal/journal.model";
@@ -16,14 +16,18 @@ import { suggestNextShot } from "./suggestNextShot";
 const OLDER_BAG_COUNT = 3;
 const BAG_SHOT_PAGE = { cursor: null, limit: 20 };
 
-/** Reads the shots before `cursor` on the grinder among `equipmentIds`. A null `cursor` reads the latest. */
+/**
+ * Reads the shots before `cursor` on the grinder among `equipmentIds`. A null `cursor` reads the latest.
+ * `loadedEquipment` is the result of `listEquipment`, and saves a round trip.
+ */
 export async function readGrinderHistory(
 	gateways: Gateways,
 	scope: JournalScope,
 	equipmentIds: readonly string[],
 	cursor: PageCursor | null = null,
+	loadedEquipment?: Equipment[],
 ): Promise<GrinderHistory> {
-	const equipment = await gateways.equipment.listEquipment(scope);
+	const equipment = loadedEquipment ?? (await gateways.equipment.listEquipment(scope));
 	const grinder = findGrinder(equipmentIds, equipment);
 	const grinderId = grinder?.id ?? null;
 	const [dial, shots] = await Promise.all([
@@ -49,9 +53,11 @@ export async function readAdvice(
 	gateways: Gateways,
 	scope: JournalScope,
 	shot: HistoryShot,
+	loadedEquipment?: Equipment[],
 ): Promise<Suggestion> {
 	const cursor = { sortValue: shot.pulled_at, id: shot.id };
-	return suggestNextShot(shot, await readGrinderHistory(gateways, scope, shot.equipment_ids, cursor));
+	const history = await readGrinderHistory(gateways, scope, shot.equipment_ids, cursor, loadedEquipment);
+	return suggestNextShot(shot, history);
 }
 
 async function readStartingRecipe(
@@ -87,11 +93,12 @@ export async function readBagSuggestion(
 	scope: JournalScope,
 	bagId: string,
 	setup: Setup | undefined,
+	loadedEquipment?: Equipment[],
 ): Promise<Suggestion | null> {
 	const setup_id = setup?.id ?? null;
 	const grinderId = setup?.grinder_id ?? null;
 	const sourceShot = await findRecipeSourceShot(gateways, scope, { bagId, grinderId, setupId: setup_id });
-	if (sourceShot) return readAdvice(gateways, scope, sourceShot);
+	if (sourceShot) return readAdvice(gateways, scope, sourceShot, loadedEquipment);
 
 	return readStartingRecipe(gateways, scope, {
 		bag_id: bagId,

@@ -20,6 +20,10 @@ async function findLatestShot(
 	return undefined;
 }
 
+export function findLatestOwnShot(gateways: Gateways, scope: JournalScope) {
+	return findLatestShot(gateways, scope, [{ authorId: scope.accountId }]);
+}
+
 /** The account's latest shot of `bagId`, else anyone's. */
 export function findLatestBagShot(gateways: Gateways, scope: JournalScope, bagId: string) {
 	return findLatestShot(gateways, scope, [{ bagId, authorId: scope.accountId }, { bagId }]);

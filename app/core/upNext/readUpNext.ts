@@ -5,7 +5,7 @@ import type { Suggestion } from "@/app/core/dialIn/dialIn.model";
 import { readBagSuggestion } from "@/app/core/dialIn/readSuggestions";
 import { findNextSetup } from "@/app/core/equipment/equipmentLists";
 import type { JournalScope } from "@/app/core/journal/journal.model";
-import { findLatestBagShot, findSetupSourceShot } from "@/app/core/shots/previousShots";
+import { findLatestBagShot, findLatestOwnShot, findSetupSourceShot } from "@/app/core/shots/previousShots";
 import { STARTER_RECIPE } from "@/app/core/shots/recipe";
 import type { AvailableBag } from "@/app/core/shots/shots.gateway";
 import { findDefaultBatchId } from "@/app/core/stock/shotPortion";
@@ -58,21 +58,25 @@ export async function readUpNext(
 	scope: JournalScope,
 	chosenBagId: string | null,
 ): Promise<UpNext | null> {
-	const [bags, setups, equipment] = await Promise.all([
+	// The Shots tab renders only after this result, so each sequential query delays the app's start.
+	const [bags, setups, equipment, ownShot, openBags] = await Promise.all([
 		gateways.shots.listAvailableBags(scope, MAX_BAG_COUNT),
 		gateways.equipment.listSetups(scope),
 		gateways.equipment.listEquipment(scope),
+		findLatestOwnShot(gateways, scope),
+		gateways.bags.listBags(scope, { status: "open" }, OPEN_BAGS_PAGE),
 	]);
 	const bagId = (bags.find(({ id }) => id === chosenBagId) ?? bags[0])?.id;
 	if (!bagId) return null;
 
-	const setup = findNextSetup(await findSetupSourceShot(gateways, scope, bagId), setups, equipment);
+	const setupSourceShot =
+		ownShot?.bag_id === bagId ? ownShot : await findSetupSourceShot(gateways, scope, bagId);
+	const setup = findNextSetup(setupSourceShot, setups, equipment);
 	const grinderId = setup?.grinder_id ?? null;
-	const [suggestion, bag, [lastShot], openBags] = await Promise.all([
-		readBagSuggestion(gateways, scope, bagId, setup),
-		gateways.bags.findBag(scope, bagId),
+	const [suggestion, bag, [lastShot]] = await Promise.all([
+		readBagSuggestion(gateways, scope, bagId, setup, equipment),
+		openBags.items.find(({ id }) => id === bagId) ?? gateways.bags.findBag(scope, bagId),
 		gateways.grinders.listGrinderShots(scope, { grinderId }, { cursor: null, limit: 1 }),
-		gateways.bags.listBags(scope, { status: "open" }, OPEN_BAGS_PAGE),
 	]);
 	if (!bag) return null;
 

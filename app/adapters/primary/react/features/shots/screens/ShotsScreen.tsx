@@ -3,6 +3,7 @@ import { useState } from "react";
 import { FirstSyncGate } from "@/app/adapters/primary/react/features/sync/components/FirstSyncGate";
 import { SyncBanner } from "@/app/adapters/primary/react/features/sync/components/SyncBanner";
 import { UpNextSection } from "@/app/adapters/primary/react/features/upNext/components/UpNextSection";
+import { useIsUpNextPending } from "@/app/adapters/primary/react/features/upNext/viewModels/useUpNext";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { EmptyListView } from "@/app/adapters/primary/react/ui/EmptyListView";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
@@ -10,6 +11,7 @@ import { ErrorState } from "@/app/adapters/primary/react/ui/ErrorState";
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
 import { SearchField } from "@/app/adapters/primary/react/ui/SearchField";
 import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
+import { useHasLargeText } from "@/app/adapters/primary/react/ui/useHasLargeText";
 import { TEXT_LIMITS } from "@/contract/limits";
 
 import { DraftBanner } from "../components/list/DraftBanner";
@@ -24,7 +26,10 @@ export function ShotsScreen() {
 	const [isSearchOpen, setIsSearchOpen] = useState(false);
 	const [chosenBagId, setChosenBagId] = useState<string | null>(null);
 	const isJournalEmpty = shotsQuery.data?.length === 0 && !isFiltered;
-	const hasNoMatches = shotsQuery.data?.length === 0 && isFiltered;
+	const isUpNextPending = useIsUpNextPending(chosenBagId);
+	// The first run and large text fill the screen's width, so a floating button would cover them.
+	const hasHeaderButton = useHasLargeText() || isJournalEmpty;
+	const hasFloatingButton = !hasHeaderButton && Boolean(shotsQuery.data?.length ?? shotsQuery.error);
 	const newShotAction = {
 		label: "New shot",
 		onPress: () =>
@@ -39,9 +44,11 @@ export function ShotsScreen() {
 	}
 
 	function renderShots() {
-		const { data: shots, error, refetch } = shotsQuery;
-		if (!shots && error) return <ErrorState title="Your shots couldn’t be loaded" onRetry={refetch} />;
-		if (shots?.length !== 0) {
+		const { data, error, refetch } = shotsQuery;
+		if (!data && error) return <ErrorState title="Your shots couldn’t be loaded" onRetry={refetch} />;
+		if (data?.length !== 0) {
+			// Rows rendered before Up next would delay its queries, and then move down.
+			const shots = isUpNextPending ? undefined : data;
 			const isUpNextVisible = shots !== undefined && !isFiltered && !isSearchOpen;
 			return (
 				<ShotList
@@ -83,8 +90,13 @@ export function ShotsScreen() {
 		<TabScreen
 			title="Shots"
 			isScrollable={false}
-			trailing={!isJournalEmpty && searchButton}
-			floatingAction={hasNoMatches ? undefined : newShotAction}
+			trailing={
+				<>
+					{!isJournalEmpty && searchButton}
+					{hasHeaderButton && <IconButton icon="add" {...newShotAction} />}
+				</>
+			}
+			floatingAction={hasFloatingButton ? newShotAction : undefined}
 		>
 			{isSearchOpen && !isJournalEmpty && (
 				<SearchField

@@ -46,7 +46,7 @@ export function UpNextCard({ upNext }: { upNext: UpNext }) {
 					{describeUpNext(upNext, teammateName)}
 				</Text>
 			</View>
-			<Button icon="stopwatch-outline" label="Pull this shot" onPress={openTimer} />
+			<Button icon="timer-outline" label="Pull this shot" onPress={openTimer} />
 		</Card>
 	);
 }

@@ -33,7 +33,7 @@ export function ShotForm({ entry, title, isRestored, offeredDraft, params, onReo
 	const footer = (
 		<ShotFormFooter
 			form={form}
-			secondaryAction={{ label: "Start timer", icon: "stopwatch-outline", onPress: startTimer }}
+			secondaryAction={{ label: "Start timer", icon: "timer-outline", onPress: startTimer }}
 		/>
 	);
 
