@@ -72,5 +72,6 @@ export function insertYear(text: string, year: number | string): string {
 
 /** `text` is a result of `standardizeDate`. */
 export function isDateWithoutYear(text: string): boolean {
-	return text.length <= MAX_SPELLING_LENGTH && parseDateCell(insertYear(text, LEAP_YEAR)) !== null;
+	if (text.length > MAX_SPELLING_LENGTH || /\d{4}/.test(text)) return false;
+	return parseDateCell(insertYear(text, LEAP_YEAR)) !== null;
 }
