@@ -25,6 +25,7 @@ export interface ShotFilter {
 export interface AvailableBag {
 	id: string;
 	name: string;
+	roastDate: string | null;
 	isOpen: boolean;
 	isFrozen: boolean;
 	/** What the account's latest shot of the bag became. */

@@ -15,7 +15,7 @@ interface ShotRow extends RecordViewRow {
 	curve: string | null;
 }
 
-interface AvailableBagRow extends Pick<AvailableBag, "id" | "name" | "drink"> {
+interface AvailableBagRow extends Pick<AvailableBag, "id" | "name" | "roastDate" | "drink"> {
 	is_open: number;
 	is_frozen: number;
 }
@@ -84,7 +84,7 @@ export function createShotAdapter(database: AccountDatabase): ShotGateway {
 							(SELECT max(sort_value) FROM live_shots WHERE bag_id = bag.id AND team_id = bag.team_id) AS used_at
 						FROM live_bags bag WHERE team_id = ${teamId} AND unlikely(status IN ('open', 'unopened'))
 					)
-					SELECT bag.id, bag.fields ->> '$.name' AS name,
+					SELECT bag.id, bag.fields ->> '$.name' AS name, bag.fields ->> '$.roast_date' AS roastDate,
 						bag.status = 'open' OR bag.used_at IS NOT NULL AS is_open,
 						bag.fields ->> '$.freeze_date' IS NOT NULL AND bag.fields ->> '$.thaw_date' IS NULL AS is_frozen,
 						(SELECT fields ->> '$.drink' FROM live_shots WHERE id = own_shot.id AND team_id = ${teamId}) AS drink

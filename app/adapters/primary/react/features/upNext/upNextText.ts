@@ -1,6 +1,6 @@
 import { parseISO } from "date-fns/parseISO";
 
-import { formatGrams } from "@/app/adapters/primary/react/features/bags/bagText";
+import { formatGrams, formatShortDate } from "@/app/adapters/primary/react/features/bags/bagText";
 import { buildRecipeFigures, getTargetLabel } from "@/app/adapters/primary/react/features/brew/brewText";
 import type { Figure } from "@/app/adapters/primary/react/ui/FigureRow";
 import type { Suggestion } from "@/app/core/dialIn/dialIn.model";
@@ -15,9 +15,16 @@ export function describeBagState({ bag, portionFreezeDate }: UpNext, today: stri
 	return roastAge ? `${stockText} · day ${roastAge.unfrozenDays}` : stockText;
 }
 
-export function describeBagChip({ name, isOpen, drink, portionCount }: OtherBag): string {
+/** Includes the roast date only if another bag in `upNext` has the same name. */
+export function describeBagChip(
+	{ id, name, roastDate, isOpen, drink, portionCount }: OtherBag,
+	upNext: UpNext,
+	today: string,
+): string {
+	const isNameShared = [upNext.bag, ...upNext.otherBags].some((bag) => bag.id !== id && bag.name === name);
+	const roastText = isNameShared && roastDate && `roasted ${formatShortDate(roastDate, today)}`;
 	const portionsText = portionCount > 0 && formatCount(portionCount, "portion");
-	return [name, isOpen ? drink : "unopened", portionsText].filter(Boolean).join(" · ");
+	return [name, roastText, isOpen ? drink : "unopened", portionsText].filter(Boolean).join(" · ");
 }
 
 /** Highlights the figures that the user has to change. */

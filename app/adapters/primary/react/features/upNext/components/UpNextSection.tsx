@@ -2,6 +2,7 @@ import { memo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { AdviceErrorBanner } from "@/app/adapters/primary/react/features/dialIn/components/AdviceErrorBanner";
+import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Chip } from "@/app/adapters/primary/react/ui/Chip";
@@ -22,6 +23,7 @@ interface UpNextSectionProps {
 
 export const UpNextSection = memo(function UpNextSection({ chosenBagId, onChooseBag }: UpNextSectionProps) {
 	const { upNext, isError, refetch } = useUpNext(chosenBagId);
+	const today = useToday();
 	if (isError) return <AdviceErrorBanner onRetry={refetch} />;
 	if (upNext === null) return null;
 	if (upNext === undefined) {
@@ -46,8 +48,8 @@ export const UpNextSection = memo(function UpNextSection({ chosenBagId, onChoose
 							key={bag.id}
 							variant="action"
 							icon={bag.isFrozen || bag.portionCount > 0 ? "snow-outline" : undefined}
-							label={describeBagChip(bag)}
-							aria-label={`Switch to ${describeBagChip(bag)}${bag.isFrozen ? ", frozen" : ""}`}
+							label={describeBagChip(bag, upNext, today)}
+							aria-label={`Switch to ${describeBagChip(bag, upNext, today)}${bag.isFrozen ? ", frozen" : ""}`}
 							isRepeatable={false}
 							onPress={() => onChooseBag(bag.id)}
 						/>

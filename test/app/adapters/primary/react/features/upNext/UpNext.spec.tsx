@@ -58,6 +58,13 @@ it("counts another coffee's frozen portions on its chip", async () => {
 	expect(await screen.findByText("Huila Decaf · 7 portions")).toBeOnTheScreen();
 });
 
+it("tells a second bag of the coffee apart by its roast date", async () => {
+	await addBag(app, { roast_date: "2025-02-02" });
+	await addOwnShot(app, bagId);
+	await renderApp(app);
+	expect(await screen.findByText("Guji Hambela · roasted 2 Feb 2025 · unopened")).toBeOnTheScreen();
+});
+
 it("saves the advised recipe with the timed shot", async () => {
 	await addOwnShot(app, bagId, { time_s: 18, grind: "14" });
 	await renderApp(app);
