@@ -1,8 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
 import { addBag, addShot } from "@/test/support/app/journalActions";
 import { renderApp } from "@/test/support/app/renderApp";
 import { fillField, pressButton } from "@/test/support/app/screenActions";
+import { editDraft, openDraft } from "@/test/support/app/shotFormActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 
 let app: TestApp;
@@ -40,4 +42,11 @@ it("reports a failed read instead of showing an empty journal", async () => {
 	app.sqliteDriver.failingStatement = /FROM live_shots record/;
 	await renderApp(app);
 	expect(await screen.findByText("Your shots couldn’t be loaded")).toBeOnTheScreen();
+});
+
+it("offers an unfinished shot under the date that it will be saved with", async () => {
+	const interruptedAt = new Date(2026, 2, 8, 8, 15).toISOString();
+	await app.store.dispatch(storeShotDraft(editDraft(await openDraft(app), { interruptedAt })));
+	await renderApp(app);
+	expect(await screen.findByText(/^Unfinished shot · .*8 Mar.*8:15$/)).toBeOnTheScreen();
 });

@@ -4,13 +4,12 @@ import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { DiscardSheet } from "@/app/adapters/primary/react/ui/DiscardSheet";
-import type { ShotDraft } from "@/app/core/shots/shotDraft";
+import { getDraftTimestamp, type ShotDraft } from "@/app/core/shots/shotDraft";
 
 /** Includes the date of a new shot, because it is saved under that date. */
-function describeDraft({ isNewShot, values, updatedAt }: ShotDraft, today: string): string {
-	if (!isNewShot) return "Your unsaved changes are back.";
-	const pulledAt = values.pulled_at ?? values.interruptedAt ?? updatedAt;
-	return `Unfinished shot · ${formatDayAndTime(pulledAt, today)}`;
+function describeDraft(draft: ShotDraft, today: string): string {
+	if (!draft.isNewShot) return "Your unsaved changes are back.";
+	return `Unfinished shot · ${formatDayAndTime(getDraftTimestamp(draft), today)}`;
 }
 
 interface FormDraftBannerProps {

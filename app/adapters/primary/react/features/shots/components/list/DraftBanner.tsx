@@ -2,6 +2,7 @@ import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { Banner } from "@/app/adapters/primary/react/ui/Banner";
+import { getDraftTimestamp } from "@/app/core/shots/shotDraft";
 
 import { useLatestShotDraft } from "../../viewModels/useShotList";
 
@@ -14,10 +15,11 @@ export function DraftBanner() {
 	const { shotId, isNewShot, updatedAt, brewSession } = draft;
 	const resumeDraft = () => navigation.navigate("ShotForm", isNewShot ? { draftShotId: shotId } : { shotId });
 	const label = brewSession ? "Timer started" : `Unfinished ${isNewShot ? "shot" : "edit"}`;
+	const timestamp = brewSession ? updatedAt : getDraftTimestamp(draft);
 	return (
 		<Banner
 			icon={brewSession ? "stopwatch-outline" : "create-outline"}
-			text={`${label} · ${formatDayAndTime(updatedAt, today)}`}
+			text={`${label} · ${formatDayAndTime(timestamp, today)}`}
 			action={{ label: "Resume", onPress: resumeDraft }}
 		/>
 	);
