@@ -1,9 +1,8 @@
 import { useState } from "react";
 
-import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useIsJournalIncomplete } from "@/app/adapters/primary/react/features/sync/viewModels/useFirstSyncStatus";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
 import { bagQueries } from "@/app/core/bags/bags.queries";
-import { selectIsJournalIncomplete } from "@/app/core/sync/sync.selector";
 
 const MAX_BAG_COUNT_WITHOUT_SEARCH = 7;
 
@@ -22,7 +21,7 @@ export function useBagPicker(secondStatus: "unopened" | "completed") {
 	return {
 		isLoading: queries.some((query) => query.isLoading),
 		hasError: queries.some((query) => query.isError),
-		isJournalIncomplete: useAppSelector(selectIsJournalIncomplete),
+		isJournalIncomplete: useIsJournalIncomplete(),
 		bags: openQuery.hasNextPage ? openBags : [...openBags, ...secondBags],
 		loadNextPage: openQuery.hasNextPage ? loadOpenPage : loadSecondPage,
 		isSearchable: bagCount > MAX_BAG_COUNT_WITHOUT_SEARCH,

@@ -1,3 +1,4 @@
+import { useIsJournalIncomplete } from "@/app/adapters/primary/react/features/sync/viewModels/useFirstSyncStatus";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
 import type { Equipment } from "@/app/core/equipment/equipment.gateway";
@@ -20,6 +21,7 @@ export function EquipmentPickerSheet({
 	...sheetProps
 }: EquipmentPickerSheetProps) {
 	const navigation = useStackNavigation();
+	const isJournalIncomplete = useIsJournalIncomplete();
 	const isMultiple = kind === "accessory";
 	return (
 		<PickerSheet
@@ -36,7 +38,9 @@ export function EquipmentPickerSheet({
 				label: `New ${kind}`,
 				onPress: () => navigation.navigate("EquipmentForm", { kind, returnTo: "SetupForm" }),
 			}}
-			emptyMessage={`You have no ${kind} to choose.`}
+			emptyMessage={
+				isJournalIncomplete ? "Your equipment hasn’t all been fetched yet." : `You have no ${kind} to choose.`
+			}
 		/>
 	);
 }

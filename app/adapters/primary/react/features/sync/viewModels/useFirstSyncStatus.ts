@@ -12,7 +12,11 @@ export function useFirstSyncStatus() {
 	});
 }
 
+export function useIsJournalIncomplete(): boolean {
+	return useAppSelector(selectIsJournalIncomplete);
+}
+
 /** The text for a bag or an item without shots, whose shots may be in the part of the journal not yet fetched. */
 export function useNoShotsText(): string {
-	return useAppSelector(selectIsJournalIncomplete) ? "No shots fetched yet" : "No shots yet";
+	return useIsJournalIncomplete() ? "No shots fetched yet" : "No shots yet";
 }
