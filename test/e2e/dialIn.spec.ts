@@ -124,3 +124,16 @@ test("a shot to compare is chosen by its taste", async ({ account, openDevice })
 
 	await expect(page.getByRole("group", { name: "Yield: 40 g versus 36 g" })).toBeVisible();
 });
+
+test("a search for a shot to compare shows the matched text", async ({ account, openDevice }) => {
+	const bag = buildBag();
+	await account.pushRecords([bag, buildShot(bag, { notes: "Like iced tea" }), buildShot(bag)]);
+	const { page } = await openDevice({ account });
+	await openBagDetail(page);
+	await pressButton(page, "Compare shots");
+
+	await page.getByRole("button", { name: "Left shot" }).click();
+	await page.getByRole("textbox", { name: "Search all shots" }).fill("tea");
+
+	await expect(page.getByRole("radio", { name: "Like iced tea" })).toBeVisible();
+});
