@@ -48,7 +48,12 @@ export function saveBag(
 		const timestamp = new Date(clock.getTime()).toISOString();
 		const stockFields = buildStockFields(currentBag, { weight_g, remaining_g }, timestamp);
 		const stockChanges = currentBag ? pickChangedFields<BagFields>(currentBag, stockFields) : stockFields;
-		const edit = originalBag && { originalFields: originalBag, changes: { ...changes, ...stockChanges } };
+		// Unless Remaining was typed, the new `adjustment_g` derives from the current one and overwrites nothing.
+		const seenFields = currentBag && remaining_g === null && { adjustment_g: currentBag.adjustment_g };
+		const edit = originalBag && {
+			originalFields: { ...originalBag, ...seenFields },
+			changes: { ...changes, ...stockChanges },
+		};
 		const photoValues = {
 			draftPhotoFileName: draftPhotoFileName ?? (isSavedPhotoRemoved ? null : inheritedPhotoFileName),
 			isSavedPhotoRemoved: isSavedPhotoRemoved && originalBag !== null,

@@ -80,3 +80,15 @@ it("keeps for Review the origin that an open bag form overwrites", async () => {
 		{ fields: { origin: "Kenya" } },
 	]);
 });
+
+it("raises no conflict for a Weight that keeps the Remaining set while the form was open", async () => {
+	const originalBag = (await findBag(app, bagId))!;
+	await editRecord(otherApp, "bags", bagId, {
+		adjustment_g: -50,
+		remaining_set_at: "2026-03-11T08:00:00.000Z",
+	});
+	await syncInOrder(otherApp, app);
+	const formOutput = bagFormSchema.parse({ ...buildBagEditValues(originalBag), weight_g: "340" });
+	await app.store.dispatch(saveBag(bagId, originalBag, formOutput));
+	expect((await findStoredRecord(app, "bags", bagId))?.conflicts).toBeUndefined();
+});

@@ -22,6 +22,7 @@ export function useInventory() {
 	return {
 		data,
 		error: equipmentQuery.error ?? setupsQuery.error,
+		isFetching: equipmentQuery.isFetching || setupsQuery.isFetching,
 		refetch: () => Promise.all([equipmentQuery.refetch(), setupsQuery.refetch()]),
 	};
 }
