@@ -45,6 +45,8 @@ const losingVersionSchema = recordVersionSchema.required({ edit_id: true }).exte
 	attachment: z.object({ slot: z.string(), path: z.string() }).optional(),
 	/** Present for the values that restoring another conflict replaced: who restored it, and when. */
 	replacement: z.object({ user_id: idSchema, replaced_at: timestampSchema }).optional(),
+	/** True in a push after `history_changed`, which stores it even if the record's `prior_edit_ids` list it. */
+	is_resent: z.boolean().optional(),
 	/** The users who have dismissed it, and do not see it. No response has this property. */
 	dismissed_by: z.array(idSchema).optional(),
 });

@@ -117,7 +117,9 @@ function validateUnknownConflicts(
 	context: PushContext,
 ) {
 	const { id, table } = pushed;
-	return listUnknownConflicts(pushed, stored).flatMap((loser) => {
+	// After a restore, `stored` can come from a device that lists a conflict's edit without holding the conflict.
+	const resentConflicts = pushed.conflicts?.filter(({ is_resent }) => is_resent) ?? [];
+	return [...new Set([...resentConflicts, ...listUnknownConflicts(pushed, stored)])].flatMap((loser) => {
 		const resolution = buildVersion({ id, table, ...loser }, {}, context);
 		if (loser.attachment || "rejection" in resolution) return [];
 		return [{ ...resolution.record, replacement: loser.replacement }];

@@ -1,5 +1,6 @@
 import type { TestApp } from "@/test/support/app/startTestApp";
 import { createTestMember, type TestAccount } from "@/test/support/server/accounts";
+import { backUpTeams } from "@/test/support/server/teamBackup";
 import type { TestServer } from "@/test/support/server/testServer";
 import { registerServerHooks } from "@/test/support/sync/serverFixture";
 import { startSyncedPhone } from "@/test/support/sync/startSyncedPhone";
@@ -120,6 +121,36 @@ describe("a note that Restore replaces", () => {
 		await syncMemberFirst();
 		await restoreFirstConflict(ownerPhone);
 		expect((await findShot(ownerPhone, shotId))?.notes).toBe("Sour");
+	});
+});
+
+describe("a member's conflict that the owner dismissed before a server restore", () => {
+	beforeEach(async () => {
+		const restoreBackup = await backUpTeams(server.database, owner.teamId);
+		await editConcurrently({ notes: "Jammy" }, { rating: 5 });
+		await syncMemberFirst();
+		await dismissAllConflicts(ownerPhone);
+		await syncOwnerFirst();
+		await restoreBackup();
+	});
+
+	it.each(SYNC_ORDERS)("stays when the member syncs $order", async ({ syncPhones }) => {
+		await syncPhones();
+		expect((await countConflicts()).member).toBe(1);
+	});
+
+	it("stays when the member has an unsent edit of the shot", async () => {
+		await editRecord(memberPhone, "shots", shotId, { grind: "9" });
+		await syncOwnerFirst();
+		expect((await countConflicts()).member).toBe(1);
+	});
+
+	it("goes for good when the member dismisses it", async () => {
+		await syncOwnerFirst();
+		await dismissAllConflicts(memberPhone);
+		await editRecord(ownerPhone, "shots", shotId, { grind: "9" });
+		await syncMemberFirst();
+		expect(await countConflicts()).toEqual({ owner: 0, member: 0 });
 	});
 });
 

@@ -35,6 +35,10 @@ export async function markRecordsPending(executeSql: ExecuteSql, teamId: string)
 	await executeSql(
 		sql`UPDATE records SET sync_status = 'pending', rejection_reason = NULL WHERE team_id = ${teamId}`,
 	);
+	await executeSql(sql`
+		UPDATE records SET conflicts = (
+			SELECT json_group_array(json_set(value, '$.is_resent', json('true'))) FROM json_each(conflicts)
+		) WHERE team_id = ${teamId} AND conflicts IS NOT NULL`);
 }
 
 export async function listRecordsToReview(executeSql: ExecuteSql, teamId: string, limit: number) {
