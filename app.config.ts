@@ -5,7 +5,7 @@ const BUNDLE_ID = "app.pucknote.journal";
 const GROUND_COLOR = "#0D0907";
 
 /** Contact info, user content and identifiers. */
-const COLLECTED_DATA_TYPES = ["EmailAddress", "PhotosorVideos", "OtherUserContent", "UserID"];
+const COLLECTED_DATA_TYPES = ["Name", "EmailAddress", "PhotosorVideos", "OtherUserContent", "UserID"];
 
 /** Apple's required-reason APIs that React Native and the Expo modules call, with their reason codes. */
 const ACCESSED_API_REASONS = {

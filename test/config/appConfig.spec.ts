@@ -36,7 +36,7 @@ describe("the API address", () => {
 });
 
 describe("the iOS privacy manifest", () => {
-	it.each(["EmailAddress", "PhotosorVideos", "OtherUserContent", "UserID"])(
+	it.each(["Name", "EmailAddress", "PhotosorVideos", "OtherUserContent", "UserID"])(
 		"declares %s as linked to the account and not used for tracking",
 		(type) => {
 			expect(loadConfig("development").ios?.privacyManifests?.NSPrivacyCollectedDataTypes).toContainEqual(
