@@ -59,7 +59,7 @@ export default function createAppConfig(): ExpoConfig {
 		name: "Pucknote",
 		slug: "pucknote",
 		scheme: "pucknote",
-		version: "1.0.0",
+		version: "1.1.0",
 		platforms: ["ios", "android"],
 		orientation: "portrait",
 		userInterfaceStyle: "dark",
@@ -68,7 +68,7 @@ export default function createAppConfig(): ExpoConfig {
 		extra: { apiUrl: readApiUrl() },
 		ios: {
 			bundleIdentifier: BUNDLE_ID,
-			buildNumber: "1",
+			buildNumber: "2",
 			config: { usesNonExemptEncryption: false },
 			infoPlist: {
 				NSBluetoothAlwaysUsageDescription:
@@ -91,7 +91,7 @@ export default function createAppConfig(): ExpoConfig {
 		},
 		android: {
 			package: BUNDLE_ID,
-			versionCode: 1,
+			versionCode: 2,
 			allowBackup: false,
 			adaptiveIcon: {
 				foregroundImage: "./assets/adaptive-icon.png",

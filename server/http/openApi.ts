@@ -34,7 +34,7 @@ export async function registerOpenApi(app: FastifyInstance, publicUrl: string): 
 	await app.register(swagger, {
 		openapi: {
 			openapi: "3.1.0",
-			info: { title: "Pucknote API", version: "1.0.0" },
+			info: { title: "Pucknote API", version: "1.1.0" },
 			servers: [{ url: publicUrl }],
 			components: { securitySchemes: { accessToken: { type: "http", scheme: "bearer" } } },
 		},
