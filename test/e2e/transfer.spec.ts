@@ -5,6 +5,7 @@ import { buildBeanconquerorFile, buildBrew } from "@/test/support/transfer/beanc
 
 import { expect, test } from "./support/fixtures";
 import { pressButton } from "./support/pageActions";
+import { getShotRows } from "./support/shotActions";
 import {
 	chooseImportFile,
 	confirmImport,
@@ -105,6 +106,24 @@ test("a synced import is undone after a restart", async ({ account, openDevice }
 
 	await expect(page.getByText("Removed 2 shots, 1 bag.")).toBeVisible();
 	await expect.poll(() => pullLiveShots(account)).toEqual([]);
+});
+
+test("a deleted shot is brought back by importing its file again", async ({ account, openDevice }) => {
+	const { page } = await openDevice({ account });
+	await openTransferScreen(page, "Import");
+	await chooseImportFile(page, LOG);
+	await confirmImport(page);
+	await getShotRows(page).first().click();
+	await pressButton(page, "Delete");
+	await pressButton(page, "Delete shot");
+	await expect.poll(() => pullLiveShots(account)).toHaveLength(1);
+
+	await openTransferScreen(page, "Import");
+	await chooseImportFile(page, LOG);
+	await page.getByRole("checkbox", { name: /Guji/ }).click();
+	await confirmImport(page);
+
+	await expect.poll(() => pullLiveShots(account)).toHaveLength(2);
 });
 
 test("a backup carries a shot and its photo into another account", async ({

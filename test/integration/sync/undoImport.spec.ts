@@ -1,6 +1,9 @@
+import { addYears } from "date-fns/addYears";
+
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { undoImport } from "@/app/core/transfer/usecases/undoImport";
 import { formatRecordKey } from "@/contract/records";
+import { purgeTombstones } from "@/server/sync/purgeTombstones";
 import { addCoffeeUse, addShot, editRecord, findBag, listShots } from "@/test/support/app/journalActions";
 import { listConflicts } from "@/test/support/app/reviewActions";
 import type { TestApp } from "@/test/support/app/startTestApp";
@@ -123,6 +126,19 @@ describe("undoing an import that has synced", () => {
 		await syncPhones();
 
 		expect(await listShots(phone)).toMatchObject([{ yield_g: 41 }, { yield_g: 40 }]);
+	});
+
+	it("lets a new phone import the file again after the purge", async () => {
+		await undoLastImport(phone);
+		await syncPhones();
+		const now = () => addYears(server.dependencies.clock.now(), 1);
+		await purgeTombstones({ ...server.dependencies, clock: { now } });
+		const newPhone = await startSyncedPhone(server, owner);
+
+		await importFiles(newPhone, LOG);
+		await syncInOrder(newPhone, phone);
+
+		expect(await countRecords(phone)).toMatchObject(ALL_RECORDS);
 	});
 
 	it("causes no conflict when a shot that is imported again is edited before it syncs", async () => {

@@ -1,7 +1,7 @@
 import { group } from "d3-array";
 import { addDays } from "date-fns/addDays";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { startOfDay } from "date-fns/startOfDay";
-import { startOfMinute } from "date-fns/startOfMinute";
 
 import type { StoredShot, StoredShotFilter } from "@/app/core/journal/journal.model";
 import { listFieldEdits } from "@/contract/conflicts";
@@ -14,6 +14,7 @@ import { IMPORT_LIMITS } from "../importLimits";
 import { type CellReader, createCellReader } from "../log/log.model";
 import type { ProgressTracker } from "../ProgressTracker";
 import { normalizeName } from "./matchBags";
+import { matchShiftedShots, ZONE_STEP_MINUTES } from "./matchShiftedShots";
 import { findStoredStates, isUndone, type JournalLookup, STEP_LABEL } from "./plan.model";
 
 const DAY_CHUNK_SIZE = 50;
@@ -67,12 +68,16 @@ function isEditedCopy(stored: StoredShot, shot: SheetShot): boolean {
 /** Reads the journal's shots of the same days, or bags where there is no date, and keeps the possible matches. */
 async function listCandidates(shots: SheetShot[], { batch, lookup, progress }: MatchContext) {
 	const readCell = createCellReader(batch.options.columns);
-	const days = new Set<string>();
+	const shotDays = new Set<number>();
 	const bagIds = new Set<string>();
 	await progress.processItems(STEP_LABEL, shots, (shot) => {
 		if (readCell(shot.row, "date") === "") bagIds.add(shot.fields.bag_id);
-		else days.add(startOfDay(shot.fields.pulled_at).toISOString());
+		else shotDays.add(startOfDay(shot.fields.pulled_at).getTime());
 	});
+	// An import in another time zone can have stored a shot on an adjacent day.
+	const days = new Set(
+		[...shotDays].flatMap((day) => [-1, 0, 1].map((dayCount) => addDays(day, dayCount).toISOString())),
+	);
 	const recipes = new Set(shots.map((shot) => formatRecipe(shot.fields)));
 	const creationTimestamps = new Set(shots.map((shot) => shot.fields.created_at));
 
@@ -94,6 +99,14 @@ async function listCandidates(shots: SheetShot[], { batch, lookup, progress }: M
 	return candidatesById;
 }
 
+/** True when `knownShot`, whose id the journal has, was first imported with another time. */
+async function hasTimeZoneChanged(knownShot: SheetShot | undefined, lookup: JournalLookup): Promise<boolean> {
+	if (!knownShot) return false;
+	const [stored] = await lookup.findRecords([knownShot]);
+	const shift = differenceInMinutes(String(stored?.fields.created_at), knownShot.fields.created_at);
+	return Math.abs(shift) >= ZONE_STEP_MINUTES;
+}
+
 /**
  * Gives a spreadsheet's shot the id of the journal's shot with its date, coffee and recipe, unless the journal
  * has its own id. Each stored shot matches one row, so a further occurrence of the same values is new.
@@ -105,7 +118,15 @@ export async function matchShots(shots: SheetShot[], context: MatchContext): Pro
 	const unknownShots = sheetShots.filter((shot) => !states.has(formatRecordKey(shot)));
 	if (unknownShots.length === 0) return shots;
 	const candidatesById = await listCandidates(unknownShots, context);
+	if (candidatesById.size === 0) return shots;
+	const knownShot = sheetShots.find((shot) => states.get(formatRecordKey(shot)) === "live");
+	const minRowCount = (await hasTimeZoneChanged(knownShot, lookup)) ? 1 : 2;
 	const storedIdsByShotId = new Map<string, string>();
+
+	function addMatch(shotId: string, storedId: string) {
+		storedIdsByShotId.set(shotId, storedId);
+		candidatesById.delete(storedId);
+	}
 
 	async function matchByKey(
 		rows: SheetShot[],
@@ -122,9 +143,7 @@ export async function matchShots(shots: SheetShot[], context: MatchContext): Pro
 			const candidates = candidatesByKey.get(formatKey(shot.fields)) ?? [];
 			let stored = candidates.pop();
 			while (stored && !isMatch(stored, shot)) stored = candidates.pop();
-			if (!stored) return;
-			storedIdsByShotId.set(shot.id, stored.id);
-			candidatesById.delete(stored.id);
+			if (stored) addMatch(shot.id, stored.id);
 		});
 	}
 
@@ -132,7 +151,6 @@ export async function matchShots(shots: SheetShot[], context: MatchContext): Pro
 		[
 			parts.hasCoffee && normalizeName(coffeeNamesByBagId.get(fields.bag_id) ?? fields.bag_id),
 			parts.hasDate && startOfDay(fields.pulled_at).getTime(),
-			parts.hasTimeOfDay && startOfMinute(fields.pulled_at).getTime(),
 			formatRecipe(fields),
 		].join("\n");
 
@@ -143,12 +161,16 @@ export async function matchShots(shots: SheetShot[], context: MatchContext): Pro
 		const [firstRow] = rows;
 		if (!firstRow) continue;
 		const parts = readStatedParts(firstRow, readCell);
-		await matchByKey(rows, createKeyFormatter(parts));
-		if (!parts.hasTimeOfDay) continue;
+		if (parts.hasDate) {
+			const options = { formatKey: createKeyFormatter({ ...parts, hasDate: false }), minRowCount, progress };
+			const matches = await matchShiftedShots(rows, [...candidatesById.values()], options);
+			for (const [shotId, storedId] of matches) addMatch(shotId, storedId);
+		}
+		// The day is enough, unless both have a time of day.
 		await matchByKey(
 			rows,
-			createKeyFormatter({ ...parts, hasTimeOfDay: false }),
-			(stored) => !hasTimeOfDay(stored.fields),
+			createKeyFormatter(parts),
+			(stored) => !parts.hasTimeOfDay || !hasTimeOfDay(stored.fields),
 		);
 	}
 	await matchByKey(unknownShots, (fields) => fields.created_at, isEditedCopy);

@@ -20,6 +20,7 @@ export type BatchRecord = BatchRecords[TableName][number];
 /** By `formatRecordKey`. A record that an undo removed has no entry, like one that was never imported. */
 export type StoredStates = Map<string, "live" | "deleted">;
 
+/** A user's delete has the current time as `updated_at`. An undo keeps an import's: see `buildImportVersion`. */
 export function isUndone({ deleted_at, updated_at }: RecordVersion): boolean {
 	return deleted_at !== null && isImportTimestamp(updated_at);
 }

@@ -1,6 +1,9 @@
+import { addHours } from "date-fns/addHours";
+
 import { listStoredShots } from "@/app/adapters/secondary/sqlite/tables/records";
 import type { StoredShotFilter } from "@/app/core/journal/journal.model";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { importBatch } from "@/app/core/transfer/usecases/importBatch";
 import { addBag, addShot, editRecord, listShots } from "@/test/support/app/journalActions";
 import { explainQuery } from "@/test/support/app/queryPlans";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
@@ -93,7 +96,46 @@ describe("a spreadsheet's shot is recognized", () => {
 	});
 });
 
+describe.each([-9, 9])("a shot that was imported %i hours away is recognized", (hourCount) => {
+	const NEXT_DAY_ROW = ROW.replace("03-01", "03-02");
+
+	async function importInOtherZone(...rows: string[]) {
+		const { batch, source } = await previewFiles(app, buildCsvFile(HEADER, ...rows));
+		for (const { fields } of batch.records.shots) {
+			fields.pulled_at = addHours(fields.pulled_at, hourCount).toISOString();
+			fields.created_at = fields.pulled_at;
+		}
+		await app.store.dispatch(importBatch(batch, source.title));
+	}
+
+	it.each([
+		["without", [ROW, NEXT_DAY_ROW]],
+		["with", [buildTimedRow("07:30"), buildTimedRow("18:00")]],
+	])("after a header is renamed in a log %s times of day", async (_name, rows) => {
+		await importInOtherZone(...rows);
+
+		expect((await previewRenamed(...rows)).plan).toMatchObject({ newRecords: [], existingShotCount: 2 });
+	});
+
+	it("after its note is edited", async () => {
+		await importInOtherZone(NEXT_DAY_ROW, buildTimedRow("07:30"));
+
+		const { plan } = await previewFiles(
+			app,
+			buildCsvFile(HEADER, NEXT_DAY_ROW, `${buildTimedRow("07:30")}!`),
+		);
+
+		expect(plan).toMatchObject({ newRecords: [], existingShotCount: 2 });
+	});
+});
+
 describe("a spreadsheet's shot is new", () => {
+	it("when it alone is some hours from a shot with its recipe", async () => {
+		await importRows(buildTimedRow("07:30"));
+
+		expect((await previewRenamed(buildTimedRow("15:30"))).shots).toHaveLength(1);
+	});
+
 	it.each([
 		["date", "03-01", "03-02"],
 		["coffee", "Guji", "Huila"],
