@@ -3,14 +3,22 @@ import { z } from "zod";
 
 import type { ImportBatch } from "../ImportBatch";
 import { buildInstant, parseTimeOfDay, readDate } from "./dateCells";
-import { insertYear, isDateWithoutYear, standardizeDate, standardizeTime } from "./dateSpellings";
+import {
+	insertYear,
+	isDateWithoutYear,
+	readZoneName,
+	standardizeDate,
+	standardizeTime,
+} from "./dateSpellings";
 import type { LogConventions } from "./inferConventions";
 import { CellError, RowError } from "./log.model";
 import type { OptionalValues } from "./OptionalValues";
+import { buildZonedInstant } from "./timeZones";
 
 const MAX_NEW_YEAR_GAP_DAYS = 60;
 
 const timeSchema = z.string();
+const instantSchema = z.date();
 
 /** Replaces each undefined date with the nearest one before it. */
 function fillForward(dates: (string | undefined)[]): (string | undefined)[] {
@@ -46,7 +54,13 @@ export class ShotDates {
 			values.readValue("Time of day", timeCell, timeSchema, (cell) =>
 				parseTimeOfDay(standardizeTime(cell)),
 			) ?? reading.time;
-		if (time !== null) return buildInstant(reading.date, time).toISOString();
+		if (time !== null) {
+			const zoneName = readZoneName(timeCell) || readZoneName(dateCell);
+			const zonedInstant = values.readValue("Time zone", zoneName, instantSchema, (timeZone) =>
+				buildZonedInstant(reading.date, time, timeZone),
+			);
+			return (zonedInstant ?? buildInstant(reading.date, time)).toISOString();
+		}
 		this.hasUntimedShot = true;
 		// One millisecond per row keeps a day's shots in the file's order.
 		const offsetMs = this.conventions.isNewestFirst ? this.dateCells.length - rowIndex : rowIndex;

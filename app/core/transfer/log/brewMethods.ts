@@ -4,7 +4,7 @@ import type { ImportBatch } from "../ImportBatch";
 import type { LogMethod } from "./log.model";
 
 const NON_ESPRESSO_METHOD =
-	/v60|pour|\bfilter|drip|chemex|kalita|aero ?press|french|clever|s[iy]phon|cold ?brew|moka|bialetti|turkish|cupping/i;
+	/v60|hario|pour|\b(hand)?filt(er|r[eo])|drip|chemex|kalita|aero.?press|french|cafeti[eè]re|plunger|immersion|clever|s[iy]phon|cold.?brew|mokk?a|stove.?top|kocher|bialetti|turkish|\bphin\b|cupping/i;
 
 // An allongé reaches about 1:6, and filter coffee starts near 1:10.
 const MAX_ESPRESSO_RATIO = 7;

@@ -1,62 +1,76 @@
 import { parseDateCell, parseMonth, TIME_SUFFIX } from "./dateCells";
+import { isZoneName, parseOffset } from "./timeZones";
 
 // Derived ids depend on the cells that `parseDateCell` accepts, so other spellings are rewritten here first.
 
 const MAX_SPELLING_LENGTH = 120;
 const LEAP_YEAR = 2024;
 
-// The North American names are those of RFC 5322. A name with no dominant meaning, such as IST, is absent.
-const ZONE_NAMES_BY_OFFSET = {
-	"-08": "PST",
-	"-07": "PDT MST",
-	"-06": "MDT CST",
-	"-05": "CDT EST",
-	"-04": "EDT",
-	"+00": "UTC GMT WET",
-	"+01": "BST WEST CET MEZ",
-	"+02": "CEST MESZ EET SAST",
-	"+03": "EEST MSK",
-	"+08": "AWST HKT SGT",
-	"+09": "JST KST",
-	"+10": "AEST",
-	"+11": "AEDT",
-	"+12": "NZST",
-	"+13": "NZDT",
+// The Portuguese, Scandinavian, Austrian and unaccented names that `parseMonth` lacks.
+const ALIASES_BY_MONTH = {
+	jan: "jän jänner janeiro",
+	feb: "fev fevr fevrier fevereiro feber",
+	mar: "mrz mrt maerz março marts",
+	may: "maj maio",
+	jun: "junho",
+	jul: "julho",
+	aug: "aout augusti",
+	sep: "setembro setiembre",
+	oct: "out outubro",
+	nov: "novembro",
+	dec: "des desember dezembro decembre",
 };
-const OFFSETS_BY_ZONE_NAME = new Map(
-	Object.entries(ZONE_NAMES_BY_OFFSET).flatMap(([offset, names]) =>
-		names.split(" ").map((name) => [name, offset] as const),
+const MONTHS_BY_ALIAS = new Map(
+	Object.entries(ALIASES_BY_MONTH).flatMap(([month, aliases]) =>
+		aliases.split(" ").map((alias) => [alias, month] as const),
 	),
 );
 
-const ZONE_NAME_AFTER_OFFSET = /([+-]\d[\d:]*) ?(?:\(.*\)|\[.*\]|[A-Z]{2,4}T)$/;
+const TIME_AND_SUFFIX = /^(.*?\d:\d\d(?::\d\d(?:[.,]\d+)?)?(?:\s?[ap]m\b)?)(.*)$/i;
+const DOTTED_MERIDIEM = /(\d\s?[ap])\.\s?m\b\.?/i;
 const YEAR_AFTER_TIME = /^(.*?) (\d{1,2}:\d\d.*) (\d{4})$/;
-const ZONE_NAME = / \(?([A-Z]{3,4})\)?$/;
-const OFFSET_AFTER_TIME = /(:\d\d(?:\.\d+)?(?:\s?[ap]m)?) ?(?:GMT|UTC)? ?([+-])(\d{1,2}?):?(\d\d)?$/i;
-const WORD_BEFORE_TIME = / (?:um|à|a las|alle|om) (?=\d)/i;
-const LEADING_WORD = /^(\p{L}+)[.,\s]+(.*)$/u;
+const WORD_BEFORE_TIME = / (?:at|um|à|às|a las|alle|om|kl\.?) (?=\d)/i;
+const TIME_WITHOUT_COLON = /([./ -]\d{2,4},? \d{1,2})(?:[.h](\d\d)(?:\.(\d\d))?$|(?= ?[ap]m\b))/i;
+const LEADING_WORD = /^(\p{L}+)(?:-feira)?[.,\s]+(.*)$/u;
+const TRAILING_WEEKDAY = / ?\(\p{L}+\.?\)$/u;
 
-/** Rewrites "CET", "GMT+1" or "GMT+0100 (Central European Time)" at the end of `cell` as "+01:00". */
-export function standardizeTime(cell: string): string {
-	if (cell.length > MAX_SPELLING_LENGTH || !cell.includes(":")) return cell;
-	return cell
+/** Splits `cell` after its time of day. `suffix` has no brackets. */
+function splitAfterTime(cell: string): { text: string; suffix: string } {
+	const standardCell = cell
+		.replace(YEAR_AFTER_TIME, "$1 $3 $2")
 		.replace(/ uhr\b/i, "")
-		.replace("−", "-")
-		.replace(ZONE_NAME_AFTER_OFFSET, "$1")
-		.replace(ZONE_NAME, (text, name: string) => OFFSETS_BY_ZONE_NAME.get(name) ?? text)
+		.replace(DOTTED_MERIDIEM, "$1m")
+		.replace(WORD_BEFORE_TIME, " ")
 		.replace(
-			OFFSET_AFTER_TIME,
-			(_text, time: string, sign: string, hours: string, minutes = "00") =>
-				`${time}${sign}${hours.padStart(2, "0")}:${minutes}`,
+			TIME_WITHOUT_COLON,
+			(_text, prefix: string, minutes = "00", seconds = "00") => `${prefix}:${minutes}:${seconds}`,
 		);
+	const [, text = standardCell, suffix = ""] = TIME_AND_SUFFIX.exec(standardCell) ?? [];
+	return { text, suffix: suffix.replace(/[\s()[\]]+/g, " ").trim() };
 }
 
-/** Rewrites a weekday in any language, a time zone and C's "Mar 3 07:41:10 2026" for `parseDateCell`. */
+/** Returns the name of the time zone in `cell` if it has no fixed offset, as in "Europe/Berlin", and otherwise "". */
+export function readZoneName(cell: string): string {
+	if (cell.length > MAX_SPELLING_LENGTH) return "";
+	const { suffix } = splitAfterTime(cell);
+	return isZoneName(suffix) && !parseOffset(suffix) ? suffix : "";
+}
+
+/** Rewrites the time zone at the end of `cell` as an offset such as "+01:00", or removes what `readZoneName` returns. */
+export function standardizeTime(cell: string): string {
+	if (cell.length > MAX_SPELLING_LENGTH) return cell;
+	const { text, suffix } = splitAfterTime(cell);
+	return text + (parseOffset(suffix) ?? (isZoneName(suffix) ? "" : suffix));
+}
+
+/** Rewrites a weekday, a month, a time zone and C's "Mar 3 07:41:10 2026" for `parseDateCell`. */
 export function standardizeDate(cell: string): string {
 	if (cell.length > MAX_SPELLING_LENGTH) return cell;
-	const text = standardizeTime(cell.replace(YEAR_AFTER_TIME, "$1 $3 $2"))
-		.replace(WORD_BEFORE_TIME, " ")
-		.replace(/\b(?:mrz|mrt|maerz)\b/i, "mar");
+	const text = standardizeTime(cell)
+		.replace(TRAILING_WEEKDAY, "")
+		.replace(/\b1er\b/, "1")
+		.replace(/ ['’](?=\d\d\b)/, " ")
+		.replace(/\p{L}+/gu, (word) => MONTHS_BY_ALIAS.get(word.toLowerCase()) ?? word);
 	const [, word, remainder] = LEADING_WORD.exec(text) ?? [];
 	if (!word || !remainder) return text;
 	// "mar" is also Tuesday in French, Spanish and Italian.

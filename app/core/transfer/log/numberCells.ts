@@ -93,12 +93,14 @@ export const readDose = createNumberReader("Dose", (cell) => parseSmallNumber(ce
 export const readYield = createNumberReader("Yield", parseYield);
 export const readDuration = createNumberReader("Time", parseDuration);
 
-/** Converts "8", out of `scale`, or "8/10" or "★★★★" to whole stars. Returns null off the scale and for other text. */
+/** Converts "8", out of `scale`, or "8/10", "80%" or "★★★★" to whole stars. Returns null off the scale and for other text. */
 export function parseRating(cell: string, scale: number = SHOT_RANGES.rating.max): number | null {
 	const starCount = cell.match(/[★⭐]/g)?.length;
 	if (starCount && !/\d/.test(cell)) return starCount;
 	const [, valueText = cell, ownScale] =
-		/^(-?[\d.,]+)\s*(?:\/\s*(\d+)|stars?|[★⭐]\uFE0F?)$/i.exec(cell) ?? [];
+		/^(-?[\d.,]+)\s*(?:(?:\/|out of|of|von|van|sur|su|de)\s*(\d+)|stars?|sterne?|[★⭐]\uFE0F?)$/i.exec(
+			cell.replace(/%$/, "/100"),
+		) ?? [];
 	const maxValue = ownScale ? Number(ownScale) : scale;
 	const value = parseSmallNumber(valueText);
 	if (value === null || value <= 0 || value > maxValue) return null;

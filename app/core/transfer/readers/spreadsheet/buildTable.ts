@@ -57,7 +57,7 @@ export function locateHeader(rows: Pick<TableRow, "cells">[]) {
 	);
 }
 
-/** Repairs a column of dates that hold an unquoted comma, as "21/03/2026, 07:41" does, if every row has one. */
+/** Repairs a column of dates that hold an unquoted comma, as "21/03/2026, 07:41" does, if every overlong row has one. */
 function rejoinDates(headerCells: string[], rows: TableRow[]): TableRow[] {
 	const firstCells = rows[0]?.cells ?? [];
 	const partCount = firstCells.length - headerCells.length + 1;
@@ -66,10 +66,12 @@ function rejoinDates(headerCells: string[], rows: TableRow[]): TableRow[] {
 	// Without a time or a word, the parts could be a recipe's numbers: "18, 5, 36".
 	const isSplitDate = (text: string) =>
 		/[:a-z]/i.test(text) && !text.endsWith(" ") && parseDateCell(standardizeDate(text)) !== null;
+	const endsWithTime = (index: number) => /^\d+:/.test(firstCells[index + partCount - 1] ?? "");
+	const overlongRows = rows.filter(({ cells }) => cells.length > headerCells.length);
 	const dateIndex = headerCells.findIndex(
 		(header, index) =>
-			listKnownFields([header]).includes("date") &&
-			rows.every(({ cells }) => isSplitDate(joinParts(cells, index))),
+			(listKnownFields([header]).includes("date") || endsWithTime(index)) &&
+			overlongRows.every(({ cells }) => isSplitDate(joinParts(cells, index))),
 	);
 	// A time under a header of its own is no part of the date.
 	const { time, timeOfDay } = guessColumns(
@@ -77,10 +79,12 @@ function rejoinDates(headerCells: string[], rows: TableRow[]): TableRow[] {
 		firstCells.map((cell) => [cell]),
 	);
 	if (dateIndex === -1 || [time, timeOfDay].includes(dateIndex + 1)) return rows;
-	return rows.map(({ rowNumber, cells }) => ({
-		rowNumber,
-		cells: [...cells.slice(0, dateIndex), joinParts(cells, dateIndex), ...cells.slice(dateIndex + partCount)],
-	}));
+	return rows.map((row) => {
+		const { cells } = row;
+		const dateCell = joinParts(cells, dateIndex);
+		if (!isSplitDate(dateCell)) return row;
+		return { ...row, cells: [...cells.slice(0, dateIndex), dateCell, ...cells.slice(dateIndex + partCount)] };
+	});
 }
 
 /** Splits a sheet's non-empty `rows` into titles, the header and data. */

@@ -17,11 +17,12 @@ interface ColumnRule {
 
 function isDate(cell: string): boolean {
 	const text = standardizeDate(cell);
-	// Without a year or a month's name, it could be a rating: "8/10".
-	return parseDateCell(text) !== null || (/[a-z]{3}/i.test(text) && isDateWithoutYear(text));
+	// Without a year, a month's name or a final dot, it could be a rating or a weight: "8/10", "18.5".
+	return parseDateCell(text) !== null || (/\p{L}{3}|\.$/u.test(text) && isDateWithoutYear(text));
 }
 
-const isDateWithTime = (cell: string) => cell.includes(":") && isDate(cell);
+// Without a time or a full year, it could be an id or a grind: "46084", "1.2.10".
+const isUnambiguousDate = (cell: string) => /:|\b20\d\d\b/.test(cell) && isDate(cell);
 const isTimeOfDay = (cell: string) => parseTimeOfDay(standardizeTime(cell)) !== null;
 const isShotDuration = (cell: string) => (parseDuration(cell) ?? Infinity) <= SHOT_RANGES.time_s.max;
 const isNumeric = (cell: string) => /^[-−+~]?[.,]?\d/.test(cell);
@@ -35,17 +36,17 @@ const isName = (cell: string) => !isWeight(cell);
 /** Can name a date, a time of day or a duration. */
 const AMBIGUOUS_TIME_HEADER = /^(time|zeit|tijd|tid|tempo|tiempo|temps)$/;
 const OTHER_DATE_HEADER =
-	/roast|open|purchase|bought|order|receiv|deliver|harvest|froze|freez|thaw|updated|expir|best before/;
+	/roast|open|purchase|bought|order|receiv|deliver|harvest|froze|freez|thaw|updated|expir|best b|use by|rost|torra|kauf|offn|mhd|achat|compra|acquist|^(bag|batch|lot)$/;
 const OTHER_DURATION_HEADER =
 	/grind|mahl|infusion|preinf|bloom|drip|drop|steam|warm|heat|roast|of day|\b(pi|pre|first|soak|rest|wait|delay|flush)\b/;
 
-/** An earlier rule maps its column first. Headers are in English, German, French, Spanish, Italian or Dutch. */
+/** An earlier rule maps its column first. Headers are in English, German, French, Spanish, Portuguese, Italian or Dutch. */
 export const COLUMN_RULES: ColumnRule[] = [
 	{
 		field: "roastDate",
 		patterns: [/roast(ed|ing)? (date|on|day)|date (of )?roast|^roasted$|rostdatum|branddatum/],
 	},
-	{ field: "roastDate", patterns: [/roast|gerostet|torref|tueste|tosta|gebrand/], acceptsCell: isDate },
+	{ field: "roastDate", patterns: [/roast|gerostet|torref|torra|tueste|tosta|gebrand/], acceptsCell: isDate },
 	{ field: "roastLevel", patterns: [/roast (level|degree)|^roast$|rostgrad/] },
 	{
 		field: "roaster",
@@ -60,7 +61,10 @@ export const COLUMN_RULES: ColumnRule[] = [
 	{ field: "process", patterns: [/\b(process(ing|o)?|proceso|aufbereitung)\b/], acceptsCell: isName },
 	{ field: "variety", patterns: [/^variet(y|al)$/], acceptsCell: isName },
 	{ field: "decaf", patterns: [/^decaf(feinated)?$/], acceptsCell: isBoolean },
-	{ field: "bagPrice", patterns: [/^(bag )?price$|^bag cost$|^(price|cost) per bag$/] },
+	{
+		field: "bagPrice",
+		patterns: [/^(bag )?price$|^(preis|prix|precio|preco|prezzo|prijs)$|^bag cost$|^(price|cost) per bag$/],
+	},
 	{ field: "currency", patterns: [/^currency$/] },
 	{ field: "wouldBuyAgain", patterns: [/^(would )?buy again$/], acceptsCell: isBoolean },
 	{ field: "bagTastingNotes", patterns: [/^(bag|roaster( s)?)( tasting| flavou?r)? notes$/] },
@@ -80,7 +84,7 @@ export const COLUMN_RULES: ColumnRule[] = [
 		exclusion: OTHER_DATE_HEADER,
 		acceptsCell: isDate,
 	},
-	{ field: "date", exclusion: OTHER_DATE_HEADER, acceptsCell: isDateWithTime },
+	{ field: "date", exclusion: OTHER_DATE_HEADER, acceptsCell: isUnambiguousDate },
 	// A date column that cannot be read is still mapped, so that its rows are reported and not dated today.
 	{ field: "date", patterns: [/^(shot |brew )?(date|datum|fecha|timestamp)( time)?$/] },
 	{
@@ -95,15 +99,15 @@ export const COLUMN_RULES: ColumnRule[] = [
 	},
 	{
 		field: "dose",
-		patterns: [/^dose( g)?$/, /\b(dose|dosis|dosage|einwaage|kaffeemenge|kaffeemehl)\b/],
+		patterns: [/^dose( g)?$/, /\b(dose|dosis|dosage|dosering|dosierung|einwaage|kaffeemenge|kaffeemehl)\b/],
 		exclusion: /ratio|mode|correction|time|\bout\b/,
 	},
 	{
 		field: "yield",
 		patterns: [
 			/^(yield|out|output)( g)?$/,
-			/\b(yield|ausbeute|auswaage|ausgabe|bezugsmenge|rendement|en tasse|rendimiento|salida|resa|uit)\b/,
-			/\b(out|outweight|output|beverage|extracted)\b|\b(shot|drink|cup|espresso|liquid|final|total|brew) (weight|mass|volume|g|grams)\b/,
+			/\b(yield|ausbeute|auswaage|ausgabe|bezugsmenge|rendement|en tasse|rendimi?ento|salida|resa|in tazza|opbrengst|uit|raus|ertrag)\b/,
+			/\b(out|outweight|weightout|output|beverage|extracted|(peso|poids) finale?)\b|\b(shot|drink|cup|espresso|liquid|final|total|brew) (weight|mass|volume|g|grams)\b/,
 		],
 		// An extraction yield is a percentage, unless its header gives a unit of weight.
 		exclusion:
@@ -113,8 +117,8 @@ export const COLUMN_RULES: ColumnRule[] = [
 	{
 		field: "dose",
 		patterns: [
-			/^(\w+ )?(in|input)( ?(weight|mass|amount|wt))?( g| grams)?$/,
-			/\b(coffee|beans?|grounds?|grinds?) (weight|mass|amount|g|grams)\b|grams of (coffee|beans)/,
+			/^(\w+ |weight)?(in|input|rein)( ?(weight|mass|amount|wt))?( g| grams)?$/,
+			/\b(coffee|beans?|grounds?|grinds?|dry) (weight|mass|amount|g|grams)\b|grams of (coffee|beans)/,
 			/^(coffee|beans|grounds|kaffee|bohnen|caff?e|koffie)( g)?$/,
 		],
 		exclusion: /water|temp|flow|milk|dial/,
@@ -124,8 +128,8 @@ export const COLUMN_RULES: ColumnRule[] = [
 		field: "time",
 		patterns: [
 			/\b(shot|brew|brewing|extraction|pull|total) ?(time|duration|s|secs?|seconds)\b/,
-			/(bezugs|durchlauf|extraktions|bruh)(zeit|dauer)|doorlooptijd/,
-			/^time (in )?(s|secs?|seconds)$|^(duration|seconds|secs?|sekunden|dauer|duree|duracion|durata|duur)\b/,
+			/(bezugs|lauf|extraktions|bruh)(zeit|dauer)|doorlooptijd/,
+			/^time (in )?(s|secs?|seconds)$|^(duration|seconds|secs?|sekunden|secondi|secondes|segundos|dauer|duree|duracion|durata|duur)\b/,
 			AMBIGUOUS_TIME_HEADER,
 			/\b(time|duration|seconds|secs?|zeit|tijd|tempo|tiempo|temps)\b/,
 		],
@@ -137,7 +141,7 @@ export const COLUMN_RULES: ColumnRule[] = [
 	{
 		field: "grind",
 		patterns: [
-			/\bgrind(er)? ?(setting|size|level)|^grind$|mahlgrad|molienda|mouture|macinatura|maalgraad/,
+			/\bgrind(er)? ?(setting|size|level)|^grind$|mahlgrad|molienda|mouture|macinatura|moagem|maalgraad|maling/,
 			/\b(grind|setting|clicks)\b/,
 			/^(grinder )?(dial|notch|step)( number| position)?$/,
 		],
@@ -176,6 +180,7 @@ export const COLUMN_RULES: ColumnRule[] = [
 		patterns: [/^(grinder|muhle|moulin|molinillo|macinino|molen)( name| model| used| id)?$/],
 		acceptsCell: isName,
 	},
+	{ field: "grinder", patterns: [/^grinder ?(id|code|ref)$/] },
 	{ field: "grind", patterns: [/^grinder$/] },
 	{ field: "basket", patterns: [/^(basket|sieb)( name| type| size| id)?$/] },
 	{ field: "machine", patterns: [/^(espresso )?(mas?chine|maquina|macchina)( name| model| id)?$/] },
@@ -183,11 +188,11 @@ export const COLUMN_RULES: ColumnRule[] = [
 	{
 		field: "coffee",
 		patterns: [
-			/^(coffee|beans?|bag|blend|kaffee|bohnen?|sorte|caff?e|miscela|koffie|bonen)( beans?)?( name| label| type| used)?$/,
+			/^(coffee|beans?|bag|blend|kaffee|bohnen?|sorte|caff?e|miscela|chicchi|granos?|grains?|graos?|koffie|boon|bonen)( beans?)?( name| label| type| used)?$/,
 			/^name$/,
-			/^(kaffee|bohnen|koffie|bonen) ?(sorte|name|soort|naam)$|^(name|type) of (coffee|beans?)$/,
+			/^(kaffee|espresso|bohnen|koffie|bonen) ?(sorte|bohnen?|name|soort|naam)$|^(name|type) of (coffee|beans?)$/,
 		],
 		acceptsCell: isName,
 	},
-	{ field: "coffee", patterns: [/^(coffee|beans?|bag) ?(id|code|no|nr|number)$/] },
+	{ field: "coffee", patterns: [/^(coffee|beans?|bag) ?(id|code|ref|no|nr|number)$/] },
 ];

@@ -8,9 +8,10 @@ const PREFERRED_HEADER = /\b(actual|measured|overall)\b/;
 const SECONDARY_HEADER =
 	/target|desired|planned|expected|recipe|recommended|goal|next|previous|soll|ziel|roaster|^cup weight/;
 
-/** "Dose(g)", "dose_g" and "doseG" all become "dose g". */
+/** "Dose(g)", "dose_g" and "doseG" all become "dose g", and "Bag #" becomes "bag no". */
 export function normalizeHeader(header: string): string {
 	return normalizeSearchText(header.replace(/([a-z])([A-Z])/g, "$1 $2"))
+		.replace("#", " no ")
 		.replace(/[^a-z0-9%]+/g, " ")
 		.trim();
 }

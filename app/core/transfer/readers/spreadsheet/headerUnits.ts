@@ -5,7 +5,8 @@ import { normalizeHeader } from "./guessColumns";
 const MEASURED_FIELDS = ["dose", "yield", "time", "temperature", "bagWeight"] as const;
 // Anchored to the end, so that "Time (min:sec)" has no unit.
 const HEADER_UNIT = /\b(fl oz|oz|lbs?|kg|ml|ms|mins?|minutes|f|fahrenheit)$/;
-const HEADER_RATING_SCALE = /(?:\/|out of|\b[01] ?(?:-|–|to)) ?([1-9]\d{0,2})\b/i;
+const HEADER_RATING_SCALE =
+	/(?:\/|\b(?:out of|sur|su|sobre|max\.?)|\b[01] ?(?:-|–|to|bis|tot|[aà])) ?([1-9]\d{0,2})\b/i;
 
 /** Returns a function that appends a header's unit to its column's numbers: "0.5" under "Time (min)" becomes "0.5 min". */
 export function createUnitAppender(headers: string[], columns: ColumnMapping): (cells: string[]) => string[] {

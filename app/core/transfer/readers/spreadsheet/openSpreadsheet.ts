@@ -5,7 +5,7 @@ import { DEFAULT_IMPORT_OPTIONS } from "../../import.model";
 import type { ImportSource } from "../../ImportSource";
 import type { ImportBatch } from "../../ImportBatch";
 import { isMissingValue, type Log, type LogRow } from "../../log/log.model";
-import { findMappedColumn } from "../../log/logColumns";
+import { type ColumnMapping, findMappedColumn, hasRequiredColumns } from "../../log/logColumns";
 import { readLog } from "../../log/readLog";
 import { applyRowFix } from "../../log/rowFixes";
 import type { ProgressTracker } from "../../ProgressTracker";
@@ -19,10 +19,15 @@ const SAMPLE_SIZE = 50;
 const MAX_METHOD_COUNT = 50;
 const METHOD_HEADER =
 	/^((brew|brewing|bruh|zet|extraction|prep|preparation) ?)?(methode?|metodo)( (of|de|di) \w+)?$|^(brewer|preparation|zubereitung(sart)?|brew(ing)? (type|style|device))$/;
+// Unlike "filter" or "French", which also describe a roast, these can only be methods.
+const BREWER_NAME = /^(aero.?press|(hario )?v60|chemex|french press|moka pot|pour.?over)$/i;
 
-/** Returns -1 when there is none, or when it has too many distinct values for the user to tick. */
-function findMethodColumn(headers: string[], rows: LogRow[]): number {
-	const columnIndex = headers.findIndex((header) => METHOD_HEADER.test(normalizeHeader(header)));
+/** Finds it by its header, or else by a brewer's name. Returns -1 when there is none, or when it has too many distinct values for the user to tick. */
+function findMethodColumn(headers: string[], rows: LogRow[], columns: ColumnMapping): number {
+	const namesBrewer = (index: number) =>
+		index !== columns.notes && rows.some((row) => BREWER_NAME.test(row.cells[index] ?? ""));
+	const headerIndex = headers.findIndex((header) => METHOD_HEADER.test(normalizeHeader(header)));
+	const columnIndex = headerIndex === -1 ? headers.findIndex((_, index) => namesBrewer(index)) : headerIndex;
 	const methodNames = new Set(rows.map((row) => row.cells[columnIndex]?.toLowerCase()));
 	return methodNames.size <= MAX_METHOD_COUNT ? columnIndex : -1;
 }
@@ -38,6 +43,12 @@ function sampleColumns(rows: LogRow[], columnCount: number): string[][] {
 	return samples;
 }
 
+/** True for a row with values only in columns that are not imported, such as a counter or a checkbox. */
+function isTemplateRow({ cells, rejectionReason }: LogRow, columns: ColumnMapping): boolean {
+	if (rejectionReason || !hasRequiredColumns(columns)) return false;
+	return Object.values(columns).every((index) => !cells[index] || isMissingValue(cells[index]));
+}
+
 /** Makes each row self-contained, by copying into it the values and units that it takes from above. */
 async function resolveLog(
 	headers: string[],
@@ -49,6 +60,7 @@ async function resolveLog(
 	const appendUnits = createUnitAppender(headers, batch.options.columns);
 	const resolvedRows: LogRow[] = [];
 	await progress.processItems("Reading cells", rows, (originalRow) => {
+		if (isTemplateRow(originalRow, batch.options.columns)) return;
 		// Before the fill, so that the rows below repeat a corrected value.
 		const row = applyRowFix(originalRow, batch.options);
 		resolvedRows.push(row.rejectionReason ? row : { ...row, cells: appendUnits(fillDown(row.cells)) });
@@ -67,15 +79,16 @@ export async function openSpreadsheet(
 	const { headers, rows } = await identifyRows(table, progress);
 	if (rows.length === 0) throw new RuleViolationError("This file has a header but no shots.");
 
-	const methodIndex = findMethodColumn(headers, rows);
+	const samples = sampleColumns(rows, headers.length);
+	const ownColumns = matchOwnColumns(headers);
+	const columns = ownColumns ?? guessColumns(headers, samples);
+
+	const methodIndex = ownColumns ? -1 : findMethodColumn(headers, rows, columns);
 	for (const row of rows) {
 		const name = row.cells[methodIndex];
 		if (name) row.method = { id: `method/${name.toLowerCase()}`, name };
 	}
 
-	const samples = sampleColumns(rows, headers.length);
-	const ownColumns = matchOwnColumns(headers);
-	const columns = ownColumns ?? guessColumns(headers, samples);
 	const fallbacks = { ...DEFAULT_IMPORT_OPTIONS.fallbacks, date: columns.date === undefined ? today : "" };
 	return {
 		format: "spreadsheet",

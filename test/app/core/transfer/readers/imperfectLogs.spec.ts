@@ -60,6 +60,75 @@ describe("an invalid optional value", () => {
 	});
 });
 
+describe("a time zone without a fixed offset", () => {
+	it.each([
+		["2026-02-14 07:30 Europe/Berlin", "2026-02-14T06:30:00.000Z"],
+		["2026-03-08 03:30 America/New_York", "2026-03-08T07:30:00.000Z"],
+	])("gives the instant of %s", async (cell, pulled_at) => {
+		expect((await previewFiles(app, buildLog("Date", cell))).shots).toMatchObject([
+			{ pulled_at, notes: null },
+		]);
+	});
+
+	it.each(["IST", "Europe/Atlantis"])("goes into the notes when it is %s", async (zoneName) => {
+		const { shots } = await previewFiles(app, buildLog("Date", `2026-02-14 07:30 ${zoneName}`));
+
+		expect(shots).toMatchObject([
+			{ pulled_at: new Date(2026, 1, 14, 7, 30).toISOString(), notes: `Time zone: ${zoneName}` },
+		]);
+	});
+});
+
+describe("a column with an unknown header", () => {
+	it("is the date when it holds full dates", async () => {
+		const { shots } = await previewFiles(app, buildLog("Wann", "14.02.2026"));
+
+		expect(shots[0]?.pulled_at).toBe(new Date(2026, 1, 14).toISOString());
+	});
+
+	it.each([
+		["Kaufdatum", "14.02.2026"],
+		["Einstellung", "1.2.10"],
+	])("is not the date when it is %s with %s", async (header, cell) => {
+		const { batch } = await previewFiles(app, buildLog(header, cell));
+
+		expect(batch.options.columns.date).toBeUndefined();
+	});
+
+	it("is the method when it names a brewer", async () => {
+		const { rejections } = await previewFiles(app, buildLog("Made with", "Lever", "Aero-Press", "Stovetop"));
+
+		expect(rejections).toEqual(["Row 3: Not espresso: Aero-Press", "Row 4: Not espresso: Stovetop"]);
+	});
+});
+
+it.each([
+	"Café,Dose,Rendimento,Tempo,Moagem",
+	"Boon,Dosering,Opbrengst,Tijd,Maling",
+	"Chicchi,Dose,Peso in tazza,Secondi,Macinatura",
+	"Kaffeebohne,Gramm rein,Gramm raus,Laufzeit,Mahlgrad",
+	"Bag #,WEIGHTIN,WEIGHTOUT,Time,Grind",
+])("reads the header %s", async (header) => {
+	const { shots, bags } = await previewFiles(app, buildCsvFile(header, "Guji,18,36,28,12"));
+
+	expect(shots).toMatchObject([{ dose_g: 18, yield_g: 36, time_s: 28, grind: "12" }]);
+	expect(bags).toMatchObject([{ name: "Guji" }]);
+});
+
+it.each([
+	["Rating", "8 out of 10"],
+	["Rating", "80%"],
+	["Note sur 20", "16"],
+])("reads 4 stars under %s from %s", async (header, cell) => {
+	expect((await previewFiles(app, buildLog(header, cell))).shots).toMatchObject([{ rating: 4 }]);
+});
+
+it("takes a row with only a counter, a formula and a checkbox for an empty row", async () => {
+	const file = buildCsvFile("#,Dose,Yield,Ratio,Time,Grind,WDT", "1,18,36,2,28,12,SANT", "2,,,1:,,,FALSKT");
+
+	expect(await previewFiles(app, file)).toMatchObject({ shots: [{ dose_g: 18 }], rejections: [] });
+});
+
 describe("a date without a year", () => {
 	it("is left out until the year is given", async () => {
 		const { batch, rejections } = await previewFiles(app, buildLog("Day", "9-Feb"));
@@ -94,6 +163,18 @@ describe("an unquoted comma in every date", () => {
 		const { shots } = await previewFiles(app, buildLog("Date", cell));
 
 		expect(shots).toMatchObject([{ dose_g: 18, pulled_at: new Date(2026, 1, 14, 7, 30).toISOString() }]);
+	});
+
+	it("is rejoined under an unknown header", async () => {
+		const { shots } = await previewFiles(app, buildLog("Zeitstempel", "14.2.2026, 07:30"));
+
+		expect(shots).toMatchObject([{ dose_g: 18, pulled_at: new Date(2026, 1, 14, 7, 30).toISOString() }]);
+	});
+
+	it("is rejoined beside a date without a comma", async () => {
+		const { shots } = await previewFiles(app, buildLog("Date", "14/02/2026, 07:30", "15/02/2026"));
+
+		expect(shots).toMatchObject([{ dose_g: 18 }, { dose_g: 18 }]);
 	});
 
 	it("is not assumed when the time has a column of its own", async () => {
