@@ -55,8 +55,8 @@ export interface SourceRow {
 	/** Shown to the user, such as "Row 12". */
 	label: string;
 	cells: string[];
-	/** True when the source has no id for the row, so that editing the file changes the record's id. */
-	isIdDerivedFromCells?: boolean;
+	/** True when an edited file, or another format of it, gives the same shot another id. */
+	isMatchedByContent?: boolean;
 }
 
 export interface ImportRecord<Table extends TableName> {

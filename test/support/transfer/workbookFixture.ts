@@ -13,14 +13,18 @@ export function formatRows(...rows: Cell[][]): string {
 	return rows.map((cells) => `<row>${cells.map(formatCell).join("")}</row>`).join("");
 }
 
-export function buildWorkbook(rowsBySheetName: Record<string, string>, chartSheetNames: string[] = []) {
+export function buildWorkbook(
+	rowsBySheetName: Record<string, string>,
+	chartSheetNames: string[] = [],
+	propertiesXml = "",
+) {
 	const names = Object.keys(rowsBySheetName);
 	const type = "http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet";
 	const parts = [
 		["xl/styles.xml", STYLES],
 		[
 			"xl/workbook.xml",
-			`<workbook><sheets>${[...names, ...chartSheetNames].map((name) => `<sheet name="${name}" r:id="${name}"/>`).join("")}</sheets></workbook>`,
+			`<workbook>${propertiesXml}<sheets>${[...names, ...chartSheetNames].map((name) => `<sheet name="${name}" r:id="${name}"/>`).join("")}</sheets></workbook>`,
 		],
 		[
 			"xl/_rels/workbook.xml.rels",

@@ -45,6 +45,8 @@ function normalizePart(xml: string): { xml: string; cellCount: number } {
 			const isEmpty = attributes.endsWith("/");
 			if (!isEmpty) depth += closingSlash ? -1 : 1;
 			assertWithinLimit("markupDepth", depth);
+			// LibreOffice writes "true", and the library takes anything but "1" for false.
+			if (name === "workbookPr") return tag.replace('date1904="true"', 'date1904="1"');
 			if (closingSlash || (name !== "row" && name !== "c")) return tag;
 
 			const [addressAttribute = "", letters = "", digits] = ADDRESS_ATTRIBUTE.exec(attributes) ?? [];

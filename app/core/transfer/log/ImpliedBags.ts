@@ -45,13 +45,21 @@ export class ImpliedBags {
 
 		const idCell = this.readCell(row, "bagId");
 		const exportedId = idCell === "" ? undefined : idSchema.safeParse(idCell).data;
-		const id = exportedId ?? this.idsByKey.get(key) ?? deriveId("bag", key);
+		const id = exportedId ?? this.idsByKey.get(key) ?? this.deriveBagId(key);
 		this.idsByKey.set(key, id);
 
 		const bag: ImpliedBag = this.bagsById.get(id) ?? { row, cells: {}, shotTimestamps: [] };
 		for (const field of BAG_CELL_FIELDS) bag.cells[field] ||= this.readCell(row, field);
 		bag.cells.notes ||= row.bagNotes;
 		this.bagsById.set(id, bag);
+		return id;
+	}
+
+	/** A name with composed accents and one with decomposed accents share the id of whichever comes first. */
+	private deriveBagId(key: string): string {
+		const composedKey = key.normalize();
+		const id = this.idsByKey.get(composedKey) ?? deriveId("bag", key);
+		this.idsByKey.set(composedKey, id);
 		return id;
 	}
 

@@ -7,10 +7,10 @@ import type { ImportRecord } from "../import.model";
 import type { ProgressTracker } from "../ProgressTracker";
 import { STEP_LABEL } from "./plan.model";
 
-export const ZONE_STEP_MINUTES = 15;
+const ZONE_STEP_MINUTES = 15;
 
 /** Every difference between two time zones, smallest first. */
-const SHIFTS_IN_MINUTES = [
+export const SHIFTS_IN_MINUTES = [
 	0,
 	...range(ZONE_STEP_MINUTES, 24 * 60, ZONE_STEP_MINUTES).flatMap((minutes) => [minutes, -minutes]),
 ];

@@ -14,7 +14,7 @@ import { IMPORT_LIMITS } from "../importLimits";
 import { type CellReader, createCellReader } from "../log/log.model";
 import type { ProgressTracker } from "../ProgressTracker";
 import { normalizeName } from "./matchBags";
-import { matchShiftedShots, ZONE_STEP_MINUTES } from "./matchShiftedShots";
+import { matchShiftedShots, SHIFTS_IN_MINUTES } from "./matchShiftedShots";
 import { findStoredStates, isUndone, type JournalLookup, STEP_LABEL } from "./plan.model";
 
 const DAY_CHUNK_SIZE = 50;
@@ -99,12 +99,14 @@ async function listCandidates(shots: SheetShot[], { batch, lookup, progress }: M
 	return candidatesById;
 }
 
-/** True when `knownShot`, whose id the journal has, was first imported with another time. */
+/** True when `knownShot`, whose id the journal has, was first imported in another time zone. */
 async function hasTimeZoneChanged(knownShot: SheetShot | undefined, lookup: JournalLookup): Promise<boolean> {
 	if (!knownShot) return false;
 	const [stored] = await lookup.findRecords([knownShot]);
-	const shift = differenceInMinutes(String(stored?.fields.created_at), knownShot.fields.created_at);
-	return Math.abs(shift) >= ZONE_STEP_MINUTES;
+	const shift = differenceInMinutes(String(stored?.fields.created_at), knownShot.fields.created_at, {
+		roundingMethod: "round",
+	});
+	return shift !== 0 && SHIFTS_IN_MINUTES.includes(shift);
 }
 
 /**
@@ -113,7 +115,7 @@ async function hasTimeZoneChanged(knownShot: SheetShot | undefined, lookup: Jour
  */
 export async function matchShots(shots: SheetShot[], context: MatchContext): Promise<SheetShot[]> {
 	const { batch, coffeeNamesByBagId, lookup, progress } = context;
-	const sheetShots = shots.filter((shot) => shot.row.isIdDerivedFromCells);
+	const sheetShots = shots.filter((shot) => shot.row.isMatchedByContent);
 	const states = await findStoredStates(sheetShots, lookup, progress);
 	const unknownShots = sheetShots.filter((shot) => !states.has(formatRecordKey(shot)));
 	if (unknownShots.length === 0) return shots;

@@ -58,6 +58,7 @@ function buildRow(shot: ShotFile, fileName: string): LogRow {
 	return {
 		label: fileName,
 		shotId,
+		isMatchedByContent: shot.start_time !== "",
 		cells,
 		method,
 		bagNotes: shot.bean_notes,

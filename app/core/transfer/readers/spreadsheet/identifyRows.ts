@@ -64,7 +64,7 @@ export async function identifyRows(
 		if (!cells.some(Boolean)) return;
 		const exportedId = parseIdCell(cells[exportedIdIndex]);
 		const shotId = disambiguateId(exportedId ?? deriveRowId(cells, columnKeys));
-		const row: LogRow = { label: `Row ${rowNumber}`, cells, shotId, isIdDerivedFromCells: !exportedId };
+		const row: LogRow = { label: `Row ${rowNumber}`, cells, shotId, isMatchedByContent: !exportedId };
 		if (hasExtraCells(cells, headerCells)) row.rejectionReason = EXTRA_CELLS_REASON;
 		else if (isSummaryRow(cells, rows.at(-1))) row.rejectionReason = SUMMARY_REASON;
 		rows.push(row);

@@ -129,6 +129,12 @@ it("takes a row with only a counter, a formula and a checkbox for an empty row",
 	expect(await previewFiles(app, file)).toMatchObject({ shots: [{ dose_g: 18 }], rejections: [] });
 });
 
+it("makes one bag of a name with decomposed and composed accents", async () => {
+	const { bags } = await previewFiles(app, buildLog("Coffee", "Nari\u006e\u0303o", "Nari\u00f1o"));
+
+	expect(bags).toHaveLength(1);
+});
+
 describe("a date without a year", () => {
 	it("is left out until the year is given", async () => {
 		const { batch, rejections } = await previewFiles(app, buildLog("Day", "9-Feb"));

@@ -1,5 +1,5 @@
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
-import { buildCsvFile, previewFiles } from "@/test/support/transfer/transferActions";
+import { buildCsvFile, importFiles, previewFiles } from "@/test/support/transfer/transferActions";
 
 let app: TestApp;
 beforeEach(async () => {
@@ -67,6 +67,16 @@ describe("a file of one shot", () => {
 		]);
 		expect(bags).toMatchObject([{ roaster: "Harbour Lane", name: "Guji" }]);
 		expect(plan.newAttachments).toMatchObject([{ slot: "curve" }]);
+	});
+
+	it("is recognized after it was imported from Visualizer's JSON", async () => {
+		const recipe = { bean_weight: "18.5", drink_weight: "36", duration: 27.54, grinder_setting: "2.0" };
+		const shot = { id: "shot-1", start_time: START_TIME, bean_type: "Guji", timeframe: [], ...recipe };
+		await importFiles(app, { name: "shot.json", content: JSON.stringify(shot) });
+
+		const { plan } = await previewFiles(app, buildTclFile());
+
+		expect(plan).toMatchObject({ newRecords: [], existingShotCount: 1 });
 	});
 
 	it("is added once, from the fullest of its formats", async () => {

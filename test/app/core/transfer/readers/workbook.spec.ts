@@ -28,6 +28,17 @@ describe("an Excel workbook", () => {
 		expect(shots[0]?.pulled_at).toBe(new Date(2026, 2, 1, 7, 30).toISOString());
 	});
 
+	it.each(["1", "true"])("counts its days from 1904 when date1904 is %s", async (value) => {
+		const Log = formatRows(["Date", ...HEADER], [{ serial: 44620 }, ...RECIPE]);
+
+		const { shots } = await previewFiles(
+			app,
+			buildWorkbook({ Log }, [], `<workbookPr date1904="${value}"/>`),
+		);
+
+		expect(shots[0]?.pulled_at).toBe(new Date(2026, 2, 1).toISOString());
+	});
+
 	it("keeps the fraction of a second in a time that is formatted as one", async () => {
 		const Log = formatRows(HEADER, [18, 36, { serial: 28.5 / 86_400 }, 12]);
 
