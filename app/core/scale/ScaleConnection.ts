@@ -95,15 +95,26 @@ export class ScaleConnection {
 		const scaleLink = { link, protocol, signal, commandQueue: new TaskQueue() };
 		this.scaleLink = scaleLink;
 
-		const decoder = new FrameDecoder(protocol);
-		await link.subscribe(protocol.notificationUuid, (bytes) => {
-			for (const reading of decoder.decodeNotification(bytes)) this.handleReading(reading);
-		});
+		await this.subscribeToReadings(scaleLink);
 		while (!signal.aborted) {
 			// An Acaia may ignore its start commands, so they repeat until the first weight arrives.
 			const isStarting = this.state.status === "connecting";
 			await this.sendCommands(scaleLink, isStarting ? protocol.startCommands : protocol.heartbeatCommands);
 			await sleep(this.clock, HEARTBEAT_INTERVAL_MS);
+		}
+	}
+
+	private async subscribeToReadings({ link, protocol, signal }: ScaleLink): Promise<void> {
+		const decoder = new FrameDecoder(protocol);
+		try {
+			await link.subscribe(protocol.notificationUuid, (bytes) => {
+				for (const reading of decoder.decodeNotification(bytes)) this.handleReading(reading);
+			});
+		} catch (error) {
+			if (signal.aborted) return;
+			// A Bookoo can reject the subscription's descriptor write and still send notifications.
+			this.onError(error);
+			this.replaceTimer(() => this.scheduleRetry(), WEIGHT_TIMEOUT_MS);
 		}
 	}
 

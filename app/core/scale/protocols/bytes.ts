@@ -4,7 +4,7 @@ export function readBytes(bytes: DataView, startIndex: number, endIndex: number)
 	return Array.from({ length: endIndex - startIndex }, (_, index) => bytes.getUint8(startIndex + index));
 }
 
-function computeXor(bytes: number[]): number {
+export function computeXor(bytes: number[]): number {
 	return bytes.reduce((checksum, byte) => checksum ^ byte, 0);
 }
 

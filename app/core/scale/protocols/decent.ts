@@ -1,4 +1,4 @@
-import { appendXorChecksum, hasXorChecksum } from "./bytes";
+import { appendXorChecksum, computeXor, hasXorChecksum, readBytes } from "./bytes";
 import type { FrameResult, ScaleProtocol } from "./protocol.model";
 
 const HEADER = 0x03;
@@ -13,6 +13,12 @@ const DISPLAY_GRAMS_COMMAND = appendXorChecksum([HEADER, 0x0a, 0x01, 0x01, 0x00,
 const TARE_COMMAND = appendXorChecksum([HEADER, 0x0f, 0x00, 0x00, 0x00, 0x01]);
 const HEARTBEAT_COMMAND = appendXorChecksum([HEADER, 0x0a, 0x03, 0xff, 0xff, 0x00]);
 
+/** The maker's example frames omit the timer, at indexes 4 to 6, from the checksum. Other sources include it. */
+function hasTimedFrameChecksum(bytes: DataView): boolean {
+	const remainder = computeXor(readBytes(bytes, 0, TIMED_FRAME_LENGTH));
+	return remainder === 0 || remainder === computeXor(readBytes(bytes, 4, 7));
+}
+
 /** By index: 1 the type, 2 and 3 signed decigrams. */
 function decodeFrame(bytes: DataView): FrameResult {
 	if (bytes.byteLength < FRAME_LENGTH) return "incomplete";
@@ -26,7 +32,7 @@ function decodeFrame(bytes: DataView): FrameResult {
 	const reading = { weight: bytes.getInt16(2) / 10 };
 	if (hasXorChecksum(bytes, FRAME_LENGTH)) return { byteCount: FRAME_LENGTH, reading };
 	if (bytes.byteLength < TIMED_FRAME_LENGTH) return "incomplete";
-	return hasXorChecksum(bytes, TIMED_FRAME_LENGTH) ? { byteCount: TIMED_FRAME_LENGTH, reading } : "invalid";
+	return hasTimedFrameChecksum(bytes) ? { byteCount: TIMED_FRAME_LENGTH, reading } : "invalid";
 }
 
 export const DECENT_PROTOCOL: ScaleProtocol = {

@@ -31,10 +31,10 @@ async function openConnection(name = SIMULATED_SCALE.name) {
 	return connection;
 }
 
-async function openClassicAcaia() {
+async function openClassicAcaia(subscribe = jest.fn()) {
 	const link = {
 		characteristicUuids: ["2a80"],
-		subscribe: jest.fn(),
+		subscribe,
 		write: jest.fn(),
 	} satisfies BluetoothLink;
 	const connect = jest.spyOn<BluetoothGateway, "connect">(scale, "connect").mockResolvedValue(link);
@@ -139,4 +139,25 @@ test("does not report ounces as grams", async () => {
 	sendFrame([...ACAIA_OUNCES_FRAME, ...ACAIA_WEIGHT_FRAME]);
 
 	expect(connection.getState()).toMatchObject({ status: "wrongUnit", grams: null });
+});
+
+describe("after a rejected subscription", () => {
+	const openRejectingScale = () => openClassicAcaia(jest.fn().mockRejectedValue("Error writing descriptor"));
+
+	test("stays connected if weights arrive", async () => {
+		const { connect, sendFrame } = await openRejectingScale();
+
+		sendFrame(ACAIA_WEIGHT_FRAME);
+		await advanceTime(2000);
+
+		expect(connect.mock.calls.map(([, , signal]) => signal.aborted)).toEqual([false]);
+	});
+
+	test("reconnects if no weight arrives", async () => {
+		const { connect } = await openRejectingScale();
+
+		await advanceTime(4200);
+
+		expect(connect).toHaveBeenCalledTimes(2);
+	});
 });

@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { ACAIA_CLASSIC_PROTOCOL, ACAIA_PROTOCOL } from "@/app/core/scale/protocols/acaia";
 import { BOOKOO_PROTOCOL } from "@/app/core/scale/protocols/bookoo";
-import { appendXorChecksum } from "@/app/core/scale/protocols/bytes";
+import { appendXorChecksum, computeXor } from "@/app/core/scale/protocols/bytes";
 import { DECENT_PROTOCOL } from "@/app/core/scale/protocols/decent";
 import { FELICITA_PROTOCOL } from "@/app/core/scale/protocols/felicita";
 import { findProtocols } from "@/app/core/scale/protocols/findProtocols";
@@ -12,6 +12,8 @@ import { encodeBookooFrame } from "@/dev/standIns/SimulatedScale";
 
 fc.configureGlobal({ seed: 20260311, numRuns: 300 });
 
+const DECENT_TIMER = [0, 27, 4];
+
 function parseHex(hex: string): number[] {
 	return [...Buffer.from(hex.replaceAll(" ", ""), "hex")];
 }
@@ -19,6 +21,11 @@ function parseHex(hex: string): number[] {
 function encodeDecentFrame(grams: number, trailingBytes = [0, 0]): number[] {
 	const decigrams = Math.round(grams * 10);
 	return appendXorChecksum([0x03, 0xce, (decigrams >> 8) & 0xff, decigrams & 0xff, ...trailingBytes]);
+}
+
+/** A frame of ten bytes whose checksum omits the timer. */
+function encodeOriginalDecentFrame(grams: number): number[] {
+	return encodeDecentFrame(grams).toSpliced(4, 0, ...DECENT_TIMER);
 }
 
 function encodeAcaiaFrame(grams: number): number[] {
@@ -51,10 +58,11 @@ const CHECKSUM_FORMATS: FrameFormat[] = [
 	["Acaia", ACAIA_PROTOCOL, encodeAcaiaFrame],
 	["Bookoo", BOOKOO_PROTOCOL, encodeBookooFrame],
 	["Decent", DECENT_PROTOCOL, (grams) => encodeDecentFrame(grams)],
-	["Decent with a timer", DECENT_PROTOCOL, (grams) => encodeDecentFrame(grams, [0, 27, 4, 0, 0])],
+	["Decent with a timer", DECENT_PROTOCOL, (grams) => encodeDecentFrame(grams, [...DECENT_TIMER, 0, 0])],
 ];
 const FORMATS: FrameFormat[] = [
 	...CHECKSUM_FORMATS,
+	["Decent with a timer outside the checksum", DECENT_PROTOCOL, encodeOriginalDecentFrame],
 	["Felicita", FELICITA_PROTOCOL, (grams) => encodeFelicitaFrame(grams)],
 ];
 
@@ -114,6 +122,8 @@ describe.each(FORMATS)("%s frames", (_name, protocol, encodeFrame) => {
 test.each(CHECKSUM_FORMATS)("%s: a corrupt byte gives no wrong weight", (_name, protocol, encodeFrame) => {
 	fc.assert(
 		fc.property(weightArbitrary, fc.nat(), maskArbitrary, (weight, byteIndex, mask) => {
+			// This mask converts one of Decent's two valid checksums to the other.
+			fc.pre(protocol !== DECENT_PROTOCOL || mask !== computeXor(DECENT_TIMER));
 			const weights = decodeWeights(protocol, [corruptByte(encodeFrame(weight), byteIndex, mask)]);
 			expect([[], [weight]]).toContainEqual(weights);
 		}),
