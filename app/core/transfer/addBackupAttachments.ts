@@ -47,7 +47,7 @@ async function runPass({ dispatch, gateways, scope, zip, progress }: BackupConte
 		}
 	}
 
-	await progress.processItems("Adding photos", keys, async (key) => {
+	await progress.processItems("Adding photos and curves", keys, async (key) => {
 		const [attachment] = await journal.runTransaction(scope, (transaction) =>
 			transaction.findAttachments([key]),
 		);

@@ -90,7 +90,7 @@ export function importBatch(
 			}
 			const addedKeys: AttachmentKey[] = [];
 			const damagedAttachments: AttachmentKey[] = [];
-			await progress.processItems("Adding photos", newAttachments, async ({ file, ...key }) => {
+			await progress.processItems("Adding photos and curves", newAttachments, async ({ file, ...key }) => {
 				const bytes = await readIntactFile(file);
 				(bytes ? addedKeys : damagedAttachments).push(key);
 				if (!bytes) return;
