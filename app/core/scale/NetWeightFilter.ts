@@ -35,6 +35,13 @@ function isContinuous(previous: WeightSample, next: WeightSample): boolean {
 	return gain >= -NOISE_GRAMS && gain <= maxGain;
 }
 
+/** True if `samples` rose for longer than a sudden load does, and until just before `next`. */
+function endsInFlow(samples: WeightSample[], next: WeightSample): boolean {
+	const [first, ...laterSamples] = selectWindow(samples, JUMP_SECONDS, next.timeSeconds);
+	const last = laterSamples.at(-1);
+	return !!first && !!last && first.grams > NOISE_GRAMS && last.grams > first.grams;
+}
+
 /** Drops the last samples from the first one that the flow before them cannot explain. */
 function dropGripSamples(samples: WeightSample[]): WeightSample[] {
 	const [anchor, ...recentSamples] = selectWindow(samples, GRIP_SECONDS);
@@ -126,6 +133,17 @@ export class NetWeightFilter {
 		this.pendingReadings = [];
 	}
 
+	/** True if the load that was read as a cup, such as a finger, is removed while the coffee's weight remains. */
+	private isLoadReleased({ timeSeconds, grams }: WeightSample): boolean {
+		const last = this.samples.at(-1);
+		if (!last) return false;
+		const hasFallen = grams - this.zeroGrams < last.grams - MIN_CUP_GRAMS;
+		const released = { timeSeconds, grams: grams - this.previousZeroGrams };
+		return (
+			hasFallen && (Math.abs(released.grams - last.grams) < MAX_SURGE_GRAMS || isContinuous(last, released))
+		);
+	}
+
 	/** Leaves the readings pending while the cup is off the scale, or a new cup's reading is still converging. */
 	private resolveDisturbance(isPouring: boolean): void {
 		const readings = this.pendingReadings;
@@ -134,10 +152,13 @@ export class NetWeightFilter {
 		const isSteady = Math.abs(computeGain(selectWindow(readings, SETTLING_SECONDS))) <= STEADY_GRAMS;
 		const netGrams = settled.grams - this.zeroGrams;
 		// Flow that continues after the cup's weight has gone from the reading shows that no hand took the cup.
-		const isUntouched = !isSteady && netGrams < -MAX_CONTACT_GRAMS && settled.grams >= -NOISE_GRAMS;
+		const isCupTared = netGrams < -MAX_CONTACT_GRAMS && settled.grams >= -NOISE_GRAMS;
+		const isFlowTared = Math.abs(settled.grams) <= NOISE_GRAMS && endsInFlow(this.samples, settled);
+		const isUntouched = !isSteady && (isCupTared || isFlowTared);
 		const samples = isUntouched ? this.samples : dropGripSamples(this.samples);
 		const trusted = samples.at(-1) ?? settled;
-		const missedGrams = computeFlow(samples) * (settled.timeSeconds - trusted.timeSeconds);
+		const gapFlow = isUntouched ? (computeFlow(samples) + computeFlow(readings)) / 2 : computeFlow(samples);
+		const missedGrams = gapFlow * (settled.timeSeconds - trusted.timeSeconds);
 		const expectedGrams = trusted.grams + missedGrams;
 		const stepGrams = netGrams - expectedGrams;
 		const isTare =
@@ -147,16 +168,13 @@ export class NetWeightFilter {
 		if (isTare) {
 			const hasCoffee = expectedGrams > 0 && (isPouring || !isSteady);
 			this.setZero(hasCoffee ? settled.grams - (isSteady ? trusted.grams : expectedGrams) : 0);
+			this.previousZeroGrams = this.zeroGrams;
+		} else if (this.isLoadReleased(settled)) {
+			this.setZero(this.previousZeroGrams);
 		} else if (isPouring) {
 			if (netGrams < trusted.grams - MAX_CONTACT_GRAMS) return;
 			if (stepGrams <= MAX_CONTACT_GRAMS) this.loadGrams = 0;
 			else if (Math.abs(stepGrams - this.loadGrams) > MAX_CONTACT_GRAMS) this.loadGrams = stepGrams;
-		} else if (
-			stepGrams < -MIN_CUP_GRAMS &&
-			Math.abs(settled.grams - this.previousZeroGrams) < MAX_SURGE_GRAMS
-		) {
-			// What seemed a cup, such as a resting finger, has gone again.
-			this.setZero(this.previousZeroGrams);
 		} else if (isSteady && isCupStep(computeLevel(readings) - this.zeroGrams - expectedGrams)) {
 			this.previousZeroGrams = this.zeroGrams;
 			this.setZero(computeLevel(readings));
@@ -164,7 +182,9 @@ export class NetWeightFilter {
 			return this.acceptReadings(readings.slice(-1));
 		} else if (isCupStep(stepGrams + computeGain(readings))) {
 			if (computeDuration(readings) < MAX_SETTLING_SECONDS) return;
-			if (Math.abs(stepGrams) > MAX_CONTACT_GRAMS) this.setZero(settled.grams);
+			// The flow may have begun during the disturbance.
+			const mayBeCoffee = isContinuous(this.samples.at(-1) ?? trusted, { ...settled, grams: netGrams });
+			if (Math.abs(stepGrams) > MAX_CONTACT_GRAMS && !mayBeCoffee) this.setZero(settled.grams);
 		}
 		this.samples = samples;
 		this.acceptReadings(readings);

@@ -8,6 +8,7 @@ const EMPTY_CUP_GRAMS = 0.5;
 // A few drops: the smallest gain that is distinct from a scale's noise.
 const MIN_GAIN_GRAMS = 0.2;
 const MIN_POUR_GRAMS = 1;
+const MIN_POUR_GRAMS_PER_SECOND = 0.5;
 // A pour gains weight in each of these consecutive intervals, where a bump or an object gains it in one.
 const POUR_INTERVALS = { count: 3, seconds: 0.5, minGainGrams: 0.05 };
 const END_TIMEOUT_SECONDS = 3;
@@ -50,6 +51,12 @@ export class ShotDetector {
 	private yieldGrams: number | null = null;
 
 	constructor(private readonly options: ShotDetectorOptions) {}
+
+	/** True while the weight rises as in a pour, but has not yet risen for long enough to change the phase. */
+	get isPourStarting(): boolean {
+		if (this.phase !== "waiting" || this.filter.isDisturbed) return false;
+		return this.hasMinPourGain() && computeFlow(this.filter.samples) >= MIN_POUR_GRAMS_PER_SECOND;
+	}
 
 	addSample(reading: WeightSample): ShotProgress {
 		if (this.phase === "ended" || !Number.isFinite(reading.grams)) return this.getProgress();
@@ -124,10 +131,14 @@ export class ShotDetector {
 			this.restSample = sample;
 			this.filter.trimSamples(END_TIMEOUT_SECONDS);
 		} else if (this.phase === "waiting") {
-			if (sample.grams - this.restSample.grams >= MIN_POUR_GRAMS && this.isRising()) this.phase = "pouring";
+			if (this.hasMinPourGain() && this.isRising()) this.phase = "pouring";
 		} else if (sample.grams >= SHOT_RANGES.yield_g.min && this.hasFlowEnded()) {
 			this.endShot();
 		}
+	}
+
+	private hasMinPourGain(): boolean {
+		return this.getLastSample().grams - this.restSample.grams >= MIN_POUR_GRAMS;
 	}
 
 	private isRising(): boolean {

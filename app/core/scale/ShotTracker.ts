@@ -39,10 +39,14 @@ export class ShotTracker {
 	constructor(
 		private readonly clock: ClockGateway,
 		private readonly startedAtMs: number | null,
-		private readonly targetGrams: number | null,
+		readonly targetGrams: number | null,
 	) {
 		this.detector = this.createDetector();
 		this.originMs = startedAtMs ?? clock.getTime();
+	}
+
+	get isPourStarting(): boolean {
+		return this.detector.isPourStarting;
 	}
 
 	/** `grams` is null while the scale is not connected. */

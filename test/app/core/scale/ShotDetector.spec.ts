@@ -83,6 +83,23 @@ describe.each([2, 5, 10, 20])("at %i samples a second, with noise", (hz) => {
 	});
 });
 
+describe("at the start of a flow of 4 g/s", () => {
+	const readFastShot = (time: number) => Math.min(4 * Math.max(time - 6, 0), 36);
+
+	it.each<[string, ReadScale]>([
+		["a second tare", (time) => (time < 6.8 ? 0 : -readFastShot(6.8))],
+		["a finger that rests until after the first drip", (time) => 8 * computePulse(time - 4, 2.8)],
+		["a hand that rests until the pour is detected", (time) => 40 * computePulse(time - 4, 5)],
+		[
+			"an unsteady hand that hides the first 10 g",
+			(time) => (time > 6 && time < 8.9 ? 40 + 30 * Math.sin(10 * time) : 0),
+		],
+	])("ends within 0.3 g with %s", (_name, getDisturbance) => {
+		const { progress } = runDetector((time) => readFastShot(time) + getDisturbance(time));
+		expect(Math.abs(progress.yieldGrams! - 36)).toBeLessThanOrEqual(0.3);
+	});
+});
+
 it("continues through a pre-infusion pause of 30 s with 8 g in the cup", () => {
 	const readScale = (time: number) => readCleanShot(time < 14 ? time : Math.max(time - 30, 14));
 	expect(runDetector(readScale).progress.yieldGrams).toBe(36);

@@ -63,7 +63,7 @@ export function ScaleTimer(props: ScaleTimerProps) {
 						/>
 					),
 					prompt: <ScalePrompt model={model} isRunning={session !== null} recipe={plan.recipe} />,
-					onTare: () => scale.tare(),
+					onTare: model.tareScale,
 				};
 	return (
 		<TimerScreen

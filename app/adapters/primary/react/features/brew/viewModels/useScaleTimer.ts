@@ -91,7 +91,15 @@ export function useScaleTimer({ scale, entry, plan: { recipe }, timer }: ScaleTi
 			showView("timer", dispatch(saveWeighedDose(draft, doseGrams)));
 			restartTracker(null);
 		},
-		startTimer: () => restartTracker(timer.startTimer().brewSession),
+		startTimer() {
+			// After the first drip, a restart would lose the coffee in the cup and pass for the pump's start.
+			if (tracker.isPourStarting) showView("timer", dispatch(startDripSession(draft, 0)));
+			else restartTracker(timer.startTimer().brewSession);
+		},
+		tareScale() {
+			// The detector would read a tare of the first drops as the end of a bump.
+			if (!tracker.isPourStarting) scale.tare();
+		},
 		stopTimer,
 		resetTimer,
 	};

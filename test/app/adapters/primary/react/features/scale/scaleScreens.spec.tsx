@@ -175,7 +175,21 @@ describe("the timer with a scale", () => {
 		});
 	});
 
-	it("keeps that mark when the link drops", async () => {
+	it.each(["Start timer", "Tare"])(
+		"keeps the first drops when %s is tapped just after them",
+		async (label) => {
+			await advanceSeconds(2);
+			let grams = 2;
+			scale.setLoad(grams);
+			await act(async () => app.device.clock.advanceTime(100));
+			await pressButton(label);
+			await advanceSeconds(17, () => scale.setLoad((grams += 0.2)));
+			await advanceSeconds(5);
+			expect(await saveAndReadShot()).toMatchObject({ yield_g: 36, time_source: "first_drip" });
+		},
+	);
+
+	it("keeps the first drip's mark when the link drops", async () => {
 		scale.startPump();
 		await advanceSeconds(15);
 		await act(async () => scale.setPower(false));
