@@ -49,6 +49,8 @@ export const shotFieldsSchema = z.object({
 		.default([]),
 	dose_g: createRangeSchema("Dose", SHOT_RANGES.dose_g),
 	yield_g: createRangeSchema("Yield", SHOT_RANGES.yield_g),
+	// The yield that the shot aimed for. Set only when a scale measured yield_g.
+	target_yield_g: createRangeSchema("Target yield", SHOT_RANGES.yield_g).nullable().default(null),
 	time_s: createRangeSchema("Time", SHOT_RANGES.time_s),
 	// Null if unknown, as for an imported shot.
 	time_source: TIME_SOURCE.schema.nullable().default(null),
@@ -108,6 +110,7 @@ export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {
 		equipment_ids: { label: "Equipment", type: "reference", table: "equipment", onDelete: "restrict" },
 		dose_g: { label: "Dose", type: "number", unit: "g" },
 		yield_g: { label: "Yield", type: "number", unit: "g" },
+		target_yield_g: { label: "Target yield", type: "number", unit: "g" },
 		time_s: { label: "Time", type: "number", unit: "s" },
 		time_source: { label: "Timing", type: "choice", labels: TIME_SOURCE.labels },
 		first_drip_s: { label: "First drip", type: "number", unit: "s" },

@@ -133,7 +133,7 @@ export function suggestStartingRecipe(
 
 	const { shot, description, recipeSource } = source;
 	const grind = correctForDrift(shot, history, model);
-	const changes = { dose_g: shot.dose_g, yield_g: shot.yield_g, grind };
+	const changes = { dose_g: shot.dose_g, yield_g: pickRecipe(shot).yield_g, grind };
 	const firstShot = { ...shot, ...plannedShot, grind };
 	const driftText =
 		grind === shot.grind
@@ -142,7 +142,7 @@ export function suggestStartingRecipe(
 	return {
 		kind: "startingRecipe",
 		shotId: shot.id,
-		headline: `Start with ${formatDecimal(shot.dose_g)} → ${formatDecimal(shot.yield_g)} g, grind ${grind}`,
+		headline: `Start with ${formatDecimal(shot.dose_g)} → ${formatDecimal(changes.yield_g)} g, grind ${grind}`,
 		reason: `What worked for ${description}${driftText}.`,
 		changes,
 		recipe: pickRecipe(firstShot),

@@ -27,6 +27,14 @@ function resolveCelsius(degrees: number | null, prefilledCelsius: number | null,
 	return isUnchanged ? prefilledCelsius : convertToCelsius(degrees, unit);
 }
 
+/** For a value without an input, whose error the user could not correct. An invalid value becomes null. */
+function createHiddenNumberSchema(fieldSchema: z.ZodType<number | null>) {
+	return z
+		.number()
+		.nullable()
+		.transform((value) => fieldSchema.catch(null).parse(value));
+}
+
 /** Validates `ShotFormValues` and outputs the shot's fields. A null `pulled_at` means the time of saving. */
 export function createShotFormSchema(
 	{ temperatureUnit, initialValues }: Pick<ShotDraft, "temperatureUnit" | "initialValues">,
@@ -42,11 +50,8 @@ export function createShotFormSchema(
 			dose_g: createDecimalInputSchema("Dose", "g", shape.dose_g),
 			yield_g: createDecimalInputSchema("Yield", "g", shape.yield_g),
 			time_s: createDecimalInputSchema("Time", "s", shape.time_s),
-			// It has no input, so the user could not correct an error.
-			first_drip_s: z
-				.number()
-				.nullable()
-				.transform((seconds) => shape.first_drip_s.catch(null).parse(seconds)),
+			target_yield_g: createHiddenNumberSchema(shape.target_yield_g),
+			first_drip_s: createHiddenNumberSchema(shape.first_drip_s),
 			grind: shape.grind,
 			temperature: createDecimalInputSchema("Temperature", temperatureUnit, temperatureSchema.nullable()),
 			drink: createOptionalTextInputSchema(shape.drink.unwrap()),
@@ -64,6 +69,7 @@ export function createShotFormSchema(
 			equipment_ids: values.equipment_ids,
 			dose_g: values.dose_g,
 			yield_g: values.yield_g,
+			target_yield_g: values.target_yield_g,
 			time_s: values.time_s,
 			time_source: values.time_source,
 			first_drip_s: values.first_drip_s,

@@ -18,6 +18,7 @@ import { conflictsMigration } from "./015_conflicts";
 import { brewUsesMigration } from "./016_brew_uses";
 import { firstDripMigration } from "./017_first_drip";
 import { careMigration } from "./018_care";
+import { targetYieldMigration } from "./019_target_yield";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -39,4 +40,5 @@ export const MIGRATIONS = {
 	"016_brew_uses": brewUsesMigration,
 	"017_first_drip": firstDripMigration,
 	"018_care": careMigration,
+	"019_target_yield": targetYieldMigration,
 } satisfies Record<string, Migration>;

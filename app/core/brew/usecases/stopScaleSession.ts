@@ -26,6 +26,7 @@ export function stopScaleSession(draft: ShotDraft, tracker: ShotTracker): AppThu
 		return dispatch(
 			updateDraft(draft, null, {
 				yield_g: formatDecimal(yieldGrams),
+				target_yield_g: tracker.targetGrams,
 				time_s: String(Math.round(timeSeconds)),
 				time_source: getTimeSource(draft.brewSession, "scale"),
 				first_drip_s: firstDripSeconds,

@@ -11,6 +11,7 @@ import {
 	findRecipeSourceShot,
 	findSetupSourceShot,
 } from "../previousShots";
+import { pickRecipe } from "../recipe";
 import type { ShotDraft } from "../shotDraft";
 import {
 	addTouchedInputs,
@@ -66,7 +67,8 @@ function loadSelectionChanges(
 			(values.isGrindTyped && !(await isSettingOfPreviousGrinder(gateways, scope, values.grind, grinderIds)));
 		const touchedInputs = values.touchedInputs.filter((name) => name !== "grind" || keepsGrind);
 		const sourceShot = selection.bag_id === null ? null : await findSourceShot(selection.bag_id);
-		const changes = omitTouchedInputs(buildRecipeValues(sourceShot, temperatureUnit), touchedInputs);
+		const recipe = sourceShot && pickRecipe(sourceShot);
+		const changes = omitTouchedInputs(buildRecipeValues(recipe, temperatureUnit), touchedInputs);
 		if (values.touchedInputs.length < RECIPE_INPUT_NAMES.length) {
 			changes.recipeSource = sourceShot
 				? describeRecipeSource(sourceShot, "last", scope.accountId)

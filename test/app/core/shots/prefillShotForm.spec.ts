@@ -29,6 +29,18 @@ async function changeBag(draft: ShotDraft, nextBagId: string) {
 	return editDraft(draft, await app.store.dispatch(loadBagChanges(nextBagId, draft))).values;
 }
 
+describe("the yield after a weighed shot", () => {
+	it.each([35.2, 37.4])("is its target of 36 g if it ended at %d g", async (yield_g) => {
+		await addShot(app, bagId, { yield_g, target_yield_g: 36 });
+		expect((await openDraft(app)).values.yield_g).toBe("36");
+	});
+
+	it("is its yield if it ran far past its target", async () => {
+		await addShot(app, bagId, { yield_g: 45, target_yield_g: 36 });
+		expect((await openDraft(app)).values.yield_g).toBe("45");
+	});
+});
+
 describe("the default bag", () => {
 	it("is the last used one, not the newest", async () => {
 		await addShot(app, await addBag(app, { created_at: LATER }), { pulled_at: EARLIER });
