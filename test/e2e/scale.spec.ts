@@ -44,3 +44,25 @@ test("the timer carries on when the link drops, and the shot is finished by hand
 
 	await expect(page.getByRole("group", { name: "Shot summary" })).toContainText(/Yield37gTime[3-5]\ds/);
 });
+
+test("a shot that overshoots leaves the next target unchanged", async ({ device: { page } }) => {
+	await pressButton(page, "Start timer");
+	await runScaleAction(page, "Start the pump");
+	await page.clock.runFor(35_000);
+	await expect(getTextField(page, "Yield")).toHaveValue("36.4");
+	await saveShot(page);
+
+	await pressButton(page, "Back");
+	await pressButton(page, "Pull this shot");
+	await expect(page.getByText(/^Stop at 36 g ·/)).toBeVisible();
+});
+
+test("typing over a time from the first drip makes it a time from the pump", async ({ device: { page } }) => {
+	await runScaleAction(page, "Start the pump");
+	await page.clock.runFor(35_000);
+	await expect(page.getByText("from first drip")).toBeVisible();
+
+	await getTextField(page, "Time").fill("27");
+	await saveShot(page);
+	await expect(page.getByRole("group", { name: "Shot summary" })).toContainText("Time27s");
+});

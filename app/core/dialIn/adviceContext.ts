@@ -6,9 +6,10 @@ import { computeRatio } from "@/contract/ratio";
 import type { ShotFields } from "@/contract/shot";
 
 import type { GrinderHistory, RecipeChanges, Target } from "./dialIn.model";
+import { findDripTarget } from "./dripTarget";
 import { findFlowFault, findTarget, type FlowFault, findMeasuredFlowFault, TIME_TOLERANCES } from "./target";
 import { describeFault, findTasteFault } from "./taste";
-import { convertToTimedShot, fitShots, getBrewerKey } from "./timedShots";
+import { convertToTimedShot, fitShots, getBrewerKey, isDripTimed } from "./timedShots";
 import { isGoodShot } from "./verdict";
 
 export interface AdviceContext {
@@ -18,6 +19,8 @@ export interface AdviceContext {
 	/** The author's earlier shots of the bag with the same grinder, basket and machine, newest first. */
 	bagShots: ShotFields[];
 	target: Target;
+	/** Set if `shot` was timed from its first drip. Its time is then judged against this, not `target`. */
+	dripTarget: Target | null;
 	flowFault: FlowFault | null;
 	tasteFault: CompassPoint | null;
 	dial: Dial;
@@ -47,14 +50,17 @@ export function buildAdviceContext(shot: ShotFields, history: GrinderHistory): A
 	const ownShots = setupShots.filter(({ author_id }) => isAuthor(author_id));
 	const bagShots = ownShots.filter(({ bag_id }) => bag_id === shot.bag_id);
 	// A good shot is its own target, whatever its time and ratio.
-	const target = findTarget(isGoodShot(shot) ? [shot] : bagShots, ownShots, computeRatio(shot));
+	const targetShots = isGoodShot(shot) ? [shot] : bagShots;
+	const target = findTarget(targetShots, ownShots, computeRatio(shot));
+	const dripTarget = isDripTimed(shot) ? findDripTarget(targetShots, ownShots, target) : null;
 	const model = fitShots([shot, ...history.shots], history);
 	return {
 		shot,
 		isOwnShot: isAuthor(history.readerId),
 		bagShots,
 		target,
-		flowFault: judgeFlow(shot, bagShots[0], target),
+		dripTarget,
+		flowFault: dripTarget ? findFlowFault(shot, dripTarget) : judgeFlow(shot, bagShots[0], target),
 		tasteFault: findTasteFault(shot),
 		dial: limitToLikelyRange(history.dial),
 		model,

@@ -9,13 +9,12 @@ import type { Adjustment, Advice, RecipeChanges } from "./dialIn.model";
 import { MIN_EFFECT, planGrindMove } from "./grindMove";
 import {
 	CORRECTION_SIGNS,
-	findFlowFault,
+	findMeasuredFlowFault,
 	type FlowFault,
 	getTargetTime,
 	hasRatioFault,
 	TIME_TOLERANCES,
 } from "./target";
-import { getMeasuredTime } from "./timedShots";
 
 /** A basket takes about a gram more or less than its nominal dose. */
 const DOSE_CHANGE_G = 1;
@@ -26,8 +25,15 @@ const GRIND_LIMITS = {
 };
 
 /** The change of log time that remains to reach the target after `changes`. */
-function computeRemainingEffect({ target, predictTime }: AdviceContext, changes: RecipeChanges): number {
-	return convertToLogTime(getTargetTime(target)) - convertToLogTime(predictTime(changes).time_s);
+function computeRemainingEffect(
+	{ shot, target, dripTarget, predictTime }: AdviceContext,
+	changes: RecipeChanges,
+): number {
+	const predictedLogTime = convertToLogTime(predictTime(changes).time_s);
+	if (!dripTarget) return convertToLogTime(getTargetTime(target)) - predictedLogTime;
+	// The model ignores a time from the first drip, so it supplies only the effect of `changes`.
+	const changeEffect = predictedLogTime - convertToLogTime(predictTime({}).time_s);
+	return Math.log(getTargetTime(dripTarget) / shot.time_s) - changeEffect;
 }
 
 /** Null at the dial's end, and when the nearest step would miss the target by more than no move does. */
@@ -83,8 +89,7 @@ export function adviseOnRatio(context: AdviceContext): Advice | null {
 	const finding = describeFaults(context, ratioClause);
 	const fault =
 		flowFault ??
-		findFlowFault({ ...shot, yield_g, ...predictTime({ yield_g }) }, target, TIME_TOLERANCES.none);
-	if (!fault || getMeasuredTime(shot) === null)
-		return { kind: "change", changes: { yield_g }, reason: `${finding}.` };
+		findMeasuredFlowFault({ ...shot, yield_g, ...predictTime({ yield_g }) }, target, TIME_TOLERANCES.none);
+	if (!fault) return { kind: "change", changes: { yield_g }, reason: `${finding}.` };
 	return correctFlow(context, fault, { yield_g }, finding);
 }

@@ -15,6 +15,7 @@ const CLEAR_TURN_ADJUSTMENT_COUNT = 2;
 
 /** The bag's earlier shots whose times compare with this one's, newest first. */
 function listComparableShots({ shot, bagShots }: AdviceContext): ShotFields[] {
+	if (getMeasuredTime(shot) === null) return [];
 	return bagShots.filter(
 		(other) => getMeasuredTime(other) !== null && !findRecipeChanges(shot, other).dose_g,
 	);

@@ -8,7 +8,7 @@ import { adviseOnDrift, adviseOnTimeJump, adviseOnWrongTurn } from "./flowTrends
 import { findGrindDirection } from "./grindMove";
 import { describeAdvice, describeExpectation } from "./suggestionText";
 import { adviseOnTaste } from "./tasteAdvice";
-import { getMeasuredTime } from "./timedShots";
+import { getMeasuredTime, isDripTimed } from "./timedShots";
 import { getVerdict } from "./verdict";
 
 function adviseKeeping({ shot, isOwnShot }: AdviceContext): Advice | null {
@@ -21,8 +21,7 @@ function adviseKeeping({ shot, isOwnShot }: AdviceContext): Advice | null {
 }
 
 function requestTaste({ shot }: AdviceContext): Advice {
-	const untimedFinding =
-		shot.time_source === "first_drip" ? "It wasn’t timed from the pump’s start" : "It wasn’t timed";
+	const untimedFinding = isDripTimed(shot) ? "It wasn’t timed from the pump’s start" : "It wasn’t timed";
 	const finding = getMeasuredTime(shot) === null ? untimedFinding : "Its time and yield look fine";
 	return { kind: "recordTaste", changes: {}, reason: `${finding}, so the taste decides what to change.` };
 }
@@ -46,7 +45,9 @@ export function suggestNextShot(shot: HistoryShot, history: GrinderHistory): Sug
 	const isMoveModelled =
 		grindDirection === (changes.grind && findGrindDirection(model, shot.grind, changes.grind));
 	const isBagTimed = [shot, ...bagShots].some((bagShot) => getMeasuredTime(bagShot) !== null);
-	const prediction = isMoveModelled && isBagTimed ? predictTime(changes) : null;
+	// The model ignores a time from the first drip, so it would predict from a flow that this shot contradicts.
+	const isModelOutdated = isDripTimed(shot) && context.flowFault !== null;
+	const prediction = isMoveModelled && isBagTimed && !isModelOutdated ? predictTime(changes) : null;
 	return {
 		...advice,
 		...describeAdvice(shot, advice),

@@ -70,13 +70,12 @@ export function getTargetTime({ low_s, high_s }: Target): number {
 	return Math.sqrt(low_s * high_s);
 }
 
-/** Conventional unless one of `goodShots` was timed. */
-function summarizeGoodShots(goodShots: readonly ShotFields[]): Target {
-	const timedShots = goodShots.filter((shot) => getMeasuredTime(shot) !== null);
+/** The times of `timedShots` must all start at the same event. Null if there are none. */
+export function summarizeTimedShots(timedShots: readonly ShotFields[]): Target | null {
 	const times = timedShots.map(({ time_s }) => time_s);
 	const median = findMedian(times);
 	const ratio = findMedian(timedShots.map(computeRatio));
-	if (median === undefined || ratio === undefined) return CONVENTIONAL_TARGET;
+	if (median === undefined || ratio === undefined) return null;
 	return {
 		ratio,
 		low_s: Math.min(median / MIN_TIME_SPREAD, findQuantile(times, 0.25) ?? median),
@@ -94,6 +93,16 @@ function findHabit(ratios: readonly number[]): number | undefined {
 	return ratios.length >= MIN_HABIT_SHOT_COUNT ? findMedian(ratios) : undefined;
 }
 
+export function selectGoodShots(
+	bagShots: readonly ShotFields[],
+	setupShots: readonly ShotFields[],
+): ShotFields[] {
+	const goodBagShots = bagShots.filter(isGoodShot);
+	const goodSetupShots = setupShots.filter(isGoodShot);
+	const usesSetup = goodBagShots.length === 0 && goodSetupShots.length >= MIN_GOOD_SHOT_COUNT;
+	return usesSetup ? goodSetupShots : goodBagShots;
+}
+
 /**
  * Follows the bag's good shots, else the user's on the setup, else convention. People also pull ristrettos and
  * lungos without rating them, so a ratio like `shotRatio` that they often pull becomes the target's.
@@ -103,11 +112,9 @@ export function findTarget(
 	setupShots: readonly ShotFields[],
 	shotRatio?: number,
 ): Target {
-	const goodBagShots = bagShots.filter(isGoodShot);
-	const goodSetupShots = setupShots.filter(isGoodShot);
-	const usesSetup = goodBagShots.length === 0 && goodSetupShots.length >= MIN_GOOD_SHOT_COUNT;
-	const goodShots = usesSetup ? goodSetupShots : goodBagShots;
-	const target = summarizeGoodShots(goodShots);
+	const goodShots = selectGoodShots(bagShots, setupShots);
+	const timedShots = goodShots.filter((shot) => getMeasuredTime(shot) !== null);
+	const target = summarizeTimedShots(timedShots) ?? CONVENTIONAL_TARGET;
 
 	const ratios = setupShots.filter((shot) => hasIntendedRatio(shot, target)).map(computeRatio);
 	const similarRatios = ratios.filter(

@@ -5,9 +5,13 @@ import type { ShotFields } from "@/contract/shot";
 
 import type { GrinderHistory } from "./dialIn.model";
 
+export function isDripTimed(shot: ShotFields): boolean {
+	return shot.time_source === "first_drip";
+}
+
 /** The time from the start of the pump. Null if it was carried over from another shot, or starts at the first drip. */
 export function getMeasuredTime(shot: ShotFields): number | null {
-	return shot.time_source === "carried_over" || shot.time_source === "first_drip" ? null : shot.time_s;
+	return shot.time_source === "carried_over" || isDripTimed(shot) ? null : shot.time_s;
 }
 
 /** Equal for shots with the same basket and machine, whatever their accessories. */

@@ -246,6 +246,24 @@ describe("a time from the first drip", () => {
 		expect(suggestAfter([dripTimedShot]).reason).toContain("It wasn’t timed from the pump’s start");
 	});
 
+	it.each<[ShotOverrides, RegExp]>([
+		[{ time_s: 8 }, /^Grind finer: 12 → [\d.]+$/],
+		[{ time_s: 45 }, /^Grind coarser: 12 → [\d.]+$/],
+		[{ time_s: 8, yield_g: 60 }, /^Grind finer: .*, stop at 36 g$/],
+		[{ time_s: 45, yield_g: 15 }, /^Grind coarser: .*, stop at 36 g$/],
+	])("corrects a gusher or a choked shot: %j", (overrides, expectedHeadline) => {
+		expect(suggestAfter([{ ...dripTimedShot, ...overrides }]).headline).toMatch(expectedHeadline);
+	});
+
+	it("is judged against the good shots that were timed the same way", () => {
+		const lovedShot = { ...dripTimedShot, time_s: 38, rating: 5 };
+		expect(suggestAfter([lovedShot, { ...dripTimedShot, time_s: 22 }]).grindDirection).toBe("finer");
+	});
+
+	it("is not compared with the times from the pump at its setting", () => {
+		expect(suggestAfter([{}, {}, { ...dripTimedShot, time_s: 8 }]).reason).toBe("It ran fast.");
+	});
+
 	it("does not change the expected time", () => {
 		expect(suggestAfter([{}, dripTimedShot]).expectedTime?.time_s).toBe(28);
 	});

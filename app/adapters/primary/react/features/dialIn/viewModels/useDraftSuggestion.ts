@@ -7,7 +7,6 @@ import type { ShotEditor } from "@/app/adapters/primary/react/features/shots/vie
 import type { HistoryShot, Suggestion } from "@/app/core/dialIn/dialIn.model";
 import { dialInQueries } from "@/app/core/dialIn/dialIn.queries";
 import { suggestNextShot } from "@/app/core/dialIn/suggestNextShot";
-import { getMeasuredTime } from "@/app/core/dialIn/timedShots";
 import { getVerdict } from "@/app/core/dialIn/verdict";
 import type { ShotFormValues } from "@/app/core/shots/shotFormValues";
 
@@ -25,7 +24,7 @@ function parsePulledShot(editor: ShotEditor, values: ShotFormValues): HistorySho
 		author_id: null,
 		portion_batch_id: null,
 	};
-	return getMeasuredTime(shot) === null && getVerdict(shot) === "unknown" ? null : shot;
+	return shot.time_source === "carried_over" && getVerdict(shot) === "unknown" ? null : shot;
 }
 
 /** The advice that would follow the shot in the form, if it were saved as it stands. */

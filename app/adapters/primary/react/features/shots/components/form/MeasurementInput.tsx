@@ -21,7 +21,7 @@ interface MeasurementInputProps {
 }
 
 export function MeasurementInput({ editor, name, ...stepperProps }: MeasurementInputProps) {
-	const { text, error, setText } = useRecipeInput(editor, name);
+	const { text, error, setText, setSteppedText } = useRecipeInput(editor, name);
 	const scale = name === "temperature" ? getTemperatureScale(editor.temperatureUnit) : RECIPE_SCALES[name];
 	return (
 		<Stepper
@@ -32,6 +32,7 @@ export function MeasurementInput({ editor, name, ...stepperProps }: MeasurementI
 			text={text}
 			error={error}
 			onChangeText={setText}
+			onStep={setSteppedText}
 			computeStep={(direction) => stepMeasurement(text, direction, scale)}
 		/>
 	);
