@@ -6,7 +6,7 @@ import { readBagSuggestion } from "@/app/core/dialIn/readSuggestions";
 import { findNextSetup } from "@/app/core/equipment/equipmentLists";
 import type { JournalScope } from "@/app/core/journal/journal.model";
 import { findLatestBagShot, findLatestOwnShot, findSetupSourceShot } from "@/app/core/shots/previousShots";
-import { STARTER_RECIPE } from "@/app/core/shots/recipe";
+import { pickRecipe, STARTER_RECIPE } from "@/app/core/shots/recipe";
 import type { AvailableBag } from "@/app/core/shots/shots.gateway";
 import { findDefaultBatchId } from "@/app/core/stock/shotPortion";
 import type { Gateways } from "@/app/store/gateways";
@@ -48,7 +48,8 @@ async function readUnadvisedRecipe(
 	scope: JournalScope,
 	bagId: string,
 ): Promise<PlannedRecipe> {
-	const { dose_g, yield_g } = (await findLatestBagShot(gateways, scope, bagId)) ?? STARTER_RECIPE;
+	const shot = await findLatestBagShot(gateways, scope, bagId);
+	const { dose_g, yield_g } = shot ? pickRecipe(shot) : STARTER_RECIPE;
 	return { dose_g, yield_g, grind: "" };
 }
 
