@@ -14,6 +14,8 @@ export const deviceSlice = createSlice({
 		isServerReachable: false,
 		/** True unless the system reports an unmetered connection. */
 		isMetered: true,
+		/** The unreleased calls of the `preventScreenLock` use case. */
+		screenLockPreventionCount: 0,
 	},
 	reducers: {
 		connectionChanged(state, action: PayloadAction<{ isOnline: boolean }>) {
@@ -22,6 +24,12 @@ export const deviceSlice = createSlice({
 		},
 		meteringChanged(state, action: PayloadAction<{ isMetered: boolean }>) {
 			state.isMetered = action.payload.isMetered;
+		},
+		screenLockPrevented(state) {
+			state.screenLockPreventionCount++;
+		},
+		screenLockAllowed(state) {
+			state.screenLockPreventionCount--;
 		},
 		serverReached(state) {
 			state.isServerReachable = !state.isReportedOnline;
@@ -34,8 +42,10 @@ export const deviceSlice = createSlice({
 	selectors: {
 		selectIsOnline: (state) => state.isReportedOnline || state.isServerReachable,
 		selectIsMetered: (state) => state.isMetered,
+		selectIsScreenLockPrevented: (state) => state.screenLockPreventionCount > 0,
 	},
 });
 
-export const { connectionChanged, meteringChanged, serverReached } = deviceSlice.actions;
-export const { selectIsOnline, selectIsMetered } = deviceSlice.selectors;
+export const { connectionChanged, meteringChanged, screenLockAllowed, screenLockPrevented, serverReached } =
+	deviceSlice.actions;
+export const { selectIsOnline, selectIsMetered, selectIsScreenLockPrevented } = deviceSlice.selectors;

@@ -18,13 +18,12 @@ export interface DatedUsage extends Usage {
 	currency: string | null;
 }
 
-/** Every read but `refreshSummaries` sees only the stored summaries, and never a shot. */
+/** Only `summarizeBags` reads shots. The figures come from the stored summaries. */
 export interface InsightsGateway {
-	/**
-	 * Stores `summarizeBag` for a limited number of the changed bags that may have been used since `startDate`.
-	 * Returns the count of those that remain.
-	 */
-	refreshSummaries(scope: JournalScope, startDate: string | null): Promise<number>;
+	/** The bags without a current summary that may have been used since `startDate`. Most recently used first. */
+	listStaleBagIds(scope: JournalScope, startDate: string | null): Promise<string[]>;
+	/** Stores `summarizeBag` for each of `bagIds`, in one transaction. */
+	summarizeBags(scope: JournalScope, bagIds: string[]): Promise<void>;
 	/** One row per date and currency, oldest first. */
 	listUsage(scope: JournalScope, filter: InsightsFilter): Promise<DatedUsage[]>;
 	countBags(scope: JournalScope, filter: InsightsFilter, dimension: Dimension): Promise<BagCounts>;

@@ -102,8 +102,6 @@ export interface DialInCounts {
 
 export interface Insights {
 	request: InsightsRequest;
-	/** The bags that are not summarized yet. Unless it is 0, the figures are incomplete and must be read again. */
-	staleBagCount: number;
 	filter: InsightsFilter;
 	totals: Totals;
 	timeline: Timeline;
@@ -111,6 +109,13 @@ export interface Insights {
 	ratingGroups: RatingGroup[];
 	coffeesToBuy: Coffee[];
 	dialIn: DialInCounts | null;
+}
+
+export interface InsightsResult {
+	/** The bags of the period that are not summarized yet. Each read summarizes some of them. */
+	staleBagCount: number;
+	/** Null unless `staleBagCount` is 0. */
+	insights: Insights | null;
 }
 
 /** The bags behind a figure. */

@@ -4,7 +4,8 @@ import type { JournalScope } from "@/app/core/journal/journal.model";
 import type { Gateways } from "@/app/store/gateways";
 
 import { rankGroups, TREND_BAG_COUNT } from "./findings";
-import type { Coffee, Insights, InsightsFilter, InsightsRequest } from "./insights.model";
+import type { Coffee, Insights, InsightsFilter, InsightsRequest, InsightsResult } from "./insights.model";
+import { refreshSummaries } from "./refreshSummaries";
 import { buildFilter, buildTimeline, fitsChartOfDays, sumUsage } from "./timeline";
 
 const BUY_AGAIN_OPTIONS = { minRating: 4, limit: 10 };
@@ -27,16 +28,14 @@ async function readUsage({ insights }: Gateways, scope: JournalScope, filter: In
 	return fitsChartOfDays(dayUsage, "day", today) ? { filter: dayFilter, usage: dayUsage } : { filter, usage };
 }
 
-export async function readInsights(
+async function readFigures(
 	gateways: Gateways,
 	scope: JournalScope,
 	request: InsightsRequest,
 ): Promise<Insights> {
 	const { insights } = gateways;
 	const { dimension, today } = request;
-	const periodFilter = buildFilter(request);
-	const staleBagCount = await insights.refreshSummaries(scope, periodFilter.startDate);
-	const { filter, usage } = await readUsage(gateways, scope, periodFilter, today);
+	const { filter, usage } = await readUsage(gateways, scope, buildFilter(request), today);
 	const [bagCounts, groups, dialIn, coffeesToBuy] = await Promise.all([
 		insights.countBags(scope, filter, dimension),
 		insights.listRatingGroups(scope, filter, dimension),
@@ -45,7 +44,6 @@ export async function readInsights(
 	]);
 	return {
 		request,
-		staleBagCount,
 		filter,
 		totals: sumUsage(usage),
 		timeline: buildTimeline(filter, today, usage),
@@ -54,4 +52,13 @@ export async function readInsights(
 		coffeesToBuy,
 		dialIn,
 	};
+}
+
+export async function readInsights(
+	gateways: Gateways,
+	scope: JournalScope,
+	request: InsightsRequest,
+): Promise<InsightsResult> {
+	const staleBagCount = await refreshSummaries(gateways, scope, buildFilter(request).startDate);
+	return { staleBagCount, insights: staleBagCount > 0 ? null : await readFigures(gateways, scope, request) };
 }

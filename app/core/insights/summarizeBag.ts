@@ -1,5 +1,5 @@
 import { flatRollup, group, max, mean, sum } from "d3-array";
-import { lightFormat } from "date-fns/lightFormat";
+import { formatISO } from "date-fns/formatISO";
 
 import { isGoodShot, isJudgedShot } from "@/app/core/dialIn/verdict";
 import { splitSearchTerms } from "@/app/core/journal/searchText";
@@ -44,7 +44,8 @@ export interface BagSummary {
 }
 
 function getLocalDate(timestamp: string): string {
-	return lightFormat(Math.min(Date.parse(timestamp), MAX_INSTANT_MS), "yyyy-MM-dd");
+	// `lightFormat` would parse its pattern again for every shot.
+	return formatISO(Math.min(Date.parse(timestamp), MAX_INSTANT_MS), { representation: "date" });
 }
 
 /** Texts that differ only in case, accents or spacing get the same key. */

@@ -12,9 +12,14 @@ import type { TestApp } from "../app/startTestApp";
 
 export const TODAY = "2026-03-11";
 
-export function getInsights(app: TestApp, overrides?: Partial<InsightsRequest>) {
+export async function getInsights(app: TestApp, overrides?: Partial<InsightsRequest>) {
 	const request = { period: "12months", personId: EVERYONE, dimension: "origin", today: TODAY } as const;
-	return readInsights(app.gateways, app.scope, { ...request, ...overrides });
+	const { insights, staleBagCount } = await readInsights(app.gateways, app.scope, {
+		...request,
+		...overrides,
+	});
+	if (!insights) throw new Error(`staleBagCount is ${staleBagCount} after one read, expected 0`);
+	return insights;
 }
 
 /** Reads pages of two bags, so that longer lists also exercise the cursor. */

@@ -12,6 +12,7 @@ import { watchConnection } from "@/app/adapters/primary/runtime/watchConnection"
 import { watchForeground } from "@/app/adapters/primary/runtime/watchForeground";
 import { watchUncaughtErrors } from "@/app/adapters/primary/runtime/watchUncaughtErrors";
 import { startApp } from "@/app/core/account/usecases/startApp";
+import { registerIdleSummaryListener } from "@/app/core/insights/insights.listeners";
 import { registerShotPrefetchListener } from "@/app/core/shots/shots.listeners";
 import { createStore } from "@/app/store/createStore";
 import type { Gateways } from "@/app/store/gateways";
@@ -21,7 +22,11 @@ import { listenerRegistrations } from "@/app/store/listeners";
 export function createApp(gateways: Gateways, DatePicker: ComponentType<DatePickerProps>) {
 	void holdSplashScreen();
 	// The database runs queries in order, so the first screen's read is registered ahead of sync.
-	const store = createStore(gateways, [registerShotPrefetchListener, ...listenerRegistrations]);
+	const store = createStore(gateways, [
+		registerShotPrefetchListener,
+		...listenerRegistrations,
+		registerIdleSummaryListener,
+	]);
 	// Both start before the first render. `useStartup` waits for the fonts and handles their failure.
 	void store.dispatch(startApp());
 	loadFonts(fontAssets).catch(() => undefined);

@@ -4,7 +4,7 @@ import type { BagCounts, SelectedBag } from "@/app/core/insights/insights.model"
 import type { AccountDatabase } from "../AccountDatabase";
 import { buildPage, parseRecordView, type RecordViewRow } from "../recordViews";
 import { sql, type Sql } from "../sql";
-import { refreshSummaries } from "./refreshSummaries";
+import { listStaleBagIds, summarizeBags } from "./staleBags";
 import { buildRatingSource, buildSummarySource, buildUsageSource, selectBagValues } from "./summarySources";
 
 type SelectedBagRow = RecordViewRow & Pick<SelectedBag, "value">;
@@ -19,7 +19,11 @@ function parseSelectedBag(row: SelectedBagRow): SelectedBag {
 
 export function createInsightsAdapter(database: AccountDatabase): InsightsGateway {
 	return {
-		refreshSummaries: (scope, startDate) => refreshSummaries(database, scope, startDate),
+		listStaleBagIds: ({ accountId, teamId }, startDate) =>
+			database.runTransaction(accountId, (executeSql) => listStaleBagIds(executeSql, teamId, startDate)),
+
+		summarizeBags: ({ accountId, teamId }, bagIds) =>
+			database.runTransaction(accountId, (executeSql) => summarizeBags(executeSql, teamId, bagIds)),
 
 		listUsage: ({ accountId, teamId }, filter) =>
 			database.executeSql(

@@ -23,7 +23,7 @@ export function useInsights() {
 
 	// The previous figures stay while the next ones load, which keeps the scroll position.
 	const [insights, setInsights] = useState<Insights>();
-	if (currentData?.staleBagCount === 0 && currentData !== insights) setInsights(currentData);
+	if (currentData?.insights && currentData.insights !== insights) setInsights(currentData.insights);
 
 	return {
 		query: { data: error ? undefined : insights, error, refetch },

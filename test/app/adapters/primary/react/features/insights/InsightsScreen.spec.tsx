@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
+import { IDLE_TIMEOUT_MS } from "@/app/core/insights/insights.listeners";
 import type { BagFields } from "@/contract/bag";
 import { addOwnShot } from "@/test/support/app/householdActions";
 import { addBag } from "@/test/support/app/journalActions";
@@ -90,16 +91,23 @@ describe("with five shots of one bag", () => {
 		expect(await screen.findByText("90")).toBeOnTheScreen();
 	});
 
-	it("reads nothing until the tab is opened", async () => {
-		const refreshSpy = jest.spyOn(app.gateways.insights, "refreshSummaries");
+	it("lists no stale bag until the app is idle", async () => {
+		const refreshSpy = jest.spyOn(app.gateways.insights, "listStaleBagIds");
 		await renderApp(app);
 		expect(refreshSpy).not.toHaveBeenCalled();
+
+		// The first timeout also runs the retry of the offline sync, which restarts it.
+		for (let index = 0; index < 2; index++) {
+			await act(async () => app.device.clock.advanceTime(IDLE_TIMEOUT_MS));
+			await act(flushBackgroundWork);
+		}
+		expect(refreshSpy).toHaveBeenCalled();
 	});
 
 	it("reads a change that was made on another tab only when it is opened again", async () => {
 		await openInsights();
 		await screen.findByText("90");
-		const refreshSpy = jest.spyOn(app.gateways.insights, "refreshSummaries");
+		const refreshSpy = jest.spyOn(app.gateways.insights, "listStaleBagIds");
 		await pressTab("Shots");
 		await fireEventAsync.press((await screen.findAllByTestId("shot-row"))[0]!);
 		await pressButton("Delete");

@@ -1,20 +1,14 @@
 import { group } from "d3-array";
 
 import { type BagRecords, type BagSummary, summarizeBag } from "@/app/core/insights/summarizeBag";
-import type { JournalScope } from "@/app/core/journal/journal.model";
 import type { BagFields } from "@/contract/bag";
 import { FIELD_DEFAULTS } from "@/contract/records";
 
-import type { AccountDatabase } from "../AccountDatabase";
 import { parseFields, parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "../recordViews";
 import { type ExecuteSql, sql, type Sql } from "../sql";
 import { IS_SUPERSEDED_USE } from "../stockColumns";
 import { SUMMARY_TABLES } from "./summarySources";
 
-/** Bags per transaction. Other queries and saves run between two batches. */
-const BATCH_SIZE = 25;
-/** Bags per call. RTK Query postpones every refresh while a query is pending, so a call must end soon. */
-const MAX_REFRESH_COUNT = 150;
 const TIME_ZONE_KEY = "summaryTimeZone";
 
 /** Stands for a bag that is deleted or not pulled yet, whose shots still count. */
@@ -43,7 +37,8 @@ async function recordTimeZone(executeSql: ExecuteSql, teamId: string): Promise<v
  * Skips a bag if both its records and its stored summary end before `startDate`.
  * The order is by date, so that a batch writes few pages of the summary tables.
  */
-async function listStaleBagIds(executeSql: ExecuteSql, teamId: string, startDate: string | null) {
+export async function listStaleBagIds(executeSql: ExecuteSql, teamId: string, startDate: string | null) {
+	await recordTimeZone(executeSql, teamId);
 	// `last_pulled_at` is in UTC, which is less than a day behind any local time.
 	// A bag without shots may be dated by its completion, which `bag_totals` does not hold.
 	const mayBeInPeriod = sql`
@@ -55,7 +50,7 @@ async function listStaleBagIds(executeSql: ExecuteSql, teamId: string, startDate
 	const rows = await executeSql<{ bag_id: string }>(sql`
 		SELECT bag_id FROM stale_bags LEFT JOIN bag_totals totals USING (team_id, bag_id)
 		WHERE team_id = ${teamId} AND (${startDate === null ? sql`TRUE` : mayBeInPeriod})
-		ORDER BY totals.last_pulled_at`);
+		ORDER BY totals.last_pulled_at DESC NULLS FIRST`);
 	return rows.map((row) => row.bag_id);
 }
 
@@ -124,7 +119,9 @@ async function insertSummaries(
 	await insertRows(executeSql, teamId, sql`bag_summary_ratings`, ratingRows);
 }
 
-async function replaceSummaries(executeSql: ExecuteSql, teamId: string, bagIds: string[]): Promise<void> {
+export async function summarizeBags(executeSql: ExecuteSql, teamId: string, bagIds: string[]): Promise<void> {
+	// The time zone may have changed since `bagIds` were listed.
+	await recordTimeZone(executeSql, teamId);
 	const selectBagIds = sql`SELECT value FROM json_each(${JSON.stringify(bagIds)})`;
 	for (const table of SUMMARY_TABLES) {
 		// The unary plus keeps SQLite from scanning the team's rows by the primary key.
@@ -135,21 +132,4 @@ async function replaceSummaries(executeSql: ExecuteSql, teamId: string, bagIds: 
 		summarizeBag(records).map((summary) => ({ ...summary, bagId })),
 	);
 	await insertSummaries(executeSql, teamId, summaries);
-}
-
-export async function refreshSummaries(
-	database: AccountDatabase,
-	{ accountId, teamId }: JournalScope,
-	startDate: string | null,
-): Promise<number> {
-	const staleBagIds = await database.runTransaction(accountId, async (executeSql) => {
-		await recordTimeZone(executeSql, teamId);
-		return listStaleBagIds(executeSql, teamId, startDate);
-	});
-	const refreshedBagIds = staleBagIds.slice(0, MAX_REFRESH_COUNT);
-	for (let index = 0; index < refreshedBagIds.length; index += BATCH_SIZE) {
-		const bagIds = refreshedBagIds.slice(index, index + BATCH_SIZE);
-		await database.runTransaction(accountId, (executeSql) => replaceSummaries(executeSql, teamId, bagIds));
-	}
-	return staleBagIds.length - refreshedBagIds.length;
 }
