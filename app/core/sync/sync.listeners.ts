@@ -15,6 +15,7 @@ import {
 import { recordsChanged } from "@/app/core/journal/journal.events";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { deleteUnusedAttachmentFilesDaily } from "@/app/core/attachments/usecases/deleteUnusedAttachmentFiles";
+import { runAfterUpNext } from "@/app/core/upNext/usecases/runAfterUpNext";
 import type { AppThunk, StartListening } from "@/app/store/types";
 
 import {
@@ -42,12 +43,12 @@ const isJobOutcome = isAnyOf(jobSucceeded, jobFailed);
  * Attempts a sync even if the system reports no connection, because that report can be wrong. A job reports
  * its own failure through `jobFailed`, so nothing here handles a rejection.
  */
-function triggerSync(): AppThunk {
-	return (dispatch, getState) => {
+function triggerSync(): AppThunk<Promise<void>> {
+	return runAfterUpNext((dispatch, getState) => {
 		const state = getState();
 		if (!selectSession(state) || selectIsSessionExpired(state)) return;
 		dispatch(syncAllWorkspaces()).catch(() => undefined);
-	};
+	});
 }
 
 export function registerSyncListeners(startListening: StartListening): void {
@@ -70,7 +71,7 @@ export function registerSyncListeners(startListening: StartListening): void {
 		actionCreator: appBackgrounded,
 		async effect(_action, { dispatch, getState }) {
 			await dispatch(loadSyncSummary());
-			if (selectPendingCount(getState()) > 0) dispatch(triggerSync());
+			if (selectPendingCount(getState()) > 0) void dispatch(triggerSync());
 		},
 	});
 
@@ -81,7 +82,7 @@ export function registerSyncListeners(startListening: StartListening): void {
 			const previousState = getOriginalState();
 			if (!selectIsOnline(previousState)) dispatch(failuresCleared());
 			// A change between two networks also counts after a failure: the first may have had no internet.
-			if (!selectIsOnline(previousState) || selectIsSyncPaused(previousState)) dispatch(triggerSync());
+			if (!selectIsOnline(previousState) || selectIsSyncPaused(previousState)) void dispatch(triggerSync());
 		},
 	});
 
@@ -91,7 +92,7 @@ export function registerSyncListeners(startListening: StartListening): void {
 			const isNewlyUnmetered = !payload.isMetered && selectIsMetered(getOriginalState());
 			// Downloads follow each sync of records, so one that is running or about to start is enough.
 			const isSyncExpected = getState().sync.jobs.records.isRunning || !selectIsOnline(getState());
-			if (isNewlyUnmetered && !isSyncExpected) dispatch(triggerSync());
+			if (isNewlyUnmetered && !isSyncExpected) void dispatch(triggerSync());
 		},
 	});
 
@@ -122,7 +123,7 @@ export function registerSyncListeners(startListening: StartListening): void {
 		effect({ payload }, { dispatch, extra: { clock } }) {
 			if (payload.origin !== "user") return;
 			cancelDebounce?.();
-			cancelDebounce = clock.startTimer(() => dispatch(triggerSync()), WRITE_DEBOUNCE_MS);
+			cancelDebounce = clock.startTimer(() => void dispatch(triggerSync()), WRITE_DEBOUNCE_MS);
 		},
 	});
 
@@ -132,7 +133,7 @@ export function registerSyncListeners(startListening: StartListening): void {
 			const delayMs =
 				FIRST_RETRY_DELAYS_MS[getState().sync.jobs[job].failureCount - 1] ?? LATER_RETRY_DELAY_MS;
 			cancelRetryByJob[job]?.();
-			cancelRetryByJob[job] = clock.startTimer(() => dispatch(triggerSync()), delayMs);
+			cancelRetryByJob[job] = clock.startTimer(() => void dispatch(triggerSync()), delayMs);
 		},
 	});
 

@@ -2,6 +2,7 @@ import { requestFailed, sessionOpened } from "@/app/core/account/account.reducer
 import { selectSession } from "@/app/core/account/account.selector";
 import { appForegrounded, selectIsOnline } from "@/app/core/device/device.reducer";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
+import { runAfterUpNext } from "@/app/core/upNext/usecases/runAfterUpNext";
 import type { StartListening } from "@/app/store/types";
 
 import { tryRefreshTeams } from "./usecases/refreshTeams";
@@ -15,7 +16,7 @@ export function registerTeamListeners(startListening: StartListening): void {
 		async effect(_action, { dispatch }) {
 			// If the cache cannot be read, the refresh replaces it.
 			await dispatch(loadTeamCache()).catch((error) => dispatch(logFailure("team cache", error)));
-			await dispatch(tryRefreshTeams());
+			await dispatch(runAfterUpNext(tryRefreshTeams()));
 		},
 	});
 
@@ -26,7 +27,7 @@ export function registerTeamListeners(startListening: StartListening): void {
 			const { refreshedAtMs } = getState().team;
 			const isFresh =
 				refreshedAtMs !== null && Math.abs(clock.getTime() - refreshedAtMs) < REFRESH_INTERVAL_MS;
-			if (selectSession(getState()) && !isFresh) await dispatch(tryRefreshTeams());
+			if (selectSession(getState()) && !isFresh) await dispatch(runAfterUpNext(tryRefreshTeams()));
 		},
 	});
 

@@ -1,4 +1,6 @@
 import { readUpNext } from "@/app/core/upNext/readUpNext";
+import { upNextQueries } from "@/app/core/upNext/upNext.queries";
+import { runAfterUpNext } from "@/app/core/upNext/usecases/runAfterUpNext";
 import { addOwnShot } from "@/test/support/app/householdActions";
 import { addBag } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
@@ -24,4 +26,12 @@ it("finds the default bag's setup without a query that depends on the bag", asyn
 	const listShots = jest.fn(app.gateways.shots.listShots);
 	await readUpNext({ ...app.gateways, shots: { ...app.gateways.shots, listShots } }, app.scope, null);
 	expect(listShots.mock.calls.map(([, filter]) => filter)).toEqual([{ authorId: app.scope.accountId }]);
+});
+
+it("runs its last query before a deferred thunk starts", async () => {
+	const listFreezeDates = jest.spyOn(app.gateways.dialIn, "listFreezeDates");
+	const countQueries = jest.fn(() => listFreezeDates.mock.calls.length);
+	void app.store.dispatch(upNextQueries.endpoints.findUpNext.initiate(null));
+	await app.store.dispatch(runAfterUpNext(countQueries));
+	expect(countQueries).toHaveReturnedWith(1);
 });

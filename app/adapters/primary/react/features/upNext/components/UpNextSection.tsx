@@ -4,16 +4,11 @@ import { ScrollView, StyleSheet } from "react-native";
 import { AdviceErrorBanner } from "@/app/adapters/primary/react/features/dialIn/components/AdviceErrorBanner";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
-import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Chip } from "@/app/adapters/primary/react/ui/Chip";
-import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 
 import { describeBagChip } from "../upNextText";
 import { useUpNext } from "../viewModels/useUpNext";
 import { UpNextCard } from "./UpNextCard";
-
-/** The usual height of the loaded card, so that the rows below barely move when it arrives. */
-const PLACEHOLDER_HEIGHT = 226;
 
 interface UpNextSectionProps {
 	/** Null for the user's default bag. */
@@ -25,14 +20,7 @@ export const UpNextSection = memo(function UpNextSection({ chosenBagId, onChoose
 	const { upNext, isError, refetch } = useUpNext(chosenBagId);
 	const today = useToday();
 	if (isError) return <AdviceErrorBanner onRetry={refetch} />;
-	if (upNext === null) return null;
-	if (upNext === undefined) {
-		return (
-			<Card variant="accent" style={styles.placeholder}>
-				<Eyebrow>Up next</Eyebrow>
-			</Card>
-		);
-	}
+	if (!upNext) return null;
 	return (
 		<>
 			<UpNextCard upNext={upNext} />
@@ -61,7 +49,6 @@ export const UpNextSection = memo(function UpNextSection({ chosenBagId, onChoose
 });
 
 const styles = StyleSheet.create({
-	placeholder: { height: PLACEHOLDER_HEIGHT },
 	chipRow: { marginVertical: -spacing.xs },
 	chips: { gap: spacing.sm },
 });
