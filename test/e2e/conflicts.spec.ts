@@ -41,13 +41,16 @@ function addPhoto(device: Device, width: number) {
 }
 
 test("a member restores a note that the owner dismissed, and keeps the owner's yield", async ({
+	account,
 	device,
 	memberDevice,
 }) => {
 	const { page } = memberDevice;
 	await editField(memberDevice, "Notes", "Jammy, with a long finish");
 	await editField(device, "Yield", "42");
-	await expect(device.page.getByText("1 change waiting to sync")).toBeHidden();
+	await expect
+		.poll(async () => (await account.pullRecords()).some(({ fields }) => fields.yield_g === 42))
+		.toBe(true);
 	await memberDevice.goOnline();
 	await getButton(page, "Review").waitFor();
 

@@ -52,6 +52,7 @@ for (const { label, nextLabel, retired_at } of [
 		const { page } = await openDevice({ account, time: new Date() });
 		await page.getByRole("tab", { name: "Equipment" }).click();
 		await page.getByRole("button", { name: /^VST/ }).click();
+		await pressButton(page, "Edit item");
 		await tapTwice(getButton(page, label), 200, getButton(page, nextLabel));
 		await waitForPush(page);
 		await expect(getButton(page, nextLabel)).toBeVisible();
