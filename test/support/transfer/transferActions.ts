@@ -2,7 +2,8 @@ import type { ImportOptions } from "@/app/core/transfer/import.model";
 import { listPastImports } from "@/app/core/transfer/importHistory";
 import type { LogField } from "@/app/core/transfer/log/logColumns";
 import { exportBackup } from "@/app/core/transfer/usecases/exportBackup";
-import { exportShotsCsv } from "@/app/core/transfer/usecases/exportShotsCsv";
+import { SHOTS_CSV } from "@/app/core/transfer/csvFormats/shotsCsv";
+import { exportCsv } from "@/app/core/transfer/usecases/exportCsv";
 import { importBatch } from "@/app/core/transfer/usecases/importBatch";
 import { pickImportSource } from "@/app/core/transfer/usecases/pickImportSource";
 import { previewImport } from "@/app/core/transfer/usecases/previewImport";
@@ -77,7 +78,7 @@ export function getLastSharedFile(app: TestApp) {
 }
 
 export async function shareCsv(app: TestApp, teamName = "Kitchen counter") {
-	const file = await app.store.dispatch(exportShotsCsv({ id: app.scope.teamId, name: teamName }));
+	const file = await app.store.dispatch(exportCsv(SHOTS_CSV, { id: app.scope.teamId, name: teamName }));
 	await file.openShareSheet();
 	return getLastSharedFile(app);
 }

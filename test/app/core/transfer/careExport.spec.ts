@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 
-import { exportCareCsv } from "@/app/core/transfer/usecases/exportCareCsv";
+import { CARE_CSV } from "@/app/core/transfer/csvFormats/careCsv";
+import { exportCsv } from "@/app/core/transfer/usecases/exportCsv";
 import { addCareTask, addEquipment, addRecord } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { getLastSharedFile, importFiles, shareBackup } from "@/test/support/transfer/transferActions";
@@ -25,7 +26,7 @@ it("a backup restores a task and when it was done", async () => {
 });
 
 it("the care CSV has a row for each task and completion", async () => {
-	const file = await app.store.dispatch(exportCareCsv({ id: app.scope.teamId, name: "Home" }));
+	const file = await app.store.dispatch(exportCsv(CARE_CSV, { id: app.scope.teamId, name: "Home" }));
 	await file.openShareSheet();
 	expect(Papa.parse(getLastSharedFile(app).content.toString(), { skipEmptyLines: true }).data).toEqual([
 		["Date", "What", "Equipment", "Task", "Every", "Unit"],

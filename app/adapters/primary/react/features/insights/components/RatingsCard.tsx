@@ -1,5 +1,6 @@
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
+import { OptionChips } from "@/app/adapters/primary/react/ui/OptionChips";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { type Dimension, DIMENSIONS, type Insights } from "@/app/core/insights/insights.model";
 import { formatCount } from "@/contract/counts";
@@ -9,7 +10,6 @@ import { useFigureLinks } from "../viewModels/useFigureLinks";
 import { useTeammateName } from "../viewModels/useTeammateName";
 import { ExpandableList } from "./ExpandableList";
 import { NoteLink } from "./NoteLink";
-import { OptionChips } from "./OptionChips";
 import { RatingGroupRow } from "./RatingGroupRow";
 
 const INITIAL_ROW_COUNT = 3;

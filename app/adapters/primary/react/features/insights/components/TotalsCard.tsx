@@ -3,6 +3,7 @@ import { useState } from "react";
 import { splitWeight } from "@/app/adapters/primary/react/format/weights";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { FigureRow } from "@/app/adapters/primary/react/ui/FigureRow";
+import { OptionChips } from "@/app/adapters/primary/react/ui/OptionChips";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { Insights, Spending } from "@/app/core/insights/insights.model";
 import { formatCount } from "@/contract/counts";
@@ -21,7 +22,6 @@ import { PERIOD_LABELS } from "../insightsText";
 import { useFigureLinks } from "../viewModels/useFigureLinks";
 import { BarChart } from "./BarChart";
 import { NoteLink } from "./NoteLink";
-import { OptionChips } from "./OptionChips";
 
 const NO_VALUE = "–";
 

@@ -7,6 +7,7 @@ import { ConfirmSheet } from "@/app/adapters/primary/react/ui/ConfirmSheet";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { LoadingState } from "@/app/adapters/primary/react/ui/LoadingState";
+import { OptionChips } from "@/app/adapters/primary/react/ui/OptionChips";
 import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
@@ -15,7 +16,6 @@ import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
 import { listCountPhrases } from "@/app/core/transfer/counts";
 import type { JournalCounts } from "@/app/core/transfer/snapshot.gateway";
 import type { TeamSummary } from "@/contract/api/accounts";
-import { formatCount } from "@/contract/counts";
 
 import { TaskButton } from "../components/TaskButton";
 import { type ExportViewModel, useExport } from "../viewModels/useExport";
@@ -33,11 +33,10 @@ function ExportCards({
 	fetching,
 	backupTask,
 	csvTask,
-	stockTask,
-	careExportTask,
+	spreadsheetOptions,
+	spreadsheet,
+	selectSpreadsheet,
 }: ExportCardsProps) {
-	const isOtherTaskRunning = (task: typeof backupTask) =>
-		[backupTask, csvTask, stockTask, careExportTask].some((other) => other !== task && other.isRunning);
 	const countPhrases = listCountPhrases(counts);
 	if (!isJournalFetched && countPhrases.length === 0) {
 		if (fetching.isRunning) return <LoadingState message={`Fetching “${teamName}”…`} />;
@@ -77,51 +76,28 @@ function ExportCards({
 					task={backupTask}
 					label="Export backup"
 					icon="share-outline"
-					disabled={isOtherTaskRunning(backupTask)}
+					disabled={csvTask.isRunning}
 				/>
 			</Card>
-			<Card>
-				<Eyebrow>CSV file</Eyebrow>
-				<Text variant="title">Shots spreadsheet</Text>
-				<Text tone="soft">
-					One row for each shot, with its bag, equipment, taste and notes. It has no photos.
-				</Text>
-				<WrapRow>
-					<Pill label={formatCount(counts.shots, "shot")} />
-				</WrapRow>
-				<TaskButton
-					task={csvTask}
-					variant="secondary"
-					label="Export CSV"
-					icon="grid-outline"
-					disabled={isOtherTaskRunning(csvTask) || counts.shots === 0}
-				/>
-			</Card>
-			{counts.coffee_uses + counts.portion_batches > 0 && (
+			{spreadsheet && (
 				<Card>
 					<Eyebrow>CSV file</Eyebrow>
-					<Text variant="title">Stock spreadsheet</Text>
-					<Text tone="soft">One row for each time that you froze portions or used coffee elsewhere.</Text>
+					<Text variant="title">Spreadsheet</Text>
+					<View role="radiogroup" aria-label="Spreadsheet to export">
+						<OptionChips
+							options={spreadsheetOptions}
+							selectedOption={spreadsheet}
+							getLabel={({ label }) => label}
+							onSelect={selectSpreadsheet}
+						/>
+					</View>
+					<Text tone="soft">{spreadsheet.description}</Text>
 					<TaskButton
-						task={stockTask}
+						task={csvTask}
 						variant="secondary"
-						label="Export stock"
+						label="Export CSV"
 						icon="grid-outline"
-						disabled={isOtherTaskRunning(stockTask)}
-					/>
-				</Card>
-			)}
-			{counts.care_tasks > 0 && (
-				<Card>
-					<Eyebrow>CSV file</Eyebrow>
-					<Text variant="title">Care spreadsheet</Text>
-					<Text tone="soft">Your equipment’s tasks, and each time that one was done.</Text>
-					<TaskButton
-						task={careExportTask}
-						variant="secondary"
-						label="Export care"
-						icon="grid-outline"
-						disabled={isOtherTaskRunning(careExportTask)}
+						disabled={backupTask.isRunning}
 					/>
 				</Card>
 			)}

@@ -6,13 +6,12 @@ import { selectLastSyncedAt } from "@/app/core/sync/sync.selector";
 import type { TaskOptions } from "@/app/core/transfer/ProgressTracker";
 import { transferQueries } from "@/app/core/transfer/transfer.queries";
 import { type BackupExport, exportBackup } from "@/app/core/transfer/usecases/exportBackup";
-import { exportCareCsv } from "@/app/core/transfer/usecases/exportCareCsv";
-import { exportShotsCsv } from "@/app/core/transfer/usecases/exportShotsCsv";
-import { exportStockCsv } from "@/app/core/transfer/usecases/exportStockCsv";
+import { exportCsv } from "@/app/core/transfer/usecases/exportCsv";
 import { type StaleJournal, syncForExport } from "@/app/core/transfer/usecases/syncForExport";
 import type { TeamSummary } from "@/contract/api/accounts";
 
 import { describeExportGaps } from "../exportGapText";
+import { listSpreadsheetOptions, type SpreadsheetOption } from "../spreadsheetOptions";
 import { useCancellableTask } from "./useCancellableTask";
 
 const FAILURE_MESSAGE = "The export failed. Check that your phone has free space and try again.";
@@ -24,6 +23,9 @@ export function useExport(team: TeamSummary) {
 	const countsQuery = transferQueries.useCountJournalRecordsQuery(team.id);
 	const lastSyncedAt = useAppSelector((state) => selectLastSyncedAt(state, team.id));
 	const [incompleteExport, setIncompleteExport] = useState<ExportResult | null>(null);
+	const [chosenSpreadsheet, setChosenSpreadsheet] = useState<SpreadsheetOption | null>(null);
+	const spreadsheetOptions = countsQuery.data ? listSpreadsheetOptions(countsQuery.data) : [];
+	const spreadsheet = chosenSpreadsheet ?? spreadsheetOptions[0];
 
 	// A workspace that is not open is stale or absent on this device, and so would be its counts.
 	const fetching = useAsyncAction(async () => {
@@ -43,15 +45,12 @@ export function useExport(team: TeamSummary) {
 		else setIncompleteExport(result);
 	}
 
-	async function shareCsv(exportCsv: typeof exportShotsCsv, task: TaskOptions): Promise<void> {
+	const csvTask = useCancellableTask(async (task) => {
+		if (!spreadsheet) return;
 		const staleJournal = await syncFirst(task);
-		const file = await dispatch(exportCsv(team, task));
+		const file = await dispatch(exportCsv(spreadsheet.format, team, task));
 		await shareIfComplete({ file, missingAttachments: [], staleJournal });
-	}
-
-	const csvTask = useCancellableTask((task) => shareCsv(exportShotsCsv, task), FAILURE_MESSAGE);
-	const stockTask = useCancellableTask((task) => shareCsv(exportStockCsv, task), FAILURE_MESSAGE);
-	const careExportTask = useCancellableTask((task) => shareCsv(exportCareCsv, task), FAILURE_MESSAGE);
+	}, FAILURE_MESSAGE);
 
 	const backupTask = useCancellableTask(async (task) => {
 		const staleJournal = await syncFirst(task);
@@ -68,9 +67,10 @@ export function useExport(team: TeamSummary) {
 		countsQuery,
 		isJournalFetched: lastSyncedAt !== null,
 		fetching,
+		spreadsheetOptions,
+		spreadsheet,
+		selectSpreadsheet: (option: SpreadsheetOption) => setChosenSpreadsheet(option),
 		csvTask,
-		stockTask,
-		careExportTask,
 		backupTask,
 		gapSheetProps: {
 			...describeExportGaps(staleJournal, missingAttachments),

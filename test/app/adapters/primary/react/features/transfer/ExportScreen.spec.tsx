@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
 import { addBag, addShot } from "@/test/support/app/journalActions";
@@ -46,6 +46,18 @@ describe("the Export screen", () => {
 		await pressButton("Export backup");
 
 		expect(await screen.findByText("Recent changes may be missing")).toBeOnTheScreen();
+	});
+
+	it("exports the selected spreadsheet", async () => {
+		const app = await startSyncedApp(new InMemorySyncServer());
+		await addShot(app, await addBag(app));
+		await renderSettings(app);
+		await pressButton(/^Export/);
+
+		await userEvent.press(await screen.findByRole("radio", { name: "Bags" }));
+		await pressButton("Export CSV");
+
+		await waitFor(() => expect(getLastSharedFile(app).name).toMatch(/^pucknote-bags-/));
 	});
 
 	it("says how many photos are missing before it shares a backup", async () => {

@@ -1,8 +1,5 @@
 import { format } from "date-fns/format";
 
-import { selectJournalScope } from "@/app/core/account/account.selector";
-import type { AppThunk } from "@/app/store/types";
-import type { TeamSummary } from "@/contract/api/accounts";
 import { roundDecimal } from "@/contract/decimal";
 import { formatEquipmentName } from "@/contract/equipment";
 import { computeExtractionYield } from "@/contract/extractionYield";
@@ -10,12 +7,10 @@ import { computeRatio } from "@/contract/ratio";
 import type { FieldsByTable, RecordContent } from "@/contract/records";
 import { computeRoastAge } from "@/contract/roastAge";
 
-import type { ExportFile } from "../documents.gateway";
-import { appendCsvHeader, appendCsvRows, type CsvCell, formatListCell } from "../files/csvText";
-import { writeExportFile } from "../files/writeExportFile";
+import { type CsvCell, formatListCell } from "../files/csvText";
 import { buildBagDetailCells } from "../log/bagDetailCells";
 import { buildEquipmentCells, buildLogCells, LOG_HEADERS } from "../log/logColumns";
-import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
+import type { CsvFormat, RowBuilder } from "../usecases/exportCsv";
 
 type ParentTable = "bags" | "setups" | "equipment" | "portion_batches";
 type ParentsById = { [Table in ParentTable]: Map<string, FieldsByTable[Table]> };
@@ -29,6 +24,19 @@ function addParent<Table extends ParentTable>(
 	{ table, id, fields }: RecordContent<Table>,
 ) {
 	parents[table].set(id, fields);
+}
+
+export function buildBagCells(bag: FieldsByTable["bags"]) {
+	return {
+		roaster: bag.roaster,
+		coffee: bag.name,
+		origin: bag.origin,
+		process: bag.process,
+		roastLevel: bag.roast_level,
+		roastDate: bag.roast_date,
+		bagWeight: bag.weight_g,
+		...buildBagDetailCells(bag),
+	};
 }
 
 function buildAgeCells(shot: FieldsByTable["shots"], bag: FieldsByTable["bags"], parents: ParentsById) {
@@ -50,8 +58,6 @@ function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: P
 	return buildLogCells<CsvCell>({
 		date,
 		timeOfDay,
-		roaster: bag?.roaster,
-		coffee: bag?.name,
 		dose: shot.dose_g,
 		yield: shot.yield_g,
 		// A number, because a spreadsheet reads "1:2.0" as a time.
@@ -66,12 +72,7 @@ function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: P
 		notes: shot.notes,
 		setup: shot.setup_id && parents.setups.get(shot.setup_id)?.name,
 		...buildEquipmentCells(equipment),
-		origin: bag?.origin,
-		process: bag?.process,
-		roastLevel: bag?.roast_level,
-		roastDate: bag?.roast_date,
-		bagWeight: bag?.weight_g,
-		...(bag && buildBagDetailCells(bag)),
+		...(bag && buildBagCells(bag)),
 		...(bag && buildAgeCells(shot, bag, parents)),
 		timeSource: shot.time_source,
 		firstDrip: shot.first_drip_s,
@@ -83,38 +84,17 @@ function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: P
 	});
 }
 
-export function exportShotsCsv(
-	team: Pick<TeamSummary, "id" | "name">,
-	task?: TaskOptions,
-): AppThunk<Promise<ExportFile>> {
-	return async (_dispatch, getState, gateways) => {
-		const scope = { ...selectJournalScope(getState()), teamId: team.id };
-		const progress = new ProgressTracker(gateways.clock, task);
-		const counts = await gateways.snapshots.countRecords(scope);
-		const parents: ParentsById = {
-			bags: new Map(),
-			setups: new Map(),
-			equipment: new Map(),
-			portion_batches: new Map(),
-		};
-		let writtenShotCount = 0;
-
-		return writeExportFile(
-			gateways,
-			{ contentName: "shots", teamName: team.name, fileType: "csv" },
-			async (file) => {
-				appendCsvHeader(file, LOG_HEADERS);
-				await gateways.snapshots.readSnapshot(scope, async (records) => {
-					const rows: CsvCell[][] = [];
-					for (const record of records) {
-						if (record.table === "shots") rows.push(buildShotCells(record, parents));
-						else if (isParent(record, parents)) addParent(parents, record);
-					}
-					appendCsvRows(file, rows);
-					writtenShotCount += rows.length;
-					await progress.reportProgress("Writing shots", writtenShotCount / counts.shots);
-				});
-			},
-		);
+function createRowBuilder(): RowBuilder {
+	const parents: ParentsById = {
+		bags: new Map(),
+		setups: new Map(),
+		equipment: new Map(),
+		portion_batches: new Map(),
+	};
+	return (record) => {
+		if (isParent(record, parents)) addParent(parents, record);
+		return record.table === "shots" ? buildShotCells(record, parents) : null;
 	};
 }
+
+export const SHOTS_CSV: CsvFormat = { contentName: "shots", headers: LOG_HEADERS, createRowBuilder };

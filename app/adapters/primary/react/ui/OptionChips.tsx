@@ -1,5 +1,5 @@
-import { Chip } from "@/app/adapters/primary/react/ui/Chip";
-import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
+import { Chip } from "./Chip";
+import { WrapRow } from "./WrapRow";
 
 interface OptionChipsProps<Option> {
 	options: readonly Option[];

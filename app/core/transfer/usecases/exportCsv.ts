@@ -1,0 +1,46 @@
+import { sum } from "d3-array";
+
+import { selectJournalScope } from "@/app/core/account/account.selector";
+import type { AppThunk } from "@/app/store/types";
+import type { TeamSummary } from "@/contract/api/accounts";
+import { type RecordContent, TABLE_NAMES } from "@/contract/records";
+
+import type { ExportFile } from "../documents.gateway";
+import { appendCsvHeader, appendCsvRows, type CsvCell } from "../files/csvText";
+import { writeExportFile } from "../files/writeExportFile";
+import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
+
+/** Receives every record of the journal, each parent before its children. Returns null for one that has no row. */
+export type RowBuilder = (record: RecordContent) => CsvCell[] | null;
+
+export interface CsvFormat {
+	/** Appears in the file name and the progress label. */
+	contentName: string;
+	headers: readonly string[];
+	createRowBuilder: () => RowBuilder;
+}
+
+export function exportCsv(
+	{ contentName, headers, createRowBuilder }: CsvFormat,
+	team: Pick<TeamSummary, "id" | "name">,
+	task?: TaskOptions,
+): AppThunk<Promise<ExportFile>> {
+	return async (_dispatch, getState, gateways) => {
+		const scope = { ...selectJournalScope(getState()), teamId: team.id };
+		const progress = new ProgressTracker(gateways.clock, task);
+		const counts = await gateways.snapshots.countRecords(scope);
+		const totalCount = sum(TABLE_NAMES, (table) => counts[table]);
+		const buildRow = createRowBuilder();
+		let readCount = 0;
+
+		return writeExportFile(gateways, { contentName, teamName: team.name, fileType: "csv" }, async (file) => {
+			appendCsvHeader(file, [...headers]);
+			await gateways.snapshots.readSnapshot(scope, async (records) => {
+				const rows = records.map(buildRow).filter((row) => row !== null);
+				appendCsvRows(file, rows);
+				readCount += records.length;
+				await progress.reportProgress(`Writing ${contentName}`, readCount / totalCount);
+			});
+		});
+	};
+}
