@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { BAG_RANGES } from "@/contract/bag";
 import { coffeeUseFieldsSchema } from "@/contract/coffeeUse";
-import { roundDecimal } from "@/contract/decimal";
+import { formatDecimal, roundDecimal } from "@/contract/decimal";
 import { createDecimalInputSchema, createOptionalTextInputSchema } from "@/contract/formInputs";
 import { portionCountSchema } from "@/contract/portionBatch";
 import {
@@ -53,6 +53,12 @@ export function countAvailablePortions(batch: PortionBatch, use: CoffeeUse | nul
 	return countPortionsLeft([batch]) + ownCount;
 }
 
+/** The grams that `use` can take from outside the portions: those that are left, and those that it already has. */
+function computeUsableGrams(bag: Bag, use: CoffeeUse | null): number {
+	const ownGrams = use && !findPortionBatch(bag, use.portion_batch_id) ? use.amount_g : 0;
+	return roundDecimal(computeLooseGrams(bag) + ownGrams, 1);
+}
+
 /** `use` is null for a new one. */
 export function createCoffeeUseFormSchema(bag: Bag, use: CoffeeUse | null) {
 	return formSchema.transform((values, context) => {
@@ -63,6 +69,15 @@ export function createCoffeeUseFormSchema(bag: Bag, use: CoffeeUse | null) {
 			notes: values.notes,
 		};
 		if (values.source === "bag") {
+			const usableGrams = computeUsableGrams(bag, use);
+			if (roundDecimal(values.amount_g, 1) > usableGrams) {
+				context.addIssue({
+					code: "custom",
+					path: ["amount_g"],
+					message: `Only ${formatDecimal(usableGrams)} g is in the bag. If it holds more, edit its Remaining.`,
+				});
+				return z.NEVER;
+			}
 			return { ...fields, amount_g: values.amount_g, portion_batch_id: null, portion_count: null };
 		}
 		const { portion_batch_id, portion_count } = values;

@@ -75,6 +75,21 @@ describe("a use", () => {
 		);
 	});
 
+	it("cannot take loose grams that are in frozen portions", async () => {
+		await addPortionBatch(app, bagId, { portion_count: 9 });
+		expect((await parseNewUse({ amount_g: "160" })).error?.issues[0]?.message).toBe(
+			"Only 18 g is in the bag. If it holds more, edit its Remaining.",
+		);
+	});
+
+	it("can be saved unchanged after it emptied the bag", async () => {
+		const useId = await addCoffeeUse(app, bagId, { amount_g: 180 });
+		const use = await app.gateways.stock.findCoffeeUse(app.scope, useId);
+		const bag = await readBag();
+		const values = buildCoffeeUseValues(bag, use, TODAY);
+		expect(createCoffeeUseFormSchema(bag, use).parse(values).amount_g).toBe(180);
+	});
+
 	it("opens an unopened bag", async () => {
 		const id = app.gateways.ids.createId();
 		await app.store.dispatch(
