@@ -19,8 +19,9 @@ export function MoreDetailsSection({ control, photo }: BagFieldProps & { photo: 
 		control,
 		name: ["price", "variety", "tasting_notes", "is_decaf", "draftPhotoFileName"],
 	});
-	const [isExpanded, setIsExpanded] = useState(photo.savedPhoto !== null);
-	if (!isExpanded && values.some(Boolean)) setIsExpanded(true);
+	const hasValue = photo.savedPhoto !== null || values.some(Boolean);
+	const [isExpanded, setIsExpanded] = useState(hasValue);
+	if (!isExpanded && hasValue) setIsExpanded(true);
 
 	if (!isExpanded) {
 		return (

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { useRecordForm } from "@/app/adapters/primary/react/features/records/viewModels/useRecordForm";
+import { useOpenAttachment } from "@/app/adapters/primary/react/features/photos/viewModels/useOpenAttachment";
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { bagFormSchema, type BagFormValues } from "@/app/core/bags/bagForm";
@@ -29,6 +30,7 @@ export function useBagForm({ bag, sourceBag, defaultValues, returnTo }: BagFormO
 	const navigation = useStackNavigation();
 	const [currency] = useState(() => defaultValues.currency ?? dispatch(getDefaultCurrency()));
 	// A photo can be copied only once its full file is on this device.
+	useOpenAttachment(sourceBag?.photo ?? null);
 	const inheritedPhoto = sourceBag?.photo?.fileName ? sourceBag.photo : null;
 
 	function leaveForm(bagId: string) {

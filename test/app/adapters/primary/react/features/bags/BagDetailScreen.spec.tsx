@@ -1,11 +1,13 @@
 import { fireEventAsync, screen, within } from "@testing-library/react-native";
 
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
+import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
 import { renderBagDetail, renderBagsTab } from "@/test/support/app/bagScreens";
 import { addBag, addShot, findBag } from "@/test/support/app/journalActions";
 import { pressButton } from "@/test/support/app/screenActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
-import { markJournalFetched } from "@/test/support/app/syncActions";
+import { markJournalFetched, startSyncedApp, syncInOrder } from "@/test/support/app/syncActions";
 
 let app: TestApp;
 
@@ -77,6 +79,28 @@ it("copies the coffee into a full, unopened bag without dates on Buy again", asy
 	);
 	await pressButton("Harbour Lane");
 	expect(await screen.findByText("Ethiopia")).toBeOnTheScreen();
+});
+
+it("copies a photo on Buy again when the device has only its thumbnail", async () => {
+	const server = new InMemorySyncServer();
+	const [phone, otherPhone] = [await startSyncedApp(server), await startSyncedApp(server)];
+	const key = { table: "bags", id: await addBag(otherPhone), slot: "photo" } as const;
+	await otherPhone.gateways.attachmentFiles.writeFile(
+		otherPhone.scope.accountId,
+		"bag.jpg",
+		Uint8Array.of(1),
+	);
+	await otherPhone.store.dispatch(writeJournal((writer) => writer.setAttachment(key, "bag.jpg")));
+	await syncInOrder(otherPhone, phone);
+	await renderBagDetail(phone);
+
+	await pressButton("Buy again");
+	await screen.findByRole("button", { name: "Remove photo" });
+	await pressButton("Save bag");
+
+	await screen.findByRole("tab", { name: "Unopened 2" });
+	const { items } = await phone.gateways.bags.listBags(phone.scope, {}, { cursor: null, limit: 2 });
+	expect(items.filter((bag) => bag.photo !== null)).toHaveLength(2);
 });
 
 it("deletes a bag without shots after confirmation", async () => {
