@@ -15,7 +15,8 @@ export type Figure = {
 	onPress?: () => void;
 };
 
-function FigureCell({ label, value, unit, tone, onPress }: Figure) {
+function FigureCell({ label, value, unit, tone, onPress, isHalfWidth }: Figure & { isHalfWidth: boolean }) {
+	const style = [styles.figure, isHalfWidth && styles.halfWidth];
 	const valueVariant = useIsNarrowWindow() ? "title" : "figure";
 	const content = (
 		<>
@@ -35,11 +36,11 @@ function FigureCell({ label, value, unit, tone, onPress }: Figure) {
 		</>
 	);
 	return onPress ? (
-		<Touchable onPress={() => onPress()} style={styles.figure}>
+		<Touchable onPress={() => onPress()} style={style}>
 			{content}
 		</Touchable>
 	) : (
-		<View accessible style={styles.figure}>
+		<View accessible style={style}>
 			{content}
 		</View>
 	);
@@ -49,7 +50,7 @@ export function FigureRow({ figures }: { figures: readonly Figure[] }) {
 	return (
 		<View style={styles.row}>
 			{figures.map((figure, index) => (
-				<FigureCell key={index} {...figure} />
+				<FigureCell key={index} {...figure} isHalfWidth={figures.length === 2} />
 			))}
 		</View>
 	);
@@ -64,6 +65,8 @@ const styles = StyleSheet.create({
 		marginVertical: spacing.xs,
 	},
 	figure: { maxWidth: "100%", gap: spacing.xs },
+	// Under 50%, to leave room for the gap.
+	halfWidth: { minWidth: "48%" },
 	measurement: { flexDirection: "row", alignItems: "baseline", gap: 2 },
 	value: { flexShrink: 1, fontVariant: ["proportional-nums"] },
 });
