@@ -98,7 +98,7 @@ test("completing a bag records its verdict", async ({ account, openDevice }) => 
 	await pressButton(page, "Back");
 	await openBagSegment(page, "Completed");
 
-	await expect(getBagCard(page)).toContainText("Would buy again★ 4");
+	await expect(getBagCard(page)).toContainText("Would buy again★ 4.0");
 });
 
 test("the favourite of 83 completed bags is three taps from the Bags tab", async ({

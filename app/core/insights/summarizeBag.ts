@@ -4,7 +4,7 @@ import { formatISO } from "date-fns/formatISO";
 import { isGoodShot, isJudgedShot } from "@/app/core/dialIn/verdict";
 import { splitSearchTerms } from "@/app/core/journal/searchText";
 import type { BagFields } from "@/contract/bag";
-import { computeBagRating, computeCoffeeCost, getBagPrice } from "@/contract/bagFigures";
+import { computeBagRating, computeCoffeeCost, getBagPrice, omitDialInShots } from "@/contract/bagFigures";
 import type { CoffeeUseFields } from "@/contract/coffeeUse";
 import { computeRoastAge } from "@/contract/roastAge";
 import type { ShotFields } from "@/contract/shot";
@@ -58,7 +58,8 @@ function computeMeanRating(shots: ShotFields[]): number | null {
 }
 
 /** The number of the first good shot. Null if the shot before it was not judged, since that may have been good too. */
-function countDialInShots(shots: ShotFields[], firstGoodIndex: number): number | null {
+function countDialInShots(shots: ShotFields[]): number | null {
+	const firstGoodIndex = shots.findIndex(isGoodShot);
 	const previousShot = shots[firstGoodIndex - 1];
 	return firstGoodIndex === 0 || (previousShot && isJudgedShot(previousShot)) ? firstGoodIndex + 1 : null;
 }
@@ -112,9 +113,7 @@ function rateRoastAges({ bag, shots, freezeDatesByBatchId }: BagRecords): BagSum
 /** Returns a summary for `EVERYONE` and for each author. A bag that was neither used nor completed has none. */
 export function summarizeBag(records: BagRecords): BagSummary[] {
 	const { bag, shots, uses } = records;
-	const firstGoodIndex = shots.findIndex(isGoodShot);
-	// The shots that dial a bag in are its youngest and its worst, so they would count against fresh coffee.
-	const dialledInShots = shots.slice(Math.max(0, firstGoodIndex));
+	const dialledInShots = omitDialInShots(shots);
 	const personIds = new Set([EVERYONE, ...shots.flatMap((shot) => shot.author_id ?? [])]);
 
 	return [...personIds].flatMap((personId) => {
@@ -126,7 +125,8 @@ export function summarizeBag(records: BagRecords): BagSummary[] {
 		const lastDate = max(usage, ({ date }) => date) ?? (bag.completed_at && getLocalDate(bag.completed_at));
 		if (!lastDate) return [];
 
-		const meanShotRating = computeMeanRating(includedShots);
+		const ratingShots = dialledInShots.filter(isIncluded);
+		const meanShotRating = computeMeanRating(ratingShots);
 		const rating = isEveryone ? computeBagRating(bag, meanShotRating) : meanShotRating;
 		return {
 			personId,
@@ -135,12 +135,9 @@ export function summarizeBag(records: BagRecords): BagSummary[] {
 			currency: getBagPrice(bag)?.currency ?? null,
 			rating,
 			wouldBuyAgain: isEveryone ? bag.would_buy_again : null,
-			dialInShotCount: isIncluded(shots[0]) ? countDialInShots(shots, firstGoodIndex) : null,
+			dialInShotCount: isIncluded(shots[0]) ? countDialInShots(shots) : null,
 			usage,
-			ratings: [
-				...rateBagFields(bag, rating),
-				...rateRoastAges({ ...records, shots: dialledInShots.filter(isIncluded) }),
-			],
+			ratings: [...rateBagFields(bag, rating), ...rateRoastAges({ ...records, shots: ratingShots })],
 		};
 	});
 }

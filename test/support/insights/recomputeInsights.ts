@@ -1,5 +1,6 @@
 import { isGoodShot, isJudgedShot } from "@/app/core/dialIn/verdict";
 import type { DateRange, InsightsRequest } from "@/app/core/insights/insights.model";
+import { omitDialInShots } from "@/contract/bagFigures";
 import { FIELD_DEFAULTS, type FieldsByTable, type TableName } from "@/contract/records";
 import { computeRoastAge } from "@/contract/roastAge";
 
@@ -76,19 +77,18 @@ function listBags(app: TestApp, { personId, period }: InsightsRequest) {
 
 		const goodIndex = teamShots.findIndex(isGoodShot);
 		const isDialInKnown = goodIndex === 0 || (goodIndex > 0 && isJudgedShot(teamShots[goodIndex - 1]!));
-		const ageRatings = shots
-			.filter((shot) => teamShots.indexOf(shot) >= goodIndex)
-			.flatMap((shot) => {
-				const batch = batches.find(({ id, bag_id }) => id === shot.portion_batch_id && bag_id === bag.id);
-				const age = computeRoastAge(bag, new Date(shot.pulled_at), batch?.freeze_date);
-				return age ? { week: Math.min(4, Math.floor(age.unfrozenDays / 7)), rating: shot.rating } : [];
-			});
+		const dialledInShots = omitDialInShots(teamShots).filter((shot) => shots.includes(shot));
+		const ageRatings = dialledInShots.flatMap((shot) => {
+			const batch = batches.find(({ id, bag_id }) => id === shot.portion_batch_id && bag_id === bag.id);
+			const age = computeRoastAge(bag, new Date(shot.pulled_at), batch?.freeze_date);
+			return age ? { week: Math.min(4, Math.floor(age.unfrozenDays / 7)), rating: shot.rating } : [];
+		});
 		return {
 			...bag,
 			entries,
 			ageRatings,
 			lastDate: dates.at(-1) ?? (isEveryone && bag.completed_at ? getLocalDate(bag.completed_at) : null),
-			rating: (isEveryone ? bag.rating : null) ?? computeMean(shots.map((shot) => shot.rating)),
+			rating: (isEveryone ? bag.rating : null) ?? computeMean(dialledInShots.map((shot) => shot.rating)),
 			would_buy_again: isEveryone ? bag.would_buy_again : null,
 			coffeeKey: buildKey(`${bag.roaster}\n${bag.name}`),
 			dialInShotCount: isDialInKnown && shots[0] === teamShots[0] ? goodIndex + 1 : null,
@@ -177,6 +177,7 @@ export function recomputeInsights(app: TestApp, request: InsightsRequest) {
 	return {
 		...sumEntries(bags, { startDate: START_DATES[request.period], endDate: null }),
 		sumRange: (range: DateRange) => sumEntries(bags, range),
+		bags,
 		bagIds,
 		groups,
 		ungroupedBagIds: bagIds.filter((id) => !groups.some((group) => group.bagIds.includes(id))),

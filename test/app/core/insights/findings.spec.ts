@@ -108,6 +108,12 @@ describe("buy again", () => {
 		expect(await listCoffees()).toMatchObject([{ name: "Nyeri" }, { name: "House" }]);
 	});
 
+	it("ranks a verdict above an equal rating without one", async () => {
+		await addRatedBag([5], { name: "Nyeri", would_buy_again: true });
+		await addRatedBag([5], { name: "House" });
+		expect(await listCoffees()).toMatchObject([{ name: "Nyeri" }, { name: "House" }]);
+	});
+
 	it("follows the latest verdict", async () => {
 		await addShot(app, await addBag(app, { would_buy_again: true }), {
 			rating: 5,

@@ -69,7 +69,7 @@ export function createInsightsAdapter(database: AccountDatabase): InsightsGatewa
 						${buildSummarySource(teamId, filter)} GROUP BY coffee_key
 					)
 					WHERE coalesce(substr(latest_verdict, -1) = '1', rating >= ${minRating})
-					ORDER BY rating DESC, bagCount DESC, latest_bag DESC LIMIT ${limit}`,
+					ORDER BY rating DESC, latest_verdict IS NULL, bagCount DESC, latest_bag DESC LIMIT ${limit}`,
 			),
 
 		async countDialInShots({ accountId, teamId }, filter, trendBagCount) {

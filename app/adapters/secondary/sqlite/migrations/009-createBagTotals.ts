@@ -13,10 +13,15 @@ const BAG_TOTALS = `
 		dose_mg INTEGER NOT NULL DEFAULT 0,
 		rated_count INTEGER NOT NULL DEFAULT 0,
 		rating_sum INTEGER NOT NULL DEFAULT 0,
+		dial_in_rated_count INTEGER,
+		dial_in_rating_sum INTEGER,
 		last_pulled_at TEXT,
 		last_use_date TEXT,
 		status TEXT AS (iif(stored_status = 'unopened' AND shot_count > 0, 'open', stored_status)),
-		rating REAL AS (coalesce(verdict_rating, 1.0 * rating_sum / rated_count)),
+		rating REAL AS (coalesce(
+			verdict_rating,
+			1.0 * (rating_sum - coalesce(dial_in_rating_sum, 0)) / (rated_count - coalesce(dial_in_rated_count, 0))
+		)),
 		roast_date_key TEXT AS (coalesce(roast_date, '') || ' ' || created_at),
 		rating_key TEXT AS (printf('%.3f %d ', rating, coalesce(2 * would_buy_again, 1)) || created_at),
 		last_use_key TEXT AS (max(coalesce(last_pulled_at, ''), coalesce(last_use_date, '')) || ' ' || created_at),
@@ -68,13 +73,33 @@ function buildShotUpsert(selectChanges: string): string {
 			last_pulled_at = excluded.last_pulled_at`;
 }
 
+const MAX_DIAL_IN_RATING_COUNT = 8;
+const SHOT_RATING = "fields ->> '$.rating'";
+const FROM_RATED_SHOTS = `
+	FROM records INDEXED BY shots_by_rating
+	WHERE table_name = 'shots' AND deleted_at IS NULL AND ${SHOT_RATING} IS NOT NULL
+		AND bag_id = bag_totals.bag_id AND team_id = bag_totals.team_id`;
+
+/** Totals the ratings that `omitDialInShots` omits. The limit bounds the work, however many shots a bag has. */
+const UPDATE_DIAL_IN_TOTALS = `
+	UPDATE bag_totals SET (dial_in_rated_count, dial_in_rating_sum) = (
+		SELECT count(*), total(shot_rating) FROM (
+			SELECT ${SHOT_RATING} AS shot_rating ${FROM_RATED_SHOTS} AND ${SHOT_RATING} IN (1, 2, 3)
+				AND sort_value < (SELECT min(sort_value) ${FROM_RATED_SHOTS} AND ${SHOT_RATING} IN (4, 5))
+			LIMIT ${MAX_DIAL_IN_RATING_COUNT + 1}
+		) HAVING count(*) <= ${MAX_DIAL_IN_RATING_COUNT}
+	)`;
+
 function buildShotChange(row: TriggerRow): string {
 	const sign = row === "new" ? 1 : -1;
-	return buildShotUpsert(`VALUES (
+	const upsert = buildShotUpsert(`VALUES (
 		${row}.team_id, ${row}.bag_id, ${sign}, ${sign} * round(${row}.dose_g * 1000),
 		${sign} * (${row}.fields ->> '$.rating' IS NOT NULL), ${sign} * coalesce(${row}.fields ->> '$.rating', 0),
 		(SELECT max(sort_value) FROM live_shots WHERE bag_id = ${row}.bag_id AND team_id = ${row}.team_id)
 	)`);
+	return `${upsert};
+		${UPDATE_DIAL_IN_TOTALS}
+		WHERE team_id = ${row}.team_id AND bag_id = ${row}.bag_id AND ${row}.${SHOT_RATING} IS NOT NULL`;
 }
 
 const IS_LIVE_USE = "table_name = 'coffee_uses' AND deleted_at IS NULL";
@@ -106,5 +131,6 @@ export const CREATE_BAG_TOTALS = `
 		SELECT team_id, bag_id, count(*), total(round(dose_g * 1000)),
 			count(fields ->> '$.rating'), total(fields ->> '$.rating'), max(sort_value)
 		FROM live_shots GROUP BY bag_id, team_id`)};
+	${UPDATE_DIAL_IN_TOTALS};
 	${buildUseUpsert(`SELECT team_id, bag_id, max(${USE_DATE}) FROM records WHERE ${IS_LIVE_USE} GROUP BY bag_id, team_id`)};
 `;

@@ -2,8 +2,10 @@ import type { BagSortOrder } from "@/app/core/bags/bags.gateway";
 import type { PageCursor } from "@/app/core/journal/journal.model";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
+import { addOwnShot } from "@/test/support/app/householdActions";
 import { addBag, addShot, editRecord, findBag } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { getInsights } from "@/test/support/insights/insightsActions";
 
 let app: TestApp;
 
@@ -27,6 +29,36 @@ function deleteShot(id: string) {
 }
 
 describe("a bag's rating", () => {
+	describe.each([
+		{ ratings: [1, 2, 3, 5], expected: 5 },
+		{ ratings: [2, null, 4, 3, 5], expected: 4 },
+		{ ratings: [2, 3], expected: 2.5 },
+		{ ratings: [3, 3, 3, 3, 3, 3, 3, 3, 4], expected: 4 },
+		{ ratings: [3, 3, 3, 3, 3, 3, 3, 3, 3, 4], expected: 3.1 },
+	])("after shots rated $ratings", ({ ratings, expected }) => {
+		let bagId: string;
+
+		beforeEach(async () => {
+			bagId = await addBag(app, { origin: "Kenya" });
+			for (const rating of ratings) await addOwnShot(app, bagId, { rating });
+		});
+
+		it(`is ${expected} on its card`, async () => {
+			expect(await findBag(app, bagId)).toMatchObject({ overallRating: expected });
+		});
+
+		it(`is ${expected} in Insights`, async () => {
+			expect((await getInsights(app)).ratingGroups).toMatchObject([{ rating: expected }]);
+		});
+	});
+
+	it("counts the earlier shots again once the only good shot is deleted", async () => {
+		const bagId = await addBag(app);
+		await addOwnShot(app, bagId, { rating: 2 });
+		await deleteShot(await addOwnShot(app, bagId, { rating: 5 }));
+		expect(await findBag(app, bagId)).toMatchObject({ overallRating: 2 });
+	});
+
 	it("is 4.5 for shots rated 4, 5 and not at all", async () => {
 		const bagId = await addBag(app);
 		for (const rating of [4, 5, null]) await addShot(app, bagId, { rating });

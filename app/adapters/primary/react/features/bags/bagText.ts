@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
+import { formatMeanRating } from "@/app/adapters/primary/react/features/shots/formatRating";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { findDefaultBatchId } from "@/app/core/stock/shotPortion";
 import type { BagStatus, RoastLevel } from "@/contract/bag";
@@ -84,7 +85,7 @@ export function describeAgeAndStock(bag: Bag, today: string, doseGrams: number |
 
 /** "★ 4.3" */
 export function formatBagRating({ overallRating }: Pick<Bag, "overallRating">): string | null {
-	return overallRating === null ? null : `★ ${formatDecimal(overallRating, 1)}`;
+	return overallRating === null ? null : `★ ${formatMeanRating(overallRating)}`;
 }
 
 /** "Runs out in 2 shots", for an open bag that is nearly empty. */

@@ -12,7 +12,7 @@ import type {
 	RatingGroup,
 } from "@/app/core/insights/insights.model";
 import { formatCount } from "@/contract/counts";
-import { formatDecimal, formatInteger, roundDecimal } from "@/contract/decimal";
+import { formatDecimal, formatInteger } from "@/contract/decimal";
 import { formatMoney } from "@/contract/money";
 
 export const PERIOD_LABELS: Record<Period, string> = {
@@ -35,10 +35,6 @@ export const DIMENSION_TEXTS = {
 		formatSubject: (age: string) => `coffee at ${age}`,
 	},
 } satisfies Record<Dimension, object>;
-
-export function formatMeanRating(rating: number): string {
-	return roundDecimal(rating, 1).toFixed(1);
-}
 
 /** `teammateName` is null for the user's own figures and for the whole team's. */
 export function describeRatings(groups: RatingGroup[], dimension: Dimension, teammateName: string | null) {

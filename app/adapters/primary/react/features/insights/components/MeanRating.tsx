@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/app/adapters/primary/react/ui/Icon";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 
-import { formatMeanRating } from "../insightsText";
+import { formatMeanRating } from "@/app/adapters/primary/react/features/shots/formatRating";
 
 export function MeanRating({ rating }: { rating: number }) {
 	return (

@@ -32,7 +32,7 @@ it("shows a bag's roaster, name, roast date, age and remaining grams", async () 
 it("shows a bag's rating and the cost of a shot", async () => {
 	await addShot(app, await addBag(app, { price: 16, currency: "EUR" }), { dose_g: 18, rating: 4 });
 	await renderBagsTab(app);
-	expect(await screen.findByText("★ 4 · 1 shot · €1.15 a shot")).toBeOnTheScreen();
+	expect(await screen.findByText("★ 4.0 · 1 shot · €1.15 a shot")).toBeOnTheScreen();
 });
 
 it("warns when a bag is about to run out", async () => {
