@@ -6,15 +6,15 @@ import { listOpenConflicts } from "@/app/core/journal/recordVersions";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import { discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
 import { dismissConflict } from "@/app/core/sync/usecases/resolveConflict";
+import type { AttachmentKey } from "@/contract/attachments";
 import type { RecordKey, TableName } from "@/contract/records";
 import { listDifferingFields } from "@/contract/versions";
 import { encodeWeightCurve, type WeightCurve } from "@/contract/weightCurve";
-import { getPhotoKey } from "@/test/support/app/syncActions";
 
 import { assertRestoreUndoable } from "./conflictInvariants";
 import type { UserStep } from "./history";
 import type { SimulatedDevice } from "./SimulatedDevice";
-import { buildPhotoPath, getVersionId, type WriteLog } from "./WriteLog";
+import { buildPhotoPath, getVersionId, PHOTO_TABLES, type WriteLog } from "./WriteLog";
 
 const VALID_MARKER_YEAR = 2020;
 export const INVALID_MARKER_YEAR = 1999;
@@ -66,31 +66,31 @@ export class SimulatedUser {
 	async deleteRecord({ table, id }: RecordKey) {
 		let seenPaths: string[] = [];
 		const isSaved = await this.saveRecord({ table, id }, async (writer) => {
-			seenPaths = await this.listPhotoPaths(writer, id);
+			seenPaths = await this.listPhotoPaths(writer, { table, id, slot: "photo" });
 			await writer.deleteRecord({ table, id });
 		});
 		if (isSaved) for (const path of seenPaths) this.log.releasedPhotoPaths.add(path);
 	}
 
 	async setPhoto(jpeg: Uint8Array<ArrayBuffer> | null) {
-		const shotId = this.chooseId("shots");
-		if (!shotId) return;
+		const key = this.choosePhotoKey();
+		if (!key) return;
 		const { ids, attachmentFiles } = this.device.gateways;
 		const fileName = `${ids.createId()}.jpg`;
 		let updatedAt = "";
 		let seenPaths: string[] = [];
 		const isSaved = await this.device.runUseCase(
 			writeJournal(async (writer) => {
-				seenPaths = await this.listPhotoPaths(writer, shotId);
+				seenPaths = await this.listPhotoPaths(writer, key);
 				if (jpeg) await attachmentFiles.writeFile(this.device.options.session.user.id, fileName, jpeg);
-				await writer.setAttachment(getPhotoKey(shotId), jpeg && fileName);
-				updatedAt = (await writer.transaction.findAttachments([getPhotoKey(shotId)]))[0]!.updatedAt;
+				await writer.setAttachment(key, jpeg && fileName);
+				updatedAt = (await writer.transaction.findAttachments([key]))[0]!.updatedAt;
 			}),
 		);
 		if (!isSaved) return;
-		this.log.addPhotoWrite(this.step.deviceIndex, shotId, updatedAt);
+		this.log.addPhotoWrite(this.step.deviceIndex, key.id, updatedAt);
 		for (const path of seenPaths) this.log.releasedPhotoPaths.add(path);
-		if (jpeg) this.log.addedPhotoPaths.add(buildPhotoPath(shotId, jpeg));
+		if (jpeg) this.log.addedPhotoPaths.add(buildPhotoPath(key, jpeg));
 	}
 
 	async setCurve(curve: WeightCurve) {
@@ -107,8 +107,8 @@ export class SimulatedUser {
 	}
 
 	async openPhoto() {
-		const shotId = this.chooseId("shots");
-		if (shotId) await this.device.runUseCase(openAttachment(getPhotoKey(shotId)));
+		const key = this.choosePhotoKey();
+		if (key) await this.device.runUseCase(openAttachment(key));
 	}
 
 	/** Saves the unchanged form of each record whose attachment is in Review. */
@@ -147,6 +147,11 @@ export class SimulatedUser {
 		}
 	}
 
+	private choosePhotoKey(): AttachmentKey | undefined {
+		const record = this.chooseItem(this.listLiveRecords(...PHOTO_TABLES));
+		return record && { table: record.table, id: record.id, slot: "photo" };
+	}
+
 	private logChange(previous: StoredRecord | undefined, saved: StoredRecord | undefined) {
 		const parentId = previous && getVersionId(previous);
 		if (!saved || getVersionId(saved) === parentId) return;
@@ -158,12 +163,12 @@ export class SimulatedUser {
 		return this.device.options.session.user.id;
 	}
 
-	/** Lists the server path, present or future, of the photo that the device shows for `shotId`. */
-	private async listPhotoPaths({ transaction }: JournalWriter, shotId: string): Promise<string[]> {
-		const [photo] = await transaction.findAttachments([getPhotoKey(shotId)]);
+	/** Lists the server path, present or future, of the photo that the device shows for `key`. */
+	private async listPhotoPaths({ transaction }: JournalWriter, key: AttachmentKey): Promise<string[]> {
+		const [photo] = await transaction.findAttachments([key]);
 		if (photo?.path) return [photo.path];
 		const jpeg =
 			photo?.fileName && (await this.device.gateways.attachmentFiles.readFile(this.userId, photo.fileName));
-		return jpeg ? [buildPhotoPath(shotId, jpeg)] : [];
+		return jpeg ? [buildPhotoPath(key, jpeg)] : [];
 	}
 }

@@ -1,13 +1,18 @@
 import { createHash } from "node:crypto";
 
+import { buildAttachmentRoute } from "@/contract/api/attachments";
 import type { ServerRecord } from "@/contract/api/sync";
+import { type AttachmentKey, listSlots } from "@/contract/attachments";
+import { TABLE_NAMES } from "@/contract/records";
 import { listParentKeysByRule } from "@/contract/references";
 
 import { RECORD_GENERATORS } from "./recordGenerators";
 
+export const PHOTO_TABLES = TABLE_NAMES.filter((table) => listSlots(table).includes("photo"));
+
 interface PhotoWrite {
 	deviceIndex: number;
-	shotId: string;
+	recordId: string;
 	updatedAt: string;
 	state: "unsent" | "sent" | "sentBeforeRestore";
 }
@@ -37,8 +42,8 @@ export function getMarker({ table, fields }: Pick<ServerRecord, "table" | "field
 }
 
 /** The path that the server gives to `jpeg`. */
-export function buildPhotoPath(shotId: string, jpeg: Uint8Array): string {
-	return `/photos/${shotId}?v=${createHash("sha256").update(jpeg).digest("hex").slice(0, 32)}`;
+export function buildPhotoPath(key: AttachmentKey, jpeg: Uint8Array): string {
+	return `${buildAttachmentRoute(key)}?v=${createHash("sha256").update(jpeg).digest("hex").slice(0, 32)}`;
 }
 
 /** What the users of one team saved. The invariants compare it with what the server ends up holding. */
@@ -56,7 +61,7 @@ export class WriteLog {
 	readonly sentPhotoPaths = new Set<string>();
 	/** Purged records that a device brought back because it used them. That undoes a delete without a notice. */
 	readonly revivedIds = new Set<string>();
-	/** Each device's last photo write for each shot. */
+	/** Each device's last photo write for each record. */
 	readonly photoWrites = new Map<string, PhotoWrite>();
 
 	addWrite(
@@ -86,12 +91,12 @@ export class WriteLog {
 		this.revivedIds.add(record.id);
 	}
 
-	addPhotoWrite(deviceIndex: number, shotId: string, updatedAt: string): void {
-		this.photoWrites.set(`${deviceIndex}/${shotId}`, { deviceIndex, shotId, updatedAt, state: "unsent" });
+	addPhotoWrite(deviceIndex: number, recordId: string, updatedAt: string): void {
+		this.photoWrites.set(`${deviceIndex}/${recordId}`, { deviceIndex, recordId, updatedAt, state: "unsent" });
 	}
 
-	addSentPhoto(deviceIndex: number, shotId: string, updatedAt: string): void {
-		const write = this.photoWrites.get(`${deviceIndex}/${shotId}`);
+	addSentPhoto(deviceIndex: number, recordId: string, updatedAt: string): void {
+		const write = this.photoWrites.get(`${deviceIndex}/${recordId}`);
 		if (write && updatedAt < write.updatedAt) write.updatedAt = updatedAt;
 		if (write?.state === "unsent") write.state = "sent";
 	}

@@ -44,15 +44,15 @@ export function assertRestoreUndoable(previous: ServerRecord, restored: ServerRe
 	);
 }
 
-/** Each photo is on its live shot or in Review, unless a user who had it replaced, deleted or dismissed it. */
+/** Each photo is on its live record or in Review, unless a user who had it replaced, deleted or dismissed it. */
 export function assertNoPhotoVanished(log: WriteLog, { records }: TeamOutcome): void {
 	const keptPaths = records.flatMap(({ deleted_at, fields, conflicts = [] }) => [
 		deleted_at === null && fields.photo_path,
 		...conflicts.map(({ attachment }) => attachment?.path),
 	]);
 	for (const path of log.addedPhotoPaths) {
-		// Discard erases a photo with its shot.
-		if ([...log.discardedIds].some((shotId) => path.includes(shotId))) continue;
+		// Discard erases a photo with its record.
+		if ([...log.discardedIds].some((recordId) => path.includes(recordId))) continue;
 		assert(keptPaths.includes(path) || log.releasedPhotoPaths.has(path), `Photo ${path} vanished unseen`);
 	}
 }

@@ -8,7 +8,7 @@ import { readAttachment } from "@/server/attachments/readAttachments";
 
 import type { SimulatedDevice } from "./SimulatedDevice";
 import type { World } from "./World";
-import { buildPhotoPath } from "./WriteLog";
+import { buildPhotoPath, PHOTO_TABLES } from "./WriteLog";
 
 export interface TeamOutcome {
 	teamId: string;
@@ -88,27 +88,31 @@ export async function assertPhotosEqual(
 	outcome: TeamOutcome,
 ) {
 	const scope = { accountId: options.session.user.id, teamId: outcome.teamId };
-	for (const { id, fields } of listLiveRecords(outcome, "shots")) {
-		const key = { table: "shots", id, slot: "photo" } as const;
+	for (const { table, id, fields } of PHOTO_TABLES.flatMap((name) => listLiveRecords(outcome, name))) {
+		const key = { table, id, slot: "photo" } as const;
 		const [photo] = await gateways.journal.runTransaction(scope, (transaction) =>
 			transaction.findAttachments([key]),
 		);
-		assert.equal(photo?.path ?? null, fields.photo_path, `Shot ${id} has the wrong photo`);
+		assert.equal(photo?.path ?? null, fields.photo_path, `Record ${id} has the wrong photo`);
 
 		const serverJpeg = await readAttachment(server.database, scope.teamId, key);
 		const deviceJpeg =
 			photo?.fileName && (await gateways.attachmentFiles.readFile(scope.accountId, photo.fileName));
-		assert.equal(Boolean(deviceJpeg), Boolean(serverJpeg), `Only one side has a photo file for shot ${id}`);
+		assert.equal(Boolean(deviceJpeg), Boolean(serverJpeg), `Only one side has a photo file for record ${id}`);
 		if (!deviceJpeg || !serverJpeg) continue;
-		const isSamePhoto = serverJpeg.equals(deviceJpeg) || fields.photo_path === buildPhotoPath(id, deviceJpeg);
-		assert(isSamePhoto, `The photo file of shot ${id} is neither the upload nor the download`);
+		const isSamePhoto =
+			serverJpeg.equals(deviceJpeg) || fields.photo_path === buildPhotoPath(key, deviceJpeg);
+		assert(isSamePhoto, `The photo file of record ${id} is neither the upload nor the download`);
 
 		const serverThumbnail = await readAttachment(server.database, scope.teamId, key, "thumb");
 		const deviceThumbnail = await gateways.attachmentFiles.readFile(
 			scope.accountId,
 			photo.thumbnailFileName ?? "",
 		);
-		assert(deviceThumbnail && serverThumbnail?.equals(deviceThumbnail), `Shot ${id} has the wrong thumbnail`);
+		assert(
+			deviceThumbnail && serverThumbnail?.equals(deviceThumbnail),
+			`Record ${id} has the wrong thumbnail`,
+		);
 	}
 }
 

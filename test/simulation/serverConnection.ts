@@ -1,12 +1,14 @@
 import type { Fetch } from "@/app/adapters/secondary/http/HttpClient";
 import type { User } from "@/contract/api/accounts";
+import { buildAttachmentRoute } from "@/contract/api/attachments";
 import type { PushRecord } from "@/contract/api/sync";
+import type { AttachmentKey } from "@/contract/attachments";
 import { createSession } from "@/server/accounts/sessions";
 import { createInjectFetch } from "@/test/support/server/injectFetch";
 import type { TestServer } from "@/test/support/server/testServer";
 
 import { INVALID_MARKER_YEAR } from "./SimulatedUser";
-import { buildPhotoPath, getMarker, type WriteLog } from "./WriteLog";
+import { buildPhotoPath, getMarker, PHOTO_TABLES, type WriteLog } from "./WriteLog";
 
 interface ConnectionOptions {
 	server: TestServer;
@@ -20,6 +22,12 @@ interface ConnectionOptions {
 function invalidateMarkedRecord(record: PushRecord): PushRecord {
 	const isMarked = record.deleted_at === null && getMarker(record).startsWith(String(INVALID_MARKER_YEAR));
 	return isMarked ? { ...record, fields: { ...record.fields, created_at: null } } : record;
+}
+
+function parsePhotoKey(pathname: string): AttachmentKey | undefined {
+	const id = pathname.split("/")[2] ?? "";
+	const keys = PHOTO_TABLES.map((table): AttachmentKey => ({ table, id, slot: "photo" }));
+	return keys.find((key) => buildAttachmentRoute(key) === pathname);
 }
 
 /** Connects a device to the real server, and logs the timestamps with which its writes are sent. */
@@ -38,11 +46,11 @@ export function connectToServer({
 			return Response.json(await createSession(server.dependencies, server.database, user));
 
 		const log = logsByTeamId.get(searchParams.get("team") ?? "");
-		if (pathname.startsWith("/photos/")) {
+		const photoKey = parsePhotoKey(pathname);
+		if (photoKey) {
 			const photoTimestamp = searchParams.get("at");
-			const shotId = pathname.replace("/photos/", "");
-			if (photoTimestamp) log?.addSentPhoto(deviceIndex, shotId, photoTimestamp);
-			if (init.method === "PUT") log?.sentPhotoPaths.add(buildPhotoPath(shotId, init.body as Uint8Array));
+			if (photoTimestamp) log?.addSentPhoto(deviceIndex, photoKey.id, photoTimestamp);
+			if (init.method === "PUT") log?.sentPhotoPaths.add(buildPhotoPath(photoKey, init.body as Uint8Array));
 		}
 
 		let { body } = init;

@@ -67,13 +67,20 @@ export function assertNoPhotoLost({ devices }: World, log: WriteLog, { records }
 	const evictableWrites = writes.filter(
 		({ state, deviceIndex }) => state === "sentBeforeRestore" && devices[deviceIndex]?.wasDiskFull,
 	);
-	for (const { shotId, updatedAt } of writes) {
+	for (const { recordId, updatedAt } of writes) {
 		// A restored server gets back neither a photo that the cache has evicted nor those that it replaced.
-		if (evictableWrites.some((write) => write.shotId === shotId && write.updatedAt >= updatedAt)) continue;
-		// The purge and Discard erase a photo with its shot.
-		if (log.discardedIds.has(shotId) || log.listWrites(shotId).some(({ content }) => content === "deleted"))
+		if (evictableWrites.some((write) => write.recordId === recordId && write.updatedAt >= updatedAt))
 			continue;
-		const storedAt = records.find(({ id }) => id === shotId)?.fields.photo_updated_at;
-		assert(typeof storedAt === "string" && storedAt >= updatedAt, `A photo write of shot ${shotId} is lost`);
+		// The purge and Discard erase a photo with its record.
+		if (
+			log.discardedIds.has(recordId) ||
+			log.listWrites(recordId).some(({ content }) => content === "deleted")
+		)
+			continue;
+		const storedAt = records.find(({ id }) => id === recordId)?.fields.photo_updated_at;
+		assert(
+			typeof storedAt === "string" && storedAt >= updatedAt,
+			`A photo write of record ${recordId} is lost`,
+		);
 	}
 }
