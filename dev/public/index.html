@@ -26,6 +26,15 @@
 				display: flex !important;
 				visibility: hidden;
 			}
+			/* A phone draws no focus ring around a text input. Each field draws its own focus indicator. */
+			input:not([type^="date"]),
+			textarea {
+				outline: none;
+			}
+			/* Gesture Handler's inline touch-action: none would block the vertical scroll that a phone allows. */
+			[data-testid="taste-compass"] {
+				touch-action: pan-y !important;
+			}
 		</style>
 	</head>
 	<body>

@@ -91,9 +91,6 @@ const styles = StyleSheet.create({
 		fontFamily: typography.body.fontFamily,
 		fontSize: typography.body.fontSize,
 		color: colors.ink,
-		// FieldBox draws the focus indicator.
-		outlineStyle: "solid",
-		outlineWidth: 0,
 	},
 	multiline: { minHeight: 88, maxHeight: 200, textAlignVertical: "top" },
 	icon: { marginLeft: spacing.card, marginRight: -spacing.xs },

@@ -101,7 +101,5 @@ const styles = StyleSheet.create({
 		fontSize: typography.title.fontSize,
 		// Resets the library's weight: the font family carries its own.
 		fontWeight: "normal",
-		outlineStyle: "solid",
-		outlineWidth: 0,
 	},
 });

@@ -206,9 +206,6 @@ const styles = StyleSheet.create({
 		fontSize: typography.figure.fontSize,
 		fontVariant: typography.figure.fontVariant,
 		color: colors.ink,
-		// The enclosing view draws the focus indicator.
-		outlineStyle: "solid",
-		outlineWidth: 0,
 	},
 	fullWidth: { flex: 1, minWidth: 0, marginLeft: spacing.sm },
 	longText: { fontSize: typography.heading.fontSize },
