@@ -1,9 +1,9 @@
 import type { TestApp } from "@/test/support/app/startTestApp";
-import { createTestMember, type TestAccount } from "@/test/support/server/accounts";
+import { type TestAccount } from "@/test/support/server/accounts";
 import { backUpTeams } from "@/test/support/server/teamBackup";
 import type { TestServer } from "@/test/support/server/testServer";
 import { registerServerHooks } from "@/test/support/sync/serverFixture";
-import { startSyncedPhone } from "@/test/support/sync/startSyncedPhone";
+import { startSharedJournal } from "@/test/support/sync/startSharedJournal";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { listEditorIds } from "@/contract/conflicts";
 import { dismissAllConflicts, listConflicts, restoreFirstConflict } from "@/test/support/app/reviewActions";
@@ -11,7 +11,7 @@ import { listDifferences } from "@/app/adapters/primary/react/features/sync/conf
 import type { BagFields } from "@/contract/bag";
 import { SYNC_LIMITS } from "@/contract/limits";
 import type { ShotFields } from "@/contract/shot";
-import { addBag, addShot, editRecord, findBag } from "@/test/support/app/journalActions";
+import { editRecord, findBag } from "@/test/support/app/journalActions";
 import { findShot } from "@/test/support/app/shotFormActions";
 import { syncInOrder } from "@/test/support/app/syncActions";
 
@@ -29,12 +29,7 @@ let shotId: string;
 const OWNER_LEAD_MS = 60_000;
 
 beforeEach(async () => {
-	ownerPhone = await startSyncedPhone(server, owner);
-	bagId = await addBag(ownerPhone, { weight_g: 250 });
-	shotId = await addShot(ownerPhone, bagId, { dose_g: 18 });
-	await syncInOrder(ownerPhone);
-	member = await createTestMember(server, owner);
-	memberPhone = await startSyncedPhone(server, member);
+	({ member, ownerPhone, memberPhone, bagId, shotId } = await startSharedJournal(server, owner));
 });
 
 const syncOwnerFirst = () => syncInOrder(ownerPhone, memberPhone, ownerPhone);

@@ -1,8 +1,8 @@
 import type { TestApp } from "@/test/support/app/startTestApp";
-import { createTestAccount, createTestMember, type TestAccount } from "@/test/support/server/accounts";
+import { createTestAccount, type TestAccount } from "@/test/support/server/accounts";
 import type { TestServer } from "@/test/support/server/testServer";
 import { registerServerHooks } from "@/test/support/sync/serverFixture";
-import { startSyncedPhone } from "@/test/support/sync/startSyncedPhone";
+import { startSharedJournal } from "@/test/support/sync/startSharedJournal";
 import { bagFormSchema, buildBagEditValues } from "@/app/core/bags/bagForm";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { saveBag } from "@/app/core/bags/usecases/saveBag";
@@ -33,12 +33,7 @@ let shotId: string;
 const OWNER_LEAD_MS = 60_000;
 
 beforeEach(async () => {
-	ownerPhone = await startSyncedPhone(server, owner);
-	bagId = await addBag(ownerPhone, { weight_g: 250 });
-	shotId = await addShot(ownerPhone, bagId, { dose_g: 18 });
-	await syncInOrder(ownerPhone);
-	member = await createTestMember(server, owner);
-	memberPhone = await startSyncedPhone(server, member);
+	({ member, ownerPhone, memberPhone, bagId, shotId } = await startSharedJournal(server, owner));
 });
 
 const syncOwnerFirst = () => syncInOrder(ownerPhone, memberPhone, ownerPhone);

@@ -86,7 +86,7 @@ describe("an interruption in the middle of a push's transaction", () => {
 		await startProcess(new URL(serverProcess.url).port);
 	}
 
-	async function cutDatabaseConnections(_serverProcess: ServerProcess, client: Client) {
+	async function terminateDatabaseConnections(_serverProcess: ServerProcess, client: Client) {
 		await client.query(`
 			select pg_terminate_backend(pid) from pg_stat_activity
 			where datname = current_database() and pid <> pg_backend_pid()`);
@@ -113,7 +113,7 @@ describe("an interruption in the middle of a push's transaction", () => {
 
 	describe.each([
 		["by a kill of the server process", killAndRestartProcess],
-		["by a cut of its database connections", cutDatabaseConnections],
+		["by the termination of its database connections", terminateDatabaseConnections],
 	])("%s", (_name, interrupt) => {
 		let app: TestApp;
 		beforeEach(async () => {
