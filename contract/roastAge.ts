@@ -1,4 +1,5 @@
 import type { BagFields } from "./bag";
+import { clampNumber } from "./clampNumber";
 import { findPortionBatch, type PortionStock } from "./portionStock";
 import type { ShotFields } from "./shot";
 
@@ -31,7 +32,7 @@ export function countFrozenDays(bag: BagDates, date: Date, portionFreezeDate: st
 	const clampToLifetime = (calendarDate: string | null) =>
 		calendarDate === null
 			? currentDay
-			: Math.min(Math.max(parseEpochDay(calendarDate), roastDay), currentDay);
+			: clampNumber(parseEpochDay(calendarDate), { min: roastDay, max: currentDay });
 
 	const lastDayInBag = clampToLifetime(portionFreezeDate);
 	const bagFrozenDays =

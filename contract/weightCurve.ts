@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { clampNumber } from "./clampNumber";
 import { formatDecimal } from "./decimal";
 
 export const CURVE_LIMITS = { byteCount: 16_384, seconds: 300, grams: 1000 };
@@ -46,7 +47,7 @@ export function buildWeightCurve(samples: readonly WeightSample[]): WeightCurve 
 		const after = sortedSamples[index + 1] ?? before;
 		while (weights.length / SAMPLES_PER_SECOND <= Math.min(after.timeSeconds, CURVE_LIMITS.seconds)) {
 			const grams = interpolateGrams(before, after, weights.length / SAMPLES_PER_SECOND);
-			weights.push(Math.round(Math.min(Math.max(grams, 0), CURVE_LIMITS.grams) * DECIGRAMS_PER_GRAM));
+			weights.push(Math.round(clampNumber(grams, { min: 0, max: CURVE_LIMITS.grams }) * DECIGRAMS_PER_GRAM));
 		}
 	}
 	return weightCurveSchema.safeParse({ hz: SAMPLES_PER_SECOND, weights_dg: weights }).data ?? null;

@@ -6,7 +6,7 @@ import { CONVENTIONAL_TARGET, TIME_TOLERANCES } from "@/app/core/dialIn/target";
 import type { Dial } from "@/app/core/grinders/dial.model";
 import { parsePosition } from "@/app/core/grinders/dialPositions";
 import { inferDial } from "@/app/core/grinders/inferDial";
-import { clamp } from "@/app/core/shotTime/statistics";
+import { clampNumber } from "@/contract/clampNumber";
 import { roundDecimal } from "@/contract/decimal";
 import { SHOT_RANGES, shotFieldsSchema } from "@/contract/shot";
 import { SeededRandom } from "@/dev/bench/SeededRandom";
@@ -42,7 +42,7 @@ export function pickCoffee(random: SeededRandom): SimulatedCoffee {
 
 export function addNoise(random: SeededRandom, time_s: number): number {
 	const channelFactor = random.pickBoolean(NOISE.channelPercentage) ? NOISE.channelTimeFactor : 1;
-	return clamp(Math.round(time_s * channelFactor * random.pickFactor(NOISE.time)), SHOT_RANGES.time_s);
+	return clampNumber(Math.round(time_s * channelFactor * random.pickFactor(NOISE.time)), SHOT_RANGES.time_s);
 }
 
 /** The app is not told where the dial ends, so a turn past the end stops there. */

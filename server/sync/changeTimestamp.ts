@@ -1,3 +1,5 @@
+import { clampNumber } from "@/contract/clampNumber";
+
 // A change timestamp is ISO 8601 in UTC with six fraction digits, so two of them compare correctly as strings.
 
 /** Reads ISO 8601 or PostgreSQL's text as microseconds since the epoch. */
@@ -13,5 +15,7 @@ export function formatChangeTimestamp(microseconds: number): string {
 
 /** Converts any valid timestamp, limited to the range in which microseconds are safe integers. */
 export function toChangeTimestamp(timestamp: string): string {
-	return formatChangeTimestamp(Math.min(Math.max(parseMicroseconds(timestamp), 0), Number.MAX_SAFE_INTEGER));
+	return formatChangeTimestamp(
+		clampNumber(parseMicroseconds(timestamp), { min: 0, max: Number.MAX_SAFE_INTEGER }),
+	);
 }

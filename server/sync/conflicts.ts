@@ -13,7 +13,7 @@ import { SYNC_LIMITS } from "@/contract/limits";
 import { listEditIds } from "@/contract/versions";
 
 /** Every write of a record reads all its conflicts, so their size needs a bound. */
-export const MAX_STORED_CONFLICT_BYTES = 4 * 1024 * 1024;
+const MAX_STORED_CONFLICT_BYTES = 4 * 1024 * 1024;
 
 /** Stands in for the `edit_id` of a client that sends none. A retry has the same hash. */
 export function hashVersion({ updated_at, deleted_at, fields }: RecordVersion): string {

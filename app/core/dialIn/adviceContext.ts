@@ -30,7 +30,11 @@ export interface AdviceContext {
 }
 
 /** A time just off target may be noise, unless the taste or the shot before says otherwise. */
-function judgeFlow(shot: ShotFields, lastShot: ShotFields | undefined, target: Target): FlowFault | null {
+function findConfirmedFlowFault(
+	shot: ShotFields,
+	lastShot: ShotFields | undefined,
+	target: Target,
+): FlowFault | null {
 	const flowFault = findMeasuredFlowFault(shot, target, TIME_TOLERANCES.none);
 	if (!flowFault) return null;
 	const extraction = findTasteFault(shot)?.extraction ?? 0;
@@ -60,7 +64,9 @@ export function buildAdviceContext(shot: ShotFields, history: GrinderHistory): A
 		bagShots,
 		target,
 		dripTarget,
-		flowFault: dripTarget ? findFlowFault(shot, dripTarget) : judgeFlow(shot, bagShots[0], target),
+		flowFault: dripTarget
+			? findFlowFault(shot, dripTarget)
+			: findConfirmedFlowFault(shot, bagShots[0], target),
 		tasteFault: findTasteFault(shot),
 		dial: limitToLikelyRange(history.dial),
 		model,

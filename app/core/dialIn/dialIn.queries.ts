@@ -1,6 +1,6 @@
 import { findNextSetup } from "@/app/core/equipment/equipmentLists";
 import type { PageCursor } from "@/app/core/journal/journal.model";
-import { findSetupSourceShot } from "@/app/core/shots/previousShots";
+import { findSetupSourceShot, LATEST_SHOT_PAGE } from "@/app/core/shots/previousShots";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { createQueryFn, queryApi } from "@/app/store/queryApi";
 
@@ -11,7 +11,6 @@ import { readAdvice, readBagSuggestion, readFormSuggestion, readGrinderHistory }
 import { findBestShot } from "./verdict";
 
 const CHARTED_SHOT_PAGE = { cursor: null, limit: 60 };
-const LATEST_SHOT_PAGE = { cursor: null, limit: 1 };
 
 interface BagDialIn {
 	/** The bag's latest shots, oldest first. */

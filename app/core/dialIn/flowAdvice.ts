@@ -1,5 +1,5 @@
 import { convertToLogTime } from "@/app/core/shotTime/logTime";
-import { clamp } from "@/app/core/shotTime/statistics";
+import { clampNumber } from "@/contract/clampNumber";
 import { roundDecimal } from "@/contract/decimal";
 import { formatRatio } from "@/contract/ratio";
 import { SHOT_RANGES } from "@/contract/shot";
@@ -56,7 +56,7 @@ function planGrindCorrection(
 function findCorrectedDose({ shot, bagShots }: AdviceContext, fault: FlowFault): number | null {
 	const dose_g = roundDecimal(shot.dose_g + CORRECTION_SIGNS[fault] * DOSE_CHANGE_G);
 	const fitsBasket = Math.abs(dose_g - (bagShots.at(-1) ?? shot).dose_g) <= 1.5 * DOSE_CHANGE_G;
-	return fitsBasket && dose_g === clamp(dose_g, SHOT_RANGES.dose_g) ? dose_g : null;
+	return fitsBasket && dose_g === clampNumber(dose_g, SHOT_RANGES.dose_g) ? dose_g : null;
 }
 
 function correctFlow(
@@ -84,7 +84,7 @@ export function adviseOnFlow(context: AdviceContext): Advice | null {
 export function adviseOnRatio(context: AdviceContext): Advice | null {
 	const { shot, target, flowFault, predictTime } = context;
 	if (!hasRatioFault(shot, target, flowFault)) return null;
-	const yield_g = clamp(Math.round(shot.dose_g * target.ratio), SHOT_RANGES.yield_g);
+	const yield_g = clampNumber(Math.round(shot.dose_g * target.ratio), SHOT_RANGES.yield_g);
 	const ratioClause = `${yield_g < shot.yield_g ? "went on to" : "stopped at"} ${formatRatio(shot)}`;
 	const finding = describeFaults(context, ratioClause);
 	const fault =

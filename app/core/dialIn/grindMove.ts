@@ -1,7 +1,7 @@
 import type { Dial } from "@/app/core/grinders/dial.model";
 import { formatSetting, snapPosition, stepSetting } from "@/app/core/grinders/dialPositions";
 import type { ShotTimeModel } from "@/app/core/shotTime/shotTime.model";
-import { clamp } from "@/app/core/shotTime/statistics";
+import { clampNumber } from "@/contract/clampNumber";
 
 import type { AdviceContext } from "./adviceContext";
 import type { Adjustment, GrindDirection } from "./dialIn.model";
@@ -15,7 +15,7 @@ const MAX_ADJUSTMENT_COUNT = 12;
 export function computeMove({ slope, adjustmentSize }: ShotTimeModel, effect: number): number {
 	const max = MAX_ADJUSTMENT_COUNT * adjustmentSize;
 	const cautiousSlope = Math.sign(slope.mean) * Math.sqrt(slope.mean ** 2 + slope.variance);
-	return clamp(effect / cautiousSlope, { min: -max, max });
+	return clampNumber(effect / cautiousSlope, { min: -max, max });
 }
 
 /** False for a setting that was probably mistyped, and must not be offered again. */

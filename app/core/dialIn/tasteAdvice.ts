@@ -1,5 +1,5 @@
 import { formatSetting } from "@/app/core/grinders/dialPositions";
-import { clamp } from "@/app/core/shotTime/statistics";
+import { clampNumber } from "@/contract/clampNumber";
 import type { CompassPoint } from "@/contract/compass";
 import { roundDecimal } from "@/contract/decimal";
 import { SHOT_RANGES, type ShotFields } from "@/contract/shot";
@@ -26,7 +26,7 @@ type Planner = (context: AdviceContext, amount: number) => Adjustment | null;
 
 const planYield: Planner = ({ shot, target }, amount) => {
 	const fraction = Math.sign(amount) * YIELD_FRACTION.base + amount * YIELD_FRACTION.perCompassStep;
-	const yield_g = clamp(Math.round(shot.yield_g * (1 + fraction)), SHOT_RANGES.yield_g);
+	const yield_g = clampNumber(Math.round(shot.yield_g * (1 + fraction)), SHOT_RANGES.yield_g);
 	const ratioFactor = (yield_g / shot.dose_g / target.ratio) ** Math.sign(amount);
 	return ratioFactor <= MAX_RATIO_FACTOR && (yield_g - shot.yield_g) * amount > 0
 		? { changes: { yield_g } }
@@ -47,7 +47,7 @@ const planGrind: Planner = (context, amount) => {
 const planTemperature: Planner = ({ shot }, amount) => {
 	if (shot.temp_c === null) return null;
 	const temp_c = roundDecimal(
-		clamp(shot.temp_c + Math.sign(amount) * TEMPERATURE_CHANGE_C, TEMPERATURE_RANGE_C),
+		clampNumber(shot.temp_c + Math.sign(amount) * TEMPERATURE_CHANGE_C, TEMPERATURE_RANGE_C),
 	);
 	return (temp_c - shot.temp_c) * amount > 0 ? { changes: { temp_c } } : null;
 };

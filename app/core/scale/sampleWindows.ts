@@ -10,7 +10,7 @@ const TIME_EPSILON_SECONDS = 1e-6;
 type Samples = readonly WeightSample[];
 
 /** The index of the last sample at or before `timeSeconds`, or 0 if there is none. */
-export function findSampleIndex(samples: Samples, timeSeconds: number): number {
+function findSampleIndex(samples: Samples, timeSeconds: number): number {
 	const index = samples.findLastIndex((sample) => sample.timeSeconds <= timeSeconds + TIME_EPSILON_SECONDS);
 	return Math.max(index, 0);
 }

@@ -1,9 +1,10 @@
 import type { Dial } from "@/app/core/grinders/dial.model";
 import { isPositionInRange, parsePosition } from "@/app/core/grinders/dialPositions";
+import { clampNumber } from "@/contract/clampNumber";
 
 import { convertToLogTime, USUAL_TIME_S } from "./logTime";
 import type { DialScale, TimedShot } from "./shotTime.model";
-import { clamp, findMedian } from "./statistics";
+import { findMedian } from "./statistics";
 
 /** Most dials count from near the point where the burrs touch, so adjustments scale with the setting. */
 const ADJUSTMENT_FRACTION = { usual: 0.1, max: 0.3 };
@@ -37,7 +38,7 @@ export function inferDialScale(shots: readonly TimedShot[], dial: Dial): DialSca
 	});
 	const medianPosition = findMedian(positionedShots.map(({ position }) => position)) ?? 0;
 	const defaultSize = Math.max(dial.step, ADJUSTMENT_FRACTION.usual * medianPosition);
-	const adjustmentSize = clamp(findMedian([defaultSize, ...listAdjustments(positionedShots)]) ?? 0, {
+	const adjustmentSize = clampNumber(findMedian([defaultSize, ...listAdjustments(positionedShots)]) ?? 0, {
 		min: dial.step,
 		max: (defaultSize * ADJUSTMENT_FRACTION.max) / ADJUSTMENT_FRACTION.usual,
 	});

@@ -1,6 +1,5 @@
+import { clampNumber } from "@/contract/clampNumber";
 import { SHOT_RANGES } from "@/contract/shot";
-
-import { clamp } from "./statistics";
 
 export const USUAL_TIME_S = 28;
 
@@ -16,5 +15,5 @@ export function convertToLogTime(time_s: number): number {
 
 export function convertFromLogTime(logTime: number): number {
 	const flowTime_s = Math.exp(logTime);
-	return clamp(Math.min(flowTime_s + FILL_TIME_S, flowTime_s / MIN_FLOW_FRACTION), SHOT_RANGES.time_s);
+	return clampNumber(Math.min(flowTime_s + FILL_TIME_S, flowTime_s / MIN_FLOW_FRACTION), SHOT_RANGES.time_s);
 }

@@ -11,7 +11,3 @@ export function findQuantile(values: readonly number[], fraction: number): numbe
 export function findMedian(values: readonly number[]): number | undefined {
 	return findQuantile(values, 0.5);
 }
-
-export function clamp(value: number, { min, max }: { min: number; max: number }): number {
-	return Math.min(max, Math.max(min, value));
-}

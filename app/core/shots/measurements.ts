@@ -1,3 +1,4 @@
+import { clampNumber } from "@/contract/clampNumber";
 import { type DecimalUnit, formatDecimal, parseDecimal } from "@/contract/decimal";
 import { SHOT_RANGES } from "@/contract/shot";
 import { convertFromCelsius, getTemperatureRange, type TemperatureUnit } from "@/contract/temperature";
@@ -29,5 +30,5 @@ export function getTemperatureScale(unit: TemperatureUnit): StepperScale {
 export function stepMeasurement(text: string, direction: 1 | -1, scale: StepperScale): string {
 	const value = parseDecimal(text, scale.unit);
 	if (value === null) return String(scale.typicalValue);
-	return formatDecimal(Math.min(scale.max, Math.max(scale.min, value + direction * scale.step)));
+	return formatDecimal(clampNumber(value + direction * scale.step, scale));
 }

@@ -4,7 +4,7 @@ import type { ShotFields } from "@/contract/shot";
 
 import type { Shot, ShotFilter } from "./shots.gateway";
 
-const LATEST_SHOT_PAGE = { cursor: null, limit: 1 };
+export const LATEST_SHOT_PAGE = { cursor: null, limit: 1 };
 const RECENT_SHOTS_PAGE = { cursor: null, limit: 20 };
 
 /** The latest shot of the first of `filters` that has one. */

@@ -2,6 +2,7 @@ import { createQueryFn, PAGING_OPTIONS, queryApi } from "@/app/store/queryApi";
 import type { Page, PageCursor } from "@/app/core/journal/journal.model";
 
 import { SUGGESTED_DESCRIPTOR_COUNT } from "./descriptors";
+import { LATEST_SHOT_PAGE } from "./previousShots";
 import { readShotDrafts, type ShotDraft } from "./shotDraft";
 import type { Shot, ShotFilter } from "./shots.gateway";
 
@@ -22,7 +23,7 @@ export const shotQueries = queryApi.injectEndpoints({
 		}),
 		findLatestShot: build.query<Shot | null, ShotFilter>({
 			queryFn: createQueryFn(async ({ shots }, scope, filter) => {
-				const page = await shots.listShots(scope, filter, { cursor: null, limit: 1 });
+				const page = await shots.listShots(scope, filter, LATEST_SHOT_PAGE);
 				return page.items[0] ?? null;
 			}),
 			providesTags: ["shots", "bags"],

@@ -5,7 +5,12 @@ import type { Suggestion } from "@/app/core/dialIn/dialIn.model";
 import { readBagSuggestion } from "@/app/core/dialIn/readSuggestions";
 import { findNextSetup } from "@/app/core/equipment/equipmentLists";
 import type { JournalScope } from "@/app/core/journal/journal.model";
-import { findLatestBagShot, findLatestOwnShot, findSetupSourceShot } from "@/app/core/shots/previousShots";
+import {
+	findLatestBagShot,
+	findLatestOwnShot,
+	findSetupSourceShot,
+	LATEST_SHOT_PAGE,
+} from "@/app/core/shots/previousShots";
 import { pickRecipe, STARTER_RECIPE } from "@/app/core/shots/recipe";
 import type { AvailableBag } from "@/app/core/shots/shots.gateway";
 import { findDefaultBatchId } from "@/app/core/stock/shotPortion";
@@ -77,7 +82,7 @@ export async function readUpNext(
 	const [suggestion, bag, [lastShot]] = await Promise.all([
 		readBagSuggestion(gateways, scope, bagId, setup, equipment),
 		openBags.items.find(({ id }) => id === bagId) ?? gateways.bags.findBag(scope, bagId),
-		gateways.grinders.listGrinderShots(scope, { grinderId }, { cursor: null, limit: 1 }),
+		gateways.grinders.listGrinderShots(scope, { grinderId }, LATEST_SHOT_PAGE),
 	]);
 	if (!bag) return null;
 

@@ -44,7 +44,7 @@ export function recoverDraftPhoto(): AppThunk<Promise<string | null>> {
 }
 
 /** Resolves to the name of a permanent copy. The draft keeps its file, in case the save then fails. */
-export function copyDraftPhoto(draftFileName: string): AppThunk<Promise<string>> {
+function copyDraftPhoto(draftFileName: string): AppThunk<Promise<string>> {
 	return async (_dispatch, getState, { attachmentFiles, ids }) => {
 		const { accountId } = selectJournalScope(getState());
 		const draftUri = await attachmentFiles.resolveUri(accountId, draftFileName);

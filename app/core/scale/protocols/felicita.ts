@@ -1,3 +1,5 @@
+import { clampNumber } from "@/contract/clampNumber";
+
 import { readBytes } from "./bytes";
 import type { FrameResult, ScaleProtocol } from "./protocol.model";
 
@@ -10,7 +12,7 @@ const TARE_COMMAND = [0x54];
 
 function convertToPercent(batteryLevel: number): number {
 	const fraction = (batteryLevel - BATTERY_LEVELS.empty) / (BATTERY_LEVELS.full - BATTERY_LEVELS.empty);
-	return Math.round(100 * Math.min(1, Math.max(0, fraction)));
+	return Math.round(100 * clampNumber(fraction, { min: 0, max: 1 }));
 }
 
 function decodeFrame(bytes: DataView): FrameResult {

@@ -50,7 +50,7 @@ function readStatedParts({ row, fields }: SheetShot, readCell: CellReader): Stat
 	};
 }
 
-function formatRecipe(fields: ShotFields): string {
+function buildRecipeKey(fields: ShotFields): string {
 	return RECIPE_FIELDS.map((name) => fields[name])
 		.join("\n")
 		.toLowerCase();
@@ -78,14 +78,14 @@ async function listCandidates(shots: SheetShot[], { batch, lookup, progress }: M
 	const days = new Set(
 		[...shotDays].flatMap((day) => [-1, 0, 1].map((dayCount) => addDays(day, dayCount).toISOString())),
 	);
-	const recipes = new Set(shots.map((shot) => formatRecipe(shot.fields)));
+	const recipeKeys = new Set(shots.map((shot) => buildRecipeKey(shot.fields)));
 	const creationTimestamps = new Set(shots.map((shot) => shot.fields.created_at));
 
 	const candidatesById = new Map<string, StoredShot>();
 	async function addCandidates(filter: StoredShotFilter) {
 		for (const stored of await lookup.listStoredShots(filter)) {
 			const isSimilar =
-				recipes.has(formatRecipe(stored.fields)) || creationTimestamps.has(stored.fields.created_at);
+				recipeKeys.has(buildRecipeKey(stored.fields)) || creationTimestamps.has(stored.fields.created_at);
 			if (isSimilar && !isUndone(stored)) candidatesById.set(stored.id, stored);
 		}
 	}
@@ -153,7 +153,7 @@ export async function matchShots(shots: SheetShot[], context: MatchContext): Pro
 		[
 			parts.hasCoffee && normalizeName(coffeeNamesByBagId.get(fields.bag_id) ?? fields.bag_id),
 			parts.hasDate && startOfDay(fields.pulled_at).getTime(),
-			formatRecipe(fields),
+			buildRecipeKey(fields),
 		].join("\n");
 
 	const readCell = createCellReader(batch.options.columns);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 
-type WrapRowProps = { children: ReactNode; variant?: "pills" | "chips" };
+type WrapRowProps = { children: ReactNode; variant?: "pills" | "chips" | "heading" };
 
 export function WrapRow({ children, variant = "pills" }: WrapRowProps) {
 	return <View style={[styles.row, styles[variant]]}>{children}</View>;
@@ -14,4 +14,5 @@ const styles = StyleSheet.create({
 	pills: { gap: 6 },
 	// A chip's touch target is taller than its outline, which already separates the lines.
 	chips: { columnGap: spacing.sm, marginVertical: -spacing.xs },
+	heading: { justifyContent: "space-between", columnGap: spacing.sm },
 });

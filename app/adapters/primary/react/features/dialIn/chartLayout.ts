@@ -1,4 +1,5 @@
 import { getMeasuredTime } from "@/app/core/dialIn/timedShots";
+import { clampNumber } from "@/contract/clampNumber";
 import { formatDecimal } from "@/contract/decimal";
 import { computeRatio, formatRatio } from "@/contract/ratio";
 import type { ShotFields } from "@/contract/shot";
@@ -95,6 +96,6 @@ export function computeChartLayout(
 		points,
 		labels: omitOverlappingLabels(labels),
 		ticks: omitOverlappingLabels(ticks),
-		dotRadius: Math.min(DOT_RADIUS.max, Math.max(DOT_RADIUS.min, pointSpacing / 3)),
+		dotRadius: clampNumber(pointSpacing / 3, DOT_RADIUS),
 	};
 }

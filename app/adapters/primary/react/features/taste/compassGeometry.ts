@@ -1,4 +1,5 @@
 import { BALANCED_POINT } from "@/app/core/shots/tasteWords";
+import { clampNumber } from "@/contract/clampNumber";
 import { COMPASS_EXTENT, type CompassPoint } from "@/contract/compass";
 
 export interface PlotPosition {
@@ -23,7 +24,7 @@ export function getCenterRadius(plotSize: number): number {
 
 export function clampAxisValue(value: number): number {
 	// Adding 0 turns -0 into 0.
-	return Math.max(-COMPASS_EXTENT, Math.min(COMPASS_EXTENT, value)) + 0;
+	return clampNumber(value, { min: -COMPASS_EXTENT, max: COMPASS_EXTENT }) + 0;
 }
 
 /** Maps `point` to a position in a square plot whose origin is its top left corner. */

@@ -1,9 +1,10 @@
-import { memo, useState } from "react";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Line, type LineProps } from "react-native-svg";
 
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { useLayoutWidth } from "@/app/adapters/primary/react/ui/useLayoutWidth";
 import { describeCurve } from "@/contract/weightCurve";
 
 import { CURVE_STROKE, CurvePlot, type CurvePlotProps, REFERENCE_STROKE } from "./CurvePlot";
@@ -19,7 +20,7 @@ export function CurveChart({
 	...plotProps
 }: CurveChartProps) {
 	const { curve, referenceCurve, isLive } = plotProps;
-	const [width, setWidth] = useState(0);
+	const { width, onLayout } = useLayoutWidth();
 	const sentences = [
 		"Weight over time",
 		// A screen reader restarts a focused label at each change.
@@ -28,7 +29,7 @@ export function CurveChart({
 	];
 	return (
 		<View accessible role="img" aria-label={sentences.filter(Boolean).join(". ")} style={styles.chart}>
-			<View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={{ height }}>
+			<View onLayout={onLayout} style={{ height }}>
 				{width > 0 && <CurvePlot {...plotProps} width={width} height={height} />}
 			</View>
 			{referenceCurve && (

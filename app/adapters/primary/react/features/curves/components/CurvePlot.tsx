@@ -3,8 +3,8 @@ import { line } from "d3-shape";
 import { memo } from "react";
 import Svg, { Circle, G, Line, Path, Text as SvgText } from "react-native-svg";
 
+import { AXIS_LABEL_PROPS, CHART_FONT_SIZE } from "@/app/adapters/primary/react/theme/charts";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
-import { fontFamilies } from "@/app/adapters/primary/react/theme/typography";
 import { formatDecimal } from "@/contract/decimal";
 import {
 	listCurveSamples,
@@ -14,7 +14,6 @@ import {
 } from "@/contract/weightCurve";
 
 const INSETS = { top: 18, right: 8, bottom: 20, left: 2 };
-const FONT_SIZE = 11;
 const TICK_COUNT = 4;
 // Live axes grow in steps, so that most samples redraw only the curve.
 const LIVE_AXES = { minSeconds: 30, stepSeconds: 5, stepGrams: 5 };
@@ -67,9 +66,9 @@ const Guides = memo(function Guides({
 }: Frame & Pick<CurvePlotProps, "referenceCurve" | "targetGrams">) {
 	const { xScale, yScale, buildPath } = createScales(frame);
 	const getAnchor = (x: number) =>
-		x < FONT_SIZE ? "start" : x > frame.width - 2 * FONT_SIZE ? "end" : "middle";
+		x < CHART_FONT_SIZE ? "start" : x > frame.width - 2 * CHART_FONT_SIZE ? "end" : "middle";
 	return (
-		<G fontFamily={fontFamilies.medium} fontSize={FONT_SIZE} fill={colors.faint}>
+		<G {...AXIS_LABEL_PROPS}>
 			{(targetGrams ? [0, targetGrams] : [0]).map((grams) => (
 				<Line
 					key={grams}
@@ -81,13 +80,16 @@ const Guides = memo(function Guides({
 				/>
 			))}
 			{targetGrams ? (
-				<SvgText x={0} y={yScale(targetGrams) - FONT_SIZE / 2}>{`${formatDecimal(targetGrams)} g`}</SvgText>
+				<SvgText
+					x={0}
+					y={yScale(targetGrams) - CHART_FONT_SIZE / 2}
+				>{`${formatDecimal(targetGrams)} g`}</SvgText>
 			) : null}
 			{xScale.ticks(TICK_COUNT).map((seconds) => (
 				<SvgText
 					key={seconds}
 					x={xScale(seconds)}
-					y={frame.height - FONT_SIZE / 3}
+					y={frame.height - CHART_FONT_SIZE / 3}
 					textAnchor={getAnchor(xScale(seconds))}
 				>
 					{`${seconds} s`}

@@ -5,6 +5,7 @@ import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { formatCurveFigures } from "@/contract/weightCurve";
 
@@ -18,14 +19,14 @@ export function ShotCurveCard({ shot }: { shot: Shot }) {
 	const reference = useBestShotCurve(shot.bag_id, shot.id, shot);
 	return (
 		<Card aria-label="Weight">
-			<View style={styles.heading}>
+			<WrapRow variant="heading">
 				<Eyebrow>Weight</Eyebrow>
 				{curve && (
 					<Text variant="caption" tone="faint">
 						{formatCurveFigures(curve, shot.first_drip_s)}
 					</Text>
 				)}
-			</View>
+			</WrapRow>
 			{curve ? (
 				<CurveChart curve={curve} targetGrams={shot.yield_g} {...reference} />
 			) : (
@@ -60,12 +61,5 @@ function MissingCurve(curveState: ReturnType<typeof useShotCurve>) {
 }
 
 const styles = StyleSheet.create({
-	heading: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "center",
-		justifyContent: "space-between",
-		columnGap: spacing.gap,
-	},
 	placeholder: { minHeight: CURVE_CHART_HEIGHT, justifyContent: "center", gap: spacing.sm },
 });

@@ -2,13 +2,14 @@ import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
-import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { SegmentedControl } from "@/app/adapters/primary/react/ui/SegmentedControl";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { useIsNarrowWindow } from "@/app/adapters/primary/react/ui/useIsNarrowWindow";
+import { useLayoutWidth } from "@/app/adapters/primary/react/ui/useLayoutWidth";
+import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { getCompassPoint } from "@/contract/compass";
 
@@ -34,7 +35,7 @@ export const DialInCard = memo(function DialInCard({ shots, bagShotCount }: Dial
 	const navigation = useStackNavigation();
 	const tileSize = useIsNarrowWindow() ? TILE_SIZES.narrow : TILE_SIZES.regular;
 	const [metricName, setMetricName] = useState<keyof typeof METRICS>("time");
-	const [chartWidth, setChartWidth] = useState(0);
+	const { width: chartWidth, onLayout } = useLayoutWidth();
 	const latestShot = shots.at(-1);
 	if (!latestShot) return null;
 
@@ -42,19 +43,15 @@ export const DialInCard = memo(function DialInCard({ shots, bagShotCount }: Dial
 	const progress = describeProgress(shots, firstShotNumber);
 	return (
 		<Card aria-label="Dial-in" style={styles.card}>
-			<View style={styles.header}>
+			<WrapRow variant="heading">
 				<Eyebrow role="heading">{firstShotNumber > 1 ? `Dial-in · last ${shots.length}` : "Dial-in"}</Eyebrow>
 				<Text variant="captionStrong" tone={progress.isDialledIn ? "balanced" : "faint"}>
 					{progress.text}
 				</Text>
-			</View>
+			</WrapRow>
 			<View style={styles.row}>
 				<CompassPath size={tileSize} points={shots.flatMap((shot) => getCompassPoint(shot) ?? [])} />
-				<View
-					testID="shot-chart"
-					style={styles.chartColumn}
-					onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
-				>
+				<View testID="shot-chart" style={styles.chartColumn} onLayout={onLayout}>
 					{chartWidth > 0 && (
 						<ShotChart
 							shots={shots}
@@ -90,13 +87,6 @@ export const DialInCard = memo(function DialInCard({ shots, bagShotCount }: Dial
 
 const styles = StyleSheet.create({
 	card: { gap: 10 },
-	header: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "center",
-		justifyContent: "space-between",
-		columnGap: spacing.sm,
-	},
 	row: { flexDirection: "row", gap: 10 },
 	chartColumn: { flex: 1 },
 	controls: { flexDirection: "row", flexWrap: "wrap", gap: 10 },

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import Svg, { Circle, G, Polyline, Rect, Text as SvgText } from "react-native-svg";
 
 import { getTasteColor } from "@/app/adapters/primary/react/features/taste/tasteColor";
+import { AXIS_LABEL_PROPS, CHART_FONT_SIZE } from "@/app/adapters/primary/react/theme/charts";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { fontFamilies } from "@/app/adapters/primary/react/theme/typography";
@@ -10,7 +11,6 @@ import type { ShotFields } from "@/contract/shot";
 
 import { type ChartMetric, computeChartLayout } from "../chartLayout";
 
-const FONT_SIZE = 11;
 const SPOKEN_VALUE_COUNT = 6;
 
 interface ShotChartProps {
@@ -46,15 +46,15 @@ export function ShotChart({ shots, firstShotNumber, metric, width, height }: Sho
 				{points.map(({ shot, index, x, y }) => (
 					<Circle key={index} cx={x} cy={y} r={dotRadius} fill={getDotColor(shot)} />
 				))}
-				<G fontFamily={fontFamilies.bold} fontSize={FONT_SIZE} fill={colors.ink}>
+				<G fontFamily={fontFamilies.bold} fontSize={CHART_FONT_SIZE} fill={colors.ink}>
 					{labels.map(({ index, x, y, text }) => (
 						<SvgText key={index} x={x} y={y} textAnchor="middle">
 							{text}
 						</SvgText>
 					))}
 				</G>
-				<G fontFamily={fontFamilies.medium} fontSize={FONT_SIZE} fill={colors.faint}>
-					<SvgText x={spacing.gap} y={spacing.sm + FONT_SIZE}>
+				<G {...AXIS_LABEL_PROPS}>
+					<SvgText x={spacing.gap} y={spacing.sm + CHART_FONT_SIZE}>
 						{title}
 					</SvgText>
 					{ticks.map(({ index, x, y }) => (

@@ -1,11 +1,11 @@
 import { scaleLinear } from "d3-scale";
 import { area, curveMonotoneX, line } from "d3-shape";
-import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Path, Text as SvgText } from "react-native-svg";
 
+import { AXIS_LABEL_PROPS, CHART_FONT_SIZE } from "@/app/adapters/primary/react/theme/charts";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
-import { fontFamilies } from "@/app/adapters/primary/react/theme/typography";
+import { useLayoutWidth } from "@/app/adapters/primary/react/ui/useLayoutWidth";
 import type { GrinderCurve } from "@/app/core/dialIn/grinderCurve";
 import { formatTimeRange } from "@/app/core/dialIn/suggestionText";
 import type { Dial } from "@/app/core/grinders/dial.model";
@@ -13,7 +13,6 @@ import { formatPosition, snapPosition } from "@/app/core/grinders/dialPositions"
 
 const HEIGHT = 160;
 const INSETS = { top: 8, right: 16, bottom: 26, left: 38 };
-const FONT_SIZE = 11;
 const TICK_COUNT = 4;
 
 type CurvePoint = GrinderCurve["curve"][number];
@@ -32,13 +31,13 @@ function describeChart({ dial, curve }: GrinderChartProps): string {
 }
 
 export function GrinderChart(props: GrinderChartProps) {
-	const [width, setWidth] = useState(0);
+	const { width, onLayout } = useLayoutWidth();
 	return (
 		<View
 			accessible
 			role="img"
 			aria-label={describeChart(props)}
-			onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+			onLayout={onLayout}
 			style={{ height: HEIGHT }}
 		>
 			{width > 0 && <Plot {...props} width={width} />}
@@ -72,14 +71,14 @@ function Plot({ dial, points, curve, width }: GrinderChartProps & { width: numbe
 					<Circle key={index} cx={xScale(position)} cy={yScale(time_s)} r={3} />
 				))}
 			</G>
-			<G fontFamily={fontFamilies.medium} fontSize={FONT_SIZE} fill={colors.faint}>
+			<G {...AXIS_LABEL_PROPS}>
 				{yScale.ticks(TICK_COUNT).map((time) => (
-					<SvgText key={time} x={0} y={yScale(time) + FONT_SIZE / 3}>
+					<SvgText key={time} x={0} y={yScale(time) + CHART_FONT_SIZE / 3}>
 						{`${time} s`}
 					</SvgText>
 				))}
 				{[...positionTicks].map((position) => (
-					<SvgText key={position} x={xScale(position)} y={HEIGHT - FONT_SIZE / 3} textAnchor="middle">
+					<SvgText key={position} x={xScale(position)} y={HEIGHT - CHART_FONT_SIZE / 3} textAnchor="middle">
 						{formatPosition(dial, position)}
 					</SvgText>
 				))}

@@ -1,9 +1,7 @@
-import { StyleSheet, View } from "react-native";
-
-import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
 import type { GrinderCurve } from "@/app/core/dialIn/grinderCurve";
 import type { Dial } from "@/app/core/grinders/dial.model";
 import { formatCount } from "@/contract/counts";
@@ -32,12 +30,12 @@ export function StepEffectCard({ dial, curve }: { dial: Dial; curve: GrinderCurv
 	const shotCount = curve.points.length;
 	return (
 		<Card aria-label={TITLE}>
-			<View style={styles.header}>
+			<WrapRow variant="heading">
 				<Eyebrow role="heading">{TITLE}</Eyebrow>
 				<Text variant="caption" tone="faint">
 					{formatDecimal(curve.dose_g, 1)} → {formatDecimal(curve.yield_g, 0)} g, adjusted for each bag
 				</Text>
-			</View>
+			</WrapRow>
 			<Text variant="subheading">{describeAdjustment(dial, curve.adjustment)}</Text>
 			<GrinderChart dial={dial} {...curve} />
 			{(shotCount < MIN_RELIABLE_SHOT_COUNT || !curve.isDirectionKnown) && (
@@ -48,13 +46,3 @@ export function StepEffectCard({ dial, curve }: { dial: Dial; curve: GrinderCurv
 		</Card>
 	);
 }
-
-const styles = StyleSheet.create({
-	header: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "center",
-		justifyContent: "space-between",
-		columnGap: spacing.sm,
-	},
-});

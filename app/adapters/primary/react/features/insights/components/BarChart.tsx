@@ -4,17 +4,19 @@ import { useState } from "react";
 import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { G, Rect, Text as SvgText } from "react-native-svg";
 
+import { AXIS_LABEL_PROPS, CHART_FONT_SIZE } from "@/app/adapters/primary/react/theme/charts";
 import { colors, opacities } from "@/app/adapters/primary/react/theme/colors";
 import { fontFamilies } from "@/app/adapters/primary/react/theme/typography";
 import { useBlockSecondTap } from "@/app/adapters/primary/react/ui/DoubleTapGuard";
+import { useLayoutWidth } from "@/app/adapters/primary/react/ui/useLayoutWidth";
 import type { Bar, Timeline } from "@/app/core/insights/insights.model";
+import { clampNumber } from "@/contract/clampNumber";
 
 import { describeChart, formatBarName, listAxisLabels, type Series } from "../chartSeries";
 
 const PLOT_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_RADIUS = 5;
-const FONT_SIZE = 11;
 const MAX_FONT_SCALE = 1.3;
 const LABEL_HEIGHT = 20;
 const HEIGHT = PLOT_HEIGHT + 2 * LABEL_HEIGHT;
@@ -33,7 +35,7 @@ interface PlotProps extends Omit<BarChartProps, "onBarPress"> {
 
 /** The whole chart is one touch target, because a bar is narrower than a finger. A screen reader gets an action per bar. */
 export function BarChart({ timeline, series, onBarPress }: BarChartProps) {
-	const [width, setWidth] = useState(0);
+	const { width, onLayout } = useLayoutWidth();
 	const [pressedBar, setPressedBar] = useState<Bar | null>(null);
 	const blockSecondTap = useBlockSecondTap();
 	const usedBars = timeline.bars.filter((bar) => series.getValue(bar) > 0);
@@ -61,7 +63,7 @@ export function BarChart({ timeline, series, onBarPress }: BarChartProps) {
 				label: `Open ${formatBarName(timeline.unit, bar)}`,
 			}))}
 			onAccessibilityAction={(event) => openBar(event.nativeEvent.actionName)}
-			onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+			onLayout={onLayout}
 			onStartShouldSetResponder={() => true}
 			onResponderGrant={(event) => setPressedBar(findBar(event))}
 			onResponderMove={(event) => setPressedBar(findBar(event))}
@@ -75,7 +77,7 @@ export function BarChart({ timeline, series, onBarPress }: BarChartProps) {
 }
 
 function Plot({ timeline, series, width, pressedBar }: PlotProps) {
-	const fontSize = FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+	const fontSize = CHART_FONT_SIZE * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 	const { bars } = timeline;
 	const peakIndex = maxIndex(bars, series.getValue);
 	const peakValue = Math.max(...bars.map(series.getValue));
@@ -94,7 +96,7 @@ function Plot({ timeline, series, width, pressedBar }: PlotProps) {
 		return (
 			<SvgText
 				key={barIndex}
-				x={Math.min(Math.max(barCentre, halfTextWidth), width - halfTextWidth)}
+				x={clampNumber(barCentre, { min: halfTextWidth, max: width - halfTextWidth })}
 				y={y}
 				textAnchor="middle"
 			>
@@ -123,7 +125,7 @@ function Plot({ timeline, series, width, pressedBar }: PlotProps) {
 			<G fontFamily={fontFamilies.bold} fontSize={fontSize} fill={colors.soft}>
 				{peakValue > 0 && renderLabel(series.formatValue(peakValue), peakIndex, LABEL_HEIGHT - 6)}
 			</G>
-			<G fontFamily={fontFamilies.medium} fontSize={fontSize} fill={colors.faint}>
+			<G {...AXIS_LABEL_PROPS} fontSize={fontSize}>
 				{listAxisLabels(timeline).map((label, index) =>
 					label ? renderLabel(label, index, HEIGHT - 4) : null,
 				)}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { sizes } from "@/app/adapters/primary/react/theme/layout";
+import { useLayoutWidth } from "@/app/adapters/primary/react/ui/useLayoutWidth";
 import { matchesTasteWord } from "@/app/core/shots/tasteWords";
 import type { CompassPoint } from "@/contract/compass";
 
@@ -28,7 +29,7 @@ interface CompassPadProps {
  * belongs to the enclosing scroll view.
  */
 export function CompassPad({ point, onChange }: CompassPadProps) {
-	const [size, setSize] = useState(0);
+	const { width: size, onLayout } = useLayoutWidth();
 	// The invisible handle stays where its drag began, because gesture coordinates are relative to it.
 	const [dragOrigin, setDragOrigin] = useState<PlotPosition | null>(null);
 	const marker = dragOrigin ?? (point && getPlotPosition(point, size));
@@ -59,12 +60,8 @@ export function CompassPad({ point, onChange }: CompassPadProps) {
 		.onFinalize(() => setDragOrigin(null));
 
 	return (
-		<GestureDetector gesture={Gesture.Race(sidewaysDrag, tap)} touchAction="pan-y">
-			<View
-				testID="taste-compass"
-				onLayout={(event) => setSize(event.nativeEvent.layout.width)}
-				style={styles.pad}
-			>
+		<GestureDetector gesture={Gesture.Race(sidewaysDrag, tap)}>
+			<View testID="taste-compass" onLayout={onLayout} style={styles.pad}>
 				{size > 0 && (
 					<CompassPlot size={size} point={point}>
 						<CompassGrid size={size} hasCenterLabel={!matchesTasteWord(point, "balanced")} />

@@ -1,14 +1,14 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
-import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { FigureRow } from "@/app/adapters/primary/react/ui/FigureRow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
 import type { UpNext } from "@/app/core/upNext/readUpNext";
 
 import { buildUpNextFigures, describeBagState, describeUpNext } from "../upNextText";
@@ -31,12 +31,12 @@ export function UpNextCard({ upNext }: { upNext: UpNext }) {
 
 	return (
 		<Card variant="accent" aria-label="Up next">
-			<View style={styles.heading}>
+			<WrapRow variant="heading">
 				<Eyebrow role="heading">Up next</Eyebrow>
 				<Text variant="caption" tone="soft">
 					{describeBagState(upNext, today)}
 				</Text>
-			</View>
+			</WrapRow>
 			<View>
 				<Text variant="title" numberOfLines={2}>
 					{bag.name}
@@ -50,13 +50,3 @@ export function UpNextCard({ upNext }: { upNext: UpNext }) {
 		</Card>
 	);
 }
-
-const styles = StyleSheet.create({
-	heading: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "center",
-		justifyContent: "space-between",
-		columnGap: spacing.sm,
-	},
-});
