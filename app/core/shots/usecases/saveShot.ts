@@ -23,7 +23,10 @@ async function assertNotDeleted(writer: JournalWriter, table: "bags" | "setups",
 	if (record?.deleted_at) throw new RuleViolationError(DELETED_PARENT_MESSAGES[table]);
 }
 
-/** Writes the shot and its attachments and deletes its draft, all in one transaction. `draft.values` must be valid. */
+/**
+ * Writes the shot and its attachments and deletes its draft, all in one transaction. `draft.values` must be valid.
+ * The transaction is queued synchronously, so a read that is dispatched next finds the shot.
+ */
 export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { bags, clock }) => {
 		const { shotId, values, initialValues } = draft;
@@ -37,10 +40,12 @@ export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 		}
 
 		const formFields = parseFields(values);
-		const bag = await bags.findBag(scope, formFields.bag_id);
-		const fields = { ...formFields, portion_batch_id: bag && resolvePortionBatchId(draft, bag) };
-		await dispatch(
+		const bagPromise = bags.findBag(scope, formFields.bag_id);
+
+		const writePromise = dispatch(
 			writeJournal(async (writer) => {
+				const bag = await bagPromise;
+				const fields = { ...formFields, portion_batch_id: bag && resolvePortionBatchId(draft, bag) };
 				await assertNotDeleted(writer, "bags", fields.bag_id);
 				if (fields.setup_id) await assertNotDeleted(writer, "setups", fields.setup_id);
 
@@ -59,6 +64,7 @@ export function saveShot(draft: ShotDraft): AppThunk<Promise<void>> {
 				await writer.transaction.deleteValue(getShotDraftKey(shotId));
 			}),
 		);
+		await Promise.all([bagPromise, writePromise]);
 		await dispatch(deleteDraftFiles(values));
 	};
 }

@@ -180,3 +180,9 @@ describe("a photo", () => {
 		expect(await findShot(app, original.id)).toEqual(original);
 	});
 });
+
+it("writes the shot before a read that is dispatched right after it", async () => {
+	const draft = await openValidDraft();
+	const [, shot] = await Promise.all([app.store.dispatch(saveShot(draft)), findShot(app, draft.shotId)]);
+	expect(shot).toMatchObject({ id: draft.shotId });
+});
