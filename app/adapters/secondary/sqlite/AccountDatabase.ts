@@ -18,6 +18,8 @@ function getFileName(accountId: string): string {
 /** The open account's SQLite file. One queue orders all access, so no statement lands in another's transaction. */
 export class AccountDatabase implements DatabaseGateway {
 	private readonly queue = new TaskQueue();
+	/** The latest result of each statement of `selectCachedRows`, by its text. */
+	private readonly cachedResults = new Map<string, { parametersJson: string; rows: unknown[] }>();
 	private current: { accountId: string; connection: SqliteConnection } | null = null;
 
 	constructor(private readonly driver: SqliteDriver) {}
@@ -53,12 +55,29 @@ export class AccountDatabase implements DatabaseGateway {
 		return this.queue.runTask(() => this.getConnection(accountId).getAllAsync<Row>(text, parameters));
 	}
 
+	/**
+	 * Reuses the rows of a repeated SELECT until the next transaction. The statement must not read `key_values`,
+	 * the only table that is written outside transactions.
+	 */
+	selectCachedRows<Row>(accountId: string, { text, parameters }: Sql): Promise<readonly Row[]> {
+		return this.queue.runTask(async () => {
+			const connection = this.getConnection(accountId);
+			const parametersJson = JSON.stringify(parameters);
+			const cachedResult = this.cachedResults.get(text);
+			if (cachedResult?.parametersJson === parametersJson) return cachedResult.rows as Row[];
+			const rows = await connection.getAllAsync<Row>(text, parameters);
+			this.cachedResults.set(text, { parametersJson, rows });
+			return rows;
+		});
+	}
+
 	runTransaction<Result>(
 		accountId: string,
 		work: (executeSql: ExecuteSql) => Promise<Result>,
 	): Promise<Result> {
 		return this.queue.runTask(() => {
 			const connection = this.getConnection(accountId);
+			this.cachedResults.clear();
 			const executeSql: ExecuteSql = ({ text, parameters }) => connection.getAllAsync(text, parameters);
 			return runInTransaction(connection, () => work(executeSql));
 		});
@@ -74,6 +93,7 @@ export class AccountDatabase implements DatabaseGateway {
 	private async closeCurrentConnection(): Promise<void> {
 		const connection = this.current?.connection;
 		this.current = null;
+		this.cachedResults.clear();
 		await connection?.closeAsync();
 	}
 }

@@ -13,7 +13,7 @@ const MAX_CODE_POINT = "\u{10FFFF}";
 export function createDialInAdapter(database: AccountDatabase): DialInGateway {
 	return {
 		async listFreezeDates({ accountId, teamId }, bagIds) {
-			const rows = await database.executeSql<BagDates & { id: string; batches: string }>(
+			const rows = await database.selectCachedRows<BagDates & { id: string; batches: string }>(
 				accountId,
 				sql`
 					SELECT bag.id,

@@ -18,7 +18,7 @@ const SOURCES = {
 export function createEquipmentAdapter(database: AccountDatabase): EquipmentGateway {
 	async function listWithShotCounts<Table extends keyof typeof SOURCES>(scope: JournalScope, table: Table) {
 		const { view, countRows, recordId } = SOURCES[table];
-		const rows = await database.executeSql<RecordViewRow & { shot_count: number }>(
+		const rows = await database.selectCachedRows<RecordViewRow & { shot_count: number }>(
 			scope.accountId,
 			sql`
 				SELECT ${RECORD_VIEW_COLUMNS}, coalesce(usage.shot_count, 0) AS shot_count

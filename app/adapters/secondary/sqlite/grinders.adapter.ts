@@ -47,14 +47,14 @@ export function createGrinderAdapter(database: AccountDatabase): GrinderGateway 
 	return {
 		async listGrinderShots({ accountId, teamId }, filter, page) {
 			const statement = selectGrinderShots(RECORD_VIEW_COLUMNS, teamId, filter, page);
-			const rows = await database.executeSql<RecordViewRow>(accountId, statement);
+			const rows = await database.selectCachedRows<RecordViewRow>(accountId, statement);
 			return rows.map(parseRecordView<"shots">);
 		},
 
 		async listUsedSettings({ accountId, teamId }, grinderId, limit) {
 			const column = sql`record.fields ->> '$.grind' AS grind`;
 			const statement = selectGrinderShots(column, teamId, { grinderId }, { cursor: null, limit });
-			const rows = await database.executeSql<{ grind: string }>(accountId, statement);
+			const rows = await database.selectCachedRows<{ grind: string }>(accountId, statement);
 			return rows.map((row) => row.grind);
 		},
 
