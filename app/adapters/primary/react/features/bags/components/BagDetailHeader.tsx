@@ -5,6 +5,7 @@ import { BagDialInSection } from "@/app/adapters/primary/react/features/dialIn/c
 import { RecordPhoto } from "@/app/adapters/primary/react/features/photos/components/RecordPhoto";
 import { StockCard } from "@/app/adapters/primary/react/features/stock/components/StockCard";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
+import { DeferredContent } from "@/app/adapters/primary/react/ui/DeferredContent";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import { formatCount } from "@/contract/counts";
 
@@ -35,10 +36,12 @@ export const BagDetailHeader = memo(function BagDetailHeader({
 					<BagDialInSection bag={bag} dialIn={detail.dialIn}>
 						<StockCard bag={bag} />
 					</BagDialInSection>
-					<BagDetailsCard bag={bag} today={today} />
-					<BagActions bag={bag} today={today} />
-					{bag.photo && <RecordPhoto photo={bag.photo} label="Bag photo" />}
-					{bag.shotCount > 0 && <SectionHeading title={formatCount(bag.shotCount, "shot")} />}
+					<DeferredContent>
+						<BagDetailsCard bag={bag} today={today} />
+						<BagActions bag={bag} today={today} />
+						{bag.photo && <RecordPhoto photo={bag.photo} label="Bag photo" />}
+						{bag.shotCount > 0 && <SectionHeading title={formatCount(bag.shotCount, "shot")} />}
+					</DeferredContent>
 				</>
 			)}
 		</View>

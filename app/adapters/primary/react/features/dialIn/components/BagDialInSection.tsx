@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { DeferredContent } from "@/app/adapters/primary/react/ui/DeferredContent";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 
 import type { BagDialInState } from "../viewModels/useBagDialIn";
@@ -23,8 +24,10 @@ export function BagDialInSection({ bag, dialIn, children }: BagDialInSectionProp
 			{suggestion && suggestion.kind !== "keep" && bag.status !== "completed" && (
 				<NextShotCard bagId={bag.id} suggestion={suggestion} />
 			)}
-			{children}
-			{chartedShots && <DialInCard shots={chartedShots} bagShotCount={bag.shotCount} />}
+			<DeferredContent>
+				{children}
+				{chartedShots && <DialInCard shots={chartedShots} bagShotCount={bag.shotCount} />}
+			</DeferredContent>
 		</>
 	);
 }

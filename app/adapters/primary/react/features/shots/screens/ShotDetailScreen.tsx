@@ -9,6 +9,7 @@ import { TasteQuestionCard } from "@/app/adapters/primary/react/features/taste/c
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
+import { DeferredContent } from "@/app/adapters/primary/react/ui/DeferredContent";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 import type { Shot } from "@/app/core/shots/shots.gateway";
@@ -42,7 +43,7 @@ function ShotDetail({ shot }: { shot: Shot }) {
 	);
 }
 
-/** These render together, so the advice neither delays the summary nor moves the sections below it. */
+/** The sections wait for the advice, so that it neither delays the summary nor moves them. */
 function AdviceAndFollowingSections({ shot }: { shot: Shot }) {
 	const navigation = useStackNavigation();
 	const { suggestion, hasError, isSettled, refetch } = useShotSuggestion(shot.id);
@@ -54,17 +55,19 @@ function AdviceAndFollowingSections({ shot }: { shot: Shot }) {
 				<NextShotCard bagId={shot.bag_id} suggestion={suggestion} />
 			)}
 			<CompleteBagPrompt bagId={shot.bag_id} />
-			{shot.curve && <ShotCurveCard shot={shot} />}
-			<ShotActions shot={shot} />
-			<TasteCard shot={shot} />
-			{shot.photo && <RecordPhoto label="Shot photo" photo={shot.photo} />}
-			<ShotLinks shot={shot} />
-			<Button
-				variant="secondary"
-				icon="git-compare-outline"
-				label="Compare with another shot"
-				onPress={() => navigation.navigate("CompareShots", { shotId: shot.id })}
-			/>
+			<DeferredContent>
+				{shot.curve && <ShotCurveCard shot={shot} />}
+				<ShotActions shot={shot} />
+				<TasteCard shot={shot} />
+				{shot.photo && <RecordPhoto label="Shot photo" photo={shot.photo} />}
+				<ShotLinks shot={shot} />
+				<Button
+					variant="secondary"
+					icon="git-compare-outline"
+					label="Compare with another shot"
+					onPress={() => navigation.navigate("CompareShots", { shotId: shot.id })}
+				/>
+			</DeferredContent>
 		</>
 	);
 }

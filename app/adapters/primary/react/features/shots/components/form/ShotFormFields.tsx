@@ -3,6 +3,7 @@ import { memo } from "react";
 import { DraftSuggestionCard } from "@/app/adapters/primary/react/features/dialIn/components/DraftSuggestionCard";
 import { FormSuggestionCard } from "@/app/adapters/primary/react/features/dialIn/components/FormSuggestionCard";
 import { useFormSuggestion } from "@/app/adapters/primary/react/features/dialIn/viewModels/useFormSuggestion";
+import { DeferredContent } from "@/app/adapters/primary/react/ui/DeferredContent";
 import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 
@@ -24,15 +25,17 @@ export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor:
 			<RecipeWithSuggestion editor={editor} />
 			<SectionHeading title="Taste" />
 			<CompassInput editor={editor} />
-			<DescriptorInput editor={editor} />
-			<RatingInput editor={editor} />
-			{/* Below the taste inputs, so that a change in its height moves none of them. */}
-			<DraftSuggestionCard editor={editor} />
-			<TdsInput editor={editor} />
-			<DrinkInput editor={editor} />
-			<FormTextField control={editor.form.control} name="notes" label="Notes" multiline />
-			<ShotPhotoInput editor={editor} />
-			<PulledAtInput editor={editor} />
+			<DeferredContent>
+				<DescriptorInput editor={editor} />
+				<RatingInput editor={editor} />
+				{/* Below the taste inputs, so that a change in its height moves none of them. */}
+				<DraftSuggestionCard editor={editor} />
+				<TdsInput editor={editor} />
+				<DrinkInput editor={editor} />
+				<FormTextField control={editor.form.control} name="notes" label="Notes" multiline />
+				<ShotPhotoInput editor={editor} />
+				<PulledAtInput editor={editor} />
+			</DeferredContent>
 		</>
 	);
 });
