@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { formatPortionsLeft } from "@/app/adapters/primary/react/features/stock/stockText";
 import { useToastAction } from "@/app/adapters/primary/react/hooks/useToastAction";
 import type { Bag, BagVerdict } from "@/app/core/bags/bags.gateway";
 import { changeBagStatus } from "@/app/core/bags/usecases/changeBagStatus";
@@ -18,6 +19,7 @@ export function useVerdictSheet(bag: Bag, onClose: () => void) {
 	const runWithToast = useToastAction();
 	const { currentData: bestShot } = dialInQueries.useFindBestShotQuery(bag.id);
 	const [changes, setChanges] = useState<Partial<BagVerdict>>({});
+	const portionsText = formatPortionsLeft(bag);
 
 	async function completeBag() {
 		const isSaved = await runWithToast(changeBagStatus(bag.id, "completed", changes), "Bag completed");
@@ -25,7 +27,11 @@ export function useVerdictSheet(bag: Bag, onClose: () => void) {
 	}
 
 	return {
-		message: [bestShot && describeBestShot(bestShot), "Rate it now, or later on its page."]
+		message: [
+			bestShot && describeBestShot(bestShot),
+			"Rate it now, or later on its page.",
+			portionsText && `Completing it takes ${portionsText} out of your stock.`,
+		]
 			.filter(Boolean)
 			.join(" "),
 		verdict: { rating: bag.rating, would_buy_again: bag.would_buy_again, ...changes },

@@ -4,7 +4,7 @@ import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import { InMemorySyncServer } from "@/test/fakes/InMemorySyncServer";
 import { renderBagDetail, renderBagsTab } from "@/test/support/app/bagScreens";
-import { addBag, addShot, findBag } from "@/test/support/app/journalActions";
+import { addBag, addPortionBatch, addShot, findBag } from "@/test/support/app/journalActions";
 import { pressButton } from "@/test/support/app/screenActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { markJournalFetched, startSyncedApp, syncInOrder } from "@/test/support/app/syncActions";
@@ -41,6 +41,13 @@ it("completes a bag at 0 g from its prompt", async () => {
 	await fireEventAsync.press(within(sheet).getByRole("button", { name: "Mark completed" }));
 	await screen.findByRole("button", { name: "Reopen" });
 	expect(await findBag(app, bagId)).toMatchObject({ status: "completed" });
+});
+
+it("names the frozen portions that are left before it completes a bag", async () => {
+	await addPortionBatch(app, await addBag(app, { status: "open" }), { portion_count: 7 });
+	await renderBagDetail(app);
+	await pressButton("Mark completed");
+	expect(await screen.findByText(/takes 7 frozen portions of 18 g out of your stock/)).toBeOnTheScreen();
 });
 
 it("records today as the freeze date on Freeze", async () => {
