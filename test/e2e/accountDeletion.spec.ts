@@ -59,20 +59,20 @@ test("Delete account exports the workspace that will be erased, while another is
 	expect(content.toString()).toContain("Guji Hambela");
 });
 
-test("an heir is told, sees whose shots they are, and deletes the workspace", async ({
+test("a new owner is told, sees whose shots they are, and deletes the workspace", async ({
 	account,
 	backend,
 	openDevice,
 }) => {
-	const heir = await backend.createAccount();
-	await heir.joinTeam(account);
+	const newOwner = await backend.createAccount();
+	await newOwner.joinTeam(account);
 	await account.sendRequest("DELETE", "/account", { password: account.password });
-	const device = await openDevice({ account: heir });
+	const device = await openDevice({ account: newOwner });
 	const { page } = device;
-	await auditScreen("Shots, as heir", getShotRows(page).getByText("a former member"));
+	await auditScreen("Shots, as the new owner", getShotRows(page).getByText("a former member"));
 
 	await openSettings(page);
-	await auditScreen("Settings, as heir", page.getByText("“Kitchen counter” has passed to you"));
+	await auditScreen("Settings, as the new owner", page.getByText("“Kitchen counter” has passed to you"));
 	await pressButton(page, "Got it");
 	await openSettings(page, "Kitchen counter");
 	await page.getByRole("button", { name: "Delete workspace" }).click();
@@ -86,5 +86,5 @@ test("an heir is told, sees whose shots they are, and deletes the workspace", as
 	await page.getByRole("button", { name: "Delete workspace" }).click();
 	await confirmSheet(page, "Delete workspace");
 	await expect(page.getByText("No shots yet")).toBeVisible();
-	expect(await heir.sendRequest("GET", "/account")).toMatchObject({ teams: [{ is_inherited: false }] });
+	expect(await newOwner.sendRequest("GET", "/account")).toMatchObject({ teams: [{ is_inherited: false }] });
 });

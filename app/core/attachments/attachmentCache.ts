@@ -40,7 +40,7 @@ async function measureFiles(run: SyncRun): Promise<void> {
 }
 
 /** Negative when the cache exceeds a limit. */
-async function measureSpareBytes(run: SyncRun): Promise<number> {
+async function measureAvailableBytes(run: SyncRun): Promise<number> {
 	const cachedBytes = await run.runTransaction((transaction) => transaction.sumCachedBytes());
 	const freeBytes = await run.gateways.attachmentFiles.readFreeBytes();
 	return Math.min(CACHE_LIMITS.maxBytes - cachedBytes, freeBytes - CACHE_LIMITS.minFreeBytes);
@@ -75,19 +75,19 @@ async function evictBatch(run: SyncRun, excessBytes: number): Promise<number> {
 /** Brings the cache within `CACHE_LIMITS` as far as it can. Resolves to the bytes that it may still grow by. */
 export async function trimCache(run: SyncRun): Promise<number> {
 	await measureFiles(run);
-	let spareBytes = await measureSpareBytes(run);
-	while (spareBytes < 0) {
-		const evictedBytes = await evictBatch(run, -spareBytes);
+	let availableBytes = await measureAvailableBytes(run);
+	while (availableBytes < 0) {
+		const evictedBytes = await evictBatch(run, -availableBytes);
 		if (evictedBytes === 0) break;
-		spareBytes += evictedBytes;
+		availableBytes += evictedBytes;
 	}
-	return spareBytes;
+	return availableBytes;
 }
 
 /** A full cache takes only a file that is newer than one it would evict, so no file is downloaded in a cycle. */
-export async function canCacheFile(run: SyncRun, attachment: UploadedAttachment, spareBytes: number) {
-	if (spareBytes < 0) return false;
-	if (spareBytes >= ATTACHMENT_SLOTS[attachment.slot].maxBytes) return true;
+export async function canCacheFile(run: SyncRun, attachment: UploadedAttachment, availableBytes: number) {
+	if (availableBytes < 0) return false;
+	if (availableBytes >= ATTACHMENT_SLOTS[attachment.slot].maxBytes) return true;
 	const [oldest] = await run.runTransaction((transaction) =>
 		transaction.listCachedAttachments(computeEvictionThreshold(run), 1),
 	);

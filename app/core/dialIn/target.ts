@@ -17,7 +17,7 @@ const RATIO_TOLERANCES = { usual: 1.55, explainedByFlow: 1.35 };
 const MIN_TIME_SPREAD = 1.12;
 /** One good shot sets its own bag's target, and this many set that of other bags. */
 const MIN_GOOD_SHOT_COUNT = 2;
-const MIN_HABIT_SHOT_COUNT = 3;
+const MIN_TYPICAL_RATIO_SHOT_COUNT = 3;
 /** Ratios that differ by more are different drinks. */
 export const SIMILAR_RATIO_FRACTION = 0.15;
 
@@ -89,8 +89,8 @@ function hasIntendedRatio(shot: ShotFields, target: Target): boolean {
 	return getVerdict(shot) !== "missed" && findMeasuredFlowFault(shot, target) !== accidentalFault;
 }
 
-function findHabit(ratios: readonly number[]): number | undefined {
-	return ratios.length >= MIN_HABIT_SHOT_COUNT ? findMedian(ratios) : undefined;
+function findTypicalRatio(ratios: readonly number[]): number | undefined {
+	return ratios.length >= MIN_TYPICAL_RATIO_SHOT_COUNT ? findMedian(ratios) : undefined;
 }
 
 export function selectGoodShots(
@@ -121,6 +121,9 @@ export function findTarget(
 		(other) => shotRatio && Math.abs(other / shotRatio - 1) <= SIMILAR_RATIO_FRACTION,
 	);
 	const ratio =
-		findHabit(similarRatios) ?? findMedian(goodShots.map(computeRatio)) ?? findHabit(ratios) ?? target.ratio;
+		findTypicalRatio(similarRatios) ??
+		findMedian(goodShots.map(computeRatio)) ??
+		findTypicalRatio(ratios) ??
+		target.ratio;
 	return convertTarget(target, ratio);
 }

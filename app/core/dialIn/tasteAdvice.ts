@@ -52,7 +52,7 @@ const planTemperature: Planner = ({ shot }, amount) => {
 	return (temp_c - shot.temp_c) * amount > 0 ? { changes: { temp_c } } : null;
 };
 
-const REMEDIES = {
+const CORRECTIONS = {
 	longer: { plan: planYield, sign: 1, benefit: "more water makes it sweeter and softer" },
 	shorter: { plan: planYield, sign: -1, benefit: "stopping earlier makes it sweeter and richer" },
 	finer: { plan: planGrind, sign: 1, benefit: "a finer grind extracts more" },
@@ -61,10 +61,10 @@ const REMEDIES = {
 	cooler: { plan: planTemperature, sign: -1, benefit: "cooler water extracts less" },
 };
 
-type RemedyName = keyof typeof REMEDIES;
+type CorrectionName = keyof typeof CORRECTIONS;
 
 /** Best first. Yield trades strength for extraction, and grind moves both together. */
-function listRemedies({ extraction, strength }: CompassPoint): RemedyName[] {
+function listCorrections({ extraction, strength }: CompassPoint): CorrectionName[] {
 	if (extraction < 0) return strength < 0 ? ["finer", "hotter", "longer"] : ["longer", "finer", "hotter"];
 	if (extraction > 0)
 		return strength > 0 ? ["coarser", "cooler", "shorter"] : ["shorter", "coarser", "cooler"];
@@ -72,18 +72,18 @@ function listRemedies({ extraction, strength }: CompassPoint): RemedyName[] {
 }
 
 /** The grind comes first if the shot was not timed, and its taste fits the flow that the model expects. */
-function listUntimedRemedies(
+function listUntimedCorrections(
 	{ shot, target, predictTime }: AdviceContext,
 	{ extraction }: CompassPoint,
-): RemedyName[] {
+): CorrectionName[] {
 	if (getMeasuredTime(shot) !== null) return [];
 	const expectedFault = findFlowFault({ ...shot, ...predictTime({}) }, target);
 	if (expectedFault === "fast" && extraction < 0) return ["finer"];
 	return expectedFault === "slow" && extraction > 0 ? ["coarser"] : [];
 }
 
-/** The remedy that leads back to `earlierShot`, if the two differ in only their yield or only their grind. */
-function findReversal({ shot, model }: AdviceContext, earlierShot: ShotFields): RemedyName | undefined {
+/** The correction that leads back to `earlierShot`, if the two differ in only their yield or only their grind. */
+function findReversal({ shot, model }: AdviceContext, earlierShot: ShotFields): CorrectionName | undefined {
 	const changes = findRecipeChanges(shot, earlierShot);
 	if (Object.keys(changes).length > 1) return undefined;
 	if (changes.yield_g !== undefined) return changes.yield_g > shot.yield_g ? "longer" : "shorter";
@@ -94,7 +94,7 @@ function findReversal({ shot, model }: AdviceContext, earlierShot: ShotFields): 
 function planMidpoint(
 	{ shot, model, dial }: AdviceContext,
 	earlierShot: ShotFields,
-	reversal: RemedyName,
+	reversal: CorrectionName,
 ): Adjustment | null {
 	if (reversal !== "finer" && reversal !== "coarser") {
 		return { changes: { yield_g: Math.round(shot.yield_g + earlierShot.yield_g) / 2 } };
@@ -115,14 +115,14 @@ function adviseOnFault(context: AdviceContext, fault: CompassPoint): Advice {
 	const finding = `It tasted ${describeFault(fault)}`;
 	const [lastShot] = context.bagShots;
 	const lastFault = lastShot && findTasteFault(lastShot);
-	for (const name of [...listUntimedRemedies(context, fault), ...listRemedies(fault)]) {
+	for (const name of [...listUntimedCorrections(context, fault), ...listCorrections(fault)]) {
 		// Undoing the last change would bring back the last fault.
 		if (lastFault && name === findReversal(context, lastShot)) {
 			const midpoint = isOppositeFault(fault, lastFault) && planMidpoint(context, lastShot, name);
 			const reason = `${finding}, and the one before ${describeFault(lastFault)}, so go between them.`;
 			if (midpoint) return { kind: "change", ...midpoint, reason };
 		} else {
-			const { plan, sign, benefit } = REMEDIES[name];
+			const { plan, sign, benefit } = CORRECTIONS[name];
 			const adjustment = plan(context, sign * Math.hypot(fault.extraction, fault.strength));
 			if (adjustment) return { kind: "change", ...adjustment, reason: `${finding}, and ${benefit}.` };
 		}

@@ -17,8 +17,7 @@ export function getVerdict(shot: ShotFields): Verdict {
 	return inferTaste(shot) ? "loved" : "unknown";
 }
 
-/** True if the shot has a rating or a taste. */
-export function isJudgedShot(shot: ShotFields): boolean {
+export function hasRatingOrTaste(shot: ShotFields): boolean {
 	return shot.rating !== null || getVerdict(shot) !== "unknown";
 }
 

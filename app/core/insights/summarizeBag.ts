@@ -1,7 +1,7 @@
 import { flatRollup, group, max, mean, sum } from "d3-array";
 import { formatISO } from "date-fns/formatISO";
 
-import { isGoodShot, isJudgedShot } from "@/app/core/dialIn/verdict";
+import { isGoodShot, hasRatingOrTaste } from "@/app/core/dialIn/verdict";
 import { splitSearchTerms } from "@/app/core/journal/searchText";
 import type { BagFields } from "@/contract/bag";
 import { computeBagRating, computeCoffeeCost, getBagPrice, omitDialInShots } from "@/contract/bagFigures";
@@ -61,7 +61,7 @@ function computeMeanRating(shots: ShotFields[]): number | null {
 function countDialInShots(shots: ShotFields[]): number | null {
 	const firstGoodIndex = shots.findIndex(isGoodShot);
 	const previousShot = shots[firstGoodIndex - 1];
-	return firstGoodIndex === 0 || (previousShot && isJudgedShot(previousShot)) ? firstGoodIndex + 1 : null;
+	return firstGoodIndex === 0 || (previousShot && hasRatingOrTaste(previousShot)) ? firstGoodIndex + 1 : null;
 }
 
 function summarizeUsage({ bag, shots, uses }: BagRecords): BagSummary["usage"] {

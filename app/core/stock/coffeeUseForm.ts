@@ -45,7 +45,6 @@ const portionUseSchema = commonSchema.extend({
 const formSchema = z.discriminatedUnion("source", [looseUseSchema, portionUseSchema]);
 
 export type CoffeeUseFormValues = z.input<typeof formSchema>;
-export type CoffeeUseFormOutput = z.output<ReturnType<typeof createCoffeeUseFormSchema>>;
 
 /** The portions that `use` can take from `batch`: those that are left, and those that it already has. */
 export function countAvailablePortions(batch: PortionBatch, use: CoffeeUse | null): number {

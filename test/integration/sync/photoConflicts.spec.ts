@@ -110,7 +110,7 @@ describe("a losing photo", () => {
 		await syncMemberFirst();
 	});
 
-	it("changes places with the winner on Restore", async () => {
+	it("is swapped with the winner on Restore", async () => {
 		const winnerPath = (await pullRecord(owner, { id: shotId })).fields.photo_path;
 		await restoreFirstConflict(ownerPhone);
 		await syncOwnerFirst();
@@ -136,8 +136,8 @@ describe("a losing photo", () => {
 
 	it("is not served to another team", async () => {
 		const query = new URLSearchParams((await listConflictFiles())[0]);
-		const stranger = await createTestAccount(server);
-		expect((await stranger.request("GET", `/photos/${shotId}?${query}`)).statusCode).toBe(404);
+		const nonMember = await createTestAccount(server);
+		expect((await nonMember.request("GET", `/photos/${shotId}?${query}`)).statusCode).toBe(404);
 	});
 
 	it("is not listed for a client that did not ask for all conflicts", async () => {

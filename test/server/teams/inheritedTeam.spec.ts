@@ -15,55 +15,57 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-let heir: TestAccount;
+let newOwner: TestAccount;
 beforeEach(async () => {
 	const owner = await createTestAccount(server);
-	heir = await createTestMember(server, owner);
+	newOwner = await createTestMember(server, owner);
 	await owner.request("DELETE", "/account", { password: TEST_PASSWORD });
 });
 
-const leaveTeam = () => heir.request("DELETE", `/team/members/${heir.userId}`);
+const leaveTeam = () => newOwner.request("DELETE", `/team/members/${newOwner.userId}`);
 
-describe("an heir", () => {
+describe("a new owner", () => {
 	it("is told by mail", async () => {
-		const { text } = await server.mailCatcher.waitForMail(heir.email);
+		const { text } = await server.mailCatcher.waitForMail(newOwner.email);
 
 		expect(text).toContain("The owner of “Barista’s journal” has left");
 	});
 
 	it("has the team marked as inherited, unlike their personal team", async () => {
-		expect((await heir.request("GET", "/account")).json().teams).toMatchObject([
+		expect((await newOwner.request("GET", "/account")).json().teams).toMatchObject([
 			{ role: "owner", is_inherited: false },
-			{ role: "owner", is_inherited: true, id: heir.teamId },
+			{ role: "owner", is_inherited: true, id: newOwner.teamId },
 		]);
 	});
 });
 
-describe("an heir who is the only member", () => {
+describe("a new owner who is the only member", () => {
 	it("can delete the team with its journal", async () => {
-		const { shot } = await createSharedShot(heir);
+		const { shot } = await createSharedShot(newOwner);
 
-		expect(formatOutcome(await heir.request("DELETE", "/team"))).toBe("204");
+		expect(formatOutcome(await newOwner.request("DELETE", "/team"))).toBe("204");
 
 		expect(await findTablesContaining(server.database, shot.id)).toEqual([]);
 	});
 
 	it("has the deletion recorded for their other devices", async () => {
-		await heir.request("DELETE", "/team");
+		await newOwner.request("DELETE", "/team");
 
-		expect((await heir.request("GET", "/account")).json().removed_teams).toMatchObject([{ id: heir.teamId }]);
+		expect((await newOwner.request("GET", "/account")).json().removed_teams).toMatchObject([
+			{ id: newOwner.teamId },
+		]);
 	});
 
 	it("cannot erase the journal by leaving", async () => {
 		expect(formatOutcome(await leaveTeam())).toBe("409 owner_cannot_leave");
-		expect(formatOutcome(await heir.request("GET", "/team"))).toBe("200");
+		expect(formatOutcome(await newOwner.request("GET", "/team"))).toBe("200");
 	});
 });
 
-describe("an heir with another member", () => {
+describe("a new owner with another member", () => {
 	let member: TestAccount;
 	beforeEach(async () => {
-		member = await createTestMember(server, heir);
+		member = await createTestMember(server, newOwner);
 	});
 
 	it("passes the team on by leaving", async () => {
@@ -78,6 +80,6 @@ describe("an heir with another member", () => {
 	});
 
 	it("cannot delete the team", async () => {
-		expect(formatOutcome(await heir.request("DELETE", "/team"))).toBe("409 cannot_delete_team");
+		expect(formatOutcome(await newOwner.request("DELETE", "/team"))).toBe("409 cannot_delete_team");
 	});
 });

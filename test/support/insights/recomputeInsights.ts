@@ -1,4 +1,4 @@
-import { isGoodShot, isJudgedShot } from "@/app/core/dialIn/verdict";
+import { isGoodShot, hasRatingOrTaste } from "@/app/core/dialIn/verdict";
 import type { DateRange, InsightsRequest } from "@/app/core/insights/insights.model";
 import { omitDialInShots } from "@/contract/bagFigures";
 import { FIELD_DEFAULTS, type FieldsByTable, type TableName } from "@/contract/records";
@@ -76,7 +76,7 @@ function listBags(app: TestApp, { personId, period }: InsightsRequest) {
 		const dates = entries.map((entry) => entry.date).sort();
 
 		const goodIndex = teamShots.findIndex(isGoodShot);
-		const isDialInKnown = goodIndex === 0 || (goodIndex > 0 && isJudgedShot(teamShots[goodIndex - 1]!));
+		const isDialInKnown = goodIndex === 0 || (goodIndex > 0 && hasRatingOrTaste(teamShots[goodIndex - 1]!));
 		const dialledInShots = omitDialInShots(teamShots).filter((shot) => shots.includes(shot));
 		const ageRatings = dialledInShots.flatMap((shot) => {
 			const batch = batches.find(({ id, bag_id }) => id === shot.portion_batch_id && bag_id === bag.id);

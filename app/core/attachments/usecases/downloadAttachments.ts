@@ -91,11 +91,11 @@ async function downloadThumbnails(run: SyncRun, failures: TransferFailures, slot
 async function fillCache(run: SyncRun, failures: TransferFailures): Promise<void> {
 	const skippedPaths: string[] = [];
 	while (!selectIsMetered(run.getState())) {
-		const spareBytes = await trimCache(run);
+		const availableBytes = await trimCache(run);
 		const attachment = await run.runTransaction((transaction) =>
 			transaction.findMissingAttachment(skippedPaths),
 		);
-		if (!attachment || !(await canCacheFile(run, attachment, spareBytes))) return;
+		if (!attachment || !(await canCacheFile(run, attachment, availableBytes))) return;
 		const request = run.gateways.sync.downloadAttachment(run.scope, attachment).then((bytes) => [bytes]);
 		const contents = await attemptDownload(run, failures, [attachment], request);
 		await storeFiles(run, [attachment], contents, "fileName");

@@ -60,10 +60,10 @@ export async function matchBags(
 	const candidatesByBagId = new Map<string, typeof candidates>();
 	const impliedBags = bags.filter((bag) => bag.isImplied);
 	await progress.processItems(STEP_LABEL, impliedBags, ({ id, fields }) => {
-		const namesakes = candidatesByName.get(normalizeName(fields.name)) ?? [];
+		const sameNameCandidates = candidatesByName.get(normalizeName(fields.name)) ?? [];
 		candidatesByBagId.set(
 			id,
-			namesakes.filter(({ bag }) => isSameRoast(bag, fields)),
+			sameNameCandidates.filter(({ bag }) => isSameRoast(bag, fields)),
 		);
 	});
 

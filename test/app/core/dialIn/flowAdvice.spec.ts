@@ -227,14 +227,14 @@ describe("the target", () => {
 		["ristretto", 20],
 		["lungo", 60],
 	])("of a %s habit", (_name, yield_g) => {
-		const habit = buildTimes([27, 29, 28], { bag_id: OTHER_BAG_ID, yield_g });
+		const otherBagShots = buildTimes([27, 29, 28], { bag_id: OTHER_BAG_ID, yield_g });
 
 		it("accepts that ratio", () => {
-			expect(suggestAfter([...habit, { yield_g }]).changes).toEqual({});
+			expect(suggestAfter([...otherBagShots, { yield_g }]).changes).toEqual({});
 		});
 
 		it("is where an overflowing gusher returns to", () => {
-			expect(suggestAfter([...habit, { yield_g: 90, time_s: 12 }]).changes.yield_g).toBe(yield_g);
+			expect(suggestAfter([...otherBagShots, { yield_g: 90, time_s: 12 }]).changes.yield_g).toBe(yield_g);
 		});
 	});
 });

@@ -12,7 +12,7 @@ import { buildCsvFile, importFiles, previewFiles } from "@/test/support/transfer
 const HEADER = "date,coffee,dose,yield,time,grind,notes";
 const RENAMED_HEADER = HEADER.replace("dose", "Dose (g)");
 const ROW = "2026-03-01,Guji,18,36,28,12,sour";
-const ALREADY_HERE = { newRecords: [], existingShotCount: 1 };
+const MATCHED_SHOT_PLAN = { newRecords: [], existingShotCount: 1 };
 
 let app: TestApp;
 beforeEach(async () => {
@@ -36,7 +36,7 @@ describe("a spreadsheet's shot is recognized", () => {
 	it("after a header is renamed", async () => {
 		await importRows(ROW);
 
-		expect((await previewRenamed(ROW)).plan).toMatchObject(ALREADY_HERE);
+		expect((await previewRenamed(ROW)).plan).toMatchObject(MATCHED_SHOT_PLAN);
 	});
 
 	it("after the note of one of two equal rows is edited", async () => {
@@ -50,19 +50,19 @@ describe("a spreadsheet's shot is recognized", () => {
 	it("after its recipe was edited in the journal", async () => {
 		await editRecord(app, "shots", (await importRows(ROW)).id, { yield_g: 40 });
 
-		expect((await previewRenamed(ROW)).plan).toMatchObject(ALREADY_HERE);
+		expect((await previewRenamed(ROW)).plan).toMatchObject(MATCHED_SHOT_PLAN);
 	});
 
 	it("after its bag was renamed in the journal", async () => {
 		await editRecord(app, "bags", (await importRows(ROW)).bag_id, { name: "Guji Hambela" });
 
-		expect((await previewRenamed(ROW)).plan).toMatchObject(ALREADY_HERE);
+		expect((await previewRenamed(ROW)).plan).toMatchObject(MATCHED_SHOT_PLAN);
 	});
 
 	it("after the row gains a time of day", async () => {
 		await importRows(ROW);
 
-		expect((await previewRenamed(buildTimedRow("07:30"))).plan).toMatchObject(ALREADY_HERE);
+		expect((await previewRenamed(buildTimedRow("07:30"))).plan).toMatchObject(MATCHED_SHOT_PLAN);
 	});
 
 	it("in a log without dates that is imported on another day", async () => {
@@ -72,7 +72,7 @@ describe("a spreadsheet's shot is recognized", () => {
 
 		const { plan } = await previewFiles(app, buildCsvFile("Dose (g),yield,time,grind", "18,36,28,12"));
 
-		expect(plan).toMatchObject(ALREADY_HERE);
+		expect(plan).toMatchObject(MATCHED_SHOT_PLAN);
 	});
 
 	it("when it was also logged in the app", async () => {
@@ -85,7 +85,7 @@ describe("a spreadsheet's shot is recognized", () => {
 			pulled_at,
 		});
 
-		expect((await previewRenamed(ROW)).plan).toMatchObject(ALREADY_HERE);
+		expect((await previewRenamed(ROW)).plan).toMatchObject(MATCHED_SHOT_PLAN);
 	});
 
 	it("as deleted when the user deleted it", async () => {

@@ -1,10 +1,10 @@
-import { isGoodShot, isJudgedShot } from "@/app/core/dialIn/verdict";
+import { isGoodShot, hasRatingOrTaste } from "@/app/core/dialIn/verdict";
 import type { ShotFields } from "@/contract/shot";
 
 /** `shots` are oldest first, numbered from `firstShotNumber`. Shots without a taste or a rating are skipped. */
 export function describeProgress(shots: readonly ShotFields[], firstShotNumber: number) {
 	const readings = shots.flatMap((shot, index) => {
-		return isJudgedShot(shot) ? [{ shotNumber: firstShotNumber + index, isGood: isGoodShot(shot) }] : [];
+		return hasRatingOrTaste(shot) ? [{ shotNumber: firstShotNumber + index, isGood: isGoodShot(shot) }] : [];
 	});
 	if (readings.length === 0) return { text: "Not tasted yet", isDialledIn: false };
 
