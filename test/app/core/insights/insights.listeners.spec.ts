@@ -2,7 +2,11 @@ import { startApp } from "@/app/core/account/usecases/startApp";
 import { appForegrounded } from "@/app/core/device/device.reducer";
 import { preventScreenLock } from "@/app/core/device/usecases/preventScreenLock";
 import { IDLE_TIMEOUT_MS, registerIdleSummaryListener } from "@/app/core/insights/insights.listeners";
-import { BACKGROUND_BATCH_SIZE, BACKGROUND_DELAY_MS, BATCH_SIZE } from "@/app/core/insights/refreshSummaries";
+import {
+	BACKGROUND_BATCH_SIZE,
+	BACKGROUND_DELAY_MS,
+	MIN_BACKLOG_COUNT,
+} from "@/app/core/insights/refreshSummaries";
 import { prefetchShots } from "@/app/core/shots/usecases/prefetchShots";
 import { jobStarted } from "@/app/core/sync/sync.reducer";
 import { createStore } from "@/app/store/createStore";
@@ -12,7 +16,7 @@ import { flushBackgroundWork } from "@/test/support/app/syncActions";
 import { getInsights } from "@/test/support/insights/insightsActions";
 import { setTimeZone } from "@/test/support/setTimeZone";
 
-const BAG_COUNT = BATCH_SIZE + 1;
+const BAG_COUNT = MIN_BACKLOG_COUNT;
 
 let app: TestApp;
 /** Most recently used first. */
