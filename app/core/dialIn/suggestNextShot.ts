@@ -51,7 +51,13 @@ export function suggestNextShot(shot: HistoryShot, history: GrinderHistory): Sug
 	return {
 		...advice,
 		...describeAdvice(shot, advice),
-		...describeExpectation({ prediction, target, model, grindDirection, grinderId: history.grinderId }),
+		...describeExpectation({
+			prediction,
+			target,
+			model,
+			grindDirection: isMoveModelled ? grindDirection : undefined,
+			grinderId: history.grinderId,
+		}),
 		shotId: shot.id,
 		recipe: { ...pickRecipe(shot), ...changes },
 	};

@@ -93,6 +93,7 @@ interface ExpectationSources {
 	target: Target;
 	model: ShotTimeModel;
 	grinderId: string | null;
+	/** Set if the model chose the new setting to move in this direction. */
 	grindDirection?: GrindDirection;
 }
 
@@ -102,16 +103,27 @@ export function describeExpectation({
 	model,
 	grinderId,
 	grindDirection,
-}: ExpectationSources): Pick<Suggestion, "target" | "expectedTime" | "expectation"> {
-	if (!prediction) return { target, expectedTime: null, expectation: `Aim for ${formatTimeRange(target)}.` };
-	const basis =
+}: ExpectationSources): Pick<Suggestion, "target" | "expectedTime" | "expectation" | "directionAssumption"> {
+	const directionAssumption =
 		grindDirection && !model.slope.isDirectionKnown
 			? `if ${model.slope.mean < 0 ? "lower" : "higher"} is finer on your grinder`
-			: `from ${formatCount(model.shotCount, "shot")}${grinderId === null ? "" : " on this grinder"}`;
+			: undefined;
+	if (!prediction) {
+		return {
+			target,
+			expectedTime: null,
+			expectation: `Aim for ${formatTimeRange(target)}.`,
+			directionAssumption,
+		};
+	}
+	const basis =
+		directionAssumption ??
+		`from ${formatCount(model.shotCount, "shot")}${grinderId === null ? "" : " on this grinder"}`;
 	const { time_s, low_s, high_s } = prediction;
 	return {
 		target,
 		expectedTime: { time_s: Math.round(time_s), low_s: Math.round(low_s), high_s: Math.round(high_s) },
 		expectation: `Expect ${formatTimeRange(prediction)}, ${basis}.`,
+		directionAssumption,
 	};
 }

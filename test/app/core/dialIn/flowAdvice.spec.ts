@@ -84,6 +84,13 @@ describe("the advice for a fast shot", () => {
 		expect(suggestAfter([{ time_s: 18 }]).expectation).toContain("if lower is finer on your grinder");
 	});
 
+	it("reports the assumed dial direction when it predicts no time", () => {
+		expect(suggestAfter([{ time_s: 10, time_source: "first_drip" }])).toMatchObject({
+			expectedTime: null,
+			directionAssumption: "if lower is finer on your grinder",
+		});
+	});
+
 	it.each([
 		[["5", "6", "7", "8"], "7"],
 		[["1,6", "1,5", "1,4", "1,3"], "1,4"],

@@ -50,14 +50,23 @@ function describeGrinderMove({ grinderMove, recipe, otherBags }: UpNext, teammat
 	if (!grinderMove) return null;
 	const { fromGrind, otherBagId } = grinderMove;
 	const move = `from ${fromGrind} to ${recipe.grind}`;
-	if (teammateName) return `The grinder was last used by ${teammateName}: turn it ${move}.`;
-	if (!otherBagId) return `Turn the grinder ${move}.`;
+	if (teammateName) return `The grinder was last used by ${teammateName}: turn it ${move}`;
+	if (!otherBagId) return `Turn the grinder ${move}`;
 	const bagName = otherBags.find(({ id }) => id === otherBagId)?.name ?? "another coffee";
-	return `The grinder was last used for ${bagName}: turn it ${move}.`;
+	return `The grinder was last used for ${bagName}: turn it ${move}`;
+}
+
+/** The setting may depend on an assumed dial direction, even if the grinder is already at it. */
+function describeSetting(upNext: UpNext, teammateName: string | null): string | null {
+	const moveText = describeGrinderMove(upNext, teammateName);
+	const directionAssumption = upNext.suggestion?.directionAssumption;
+	if (!directionAssumption) return moveText && `${moveText}.`;
+	const instruction = moveText ?? `Grind at ${upNext.recipe.grind}`;
+	return `${instruction}, ${directionAssumption}.`;
 }
 
 export function describeUpNext(upNext: UpNext, teammateName: string | null): string {
-	return [describeSuggestion(upNext.suggestion), describeGrinderMove(upNext, teammateName)]
+	return [describeSuggestion(upNext.suggestion), describeSetting(upNext, teammateName)]
 		.filter(Boolean)
 		.join(" ");
 }
