@@ -37,7 +37,8 @@ function repairValue(schema: Schema, value: unknown): unknown {
  * Returns null if a field that has neither, such as an id, is missing or invalid.
  */
 export function parseStoredValue<Value>(schema: z.ZodType<Value>, json: string): Value | null {
-	return schema.safeParse(repairValue(schema, JSON.parse(json))).data ?? null;
+	const value: unknown = JSON.parse(json);
+	return schema.safeParse(value).data ?? schema.safeParse(repairValue(schema, value)).data ?? null;
 }
 
 /** Returns `schema` with a default for every field. */

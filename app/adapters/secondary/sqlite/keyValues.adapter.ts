@@ -1,3 +1,5 @@
+import type { z } from "zod";
+
 import { parseStoredValue } from "@/app/core/device/parseStoredValue";
 import type { JournalTransaction, KeyValueGateway, ValueScope } from "@/app/core/journal/journal.gateway";
 
@@ -34,5 +36,23 @@ export function createKeyValueAdapter(database: AccountDatabase): KeyValueGatewa
 		readValue: (scope, key, schema) => openStore(scope).readValue(key, schema),
 		writeValue: (scope, key, value) => openStore(scope).writeValue(key, value),
 		deleteValue: (scope, key) => openStore(scope).deleteValue(key),
+
+		async readValues<Values>(
+			{ accountId, teamId = NO_TEAM_ID }: ValueScope,
+			schemasByKey: Record<keyof Values, z.ZodType>,
+		) {
+			const keysJson = JSON.stringify(Object.keys(schemasByKey));
+			const rows = await database.executeSql<{ key: string; value: string }>(
+				accountId,
+				sql`
+					SELECT key, value FROM key_values
+					WHERE team_id = ${teamId} AND key IN (SELECT value FROM json_each(${keysJson}))`,
+			);
+			const entries = Object.entries<z.ZodType>(schemasByKey).map(([key, schema]) => {
+				const row = rows.find((candidate) => candidate.key === key);
+				return [key, row ? parseStoredValue(schema, row.value) : null];
+			});
+			return Object.fromEntries(entries) as Values;
+		},
 	};
 }

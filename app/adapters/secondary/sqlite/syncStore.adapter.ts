@@ -53,7 +53,8 @@ export function createSyncStoreAdapter(database: AccountDatabase): SyncStoreGate
 			database.runTransaction(scope.accountId, (executeSql) =>
 				work(createSyncTransaction(executeSql, scope)),
 			),
-		listWorkspaceSummaries: (accountId) => database.runTransaction(accountId, listWorkspaceSummaries),
+		listWorkspaceSummaries: (accountId) =>
+			listWorkspaceSummaries((statement) => database.executeSql(accountId, statement)),
 		countUnsyncedWork: (accountId, teamId) =>
 			countUnsyncedWork((statement) => database.executeSql(accountId, statement), teamId),
 	};

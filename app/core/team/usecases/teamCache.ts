@@ -15,19 +15,24 @@ export function loadTeamCache(): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { keyValues }) => {
 		const scope = selectJournalScope(getState());
 		const { accountId } = scope;
-		const [account, details, knownWorkspaces, acknowledgedTeamIds] = await Promise.all([
-			keyValues.readValue({ accountId }, ACCOUNT_KEY, accountResponseSchema),
+		const [accountValues, details] = await Promise.all([
+			keyValues.readValues(
+				{ accountId },
+				{
+					[ACCOUNT_KEY]: accountResponseSchema,
+					[KNOWN_WORKSPACES_KEY]: accountResponseSchema.shape.teams,
+					[ACKNOWLEDGED_TEAMS_KEY]: idSchema.array(),
+				},
+			),
 			keyValues.readValue(scope, DETAILS_KEY, teamResponseSchema),
-			keyValues.readValue({ accountId }, KNOWN_WORKSPACES_KEY, accountResponseSchema.shape.teams),
-			keyValues.readValue({ accountId }, ACKNOWLEDGED_TEAMS_KEY, idSchema.array()),
 		]);
 		if (selectIsCurrentScope(getState(), scope)) {
 			dispatch(
 				teamCacheLoaded({
-					account,
+					account: accountValues[ACCOUNT_KEY],
 					details,
-					knownWorkspaces: knownWorkspaces ?? [],
-					acknowledgedTeamIds: acknowledgedTeamIds ?? [],
+					knownWorkspaces: accountValues[KNOWN_WORKSPACES_KEY] ?? [],
+					acknowledgedTeamIds: accountValues[ACKNOWLEDGED_TEAMS_KEY] ?? [],
 				}),
 			);
 		}

@@ -36,3 +36,12 @@ it.each<[string, (transaction: SyncTransaction) => Promise<unknown>]>([
 	expect(plan).toContain(`INDEX ${indexName}`);
 	expect(plan).not.toContain("TEMP B-TREE");
 });
+
+it("summarizes the workspaces from the indexes of unsynced and conflicting records", async () => {
+	const app = await startUnmeteredApp(new InMemorySyncServer());
+	const plan = await explainQuery(app, () =>
+		app.gateways.syncStore.listWorkspaceSummaries(app.scope.accountId),
+	);
+	const recordSteps = plan.split("\n").filter((step) => /^(SCAN|SEARCH) records\b/.test(step));
+	expect(recordSteps).toEqual(Array(4).fill(expect.stringMatching(/INDEX \w*(unsynced|conflict)/)));
+});

@@ -7,20 +7,26 @@ import { SENDABLE_ATTACHMENTS } from "./attachments";
 const COUNT_UNSYNCED_RECORDS = sql`SELECT count(*) FROM records WHERE sync_status <> 'synced'`;
 const COUNT_UNSYNCED_ATTACHMENTS = sql`SELECT count(*) FROM ${SENDABLE_ATTACHMENTS} WHERE attachment.sync_status <> 'synced'`;
 
-function buildChangeCount(teamId: string, syncStatus: "pending" | "error"): Sql {
+function buildChangeCount(teamId: string | Sql, syncStatus: "pending" | "error"): Sql {
 	return sql`
 		(${COUNT_UNSYNCED_RECORDS} AND team_id = ${teamId} AND sync_status = ${syncStatus}) +
 		(${COUNT_UNSYNCED_ATTACHMENTS} AND attachment.team_id = ${teamId} AND attachment.sync_status = ${syncStatus}
 			AND record.sync_status = 'synced')`;
 }
 
+/** The columns of `SyncCounts`. `teamId` is a value, or a column of the outer query. */
+export function buildSyncCountColumns(teamId: string | Sql): Sql {
+	return sql`
+		${buildChangeCount(teamId, "pending")} AS pendingCount,
+		${buildChangeCount(teamId, "error")} AS rejectedCount,
+		(
+			SELECT count(*) FROM records CROSS JOIN json_each(conflicts)
+			WHERE team_id = ${teamId} AND conflicts IS NOT NULL AND value ->> '$.dismissed_by' IS NULL
+		) AS conflictCount`;
+}
+
 export async function readSyncCounts(executeSql: ExecuteSql, teamId: string): Promise<SyncCounts> {
-	const [counts] = await executeSql<SyncCounts>(sql`
-		SELECT ${buildChangeCount(teamId, "pending")} AS pendingCount,
-			${buildChangeCount(teamId, "error")} AS rejectedCount,
-			count(*) AS conflictCount
-		FROM records CROSS JOIN json_each(conflicts)
-		WHERE team_id = ${teamId} AND conflicts IS NOT NULL AND value ->> '$.dismissed_by' IS NULL`);
+	const [counts] = await executeSql<SyncCounts>(sql`SELECT ${buildSyncCountColumns(teamId)}`);
 	return counts as SyncCounts;
 }
 
