@@ -1,70 +1,22 @@
 import type { WeightSample } from "@/contract/weightCurve";
 
+import {
+	dropGripSamples,
+	hasFlow,
+	isContinuous,
+	isCupStep,
+	isScaleZero,
+	JUMP_SECONDS,
+	MAX_CONTACT_GRAMS,
+	MAX_DRIP_GRAMS,
+	MAX_SETTLING_SECONDS,
+	MAX_SURGE_GRAMS,
+	MIN_CUP_GRAMS,
+	NOISE_GRAMS,
+	SETTLING_SECONDS,
+	STEADY_GRAMS,
+} from "./readingLimits";
 import { computeDuration, computeFlow, computeGain, computeLevel, selectWindow } from "./sampleWindows";
-
-// A pump moves at most about 10 g/s, and a spout can release about 2 g at once.
-const MAX_GRAMS_PER_SECOND = 10;
-const MAX_SURGE_GRAMS = 2;
-const NOISE_GRAMS = 0.5;
-const MAX_DRIP_GRAMS = 0.35;
-const STEADY_GRAMS = 0.2;
-// A running machine that touches the scale or the cup shifts the reading by less than this, until it stops.
-const MAX_CONTACT_GRAMS = 10;
-// A scale spreads a sudden load over about this long.
-const JUMP_SECONDS = 0.3;
-// The lightest cup, of paper. It is above any first surge of coffee.
-const MIN_CUP_GRAMS = 4;
-const SETTLING_SECONDS = 0.55;
-// A scale's own smoothing has converged by then, so a reading that still rises is flow.
-const MAX_SETTLING_SECONDS = 2;
-// A hand touches the cup for about this long before the reading jumps.
-const GRIP_SECONDS = 0.8;
-const MAX_FLOW_GROWTH = 1.5;
-
-function isScaleZero(grams: number): boolean {
-	return Math.abs(grams) < STEADY_GRAMS;
-}
-
-function isCupStep(grams: number): boolean {
-	return grams > MIN_CUP_GRAMS || grams < -MAX_CONTACT_GRAMS;
-}
-
-function isContinuous(previous: WeightSample, next: WeightSample): boolean {
-	const gain = next.grams - previous.grams;
-	const maxGain = MAX_SURGE_GRAMS + MAX_GRAMS_PER_SECOND * (next.timeSeconds - previous.timeSeconds);
-	return gain >= -NOISE_GRAMS && gain <= maxGain;
-}
-
-/** True if `samples` rose for longer than a sudden load does, and until just before `next`. */
-function endsInFlow(samples: WeightSample[], next: WeightSample): boolean {
-	const [first, ...laterSamples] = selectWindow(samples, JUMP_SECONDS, next.timeSeconds);
-	const last = laterSamples.at(-1);
-	return !!first && !!last && first.grams > NOISE_GRAMS && last.grams > first.grams;
-}
-
-/** Drops the last samples from the first one that the flow before them cannot explain. */
-function dropGripSamples(samples: WeightSample[]): WeightSample[] {
-	const [anchor, ...recentSamples] = selectWindow(samples, GRIP_SECONDS);
-	if (!anchor) return samples;
-	const keptSamples = samples.slice(0, samples.length - recentSamples.length);
-	const maxFlow = MAX_FLOW_GROWTH * computeFlow(keptSamples);
-	let peakGrams = anchor.grams;
-	for (const sample of recentSamples) {
-		const maxGrams = anchor.grams + MAX_DRIP_GRAMS + maxFlow * (sample.timeSeconds - anchor.timeSeconds);
-		const previous = keptSamples.at(-1) ?? anchor;
-		const maxGain =
-			MAX_DRIP_GRAMS +
-			MAX_FLOW_GROWTH * computeFlow(keptSamples) * (sample.timeSeconds - previous.timeSeconds);
-		if (
-			sample.grams > Math.min(maxGrams, previous.grams + maxGain) ||
-			sample.grams < peakGrams - STEADY_GRAMS
-		)
-			break;
-		peakGrams = Math.max(peakGrams, sample.grams);
-		keptSamples.push(sample);
-	}
-	return keptSamples;
-}
 
 /**
  * Converts a scale's readings to the weight of the coffee alone. Coffee only adds weight, at a limited rate. Any
@@ -73,11 +25,18 @@ function dropGripSamples(samples: WeightSample[]): WeightSample[] {
 export class NetWeightFilter {
 	/** Net weights, oldest first, with a gap for each disturbance. */
 	samples: WeightSample[] = [];
+	/** When the scale was, or may have been, tared or given a new cup. */
+	readonly zeroChangeTimes: number[] = [];
 	/** The reading of the empty cup. */
 	private zeroGrams = 0;
 	private previousZeroGrams = 0;
 	/** An object that was added during the pour, such as a spoon. */
 	private loadGrams = 0;
+	/** The change of the reading across the last disturbance, and whether it was read as a new cup. */
+	private lastShift = { grams: 0, isCup: false };
+	/** The jump that began `pendingReadings`. A tare is a disturbance's only jump, where a bump has several. */
+	private jump = { isFirst: false, isDownward: false, isAfterFlow: false };
+	private lastAcceptedReading: WeightSample = { timeSeconds: 0, grams: 0 };
 	/** The last `JUMP_SECONDS` of continuous readings. */
 	private recentReadings: WeightSample[] = [];
 	/** The readings since the last jump. Empty when there is no disturbance. */
@@ -102,8 +61,14 @@ export class NetWeightFilter {
 		const isJump = this.recentReadings.some((recent) => !isContinuous(recent, reading));
 		this.recentReadings = isJump ? [reading] : selectWindow([...this.recentReadings, reading], JUMP_SECONDS);
 		if (!previous) this.setZero(reading.grams);
+		else if (this.mayBeTareOfCoffee(previous, reading)) this.zeroChangeTimes.push(reading.timeSeconds);
 
 		if (isJump) {
+			this.jump = {
+				isFirst: !this.isDisturbed,
+				isDownward: !!previous && reading.grams < previous.grams,
+				isAfterFlow: hasFlow(this.pendingReadings),
+			};
 			this.pendingReadings = [reading];
 		} else if (!this.isDisturbed) {
 			// The tare of a small residue is no jump, so only the readings at the scale's own zero reveal it.
@@ -130,7 +95,26 @@ export class NetWeightFilter {
 		for (const { timeSeconds, grams } of readings) {
 			this.samples.push({ timeSeconds, grams: grams - this.zeroGrams - this.loadGrams });
 		}
+		this.lastAcceptedReading = readings.at(-1) ?? this.lastAcceptedReading;
 		this.pendingReadings = [];
+	}
+
+	/** True if a weight that was accepted, or was still rising, falls to the scale's zero. */
+	private mayBeTareOfCoffee(previous: WeightSample, reading: WeightSample): boolean {
+		const hasFallenToZero =
+			Math.abs(reading.grams) <= NOISE_GRAMS && previous.grams - Math.max(reading.grams, 0) > MAX_DRIP_GRAMS;
+		return hasFallenToZero && (!this.isDisturbed || computeGain(this.pendingReadings) > STEADY_GRAMS);
+	}
+
+	/** True if a rising weight fell in one jump to zero, plus what flowed until `settled`. */
+	private isFlowTared(settled: WeightSample): boolean {
+		const gapSeconds = settled.timeSeconds - this.lastAcceptedReading.timeSeconds;
+		return (
+			this.jump.isFirst &&
+			this.jump.isDownward &&
+			computeGain(selectWindow(this.samples, JUMP_SECONDS / 2)) > 0 &&
+			Math.abs(settled.grams) <= NOISE_GRAMS + computeFlow(this.pendingReadings) * gapSeconds
+		);
 	}
 
 	/** True if the load that was read as a cup, such as a finger, is removed while the coffee's weight remains. */
@@ -151,10 +135,14 @@ export class NetWeightFilter {
 		if (!settled) return;
 		const isSteady = Math.abs(computeGain(selectWindow(readings, SETTLING_SECONDS))) <= STEADY_GRAMS;
 		const netGrams = settled.grams - this.zeroGrams;
+		const shiftGrams = settled.grams - this.lastAcceptedReading.grams;
+		// A load takes away as much as it added, whatever was poured meanwhile.
+		const isShiftReversed =
+			this.lastShift.grams > MIN_CUP_GRAMS && Math.abs(shiftGrams + this.lastShift.grams) < MAX_SURGE_GRAMS;
+		const isContactReleased = isShiftReversed && this.lastShift.grams <= MAX_CONTACT_GRAMS;
 		// Flow that continues after the cup's weight has gone from the reading shows that no hand took the cup.
 		const isCupTared = netGrams < -MAX_CONTACT_GRAMS && settled.grams >= -NOISE_GRAMS;
-		const isFlowTared = Math.abs(settled.grams) <= NOISE_GRAMS && endsInFlow(this.samples, settled);
-		const isUntouched = !isSteady && (isCupTared || isFlowTared);
+		const isUntouched = !isSteady && (isCupTared || this.isFlowTared(settled));
 		const samples = isUntouched ? this.samples : dropGripSamples(this.samples);
 		const trusted = samples.at(-1) ?? settled;
 		const gapFlow = isUntouched ? (computeFlow(samples) + computeFlow(readings)) / 2 : computeFlow(samples);
@@ -162,30 +150,47 @@ export class NetWeightFilter {
 		const expectedGrams = trusted.grams + missedGrams;
 		const stepGrams = netGrams - expectedGrams;
 		const isTare =
+			!isContactReleased &&
 			Math.abs(settled.grams) <= NOISE_GRAMS + missedGrams &&
 			(netGrams < trusted.grams - NOISE_GRAMS || stepGrams > MAX_CONTACT_GRAMS);
+		// If the weight rose under a press or after its release, what remains is coffee and not a paper cup.
+		const isPressDuringFlow =
+			this.jump.isDownward &&
+			(this.jump.isAfterFlow || hasFlow(readings)) &&
+			Math.abs(shiftGrams) <= MAX_CONTACT_GRAMS;
 
 		if (isTare) {
+			this.zeroChangeTimes.push(settled.timeSeconds);
 			const hasCoffee = expectedGrams > 0 && (isPouring || !isSteady);
 			this.setZero(hasCoffee ? settled.grams - (isSteady ? trusted.grams : expectedGrams) : 0);
 			this.previousZeroGrams = this.zeroGrams;
-		} else if (this.isLoadReleased(settled)) {
+		} else if (this.isLoadReleased(settled) || (isShiftReversed && this.lastShift.isCup)) {
+			if (!isShiftReversed) this.zeroChangeTimes.push(settled.timeSeconds);
 			this.setZero(this.previousZeroGrams);
 		} else if (isPouring) {
 			if (netGrams < trusted.grams - MAX_CONTACT_GRAMS) return;
 			if (stepGrams <= MAX_CONTACT_GRAMS) this.loadGrams = 0;
 			else if (Math.abs(stepGrams - this.loadGrams) > MAX_CONTACT_GRAMS) this.loadGrams = stepGrams;
-		} else if (isSteady && isCupStep(computeLevel(readings) - this.zeroGrams - expectedGrams)) {
+		} else if (
+			!isPressDuringFlow &&
+			isSteady &&
+			isCupStep(computeLevel(readings) - this.zeroGrams - expectedGrams)
+		) {
+			this.zeroChangeTimes.push(settled.timeSeconds);
+			this.lastShift = { grams: shiftGrams, isCup: true };
 			this.previousZeroGrams = this.zeroGrams;
 			this.setZero(computeLevel(readings));
 			this.samples = [];
 			return this.acceptReadings(readings.slice(-1));
-		} else if (isCupStep(stepGrams + computeGain(readings))) {
+		} else if (!isPressDuringFlow && isCupStep(stepGrams + computeGain(readings))) {
 			if (computeDuration(readings) < MAX_SETTLING_SECONDS) return;
 			// The flow may have begun during the disturbance.
 			const mayBeCoffee = isContinuous(this.samples.at(-1) ?? trusted, { ...settled, grams: netGrams });
 			if (Math.abs(stepGrams) > MAX_CONTACT_GRAMS && !mayBeCoffee) this.setZero(settled.grams);
 		}
+		const mayBeCup = !isPouring && !isShiftReversed && !this.jump.isAfterFlow && isCupStep(stepGrams);
+		if (mayBeCup) this.zeroChangeTimes.push(settled.timeSeconds);
+		this.lastShift = { grams: shiftGrams, isCup: false };
 		this.samples = samples;
 		this.acceptReadings(readings);
 	}

@@ -14,6 +14,8 @@ const POUR_INTERVALS = { count: 3, seconds: 0.5, minGainGrams: 0.05 };
 const END_TIMEOUT_SECONDS = 3;
 // Below this fraction of the target, no flow may be a pre-infusion pause, which lasts 30 s in a blooming shot.
 const PAUSE = { maxTargetFraction: 0.6, timeoutSeconds: 40 };
+// Around the first drip, the flow is too irregular to estimate what a tare hides, and a surge resembles a bump.
+const FIRST_DRIP_WINDOW = { beforeSeconds: 1, afterSeconds: 3 };
 const MAX_MEDIAN_LAG_SECONDS = 0.5;
 const DEFAULT_TARGET_GRAMS = 36;
 /** The scale's lag and the drips from the spout add about this much of the flow after the pump has stopped. */
@@ -56,6 +58,16 @@ export class ShotDetector {
 	get isPourStarting(): boolean {
 		if (this.phase !== "waiting" || this.filter.isDisturbed) return false;
 		return this.hasMinPourGain() && computeFlow(this.filter.samples) >= MIN_POUR_GRAMS_PER_SECOND;
+	}
+
+	/** True if the zero may have changed within `FIRST_DRIP_WINDOW`, so that the yield can be a few grams off. */
+	get isYieldUncertain(): boolean {
+		if (!this.hasPoured()) return false;
+		const dripSeconds = this.getFirstDripTime();
+		const { beforeSeconds, afterSeconds } = FIRST_DRIP_WINDOW;
+		return this.filter.zeroChangeTimes.some(
+			(seconds) => seconds >= dripSeconds - beforeSeconds && seconds <= dripSeconds + afterSeconds,
+		);
 	}
 
 	addSample(reading: WeightSample): ShotProgress {

@@ -62,7 +62,7 @@ export function useScaleTimer({ scale, entry, plan: { recipe }, timer }: ScaleTi
 		} else if (nextShot.phase === "waiting") {
 			// The weight that started the timer has left the scale.
 			if (isStartedByDrip) resetTimer();
-		} else if (!isPossibleDose(nextShot)) {
+		} else if (!isPossibleDose(nextShot) && !nextShot.isYieldUncertain) {
 			void stopTimer();
 		}
 	});

@@ -189,6 +189,19 @@ describe("the timer with a scale", () => {
 		},
 	);
 
+	it("warns of an uncertain yield and waits for a tap after a tare of the first drops", async () => {
+		await pressButton("Start timer");
+		await advanceSeconds(6);
+		scale.setLoad(2);
+		await act(async () => app.device.clock.advanceTime(100));
+		let grams = -0.2;
+		await advanceSeconds(17, () => scale.setLoad((grams += 0.2)));
+		await advanceSeconds(5);
+		expect(screen.getByText(/Check the yield\.$/)).toBeOnTheScreen();
+		await pressButton("Stop timer");
+		expect((await saveAndReadShot()).yield_g).toBeCloseTo(36, 0);
+	});
+
 	it("keeps the first drip's mark when the link drops", async () => {
 		scale.startPump();
 		await advanceSeconds(15);

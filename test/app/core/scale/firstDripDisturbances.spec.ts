@@ -1,0 +1,83 @@
+import { ShotDetector } from "@/app/core/scale/ShotDetector";
+import { SeededRandom } from "@/dev/bench/SeededRandom";
+
+const SEED_COUNT = 15;
+const YIELD_GRAMS = 36;
+const CUP_GRAMS = 140;
+
+/** `seconds` counts from the first drip. */
+type GetGrams = (seconds: number) => number;
+type GetDisturbance = (seconds: number, getCoffee: GetGrams) => number;
+
+function clampSeconds(seconds: number, maxSeconds: number): number {
+	return Math.min(Math.max(seconds, 0), maxSeconds);
+}
+
+/** The spout releases a surge, the flow stalls from 1.5 s to 3.5 s, and then it is constant. */
+function createPour(random: SeededRandom): GetGrams {
+	const surgeGrams = random.pickNumber(1.5, 2);
+	const flow = random.pickNumber(2, 2.5);
+	return (seconds) => {
+		const flowSeconds = clampSeconds(seconds, 1.5) + Math.max(seconds - 3.5, 0);
+		return Math.min((surgeGrams * clampSeconds(seconds, 0.2)) / 0.2 + flow * flowSeconds, YIELD_GRAMS);
+	};
+}
+
+function createPress(grams: number, startSeconds: number, endSeconds: number): GetDisturbance {
+	return (seconds) => (seconds >= startSeconds && seconds < endSeconds ? grams : 0);
+}
+
+function createTare(tareSeconds: number, cupGrams: number): GetDisturbance {
+	return (seconds, getCoffee) => (seconds < tareSeconds ? cupGrams : -getCoffee(tareSeconds));
+}
+
+function runSeededShots(hz: number, getDisturbance: GetDisturbance) {
+	return Array.from({ length: SEED_COUNT }, (_value, seed) => {
+		const random = new SeededRandom(seed);
+		const firstDripSeconds = random.pickNumber(5, 11);
+		const getCoffee = createPour(random);
+		const detector = new ShotDetector({ isStartedByTap: true });
+		let progress = detector.getProgress();
+		for (let index = 0; index < 60 * hz && progress.phase !== "ended"; index += 1) {
+			const seconds = index / hz - firstDripSeconds;
+			const grams = getCoffee(seconds) + getDisturbance(seconds, getCoffee) + random.pickNumber(-0.04, 0.04);
+			progress = detector.addSample({ timeSeconds: index / hz, grams });
+		}
+		const errorGrams = Math.abs((progress.yieldGrams ?? 0) - YIELD_GRAMS);
+		return { seed, errorGrams, isUncertain: detector.isYieldUncertain };
+	});
+}
+
+describe.each([5, 10])("at %i samples a second", (hz) => {
+	it.each([
+		["across the first drip", createPress(8, -0.6, 0.8)],
+		["just after the first drip", createPress(8, 0.3, 1.5)],
+		["until the flow stalls", createPress(8, 1, 2.4)],
+	])("ends within 0.3 g with a press %s", (_name, getDisturbance) => {
+		expect(runSeededShots(hz, getDisturbance).filter(({ errorGrams }) => errorGrams > 0.301)).toEqual([]);
+	});
+
+	it("keeps the first surge when the scale is tared 0.45 s after it", () => {
+		expect(runSeededShots(hz, createTare(0.45, 0)).filter(({ errorGrams }) => errorGrams > 0.301)).toEqual(
+			[],
+		);
+	});
+
+	it.each([
+		["a first tare at the first drip", createTare(0.1, CUP_GRAMS)],
+		["a second tare just after the first drip", createTare(0.3, 0)],
+		["a paper cup set down just before the first drip", createPress(8, -0.4, Infinity)],
+		["a press that resembles a tared surge", createPress(2, -0.6, -0.2)],
+	])("marks the yield as uncertain after %s", (_name, getDisturbance) => {
+		expect(runSeededShots(hz, getDisturbance).filter(({ isUncertain }) => !isUncertain)).toEqual([]);
+	});
+
+	it.each<[string, GetDisturbance]>([
+		["no disturbance", () => 0],
+		["a tare 3 s before the first drip", createTare(-3, CUP_GRAMS)],
+		["a tare during constant flow", createTare(8, CUP_GRAMS)],
+		["a firm press just before the first drip", createPress(40, -0.8, -0.3)],
+	])("does not mark the yield as uncertain after %s", (_name, getDisturbance) => {
+		expect(runSeededShots(hz, getDisturbance).filter(({ isUncertain }) => isUncertain)).toEqual([]);
+	});
+});
