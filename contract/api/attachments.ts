@@ -16,7 +16,7 @@ export function buildAttachmentRoute({ table, id, slot }: AttachmentKey): string
 	return table === "shots" && slot === "photo" ? `/photos/${id}` : `/${table}/${id}/${slot}`;
 }
 
-const pathSchema = z.string().max(128);
+const pathSchema = z.string().regex(/^[ -~]{0,128}$/, { error: "Not a valid attachment path" });
 
 export const attachmentReadQuerySchema = z.object({
 	team: idSchema.optional(),

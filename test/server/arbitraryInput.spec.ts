@@ -88,6 +88,11 @@ describe("arbitrary input", () => {
 		await fc.assert(property, { numRuns: RUN_COUNT });
 	});
 
+	it("in an attachment's path is refused", async () => {
+		const { owner, shot } = await createTeamFixture(server);
+		expect((await owner.request("GET", `/photos/${shot.id}?path=%00`)).statusCode).toBe(400);
+	});
+
 	it("in one property or field of a pushed record gets that record accepted or rejected", async () => {
 		const { owner, bag, shot } = await createTeamFixture(server);
 		const recordArbitrary = fc.constantFrom(buildEquipment(), buildSetup(), bag, shot).chain((base) => {

@@ -3,6 +3,7 @@ import type { TestAccount } from "@/test/support/server/accounts";
 import { formatOutcome } from "@/test/support/server/apiClient";
 import {
 	buildBag,
+	buildReturnedBag,
 	buildShot,
 	buildTimestamp,
 	pullAllRecords,
@@ -35,7 +36,7 @@ describe("the cursor", () => {
 		const { cursor } = await pullPage(owner);
 		const oldBag = { ...buildBag(), updated_at: "2000-01-01T00:00:00.000Z" };
 		await pushRecords(owner, [oldBag]);
-		expect((await pullPage(owner, { since: cursor })).rows).toEqual([oldBag]);
+		expect((await pullPage(owner, { since: cursor })).rows).toEqual([buildReturnedBag(oldBag)]);
 	});
 
 	it("misses no change when the server's clock goes back", async () => {
@@ -43,7 +44,7 @@ describe("the cursor", () => {
 		const { checkpoint } = await pushRecords(owner, [buildBag()]);
 		server.clock.resetOffset();
 		await pushRecords(owner, [bag]);
-		expect((await pullPage(owner, { since: checkpoint })).rows).toEqual([bag]);
+		expect((await pullPage(owner, { since: checkpoint })).rows).toEqual([buildReturnedBag(bag)]);
 	});
 
 	it("returns each row of a large journal once", async () => {

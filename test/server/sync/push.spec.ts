@@ -7,6 +7,7 @@ import { formatOutcome } from "@/test/support/server/apiClient";
 import {
 	buildBag,
 	buildEdit,
+	buildReturnedBag,
 	buildShot,
 	buildTimestamp,
 	pullPage,
@@ -26,7 +27,7 @@ registerServerHooks((fixture) => ({ server, owner } = fixture));
 describe("storing a record", () => {
 	it("returns every field of a bag as it was sent", async () => {
 		await pushRecords(owner, [bag]);
-		expect(await pullRecord(owner, bag)).toEqual(bag);
+		expect(await pullRecord(owner, bag)).toEqual(buildReturnedBag(bag));
 	});
 
 	it("returns every field of a shot as it was sent", async () => {
@@ -85,7 +86,7 @@ describe("last write wins", () => {
 		const { accepted } = await pushRecords(owner, [
 			{ ...bag, fields: { origin: "Kenya" }, updated_at: buildTimestamp(minute) },
 		]);
-		expect(accepted[0]?.winner).toEqual(bag);
+		expect(accepted[0]?.winner).toEqual(buildReturnedBag(bag));
 	});
 
 	it("changes nothing when a push is repeated", async () => {

@@ -27,6 +27,17 @@ export function buildBag(overrides?: Partial<FieldsByTable["bags"]>) {
 	return buildRecord("bags", buildBagFields(overrides));
 }
 
+/** `bag` as the server returns it to a request that names no tables. */
+export function buildReturnedBag(bag: PushRecord): PushRecord {
+	const serverFields = {
+		photo_path: null,
+		photo_updated_at: null,
+		deducted_shot_ids: null,
+		deducted_doses_g: null,
+	};
+	return { ...bag, fields: { ...bag.fields, ...serverFields } };
+}
+
 export function buildShot(bag: { id: string }, overrides?: Partial<FieldsByTable["shots"]>) {
 	return buildRecord("shots", buildShotFields(bag.id, overrides));
 }
