@@ -30,7 +30,7 @@ export function createStockAdapter(database: AccountDatabase): StockGateway {
 				accountId,
 				sql`
 					SELECT record.fields ->> '$.weight_g' AS weight_g, record.fields ->> '$.adjustment_g' AS adjustment_g,
-						(SELECT total(dose_g) FROM live_shots WHERE bag_id = record.id AND team_id = record.team_id)
+						(SELECT total(dose_mg) / 1000 FROM bag_totals WHERE bag_id = record.id AND team_id = record.team_id)
 							+ ${USED_GRAMS} - ${OFFSET_GRAMS} AS consumed_g
 					FROM live_bags record
 					WHERE record.team_id = ${teamId} AND unlikely(record.status IN ('open', 'unopened'))`,

@@ -78,6 +78,12 @@ describe("query plans", () => {
 		expect(plan).not.toMatch(/_by_time|SCAN/);
 	});
 
+	it("sum the bags at home without reading their shots", async () => {
+		const plan = await explainQuery(app, () => app.gateways.stock.sumGramsAtHome(app.scope));
+		expect(plan).toContain("bag_totals USING PRIMARY KEY (team_id=? AND bag_id=?)");
+		expect(plan).not.toContain("shots_by_");
+	});
+
 	it("read only the period's shots and uses for the pace", async () => {
 		const period = { start: new Date(0), end: new Date(1) };
 		const plan = await explainQuery(app, () => app.gateways.stock.readConsumption(app.scope, period));
