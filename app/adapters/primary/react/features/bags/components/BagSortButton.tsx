@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
 import { type PickerOption, PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
@@ -11,7 +11,7 @@ const SORT_OPTIONS: PickerOption<BagSortOrder>[] = [
 	{ value: "lastUse", title: "Last use", subtitle: "Most recent first" },
 ];
 
-export function BagSortButton({
+export const BagSortButton = memo(function BagSortButton({
 	value,
 	onChange,
 }: {
@@ -36,4 +36,4 @@ export function BagSortButton({
 			/>
 		</>
 	);
-}
+});

@@ -1,10 +1,12 @@
+import { memo } from "react";
+
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 
 import { describeAgeAndStock, describeCoffee, ROAST_LEVEL_LABELS } from "../bagText";
 import { BagCard } from "./BagCard";
 
-export function BagSummaryCard({ bag, today }: { bag: Bag; today: string }) {
+export const BagSummaryCard = memo(function BagSummaryCard({ bag, today }: { bag: Bag; today: string }) {
 	const coffeeText = describeCoffee(bag);
 	const roastText = bag.roast_level && `${ROAST_LEVEL_LABELS[bag.roast_level]} roast`;
 	const ageText = describeAgeAndStock(bag, today, bag.lastDoseGrams ?? undefined);
@@ -27,4 +29,4 @@ export function BagSummaryCard({ bag, today }: { bag: Bag; today: string }) {
 			)}
 		</BagCard>
 	);
-}
+});
