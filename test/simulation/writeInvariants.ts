@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 
 import type { ServerRecord } from "@/contract/api/sync";
+import { listParentKeysByRule } from "@/contract/references";
 import { isPurged } from "@/contract/versions";
 
 import type { TeamOutcome } from "./invariants";
@@ -30,9 +31,14 @@ function assertLostVisibly(log: WriteLog, write: SavedWrite, record: ServerRecor
 export function assertNoWriteLost(log: WriteLog, { records }: TeamOutcome): void {
 	const keptWrites = [...log.writes.values()].filter(({ versionId }) => !log.discardedIds.has(versionId));
 	const editedIds = keptWrites.flatMap(({ parentId }) => log.listLineage(parentId));
+	const usedIds = records
+		.filter(({ deleted_at }) => deleted_at === null)
+		.flatMap((record) => listParentKeysByRule(record, "restrict").map(({ id }) => id));
 	for (const write of keptWrites.filter(({ versionId }) => !editedIds.includes(versionId))) {
 		const record = records.find(({ id }) => id === write.recordId);
 		assert(record, `Record ${write.recordId} never reached the server`);
+		// The server undoes the delete of a record in use, which leaves nothing to restore.
+		if (write.content === "deleted" && usedIds.includes(record.id)) continue;
 		const survivingIds = log.listLineage(getVersionId(record));
 		if (!survivingIds.includes(write.versionId)) assertLostVisibly(log, write, record);
 	}
