@@ -12,7 +12,7 @@ import {
 	RECORD_VIEW_COLUMNS,
 	type RecordViewRow,
 } from "./recordViews";
-import { type ExecuteSql, sql, type Sql } from "./sql";
+import { type ExecuteSql, sql } from "./sql";
 import { IS_SUPERSEDED_USE } from "./stockColumns";
 import { ATTACHMENTS_OF_LIVE_RECORDS } from "./tables/attachments";
 
