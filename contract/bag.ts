@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { TEXT_LIMITS } from "./limits";
+import { LIST_LIMITS, TEXT_LIMITS } from "./limits";
 import { currencySchema } from "./money";
 import { calendarDateSchema, createRangeSchema, timestampSchema } from "./primitives";
 import { ratingSchema } from "./rating";
@@ -20,6 +20,9 @@ export const BAG_RANGES = {
 	price: { min: 0, max: 100_000_000, unit: "" },
 } as const;
 
+const pastFreezeSchema = z.object({ freeze_date: calendarDateSchema, thaw_date: calendarDateSchema });
+type PastFreeze = z.output<typeof pastFreezeSchema>;
+
 export const bagFieldsSchema = z.object({
 	roaster: createRequiredTextSchema("Roaster", TEXT_LIMITS.name),
 	name: createRequiredTextSchema("Coffee name", TEXT_LIMITS.name),
@@ -35,6 +38,11 @@ export const bagFieldsSchema = z.object({
 	roast_date: calendarDateSchema.nullable().default(null),
 	freeze_date: calendarDateSchema.nullable().default(null),
 	thaw_date: calendarDateSchema.nullable().default(null),
+	// The periods in the freezer before the one from `freeze_date`, oldest first.
+	past_freezes: z
+		.array(pastFreezeSchema)
+		.max(LIST_LIMITS.pastFreezes, { error: "This bag has been frozen too many times" })
+		.default([]),
 	weight_g: createRangeSchema("Weight", BAG_RANGES.weight_g),
 	adjustment_g: createRangeSchema("Adjustment", BAG_RANGES.adjustment_g).default(0),
 	remaining_set_at: timestampSchema.nullable().default(null),
@@ -63,7 +71,7 @@ export const BAG_KIND = defineRecordKind(bagFieldsSchema, {
 		["weight_g", "adjustment_g", "remaining_set_at"],
 		["price", "currency"],
 		["status", "completed_at"],
-		["freeze_date", "thaw_date"],
+		["freeze_date", "thaw_date", "past_freezes"],
 	],
 	fields: {
 		roaster: { label: "Roaster", type: "text" },
@@ -77,6 +85,11 @@ export const BAG_KIND = defineRecordKind(bagFieldsSchema, {
 		roast_date: { label: "Roast date", type: "date" },
 		freeze_date: { label: "Frozen", type: "date" },
 		thaw_date: { label: "Thawed", type: "date" },
+		past_freezes: {
+			label: "Frozen earlier",
+			type: "object",
+			formatValue: ({ freeze_date, thaw_date }: PastFreeze) => `${freeze_date} to ${thaw_date}`,
+		},
 		weight_g: { label: "Weight", type: "number", unit: "g" },
 		adjustment_g: { label: "Remaining", type: "number", unit: "g" },
 		remaining_set_at: { label: null, type: "timestamp" },

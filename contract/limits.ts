@@ -9,7 +9,12 @@ export const TEXT_LIMITS = {
 	email: 254,
 } as const;
 
-export const LIST_LIMITS = { descriptors: 12, accessories: 30, deductedBrews: 10_000 } as const;
+export const LIST_LIMITS = {
+	descriptors: 12,
+	accessories: 30,
+	pastFreezes: 100,
+	deductedBrews: 10_000,
+} as const;
 
 export const PASSWORD_LIMITS = { minLength: 8, maxLength: 200 } as const;
 

@@ -5,7 +5,10 @@ import type { ShotFields } from "./shot";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-export type BagDates = Pick<BagFields, "roast_date" | "freeze_date" | "thaw_date">;
+export type BagDates = Pick<BagFields, "roast_date" | "freeze_date" | "thaw_date" | "past_freezes">;
+
+/** `thaw_date` is null while the period lasts, and both dates are null for a bag that was never frozen. */
+export type FrozenPeriod = Pick<BagFields, "freeze_date" | "thaw_date">;
 
 export interface RoastAge {
 	daysSinceRoast: number;
@@ -22,6 +25,15 @@ function getLocalEpochDay(date: Date): number {
 	return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
 }
 
+/** Oldest first. */
+export function listFrozenPeriods({
+	past_freezes,
+	freeze_date,
+	thaw_date,
+}: FrozenPeriod & { past_freezes: FrozenPeriod[] }): FrozenPeriod[] {
+	return [...past_freezes, { freeze_date, thaw_date }];
+}
+
 /**
  * The days that the coffee has been frozen by the local calendar day of `date`. With `portionFreezeDate`, the coffee
  * is a portion that left the bag on that day and has been frozen since.
@@ -35,9 +47,16 @@ export function countFrozenDays(bag: BagDates, date: Date, portionFreezeDate: st
 			: clampNumber(parseEpochDay(calendarDate), { min: roastDay, max: currentDay });
 
 	const lastDayInBag = clampToLifetime(portionFreezeDate);
-	const bagFrozenDays =
-		Math.min(clampToLifetime(bag.thaw_date), lastDayInBag) - clampToLifetime(bag.freeze_date);
-	return Math.max(0, bagFrozenDays) + (currentDay - lastDayInBag);
+	let frozenDays = currentDay - lastDayInBag;
+	let previousEndDay = -Infinity;
+	for (const { freeze_date, thaw_date } of listFrozenPeriods(bag)) {
+		// A client that ignores `past_freezes` can store an overlapping period.
+		const startDay = Math.max(clampToLifetime(freeze_date), previousEndDay);
+		const endDay = Math.max(startDay, Math.min(clampToLifetime(thaw_date), lastDayInBag));
+		frozenDays += endDay - startDay;
+		previousEndDay = endDay;
+	}
+	return frozenDays;
 }
 
 /** The age on the local calendar day of `date`. Null without a `roast_date`, or before it. */

@@ -1,6 +1,11 @@
 import { type BagDates, computeRoastAge, isFrozen } from "@/contract/roastAge";
 
-const NEVER_FROZEN: BagDates = { roast_date: "2026-01-01", freeze_date: null, thaw_date: null };
+const NEVER_FROZEN: BagDates = {
+	roast_date: "2026-01-01",
+	freeze_date: null,
+	thaw_date: null,
+	past_freezes: [],
+};
 const STILL_FROZEN: BagDates = { ...NEVER_FROZEN, freeze_date: "2026-01-11" };
 const THAWED: BagDates = { ...STILL_FROZEN, thaw_date: "2026-03-01" };
 
@@ -70,5 +75,32 @@ describe("a frozen portion", () => {
 
 	it("is 0 days old when its freeze date is before the roast date", () => {
 		expect(computeRoastAge(NEVER_FROZEN, pulledAt, "2025-12-01")?.unfrozenDays).toBe(0);
+	});
+});
+
+describe("a bag that was frozen twice", () => {
+	const bag: BagDates = {
+		roast_date: "2026-01-01",
+		past_freezes: [{ freeze_date: "2026-01-06", thaw_date: "2026-01-16" }],
+		freeze_date: "2026-01-21",
+		thaw_date: "2026-01-26",
+	};
+
+	it.each([
+		["2026-01-10", 5],
+		["2026-01-18", 7],
+		["2026-01-23", 10],
+		["2026-01-31", 15],
+	])("is on %s unfrozen for %i days", (date, expected) => {
+		expect(computeRoastAge(bag, new Date(`${date}T09:00`))?.unfrozenDays).toBe(expected);
+	});
+
+	it("gives a portion from between the periods the age of that day", () => {
+		expect(computeRoastAge(bag, new Date("2026-01-31T09:00"), "2026-01-18")?.unfrozenDays).toBe(7);
+	});
+
+	it("counts the days of overlapping periods once", () => {
+		const overlappingBag = { ...bag, freeze_date: "2026-01-11" };
+		expect(computeRoastAge(overlappingBag, new Date("2026-01-31T09:00"))?.unfrozenDays).toBe(10);
 	});
 });

@@ -8,9 +8,7 @@ const bagDraftSchema = z.object({
 	/** Identifies the form that can resume the draft. */
 	formId: z.string(),
 	/** The values that differ from those that the form opened with. */
-	changes: z
-		.object({ draftPhotoFileName: z.string().nullish() })
-		.catchall(z.union([z.string(), z.boolean(), z.null()])),
+	changes: z.object({ draftPhotoFileName: z.string().nullish() }).catchall(z.json()),
 	isPickingPhoto: z.boolean(),
 });
 

@@ -9,12 +9,14 @@ import { createDecimalInputSchema, createOptionalTextInputSchema } from "@/contr
 import { createRangeSchema } from "@/contract/primitives";
 
 import type { Bag } from "./bags.gateway";
+import { listFreezeDateIssues } from "./freezeDateIssues";
 
 const { shape } = bagFieldsSchema;
 
-function isInOrder(earlierDate: string | null, laterDate: string | null): boolean {
-	return earlierDate === null || laterDate === null || earlierDate <= laterDate;
-}
+const frozenPeriodSchema = z.object({
+	freeze_date: shape.freeze_date.unwrap(),
+	thaw_date: shape.thaw_date.unwrap(),
+});
 
 function findPriceError(text: string, currency: string | null): string | undefined {
 	if (text.trim() === "") return undefined;
@@ -37,8 +39,9 @@ export const bagFormSchema = z
 		isSavedPhotoRemoved: z.boolean(),
 		roast_level: shape.roast_level.unwrap(),
 		roast_date: shape.roast_date.unwrap(),
-		freeze_date: shape.freeze_date.unwrap(),
-		thaw_date: shape.thaw_date.unwrap(),
+		...frozenPeriodSchema.shape,
+		// Clearing both dates of a period removes it.
+		past_freezes: z.array(frozenPeriodSchema),
 		weight_g: createDecimalInputSchema("Weight", "g", shape.weight_g),
 		// Null until the user edits it. While it is null or blank, the remaining grams are computed.
 		remaining_g: createDecimalInputSchema(
@@ -48,25 +51,17 @@ export const bagFormSchema = z
 		).nullable(),
 		notes: createOptionalTextInputSchema(shape.notes.unwrap()),
 	})
-	.refine((bag) => isInOrder(bag.roast_date, bag.freeze_date), {
-		path: ["freeze_date"],
-		error: "Freeze date can’t be before the roast date",
-	})
-	.refine((bag) => bag.thaw_date === null || bag.freeze_date !== null, {
-		path: ["thaw_date"],
-		error: "A thaw date needs a freeze date",
-	})
-	.refine((bag) => isInOrder(bag.freeze_date, bag.thaw_date), {
-		path: ["thaw_date"],
-		error: "Thaw date can’t be before the freeze date",
-	})
 	.superRefine((bag, context) => {
+		for (const issue of listFreezeDateIssues(bag)) context.addIssue({ code: "custom", ...issue });
 		const message = findPriceError(bag.price, bag.currency);
 		if (message) context.addIssue({ code: "custom", path: ["price"], message });
 	})
 	.transform((bag) => {
 		const { price } = parsePrice(bag.price, bag.currency);
-		return { ...bag, price: price?.amount ?? null, currency: price?.currency ?? null };
+		const past_freezes = bag.past_freezes.flatMap(({ freeze_date, thaw_date }) =>
+			freeze_date && thaw_date ? { freeze_date, thaw_date } : [],
+		);
+		return { ...bag, past_freezes, price: price?.amount ?? null, currency: price?.currency ?? null };
 	});
 
 export type BagFormValues = z.input<typeof bagFormSchema>;
@@ -88,6 +83,7 @@ export const NEW_BAG_VALUES: BagFormValues = {
 	roast_date: null,
 	freeze_date: null,
 	thaw_date: null,
+	past_freezes: [],
 	weight_g: "",
 	remaining_g: null,
 	notes: "",
@@ -114,8 +110,8 @@ export function buildBagCopyValues(bag: Bag): BagFormValues {
 }
 
 export function buildBagEditValues(bag: Bag): BagFormValues {
-	const { roast_date, freeze_date, thaw_date } = bag;
-	return { ...buildBagCopyValues(bag), roast_date, freeze_date, thaw_date };
+	const { roast_date, freeze_date, thaw_date, past_freezes } = bag;
+	return { ...buildBagCopyValues(bag), roast_date, freeze_date, thaw_date, past_freezes };
 }
 
 /** The text of the Remaining field until the user edits it. `bag` is null for a new bag. */

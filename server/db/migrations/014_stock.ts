@@ -21,6 +21,7 @@ export const stockMigration = defineRecordMigration({
 			offset_g: "double precision",
 			notes: "text",
 		},
+		bags: { past_freezes: "jsonb" },
 		shots: { portion_batch_id: "uuid" },
 	},
 	followUpSql: `

@@ -214,6 +214,16 @@ describe("a bag's restored", () => {
 		expect(await findBag(memberPhone, bagId)).toMatchObject({ freeze_date: "2026-03-05", thaw_date: null });
 	});
 
+	it("second freeze comes with its earlier period", async () => {
+		const changes = {
+			freeze_date: "2026-03-05",
+			past_freezes: [{ freeze_date: "2026-02-01", thaw_date: "2026-03-01" }],
+		};
+		await restoreMemberEdit(changes, { freeze_date: "2026-03-02" });
+		await syncInOrder(memberPhone, ownerPhone);
+		expect(await findBag(ownerPhone, bagId)).toMatchObject(changes);
+	});
+
 	it("reopening does not take the other phone's completion date", async () => {
 		await editRecord(ownerPhone, "bags", bagId, { status: "completed" });
 		await syncOwnerFirst();

@@ -2,6 +2,7 @@ import fc from "fast-check";
 
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import type { BagFields } from "@/contract/bag";
 
 import { addBag, addCoffeeUse, addPortionBatch, addShot, editRecord } from "../app/journalActions";
 import type { TestApp } from "../app/startTestApp";
@@ -39,10 +40,15 @@ const bagFields = fc.record({
 	completed_at: fc.option(timestamp, { freq: 2 }),
 });
 
-const freezeFields = fc.constantFrom(
+const freezeFields = fc.constantFrom<Partial<BagFields>>(
 	{ freeze_date: null, thaw_date: null },
 	{ freeze_date: "2026-02-20", thaw_date: null },
 	{ freeze_date: "2026-02-20", thaw_date: "2026-02-27" },
+	{
+		freeze_date: "2026-02-28",
+		thaw_date: null,
+		past_freezes: [{ freeze_date: "2026-02-01", thaw_date: "2026-02-18" }],
+	},
 );
 
 const shotFields = fc.record({

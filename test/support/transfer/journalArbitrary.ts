@@ -43,6 +43,7 @@ const bag = fc.record({
 	roast_date: fc.option(calendarDate),
 	freeze_date: fc.option(calendarDate),
 	thaw_date: fc.option(calendarDate),
+	past_freezes: fc.array(fc.record({ freeze_date: calendarDate, thaw_date: calendarDate }), { maxLength: 2 }),
 	weight_g: fc.integer({ min: 1, max: 5000 }),
 	adjustment_g: fc.integer({ min: -500, max: 500 }),
 	status: fc.constantFrom(...BAG_STATUSES),

@@ -10,16 +10,20 @@ const SAME_COFFEE_BAG_COUNT = 100;
 
 const MAX_CODE_POINT = "\u{10FFFF}";
 
+/** `past_freezes` and `batches` are JSON. */
+type FreezeDatesRow = Omit<BagDates, "past_freezes"> & { id: string; past_freezes: string; batches: string };
+
 export function createDialInAdapter(database: AccountDatabase): DialInGateway {
 	return {
 		async listFreezeDates({ accountId, teamId }, bagIds) {
-			const rows = await database.selectCachedRows<BagDates & { id: string; batches: string }>(
+			const rows = await database.selectCachedRows<FreezeDatesRow>(
 				accountId,
 				sql`
 					SELECT bag.id,
 						bag.fields ->> '$.roast_date' AS roast_date,
 						bag.fields ->> '$.freeze_date' AS freeze_date,
 						bag.fields ->> '$.thaw_date' AS thaw_date,
+						coalesce(bag.fields ->> '$.past_freezes', '[]') AS past_freezes,
 						(
 							SELECT json_group_object(batch.id, batch.fields ->> '$.freeze_date') FROM live_portion_batches batch
 							WHERE batch.fields ->> '$.bag_id' = +bag.id AND batch.team_id = bag.team_id
@@ -27,8 +31,9 @@ export function createDialInAdapter(database: AccountDatabase): DialInGateway {
 					FROM json_each(${JSON.stringify([...new Set(bagIds)])}) requested
 					CROSS JOIN live_bags bag ON bag.id = requested.value AND bag.team_id = ${teamId}`,
 			);
-			return rows.map(({ batches, ...bag }) => ({
+			return rows.map(({ past_freezes, batches, ...bag }) => ({
 				...bag,
+				past_freezes: JSON.parse(past_freezes) as BagDates["past_freezes"],
 				freezeDatesByBatchId: JSON.parse(batches) as Record<string, string>,
 			}));
 		},

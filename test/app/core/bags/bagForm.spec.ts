@@ -62,3 +62,24 @@ it("rejects a thaw date before the freeze date", () => {
 it("rejects a thaw date without a freeze date", () => {
 	expect(listErrors({ thaw_date: "2026-01-10" })).toEqual(["thaw_date: A thaw date needs a freeze date"]);
 });
+
+describe("an earlier period in the freezer", () => {
+	const period = { freeze_date: "2026-01-11", thaw_date: "2026-01-20" };
+
+	it("must end before the next one starts", () => {
+		expect(listErrors({ past_freezes: [period], freeze_date: "2026-01-19" })).toEqual([
+			"freeze_date: Freeze date can’t be before the earlier thaw",
+		]);
+	});
+
+	it("needs a thaw date", () => {
+		expect(listErrors({ past_freezes: [{ ...period, thaw_date: null }] })).toEqual([
+			"past_freezes.0.thaw_date: An earlier freeze needs a thaw date",
+		]);
+	});
+
+	it("is removed when both its dates are cleared", () => {
+		const past_freezes = [{ freeze_date: null, thaw_date: null }, period];
+		expect(bagFormSchema.parse({ ...VALID_VALUES, past_freezes }).past_freezes).toEqual([period]);
+	});
+});

@@ -9,6 +9,7 @@ import { useHasLargeText } from "@/app/adapters/primary/react/ui/useHasLargeText
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { getBagPrice } from "@/contract/bagFigures";
 import { formatMoney } from "@/contract/money";
+import { listFrozenPeriods } from "@/contract/roastAge";
 
 import { BAG_STATUS_LABELS, formatGrams, formatShortDate } from "../bagText";
 
@@ -20,8 +21,10 @@ export function BagDetailsCard({ bag, today }: { bag: Bag; today: string }) {
 		{ label: "Weight", value: formatGrams(bag.weight_g) },
 		{ label: "Price", value: price && formatMoney(price) },
 		{ label: "Roasted", value: formatOptionalDate(bag.roast_date) },
-		{ label: "Frozen", value: formatOptionalDate(bag.freeze_date) },
-		{ label: "Thawed", value: formatOptionalDate(bag.thaw_date) },
+		...listFrozenPeriods(bag).flatMap(({ freeze_date, thaw_date }) => [
+			{ label: "Frozen", value: formatOptionalDate(freeze_date) },
+			{ label: "Thawed", value: formatOptionalDate(thaw_date) },
+		]),
 		{ label: "Opened", value: formatOptionalDate(bag.opened_at) },
 		{ label: "Completed", value: formatOptionalDate(bag.completed_at) },
 	].filter((field) => field.value !== null);
@@ -33,8 +36,8 @@ export function BagDetailsCard({ bag, today }: { bag: Bag; today: string }) {
 				<Pill label={BAG_STATUS_LABELS[bag.status]} />
 			</View>
 			<View style={styles.grid}>
-				{fields.map(({ label, value }) => (
-					<View key={label} accessible style={cellStyle}>
+				{fields.map(({ label, value }, index) => (
+					<View key={index} accessible style={cellStyle}>
 						<Text variant="caption" tone="faint">
 							{label}
 						</Text>

@@ -5,7 +5,13 @@ import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { BagFormValues } from "@/app/core/bags/bagForm";
 
 import { type BagFormOptions, useBagForm } from "../viewModels/useBagForm";
-import { BagDateField, RemainingField, RoastLevelField, WeightShortcuts } from "./BagFormFields";
+import {
+	BagDateField,
+	FreezerFields,
+	RemainingField,
+	RoastLevelField,
+	WeightShortcuts,
+} from "./BagFormFields";
 import { BagStatusCard } from "./BagStatusCard";
 import { FieldRow } from "./FieldRow";
 import { MoreDetailsSection } from "./MoreDetailsSection";
@@ -69,10 +75,7 @@ export function BagForm({ isDeleted, ...options }: BagFormOptions & { isDeleted?
 			<MoreDetailsSection control={control} photo={photo} />
 
 			<SectionHeading title="Freezer" />
-			<FieldRow>
-				<BagDateField control={control} name="freeze_date" label="Freeze date" />
-				<BagDateField control={control} name="thaw_date" label="Thaw date" />
-			</FieldRow>
+			<FreezerFields control={control} />
 			<Text variant="caption" tone="faint">
 				With these dates, the bag also shows its age without the days in the freezer.
 			</Text>

@@ -14,10 +14,13 @@ import { computeRemainingText } from "@/app/core/bags/bagForm";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { ROAST_LEVELS } from "@/contract/bag";
 import { parseDecimal } from "@/contract/decimal";
-import type { BagDates } from "@/contract/roastAge";
+import type { FrozenPeriod } from "@/contract/roastAge";
 
 import { ROAST_LEVEL_LABELS } from "../bagText";
 import type { BagFieldProps } from "../viewModels/bagFormApi";
+import { FieldRow } from "./FieldRow";
+
+type DateFieldName = "roast_date" | keyof FrozenPeriod | `past_freezes.${number}.${keyof FrozenPeriod}`;
 
 const ROAST_LEVEL_OPTIONS = ROAST_LEVELS.map((value) => ({ value, label: ROAST_LEVEL_LABELS[value] }));
 
@@ -78,13 +81,13 @@ export function BagDateField({
 	control,
 	name,
 	label,
-}: BagFieldProps & { name: keyof BagDates; label: string }) {
+}: BagFieldProps & { name: DateFieldName; label: string }) {
 	const today = useToday();
-	// The order of the dates is reported on these two fields, whichever date changes.
+	// The order of the dates is reported on these fields, whichever date changes.
 	const { field, fieldState } = useController({
 		control,
 		name,
-		rules: { deps: ["freeze_date", "thaw_date"] },
+		rules: { deps: ["freeze_date", "thaw_date", "past_freezes"] },
 	});
 	return (
 		<DateField
@@ -95,6 +98,25 @@ export function BagDateField({
 			onChange={(date) => field.onChange(getCalendarDate(date))}
 			onClear={() => field.onChange(null)}
 		/>
+	);
+}
+
+/** A row for each period in the freezer, oldest first. */
+export function FreezerFields({ control }: BagFieldProps) {
+	const pastFreezes = useWatch({ control, name: "past_freezes" });
+	return (
+		<>
+			{pastFreezes.map((_, index) => (
+				<FieldRow key={index}>
+					<BagDateField control={control} name={`past_freezes.${index}.freeze_date`} label="Earlier freeze" />
+					<BagDateField control={control} name={`past_freezes.${index}.thaw_date`} label="Earlier thaw" />
+				</FieldRow>
+			))}
+			<FieldRow>
+				<BagDateField control={control} name="freeze_date" label="Freeze date" />
+				<BagDateField control={control} name="thaw_date" label="Thaw date" />
+			</FieldRow>
+		</>
 	);
 }
 

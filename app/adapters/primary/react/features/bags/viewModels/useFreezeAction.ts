@@ -4,12 +4,10 @@ import type { Bag } from "@/app/core/bags/bags.gateway";
 import { freezeBag, thawBag } from "@/app/core/bags/usecases/freezeBag";
 import { isFrozen } from "@/contract/roastAge";
 
-/** Returns Freeze or Thaw, dated `today`. A bag stores one frozen period, so a thawed bag has neither. */
+/** Returns Freeze or Thaw, dated `today`. */
 export function useFreezeAction(bag: Bag, today: string): ActionTile | null {
 	const runWithToast = useToastAction();
-	// A period of zero days, as Thaw after a mistaken Freeze records, can be replaced without loss.
-	const hasPastFrozenPeriod = bag.thaw_date !== null && bag.thaw_date !== bag.freeze_date;
-	if (bag.status === "completed" || hasPastFrozenPeriod) return null;
+	if (bag.status === "completed") return null;
 	if (isFrozen(bag)) {
 		return {
 			label: "Thaw",
@@ -20,6 +18,6 @@ export function useFreezeAction(bag: Bag, today: string): ActionTile | null {
 	return {
 		label: "Freeze",
 		icon: "snow-outline",
-		onPress: () => runWithToast(freezeBag(bag.id, today), "Frozen today"),
+		onPress: () => runWithToast(freezeBag(bag, today), "Frozen today"),
 	};
 }

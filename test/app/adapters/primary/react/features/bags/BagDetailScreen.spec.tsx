@@ -66,6 +66,15 @@ it("records today as the thaw date on Thaw", async () => {
 	expect(await findBag(app, bagId)).toMatchObject({ freeze_date: "2026-02-01", thaw_date: "2026-03-11" });
 });
 
+it("keeps the earlier period when a thawed bag is frozen again", async () => {
+	const period = { freeze_date: "2026-02-01", thaw_date: "2026-03-01" };
+	const bagId = await addBag(app, period);
+	await renderBagDetail(app);
+	await pressButton("Freeze");
+	await screen.findByRole("button", { name: "Thaw" });
+	expect(await findBag(app, bagId)).toMatchObject({ past_freezes: [period], freeze_date: "2026-03-11" });
+});
+
 it("offers Freeze again after a thaw on the day of freezing", async () => {
 	await addBag(app, { freeze_date: "2026-03-11" });
 	await renderBagDetail(app);

@@ -8,7 +8,7 @@ it.each([
 	["2027-01-08", "Roasted 8 Jan"],
 	[null, "No roast date"],
 ])("describes the roast date %s on 7 January 2027 as %j", (roast_date, expectedText) => {
-	expect(describeRoastDate({ roast_date, freeze_date: null, thaw_date: null }, "2027-01-07")).toBe(
-		expectedText,
-	);
+	expect(
+		describeRoastDate({ roast_date, freeze_date: null, thaw_date: null, past_freezes: [] }, "2027-01-07"),
+	).toBe(expectedText);
 });
