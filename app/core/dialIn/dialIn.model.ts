@@ -54,8 +54,8 @@ export interface Suggestion extends Advice {
 	expectedTime: TimePrediction | null;
 	/** "Expect 26–32 s, from 41 shots on this grinder." Without `expectedTime`, it gives the target. */
 	expectation: string;
-	/** "if lower is finer on your grinder". Set if `changes.grind` depends on an unconfirmed dial direction. */
-	directionAssumption?: string;
+	/** "if lower is finer on your grinder". Set if `changes.grind` depends on an unconfirmed direction or range. */
+	dialAssumption?: string;
 	/** Completes the form's heading "Recipe · …". */
 	recipeSource: string;
 	/** Marks the inputs that change, once the suggestion is applied. */

@@ -1,5 +1,5 @@
 import type { Dial } from "@/app/core/grinders/dial.model";
-import { formatSetting, snapPosition, stepSetting } from "@/app/core/grinders/dialPositions";
+import { formatSetting, parsePosition, snapPosition, stepSetting } from "@/app/core/grinders/dialPositions";
 import type { ShotTimeModel } from "@/app/core/shotTime/shotTime.model";
 import { clampNumber } from "@/contract/clampNumber";
 
@@ -49,4 +49,18 @@ export function planGrindMove({ shot, model, dial }: AdviceContext, effect: numb
 	if (grind !== null) return { changes: { grind }, grindDirection };
 	const mayDialContinue = move > 0 && dial.likelyMax !== null;
 	return mayDialContinue ? { changes: {}, grindDirection } : null;
+}
+
+/** True if the dial's top is unknown, and `setting` is above the settings of all `usedShots`. */
+export function mayExceedDial(
+	model: ShotTimeModel,
+	dial: Dial,
+	setting: string,
+	usedShots: readonly { grind: string }[],
+): boolean {
+	const position = parsePosition(dial, setting);
+	if (dial.max !== null || position === null) return false;
+	return usedShots.every(
+		({ grind }) => grind !== setting && position > (model.findPosition(grind) ?? -Infinity),
+	);
 }

@@ -9,7 +9,7 @@ import type { ShotFields } from "@/contract/shot";
 import { hasSameGrind, hasSameRecipe } from "./comparability";
 import type { BagCoffee } from "./dialIn.gateway";
 import type { GrinderHistory, HistoryShot, Suggestion } from "./dialIn.model";
-import { computeMove, findGrindDirection, isSettingOnDial } from "./grindMove";
+import { computeMove, findGrindDirection, isSettingOnDial, mayExceedDial } from "./grindMove";
 import { describeExpectation } from "./suggestionText";
 import { findTarget, findMeasuredFlowFault, hasRatioFault } from "./target";
 import { convertToTimedShot, fitShots, getBrewerKey, getMeasuredTime } from "./timedShots";
@@ -152,6 +152,7 @@ export function suggestStartingRecipe(
 			prediction: predictFirstShot(firstShot, history, model),
 			target: findTarget([shot], setupShots),
 			model,
+			isRangeAssumed: mayExceedDial(model, history.dial, grind, history.shots),
 			grinderId: history.grinderId,
 		}),
 	};

@@ -5,7 +5,7 @@ import { adviseBestShot } from "./bestShotAdvice";
 import type { Advice, GrinderHistory, HistoryShot, Suggestion } from "./dialIn.model";
 import { adviseOnFlow, adviseOnRatio } from "./flowAdvice";
 import { adviseOnDrift, adviseOnTimeJump, adviseOnWrongTurn } from "./flowTrends";
-import { findGrindDirection } from "./grindMove";
+import { findGrindDirection, mayExceedDial } from "./grindMove";
 import { describeAdvice, describeExpectation } from "./suggestionText";
 import { adviseOnTaste } from "./tasteAdvice";
 import { getMeasuredTime, isDripTimed } from "./timedShots";
@@ -48,6 +48,7 @@ export function suggestNextShot(shot: HistoryShot, history: GrinderHistory): Sug
 	// The model ignores a time from the first drip, so it would predict from a flow that this shot contradicts.
 	const isModelOutdated = isDripTimed(shot) && context.flowFault !== null;
 	const prediction = isMoveModelled && isBagTimed && !isModelOutdated ? predictTime(changes) : null;
+	const recipe = { ...pickRecipe(shot), ...changes };
 	return {
 		...advice,
 		...describeAdvice(shot, advice),
@@ -56,9 +57,10 @@ export function suggestNextShot(shot: HistoryShot, history: GrinderHistory): Sug
 			target,
 			model,
 			grindDirection: isMoveModelled ? grindDirection : undefined,
+			isRangeAssumed: mayExceedDial(model, history.dial, recipe.grind, [shot, ...history.shots]),
 			grinderId: history.grinderId,
 		}),
 		shotId: shot.id,
-		recipe: { ...pickRecipe(shot), ...changes },
+		recipe,
 	};
 }

@@ -95,35 +95,37 @@ interface ExpectationSources {
 	grinderId: string | null;
 	/** Set if the model chose the new setting to move in this direction. */
 	grindDirection?: GrindDirection;
+	/** The result of `mayExceedDial` for the new setting. */
+	isRangeAssumed: boolean;
 }
 
-export function describeExpectation({
-	prediction,
-	target,
-	model,
-	grinderId,
-	grindDirection,
-}: ExpectationSources): Pick<Suggestion, "target" | "expectedTime" | "expectation" | "directionAssumption"> {
-	const directionAssumption =
-		grindDirection && !model.slope.isDirectionKnown
-			? `if ${model.slope.mean < 0 ? "lower" : "higher"} is finer on your grinder`
-			: undefined;
+function describeDialAssumption({ model: { slope }, grindDirection, isRangeAssumed }: ExpectationSources) {
+	const isDirectionAssumed = grindDirection !== undefined && !slope.isDirectionKnown;
+	const conditions = [
+		isDirectionAssumed && `${slope.mean < 0 ? "lower" : "higher"} is finer on your grinder`,
+		isRangeAssumed && "the dial goes that far",
+	].filter(Boolean);
+	return conditions.length > 0 ? `if ${conditions.join(" and ")}` : undefined;
+}
+
+export function describeExpectation(
+	sources: ExpectationSources,
+): Pick<Suggestion, "target" | "expectedTime" | "expectation" | "dialAssumption"> {
+	const { prediction, target, model, grinderId } = sources;
+	const dialAssumption = describeDialAssumption(sources);
 	if (!prediction) {
-		return {
-			target,
-			expectedTime: null,
-			expectation: `Aim for ${formatTimeRange(target)}.`,
-			directionAssumption,
-		};
+		const aim = `Aim for ${formatTimeRange(target)}.`;
+		const expectation = dialAssumption ? `${aim} Use that setting ${dialAssumption}.` : aim;
+		return { target, expectedTime: null, expectation, dialAssumption };
 	}
 	const basis =
-		directionAssumption ??
+		dialAssumption ??
 		`from ${formatCount(model.shotCount, "shot")}${grinderId === null ? "" : " on this grinder"}`;
 	const { time_s, low_s, high_s } = prediction;
 	return {
 		target,
 		expectedTime: { time_s: Math.round(time_s), low_s: Math.round(low_s), high_s: Math.round(high_s) },
 		expectation: `Expect ${formatTimeRange(prediction)}, ${basis}.`,
-		directionAssumption,
+		dialAssumption,
 	};
 }

@@ -87,7 +87,8 @@ describe("the advice for a fast shot", () => {
 	it("reports the assumed dial direction when it predicts no time", () => {
 		expect(suggestAfter([{ time_s: 10, time_source: "first_drip" }])).toMatchObject({
 			expectedTime: null,
-			directionAssumption: "if lower is finer on your grinder",
+			dialAssumption: "if lower is finer on your grinder",
+			expectation: "Aim for 25–32 s. Use that setting if lower is finer on your grinder.",
 		});
 	});
 
@@ -273,5 +274,21 @@ describe("a time from the first drip", () => {
 
 	it("does not change the expected time", () => {
 		expect(suggestAfter([{}, dripTimedShot]).expectedTime?.time_s).toBe(28);
+	});
+});
+
+describe("a coarser setting", () => {
+	const buildShots = (grind: string, time_s: number) => [...buildCalibrationShots(), { grind, time_s }];
+
+	it("is conditional on the dial's range when it is above every used one", () => {
+		expect(suggestAfter(buildShots("16", 45)).expectation).toContain("if the dial goes that far");
+	});
+
+	it("is unconditional when a shot has used one as high", () => {
+		expect(suggestAfter(buildShots("13", 38)).expectation).toContain("from 9 shots");
+	});
+
+	it("is unconditional when the user has stated the dial's top", () => {
+		expect(suggestAfter(buildShots("16", 45), { dial_max: "40" }).expectation).toContain("from 9 shots");
 	});
 });

@@ -56,13 +56,13 @@ function describeGrinderMove({ grinderMove, recipe, otherBags }: UpNext, teammat
 	return `The grinder was last used for ${bagName}: turn it ${move}`;
 }
 
-/** The setting may depend on an assumed dial direction, even if the grinder is already at it. */
+/** The setting may depend on an assumption about the dial, even if the grinder is already at it. */
 function describeSetting(upNext: UpNext, teammateName: string | null): string | null {
 	const moveText = describeGrinderMove(upNext, teammateName);
-	const directionAssumption = upNext.suggestion?.directionAssumption;
-	if (!directionAssumption) return moveText && `${moveText}.`;
+	const dialAssumption = upNext.suggestion?.dialAssumption;
+	if (!dialAssumption) return moveText && `${moveText}.`;
 	const instruction = moveText ?? `Grind at ${upNext.recipe.grind}`;
-	return `${instruction}, ${directionAssumption}.`;
+	return `${instruction}, ${dialAssumption}.`;
 }
 
 export function describeUpNext(upNext: UpNext, teammateName: string | null): string {
