@@ -6,8 +6,19 @@ import { FIELD_DEFAULTS, FIELD_NAMES, TABLE_NAMES, type TableName } from "./reco
 /** Older than any edit, so an import on any device loses to every later edit or delete of the same record. */
 export const IMPORT_TIMESTAMP = "2000-01-01T00:00:00.000Z";
 
-/** An undo of an import, and an import after that, each add a millisecond to `IMPORT_TIMESTAMP` and stay below this. */
-export const IMPORT_TIMESTAMP_LIMIT = "2000-01-01T00:01:00.000Z";
+/** Above every result of `computeImportTimestamp` until the year 2134. */
+export const IMPORT_TIMESTAMP_LIMIT = "2000-03-01T00:00:00.000Z";
+
+/**
+ * The timestamp of an import or its undo: `IMPORT_TIMESTAMP` plus a millisecond for each second of `correctedTimeMs`.
+ * So the later of two wins, and both lose to any edit.
+ */
+export function computeImportTimestamp(correctedTimeMs: number, previousTimestamp: string | null): string {
+	return computeEditTimestamp(
+		Date.parse(IMPORT_TIMESTAMP) + Math.floor(correctedTimeMs / 1000),
+		previousTimestamp,
+	);
+}
 
 export function isImportTimestamp(timestamp: string): boolean {
 	return timestamp < IMPORT_TIMESTAMP_LIMIT;

@@ -8,7 +8,7 @@ import { Ancestors } from "./Ancestors";
 import { dropResolvedConflicts } from "./conflicts";
 import { findIdsInUse } from "./references";
 import { createMissingParentRejection } from "./rejections";
-import { type PushContext, resolveRecord } from "./resolveRecord";
+import { isRepeatedImport, type PushContext, resolveRecord } from "./resolveRecord";
 import { validateChange } from "./validateChange";
 import type { TeamWriter } from "./writeTeam";
 
@@ -99,9 +99,13 @@ export async function applyStage(
 	outcome.rejected.push(...rejections);
 	for (const record of writtenRecords) {
 		const { id, updated_at, deleted_at } = record;
-		await deleteResolvedFiles(writer, storedById.get(id), record);
+		const stored = storedById.get(id);
+		const pushed = stage.records.get(id);
+		await deleteResolvedFiles(writer, stored, record);
 		const isPushedVersion =
-			updated_at !== storedById.get(id)?.updated_at && deleted_at === stage.records.get(id)?.deleted_at;
+			updated_at !== stored?.updated_at &&
+			deleted_at === pushed?.deleted_at &&
+			!isRepeatedImport(pushed, stored);
 		outcome.accepted.push({ id, table, winner: isPushedVersion ? undefined : record });
 	}
 	return outcome;

@@ -4,7 +4,7 @@ import type { PushRecord, Rejection, ServerRecord } from "@/contract/api/sync";
 import { pickAttachmentFields } from "@/contract/attachments";
 import { appendFieldEdit, hasFieldEdits, listUnknownConflicts } from "@/contract/conflicts";
 import { FIELD_NAMES, FIELD_SCHEMAS } from "@/contract/records";
-import { isClockAhead, listDifferingFields } from "@/contract/versions";
+import { isClockAhead, isImportTimestamp, listDifferingFields } from "@/contract/versions";
 
 import {
 	addConflict,
@@ -92,11 +92,20 @@ function deriveFieldEdits(
 	});
 }
 
+/** True when a device that had no version of the live record `stored` has imported it again. */
+export function isRepeatedImport(pushed: PushRecord, stored: ServerRecord | undefined): boolean {
+	const isFirstVersion = pushed.prior_edit_ids === undefined && getEditId(pushed) === undefined;
+	const areBothLive = pushed.deleted_at === null && stored?.deleted_at === null;
+	return isFirstVersion && areBothLive && isImportTimestamp(pushed.updated_at);
+}
+
 /** The later `updated_at` wins, and the stored version on a tie. The loser of concurrent edits is kept. */
 function chooseWinner(pushed: PushRecord, stored: ServerRecord, context: PushContext): Resolution {
 	const isLater = pushed.updated_at > stored.updated_at;
 	const isConflict = isConcurrent(pushed, stored);
 	if (!isLater && !isConflict) return { record: stored };
+	// It changes no field. Its timestamp keeps the record from an earlier undo that arrives later.
+	if (isRepeatedImport(pushed, stored)) return { record: { ...stored, updated_at: pushed.updated_at } };
 
 	const resolution = buildVersion(pushed, stored.fields, context);
 	if ("rejection" in resolution) return resolution;

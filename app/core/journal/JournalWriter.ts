@@ -40,7 +40,7 @@ export class JournalWriter {
 
 	constructor(
 		readonly transaction: JournalTransaction,
-		private readonly correctedTimeMs: number,
+		readonly correctedTimeMs: number,
 		private readonly ids: IdGateway,
 		readonly userId: string,
 	) {}

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
+import { SLOT_NAMES } from "@/contract/attachments";
 import { TABLE_NAMES } from "@/contract/records";
 
 const HISTORY_KEY = "importHistory";
@@ -16,7 +17,13 @@ const pastImportSchema = z.object({
 });
 
 const writtenVersionsSchema = z.array(
-	z.object({ table: z.enum(TABLE_NAMES), id: z.string().min(1), updated_at: z.string().min(1) }),
+	z.object({
+		table: z.enum(TABLE_NAMES),
+		id: z.string().min(1),
+		/** Set for an attachment that the import added to an existing record. */
+		slot: z.enum(SLOT_NAMES).optional(),
+		updated_at: z.string().min(1),
+	}),
 );
 
 /** An import on this device that can be undone. */

@@ -1,21 +1,25 @@
+import { buildPendingAttachment, type StoredAttachment } from "@/app/core/attachments/attachment.model";
+import type { JournalWriter } from "@/app/core/journal/JournalWriter";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { getServerVersion } from "@/app/core/journal/recordVersions";
+import type { AttachmentKey } from "@/contract/attachments";
 import { SYNC_LIMITS } from "@/contract/limits";
-import { computeEditTimestamp, IMPORT_TIMESTAMP, listEditIds } from "@/contract/versions";
+import { computeImportTimestamp, isImportTimestamp, listEditIds } from "@/contract/versions";
 
 /**
- * Builds the version that an import or its undo writes over `previous`. It is only a millisecond later and is no
- * edit, so it loses without a conflict to whatever a user has done to the record on any device.
+ * Builds the version that an import or its undo writes over `previous`. It is no edit, so it loses
+ * without a conflict to whatever a user has done to the record on any device.
  */
 export function buildImportVersion(
 	{ table, id, fields, deleted_at }: Pick<StoredRecord, "table" | "id" | "fields" | "deleted_at">,
 	previous: StoredRecord | undefined,
+	correctedTimeMs: number,
 ): StoredRecord {
 	return {
 		table,
 		id,
 		fields,
-		updated_at: computeEditTimestamp(Date.parse(IMPORT_TIMESTAMP), previous?.updated_at ?? null),
+		updated_at: computeImportTimestamp(correctedTimeMs, previous?.updated_at ?? null),
 		deleted_at,
 		prior_edit_ids: previous && listEditIds(previous).slice(-SYNC_LIMITS.priorEditCount),
 		syncStatus: "pending",
@@ -23,4 +27,20 @@ export function buildImportVersion(
 		serverVersion: previous ? getServerVersion(previous) : null,
 		rejectionReason: null,
 	};
+}
+
+/** Stores an import's file, or its undo if `fileName` is null. Resolves to the attachment's `updatedAt`. */
+export async function writeImportAttachment(
+	{ transaction, correctedTimeMs }: JournalWriter,
+	key: AttachmentKey,
+	fileName: string | null,
+	previousTimestamp: string | null,
+): Promise<string> {
+	const updatedAt = computeImportTimestamp(correctedTimeMs, previousTimestamp);
+	await transaction.putAttachments([buildPendingAttachment(key, fileName, updatedAt)]);
+	return updatedAt;
+}
+
+export function isAttachmentUndone({ fileName, path, updatedAt }: StoredAttachment): boolean {
+	return fileName === null && path === null && isImportTimestamp(updatedAt);
 }

@@ -1,3 +1,4 @@
+import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
 import { type AttachmentKey, formatAttachmentKey, listAttachmentKeys } from "@/contract/attachments";
 import { formatRecordKey, type RecordContent, type RecordKey, TABLE_NAMES } from "@/contract/records";
 import { listParentKeys } from "@/contract/references";
@@ -6,6 +7,7 @@ import { countAttachments, countRecords } from "./counts";
 import type { SourceFile } from "./files/sourceFile";
 import type { RejectedRow } from "./import.model";
 import type { ImportBatch } from "./ImportBatch";
+import { isAttachmentUndone } from "./importVersions";
 import { matchBags } from "./plan/matchBags";
 import { matchShots } from "./plan/matchShots";
 import {
@@ -27,7 +29,8 @@ const UNLINKED_NOTICE =
 export interface ImportPlan {
 	/** Includes the restored records. */
 	newRecords: RecordContent[];
-	newAttachments: (AttachmentKey & { file: SourceFile })[];
+	/** `undoneAt` is the timestamp of the undo that emptied the slot, if one did. */
+	newAttachments: (AttachmentKey & { file: SourceFile; undoneAt: string | null })[];
 	newCounts: JournalCounts;
 	sampleShots: RecordContent<"shots">[];
 	/** The batch's shots that the journal has. */
@@ -62,11 +65,17 @@ async function selectNewAttachments(
 		return file ? [{ ...key, file }] : [];
 	});
 	// A stored row also records a removal, so an attachment that the user removed stays removed.
-	const storedKeys = new Set<string>();
+	const storedByKey = new Map<string, StoredAttachment>();
 	await progress.processChunks(STEP_LABEL, attachments, LOOKUP_CHUNK_SIZE, async (chunk) => {
-		for (const stored of await lookup.findAttachments(chunk)) storedKeys.add(formatAttachmentKey(stored));
+		for (const stored of await lookup.findAttachments(chunk))
+			storedByKey.set(formatAttachmentKey(stored), stored);
 	});
-	return attachments.filter((attachment) => !storedKeys.has(formatAttachmentKey(attachment)));
+	return attachments.flatMap((attachment) => {
+		const stored = storedByKey.get(formatAttachmentKey(attachment));
+		return !stored || isAttachmentUndone(stored)
+			? { ...attachment, undoneAt: stored?.updatedAt ?? null }
+			: [];
+	});
 }
 
 /** A record that the journal has is never written again, and a deleted one only if the user chooses it. */

@@ -4,9 +4,10 @@ import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { undoImport } from "@/app/core/transfer/usecases/undoImport";
 import { formatRecordKey } from "@/contract/records";
 import { purgeTombstones } from "@/server/sync/purgeTombstones";
+import type { TestFile } from "@/test/fakes/InMemoryDocuments";
 import { addCoffeeUse, addShot, editRecord, findBag, listShots } from "@/test/support/app/journalActions";
 import { listConflicts } from "@/test/support/app/reviewActions";
-import type { TestApp } from "@/test/support/app/startTestApp";
+import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { findStoredPhoto, setPhoto, syncInOrder } from "@/test/support/app/syncActions";
 import type { TestAccount } from "@/test/support/server/accounts";
 import type { TestServer } from "@/test/support/server/testServer";
@@ -161,6 +162,77 @@ describe("undoing an import that has synced", () => {
 		await syncPhones();
 
 		expect(await countRecords(otherPhone)).toMatchObject(NO_RECORDS);
+	});
+});
+
+describe("a file that two phones import without a pull between", () => {
+	const file = buildCsvFile("date,coffee,dose,yield,time,grind,tasse", "2026-03-05,Huila,18,36,28,12,40");
+
+	beforeEach(async () => {
+		await importFiles(phone, file);
+		await syncInOrder(phone);
+		otherPhone.device.clock.timeMs += 60_000;
+	});
+
+	it.each(["before", "after"])("survives an earlier undo that reaches the server %s it", async (order) => {
+		await undoLastImport(phone);
+		await importFiles(otherPhone, file);
+
+		if (order === "after") await syncInOrder(otherPhone);
+		await syncPhones();
+
+		expect(await countRecords(phone)).toMatchObject({ shots: 3, bags: 2 });
+		expect(await countRecords(otherPhone)).toMatchObject({ shots: 3, bags: 2 });
+	});
+
+	it("has the values of the first import on both", async () => {
+		await importFiles(otherPhone, file, {
+			columns: { date: 0, coffee: 1, dose: 2, time: 4, grind: 5, yield: 6 },
+		});
+
+		await syncPhones();
+
+		expect((await listShots(phone))[0]).toMatchObject({ yield_g: 36 });
+		expect((await listShots(otherPhone))[0]).toMatchObject({ yield_g: 36 });
+	});
+});
+
+describe("a photo that an import added to an existing shot", () => {
+	let backup: TestFile;
+
+	beforeEach(async () => {
+		const otherJournal = await startTestApp();
+		await importFiles(otherJournal, LOG);
+		await setPhoto(otherJournal, shotId, await drawCupPhoto());
+		backup = await shareBackup(otherJournal);
+		await importFiles(phone, backup);
+		await syncPhones();
+	});
+
+	it("is removed from every phone by the undo", async () => {
+		const { removedCounts } = await undoLastImport(phone);
+		await syncPhones();
+
+		expect(removedCounts).toMatchObject({ shots: 0, photos: 1 });
+		expect(await countRecords(otherPhone)).toMatchObject({ shots: 2, photos: 0 });
+	});
+
+	it("is not removed once the user has replaced it", async () => {
+		await setPhoto(phone, shotId, await drawCupPhoto());
+
+		await undoLastImport(phone);
+
+		expect(await countRecords(phone)).toMatchObject({ shots: 2, photos: 1 });
+	});
+
+	it("returns when the file is imported after the undo", async () => {
+		await undoLastImport(phone);
+		await syncPhones();
+
+		await importFiles(phone, backup);
+		await syncPhones();
+
+		expect(await countRecords(otherPhone)).toMatchObject({ shots: 2, photos: 1 });
 	});
 });
 

@@ -1,4 +1,4 @@
-import { buildFileName, buildPendingAttachment } from "@/app/core/attachments/attachment.model";
+import { buildFileName } from "@/app/core/attachments/attachment.model";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { recordsChanged } from "@/app/core/journal/journal.events";
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
@@ -8,13 +8,12 @@ import { createJournalWriter } from "@/app/core/journal/usecases/writeJournal";
 import type { AppThunk } from "@/app/store/types";
 import type { AttachmentKey } from "@/contract/attachments";
 import { formatRecordKey, indexByRecordKey, type RecordContent, TABLE_NAMES } from "@/contract/records";
-import { IMPORT_TIMESTAMP } from "@/contract/versions";
 
 import { countAttachments, formatJournalCounts } from "../counts";
 import { DamagedFileError, type SourceFile } from "../files/sourceFile";
 import type { ImportBatch } from "../ImportBatch";
 import { addPastImport, type PastImport, type WrittenVersion } from "../importHistory";
-import { buildImportVersion } from "../importVersions";
+import { buildImportVersion, writeImportAttachment } from "../importVersions";
 import { isUndone } from "../plan/plan.model";
 import { type ImportPlan, planImport } from "../planImport";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
@@ -23,20 +22,21 @@ const WRITE_CHUNK_SIZE = 500;
 
 export interface ImportResult extends Pick<ImportPlan, "newCounts" | "rejectedRows"> {
 	damagedAttachments: AttachmentKey[];
-	/** Null when no record was written. */
+	/** Null when nothing was written. */
 	pastImport: PastImport | null;
 }
 
 /** `records` are of one table. Restoring a record that the user deleted is an edit, which wins over that delete. */
 async function writeRecords(writer: JournalWriter, records: RecordContent[]): Promise<WrittenVersion[]> {
-	const { transaction } = writer;
+	const { transaction, correctedTimeMs } = writer;
 	const tombstones = indexByRecordKey(await transaction.findRecords(records));
 	const importedRecords: StoredRecord[] = [];
 	const restoredRecords: RecordContent[] = [];
 	for (const record of records) {
 		const tombstone = tombstones.get(formatRecordKey(record));
 		if (tombstone && !isUndone(tombstone)) restoredRecords.push(record);
-		else importedRecords.push(buildImportVersion({ ...record, deleted_at: null }, tombstone));
+		else
+			importedRecords.push(buildImportVersion({ ...record, deleted_at: null }, tombstone, correctedTimeMs));
 	}
 	await transaction.putRecords(importedRecords);
 	for (const { table, id, fields } of restoredRecords) await writer.createRecord(table, id, fields);
@@ -88,17 +88,23 @@ export function importBatch(
 					async (chunk) => versions.push(...(await writeRecords(writer, chunk))),
 				);
 			}
+			const newRecordIds = new Set(versions.map(({ id }) => id));
 			const addedKeys: AttachmentKey[] = [];
 			const damagedAttachments: AttachmentKey[] = [];
-			await progress.processItems("Adding photos and curves", newAttachments, async ({ file, ...key }) => {
-				const bytes = await readIntactFile(file);
-				(bytes ? addedKeys : damagedAttachments).push(key);
-				if (!bytes) return;
-				const fileName = buildFileName(ids.createId(), key.slot);
-				writtenFileNames.push(fileName);
-				await attachmentFiles.writeFile(scope.accountId, fileName, bytes);
-				await transaction.putAttachments([buildPendingAttachment(key, fileName, IMPORT_TIMESTAMP)]);
-			});
+			await progress.processItems(
+				"Adding photos and curves",
+				newAttachments,
+				async ({ file, undoneAt, ...key }) => {
+					const bytes = await readIntactFile(file);
+					(bytes ? addedKeys : damagedAttachments).push(key);
+					if (!bytes) return;
+					const fileName = buildFileName(ids.createId(), key.slot);
+					writtenFileNames.push(fileName);
+					await attachmentFiles.writeFile(scope.accountId, fileName, bytes);
+					const updated_at = await writeImportAttachment(writer, key, fileName, undoneAt);
+					if (!newRecordIds.has(key.id)) versions.push({ ...key, updated_at });
+				},
+			);
 			const addedCounts = { ...newCounts, ...countAttachments(addedKeys) };
 			let pastImport: PastImport | null = null;
 			if (versions.length > 0) {

@@ -3,17 +3,18 @@ import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import type { AppThunk } from "@/app/store/types";
-import { listAttachmentKeys } from "@/contract/attachments";
+import { type AttachmentKey, listAttachmentKeys } from "@/contract/attachments";
 import { TABLE_NAMES } from "@/contract/records";
 import { isImportTimestamp } from "@/contract/versions";
 
 import { createEmptyCounts } from "../counts";
 import { deletePastImport, listWrittenVersions, type WrittenVersion } from "../importHistory";
-import { buildImportVersion } from "../importVersions";
+import { buildImportVersion, writeImportAttachment } from "../importVersions";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 import type { JournalCounts } from "../snapshot.gateway";
 
 const CHUNK_SIZE = 500;
+const STEP_LABEL = "Undoing the import";
 
 export interface UndoResult {
 	removedCounts: JournalCounts;
@@ -48,7 +49,13 @@ async function removeRecords(writer: JournalWriter, records: StoredRecord[]) {
 	for (const record of records) {
 		writer.changedTables.add(record.table);
 		if (isImportTimestamp(record.updated_at)) {
-			tombstones.push(buildImportVersion({ ...record, deleted_at: writer.currentTimestamp }, record));
+			tombstones.push(
+				buildImportVersion(
+					{ ...record, deleted_at: writer.currentTimestamp },
+					record,
+					writer.correctedTimeMs,
+				),
+			);
 		} else {
 			// The import restored it, so it returns to being a record that the user deleted.
 			await writer.deleteRecord({ table: record.table, id: record.id });
@@ -57,7 +64,20 @@ async function removeRecords(writer: JournalWriter, records: StoredRecord[]) {
 	await writer.transaction.putRecords(tombstones);
 }
 
-/** Deletes, in one transaction, the records that the import `importId` wrote and nobody has edited or used since. */
+/** Resolves to false if the attachment was replaced or removed since `timestamp`, and so stays as it is. */
+async function removeAttachment(
+	writer: JournalWriter,
+	key: AttachmentKey,
+	timestamp: string,
+): Promise<boolean> {
+	const [stored] = await writer.transaction.findAttachments([key]);
+	if (stored?.updatedAt !== timestamp) return false;
+	await writeImportAttachment(writer, key, null, timestamp);
+	writer.changedTables.add(key.table);
+	return true;
+}
+
+/** Deletes, in one transaction, what the import `importId` wrote and nobody has edited or used since. */
 export function undoImport(importId: string, task?: TaskOptions): AppThunk<Promise<UndoResult>> {
 	return async (dispatch, _getState, { clock, screenLock }) => {
 		const progress = new ProgressTracker(clock, task);
@@ -67,14 +87,18 @@ export function undoImport(importId: string, task?: TaskOptions): AppThunk<Promi
 			const versions = await listWrittenVersions(writer.transaction, importId);
 			// Children first, so that a parent is in use only if something that stays refers to it.
 			for (const table of [...TABLE_NAMES].reverse()) {
-				const tableVersions = versions.filter((version) => version.table === table);
-				await progress.processChunks("Undoing the import", tableVersions, CHUNK_SIZE, async (chunk) => {
+				const tableVersions = versions.filter((version) => version.table === table && !version.slot);
+				await progress.processChunks(STEP_LABEL, tableVersions, CHUNK_SIZE, async (chunk) => {
 					const { removable, kept } = await partitionRecords(writer.transaction, chunk);
 					await removeRecords(writer, removable);
 					result.removedCounts[table] += removable.length;
 					result.keptCounts[table] += kept.length;
 				});
 			}
+			const attachments = versions.flatMap(({ slot, ...version }) => (slot ? { ...version, slot } : []));
+			await progress.processItems(STEP_LABEL, attachments, async ({ updated_at, ...key }) => {
+				if (await removeAttachment(writer, key, updated_at)) result.removedCounts[`${key.slot}s`] += 1;
+			});
 			await deletePastImport(writer.transaction, importId);
 		}
 

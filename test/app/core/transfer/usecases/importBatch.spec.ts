@@ -40,7 +40,7 @@ describe("an import", () => {
 		);
 
 		expect(records).toMatchObject([
-			{ updated_at: "2000-01-01T00:00:00.000Z", baseUpdatedAt: null, syncStatus: "pending" },
+			{ updated_at: expect.stringMatching(/^2000-01/), baseUpdatedAt: null, syncStatus: "pending" },
 		]);
 	});
 
