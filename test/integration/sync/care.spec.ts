@@ -1,3 +1,4 @@
+import { addPresetTask } from "@/app/core/care/usecases/addPresetTask";
 import { completeCareTask } from "@/app/core/care/usecases/completeCareTask";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { addCareTask, addEquipment, addRecord, editRecord } from "@/test/support/app/journalActions";
@@ -14,11 +15,13 @@ registerServerHooks((fixture) => ({ server, owner } = fixture));
 
 let ownerPhone: TestApp;
 let memberPhone: TestApp;
+let equipmentId: string;
 let taskId: string;
 
 beforeEach(async () => {
 	ownerPhone = await startSyncedPhone(server, owner);
-	taskId = await addCareTask(ownerPhone, await addEquipment(ownerPhone));
+	equipmentId = await addEquipment(ownerPhone);
+	taskId = await addCareTask(ownerPhone, equipmentId);
 	await syncInOrder(ownerPhone);
 	memberPhone = await startSyncedPhone(server, await createTestMember(server, owner));
 });
@@ -57,5 +60,52 @@ describe("two offline phones make no conflict", () => {
 		await ownerPhone.store.dispatch(deleteRecord({ table: "care_completions", id }));
 		await memberPhone.store.dispatch(deleteRecord({ table: "care_completions", id }));
 		await expectSyncedCompletionCount(0);
+	});
+});
+
+describe("a preset", () => {
+	const preset = { name: "Brush the chute", interval_unit: "days", interval_amount: 7 } as const;
+	const addPreset = ({ store }: TestApp) => store.dispatch(addPresetTask(equipmentId, preset));
+
+	async function listAddedTasks({ gateways, scope }: TestApp) {
+		return (await gateways.care.listTasks(scope, equipmentId)).filter(({ id }) => id !== taskId);
+	}
+
+	let presetTaskId: string;
+	beforeEach(async () => {
+		await addPreset(ownerPhone);
+		presetTaskId = (await listAddedTasks(ownerPhone))[0]!.id;
+		memberPhone.device.clock.timeMs += 60_000;
+	});
+
+	it("gives one task when two offline phones add it", async () => {
+		await addPreset(memberPhone);
+		await syncInOrder(ownerPhone, memberPhone, ownerPhone);
+		expect(await listAddedTasks(ownerPhone)).toMatchObject([preset]);
+	});
+
+	it("gives one task when a phone adds it twice", async () => {
+		await addPreset(ownerPhone);
+		expect(await listAddedTasks(ownerPhone)).toMatchObject([preset]);
+	});
+
+	it("keeps an edit when an offline phone adds it later", async () => {
+		await editRecord(ownerPhone, "care_tasks", presetTaskId, { interval_amount: 3 });
+		await addPreset(memberPhone);
+		await syncInOrder(ownerPhone, memberPhone);
+		expect(await listAddedTasks(memberPhone)).toMatchObject([{ interval_amount: 3 }]);
+	});
+
+	it("gives a task without history after its task was deleted", async () => {
+		await ownerPhone.store.dispatch(completeCareTask(presetTaskId));
+		await ownerPhone.store.dispatch(deleteRecord({ table: "care_tasks", id: presetTaskId }));
+		await addPreset(ownerPhone);
+		expect(await listAddedTasks(ownerPhone)).toMatchObject([{ lastCompletion: null }]);
+	});
+
+	it("gives a second task after its task was renamed", async () => {
+		await editRecord(ownerPhone, "care_tasks", presetTaskId, { name: "Vacuum" });
+		await addPreset(ownerPhone);
+		expect(await listAddedTasks(ownerPhone)).toHaveLength(2);
 	});
 });

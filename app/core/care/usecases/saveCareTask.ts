@@ -6,7 +6,6 @@ import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import type { AppThunk } from "@/app/store/types";
 
 import type { CareTask } from "../care.gateway";
-import type { CarePreset } from "../carePresets";
 import type { CareTaskFormOutput } from "../careTaskForm";
 
 /** `originalFields` is the task as the form loaded it, or null for a new one. */
@@ -23,12 +22,5 @@ export function saveCareTask(
 				const created_at = min([endOfDay(parseISO(completionDate)), writer.currentTimestamp]).toISOString();
 				await writer.createRecord("care_completions", ids.createId(), { task_id: id, created_at });
 			}),
-		);
-}
-
-export function addPresetTask(equipmentId: string, preset: CarePreset): AppThunk<Promise<void>> {
-	return (dispatch, _getState, { ids }) =>
-		dispatch(
-			saveCareTask(ids.createId(), null, { ...preset, equipment_id: equipmentId, completionDate: null }),
 		);
 }

@@ -1,7 +1,7 @@
 import { useToastAction } from "@/app/adapters/primary/react/hooks/useToastAction";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { type CarePreset, listUnusedPresets } from "@/app/core/care/carePresets";
-import { addPresetTask } from "@/app/core/care/usecases/saveCareTask";
+import { addPresetTask } from "@/app/core/care/usecases/addPresetTask";
 import type { Equipment } from "@/app/core/equipment/equipment.gateway";
 
 import { useCareStatuses } from "./useCareStatuses";
