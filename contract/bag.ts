@@ -49,7 +49,7 @@ export const bagFieldsSchema = z.object({
 	// The price of the whole bag, in major units of `currency`. Read both through `getBagPrice`.
 	price: createRangeSchema("Price", BAG_RANGES.price).nullable().default(null),
 	currency: currencySchema.nullable().default(null),
-	// The verdict on the bag. `computeBagRating` falls back to the ratings of its shots.
+	// The verdict on the bag. Without one, the ratings of its shots count.
 	rating: ratingSchema.nullable().default(null),
 	would_buy_again: z.boolean({ error: "Would buy again must be yes or no" }).nullable().default(null),
 	status: z.enum(BAG_STATUSES, { error: "A bag must be unopened, open or completed" }).default("unopened"),

@@ -8,7 +8,7 @@ import type { PortionStock } from "@/contract/portionStock";
 export type Bag = RecordView<"bags"> &
 	PortionStock & {
 		photo: AttachmentView | null;
-		/** As `computeBagRating` defines it. */
+		/** The verdict's stars, or else the mean rating of the shots since the bag was dialled in. */
 		overallRating: number | null;
 		/** At the mean dose of the bag's shots or, if it has none, at that of `STARTER_RECIPE`. */
 		shotCost: Money | null;

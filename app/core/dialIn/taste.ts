@@ -13,21 +13,23 @@ const DESCRIPTORS = {
 const INTENSITY_PREFIX = /^(too|very|quite|slightly|a bit|a little) /;
 const CONJUNCTION = / and | & /;
 
+export type TasteFields = Pick<ShotFields, "extraction" | "strength" | "descriptors">;
+
 /** Matches whole descriptors, so "sour cherry" and "not bitter" name no fault. */
-function findDescriptor({ descriptors }: ShotFields, candidates: readonly string[]): string | undefined {
+function findDescriptor({ descriptors }: TasteFields, candidates: readonly string[]): string | undefined {
 	const words = descriptors
 		.flatMap((descriptor) => descriptor.toLowerCase().split(CONJUNCTION))
 		.map((phrase) => phrase.replace(INTENSITY_PREFIX, ""));
 	return candidates.find((candidate) => words.includes(candidate));
 }
 
-function inferAxisValue(shot: ShotFields, negativeWords: string[], positiveWords: string[]): number {
+function inferAxisValue(shot: TasteFields, negativeWords: string[], positiveWords: string[]): number {
 	const getWeight = (words: string[]) => (findDescriptor(shot, words) ? WORD_AXIS_VALUE : 0);
 	return getWeight(positiveWords) - getWeight(negativeWords);
 }
 
 /** The compass reading, else the point that the descriptors imply, else null. */
-export function inferTaste(shot: ShotFields): CompassPoint | null {
+export function inferTaste(shot: TasteFields): CompassPoint | null {
 	const compassPoint = getCompassPoint(shot);
 	if (compassPoint) return compassPoint;
 	const point = {
@@ -38,14 +40,14 @@ export function inferTaste(shot: ShotFields): CompassPoint | null {
 }
 
 /** Finds a descriptor of under-extraction together with one of over-extraction, such as sour and bitter. */
-export function findOpposedDescriptors(shot: ShotFields): [string, string] | null {
+export function findOpposedDescriptors(shot: TasteFields): [string, string] | null {
 	const underDescriptor = findDescriptor(shot, DESCRIPTORS.under);
 	const overDescriptor = findDescriptor(shot, DESCRIPTORS.over);
 	return underDescriptor && overDescriptor ? [underDescriptor, overDescriptor] : null;
 }
 
 /** Null if the shot was balanced, or has no taste. */
-export function findTasteFault(shot: ShotFields): CompassPoint | null {
+export function findTasteFault(shot: TasteFields): CompassPoint | null {
 	const taste = inferTaste(shot);
 	return taste && !isBalanced(taste) ? taste : null;
 }

@@ -1,13 +1,15 @@
 import type { ShotFields } from "@/contract/shot";
 
-import { findOpposedDescriptors, findTasteFault, inferTaste } from "./taste";
+import { findOpposedDescriptors, findTasteFault, inferTaste, type TasteFields } from "./taste";
 
 const RATINGS = { top: 5, good: 4, neutral: 3 };
 
 /** A liked shot has four stars and a fault. An unknown one has no taste, and three stars or none. */
 type Verdict = "loved" | "liked" | "missed" | "unknown";
 
-export function getVerdict(shot: ShotFields): Verdict {
+export type VerdictFields = TasteFields & Pick<ShotFields, "rating">;
+
+export function getVerdict(shot: VerdictFields): Verdict {
 	const rating = shot.rating ?? RATINGS.neutral;
 	if (rating === RATINGS.top) return "loved";
 	if (rating < RATINGS.neutral) return "missed";
@@ -17,11 +19,11 @@ export function getVerdict(shot: ShotFields): Verdict {
 	return inferTaste(shot) ? "loved" : "unknown";
 }
 
-export function hasRatingOrTaste(shot: ShotFields): boolean {
+export function hasRatingOrTaste(shot: VerdictFields): boolean {
 	return shot.rating !== null || getVerdict(shot) !== "unknown";
 }
 
-export function isGoodShot(shot: ShotFields): boolean {
+export function isGoodShot(shot: VerdictFields): boolean {
 	const verdict = getVerdict(shot);
 	return verdict === "loved" || verdict === "liked";
 }

@@ -33,7 +33,7 @@ export interface InsightsGateway {
 		scope: JournalScope,
 		filter: InsightsFilter,
 		options: { minRating: number; limit: number },
-	): Promise<Pick<Coffee, "key" | "bagId" | "rating" | "bagCount">[]>;
+	): Promise<Coffee[]>;
 	/** Null if no bag was dialled in. */
 	countDialInShots(
 		scope: JournalScope,

@@ -4,20 +4,11 @@ import type { JournalScope } from "@/app/core/journal/journal.model";
 import type { Gateways } from "@/app/store/gateways";
 
 import { rankGroups, TREND_BAG_COUNT } from "./findings";
-import type { Coffee, Insights, InsightsFilter, InsightsRequest, InsightsResult } from "./insights.model";
+import type { Insights, InsightsFilter, InsightsRequest, InsightsResult } from "./insights.model";
 import { refreshSummaries } from "./refreshSummaries";
 import { buildFilter, buildTimeline, fitsChartOfDays, sumUsage } from "./timeline";
 
 const BUY_AGAIN_OPTIONS = { minRating: 4, limit: 10 };
-
-async function readCoffeesToBuy({ bags, insights }: Gateways, scope: JournalScope, filter: InsightsFilter) {
-	const coffees: Coffee[] = [];
-	for (const coffee of await insights.listCoffeesToBuy(scope, filter, BUY_AGAIN_OPTIONS)) {
-		const bag = await bags.findBag(scope, coffee.bagId);
-		if (bag) coffees.push({ ...coffee, name: bag.name, roaster: bag.roaster, shotCost: bag.shotCost });
-	}
-	return coffees;
-}
 
 /** A journal that is only days old is read by day, whatever the period, so that its chart has several bars. */
 async function readUsage({ insights }: Gateways, scope: JournalScope, filter: InsightsFilter, today: string) {
@@ -40,7 +31,7 @@ async function readFigures(
 		insights.countBags(scope, filter, dimension),
 		insights.listRatingGroups(scope, filter, dimension),
 		insights.countDialInShots(scope, filter, TREND_BAG_COUNT),
-		readCoffeesToBuy(gateways, scope, filter),
+		insights.listCoffeesToBuy(scope, filter, BUY_AGAIN_OPTIONS),
 	]);
 	return {
 		request,

@@ -1,6 +1,5 @@
 import { isGoodShot, hasRatingOrTaste } from "@/app/core/dialIn/verdict";
 import type { DateRange, InsightsRequest } from "@/app/core/insights/insights.model";
-import { omitDialInShots } from "@/contract/bagFigures";
 import { FIELD_DEFAULTS, type FieldsByTable, type TableName } from "@/contract/records";
 import { computeRoastAge } from "@/contract/roastAge";
 
@@ -23,6 +22,13 @@ function computeMean(values: (number | null)[]): number | null {
 function getLocalDate(timestamp: string): string {
 	const offsetMs = new Date(timestamp).getTimezoneOffset() * 60_000;
 	return new Date(Date.parse(timestamp) - offsetMs).toISOString().slice(0, 10);
+}
+
+/** `shots` is oldest first. */
+function omitDialInShots<Shot extends FieldsByTable["shots"]>(shots: Shot[]): Shot[] {
+	const firstGoodAt = shots.find(({ rating }) => (rating ?? 0) >= 4)?.pulled_at ?? "";
+	const dialInShots = shots.filter(({ pulled_at, rating }) => pulled_at < firstGoodAt && rating !== null);
+	return dialInShots.length > 8 ? shots : shots.filter((shot) => !dialInShots.includes(shot));
 }
 
 function selectRecords({ sqliteDriver, scope }: TestApp, table: TableName) {

@@ -1,8 +1,7 @@
 import type { Bag, BagFilter, BagGateway, BagSortOrder } from "@/app/core/bags/bags.gateway";
+import { computeShotCost } from "@/app/core/bags/shotCost";
 import { splitSearchTerms } from "@/app/core/journal/searchText";
-import { STARTER_RECIPE } from "@/app/core/shots/recipe";
 import type { BagStatus } from "@/contract/bag";
-import { computeCoffeeCost } from "@/contract/bagFigures";
 import { computeRemainingGrams } from "@/contract/bagStock";
 import { carryOverExcessPortions, type PortionBatch } from "@/contract/portionStock";
 
@@ -61,7 +60,7 @@ function parseBag(row: BagRow): Bag {
 		opened_at: openedAt,
 		photo: parseAttachmentView(row.photo),
 		overallRating: row.rating,
-		shotCost: computeCoffeeCost(bag, row.mean_dose_g ?? STARTER_RECIPE.dose_g),
+		shotCost: computeShotCost(bag, row.mean_dose_g),
 		lastDoseGrams: row.last_dose_g,
 		shotCount: row.shot_count,
 		dosedGrams: row.dosed_g,

@@ -62,9 +62,8 @@ export function createGrinderAdapter(database: AccountDatabase): GrinderGateway 
 			const [row] = await database.executeSql<{ dose_sum: number }>(
 				accountId,
 				sql`
-					SELECT total(shot.dose_g) AS dose_sum FROM (${selectEquipmentLists(teamId, grinderId)}) lists
-					CROSS JOIN live_shots shot
-						ON shot.fields -> '$.equipment_ids' = +lists.equipment_ids AND shot.team_id = ${teamId}`,
+					SELECT total(dose_mg) / 1000 AS dose_sum FROM shot_counts
+					WHERE team_id = ${teamId} AND instr(equipment_ids, ${grinderId})`,
 			);
 			return row?.dose_sum ?? 0;
 		},

@@ -8,8 +8,8 @@ import { ADD_PULLED_TABLES } from "./migrations/005-addPulledTables";
 import { ADD_BREW_SESSIONS } from "./migrations/006-addBrewSessions";
 import { INDEX_SHOTS_BY_AUTHOR } from "./migrations/007-indexShotsByAuthor";
 import { ADD_EDIT_TRACKING } from "./migrations/008-addEditTracking";
-import { CREATE_BAG_TOTALS } from "./migrations/009-createBagTotals";
-import { CONVERT_DEDUCTED_BREWS } from "./migrations/010-convertDeductedBrews";
+import { CONVERT_DEDUCTED_BREWS } from "./migrations/009-convertDeductedBrews";
+import { CREATE_BAG_TOTALS } from "./migrations/010-createBagTotals";
 import { CREATE_BAG_SUMMARIES } from "./migrations/011-createBagSummaries";
 import { CREATE_SHOT_WORDS } from "./migrations/012-createShotWords";
 import type { SqliteConnection } from "./sqliteDriver";
@@ -25,8 +25,8 @@ export const MIGRATIONS = [
 	ADD_BREW_SESSIONS,
 	INDEX_SHOTS_BY_AUTHOR,
 	ADD_EDIT_TRACKING,
-	CREATE_BAG_TOTALS,
 	CONVERT_DEDUCTED_BREWS,
+	CREATE_BAG_TOTALS,
 	CREATE_BAG_SUMMARIES,
 	CREATE_SHOT_WORDS,
 ];

@@ -11,10 +11,11 @@ import { countUnsyncedWork, listUnsentFiles, readSyncCounts } from "./tables/syn
 import { writeSyncState } from "./tables/syncStates";
 import { listWorkspaceSummaries } from "./tables/workspaceSummaries";
 
-// The rollup tables follow records, whose delete triggers write to them.
+// Each table follows those whose delete triggers write to it.
 const TEAM_TABLES = [
 	sql`records`,
 	sql`shot_counts`,
+	sql`changed_bags`,
 	sql`bag_totals`,
 	...SUMMARY_TABLES,
 	sql`attachments`,

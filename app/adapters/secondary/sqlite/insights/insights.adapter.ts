@@ -1,16 +1,36 @@
+import { computeShotCost } from "@/app/core/bags/shotCost";
 import type { InsightsGateway } from "@/app/core/insights/insights.gateway";
-import type { BagCounts, SelectedBag } from "@/app/core/insights/insights.model";
+import type { BagCounts, Coffee, SelectedBag } from "@/app/core/insights/insights.model";
 
 import type { AccountDatabase } from "../AccountDatabase";
-import { buildPage, parseRecordView, type RecordViewRow } from "../recordViews";
+import { buildPage, parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "../recordViews";
 import { sql, type Sql } from "../sql";
 import { listStaleBagIds, summarizeBags } from "./staleBags";
 import { buildRatingSource, buildSummarySource, buildUsageSource, selectBagValues } from "./summarySources";
 
 type SelectedBagRow = RecordViewRow & Pick<SelectedBag, "value">;
+interface CoffeeRow extends RecordViewRow {
+	coffee_key: string;
+	mean_rating: number | null;
+	bagCount: number;
+	mean_dose_g: number | null;
+}
 type DialInRow = Record<"bagCount" | "meanShotCount" | "earliest" | "latest", number>;
 
 const ID_LENGTH = 36;
+
+function parseCoffee(row: CoffeeRow): Coffee {
+	const bag = parseRecordView<"bags">(row);
+	return {
+		key: row.coffee_key,
+		bagId: bag.id,
+		name: bag.name,
+		roaster: bag.roaster,
+		shotCost: computeShotCost(bag, row.mean_dose_g),
+		rating: row.mean_rating,
+		bagCount: row.bagCount,
+	};
+}
 
 function parseSelectedBag(row: SelectedBagRow): SelectedBag {
 	const { id, name = null, roaster = null } = parseRecordView<"bags">(row);
@@ -31,7 +51,7 @@ export function createInsightsAdapter(database: AccountDatabase): InsightsGatewa
 				sql`
 					SELECT date, nullif(currency, '') AS currency, total(shot_count) AS shotCount, total(grams) AS grams,
 						total(cost) AS cost, total(dose_cost) AS doseCost
-					${buildUsageSource(teamId, filter)} GROUP BY date, bag_summary_usage.currency`,
+					${buildUsageSource(teamId, filter)} GROUP BY date, usage.currency`,
 			),
 
 		async countBags({ accountId, teamId }, filter, dimension) {
@@ -59,18 +79,26 @@ export function createInsightsAdapter(database: AccountDatabase): InsightsGatewa
 			),
 
 		// The maximum of a text that starts with `last_date` ends with the value of the latest bag.
-		listCoffeesToBuy: ({ accountId, teamId }, filter, { minRating, limit }) =>
-			database.executeSql(
+		async listCoffeesToBuy({ accountId, teamId }, filter, { minRating, limit }) {
+			const bestFirst = sql`ORDER BY mean_rating DESC, latest_verdict IS NULL, bagCount DESC, latest_bag DESC`;
+			const rows = await database.executeSql<CoffeeRow>(
 				accountId,
 				sql`
-					SELECT key, substr(latest_bag, -${ID_LENGTH}) AS bagId, rating, bagCount FROM (
-						SELECT coffee_key AS key, round(avg(rating), 6) AS rating, count(*) AS bagCount,
+					WITH coffees AS (
+						SELECT coffee_key, round(avg(rating) * 1e6) / 1e6 AS mean_rating, count(*) AS bagCount,
 							max(last_date || bag_id) AS latest_bag, max(last_date || bag_id || would_buy_again) AS latest_verdict
 						${buildSummarySource(teamId, filter)} GROUP BY coffee_key
+						HAVING coalesce(substr(latest_verdict, -1) = '1', mean_rating >= ${minRating})
+						${bestFirst} LIMIT ${limit}
 					)
-					WHERE coalesce(substr(latest_verdict, -1) = '1', rating >= ${minRating})
-					ORDER BY rating DESC, latest_verdict IS NULL, bagCount DESC, latest_bag DESC LIMIT ${limit}`,
-			),
+					SELECT coffee_key, mean_rating, bagCount, totals.mean_dose_g, ${RECORD_VIEW_COLUMNS}
+					FROM coffees
+					CROSS JOIN bag_totals totals ON totals.bag_id = substr(latest_bag, -${ID_LENGTH}) AND totals.team_id = ${teamId}
+					CROSS JOIN live_bags record ON record.id = totals.bag_id AND record.team_id = totals.team_id
+					${bestFirst}`,
+			);
+			return rows.map(parseCoffee);
+		},
 
 		async countDialInShots({ accountId, teamId }, filter, trendBagCount) {
 			const source = sql`${buildSummarySource(teamId, filter)} AND dial_in_shot_count IS NOT NULL`;

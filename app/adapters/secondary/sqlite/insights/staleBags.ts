@@ -1,18 +1,11 @@
-import { group } from "d3-array";
+import type { Usage } from "@/app/core/insights/insights.model";
+import { type BagSummary, summarizeBag } from "@/app/core/insights/summarizeBag";
 
-import { type BagRecords, type BagSummary, summarizeBag } from "@/app/core/insights/summarizeBag";
-import type { BagFields } from "@/contract/bag";
-import { FIELD_DEFAULTS } from "@/contract/records";
-
-import { parseFields, parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "../recordViews";
 import { type ExecuteSql, sql, type Sql } from "../sql";
-import { IS_SUPERSEDED_USE } from "../stockColumns";
+import { readBagRecords } from "./readBagRecords";
 import { SUMMARY_TABLES } from "./summarySources";
 
 const TIME_ZONE_KEY = "summaryTimeZone";
-
-/** Stands for a bag that is deleted or not pulled yet, whose shots still count. */
-const MISSING_BAG = { ...FIELD_DEFAULTS.bags, roaster: "", name: "" } as BagFields;
 
 /** Includes an offset from `Date`, whose cached time zone can lag behind that of `Intl`. */
 function serializeTimeZone(): string {
@@ -47,53 +40,25 @@ export async function listStaleBagIds(executeSql: ExecuteSql, teamId: string, st
 		OR bag_id IN (
 			SELECT bag_id FROM bag_summaries WHERE team_id = ${teamId} AND person_id = '' AND last_date >= ${startDate}
 		)`;
-	const rows = await executeSql<{ bag_id: string }>(sql`
-		SELECT bag_id FROM stale_bags LEFT JOIN bag_totals totals USING (team_id, bag_id)
-		WHERE team_id = ${teamId} AND (${startDate === null ? sql`TRUE` : mayBeInPeriod})
-		ORDER BY totals.last_pulled_at DESC NULLS FIRST`);
-	return rows.map((row) => row.bag_id);
-}
-
-async function readBagRecords(executeSql: ExecuteSql, teamId: string, selectBagIds: Sql) {
-	const isInTeam = sql`record.team_id = ${teamId}`;
-	const rows = await executeSql<RecordViewRow & { bag_id: string }>(sql`
-		WITH batch AS MATERIALIZED (${selectBagIds})
-		SELECT batch.value AS bag_id, ${RECORD_VIEW_COLUMNS}
-		FROM batch CROSS JOIN live_bags record ON record.id = batch.value AND ${isInTeam}
-		UNION ALL SELECT batch.value, ${RECORD_VIEW_COLUMNS}
-		FROM batch CROSS JOIN live_shots record ON record.bag_id = batch.value AND ${isInTeam}
-		UNION ALL SELECT batch.value, ${RECORD_VIEW_COLUMNS}
-		FROM batch CROSS JOIN live_portion_batches record ON record.fields ->> '$.bag_id' = +batch.value AND ${isInTeam}
-		UNION ALL SELECT batch.value, ${RECORD_VIEW_COLUMNS}
-		FROM batch CROSS JOIN (SELECT * FROM live_coffee_uses used WHERE NOT ${IS_SUPERSEDED_USE}) record
-			ON record.fields ->> '$.bag_id' = +batch.value AND ${isInTeam}
-		ORDER BY sort_value, id`);
-
-	const rowsByBagId = group(
-		rows,
-		(row) => row.bag_id,
-		(row) => row.table_name,
-	);
-	return [...rowsByBagId].map(([bagId, rowsByTable]) => {
-		const [bagRow] = rowsByTable.get("bags") ?? [];
-		const batches = (rowsByTable.get("portion_batches") ?? []).map(parseRecordView<"portion_batches">);
-		const records: BagRecords = {
-			bag: bagRow ? parseFields<"bags">(bagRow) : MISSING_BAG,
-			shots: (rowsByTable.get("shots") ?? []).map(parseFields<"shots">),
-			uses: (rowsByTable.get("coffee_uses") ?? []).map(parseFields<"coffee_uses">),
-			freezeDatesByBatchId: new Map(batches.map((batch) => [batch.id, batch.freeze_date])),
-		};
-		return { bagId, records };
-	});
+	// One row, because each batch lists the whole backlog again.
+	const [row] = await executeSql<{ bag_ids: string }>(sql`
+		SELECT json_group_array(bag_id ORDER BY totals.last_pulled_at DESC NULLS FIRST) AS bag_ids
+		FROM stale_bags LEFT JOIN bag_totals totals USING (team_id, bag_id)
+		WHERE team_id = ${teamId} AND (${startDate === null ? sql`TRUE` : mayBeInPeriod})`);
+	return JSON.parse(row?.bag_ids ?? "[]") as string[];
 }
 
 /** Each row lists its values in the column order of `table`, without the leading `team_id`. */
 async function insertRows(executeSql: ExecuteSql, teamId: string, table: Sql, rows: unknown[][]) {
-	const columns = rows[0]?.map((_value, index) => `value ->> ${index}`);
+	const columns = rows[0]?.map((_value, index) => `value ->> '$[${index}]'`);
 	if (!columns) return;
 	await executeSql(sql`
 		WITH input_rows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(rows)}))
 		INSERT INTO ${table} SELECT ${teamId}, ${sql([columns.join(", ")])} FROM input_rows`);
+}
+
+function listUsageValues({ date, shotCount, grams, cost, doseCost }: Usage & { date: string }) {
+	return [date, shotCount, grams, cost, doseCost];
 }
 
 async function insertSummaries(
@@ -106,16 +71,18 @@ async function insertSummaries(
 			return [personId, lastDate, bagId, coffeeKey, rating, wouldBuyAgain, dialInShotCount];
 		},
 	);
-	const usageRows = summaries.flatMap(({ personId, currency, bagId, usage }) =>
-		usage.map(({ unit, date, shotCount, grams, cost, doseCost }) => {
-			return [personId, unit, date, currency ?? "", bagId, shotCount, grams, cost, doseCost];
-		}),
+	const monthRows = summaries.flatMap(({ personId, currency, bagId, usageByUnit }) =>
+		usageByUnit.month.map((usage) => [personId, currency ?? "", bagId, ...listUsageValues(usage)]),
 	);
+	const dayRows = summaries.map(({ personId, lastDate, bagId, currency, usageByUnit }) => {
+		return [personId, lastDate, bagId, currency ?? "", usageByUnit.day.map(listUsageValues)];
+	});
 	const ratingRows = summaries.flatMap(({ personId, lastDate, bagId, ratings }) =>
 		ratings.map((row) => [personId, row.dimension, lastDate, bagId, row.key, row.label, row.rating]),
 	);
 	await insertRows(executeSql, teamId, sql`bag_summaries`, summaryRows);
-	await insertRows(executeSql, teamId, sql`bag_summary_usage`, usageRows);
+	await insertRows(executeSql, teamId, sql`bag_summary_months`, monthRows);
+	await insertRows(executeSql, teamId, sql`bag_summary_days`, dayRows);
 	await insertRows(executeSql, teamId, sql`bag_summary_ratings`, ratingRows);
 }
 
@@ -128,8 +95,8 @@ export async function summarizeBags(executeSql: ExecuteSql, teamId: string, bagI
 		await executeSql(sql`DELETE FROM ${table} WHERE bag_id IN (${selectBagIds}) AND +team_id = ${teamId}`);
 	}
 	const bags = await readBagRecords(executeSql, teamId, selectBagIds);
-	const summaries = bags.flatMap(({ bagId, records }) =>
-		summarizeBag(records).map((summary) => ({ ...summary, bagId })),
+	const summaries = bags.flatMap((records) =>
+		summarizeBag(records).map((summary) => ({ ...summary, bagId: records.bagId })),
 	);
 	await insertSummaries(executeSql, teamId, summaries);
 }

@@ -4,7 +4,8 @@ import { sql, type Sql } from "../sql";
 
 export const SUMMARY_TABLES = [
 	sql`bag_summaries`,
-	sql`bag_summary_usage`,
+	sql`bag_summary_months`,
+	sql`bag_summary_days`,
 	sql`bag_summary_ratings`,
 	sql`stale_bags`,
 ];
@@ -17,9 +18,13 @@ export function buildSummarySource(teamId: string, { personId, startDate }: Insi
 }
 
 export function buildUsageSource(teamId: string, { personId, unit, startDate }: InsightsFilter): Sql {
-	return sql`
-		FROM bag_summary_usage
-		WHERE team_id = ${teamId} AND person_id = ${personId} AND unit = ${unit} AND date >= ${startDate ?? ""}`;
+	const isOfPerson = sql`team_id = ${teamId} AND person_id = ${personId}`;
+	const selectMonths = sql`SELECT * FROM bag_summary_months WHERE ${isOfPerson}`;
+	const selectDays = sql`
+		SELECT currency, bag_id, value ->> 0 AS date, value ->> 1 AS shot_count, value ->> 2 AS grams,
+			value ->> 3 AS cost, value ->> 4 AS dose_cost
+		FROM bag_summary_days, json_each(days) WHERE ${isOfPerson} AND last_date >= ${startDate ?? ""}`;
+	return sql`FROM (${unit === "day" ? selectDays : selectMonths}) usage WHERE date >= ${startDate ?? ""}`;
 }
 
 export function buildRatingSource(

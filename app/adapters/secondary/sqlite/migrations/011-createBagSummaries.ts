@@ -1,5 +1,6 @@
 // `person_id` is empty for the whole team, and `currency` for a bag without a price. Dates are local.
 // Each primary key starts with the columns by which Insights selects a period.
+// Only recent days are read, so a bag's `days` share a row: a JSON list of `[date, shot_count, grams, cost, dose_cost]`.
 const SUMMARY_TABLES = `
 	CREATE TABLE bag_summaries (
 		team_id TEXT NOT NULL,
@@ -14,20 +15,30 @@ const SUMMARY_TABLES = `
 	) WITHOUT ROWID;
 	CREATE INDEX bag_summaries_by_bag ON bag_summaries (bag_id, team_id, person_id);
 
-	CREATE TABLE bag_summary_usage (
+	CREATE TABLE bag_summary_months (
 		team_id TEXT NOT NULL,
 		person_id TEXT NOT NULL,
-		unit TEXT NOT NULL,
-		date TEXT NOT NULL,
 		currency TEXT NOT NULL,
 		bag_id TEXT NOT NULL,
+		date TEXT NOT NULL,
 		shot_count INTEGER NOT NULL,
 		grams REAL NOT NULL,
 		cost REAL NOT NULL,
 		dose_cost REAL NOT NULL,
-		PRIMARY KEY (team_id, person_id, unit, date, currency, bag_id)
+		PRIMARY KEY (team_id, person_id, date, currency, bag_id)
 	) WITHOUT ROWID;
-	CREATE INDEX bag_summary_usage_by_bag ON bag_summary_usage (bag_id, team_id, person_id);
+	CREATE INDEX bag_summary_months_by_bag ON bag_summary_months (bag_id, team_id, person_id);
+
+	CREATE TABLE bag_summary_days (
+		team_id TEXT NOT NULL,
+		person_id TEXT NOT NULL,
+		last_date TEXT NOT NULL,
+		bag_id TEXT NOT NULL,
+		currency TEXT NOT NULL,
+		days TEXT NOT NULL,
+		PRIMARY KEY (team_id, person_id, last_date, bag_id)
+	) WITHOUT ROWID;
+	CREATE INDEX bag_summary_days_by_bag ON bag_summary_days (bag_id, team_id, person_id);
 
 	CREATE TABLE bag_summary_ratings (
 		team_id TEXT NOT NULL,
@@ -50,16 +61,6 @@ const SUMMARY_TABLES = `
 	INSERT INTO stale_bags SELECT team_id, bag_id FROM bag_totals;
 `;
 
-/** Marks the bag that the record is, or belongs to. */
-function buildBagTrigger(name: string, event: string, row: "new" | "old"): string {
-	return `
-		CREATE TRIGGER ${name} AFTER ${event} ON records
-		WHEN ${row}.table_name = 'bags' OR ${row}.bag_id IS NOT NULL BEGIN
-			INSERT INTO stale_bags VALUES (${row}.team_id, iif(${row}.table_name = 'bags', ${row}.id, ${row}.bag_id))
-			ON CONFLICT DO NOTHING;
-		END;`;
-}
-
 /** Marks the bag of a use that the shot supersedes, which need not be the shot's bag. */
 function buildSupersededUseTrigger(name: string, event: string, row: "new" | "old"): string {
 	return `
@@ -73,10 +74,9 @@ function buildSupersededUseTrigger(name: string, event: string, row: "new" | "ol
 export const CREATE_BAG_SUMMARIES = `
 	${SUMMARY_TABLES}
 	CREATE INDEX coffee_uses_by_shot ON records (fields ->> '$.shot_id', team_id) WHERE table_name = 'coffee_uses';
-	${buildBagTrigger("mark_bag_of_inserted_record", "INSERT", "new")}
-	${buildBagTrigger("mark_new_bag_of_updated_record", "UPDATE OF fields, deleted_at", "new")}
-	${buildBagTrigger("mark_old_bag_of_updated_record", "UPDATE OF fields, deleted_at", "old")}
-	${buildBagTrigger("mark_bag_of_deleted_record", "DELETE", "old")}
+	CREATE TRIGGER mark_changed_bag AFTER DELETE ON changed_bags BEGIN
+		INSERT INTO stale_bags VALUES (old.team_id, old.bag_id) ON CONFLICT DO NOTHING;
+	END;
 	${buildSupersededUseTrigger("mark_use_of_inserted_shot", "INSERT", "new")}
 	${buildSupersededUseTrigger("mark_use_of_deleted_shot", "DELETE", "old")}
 `;

@@ -74,6 +74,11 @@ export function listStoredShots(executeSql: ExecuteSql, teamId: string, filter: 
 	return selectRecords(executeSql, buildShotSource(teamId, filter)) as Promise<StoredShot[]>;
 }
 
+/** Call it after each statement that changes `fields` or `deleted_at`. A trigger computes the totals of each dequeued bag. */
+export async function updateBagTotals(executeSql: ExecuteSql): Promise<void> {
+	await executeSql(sql`DELETE FROM changed_bags`);
+}
+
 export async function putRecords(executeSql: ExecuteSql, teamId: string, records: StoredRecord[]) {
 	if (records.length === 0) return;
 	// Arrays in column order, which SQLite reads twice as fast as objects.
@@ -115,6 +120,7 @@ export async function putRecords(executeSql: ExecuteSql, teamId: string, records
 			rejection_reason = excluded.rejection_reason, edit_id = excluded.edit_id,
 			prior_edit_ids = excluded.prior_edit_ids, resolved_edit_ids = excluded.resolved_edit_ids,
 			conflicts = excluded.conflicts, field_edits = excluded.field_edits`);
+	await updateBagTotals(executeSql);
 }
 
 function selectLiveChildren(teamId: string, reference: Reference, parentId: string): Sql {

@@ -78,6 +78,16 @@ describe("a bag's rating", () => {
 		expect(await findBag(app, bagId)).toMatchObject({ overallRating: 4 });
 	});
 
+	it("omits a shot that sync has erased", async () => {
+		const bagId = await addBag(app);
+		await addShot(app, bagId, { rating: 2 });
+		const id = await addShot(app, bagId, { rating: 3 });
+		await app.gateways.syncStore.runTransaction(app.scope, (transaction) =>
+			transaction.eraseRecords([{ table: "shots", id }]),
+		);
+		expect(await findBag(app, bagId)).toMatchObject({ overallRating: 2 });
+	});
+
 	it("is null once its only rated shot is deleted", async () => {
 		const bagId = await addBag(app);
 		await deleteShot(await addShot(app, bagId, { rating: 2 }));

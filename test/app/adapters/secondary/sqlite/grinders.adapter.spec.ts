@@ -1,6 +1,7 @@
 import type { GrinderShotFilter } from "@/app/core/grinders/grinders.gateway";
 import type { PageRequest } from "@/app/core/journal/journal.model";
-import { addBag, addEquipment, addSetup, addShot } from "@/test/support/app/journalActions";
+import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { addBag, addEquipment, addSetup, addShot, editRecord } from "@/test/support/app/journalActions";
 import { explainQuery } from "@/test/support/app/queryPlans";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 
@@ -60,14 +61,32 @@ it("starts before the cursor", async () => {
 	expect(await listSettings({ grinderId }, { cursor: { sortValue: formatDay(2), id: "" } })).toEqual(["22"]);
 });
 
-it("sums a grinder's doses", async () => {
-	expect(await app.gateways.grinders.sumDoses(app.scope, grinderId)).toBe(36);
+describe("the sum of a grinder's doses", () => {
+	const sumDoses = () => app.gateways.grinders.sumDoses(app.scope, grinderId);
+	const addGrinderShot = () => addShot(app, bagId, { dose_g: 18, equipment_ids: [grinderId] });
+
+	it("covers its shots with any other equipment", async () => {
+		expect(await sumDoses()).toBe(36);
+	});
+
+	it("follows an edit of a dose", async () => {
+		await editRecord(app, "shots", await addGrinderShot(), { dose_g: 20.1 });
+		expect(await sumDoses()).toBe(56.1);
+	});
+
+	it("omits a deleted shot", async () => {
+		await app.store.dispatch(deleteRecord({ table: "shots", id: await addGrinderShot() }));
+		expect(await sumDoses()).toBe(36);
+	});
+
+	it("reads no shot", async () => {
+		expect(await explainQuery(app, sumDoses)).toBe("SEARCH shot_counts USING PRIMARY KEY (team_id=?)");
+	});
 });
 
 it.each([
 	["a grinder's shots", "shots_by_equipment", () => listSettings({ grinderId })],
 	["a bag's shots on a grinder", "shots_by_bag", () => listSettings({ grinderId, bagId })],
-	["a grinder's doses", "shots_by_equipment", () => app.gateways.grinders.sumDoses(app.scope, grinderId)],
 ])("reads %s through %s", async (_description, indexName, runQuery) => {
 	expect(await explainQuery(app, runQuery)).toMatch(new RegExp(`SEARCH \\w+ USING .*INDEX ${indexName}`));
 });

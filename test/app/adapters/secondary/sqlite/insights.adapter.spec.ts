@@ -50,9 +50,10 @@ it("marks only its own bag when a shot is saved", async () => {
 	expect(listStaleBagIds()).toEqual([recentBagId]);
 });
 
-it("reads no record while the summaries are current", async () => {
+it("reads records only by id while the summaries are current", async () => {
 	await getInsights(app);
-	expect((await explainInsights()).filter((step) => /\b(records|child)\b/.test(step))).toEqual([]);
+	const steps = (await explainInsights()).filter((step) => /\b(records|child)\b/.test(step));
+	expect(steps).toEqual([expect.stringContaining("(id=? AND table_name=? AND team_id=?)")]);
 });
 
 it("bounds each search of the records and the summaries by an id or a date", async () => {

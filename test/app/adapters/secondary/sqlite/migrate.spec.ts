@@ -10,6 +10,7 @@ import { startSyncedApp } from "@/test/support/app/syncActions";
 import { buildShotFields } from "@/test/support/recordFields";
 
 const session = buildSession();
+const grinderId = randomUUID();
 let sqliteDriver: InMemorySqliteDriver;
 let connection: SqliteConnection;
 
@@ -18,7 +19,9 @@ beforeEach(async () => {
 	sqliteDriver = new InMemorySqliteDriver();
 	connection = await sqliteDriver.openConnection(`${session.user.id}.db`);
 	await migrateDatabase(connection, MIGRATIONS.slice(0, 1));
-	const fields = JSON.stringify(buildShotFields(randomUUID(), { rating: undefined }));
+	const fields = JSON.stringify(
+		buildShotFields(randomUUID(), { rating: undefined, dose_g: 18.5, equipment_ids: [grinderId] }),
+	);
 	for (let index = 0; index < 3; index++) {
 		await connection.getAllAsync(
 			`INSERT INTO records (team_id, id, fields, table_name, updated_at, sync_status, search_text)
@@ -36,6 +39,11 @@ function dumpDatabase() {
 it("adds the new field to pending shots", async () => {
 	const shots = await listShots(await startTestApp({ session, sqliteDriver }));
 	expect(shots).toMatchObject(Array(3).fill({ rating: null, syncStatus: "pending" }));
+});
+
+it("sums the doses of the stored shots", async () => {
+	const { gateways, scope } = await startTestApp({ session, sqliteDriver });
+	expect(await gateways.grinders.sumDoses(scope, grinderId)).toBe(55.5);
 });
 
 it("creates the database with 16 KiB pages", async () => {
