@@ -17,6 +17,8 @@ export class InMemorySqliteDriver implements SqliteDriver {
 			execAsync: async (source) => database.exec(this.checkStatement(source)),
 			getAllAsync: async (source, parameters) =>
 				database.all(this.checkStatement(source), parameters) as never,
+			getFirstAsync: async (source, parameters) =>
+				(database.all(this.checkStatement(source), parameters)[0] ?? null) as never,
 			closeAsync: async () => undefined,
 		};
 	}

@@ -12,12 +12,8 @@ export const careQueries = queryApi.injectEndpoints({
 		/** Without `equipmentId`, it covers every item that is not retired. */
 		listCareStatuses: build.query<CareStatus[], { today: string; equipmentId?: string }>({
 			queryFn: createQueryFn(async ({ care }, scope, { today, equipmentId }) => {
-				const statuses: CareStatus[] = [];
-				// In sequence, so that other reads can interleave in the database queue.
-				for (const task of await care.listTasks(scope, equipmentId)) {
-					statuses.push(await readCareStatus(care, scope, task, today));
-				}
-				return statuses;
+				const tasks = await care.listTasks(scope, equipmentId);
+				return Promise.all(tasks.map((task) => readCareStatus(care, scope, task, today)));
 			}),
 			providesTags: [...CARE_TABLES, "shots"],
 		}),

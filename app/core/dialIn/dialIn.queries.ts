@@ -33,12 +33,13 @@ export const dialInQueries = queryApi.injectEndpoints({
 		getBagDialIn: build.query<BagDialIn, string>({
 			queryFn: createQueryFn(async (gateways, scope, bagId) => {
 				const { shots, equipment } = gateways;
-				const { items } = await shots.listShots(scope, { bagId }, CHARTED_SHOT_PAGE);
-				const setup = findNextSetup(
-					await findSetupSourceShot(gateways, scope, bagId),
-					await equipment.listSetups(scope),
-					await equipment.listEquipment(scope),
-				);
+				const [{ items }, setupSourceShot, setups, usedEquipment] = await Promise.all([
+					shots.listShots(scope, { bagId }, CHARTED_SHOT_PAGE),
+					findSetupSourceShot(gateways, scope, bagId),
+					equipment.listSetups(scope),
+					equipment.listUsedEquipment(scope),
+				]);
+				const setup = findNextSetup(setupSourceShot, setups, usedEquipment);
 				return {
 					chartedShots: [...items].reverse(),
 					suggestion: await readBagSuggestion(gateways, scope, bagId, setup),
@@ -76,9 +77,11 @@ export const dialInQueries = queryApi.injectEndpoints({
 			providesTags: HISTORY_TABLES,
 		}),
 		getGrinderCurve: build.query<GrinderCurve | null, string>({
-			queryFn: createQueryFn(async (gateways, scope, grinderId) =>
-				buildGrinderCurve(await readGrinderHistory(gateways, scope, [grinderId])),
-			),
+			queryFn: createQueryFn(async (gateways, scope, grinderId) => {
+				const history = await readGrinderHistory(gateways, scope, [grinderId]);
+				// The ids differ for a grinder that no shot or setup refers to.
+				return history.grinderId === grinderId ? buildGrinderCurve(history) : null;
+			}),
 			providesTags: HISTORY_TABLES,
 		}),
 		/** The shot before `shotId` in its bag, else the bag's latest other shot. */

@@ -1,4 +1,4 @@
-import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
+import type { Setup } from "@/app/core/equipment/equipment.gateway";
 import { findGrinder } from "@/app/core/equipment/equipmentLists";
 import { readDial } from "@/app/core/grinders/readDial";
 import type { JournalScope, PageCursor } from "@/app/core/journal/journal.model";
@@ -17,17 +17,16 @@ const OLDER_BAG_COUNT = 3;
 const BAG_SHOT_PAGE = { cursor: null, limit: 20 };
 
 /**
- * Reads the shots before `cursor` on the grinder among `equipmentIds`. A null `cursor` reads the latest.
- * `loadedEquipment` is the result of `listEquipment`, and saves a round trip.
+ * Reads the shots before `cursor` on the grinder among a shot's or a setup's `equipmentIds`.
+ * A null `cursor` reads the latest.
  */
 export async function readGrinderHistory(
 	gateways: Gateways,
 	scope: JournalScope,
 	equipmentIds: readonly string[],
 	cursor: PageCursor | null = null,
-	loadedEquipment?: Equipment[],
 ): Promise<GrinderHistory> {
-	const equipment = loadedEquipment ?? (await gateways.equipment.listEquipment(scope));
+	const equipment = await gateways.equipment.listUsedEquipment(scope);
 	const grinder = findGrinder(equipmentIds, equipment);
 	const grinderId = grinder?.id ?? null;
 	const [dial, shots] = await Promise.all([
@@ -53,10 +52,9 @@ export async function readAdvice(
 	gateways: Gateways,
 	scope: JournalScope,
 	shot: HistoryShot,
-	loadedEquipment?: Equipment[],
 ): Promise<Suggestion> {
 	const cursor = { sortValue: shot.pulled_at, id: shot.id };
-	const history = await readGrinderHistory(gateways, scope, shot.equipment_ids, cursor, loadedEquipment);
+	const history = await readGrinderHistory(gateways, scope, shot.equipment_ids, cursor);
 	return suggestNextShot(shot, history);
 }
 
@@ -93,12 +91,11 @@ export async function readBagSuggestion(
 	scope: JournalScope,
 	bagId: string,
 	setup: Setup | undefined,
-	loadedEquipment?: Equipment[],
 ): Promise<Suggestion | null> {
 	const setup_id = setup?.id ?? null;
 	const grinderId = setup?.grinder_id ?? null;
 	const sourceShot = await findRecipeSourceShot(gateways, scope, { bagId, grinderId, setupId: setup_id });
-	if (sourceShot) return readAdvice(gateways, scope, sourceShot, loadedEquipment);
+	if (sourceShot) return readAdvice(gateways, scope, sourceShot);
 
 	return readStartingRecipe(gateways, scope, {
 		bag_id: bagId,
@@ -115,10 +112,14 @@ export async function readFormSuggestion(
 	scope: JournalScope,
 	{ bagId, setupId, shotId }: FormSuggestionRequest,
 ): Promise<Suggestion | null> {
-	const setup = (await gateways.equipment.listSetups(scope)).find(({ id }) => id === setupId);
-	const shot = shotId === null ? null : await gateways.shots.findShot(scope, shotId);
+	const [setups, equipment, shot] = await Promise.all([
+		gateways.equipment.listSetups(scope),
+		gateways.equipment.listUsedEquipment(scope),
+		shotId === null ? null : gateways.shots.findShot(scope, shotId),
+	]);
+	const setup = setups.find(({ id }) => id === setupId);
 	if (shot && (bagId === null || bagId === shot.bag_id)) {
-		const grinder = findGrinder(shot.equipment_ids, await gateways.equipment.listEquipment(scope));
+		const grinder = findGrinder(shot.equipment_ids, equipment);
 		if ((grinder?.id ?? null) === (setup?.grinder_id ?? null)) return readAdvice(gateways, scope, shot);
 	}
 	return bagId === null ? null : readBagSuggestion(gateways, scope, bagId, setup);

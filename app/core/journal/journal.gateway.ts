@@ -56,11 +56,6 @@ export interface ValueScope {
 export interface KeyValueGateway {
 	/** Resolves to null when there is no value, or `parseStoredValue` cannot fit it to `schema`. */
 	readValue<Value>(scope: ValueScope, key: string, schema: z.ZodType<Value>): Promise<Value | null>;
-	/** `readValue` for each key of `schemasByKey`, in one query. */
-	readValues<Values>(
-		scope: ValueScope,
-		schemasByKey: { [Key in keyof Values]: z.ZodType<Values[Key]> },
-	): Promise<{ [Key in keyof Values]: Values[Key] | null }>;
 	writeValue(scope: ValueScope, key: string, value: unknown): Promise<void>;
 	deleteValue(scope: ValueScope, key: string): Promise<void>;
 }

@@ -9,8 +9,7 @@ import type { Gateways } from "@/app/store/gateways";
 import { TEMPERATURE_UNITS } from "@/contract/temperature";
 
 import { BLANK_SHOT_VALUES, shotFormValuesSchema } from "./shotFormValues";
-
-export const SHOT_DRAFT_KEY_PREFIX = "shotDraft:";
+import { SHOT_DRAFT_KEY_PREFIX } from "./shots.gateway";
 
 const storedValuesSchema = addFieldDefaults(shotFormValuesSchema, BLANK_SHOT_VALUES);
 

@@ -2,6 +2,8 @@ import type { AttachmentView } from "@/app/core/attachments/attachment.model";
 import type { JournalScope, Page, PageRequest, RecordView } from "@/app/core/journal/journal.model";
 import type { SearchExcerpt } from "@/app/core/journal/searchExcerpt";
 
+export const SHOT_DRAFT_KEY_PREFIX = "shotDraft:";
+
 export type Shot = RecordView<"shots"> & {
 	bagName: string | null;
 	photo: AttachmentView | null;

@@ -32,8 +32,10 @@ export const stockQueries = queryApi.injectEndpoints({
 		getCoffeeAtHome: build.query<CoffeeAtHome, string>({
 			queryFn: createQueryFn(async ({ stock }, scope, calendarDate) => {
 				const today = parseISO(calendarDate);
-				const grams = await stock.sumGramsAtHome(scope);
-				const consumption = await stock.readConsumption(scope, getPacePeriod(today));
+				const [grams, consumption] = await Promise.all([
+					stock.sumGramsAtHome(scope),
+					stock.readConsumption(scope, getPacePeriod(today)),
+				]);
 				return { grams, dayCount: computeDaysAtHome(grams, consumption, today) };
 			}),
 			providesTags: BAG_TABLES,

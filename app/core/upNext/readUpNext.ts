@@ -68,7 +68,7 @@ export async function readUpNext(
 	const [bags, setups, equipment, ownShot, openBags] = await Promise.all([
 		gateways.shots.listAvailableBags(scope, MAX_BAG_COUNT),
 		gateways.equipment.listSetups(scope),
-		gateways.equipment.listEquipment(scope),
+		gateways.equipment.listUsedEquipment(scope),
 		findLatestOwnShot(gateways, scope),
 		gateways.bags.listBags(scope, { status: "open" }, OPEN_BAGS_PAGE),
 	]);
@@ -80,7 +80,7 @@ export async function readUpNext(
 	const setup = findNextSetup(setupSourceShot, setups, equipment);
 	const grinderId = setup?.grinder_id ?? null;
 	const [suggestion, bag, [lastShot]] = await Promise.all([
-		readBagSuggestion(gateways, scope, bagId, setup, equipment),
+		readBagSuggestion(gateways, scope, bagId, setup),
 		openBags.items.find(({ id }) => id === bagId) ?? gateways.bags.findBag(scope, bagId),
 		gateways.grinders.listGrinderShots(scope, { grinderId }, LATEST_SHOT_PAGE),
 	]);

@@ -1,6 +1,9 @@
 import type { TestApp } from "./startTestApp";
 import { flushBackgroundWork } from "./syncActions";
 
+/** The steps that `buildJsonRows` adds around a query. */
+const JSON_ROWS_STEP_PATTERN = /^SCAN (CONSTANT ROW|selected_rows)$/;
+
 /** Returns SQLite's plan for the last statement that `runQuery` executes, one step per line. */
 export async function explainQuery(app: TestApp, runQuery: () => Promise<unknown>): Promise<string> {
 	const database = app.sqliteDriver.files.get(`${app.scope.accountId}.db`)!;
@@ -11,6 +14,7 @@ export async function explainQuery(app: TestApp, runQuery: () => Promise<unknown
 	querySpy.mockRestore();
 	return database
 		.all(`EXPLAIN QUERY PLAN ${statement}`, parameters)
-		.map((step) => step.detail)
+		.map((step) => String(step.detail))
+		.filter((step) => !JSON_ROWS_STEP_PATTERN.test(step))
 		.join("\n");
 }

@@ -2,14 +2,25 @@ import { TaskQueue } from "@/app/core/concurrency/TaskQueue";
 import { GatewayError } from "@/app/core/errors/GatewayError";
 import type { DatabaseGateway } from "@/app/core/journal/journal.gateway";
 
+import { BatchReader, type Read } from "./BatchReader";
 import { KIND_SCHEMA } from "./kindSchema";
 import { migrateDatabase, MIGRATIONS } from "./migrate";
+import { buildJsonRows, type Select } from "./select";
 import type { ExecuteSql, Sql } from "./sql";
 import type { SqliteConnection, SqliteDriver } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
 // Large enough to keep the search index of 50,000 shots in memory. SQLite allocates it on demand.
 const PAGE_CACHE_KIB = 32 * 1024;
+
+// Keeps a statement far below SQLite's limits on columns and parameters.
+const MAX_BATCH_SIZE = 50;
+
+interface ReadBatch {
+	accountId: string;
+	reads: Read[];
+	values: Promise<string[]>;
+}
 
 function getFileName(accountId: string): string {
 	return `${accountId}.db`;
@@ -18,14 +29,15 @@ function getFileName(accountId: string): string {
 /** The open account's SQLite file. One queue orders all access, so no statement lands in another's transaction. */
 export class AccountDatabase implements DatabaseGateway {
 	private readonly queue = new TaskQueue();
-	/** The latest result of each statement of `selectCachedRows`, by its text. */
-	private readonly cachedResults = new Map<string, { parametersJson: string; rows: unknown[] }>();
+	private readonly reader = new BatchReader();
+	/** The last task in the queue, if it is a batch that has not started. */
+	private waitingBatch: ReadBatch | null = null;
 	private current: { accountId: string; connection: SqliteConnection } | null = null;
 
 	constructor(private readonly driver: SqliteDriver) {}
 
 	openDatabase(accountId: string): Promise<void> {
-		return this.queue.runTask(async () => {
+		return this.enqueueWrite(async () => {
 			if (this.current?.accountId === accountId) return;
 			const connection = await this.driver.openConnection(getFileName(accountId));
 			try {
@@ -42,7 +54,7 @@ export class AccountDatabase implements DatabaseGateway {
 	}
 
 	deleteDatabase(accountId: string): Promise<void> {
-		return this.queue.runTask(async () => {
+		return this.enqueueWrite(async () => {
 			if (this.current?.accountId === accountId) await this.closeCurrentConnection();
 			// Deleting a missing file fails, and opening it creates it.
 			const connection = await this.driver.openConnection(getFileName(accountId));
@@ -51,36 +63,49 @@ export class AccountDatabase implements DatabaseGateway {
 		});
 	}
 
-	executeSql<Row = never>(accountId: string, { text, parameters }: Sql): Promise<Row[]> {
-		return this.queue.runTask(() => this.getConnection(accountId).getAllAsync<Row>(text, parameters));
+	/** Reads that wait in the queue together share one statement. */
+	async selectRows<Row>(accountId: string, select: Select<Row>): Promise<Row[]> {
+		if (this.waitingBatch?.accountId !== accountId || this.waitingBatch.reads.length === MAX_BATCH_SIZE) {
+			this.waitingBatch = this.enqueueBatch(accountId);
+		}
+		const { reads, values } = this.waitingBatch;
+		const readIndex = reads.length;
+		reads.push({ subquery: buildJsonRows(select), isCached: select.isCached ?? false });
+		return JSON.parse((await values)[readIndex]!) as Row[];
 	}
 
-	/**
-	 * Reuses the rows of a repeated SELECT until the next transaction. The statement must not read `key_values`,
-	 * the only table that is written outside transactions.
-	 */
-	selectCachedRows<Row>(accountId: string, { text, parameters }: Sql): Promise<readonly Row[]> {
-		return this.queue.runTask(async () => {
-			const connection = this.getConnection(accountId);
-			const parametersJson = JSON.stringify(parameters);
-			const cachedResult = this.cachedResults.get(text);
-			if (cachedResult?.parametersJson === parametersJson) return cachedResult.rows as Row[];
-			const rows = await connection.getAllAsync<Row>(text, parameters);
-			this.cachedResults.set(text, { parametersJson, rows });
-			return rows;
-		});
+	/** Executes any one statement, so it counts as a write. */
+	executeSql<Row = never>(accountId: string, { text, parameters }: Sql): Promise<Row[]> {
+		return this.enqueueWrite(() => this.getConnection(accountId).getAllAsync<Row>(text, parameters));
 	}
 
 	runTransaction<Result>(
 		accountId: string,
 		work: (executeSql: ExecuteSql) => Promise<Result>,
 	): Promise<Result> {
-		return this.queue.runTask(() => {
+		return this.enqueueWrite(() => {
 			const connection = this.getConnection(accountId);
-			this.cachedResults.clear();
 			const executeSql: ExecuteSql = ({ text, parameters }) => connection.getAllAsync(text, parameters);
 			return runInTransaction(connection, () => work(executeSql));
 		});
+	}
+
+	/** Every task but a batch, whose subqueries cannot write, goes through here. No cached read outlives it. */
+	private enqueueWrite<Result>(task: () => Promise<Result>): Promise<Result> {
+		this.waitingBatch = null;
+		return this.queue.runTask(() => {
+			this.reader.clearCache();
+			return task();
+		});
+	}
+
+	private enqueueBatch(accountId: string): ReadBatch {
+		const reads: Read[] = [];
+		const values = this.queue.runTask(() => {
+			if (this.waitingBatch?.reads === reads) this.waitingBatch = null;
+			return this.reader.readValues(this.getConnection(accountId), reads);
+		});
+		return { accountId, reads, values };
 	}
 
 	private getConnection(accountId: string): SqliteConnection {
@@ -93,7 +118,6 @@ export class AccountDatabase implements DatabaseGateway {
 	private async closeCurrentConnection(): Promise<void> {
 		const connection = this.current?.connection;
 		this.current = null;
-		this.cachedResults.clear();
 		await connection?.closeAsync();
 	}
 }

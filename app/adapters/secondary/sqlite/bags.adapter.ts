@@ -7,10 +7,11 @@ import { carryOverExcessPortions, type PortionBatch } from "@/contract/portionSt
 
 import type { AccountDatabase } from "./AccountDatabase";
 import { createRecordReader } from "./recordReader";
-import { buildPage, parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
+import { buildPage, parseRecordView, RECORD_VIEW_SELECTION, type RecordViewRow } from "./recordViews";
 import { buildTermCondition } from "./searchConditions";
+import type { Selection } from "./select";
 import { joinConditions, sql, type Sql } from "./sql";
-import { STOCK_COLUMNS, type StockColumns } from "./stockColumns";
+import { STOCK_SELECTION, type StockColumns } from "./stockColumns";
 import { buildAttachmentViewColumn, parseAttachmentView } from "./tables/attachments";
 
 interface BagRow extends RecordViewRow, StockColumns {
@@ -36,18 +37,19 @@ const SORT_KEYS: Record<BagSortOrder, Sql> = {
 const IS_BAG_OF_TOTALS = sql`record.id = totals.bag_id AND record.team_id = totals.team_id`;
 const FROM_BAGS = sql`FROM bag_totals totals CROSS JOIN live_bags record ON ${IS_BAG_OF_TOTALS}`;
 
-// Saving a shot does not write its bag, so the stored status can lag behind `totals.status`.
-const BAG_COLUMNS = sql`
-	${RECORD_VIEW_COLUMNS},
-	totals.status AS effective_status,
-	${STOCK_COLUMNS},
-	totals.shot_count,
-	totals.rating,
-	${buildAttachmentViewColumn("photo")} AS photo,
-	(SELECT shot.dose_g ${FROM_BAG_SHOTS} ORDER BY shot.sort_value DESC, shot.id DESC LIMIT 1) AS last_dose_g,
-	totals.dose_mg / 1000.0 / totals.shot_count AS mean_dose_g,
-	totals.dose_mg / 1000.0 AS dosed_g,
-	(SELECT min(shot.sort_value) ${FROM_BAG_SHOTS}) AS first_pulled_at`;
+const BAG_SELECTION: Selection<BagRow> = {
+	...RECORD_VIEW_SELECTION,
+	...STOCK_SELECTION,
+	// Saving a shot does not write its bag, so the stored status can lag behind `totals.status`.
+	effective_status: sql`totals.status`,
+	shot_count: sql`totals.shot_count`,
+	rating: sql`totals.rating`,
+	photo: buildAttachmentViewColumn("photo"),
+	last_dose_g: sql`(SELECT shot.dose_g ${FROM_BAG_SHOTS} ORDER BY shot.sort_value DESC, shot.id DESC LIMIT 1)`,
+	mean_dose_g: sql`totals.dose_mg / 1000.0 / totals.shot_count`,
+	dosed_g: sql`totals.dose_mg / 1000.0`,
+	first_pulled_at: sql`(SELECT min(shot.sort_value) ${FROM_BAG_SHOTS})`,
+};
 
 function parseBag(row: BagRow): Bag {
 	const bag = parseRecordView<"bags">(row);
@@ -84,7 +86,7 @@ function buildConditions(teamId: string, { status, searchQuery = "" }: BagFilter
 }
 
 export function createBagAdapter(database: AccountDatabase): BagGateway {
-	const reader = createRecordReader(database, sql`SELECT ${BAG_COLUMNS} ${FROM_BAGS}`, parseBag);
+	const reader = createRecordReader(database, { columns: BAG_SELECTION, clauses: FROM_BAGS }, parseBag);
 	return {
 		async listBags({ accountId, teamId }, filter, page) {
 			const sortKey = SORT_KEYS[filter.sortOrder ?? "added"];
@@ -92,14 +94,13 @@ export function createBagAdapter(database: AccountDatabase): BagGateway {
 			if (page.cursor) {
 				conditions.push(sql`(${sortKey}, totals.bag_id) < (${page.cursor.sortValue}, ${page.cursor.id})`);
 			}
-			const rows = await database.executeSql<BagRow & { sort_key: string }>(
-				accountId,
-				sql`
-					SELECT ${BAG_COLUMNS}, ${sortKey} AS sort_key ${FROM_BAGS} WHERE ${joinConditions(conditions)}
+			const rows = await database.selectRows<BagRow>(accountId, {
+				columns: { ...BAG_SELECTION, sort_value: sortKey },
+				clauses: sql`
+					${FROM_BAGS} WHERE ${joinConditions(conditions)}
 					ORDER BY ${sortKey} DESC, totals.bag_id DESC LIMIT ${page.limit + 1}`,
-			);
-			const keyedRows = rows.map((row) => ({ ...row, sort_value: row.sort_key }));
-			return buildPage(keyedRows, page, parseBag);
+			});
+			return buildPage(rows, page, parseBag);
 		},
 
 		async listRecentValues({ accountId, teamId }, fieldName, bagCount) {
@@ -117,15 +118,16 @@ export function createBagAdapter(database: AccountDatabase): BagGateway {
 		findBag: reader.findRecord,
 
 		async countBagsByStatus({ accountId, teamId }, searchQuery) {
-			const selectCount = (status: BagStatus) => sql`
-				SELECT count(*) FROM bag_totals totals WHERE ${joinConditions(buildConditions(teamId, { status, searchQuery }))}`;
-			const [counts] = await database.executeSql<Record<BagStatus, number>>(
-				accountId,
-				sql`
-					SELECT (${selectCount("open")}) AS open,
-						(${selectCount("unopened")}) AS unopened,
-						(${selectCount("completed")}) AS completed`,
-			);
+			const selectCount = (status: BagStatus) => sql`(
+				SELECT count(*) FROM bag_totals totals WHERE ${joinConditions(buildConditions(teamId, { status, searchQuery }))}
+			)`;
+			const [counts] = await database.selectRows<Record<BagStatus, number>>(accountId, {
+				columns: {
+					open: selectCount("open"),
+					unopened: selectCount("unopened"),
+					completed: selectCount("completed"),
+				},
+			});
 			return { open: 0, unopened: 0, completed: 0, ...counts };
 		},
 

@@ -16,21 +16,23 @@ type FreezeDatesRow = Omit<BagDates, "past_freezes"> & { id: string; past_freeze
 export function createDialInAdapter(database: AccountDatabase): DialInGateway {
 	return {
 		async listFreezeDates({ accountId, teamId }, bagIds) {
-			const rows = await database.selectCachedRows<FreezeDatesRow>(
-				accountId,
-				sql`
-					SELECT bag.id,
-						bag.fields ->> '$.roast_date' AS roast_date,
-						bag.fields ->> '$.freeze_date' AS freeze_date,
-						bag.fields ->> '$.thaw_date' AS thaw_date,
-						coalesce(bag.fields ->> '$.past_freezes', '[]') AS past_freezes,
-						(
-							SELECT json_group_object(batch.id, batch.fields ->> '$.freeze_date') FROM live_portion_batches batch
-							WHERE batch.fields ->> '$.bag_id' = +bag.id AND batch.team_id = bag.team_id
-						) AS batches
+			const rows = await database.selectRows<FreezeDatesRow>(accountId, {
+				columns: {
+					id: sql`bag.id`,
+					roast_date: sql`bag.fields ->> '$.roast_date'`,
+					freeze_date: sql`bag.fields ->> '$.freeze_date'`,
+					thaw_date: sql`bag.fields ->> '$.thaw_date'`,
+					past_freezes: sql`coalesce(bag.fields ->> '$.past_freezes', '[]')`,
+					batches: sql`(
+						SELECT json_group_object(batch.id, batch.fields ->> '$.freeze_date') FROM live_portion_batches batch
+						WHERE batch.fields ->> '$.bag_id' = +bag.id AND batch.team_id = bag.team_id
+					)`,
+				},
+				clauses: sql`
 					FROM json_each(${JSON.stringify([...new Set(bagIds)])}) requested
 					CROSS JOIN live_bags bag ON bag.id = requested.value AND bag.team_id = ${teamId}`,
-			);
+				isCached: true,
+			});
 			return rows.map(({ past_freezes, batches, ...bag }) => ({
 				...bag,
 				past_freezes: JSON.parse(past_freezes) as BagDates["past_freezes"],
@@ -41,24 +43,24 @@ export function createDialInAdapter(database: AccountDatabase): DialInGateway {
 		listBagCoffees({ accountId, teamId }, { roaster, name }, bagIds) {
 			// A bag's search text starts with its roaster and name.
 			const prefix = buildSearchText("bags", { roaster, name });
-			return database.executeSql<BagCoffee>(
-				accountId,
-				sql`
-					WITH same_coffee_bags AS (
-						SELECT id FROM live_bags
-						WHERE team_id = ${teamId} AND search_text BETWEEN ${prefix} AND ${prefix + MAX_CODE_POINT}
-						ORDER BY search_text DESC, sort_value DESC LIMIT ${SAME_COFFEE_BAG_COUNT}
-					), candidates AS (
-						SELECT value AS id FROM json_each(${JSON.stringify(bagIds)}) UNION SELECT id FROM same_coffee_bags
-					)
-					SELECT bag.id,
-						bag.fields ->> '$.roaster' AS roaster,
-						bag.fields ->> '$.name' AS name,
-						bag.fields ->> '$.roast_level' AS roast_level
-					FROM candidates
+			const sameCoffeeBags = sql`
+				SELECT id FROM live_bags
+				WHERE team_id = ${teamId} AND search_text BETWEEN ${prefix} AND ${prefix + MAX_CODE_POINT}
+				ORDER BY search_text DESC, sort_value DESC LIMIT ${SAME_COFFEE_BAG_COUNT}`;
+			return database.selectRows<BagCoffee>(accountId, {
+				columns: {
+					id: sql`bag.id`,
+					roaster: sql`bag.fields ->> '$.roaster'`,
+					name: sql`bag.fields ->> '$.name'`,
+					roast_level: sql`bag.fields ->> '$.roast_level'`,
+				},
+				clauses: sql`
+					FROM (
+						SELECT value AS id FROM json_each(${JSON.stringify(bagIds)}) UNION SELECT id FROM (${sameCoffeeBags})
+					) candidates
 					CROSS JOIN live_bags bag ON bag.id = candidates.id AND bag.team_id = ${teamId}
 					ORDER BY bag.sort_value DESC, bag.id DESC`,
-			);
+			});
 		},
 	};
 }

@@ -2,7 +2,7 @@ import type { GrinderGateway, GrinderShotFilter } from "@/app/core/grinders/grin
 import type { PageRequest } from "@/app/core/journal/journal.model";
 
 import type { AccountDatabase } from "./AccountDatabase";
-import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
+import { parseRecordView, RECORD_VIEW_SELECTION, type RecordViewRow } from "./recordViews";
 import { sql, type Sql } from "./sql";
 
 /** Selects each distinct `equipment_ids` that the grinder's shots have. */
@@ -17,8 +17,7 @@ function selectEquipmentLists(teamId: string, grinderId: string | null): Sql {
 			AND ${grinderId === null ? hasNoGrinder : sql`instr(equipment_ids, ${grinderId})`}`;
 }
 
-function selectGrinderShots(
-	columns: Sql,
+function buildGrinderShotClauses(
 	teamId: string,
 	{ grinderId, bagId }: GrinderShotFilter,
 	{ cursor, limit }: PageRequest,
@@ -33,7 +32,7 @@ function selectGrinderShots(
 		: sql`TRUE`;
 	// A view has no rowid, so the subquery repeats the definition of `live_shots`.
 	return sql`
-		SELECT ${columns} FROM (${selectEquipmentLists(teamId, grinderId)}) lists
+		FROM (${selectEquipmentLists(teamId, grinderId)}) lists
 		CROSS JOIN records record ON record.rowid IN (
 			SELECT shot.rowid FROM records shot
 			WHERE shot.table_name = 'shots' AND shot.deleted_at IS NULL AND shot.team_id = ${teamId}
@@ -46,15 +45,21 @@ function selectGrinderShots(
 export function createGrinderAdapter(database: AccountDatabase): GrinderGateway {
 	return {
 		async listGrinderShots({ accountId, teamId }, filter, page) {
-			const statement = selectGrinderShots(RECORD_VIEW_COLUMNS, teamId, filter, page);
-			const rows = await database.selectCachedRows<RecordViewRow>(accountId, statement);
+			const clauses = buildGrinderShotClauses(teamId, filter, page);
+			const rows = await database.selectRows<RecordViewRow>(accountId, {
+				columns: RECORD_VIEW_SELECTION,
+				clauses,
+				isCached: true,
+			});
 			return rows.map(parseRecordView<"shots">);
 		},
 
 		async listUsedSettings({ accountId, teamId }, grinderId, limit) {
-			const column = sql`record.fields ->> '$.grind' AS grind`;
-			const statement = selectGrinderShots(column, teamId, { grinderId }, { cursor: null, limit });
-			const rows = await database.selectCachedRows<{ grind: string }>(accountId, statement);
+			const rows = await database.selectRows<{ grind: string }>(accountId, {
+				columns: { grind: sql`record.fields ->> '$.grind'` },
+				clauses: buildGrinderShotClauses(teamId, { grinderId }, { cursor: null, limit }),
+				isCached: true,
+			});
 			return rows.map((row) => row.grind);
 		},
 

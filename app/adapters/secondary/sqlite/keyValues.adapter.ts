@@ -1,21 +1,22 @@
-import type { z } from "zod";
-
 import { parseStoredValue } from "@/app/core/device/parseStoredValue";
 import type { JournalTransaction, KeyValueGateway, ValueScope } from "@/app/core/journal/journal.gateway";
 
 import type { AccountDatabase } from "./AccountDatabase";
-import { type ExecuteSql, sql } from "./sql";
+import { type ExecuteSql, sql, type Sql } from "./sql";
 
 // The team_id of a value that belongs to the account.
 const NO_TEAM_ID = "";
 
 type ValueStore = Pick<JournalTransaction, "readValue" | "writeValue" | "deleteValue">;
 
+function buildValueSource(teamId: string, key: string): Sql {
+	return sql`FROM key_values WHERE team_id = ${teamId} AND key = ${key}`;
+}
+
 export function createValueStore(executeSql: ExecuteSql, { teamId = NO_TEAM_ID }: ValueScope): ValueStore {
 	return {
 		async readValue(key, schema) {
-			const statement = sql`SELECT value FROM key_values WHERE team_id = ${teamId} AND key = ${key}`;
-			const [row] = await executeSql<{ value: string }>(statement);
+			const [row] = await executeSql<{ value: string }>(sql`SELECT value ${buildValueSource(teamId, key)}`);
 			return row ? parseStoredValue(schema, row.value) : null;
 		},
 
@@ -24,7 +25,7 @@ export function createValueStore(executeSql: ExecuteSql, { teamId = NO_TEAM_ID }
 		},
 
 		async deleteValue(key) {
-			await executeSql(sql`DELETE FROM key_values WHERE team_id = ${teamId} AND key = ${key}`);
+			await executeSql(sql`DELETE ${buildValueSource(teamId, key)}`);
 		},
 	};
 }
@@ -33,26 +34,14 @@ export function createKeyValueAdapter(database: AccountDatabase): KeyValueGatewa
 	const openStore = (scope: ValueScope) =>
 		createValueStore((statement) => database.executeSql(scope.accountId, statement), scope);
 	return {
-		readValue: (scope, key, schema) => openStore(scope).readValue(key, schema),
+		async readValue({ accountId, teamId = NO_TEAM_ID }, key, schema) {
+			const [row] = await database.selectRows<{ value: string }>(accountId, {
+				columns: { value: sql`value` },
+				clauses: buildValueSource(teamId, key),
+			});
+			return row ? parseStoredValue(schema, row.value) : null;
+		},
 		writeValue: (scope, key, value) => openStore(scope).writeValue(key, value),
 		deleteValue: (scope, key) => openStore(scope).deleteValue(key),
-
-		async readValues<Values>(
-			{ accountId, teamId = NO_TEAM_ID }: ValueScope,
-			schemasByKey: Record<keyof Values, z.ZodType>,
-		) {
-			const keysJson = JSON.stringify(Object.keys(schemasByKey));
-			const rows = await database.executeSql<{ key: string; value: string }>(
-				accountId,
-				sql`
-					SELECT key, value FROM key_values
-					WHERE team_id = ${teamId} AND key IN (SELECT value FROM json_each(${keysJson}))`,
-			);
-			const entries = Object.entries<z.ZodType>(schemasByKey).map(([key, schema]) => {
-				const row = rows.find((candidate) => candidate.key === key);
-				return [key, row ? parseStoredValue(schema, row.value) : null];
-			});
-			return Object.fromEntries(entries) as Values;
-		},
 	};
 }

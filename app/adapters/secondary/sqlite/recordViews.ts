@@ -1,6 +1,7 @@
 import type { Page, PageRequest, RecordView, SyncStatus } from "@/app/core/journal/journal.model";
 import { FIELD_DEFAULTS, type FieldsByTable, type TableName } from "@/contract/records";
 
+import { buildColumnList, type Selection } from "./select";
 import { joinConditions, sql, type Sql } from "./sql";
 
 export interface RecordViewRow {
@@ -12,7 +13,15 @@ export interface RecordViewRow {
 }
 
 /** The columns of `RecordViewRow`, from a view aliased as `record`. */
-export const RECORD_VIEW_COLUMNS = sql`record.table_name, record.id, record.fields, record.sync_status, record.sort_value`;
+export const RECORD_VIEW_SELECTION: Selection<RecordViewRow> = {
+	table_name: sql`record.table_name`,
+	id: sql`record.id`,
+	fields: sql`record.fields`,
+	sync_status: sql`record.sync_status`,
+	sort_value: sql`record.sort_value`,
+};
+
+export const RECORD_VIEW_COLUMNS = buildColumnList(RECORD_VIEW_SELECTION);
 
 /** A record that was stored before a field was added gets the field's default. */
 export function parseFields<Table extends TableName>(row: RecordViewRow): FieldsByTable[Table] {

@@ -1,10 +1,15 @@
 import { splitSearchTerms } from "@/app/core/journal/searchText";
-import { SHOT_DRAFT_KEY_PREFIX } from "@/app/core/shots/shotDraft";
-import type { AvailableBag, Shot, ShotFilter, ShotGateway } from "@/app/core/shots/shots.gateway";
+import {
+	type AvailableBag,
+	type Shot,
+	SHOT_DRAFT_KEY_PREFIX,
+	type ShotFilter,
+	type ShotGateway,
+} from "@/app/core/shots/shots.gateway";
 
 import type { AccountDatabase } from "./AccountDatabase";
 import { createRecordReader } from "./recordReader";
-import { parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "./recordViews";
+import { parseRecordView, RECORD_VIEW_SELECTION, type RecordViewRow } from "./recordViews";
 import { addSearchExcerpts, buildSearchGroups } from "./shotSearch";
 import { sql, type Sql } from "./sql";
 import { buildAttachmentViewColumn, parseAttachmentView } from "./tables/attachments";
@@ -25,15 +30,18 @@ const RECENT_SHOT_COUNT = 300;
 
 const DRAFT_KEY_PATTERN = `${SHOT_DRAFT_KEY_PREFIX}*`;
 
-const SELECT_SHOTS = sql`
-	SELECT ${RECORD_VIEW_COLUMNS},
-		(
+const SELECT_SHOTS = {
+	columns: {
+		...RECORD_VIEW_SELECTION,
+		bag_name: sql`(
 			SELECT bag.fields ->> '$.name' FROM records bag
 			WHERE bag.id = record.bag_id AND bag.table_name = 'bags' AND bag.team_id = record.team_id
-		) AS bag_name,
-		${buildAttachmentViewColumn("photo")} AS photo,
-		${buildAttachmentViewColumn("curve")} AS curve
-	FROM live_shots record`;
+		)`,
+		photo: buildAttachmentViewColumn("photo"),
+		curve: buildAttachmentViewColumn("curve"),
+	},
+	clauses: sql`FROM live_shots record`,
+};
 
 function parseShot(row: ShotRow): Shot {
 	const photo = parseAttachmentView(row.photo);
@@ -70,28 +78,30 @@ export function createShotAdapter(database: AccountDatabase): ShotGateway {
 		findShot: reader.findRecord,
 
 		async listAvailableBags({ accountId, teamId }, limit) {
-			const rows = await database.executeSql<AvailableBagRow>(
-				accountId,
-				sql`
-					WITH own_shots AS (
-						SELECT id, bag_id, sort_value FROM live_shots
-						WHERE fields ->> '$.author_id' = ${accountId} AND team_id = ${teamId}
-						ORDER BY sort_value DESC LIMIT ${RECENT_SHOT_COUNT}
-					), latest_own_shots AS (
-						SELECT id, bag_id, max(sort_value) AS pulled_at FROM own_shots GROUP BY bag_id
-					), available_bags AS (
-						SELECT id, status, sort_value, fields,
-							(SELECT max(sort_value) FROM live_shots WHERE bag_id = bag.id AND team_id = bag.team_id) AS used_at
-						FROM live_bags bag WHERE team_id = ${teamId} AND unlikely(status IN ('open', 'unopened'))
-					)
-					SELECT bag.id, bag.fields ->> '$.name' AS name, bag.fields ->> '$.roast_date' AS roastDate,
-						bag.status = 'open' OR bag.used_at IS NOT NULL AS is_open,
-						bag.fields ->> '$.freeze_date' IS NOT NULL AND bag.fields ->> '$.thaw_date' IS NULL AS is_frozen,
-						(SELECT fields ->> '$.drink' FROM live_shots WHERE id = own_shot.id AND team_id = ${teamId}) AS drink
-					FROM available_bags bag LEFT JOIN latest_own_shots own_shot ON own_shot.bag_id = bag.id
+			const latestOwnShots = sql`
+				SELECT id, bag_id, max(sort_value) AS pulled_at FROM (
+					SELECT id, bag_id, sort_value FROM live_shots
+					WHERE fields ->> '$.author_id' = ${accountId} AND team_id = ${teamId}
+					ORDER BY sort_value DESC LIMIT ${RECENT_SHOT_COUNT}
+				) GROUP BY bag_id`;
+			const availableBags = sql`
+				SELECT id, status, sort_value, fields,
+					(SELECT max(sort_value) FROM live_shots WHERE bag_id = bag.id AND team_id = bag.team_id) AS used_at
+				FROM live_bags bag WHERE team_id = ${teamId} AND unlikely(status IN ('open', 'unopened'))`;
+			const rows = await database.selectRows<AvailableBagRow>(accountId, {
+				columns: {
+					id: sql`bag.id`,
+					name: sql`bag.fields ->> '$.name'`,
+					roastDate: sql`bag.fields ->> '$.roast_date'`,
+					is_open: sql`bag.status = 'open' OR bag.used_at IS NOT NULL`,
+					is_frozen: sql`bag.fields ->> '$.freeze_date' IS NOT NULL AND bag.fields ->> '$.thaw_date' IS NULL`,
+					drink: sql`(SELECT fields ->> '$.drink' FROM live_shots WHERE id = own_shot.id AND team_id = ${teamId})`,
+				},
+				clauses: sql`
+					FROM (${availableBags}) bag LEFT JOIN (${latestOwnShots}) own_shot ON own_shot.bag_id = bag.id
 					ORDER BY is_open DESC, is_frozen, own_shot.pulled_at DESC, bag.used_at DESC, bag.sort_value DESC
 					LIMIT ${limit}`,
-			);
+			});
 			return rows.map(({ is_open, is_frozen, ...bag }) => ({
 				...bag,
 				isOpen: is_open === 1,
@@ -101,47 +111,48 @@ export function createShotAdapter(database: AccountDatabase): ShotGateway {
 
 		async listAuthorIds({ accountId, teamId }) {
 			// The recursion seeks the index once per author, where DISTINCT would read every shot.
-			const rows = await database.executeSql<{ author_id: string }>(
-				accountId,
-				sql`
-					WITH RECURSIVE authors (author_id) AS (
-						VALUES ('')
-						UNION ALL
-						SELECT (
-							SELECT fields ->> '$.author_id' FROM live_shots
-							WHERE fields ->> '$.author_id' > authors.author_id ORDER BY 1 LIMIT 1
-						) FROM authors WHERE author_id IS NOT NULL
-					)
-					SELECT author_id FROM authors WHERE EXISTS (
+			const authors = sql`
+				WITH RECURSIVE authors (author_id) AS (
+					VALUES ('')
+					UNION ALL
+					SELECT (
+						SELECT fields ->> '$.author_id' FROM live_shots
+						WHERE fields ->> '$.author_id' > authors.author_id ORDER BY 1 LIMIT 1
+					) FROM authors WHERE author_id IS NOT NULL
+				)
+				SELECT author_id FROM authors`;
+			const rows = await database.selectRows<{ author_id: string }>(accountId, {
+				columns: { author_id: sql`authors.author_id` },
+				clauses: sql`
+					FROM (${authors}) authors WHERE EXISTS (
 						SELECT 1 FROM live_shots WHERE fields ->> '$.author_id' = authors.author_id AND team_id = ${teamId}
 					)`,
-			);
+			});
 			return rows.map((row) => row.author_id);
 		},
 
 		async listFrequentDescriptors({ accountId, teamId }, limit) {
-			const rows = await database.executeSql<{ descriptor: string }>(
-				accountId,
-				sql`
-					WITH recent_shots AS (
+			const rows = await database.selectRows<{ descriptor: string }>(accountId, {
+				columns: { descriptor: sql`value` },
+				clauses: sql`
+					FROM (
 						SELECT fields, sort_value FROM live_shots WHERE team_id = ${teamId}
 						ORDER BY sort_value DESC LIMIT ${RECENT_SHOT_COUNT}
-					)
-					SELECT value AS descriptor FROM recent_shots, json_each(fields, '$.descriptors')
+					) recent_shots, json_each(fields, '$.descriptors')
 					GROUP BY lower(value)
 					ORDER BY total(fields ->> '$.author_id' = ${accountId}) DESC, count(*) DESC, max(sort_value) DESC
 					LIMIT ${limit}`,
-			);
+			});
 			return rows.map((row) => row.descriptor);
 		},
 
 		async listDraftShotIds({ accountId, teamId }) {
-			const rows = await database.executeSql<{ key: string }>(
-				accountId,
-				sql`
-					SELECT key FROM key_values WHERE team_id = ${teamId} AND key GLOB ${DRAFT_KEY_PATTERN}
+			const rows = await database.selectRows<{ key: string }>(accountId, {
+				columns: { key: sql`key` },
+				clauses: sql`
+					FROM key_values WHERE team_id = ${teamId} AND key GLOB ${DRAFT_KEY_PATTERN}
 					ORDER BY value ->> '$.updatedAt' DESC`,
-			);
+			});
 			return rows.map((row) => row.key.slice(SHOT_DRAFT_KEY_PREFIX.length));
 		},
 

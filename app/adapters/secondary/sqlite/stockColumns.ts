@@ -1,5 +1,6 @@
 import { IMPORT_TIMESTAMP_LIMIT } from "@/contract/versions";
 
+import type { Selection } from "./select";
 import { sql } from "./sql";
 
 // A unary plus drops an id column's text affinity, which would keep SQLite from using an expression index.
@@ -38,17 +39,18 @@ export interface StockColumns {
 }
 
 /** The `StockColumns` of the bag `record`. */
-export const STOCK_COLUMNS = sql`
-	${USED_GRAMS} AS used_g,
-	${OFFSET_GRAMS} AS offset_g,
-	(
+export const STOCK_SELECTION: Selection<StockColumns> = {
+	used_g: USED_GRAMS,
+	offset_g: OFFSET_GRAMS,
+	portion_batches: sql`(
 		SELECT json_group_array(
 			json_set(batch.fields, '$.id', batch.id, '$.takenCount', ${TAKEN_PORTION_COUNT})
 			ORDER BY batch.fields ->> '$.freeze_date', batch.sort_value, batch.id
 		) ${FROM_BAG_BATCHES}
-	) AS portion_batches,
-	EXISTS (
+	)`,
+	is_last_shot_from_portion: sql`EXISTS (
 		SELECT 1 ${FROM_BAG_BATCHES} AND (SELECT max(shot.sort_value) ${FROM_BATCH_SHOTS}) = (
 			SELECT max(sort_value) FROM live_shots WHERE bag_id = record.id AND team_id = record.team_id
 		)
-	) AS is_last_shot_from_portion`;
+	)`,
+};

@@ -9,7 +9,7 @@ import { createAttachmentTransaction, markAttachmentsPending } from "./tables/at
 import * as recordSync from "./tables/recordSync";
 import { countUnsyncedWork, listUnsentFiles, readSyncCounts } from "./tables/syncCounts";
 import { writeSyncState } from "./tables/syncStates";
-import { listWorkspaceSummaries } from "./tables/workspaceSummaries";
+import { SELECT_WORKSPACE_SUMMARIES } from "./tables/workspaceSummaries";
 
 // Each table follows those whose delete triggers write to it.
 const TEAM_TABLES = [
@@ -54,8 +54,7 @@ export function createSyncStoreAdapter(database: AccountDatabase): SyncStoreGate
 			database.runTransaction(scope.accountId, (executeSql) =>
 				work(createSyncTransaction(executeSql, scope)),
 			),
-		listWorkspaceSummaries: (accountId) =>
-			listWorkspaceSummaries((statement) => database.executeSql(accountId, statement)),
+		listWorkspaceSummaries: (accountId) => database.selectRows(accountId, SELECT_WORKSPACE_SUMMARIES),
 		countUnsyncedWork: (accountId, teamId) =>
 			countUnsyncedWork((statement) => database.executeSql(accountId, statement), teamId),
 	};

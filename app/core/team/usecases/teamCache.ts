@@ -15,24 +15,19 @@ export function loadTeamCache(): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { keyValues }) => {
 		const scope = selectJournalScope(getState());
 		const { accountId } = scope;
-		const [accountValues, details] = await Promise.all([
-			keyValues.readValues(
-				{ accountId },
-				{
-					[ACCOUNT_KEY]: accountResponseSchema,
-					[KNOWN_WORKSPACES_KEY]: accountResponseSchema.shape.teams,
-					[ACKNOWLEDGED_TEAMS_KEY]: idSchema.array(),
-				},
-			),
+		const [account, knownWorkspaces, acknowledgedTeamIds, details] = await Promise.all([
+			keyValues.readValue({ accountId }, ACCOUNT_KEY, accountResponseSchema),
+			keyValues.readValue({ accountId }, KNOWN_WORKSPACES_KEY, accountResponseSchema.shape.teams),
+			keyValues.readValue({ accountId }, ACKNOWLEDGED_TEAMS_KEY, idSchema.array()),
 			keyValues.readValue(scope, DETAILS_KEY, teamResponseSchema),
 		]);
 		if (selectIsCurrentScope(getState(), scope)) {
 			dispatch(
 				teamCacheLoaded({
-					account: accountValues[ACCOUNT_KEY],
+					account,
 					details,
-					knownWorkspaces: accountValues[KNOWN_WORKSPACES_KEY] ?? [],
-					acknowledgedTeamIds: accountValues[ACKNOWLEDGED_TEAMS_KEY] ?? [],
+					knownWorkspaces: knownWorkspaces ?? [],
+					acknowledgedTeamIds: acknowledgedTeamIds ?? [],
 				}),
 			);
 		}

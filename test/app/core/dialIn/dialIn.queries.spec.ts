@@ -186,6 +186,13 @@ describe("a grinder's curve", () => {
 		expect(await readCurve()).toBeNull();
 	});
 
+	it("gives an unused grinder none of the shots that name no grinder", async () => {
+		await addNextShot({ setup_id: null, equipment_ids: [], grind: "14", time_s: 22 });
+		await addNextShot({ setup_id: null, equipment_ids: [], grind: "12", time_s: 30 });
+		grinderId = await addEquipment(app);
+		expect(await readCurve()).toBeNull();
+	});
+
 	it("moves the shots of other bags to the latest bag's level", async () => {
 		await addCalibrationShots();
 		await addNextShot({ grind: "16", time_s: 30 });

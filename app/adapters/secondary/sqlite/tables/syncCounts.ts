@@ -1,6 +1,7 @@
 import type { SyncCounts, UnsyncedWork } from "@/app/core/sync/syncStore.gateway";
 import type { AttachmentKey } from "@/contract/attachments";
 
+import { buildColumnList, type Selection } from "../select";
 import { type ExecuteSql, sql, type Sql } from "../sql";
 import { SENDABLE_ATTACHMENTS } from "./attachments";
 
@@ -14,19 +15,21 @@ function buildChangeCount(teamId: string | Sql, syncStatus: "pending" | "error")
 			AND record.sync_status = 'synced')`;
 }
 
-/** The columns of `SyncCounts`. `teamId` is a value, or a column of the outer query. */
-export function buildSyncCountColumns(teamId: string | Sql): Sql {
-	return sql`
-		${buildChangeCount(teamId, "pending")} AS pendingCount,
-		${buildChangeCount(teamId, "error")} AS rejectedCount,
-		(
+/** `teamId` is a value, or a column of the outer query. */
+export function buildSyncCountSelection(teamId: string | Sql): Selection<SyncCounts> {
+	return {
+		pendingCount: buildChangeCount(teamId, "pending"),
+		rejectedCount: buildChangeCount(teamId, "error"),
+		conflictCount: sql`(
 			SELECT count(*) FROM records CROSS JOIN json_each(conflicts)
 			WHERE team_id = ${teamId} AND conflicts IS NOT NULL AND value ->> '$.dismissed_by' IS NULL
-		) AS conflictCount`;
+		)`,
+	};
 }
 
 export async function readSyncCounts(executeSql: ExecuteSql, teamId: string): Promise<SyncCounts> {
-	const [counts] = await executeSql<SyncCounts>(sql`SELECT ${buildSyncCountColumns(teamId)}`);
+	const columns = buildColumnList(buildSyncCountSelection(teamId));
+	const [counts] = await executeSql<SyncCounts>(sql`SELECT ${columns}`);
 	return counts as SyncCounts;
 }
 

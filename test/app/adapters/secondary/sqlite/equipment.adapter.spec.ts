@@ -1,4 +1,5 @@
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { REFERENCES_BY_CHILD } from "@/contract/references";
 import { addBag, addEquipment, addSetup, addShot, editRecord } from "@/test/support/app/journalActions";
 import { explainQuery } from "@/test/support/app/queryPlans";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
@@ -47,6 +48,31 @@ it("lists retired items too, oldest first", async () => {
 it("omits a deleted item", async () => {
 	await app.store.dispatch(deleteRecord({ table: "equipment", id: await addEquipment(app) }));
 	expect(await listEquipment()).toMatchObject([{ id: grinderId }]);
+});
+
+describe("listUsedEquipment", () => {
+	const listUsedIds = async () =>
+		(await app.gateways.equipment.listUsedEquipment(app.scope)).map(({ id }) => id);
+
+	it("omits an item that nothing refers to", async () => {
+		await addEquipment(app);
+		expect(await listUsedIds()).toEqual([grinderId]);
+	});
+
+	it("includes an item that only a shot refers to", async () => {
+		const itemId = await addEquipment(app);
+		await editRecord(app, "shots", setupShotId, { equipment_ids: [itemId] });
+		expect(await listUsedIds()).toContain(itemId);
+	});
+
+	it.each(REFERENCES_BY_CHILD.setups)(
+		"includes the $fieldName of a setup with no shot",
+		async ({ fieldName, isList }) => {
+			const itemId = await addEquipment(app);
+			await addSetup(app, { [fieldName]: isList ? [itemId] : itemId });
+			expect(await listUsedIds()).toContain(itemId);
+		},
+	);
 });
 
 it("lists nothing for another team", async () => {
