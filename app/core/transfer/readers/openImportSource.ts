@@ -17,6 +17,7 @@ import { hasShotSignature } from "./shotFiles/readShotFile";
 import { openSpreadsheet } from "./spreadsheet/openSpreadsheet";
 import { openWorkbook } from "./spreadsheet/openWorkbook";
 import { parseCsvRows } from "./spreadsheet/parseCsvRows";
+import { readSheet } from "./spreadsheet/readSheet";
 
 // A leading dot marks the metadata files that macOS adds to a zip file.
 const TEXT_ENTRY_NAME = /^[^.].*\.(?:json|csv|tsv|shot)$/i;
@@ -66,7 +67,7 @@ export async function openImportSource(
 	const text = await readText(mainFile);
 	if (hasShotSignature(text)) return openShotFiles(textFiles, progress);
 	if (!isJsonFile(mainFile.name, text))
-		return openSpreadsheet(await parseCsvRows(text, progress), today, progress);
+		return openSpreadsheet(await readSheet(await parseCsvRows(text, progress), progress), today);
 	const content = parseJson(text, mainFile.name);
 	if (isBeanconquerorBackup(content))
 		return openBeanconqueror({ name: mainFile.name, content }, partFiles, progress);

@@ -8,13 +8,17 @@ const HEADER_UNIT = /\b(fl oz|oz|lbs?|kg|ml|ms|mins?|minutes|f|fahrenheit)$/;
 const HEADER_RATING_SCALE =
 	/(?:\/|\b(?:out of|sur|su|sobre|max\.?)|\b[01] ?(?:-|–|to|bis|tot|[aà])) ?([1-9]\d{0,2})\b/i;
 
-/** Returns a function that appends a header's unit to its column's numbers: "0.5" under "Time (min)" becomes "0.5 min". */
-export function createUnitAppender(headers: string[], columns: ColumnMapping): (cells: string[]) => string[] {
-	const units = headers.map((header, index) =>
+export function listHeaderUnits(headers: string[], columns: ColumnMapping): (string | undefined)[] {
+	return headers.map((header, index) =>
 		MEASURED_FIELDS.some((field) => columns[field] === index)
 			? HEADER_UNIT.exec(normalizeHeader(header.toLowerCase()))?.[0].replace(/^f(ahrenheit)?$/, "°F")
 			: undefined,
 	);
+}
+
+/** Returns a function that appends a header's unit to its column's numbers: "0.5" under "Time (min)" becomes "0.5 min". */
+export function createUnitAppender(headers: string[], columns: ColumnMapping): (cells: string[]) => string[] {
+	const units = listHeaderUnits(headers, columns);
 	return (cells) =>
 		cells.map((cell, index) =>
 			units[index] && parseSmallNumber(cell) !== null ? `${cell} ${units[index]}` : cell,

@@ -9,13 +9,11 @@ import { type ColumnMapping, findMappedColumn, hasRequiredColumns } from "../../
 import { readLog } from "../../log/readLog";
 import { applyRowFix } from "../../log/rowFixes";
 import type { ProgressTracker } from "../../ProgressTracker";
-import { buildTable, type TableRow } from "./buildTable";
 import { createFillDown } from "./fillDown";
 import { guessColumns, matchOwnColumns, normalizeHeader } from "./guessColumns";
 import { createUnitAppender, parseHeaderRatingScale } from "./headerUnits";
-import { identifyRows } from "./identifyRows";
+import { sampleColumns, type Sheet } from "./readSheet";
 
-const SAMPLE_SIZE = 50;
 const MAX_METHOD_COUNT = 50;
 const METHOD_HEADER =
 	/^((brew|brewing|bruh|zet|extraction|prep|preparation) ?)?(methode?|metodo)( (of|de|di) \w+)?$|^(brewer|preparation|zubereitung(sart)?|brew(ing)? (type|style|device))$/;
@@ -32,17 +30,6 @@ function findMethodColumn(headers: string[], rows: LogRow[], columns: ColumnMapp
 	return methodNames.size <= MAX_METHOD_COUNT ? columnIndex : -1;
 }
 
-function sampleColumns(rows: LogRow[], columnCount: number): string[][] {
-	const samples = Array.from({ length: columnCount }, (): string[] => []);
-	for (const { cells } of rows.filter((row) => row.rejectionReason === undefined)) {
-		samples.forEach((values, index) => {
-			const cell = cells[index];
-			if (cell && values.length < SAMPLE_SIZE && !isMissingValue(cell)) values.push(cell);
-		});
-	}
-	return samples;
-}
-
 /** True for a row with values only in columns that are not imported, such as a counter or a checkbox. */
 function isTemplateRow({ cells, rejectionReason }: LogRow, columns: ColumnMapping): boolean {
 	if (rejectionReason || !hasRequiredColumns(columns)) return false;
@@ -52,14 +39,15 @@ function isTemplateRow({ cells, rejectionReason }: LogRow, columns: ColumnMappin
 /** Makes each row self-contained, by copying into it the values and units that it takes from above. */
 async function resolveLog(
 	headers: string[],
-	rows: LogRow[],
+	rows: Sheet["rows"],
 	batch: ImportBatch,
 	progress: ProgressTracker,
 ): Promise<Log> {
-	const fillDown = createFillDown(batch);
+	let fillDown = createFillDown(batch);
 	const appendUnits = createUnitAppender(headers, batch.options.columns);
 	const resolvedRows: LogRow[] = [];
 	await progress.processItems("Reading cells", rows, (originalRow) => {
+		if (originalRow.isFirstInSheet) fillDown = createFillDown(batch);
 		if (isTemplateRow(originalRow, batch.options.columns)) return;
 		// Before the fill, so that the rows below repeat a corrected value.
 		const row = applyRowFix(originalRow, batch.options);
@@ -69,14 +57,7 @@ async function resolveLog(
 }
 
 /** `today` is the calendar date that is proposed for a log without a date column. */
-export async function openSpreadsheet(
-	sheetRows: TableRow[],
-	today: string,
-	progress: ProgressTracker,
-): Promise<ImportSource> {
-	const table = buildTable(sheetRows);
-	const { titleRowCount } = table;
-	const { headers, rows } = await identifyRows(table, progress);
+export function openSpreadsheet({ headers, rows, titleRowCount }: Sheet, today: string): ImportSource {
 	if (rows.length === 0) throw new RuleViolationError("This file has a header but no shots.");
 
 	const samples = sampleColumns(rows, headers.length);

@@ -1,41 +1,76 @@
-import { greatest } from "d3-array";
+import { greatest, sort } from "d3-array";
 
 import { readWorkbook } from "../../files/readWorkbook";
 import type { ZipEntryFile } from "../../files/readZip";
 import type { ImportSource } from "../../ImportSource";
+import type { LogField } from "../../log/logColumns";
 import type { ProgressTracker } from "../../ProgressTracker";
 import { buildTableRow, hasValues, locateHeader, type TableRow } from "./buildTable";
 import { listKnownFields } from "./guessColumns";
+import { mergeSheets } from "./mergeSheets";
 import { openSpreadsheet } from "./openSpreadsheet";
+import { readSheet, type Sheet } from "./readSheet";
 
-function countRecipeFields(rows: TableRow[]): number {
-	const fields = listKnownFields(rows[locateHeader(rows)?.rowIndex ?? 0]?.cells ?? []);
+interface Worksheet {
+	name: string;
+	rows: TableRow[];
+	/** Those that its header names. */
+	fields: LogField[];
+}
+
+function countRecipeFields({ fields }: Worksheet): number {
 	return fields.filter((field) => ["dose", "yield", "grind"].includes(field)).length;
 }
 
-/** Opens the sheet whose header names most of a recipe, and among equals the longest. */
+/**
+ * Selects the longest sheet whose header names most of a recipe, and each other that has a yield or a ratio.
+ * Beside a dated log, a sheet without dates is taken for a summary.
+ */
+function selectLogSheets(sheets: Worksheet[]): Worksheet[] {
+	const mainSheet = greatest(
+		sort(sheets, ({ rows }) => -rows.length),
+		countRecipeFields,
+	);
+	const recipeSheets = sheets.filter(
+		(sheet) => sheet === mainSheet || sheet.fields.includes("yield") || sheet.fields.includes("ratio"),
+	);
+	const isDated = (sheet: Worksheet | undefined) => sheet?.fields.includes("date");
+	return isDated(mainSheet) ? recipeSheets.filter(isDated) : recipeSheets;
+}
+
+async function readSheets(worksheets: Worksheet[], progress: ProgressTracker): Promise<Sheet> {
+	if (worksheets.length <= 1) return readSheet(worksheets[0]?.rows ?? [], progress);
+	const sheets = [];
+	for (const { name, rows } of worksheets) sheets.push({ ...(await readSheet(rows, progress)), name });
+	return mergeSheets(sheets);
+}
+
+function formatNames(sheets: Worksheet[]): string {
+	return sheets.map(({ name }) => `“${name}”`).join(", ");
+}
+
 export async function openWorkbook(
 	fileName: string,
 	parts: ZipEntryFile[],
 	today: string,
 	progress: ProgressTracker,
 ): Promise<ImportSource> {
-	const sheets = (await readWorkbook(fileName, parts, progress))
-		.map(({ name, rows }) => ({
-			name,
-			rows: rows.map((cells, index) => buildTableRow(cells, index + 1)).filter(hasValues),
-		}))
-		.filter(({ rows }) => rows.length > 0)
-		.sort((left, right) => right.rows.length - left.rows.length);
-	const logSheet = greatest(sheets, ({ rows }) => countRecipeFields(rows));
-	const otherNames = sheets.filter((sheet) => sheet !== logSheet).map((sheet) => sheet.name);
-	const source = await openSpreadsheet(logSheet?.rows ?? [], today, progress);
-	if (otherNames.length === 0) return source;
+	const sheets = (await readWorkbook(fileName, parts, progress)).flatMap((sheet) => {
+		const rows = sheet.rows.map((cells, index) => buildTableRow(cells, index + 1)).filter(hasValues);
+		const headerRow = rows[locateHeader(rows)?.rowIndex ?? 0];
+		return headerRow ? { name: sheet.name, rows, fields: listKnownFields(headerRow.cells) } : [];
+	});
+	const logSheets = selectLogSheets(sheets);
+	const otherSheets = sheets.filter((sheet) => !logSheets.includes(sheet));
+	const source = openSpreadsheet(await readSheets(logSheets, progress), today);
+	if (otherSheets.length === 0) return source;
+	const importedText =
+		logSheets.length === 1 ? `sheet ${formatNames(logSheets)} is` : `sheets ${formatNames(logSheets)} are`;
 	return {
 		...source,
 		readRecords(batch, readProgress) {
 			batch.notices.push(
-				`Only the sheet “${logSheet?.name}” is imported. To import another (${otherNames.join(", ")}), save it as a file of its own.`,
+				`Only the ${importedText} imported. To import another (${formatNames(otherSheets)}), save it as a file of its own.`,
 			);
 			return source.readRecords(batch, readProgress);
 		},

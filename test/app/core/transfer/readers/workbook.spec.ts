@@ -93,3 +93,89 @@ describe("an Excel workbook", () => {
 		await expect(previewFiles(app, file)).rejects.toThrow("log.xlsx is damaged");
 	});
 });
+
+describe("a workbook with several sheets of shots", () => {
+	const formatDatedSheet = (date: string) => formatRows(["Date", ...HEADER], [date, ...RECIPE]);
+
+	it("gives a bag for each sheet that is named after a coffee", async () => {
+		const sheet = formatRows(HEADER, RECIPE);
+
+		const { shots, bags } = await previewFiles(app, buildWorkbook({ Guji: sheet, Huila: sheet }));
+
+		expect(shots).toHaveLength(2);
+		expect(bags).toMatchObject([{ name: "Guji" }, { name: "Huila" }]);
+	});
+
+	it.each([
+		["Shots 2025", "Shots 2026"],
+		["Sheet1", "Sheet2"],
+		["December", "Jan 26"],
+	])("takes no coffee from the names %s and %s", async (firstName, secondName) => {
+		const file = buildWorkbook({
+			[firstName]: formatDatedSheet("2025-12-30"),
+			[secondName]: formatDatedSheet("2026-01-02"),
+		});
+
+		const { shots, bags } = await previewFiles(app, file);
+
+		expect(shots).toHaveLength(2);
+		expect(bags).toMatchObject([{ name: "Imported coffee" }]);
+	});
+
+	it("takes a missing year from the sheet's name", async () => {
+		const sheet = formatDatedSheet("5 Mar");
+
+		const { shots } = await previewFiles(app, buildWorkbook({ 2024: sheet, 2025: sheet }));
+
+		expect(shots.map(({ pulled_at }) => new Date(pulled_at).getFullYear())).toEqual([2024, 2025]);
+	});
+
+	it("matches columns that have other names and another order", async () => {
+		const Huila = formatRows(["Grind setting", "Time (s)", "Out", "In"], [9, 31, 40, 20]);
+
+		const { shots } = await previewFiles(app, buildWorkbook({ Guji: formatRows(HEADER, RECIPE), Huila }));
+
+		expect(shots[1]).toMatchObject({ dose_g: 20, yield_g: 40, time_s: 31, grind: "9" });
+	});
+
+	it("names a column that is not imported because its scale differs", async () => {
+		const Guji = formatRows([...HEADER, "Rating (1-5)"], [...RECIPE, 4]);
+		const Huila = formatRows([...HEADER, "Rating (1-10)"], [...RECIPE, 4]);
+
+		const { plan } = await previewFiles(app, buildWorkbook({ Guji, Huila }));
+
+		expect(plan.notices).toContain("Columns that aren’t imported: Rating (1-10).");
+	});
+
+	it("repeats no value from the previous sheet", async () => {
+		const Guji = formatRows([...HEADER, "Temperature"], [...RECIPE, 93]);
+		const file = buildWorkbook({ Guji, Huila: formatRows(HEADER, RECIPE) });
+
+		const { shots } = await previewFiles(app, file, { isFillDownEnabled: true });
+
+		expect(shots).toMatchObject([{ temp_c: 93 }, { temp_c: null }]);
+	});
+
+	it("leaves out the rows of a copied sheet", async () => {
+		const Log = formatDatedSheet("2026-03-01");
+
+		const { rejections } = await previewFiles(app, buildWorkbook({ Log, "Log (2)": Log }));
+
+		expect(rejections).toEqual(["Row 2 of “Log (2)”: It repeats Row 2 of “Log”"]);
+	});
+
+	it("names an undated sheet of recipes beside a dated log", async () => {
+		const file = buildWorkbook({ Log: formatDatedSheet("2026-03-01"), Best: formatRows(HEADER, RECIPE) });
+
+		expect((await previewFiles(app, file)).plan.notices).toContainEqual(expect.stringContaining("(“Best”)"));
+	});
+
+	it("adds only the new sheet after the first was imported alone", async () => {
+		const Guji = formatDatedSheet("2026-03-01");
+		await importFiles(app, buildWorkbook({ Guji }));
+
+		const { plan } = await previewFiles(app, buildWorkbook({ Huila: formatDatedSheet("2026-03-02"), Guji }));
+
+		expect(plan).toMatchObject({ newCounts: { shots: 1 }, existingShotCount: 1 });
+	});
+});
