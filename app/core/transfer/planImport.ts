@@ -8,6 +8,7 @@ import type { SourceFile } from "./files/sourceFile";
 import type { RejectedRow } from "./import.model";
 import type { ImportBatch } from "./ImportBatch";
 import { isAttachmentUndone } from "./importVersions";
+import { findCorrectedRows } from "./plan/findCorrectedRows";
 import { matchBags } from "./plan/matchBags";
 import { matchShots } from "./plan/matchShots";
 import {
@@ -90,9 +91,18 @@ export async function planImport(
 	await progress.processItems(STEP_LABEL, records, (record) => parentKeys.push(...listParentKeys(record)));
 	const states = await findStoredStates([...batchKeys, ...parentKeys], lookup, progress);
 
+	const shots = records.filter((record) => record.table === "shots");
+	const correctedRows = await findCorrectedRows(shots, { batch, states, lookup, progress });
+	const correctedIds = new Set(correctedRows.map(({ id }) => id));
+	const includedRecords = records.filter(({ id }) => !correctedIds.has(id));
+
 	const deletedRecords = listDeletedRecords(records, states);
 	for (const key of listRestoredKeys(records, states, batch.options.restoredKeys)) states.delete(key);
-	const { newRecords, orphanedRows, hasUnlinkedRecords } = await selectNewRecords(records, states, progress);
+	const { newRecords, orphanedRows, hasUnlinkedRecords } = await selectNewRecords(
+		includedRecords,
+		states,
+		progress,
+	);
 
 	const isLive = (key: RecordKey) => states.get(formatRecordKey(key)) === "live";
 	const liveKeys = batchKeys.filter(isLive);
@@ -105,7 +115,7 @@ export async function planImport(
 		existingShotCount: liveKeys.filter((key) => key.table === "shots").length,
 		deletedRecords,
 		coffeeNamesByBagId,
-		rejectedRows: [...orphanedRows, ...batch.rejectedRows.filter((key) => !isLive(key))],
+		rejectedRows: [...correctedRows, ...orphanedRows, ...batch.rejectedRows.filter((key) => !isLive(key))],
 		notices: hasUnlinkedRecords ? [UNLINKED_NOTICE, ...batch.notices] : batch.notices,
 	};
 }

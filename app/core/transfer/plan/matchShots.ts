@@ -50,7 +50,7 @@ function readStatedParts({ row, fields }: SheetShot, readCell: CellReader): Stat
 	};
 }
 
-function buildRecipeKey(fields: ShotFields): string {
+export function buildRecipeKey(fields: ShotFields): string {
 	return RECIPE_FIELDS.map((name) => fields[name])
 		.join("\n")
 		.toLowerCase();
