@@ -1,4 +1,5 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
+import type { AttachmentView } from "@/app/core/attachments/attachment.model";
 import { pickChangedFields } from "@/app/core/journal/changedFields";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import { writeFormPhoto } from "@/app/core/photos/usecases/draftPhoto";
@@ -8,6 +9,7 @@ import { changeBagWeight, computeAdjustmentGrams, computeRemainingGrams } from "
 
 import type { BagFormOutput } from "../bagForm";
 import type { Bag } from "../bags.gateway";
+import { copyBagPhoto } from "./copyBagPhoto";
 
 type StockInput = Pick<BagFormOutput, "weight_g" | "remaining_g">;
 
@@ -32,13 +34,13 @@ function pickBagChanges(originalBag: Bag, fields: Partial<BagFields>): Partial<B
 
 /**
  * `originalBag` is the bag as the form loaded it, or null for a new bag.
- * `inheritedPhotoFileName` is the photo of the bag that a new one copies.
+ * `inheritedPhoto` is the photo of the bag that a new one copies.
  */
 export function saveBag(
 	bagId: string,
 	originalBag: Bag | null,
 	{ remaining_g, draftPhotoFileName, isSavedPhotoRemoved, ...fields }: BagFormOutput,
-	inheritedPhotoFileName: string | null = null,
+	inheritedPhoto: AttachmentView | null = null,
 ): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { bags, clock }) => {
 		// Read again, because sync can add shots or change the weight while the form is open.
@@ -55,13 +57,16 @@ export function saveBag(
 			changes: { ...changes, ...stockChanges },
 		};
 		const photoValues = {
-			draftPhotoFileName: draftPhotoFileName ?? (isSavedPhotoRemoved ? null : inheritedPhotoFileName),
+			draftPhotoFileName,
 			isSavedPhotoRemoved: isSavedPhotoRemoved && originalBag !== null,
 		};
 		await dispatch(
 			writeJournal(async (writer) => {
 				await writer.saveForm("bags", bagId, { ...fields, ...stockFields }, edit);
 				await dispatch(writeFormPhoto(writer, { table: "bags", id: bagId }, photoValues, { ...originalBag }));
+				if (inheritedPhoto && draftPhotoFileName === null && !isSavedPhotoRemoved) {
+					await dispatch(copyBagPhoto(writer, inheritedPhoto, bagId));
+				}
 			}),
 		);
 	};

@@ -43,16 +43,16 @@ export function recoverDraftPhoto(): AppThunk<Promise<string | null>> {
 		});
 }
 
-/** Resolves to the name of a permanent copy. The draft keeps its file, in case the save then fails. */
-function copyDraftPhoto(draftFileName: string): AppThunk<Promise<string>> {
+/** Resolves to the name of a permanent copy. A draft keeps its file, in case the save then fails. */
+export function copyPhotoFile(sourceFileName: string): AppThunk<Promise<string>> {
 	return async (_dispatch, getState, { attachmentFiles, ids }) => {
 		const { accountId } = selectJournalScope(getState());
-		const draftUri = await attachmentFiles.resolveUri(accountId, draftFileName);
-		if (draftUri === null) {
+		const sourceUri = await attachmentFiles.resolveUri(accountId, sourceFileName);
+		if (sourceUri === null) {
 			throw new RuleViolationError("The photo is no longer on this phone. Remove it or add it again.");
 		}
 		const fileName = `${ids.createId()}.jpg`;
-		await attachmentFiles.importFile(accountId, fileName, draftUri);
+		await attachmentFiles.importFile(accountId, fileName, sourceUri);
 		return fileName;
 	};
 }
@@ -67,7 +67,7 @@ export function writeFormPhoto(
 	return async (dispatch) => {
 		if (draftPhotoFileName === null && !isSavedPhotoRemoved) return;
 		// Copied within the transaction, so the clean-up never finds the copy without its row.
-		const fileName = draftPhotoFileName === null ? null : await dispatch(copyDraftPhoto(draftPhotoFileName));
+		const fileName = draftPhotoFileName === null ? null : await dispatch(copyPhotoFile(draftPhotoFileName));
 		await writer.setAttachment(
 			{ ...recordKey, slot: "photo" },
 			fileName,

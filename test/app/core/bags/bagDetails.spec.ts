@@ -1,3 +1,4 @@
+import type { AttachmentView } from "@/app/core/attachments/attachment.model";
 import { deleteUnusedAttachmentFiles } from "@/app/core/attachments/usecases/deleteUnusedAttachmentFiles";
 import {
 	bagFormSchema,
@@ -27,10 +28,10 @@ beforeEach(async () => {
 	app = await startTestApp();
 });
 
-async function saveNewBag(values: Partial<BagFormValues>, inheritedPhotoFileName?: string | null) {
+async function saveNewBag(values: Partial<BagFormValues>, inheritedPhoto?: AttachmentView | null) {
 	const bagId = app.gateways.ids.createId();
 	await app.store.dispatch(
-		saveBag(bagId, null, bagFormSchema.parse({ ...VALUES, ...values }), inheritedPhotoFileName),
+		saveBag(bagId, null, bagFormSchema.parse({ ...VALUES, ...values }), inheritedPhoto),
 	);
 	return (await findBag(app, bagId))!;
 }
@@ -86,7 +87,7 @@ describe("a copy of a bag", () => {
 	it("has its own file of the photo", async () => {
 		const source = await saveNewBag({ draftPhotoFileName: await pickPhoto() });
 
-		const copy = await saveNewBag({}, source.photo?.fileName);
+		const copy = await saveNewBag({}, source.photo);
 
 		expect(copy.photo?.fileName).not.toBe(source.photo?.fileName);
 		expect(await listFileNames()).toEqual(
@@ -97,7 +98,7 @@ describe("a copy of a bag", () => {
 	it("has no photo after the user removes it", async () => {
 		const source = await saveNewBag({ draftPhotoFileName: await pickPhoto() });
 
-		expect(await saveNewBag({ isSavedPhotoRemoved: true }, source.photo?.fileName)).toMatchObject({
+		expect(await saveNewBag({ isSavedPhotoRemoved: true }, source.photo)).toMatchObject({
 			photo: null,
 		});
 	});

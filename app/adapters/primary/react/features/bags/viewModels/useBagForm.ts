@@ -29,9 +29,8 @@ export function useBagForm({ bag, sourceBag, defaultValues, returnTo }: BagFormO
 	const dispatch = useAppDispatch();
 	const navigation = useStackNavigation();
 	const [currency] = useState(() => defaultValues.currency ?? dispatch(getDefaultCurrency()));
-	// A photo can be copied only once its full file is on this device.
-	useOpenAttachment(sourceBag?.photo ?? null);
-	const inheritedPhoto = sourceBag?.photo?.fileName ? sourceBag.photo : null;
+	const inheritedPhoto = sourceBag?.photo ?? null;
+	useOpenAttachment(inheritedPhoto);
 
 	function leaveForm(bagId: string) {
 		if (returnTo === "ShotForm") navigation.popTo(returnTo, { createdBagId: bagId }, { merge: true });
@@ -43,7 +42,7 @@ export function useBagForm({ bag, sourceBag, defaultValues, returnTo }: BagFormO
 		record: bag,
 		schema: bagFormSchema,
 		defaultValues: { ...defaultValues, currency },
-		saveRecord: (bagId, originalBag, output) => saveBag(bagId, originalBag, output, inheritedPhoto?.fileName),
+		saveRecord: (bagId, originalBag, output) => saveBag(bagId, originalBag, output, inheritedPhoto),
 		onSaved: leaveForm,
 	});
 	const formId = bag ? `edit/${bag.id}` : `new/${sourceBag?.id ?? ""}`;
