@@ -1,9 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMemo } from "react";
 import { useForm } from "react-hook-form";
+import { shallowEqual } from "react-redux";
 
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useToast } from "@/app/adapters/primary/react/ui/Toast";
+import { TaskQueue } from "@/app/core/concurrency/TaskQueue";
 import { getCurrentTime } from "@/app/core/device/usecases/clock";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
 import type { ShotDraft } from "@/app/core/shots/shotDraft";
@@ -14,6 +16,8 @@ import {
 	loadBagChanges,
 	loadSetupChanges,
 } from "@/app/core/shots/usecases/prefillShotForm";
+
+type LoadChanges = (draft: ShotDraft) => FormChangesThunk;
 
 /** The shot form's state and edit actions. Its identity is stable: each input subscribes to its own value. */
 export function useShotEditor(draft: ShotDraft) {
@@ -30,6 +34,8 @@ export function useShotEditor(draft: ShotDraft) {
 	});
 
 	return useMemo(() => {
+		const selectionQueue = new TaskQueue();
+
 		function getDraft(): ShotDraft {
 			return { ...draft, values: form.getValues() };
 		}
@@ -40,11 +46,21 @@ export function useShotEditor(draft: ShotDraft) {
 			if (form.formState.submitCount > 0) void form.trigger();
 		}
 
-		function loadChanges(changesThunk: FormChangesThunk): Promise<void> {
-			return dispatch(changesThunk).then(updateValues, (error: unknown) => {
+		/** Changes derived from outdated values would overwrite newer input, so they are loaded again. */
+		async function applyChanges(loadChanges: LoadChanges): Promise<void> {
+			const sourceDraft = getDraft();
+			const changes = await dispatch(loadChanges(sourceDraft));
+			if (shallowEqual(sourceDraft.values, form.getValues())) updateValues(changes);
+			else await applyChanges(loadChanges);
+		}
+
+		async function enqueueSelection(loadChanges: LoadChanges): Promise<void> {
+			try {
+				await selectionQueue.runTask(() => applyChanges(loadChanges));
+			} catch (error) {
 				dispatch(logFailure("shot pre-fill", error));
 				showErrorToast("That couldn’t be loaded. Try again.");
-			});
+			}
 		}
 
 		return {
@@ -67,13 +83,16 @@ export function useShotEditor(draft: ShotDraft) {
 			},
 
 			async selectBag(bagId: string) {
-				if (draft.isNewShot) await loadChanges(loadBagChanges(bagId, getDraft()));
+				if (draft.isNewShot) await enqueueSelection((sourceDraft) => loadBagChanges(bagId, sourceDraft));
 				else updateValues({ bag_id: bagId });
 			},
 
 			selectSetup(setupId: string | null) {
-				return loadChanges(loadSetupChanges(setupId, getDraft()));
+				return enqueueSelection((sourceDraft) => loadSetupChanges(setupId, sourceDraft));
 			},
+
+			/** Resolves once the form's values include every bag and setup selected so far. */
+			waitForSelections: () => selectionQueue.runTask(async () => undefined),
 		};
 	}, [dispatch, draft, form, schema, showErrorToast]);
 }

@@ -62,6 +62,7 @@ export function useShotForm(draft: ShotDraft) {
 	}
 
 	const save = useAsyncAction(async () => {
+		await editor.waitForSelections();
 		if (isClosedRef.current) return;
 		await editor.form.handleSubmit(saveValidShot)();
 	}, SAVE_FAILURE_MESSAGE);

@@ -96,6 +96,53 @@ describe("Save", () => {
 	});
 });
 
+describe("while the recipe of a selected bag loads", () => {
+	let decafId: string;
+	let finishLoading: () => void;
+
+	beforeEach(async () => {
+		decafId = await addBag(app, { name: "Huila Decaf" });
+		await addSetup(app, { name: "Travel kit" });
+		await addSetup(app, { name: "Morning bar" });
+		await openNewShot();
+		await fillField("Time", "30");
+		await fillField("Grind", "11");
+		await pressButton(/^Bag:/);
+		const decafOption = await screen.findByRole("radio", { name: /Huila Decaf/ });
+		const delayedShots = new Promise<never[]>((resolve) => (finishLoading = () => resolve([])));
+		jest.spyOn(app.gateways.grinders, "listGrinderShots").mockReturnValueOnce(delayedShots);
+		await userEvent.press(decafOption);
+	});
+
+	it("keeps a setup that is selected", async () => {
+		await pressButton(/^Setup:/);
+		await userEvent.press(await screen.findByRole("radio", { name: /Travel kit/ }));
+		await act(async () => finishLoading());
+		expect(await screen.findByRole("button", { name: /^Bag: Huila Decaf/ })).toBeOnTheScreen();
+		expect(await screen.findByRole("button", { name: /^Setup: Travel kit/ })).toBeOnTheScreen();
+	});
+
+	it("keeps a dose that is typed", async () => {
+		await fillField("Dose", "20.5");
+		await act(async () => finishLoading());
+		expect(await saveAndReadShot()).toMatchObject({ bag_id: decafId, dose_g: 20.5 });
+	});
+
+	it("Save waits for the bag", async () => {
+		await pressButton("Save shot");
+		await act(async () => finishLoading());
+		await screen.findByLabelText("Shot summary");
+		expect(await listShots(app, { bagId: decafId })).toHaveLength(1);
+	});
+
+	it("Start timer waits for the bag", async () => {
+		await pressButton("Start timer");
+		await act(async () => finishLoading());
+		await screen.findByRole("button", { name: /^Stop timer/ });
+		expect(await listDrafts(app)).toMatchObject([{ values: { bag_id: decafId } }]);
+	});
+});
+
 it("lets a screen reader set the compass", async () => {
 	await openNewShot();
 	const adjustAxis = (name: string, actionName: string) =>

@@ -29,7 +29,11 @@ export function ShotForm({ entry, title, isRestored, offeredDraft, params, onReo
 		onReopen(changes);
 	};
 
-	const startTimer = () => entry.startTimer(editor.getDraft());
+	async function startTimer() {
+		await editor.waitForSelections();
+		entry.startTimer(editor.getDraft());
+	}
+
 	const footer = (
 		<ShotFormFooter
 			form={form}
