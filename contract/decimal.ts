@@ -1,7 +1,8 @@
 /** Rounds away binary floating-point noise: 195.70000000000002 becomes 195.7. */
 export function roundDecimal(value: number, fractionDigits = 2): number {
-	const scale = 10 ** fractionDigits;
 	// Adding 0 turns -0 into 0.
+	if (Number.isInteger(value)) return value + 0;
+	const scale = 10 ** fractionDigits;
 	return Math.round(Number((value * scale).toPrecision(15))) / scale + 0;
 }
 

@@ -56,9 +56,13 @@ function listParentIds(fields: RecordFields, { fieldName }: Reference): string[]
 
 /** Lists the records that `child` refers to. */
 export function listParentKeys({ table, fields }: Child): ParentKey[] {
-	return REFERENCES_BY_CHILD[table].flatMap((reference) =>
-		listParentIds(fields, reference).map((id) => ({ table: reference.parentTable, id, reference })),
-	);
+	// An import calls this several times for each record, and `flatMap` is slower.
+	const keys: ParentKey[] = [];
+	for (const reference of REFERENCES_BY_CHILD[table]) {
+		for (const id of listParentIds(fields, reference))
+			keys.push({ table: reference.parentTable, id, reference });
+	}
+	return keys;
 }
 
 export function listParentKeysByRule(child: Child, rule: DeleteRule): ParentKey[] {

@@ -61,6 +61,7 @@ async function selectNewAttachments(
 	lookup: JournalLookup,
 	progress: ProgressTracker,
 ): Promise<ImportPlan["newAttachments"]> {
+	if (batch.attachmentFiles.size === 0) return [];
 	const attachments = liveKeys.flatMap(listAttachmentKeys).flatMap((key) => {
 		const file = batch.attachmentFiles.get(formatAttachmentKey(key));
 		return file ? [{ ...key, file }] : [];

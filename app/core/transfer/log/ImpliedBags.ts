@@ -6,6 +6,7 @@ import { deriveId } from "../derivedIds";
 import type { ImportBatch } from "../ImportBatch";
 import { readDate } from "./dateCells";
 import type { CellReader, LogRow } from "./log.model";
+import { memoizeByCell } from "./memoizeByCell";
 import { listOptionalValueNotices, type OptionalValues } from "./OptionalValues";
 import { BAG_CELL_FIELDS, type BagCells, type BagConventions, readBagFields } from "./readBagFields";
 
@@ -22,6 +23,9 @@ interface ImpliedBag {
 export class ImpliedBags {
 	private readonly idsByKey = new Map<string, string>();
 	private readonly bagsById = new Map<string, ImpliedBag>();
+	private readonly readWrittenDate = memoizeByCell(
+		(cell: string) => readDate(cell, "dayFirst")?.date ?? cell,
+	);
 
 	constructor(
 		private readonly batch: ImportBatch,
@@ -39,8 +43,7 @@ export class ImpliedBags {
 		const name = nameCell || fallbacks.coffee.trim();
 
 		// The key holds the date as written, so that it depends on neither the time zone nor the user's answer.
-		const roastDateCell = this.readCell(row, "roastDate");
-		const writtenDate = readDate(roastDateCell, "dayFirst")?.date ?? roastDateCell;
+		const writtenDate = this.readWrittenDate(this.readCell(row, "roastDate"));
 		const key = [this.readCell(row, "roaster"), name, writtenDate].join("\n").toLowerCase();
 
 		const idCell = this.readCell(row, "bagId");

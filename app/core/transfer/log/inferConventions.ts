@@ -64,6 +64,7 @@ export async function inferConventions(
 	const shotDates = new DateOrderDetector();
 	const roastDates = new DateOrderDetector();
 	const leadingDateCells = new Set<string>();
+	const roastDateCells = new Set<string>();
 	const ratings: number[] = [];
 	const exampleYear = batch.options.fallbacks.year.trim() || batch.context.currentTimestamp.slice(0, 4);
 	let hasFractionalRating = false;
@@ -73,7 +74,9 @@ export async function inferConventions(
 		const dateCell = isDateWithoutYear(dateText) ? insertYear(dateText, exampleYear) : dateText;
 		shotDates.addCell(dateCell);
 		if (leadingDateCells.size < DIRECTION_SAMPLE_SIZE) leadingDateCells.add(dateCell);
-		roastDates.addCell(standardizeDate(readCell(row, "roastDate")));
+		const roastDateCell = readCell(row, "roastDate");
+		if (!roastDateCells.has(roastDateCell)) roastDates.addCell(standardizeDate(roastDateCell));
+		roastDateCells.add(roastDateCell);
 		const ratingCell = readCell(row, "rating");
 		const rating = parseSmallNumber(ratingCell) ?? 0;
 		if (rating > 0) ratings.push(rating);

@@ -78,7 +78,8 @@ export type CellReader = (row: SourceRow, field: LogField) => string;
 export function createCellReader(mapping: ColumnMapping, isVerbatim = false): CellReader {
 	return (row, field) => {
 		const columnIndex = mapping[field];
-		const cell = columnIndex === undefined ? "" : (row.cells[columnIndex] ?? "");
+		if (columnIndex === undefined) return "";
+		const cell = row.cells[columnIndex] ?? "";
 		return !isVerbatim && isMissingValue(cell) ? "" : cell;
 	};
 }

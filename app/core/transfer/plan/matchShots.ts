@@ -17,7 +17,7 @@ import { normalizeName } from "./matchBags";
 import { matchShiftedShots, SHIFTS_IN_MINUTES } from "./matchShiftedShots";
 import { findStoredStates, isUndone, type JournalLookup, STEP_LABEL } from "./plan.model";
 
-const DAY_CHUNK_SIZE = 50;
+const DAY_CHUNK_SIZE = 250;
 const RECIPE_FIELDS = ["dose_g", "yield_g", "time_s", "grind"] as const;
 
 type SheetShot = ImportRecord<"shots">;

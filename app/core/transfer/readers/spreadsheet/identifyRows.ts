@@ -3,6 +3,7 @@ import { idSchema } from "@/contract/primitives";
 import { createIdDisambiguator, deriveId } from "../../derivedIds";
 import { readDate } from "../../log/dateCells";
 import type { LogRow } from "../../log/log.model";
+import { memoizeByCell } from "../../log/memoizeByCell";
 import { parseSmallNumber } from "../../log/numberCells";
 import type { ProgressTracker } from "../../ProgressTracker";
 import { formatColumnName, type Table } from "./buildTable";
@@ -37,10 +38,8 @@ function canonicalizeCell(cell: string): string {
 }
 
 /** Depends only on the row's own values: not on its position, the column order or the user's options. */
-function deriveRowId(cells: string[], columnKeys: string[]): string {
-	const values = cells.flatMap((cell, index) =>
-		cell === "" ? [] : `${columnKeys[index]}=${canonicalizeCell(cell)}`,
-	);
+function deriveRowId(canonicalCells: string[], columnKeys: string[]): string {
+	const values = canonicalCells.map((cell, index) => cell && `${columnKeys[index]}=${cell}`).filter(Boolean);
 	return deriveId("row", ...values.sort());
 }
 
@@ -58,12 +57,13 @@ export async function identifyRows(
 	const columnKeys = headers.map((header) => header.toLowerCase());
 	const exportedIdIndex = matchOwnColumns(headers)?.shotId ?? -1;
 
+	const getCanonicalCell = memoizeByCell(canonicalizeCell);
 	const disambiguateId = createIdDisambiguator();
 	const rows: LogRow[] = [];
 	await progress.processItems("Identifying rows", table.rows, ({ rowNumber, cells }) => {
 		if (!cells.some(Boolean)) return;
 		const exportedId = parseIdCell(cells[exportedIdIndex]);
-		const shotId = disambiguateId(exportedId ?? deriveRowId(cells, columnKeys));
+		const shotId = disambiguateId(exportedId ?? deriveRowId(cells.map(getCanonicalCell), columnKeys));
 		const row: LogRow = { label: `Row ${rowNumber}`, cells, shotId, isMatchedByContent: !exportedId };
 		if (hasExtraCells(cells, headerCells)) row.rejectionReason = EXTRA_CELLS_REASON;
 		else if (isSummaryRow(cells, rows.at(-1))) row.rejectionReason = SUMMARY_REASON;
