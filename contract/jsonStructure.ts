@@ -12,22 +12,29 @@ export interface JsonLimits {
 }
 
 /**
- * Returns the first of `limits` that the JSON in `text` exceeds. Call it before `JSON.parse`, which takes about
- * 30 times the text's memory for a text of brackets.
+ * Returns a function that takes the consecutive parts of a JSON text, and returns the first of `limits` that it exceeds.
+ * Use it before `JSON.parse`, which takes about 30 times the text's memory for a text of brackets.
  */
-export function findExceededJsonLimit(text: string, limits: JsonLimits): keyof JsonLimits | null {
+export function createJsonScanner(limits: JsonLimits): (text: string) => keyof JsonLimits | null {
 	let depth = 0;
 	let containerCount = 0;
 	let isInString = false;
-	for (let index = 0; index < text.length; index++) {
-		const code = text.charCodeAt(index);
-		if (code === QUOTE) isInString = !isInString;
-		else if (isInString) {
-			if (code === BACKSLASH) index++;
-		} else if (code === OPEN_ARRAY || code === OPEN_OBJECT) {
-			if (++depth > limits.depth) return "depth";
-			if (++containerCount > limits.containerCount) return "containerCount";
-		} else if (code === CLOSE_ARRAY || code === CLOSE_OBJECT) depth--;
-	}
-	return null;
+	let isEscaped = false;
+	return (text) => {
+		for (let index = 0; index < text.length; index++) {
+			const code = text.charCodeAt(index);
+			if (isEscaped) isEscaped = false;
+			else if (code === QUOTE) isInString = !isInString;
+			else if (isInString) isEscaped = code === BACKSLASH;
+			else if (code === OPEN_ARRAY || code === OPEN_OBJECT) {
+				if (++depth > limits.depth) return "depth";
+				if (++containerCount > limits.containerCount) return "containerCount";
+			} else if (code === CLOSE_ARRAY || code === CLOSE_OBJECT) depth--;
+		}
+		return null;
+	};
+}
+
+export function findExceededJsonLimit(text: string, limits: JsonLimits): keyof JsonLimits | null {
+	return createJsonScanner(limits)(text);
 }

@@ -1,4 +1,4 @@
-import { findExceededJsonLimit } from "@/contract/jsonStructure";
+import { createJsonScanner, findExceededJsonLimit } from "@/contract/jsonStructure";
 
 const LIMITS = { depth: 3, containerCount: 5 };
 
@@ -14,4 +14,8 @@ describe("findExceededJsonLimit", () => {
 	])("reads %s", (_description, text, expectedLimit) => {
 		expect(findExceededJsonLimit(text, LIMITS)).toBe(expectedLimit);
 	});
+});
+
+it("scans an escaped quote that is split between two parts", () => {
+	expect(['["\\', '"[[[["]'].map(createJsonScanner(LIMITS))).toEqual([null, null]);
 });

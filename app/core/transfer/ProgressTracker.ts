@@ -2,6 +2,8 @@ import type { ClockGateway } from "@/app/core/device/device.gateway";
 import { sleep } from "@/app/core/device/sleep";
 
 const TIME_SLICE_MS = 50;
+// An interpreter, as Hermes is, deflates this many bytes within a time slice.
+const DEFAULT_RANGE_LENGTH = 32 * 1024;
 
 export interface Progress {
 	/** Shown to the user. */
@@ -18,6 +20,7 @@ export interface TaskOptions {
 /** Splits a long task into time slices, between which the screen renders and handles touches. */
 export class ProgressTracker {
 	private sliceStartMs: number;
+	private latestProgress: Progress | null = null;
 
 	constructor(
 		private readonly clock: ClockGateway,
@@ -26,14 +29,10 @@ export class ProgressTracker {
 		this.sliceStartMs = clock.getTime();
 	}
 
-	/** Rejects once `options.signal` is aborted. */
+	/** Rejects once `options.signal` is aborted, as every method does. */
 	async reportProgress(stepLabel: string, fraction: number): Promise<void> {
-		if (this.clock.getTime() - this.sliceStartMs >= TIME_SLICE_MS) {
-			this.options.onProgress?.({ stepLabel, fraction });
-			await sleep(this.clock, 0);
-			this.sliceStartMs = this.clock.getTime();
-		}
-		if (this.options.signal?.aborted) throw new Error(`Task aborted at step "${stepLabel}"`);
+		this.latestProgress = { stepLabel, fraction };
+		if (this.isSliceOver) await this.endSlice();
 	}
 
 	async processItems<Item>(
@@ -43,7 +42,9 @@ export class ProgressTracker {
 	): Promise<void> {
 		for (const [index, item] of items.entries()) {
 			await processItem(item, index);
-			await this.reportProgress(stepLabel, (index + 1) / items.length);
+			// Awaiting `reportProgress` would cost more than most items do.
+			this.latestProgress = { stepLabel, fraction: (index + 1) / items.length };
+			if (this.isSliceOver) await this.endSlice();
 		}
 	}
 
@@ -58,5 +59,34 @@ export class ProgressTracker {
 			await processChunk(chunk);
 			await this.reportProgress(stepLabel, (startIndex + chunk.length) / items.length);
 		}
+	}
+
+	/** Splits a loop over `length` bytes or characters within the current step. An empty input has one empty range. */
+	async processRanges(
+		length: number,
+		processRange: (startOffset: number, endOffset: number) => void,
+		rangeLength = DEFAULT_RANGE_LENGTH,
+	): Promise<void> {
+		for (let offset = 0; offset < Math.max(1, length); offset += rangeLength) {
+			processRange(offset, Math.min(offset + rangeLength, length));
+			if (this.isSliceOver) await this.endSlice();
+		}
+	}
+
+	private get isSliceOver(): boolean {
+		return this.options.signal?.aborted || this.clock.getTime() - this.sliceStartMs >= TIME_SLICE_MS;
+	}
+
+	private async endSlice(): Promise<void> {
+		this.assertNotAborted();
+		if (this.latestProgress) this.options.onProgress?.(this.latestProgress);
+		await sleep(this.clock, 0);
+		this.sliceStartMs = this.clock.getTime();
+		this.assertNotAborted();
+	}
+
+	private assertNotAborted(): void {
+		if (this.options.signal?.aborted)
+			throw new Error(`Task aborted at step "${this.latestProgress?.stepLabel ?? ""}"`);
 	}
 }

@@ -56,7 +56,7 @@ async function runPass({ dispatch, gateways, scope, zip, progress }: BackupConte
 		if (fileName === null && path === null) return;
 		const localBytes = fileName === null ? null : await attachmentFiles.readFile(scope.accountId, fileName);
 		const bytes = localBytes ?? (await downloadFile(key, path));
-		if (bytes) zip.addUncompressed(`${key.slot}s/${getBackupFileName(key)}`, bytes);
+		if (bytes) await zip.addUncompressed(`${key.slot}s/${getBackupFileName(key)}`, bytes);
 	});
 	return [...skippedKeys, ...failedKeys];
 }

@@ -2,6 +2,7 @@ import { Inflate, strFromU8, ZipPassThrough } from "fflate";
 
 import type { PickedFile } from "../documents.gateway";
 import { assertWithinLimit, IMPORT_LIMITS } from "../importLimits";
+import type { ProgressTracker } from "../ProgressTracker";
 import { DamagedFileError, type SourceFile } from "./sourceFile";
 
 // This module reads a zip file's central directory itself, because fflate has no random access. Its `unzipSync`
@@ -99,39 +100,48 @@ function parseDirectoryHeader(header: Uint8Array): { entry: ZipEntry; headerByte
 	return { entry, headerByteCount: extraFieldsEnd + readInteger(header, 32, 2) };
 }
 
-/** Throws a RangeError as soon as the content exceeds the declared `byteCount`. */
-function inflateContent(packedBytes: Uint8Array, byteCount: number): Uint8Array<ArrayBuffer> {
+/** Rejects as soon as the content exceeds the declared `byteCount`. */
+async function inflateContent(
+	fileName: string,
+	packedBytes: Uint8Array,
+	byteCount: number,
+	progress: ProgressTracker,
+) {
 	const content = new Uint8Array(byteCount);
 	let writtenByteCount = 0;
 	const inflater = new Inflate((chunk) => {
 		content.set(chunk, writtenByteCount);
 		writtenByteCount += chunk.length;
 	});
-	for (let offset = 0; offset < packedBytes.length; offset += INFLATE_CHUNK_BYTES) {
-		const endOffset = offset + INFLATE_CHUNK_BYTES;
-		inflater.push(packedBytes.subarray(offset, endOffset), endOffset >= packedBytes.length);
+	function inflateRange(startOffset: number, endOffset: number) {
+		try {
+			inflater.push(packedBytes.subarray(startOffset, endOffset), endOffset === packedBytes.length);
+		} catch (cause) {
+			throw new DamagedFileError(fileName, cause);
+		}
 	}
+	await progress.processRanges(packedBytes.length, inflateRange, INFLATE_CHUNK_BYTES);
 	return content;
 }
 
 /** fflate exposes its CRC-32 only through a zip stream. */
-function computeChecksum(content: Uint8Array<ArrayBuffer>): number {
+async function computeChecksum(content: Uint8Array<ArrayBuffer>, progress: ProgressTracker): Promise<number> {
 	const stream = new ZipPassThrough("");
 	stream.ondata = () => undefined;
-	stream.push(content, true);
+	await progress.processRanges(content.length, (startOffset, endOffset) =>
+		stream.push(content.subarray(startOffset, endOffset), endOffset === content.length),
+	);
 	return stream.crc >>> 0;
 }
 
-async function readEntry(zipFile: PickedFile, entry: ZipEntry): Promise<Uint8Array<ArrayBuffer>> {
+async function readEntry(zipFile: PickedFile, entry: ZipEntry, progress: ProgressTracker) {
 	const header = await readRange(zipFile, entry.headerOffset, LOCAL_HEADER.byteCount);
 	const headerByteCount = LOCAL_HEADER.byteCount + readInteger(header, 26, 2) + readInteger(header, 28, 2);
 	let content = await readRange(zipFile, entry.headerOffset + headerByteCount, entry.packedByteCount);
-	try {
-		if (entry.method !== STORED_METHOD) content = inflateContent(content, entry.byteCount);
-	} catch (cause) {
-		throw new DamagedFileError(zipFile.name, cause);
-	}
-	const isIntact = content.length === entry.byteCount && computeChecksum(content) === entry.checksum;
+	if (entry.method !== STORED_METHOD)
+		content = await inflateContent(zipFile.name, content, entry.byteCount, progress);
+	const isIntact =
+		content.length === entry.byteCount && (await computeChecksum(content, progress)) === entry.checksum;
 	if (!isIntact) throw new DamagedFileError(zipFile.name);
 	return content;
 }
@@ -155,7 +165,7 @@ export async function listZipEntries(zipFile: PickedFile): Promise<ZipEntryFile[
 			path: entry.path,
 			name: entry.path.slice(entry.path.lastIndexOf("/") + 1),
 			byteCount: entry.byteCount,
-			readContent: () => readEntry(zipFile, entry),
+			readContent: (progress) => readEntry(zipFile, entry, progress),
 		});
 		directory = directory.subarray(headerByteCount);
 	}

@@ -1,8 +1,9 @@
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { formatCount } from "@/contract/counts";
-import { findExceededJsonLimit } from "@/contract/jsonStructure";
+import { createJsonScanner } from "@/contract/jsonStructure";
 
 import { assertWithinLimit, JSON_FILE_LIMITS } from "../importLimits";
+import type { ProgressTracker } from "../ProgressTracker";
 
 export const SPREADSHEET_ADVICE =
 	"Choose the Excel workbook (.xlsx) itself, or save the sheet as .xlsx or CSV UTF-8.";
@@ -20,7 +21,7 @@ export interface SourceFile {
 	/** Without directories. */
 	name: string;
 	byteCount: number;
-	readContent(): Promise<Uint8Array<ArrayBuffer>>;
+	readContent(progress: ProgressTracker): Promise<Uint8Array<ArrayBuffer>>;
 }
 
 export class DamagedFileError extends RuleViolationError {
@@ -29,23 +30,34 @@ export class DamagedFileError extends RuleViolationError {
 	}
 }
 
-export async function readText(file: SourceFile): Promise<string> {
+export async function readText(file: SourceFile, progress: ProgressTracker): Promise<string> {
 	assertWithinLimit("textFileBytes", file.byteCount);
-	const bytes = await file.readContent();
-	try {
-		return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-	} catch (cause) {
-		throw new RuleViolationError(`${file.name} isn’t UTF-8 text. ${SPREADSHEET_ADVICE}`, { cause });
-	}
+	const bytes = await file.readContent(progress);
+	// Expo implements `TextDecoder` in JavaScript.
+	const decoder = new TextDecoder("utf-8", { fatal: true });
+	const parts: string[] = [];
+	await progress.processRanges(bytes.length, (startOffset, endOffset) => {
+		try {
+			parts.push(
+				decoder.decode(bytes.subarray(startOffset, endOffset), { stream: endOffset < bytes.length }),
+			);
+		} catch (cause) {
+			throw new RuleViolationError(`${file.name} isn’t UTF-8 text. ${SPREADSHEET_ADVICE}`, { cause });
+		}
+	});
+	return parts.join("");
 }
 
 export function isJsonFile(fileName: string, text: string): boolean {
 	return JSON_FILE_NAME.test(fileName) || JSON_START.test(text);
 }
 
-export function parseJson(text: string, fileName: string): unknown {
-	const limitName = findExceededJsonLimit(text, JSON_FILE_LIMITS);
-	if (limitName) throw new RuleViolationError(`${fileName} ${JSON_LIMIT_MESSAGES[limitName]}`);
+export async function parseJson(text: string, fileName: string, progress: ProgressTracker): Promise<unknown> {
+	const scanText = createJsonScanner(JSON_FILE_LIMITS);
+	await progress.processRanges(text.length, (startOffset, endOffset) => {
+		const limitName = scanText(text.slice(startOffset, endOffset));
+		if (limitName) throw new RuleViolationError(`${fileName} ${JSON_LIMIT_MESSAGES[limitName]}`);
+	});
 	try {
 		return JSON.parse(text);
 	} catch (cause) {
@@ -53,6 +65,6 @@ export function parseJson(text: string, fileName: string): unknown {
 	}
 }
 
-export async function readJson(file: SourceFile): Promise<unknown> {
-	return parseJson(await readText(file), file.name);
+export async function readJson(file: SourceFile, progress: ProgressTracker): Promise<unknown> {
+	return parseJson(await readText(file, progress), file.name, progress);
 }

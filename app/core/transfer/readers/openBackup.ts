@@ -31,6 +31,7 @@ import {
 import { DamagedFileError, readJson, type SourceFile } from "../files/sourceFile";
 import { DEFAULT_IMPORT_OPTIONS } from "../import.model";
 import type { ImportSource } from "../ImportSource";
+import type { ProgressTracker } from "../ProgressTracker";
 
 // For one record. A full batch of such records is within the server's limits, so none can block sync.
 const UNKNOWN_FIELD_LIMITS = { length: 100_000, depth: 8, containerCount: 50 };
@@ -38,8 +39,12 @@ const UNKNOWN_FIELD_LIMITS = { length: 100_000, depth: 8, containerCount: 50 };
 const NEWER_BACKUP_MESSAGE =
 	"This backup was made by a newer version of Pucknote. Update the app to import it.";
 
-async function parseFile<Content>(file: SourceFile, schema: z.ZodType<Content>): Promise<Content> {
-	const result = schema.safeParse(await readJson(file));
+async function parseFile<Content>(
+	file: SourceFile,
+	schema: z.ZodType<Content>,
+	progress: ProgressTracker,
+): Promise<Content> {
+	const result = schema.safeParse(await readJson(file, progress));
 	if (!result.success) throw new DamagedFileError("This backup", result.error);
 	return result.data;
 }
@@ -58,10 +63,14 @@ function pickUnknownFields(table: TableName, fields: RecordFields): RecordFields
 	return unknownFields;
 }
 
-export async function openBackup(manifestFile: SourceFile, files: SourceFile[]): Promise<ImportSource> {
-	const { version } = await parseFile(manifestFile, backupVersionSchema);
+export async function openBackup(
+	manifestFile: SourceFile,
+	files: SourceFile[],
+	openProgress: ProgressTracker,
+): Promise<ImportSource> {
+	const { version } = await parseFile(manifestFile, backupVersionSchema, openProgress);
 	if (version > BACKUP_VERSION) throw new RuleViolationError(NEWER_BACKUP_MESSAGE);
-	const manifest = await parseFile(manifestFile, manifestSchema);
+	const manifest = await parseFile(manifestFile, manifestSchema, openProgress);
 	const filesByName = new Map(files.map((file) => [file.name, file]));
 
 	return {
@@ -83,7 +92,8 @@ export async function openBackup(manifestFile: SourceFile, files: SourceFile[]):
 				async (fileName) => {
 					const file = filesByName.get(fileName);
 					if (!file) throw new DamagedFileError("This backup");
-					for (const { table, id, fields: storedFields } of await parseFile(file, recordFileSchema)) {
+					const records = await parseFile(file, recordFileSchema, progress);
+					for (const { table, id, fields: storedFields } of records) {
 						if (!isTableName(table)) throw new RuleViolationError(NEWER_BACKUP_MESSAGE);
 						const row = { label: `${getRecordKind(table).label} ${id}`, cells: [] };
 						const { fields, uses } =

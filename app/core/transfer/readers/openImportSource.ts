@@ -54,7 +54,7 @@ export async function openImportSource(
 	if (firstFile && workbookParts.length > 0)
 		return openWorkbook(firstFile.name, workbookParts, today, progress);
 	const manifestFile = textFiles.find((file) => file.name === MANIFEST_FILE_NAME);
-	if (manifestFile) return openBackup(manifestFile, allFiles);
+	if (manifestFile) return openBackup(manifestFile, allFiles, progress);
 
 	const partFiles = textFiles.length > 1 ? textFiles.filter((file) => PART_FILE_NAME.test(file.name)) : [];
 	const [mainFile, ...otherFiles] = textFiles.filter((file) => !partFiles.includes(file));
@@ -64,11 +64,11 @@ export async function openImportSource(
 		);
 	if (otherFiles.length > 0) return openShotFiles(textFiles, progress);
 
-	const text = await readText(mainFile);
+	const text = await readText(mainFile, progress);
 	if (hasShotSignature(text)) return openShotFiles(textFiles, progress);
 	if (!isJsonFile(mainFile.name, text))
 		return openSpreadsheet(await readSheet(await parseCsvRows(text, progress), progress), today);
-	const content = parseJson(text, mainFile.name);
+	const content = await parseJson(text, mainFile.name, progress);
 	if (isBeanconquerorBackup(content))
 		return openBeanconqueror({ name: mainFile.name, content }, partFiles, progress);
 	return openShotFiles(textFiles, progress);

@@ -38,7 +38,7 @@ export function exportBackup(
 				const fileName = `records-${recordFileNames.length + 1}.json`;
 				recordFileNames.push(fileName);
 				const contents = records.map(({ table, id, fields }) => ({ table, id, fields }));
-				zip.addJson(fileName, contents);
+				await zip.addJson(fileName, contents);
 				for (const { table, id, slots } of records)
 					attachmentKeys.push(...slots.map((slot) => ({ table, id, slot })));
 				writtenCount += records.length;
@@ -47,7 +47,7 @@ export function exportBackup(
 		}
 
 		async function writeArchive(file: ExportFile) {
-			const zip = new ZipWriter(file);
+			const zip = new ZipWriter(file, progress);
 			await addRecords(zip);
 			missingAttachments = await addBackupAttachments(
 				{ dispatch, gateways, scope, zip, progress },
@@ -63,7 +63,7 @@ export function exportBackup(
 					SLOT_NAMES.map((slot) => [getMissingCountName(slot), missingCounts[`${slot}s`]]),
 				),
 			};
-			zip.addJson(MANIFEST_FILE_NAME, manifest);
+			await zip.addJson(MANIFEST_FILE_NAME, manifest);
 			zip.finishArchive();
 		}
 

@@ -45,9 +45,9 @@ async function writeRecords(writer: JournalWriter, records: RecordContent[]): Pr
 }
 
 /** Resolves to null for a damaged attachment, which must not make the rest of a backup impossible to restore. */
-async function readIntactFile(file: SourceFile) {
+async function readIntactFile(file: SourceFile, progress: ProgressTracker) {
 	try {
-		return await file.readContent();
+		return await file.readContent(progress);
 	} catch (error) {
 		if (error instanceof DamagedFileError) return null;
 		throw error;
@@ -95,7 +95,7 @@ export function importBatch(
 				"Adding photos and curves",
 				newAttachments,
 				async ({ file, undoneAt, ...key }) => {
-					const bytes = await readIntactFile(file);
+					const bytes = await readIntactFile(file, progress);
 					(bytes ? addedKeys : damagedAttachments).push(key);
 					if (!bytes) return;
 					const fileName = buildFileName(ids.createId(), key.slot);

@@ -39,3 +39,31 @@ describe("a long task", () => {
 		expect(processedItems).toEqual([1, 2]);
 	});
 });
+
+describe("a loop over bytes", () => {
+	it.each([
+		{ length: 0, expectedRanges: ["0-0"] },
+		{ length: 8, expectedRanges: ["0-4", "4-8"] },
+		{ length: 9, expectedRanges: ["0-4", "4-8", "8-9"] },
+	])("splits a length of $length into $expectedRanges", async ({ length, expectedRanges }) => {
+		const ranges: string[] = [];
+
+		await new ProgressTracker(new FakeClock()).processRanges(
+			length,
+			(...offsets) => ranges.push(offsets.join("-")),
+			4,
+		);
+
+		expect(ranges).toEqual(expectedRanges);
+	});
+
+	it("yields once its time slice is used up", async () => {
+		const clock = new FakeClock();
+		const processRange = jest.fn(() => (clock.timeMs += ITEM_DURATION_MS));
+
+		void new ProgressTracker(clock).processRanges(100, processRange, 4);
+		await flushPromises();
+
+		expect(processRange).toHaveBeenCalledTimes(2);
+	});
+});

@@ -68,7 +68,7 @@ export async function openBeanconqueror(
 	assertWithinLimit("rowCount", backup.BREWS.length);
 	await progress.processItems("Reading the backup", partFiles, async (file) => {
 		const collectionName = file.name.replace(PART_FILE_NAME, "$1").toUpperCase();
-		const part = parseBackup({ [collectionName]: await readJson(file) }, file.name);
+		const part = parseBackup({ [collectionName]: await readJson(file, progress) }, file.name);
 		for (const brew of part.BREWS) backup.BREWS.push(brew);
 		for (const bean of part.BEANS) backup.BEANS.push(bean);
 		assertWithinLimit("rowCount", backup.BREWS.length);

@@ -32,10 +32,10 @@ function identifyByStartTime(shot: ShotFile): ShotFile {
 }
 
 export async function readShotFile(file: SourceFile, progress: ProgressTracker): Promise<ShotFile> {
-	const text = await readText(file);
+	const text = await readText(file, progress);
 	if (isJsonFile(file.name, text)) {
 		// Decent's app writes line breaks and other control characters in strings without escaping them.
-		const content = parseJson(text.replace(/\p{Cc}/gu, " "), file.name);
+		const content = await parseJson(text.replace(/\p{Cc}/gu, " "), file.name, progress);
 		const hasKey = (key: string) => typeof content === "object" && content !== null && key in content;
 		if (VISUALIZER_KEYS.some(hasKey)) return readVisualizerJson(content);
 		if (DECENT_KEYS.every(hasKey)) return identifyByStartTime(readDecentJson(content));

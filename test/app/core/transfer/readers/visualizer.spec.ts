@@ -1,3 +1,4 @@
+import { ProgressTracker } from "@/app/core/transfer/ProgressTracker";
 import { decodeWeightCurve } from "@/contract/weightCurve";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { previewFiles } from "@/test/support/transfer/transferActions";
@@ -40,9 +41,8 @@ describe("Visualizer shots", () => {
 		const series = { timeframe: ["0.0", "0.2", "0.4"], data: { espresso_weight: ["0.0", null, 1.2] } };
 		const { plan } = await previewFiles(app, buildShotFile("first", series));
 
-		expect(decodeWeightCurve(await plan.newAttachments[0]!.file.readContent())?.weights_dg).toEqual([
-			0, 6, 12,
-		]);
+		const bytes = await plan.newAttachments[0]!.file.readContent(new ProgressTracker(app.device.clock));
+		expect(decodeWeightCurve(bytes)?.weights_dg).toEqual([0, 6, 12]);
 	});
 
 	it("puts many files of one coffee into one bag", async () => {

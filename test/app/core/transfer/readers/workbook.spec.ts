@@ -20,6 +20,15 @@ describe("an Excel workbook", () => {
 		expect(shots).toMatchObject([{ dose_g: 18.5, yield_g: 36, time_s: 28, grind: "12" }]);
 	});
 
+	it("gives every row of a sheet that is read in many ranges", async () => {
+		const grinds = Array.from({ length: 2000 }, (_, index) => `É${index}`);
+		const Log = formatRows(HEADER, ...grinds.map((grind) => [18, 36, 28, grind]));
+
+		const { shots } = await previewFiles(app, buildWorkbook({ Log }));
+
+		expect(shots.map((shot) => shot.grind)).toEqual(grinds);
+	});
+
 	it("has its dates and times read in the device's time zone", async () => {
 		const Log = formatRows(["Date", "Time", ...HEADER], [{ serial: 46082 }, { serial: 0.3125 }, ...RECIPE]);
 
