@@ -31,7 +31,7 @@ export interface WeightSample {
 	grams: number;
 }
 
-function interpolateGrams(before: WeightSample, after: WeightSample, timeSeconds: number): number {
+export function interpolateGrams(before: WeightSample, after: WeightSample, timeSeconds: number): number {
 	if (timeSeconds <= before.timeSeconds || after === before) return before.grams;
 	const fraction = (timeSeconds - before.timeSeconds) / (after.timeSeconds - before.timeSeconds);
 	return before.grams + fraction * (after.grams - before.grams);

@@ -8,7 +8,6 @@ import {
 	isScaleZero,
 	JUMP_SECONDS,
 	MAX_CONTACT_GRAMS,
-	MAX_DRIP_GRAMS,
 	MAX_SETTLING_SECONDS,
 	MAX_SURGE_GRAMS,
 	MIN_CUP_GRAMS,
@@ -25,8 +24,6 @@ import { computeDuration, computeFlow, computeGain, computeLevel, selectWindow }
 export class NetWeightFilter {
 	/** Net weights, oldest first, with a gap for each disturbance. */
 	samples: WeightSample[] = [];
-	/** When the scale was, or may have been, tared or given a new cup. */
-	readonly zeroChangeTimes: number[] = [];
 	/** The reading of the empty cup. */
 	private zeroGrams = 0;
 	private previousZeroGrams = 0;
@@ -61,7 +58,6 @@ export class NetWeightFilter {
 		const isJump = this.recentReadings.some((recent) => !isContinuous(recent, reading));
 		this.recentReadings = isJump ? [reading] : selectWindow([...this.recentReadings, reading], JUMP_SECONDS);
 		if (!previous) this.setZero(reading.grams);
-		else if (this.mayBeTareOfCoffee(previous, reading)) this.zeroChangeTimes.push(reading.timeSeconds);
 
 		if (isJump) {
 			this.jump = {
@@ -97,13 +93,6 @@ export class NetWeightFilter {
 		}
 		this.lastAcceptedReading = readings.at(-1) ?? this.lastAcceptedReading;
 		this.pendingReadings = [];
-	}
-
-	/** True if a weight that was accepted, or was still rising, falls to the scale's zero. */
-	private mayBeTareOfCoffee(previous: WeightSample, reading: WeightSample): boolean {
-		const hasFallenToZero =
-			Math.abs(reading.grams) <= NOISE_GRAMS && previous.grams - Math.max(reading.grams, 0) > MAX_DRIP_GRAMS;
-		return hasFallenToZero && (!this.isDisturbed || computeGain(this.pendingReadings) > STEADY_GRAMS);
 	}
 
 	/** True if a rising weight fell in one jump to zero, plus what flowed until `settled`. */
@@ -160,12 +149,10 @@ export class NetWeightFilter {
 			Math.abs(shiftGrams) <= MAX_CONTACT_GRAMS;
 
 		if (isTare) {
-			this.zeroChangeTimes.push(settled.timeSeconds);
 			const hasCoffee = expectedGrams > 0 && (isPouring || !isSteady);
 			this.setZero(hasCoffee ? settled.grams - (isSteady ? trusted.grams : expectedGrams) : 0);
 			this.previousZeroGrams = this.zeroGrams;
 		} else if (this.isLoadReleased(settled) || (isShiftReversed && this.lastShift.isCup)) {
-			if (!isShiftReversed) this.zeroChangeTimes.push(settled.timeSeconds);
 			this.setZero(this.previousZeroGrams);
 		} else if (isPouring) {
 			if (netGrams < trusted.grams - MAX_CONTACT_GRAMS) return;
@@ -176,7 +163,6 @@ export class NetWeightFilter {
 			isSteady &&
 			isCupStep(computeLevel(readings) - this.zeroGrams - expectedGrams)
 		) {
-			this.zeroChangeTimes.push(settled.timeSeconds);
 			this.lastShift = { grams: shiftGrams, isCup: true };
 			this.previousZeroGrams = this.zeroGrams;
 			this.setZero(computeLevel(readings));
@@ -188,8 +174,6 @@ export class NetWeightFilter {
 			const mayBeCoffee = isContinuous(this.samples.at(-1) ?? trusted, { ...settled, grams: netGrams });
 			if (Math.abs(stepGrams) > MAX_CONTACT_GRAMS && !mayBeCoffee) this.setZero(settled.grams);
 		}
-		const mayBeCup = !isPouring && !isShiftReversed && !this.jump.isAfterFlow && isCupStep(stepGrams);
-		if (mayBeCup) this.zeroChangeTimes.push(settled.timeSeconds);
 		this.lastShift = { grams: shiftGrams, isCup: false };
 		this.samples = samples;
 		this.acceptReadings(readings);

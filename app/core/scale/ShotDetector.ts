@@ -1,6 +1,7 @@
 import { SHOT_RANGES } from "@/contract/shot";
 import { buildWeightCurve, type WeightCurve, type WeightSample } from "@/contract/weightCurve";
 
+import { isPourMeasured } from "./isPourMeasured";
 import { NetWeightFilter } from "./NetWeightFilter";
 import { computeDuration, computeFlow, computeGain, computeLevel, selectWindow } from "./sampleWindows";
 
@@ -14,8 +15,6 @@ const POUR_INTERVALS = { count: 3, seconds: 0.5, minGainGrams: 0.05 };
 const END_TIMEOUT_SECONDS = 3;
 // Below this fraction of the target, no flow may be a pre-infusion pause, which lasts 30 s in a blooming shot.
 const PAUSE = { maxTargetFraction: 0.6, timeoutSeconds: 40 };
-// Around the first drip, the flow is too irregular to estimate what a tare hides, and a surge resembles a bump.
-const FIRST_DRIP_WINDOW = { beforeSeconds: 1, afterSeconds: 3 };
 const MAX_MEDIAN_LAG_SECONDS = 0.5;
 const DEFAULT_TARGET_GRAMS = 36;
 /** The scale's lag and the drips from the spout add about this much of the flow after the pump has stopped. */
@@ -46,6 +45,8 @@ function roundToTenth(value: number): number {
 /** Follows one shot through a scale's readings, at any sample rate. It recognises a tare from the readings. */
 export class ShotDetector {
 	private readonly filter = new NetWeightFilter();
+	private readonly readings: WeightSample[] = [];
+	private readonly sentTareTimes: number[] = [];
 	private phase: ShotProgress["phase"] = "waiting";
 	private currentSeconds = 0;
 	/** The last sample before the weight began to rise. */
@@ -60,19 +61,25 @@ export class ShotDetector {
 		return this.hasMinPourGain() && computeFlow(this.filter.samples) >= MIN_POUR_GRAMS_PER_SECOND;
 	}
 
-	/** True if the zero may have changed within `FIRST_DRIP_WINDOW`, so that the yield can be a few grams off. */
-	get isYieldUncertain(): boolean {
-		if (!this.hasPoured()) return false;
-		const dripSeconds = this.getFirstDripTime();
-		const { beforeSeconds, afterSeconds } = FIRST_DRIP_WINDOW;
-		return this.filter.zeroChangeTimes.some(
-			(seconds) => seconds >= dripSeconds - beforeSeconds && seconds <= dripSeconds + afterSeconds,
-		);
+	/** True if the shot has ended with a yield that the readings do not confirm. */
+	isYieldEstimated(): boolean {
+		if (this.yieldGrams === null) return false;
+		return !isPourMeasured({
+			readings: this.readings,
+			sentTareTimes: this.sentTareTimes,
+			firstDripSeconds: this.getFirstDripTime(),
+			fullSample: this.listRisingSamples(this.yieldGrams).at(-1) ?? this.getLastSample(),
+		});
+	}
+
+	recordSentTare(): void {
+		this.sentTareTimes.push(this.currentSeconds);
 	}
 
 	addSample(reading: WeightSample): ShotProgress {
 		if (this.phase === "ended" || !Number.isFinite(reading.grams)) return this.getProgress();
 		this.currentSeconds = reading.timeSeconds;
+		this.readings.push(reading);
 		this.filter.addReading(reading, this.phase === "pouring");
 		if (this.filter.isDisturbed) this.handleDisturbance();
 		else this.updatePhase();
@@ -182,8 +189,7 @@ export class ShotDetector {
 	/** The last time at which the flow was half of its mean. The drips after it count as yield, but not as time. */
 	private findStreamEnd(yieldGrams: number): number {
 		const samples = this.listPourSamples();
-		const fullIndex = samples.findIndex(({ grams }) => grams >= yieldGrams - MIN_GAIN_GRAMS);
-		const risingSamples = samples.slice(0, fullIndex + 1);
+		const risingSamples = this.listRisingSamples(yieldGrams);
 		const meanFlow = computeGain(risingSamples) / computeDuration(risingSamples);
 		const endSample = risingSamples.findLast(({ timeSeconds }) => {
 			const nearSamples = selectWindow(samples, 1, timeSeconds + 0.5);
@@ -208,6 +214,13 @@ export class ShotDetector {
 		return this.filter
 			.listTrustedSamples()
 			.filter(({ timeSeconds }) => timeSeconds > this.restSample.timeSeconds);
+	}
+
+	/** The samples of the pour, up to the one from which the cup stays full. */
+	private listRisingSamples(yieldGrams: number): WeightSample[] {
+		const samples = this.listPourSamples();
+		const fullIndex = samples.findLastIndex(({ grams }) => grams < yieldGrams - MIN_GAIN_GRAMS) + 1;
+		return samples.slice(0, fullIndex + 1);
 	}
 
 	private getFirstDripTime(): number {

@@ -13,7 +13,6 @@ export interface TrackedShot extends ShotProgress {
 	secondsUntilStop: number | null;
 	/** True after a gap in the samples. The other fields then keep their values from before the gap. */
 	isInterrupted: boolean;
-	isYieldUncertain: boolean;
 }
 
 export const UNSTARTED_SHOT: TrackedShot = {
@@ -26,7 +25,6 @@ export const UNSTARTED_SHOT: TrackedShot = {
 	curve: null,
 	secondsUntilStop: null,
 	isInterrupted: false,
-	isYieldUncertain: false,
 };
 
 /** Feeds a live scale to the detector for one shot. */
@@ -66,9 +64,16 @@ export class ShotTracker {
 			curve: this.detector.buildCurve(),
 			secondsUntilStop: this.computeCountdown(progress),
 			isInterrupted: false,
-			isYieldUncertain: this.detector.isYieldUncertain,
 		};
 		return this.shot;
+	}
+
+	recordSentTare(): void {
+		this.detector.recordSentTare();
+	}
+
+	isYieldEstimated(): boolean {
+		return this.detector.isYieldEstimated();
 	}
 
 	/** Ends the shot at its latest sample. */

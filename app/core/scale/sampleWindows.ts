@@ -1,6 +1,6 @@
 import { mean, median, sum } from "d3-array";
 
-import type { WeightSample } from "@/contract/weightCurve";
+import { interpolateGrams, type WeightSample } from "@/contract/weightCurve";
 
 const FLOW_WINDOW_SECONDS = 1;
 const LEVEL_WINDOW_SECONDS = 0.4;
@@ -31,6 +31,12 @@ export function computeDuration(samples: Samples): number {
 
 export function computeGain(samples: Samples): number {
 	return (samples.at(-1)?.grams ?? 0) - (samples[0]?.grams ?? 0);
+}
+
+export function interpolateWeight(samples: Samples, timeSeconds: number): number {
+	const index = findSampleIndex(samples, timeSeconds);
+	const before = samples[index];
+	return before ? interpolateGrams(before, samples[index + 1] ?? before, timeSeconds) : 0;
 }
 
 /** The median weight just before `endSeconds`, which is by default the last sample's time. */

@@ -28,6 +28,8 @@ export const shotFormValuesSchema = z.object({
 	equipment_ids: z.array(z.string()),
 	dose_g: z.string(),
 	yield_g: z.string(),
+	/** Offered for `yield_g` when the scale could not measure it. */
+	estimatedYieldGrams: z.number().nullable(),
 	target_yield_g: z.number().nullable(),
 	time_s: z.string(),
 	time_source: TIME_SOURCE.schema.nullable(),
@@ -73,6 +75,7 @@ export const BLANK_SHOT_VALUES: ShotFormValues = {
 	equipment_ids: [],
 	dose_g: "",
 	yield_g: "",
+	estimatedYieldGrams: null,
 	target_yield_g: null,
 	time_s: "",
 	time_source: null,

@@ -67,6 +67,7 @@ export function stopBrewSession(draft: ShotDraft): AppThunk<ShotDraft> {
 				time_s: String(Math.round(elapsedSeconds)),
 				time_source: getTimeSource(draft.brewSession, "timer"),
 				// If set, these belong to an earlier timing.
+				estimatedYieldGrams: null,
 				first_drip_s: null,
 				draftCurveFileName: null,
 				touchedInputs: addTouchedInputs(draft.values, ["time_s"]),

@@ -23,9 +23,11 @@ export function stopScaleSession(draft: ShotDraft, tracker: ShotTracker): AppThu
 				dispatch(logFailure("curve save", error));
 				return null;
 			}));
+		const isEstimated = tracker.isYieldEstimated();
 		return dispatch(
 			updateDraft(draft, null, {
-				yield_g: formatDecimal(yieldGrams),
+				yield_g: isEstimated ? "" : formatDecimal(yieldGrams),
+				estimatedYieldGrams: isEstimated ? Math.round(yieldGrams) : null,
 				target_yield_g: tracker.targetGrams,
 				time_s: String(Math.round(timeSeconds)),
 				time_source: getTimeSource(draft.brewSession, "scale"),

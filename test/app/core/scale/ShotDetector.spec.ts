@@ -144,6 +144,17 @@ it("adds what will drip when finished by hand during the pour", () => {
 	expect(detector.finish().yieldGrams).toBe(31.2);
 });
 
+it("measures a yield that is finished by hand during the pour", () => {
+	const { detector } = runDetector(readCleanShot, { endSeconds: 20 });
+	detector.finish();
+	expect(detector.isYieldEstimated()).toBe(false);
+});
+
+it("only estimates the yield of a shot that was pouring when the tap tared it", () => {
+	const { detector } = runDetector((time) => readCleanShot(time + 9) - readCleanShot(9));
+	expect(detector.isYieldEstimated()).toBe(true);
+});
+
 it("has no yield when finished before the first drip", () => {
 	const { detector } = runDetector(readCleanShot, { endSeconds: 5 });
 	expect(detector.finish()).toMatchObject({ phase: "ended", yieldGrams: null, timeSeconds: 5 });

@@ -17,6 +17,8 @@ import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import { useShotForm } from "@/app/adapters/primary/react/features/shots/viewModels/useShotForm";
 
+import { EstimatedYieldBanner } from "./EstimatedYieldBanner";
+
 /** The figures of a shot that has just been timed, ready to correct and save. */
 export function BrewResult({ entry: { draft, showView } }: { entry: ShotEntry }) {
 	const form = useShotForm(draft);
@@ -35,6 +37,7 @@ export function BrewResult({ entry: { draft, showView } }: { entry: ShotEntry })
 				style={styles.firstHeading}
 				trailing={<RatioPill editor={editor} />}
 			/>
+			<EstimatedYieldBanner editor={editor} />
 			<Card>
 				<MeasurementInput editor={editor} name="yield_g" />
 				<TimeInput editor={editor} />

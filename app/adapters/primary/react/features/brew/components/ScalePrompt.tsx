@@ -29,7 +29,6 @@ function describeCountdown({ isStopDue, shot: { secondsUntilStop } }: ScaleTimer
 function describeStep({ model: { shot }, isRunning, recipe }: ScalePromptProps): string {
 	if (!isRunning) return "Start the timer with the pump";
 	if (shot.phase === "waiting") return "Waiting for the first drip";
-	if (shot.phase === "ended" && shot.isYieldUncertain) return "Stop the timer";
 	return recipe ? `Pouring to ${formatDecimal(recipe.yield_g)} g` : "Pouring";
 }
 

@@ -7,7 +7,6 @@ import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { Chip } from "@/app/adapters/primary/react/ui/Chip";
 import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { useAnnouncement } from "@/app/adapters/primary/react/ui/useAnnouncement";
-import type { TrackedShot } from "@/app/core/scale/ShotTracker";
 
 import { describeDoseAndGrind } from "../brewText";
 import { type ScaleTimerProps, useScaleTimer } from "../viewModels/useScaleTimer";
@@ -17,12 +16,6 @@ import { TimerScreen } from "./TimerScreen";
 
 const INTERRUPTION_TEXT =
 	"The scale missed part of this shot. Stop the timer yourself, then enter the yield.";
-const UNCERTAIN_YIELD_TEXT = "A tare or bump may have put the weight a few grams off. Check the yield.";
-
-function describeWarning({ isInterrupted, isYieldUncertain }: TrackedShot): string | null {
-	if (isInterrupted) return INTERRUPTION_TEXT;
-	return isYieldUncertain ? UNCERTAIN_YIELD_TEXT : null;
-}
 
 export function ScaleTimer(props: ScaleTimerProps) {
 	const { scale, entry, plan, timer } = props;
@@ -30,8 +23,7 @@ export function ScaleTimer(props: ScaleTimerProps) {
 	const { scaleState, shot } = model;
 	const session = entry.draft.brewSession;
 	const recipeLabel = plan.recipe ? describeDoseAndGrind(plan.recipe) : "No recipe";
-	const warning = describeWarning(shot);
-	useAnnouncement(warning);
+	useAnnouncement(shot.isInterrupted ? INTERRUPTION_TEXT : null);
 
 	const scaleStatus = (
 		<>
@@ -53,7 +45,7 @@ export function ScaleTimer(props: ScaleTimerProps) {
 					/>
 				)}
 			</View>
-			{warning && <Banner icon="alert-circle-outline" text={warning} />}
+			{shot.isInterrupted && <Banner icon="alert-circle-outline" text={INTERRUPTION_TEXT} />}
 			{!session && <ScaleProblemBanner status={scaleState.status} />}
 		</>
 	);
@@ -71,6 +63,7 @@ export function ScaleTimer(props: ScaleTimerProps) {
 						/>
 					),
 					prompt: <ScalePrompt model={model} isRunning={session !== null} recipe={plan.recipe} />,
+					canTare: shot.phase !== "pouring" || model.mayBeDose,
 					onTare: model.tareScale,
 				};
 	return (

@@ -21,7 +21,7 @@ interface TimerScreenProps {
 	timer: Record<"startTimer" | "stopTimer" | "resetTimer" | "openForm", () => void>;
 	scaleStatus?: ReactNode;
 	/** Replaces the clock while a scale measures the shot. */
-	scaleView?: { display: ReactNode; prompt: ReactNode; onTare: () => void };
+	scaleView?: { display: ReactNode; prompt: ReactNode; canTare: boolean; onTare: () => void };
 }
 
 /** Renders on every tick. */
@@ -43,7 +43,11 @@ export function TimerScreen({ session, plan, timer, scaleStatus, scaleView }: Ti
 		expired: { secondary: resetAction, primary: { label: "Enter the time", onPress: timer.stopTimer } },
 	};
 	const { primary, secondary } = actions[phase];
-	const tareAction = activeScaleView && { label: "Tare", onPress: activeScaleView.onTare };
+	const tareAction = activeScaleView && {
+		label: "Tare",
+		disabled: !activeScaleView.canTare,
+		onPress: activeScaleView.onTare,
+	};
 	return (
 		<StackScreen
 			title={plan.coffeeName}

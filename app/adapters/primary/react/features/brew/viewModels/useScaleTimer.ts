@@ -62,7 +62,7 @@ export function useScaleTimer({ scale, entry, plan: { recipe }, timer }: ScaleTi
 		} else if (nextShot.phase === "waiting") {
 			// The weight that started the timer has left the scale.
 			if (isStartedByDrip) resetTimer();
-		} else if (!isPossibleDose(nextShot) && !nextShot.isYieldUncertain) {
+		} else if (!isPossibleDose(nextShot)) {
 			void stopTimer();
 		}
 	});
@@ -98,7 +98,9 @@ export function useScaleTimer({ scale, entry, plan: { recipe }, timer }: ScaleTi
 		},
 		tareScale() {
 			// The detector would read a tare of the first drops as the end of a bump.
-			if (!tracker.isPourStarting) scale.tare();
+			if (tracker.isPourStarting) return;
+			tracker.recordSentTare();
+			scale.tare();
 		},
 		stopTimer,
 		resetTimer,

@@ -189,17 +189,32 @@ describe("the timer with a scale", () => {
 		},
 	);
 
-	it("warns of an uncertain yield and waits for a tap after a tare of the first drops", async () => {
-		await pressButton("Start timer");
-		await advanceSeconds(6);
-		scale.setLoad(2);
-		await act(async () => app.device.clock.advanceTime(100));
-		let grams = -0.2;
-		await advanceSeconds(17, () => scale.setLoad((grams += 0.2)));
-		await advanceSeconds(5);
-		expect(screen.getByText(/Check the yield\.$/)).toBeOnTheScreen();
-		await pressButton("Stop timer");
-		expect((await saveAndReadShot()).yield_g).toBeCloseTo(36, 0);
+	it("disables Tare during the pour", async () => {
+		await startShot();
+		await advanceSeconds(12);
+		expect(screen.getByRole("button", { name: "Tare" })).toBeDisabled();
+	});
+
+	describe("after Tare is tapped as the first drops land, before the scale shows them", () => {
+		beforeEach(async () => {
+			await pressButton("Start timer");
+			await advanceSeconds(6);
+			let grams = 2;
+			scale.setLoad(grams);
+			await pressButton("Tare");
+			await advanceSeconds(16, () => scale.setLoad((grams += 0.2)));
+			await advanceSeconds(5);
+		});
+
+		it("asks for the yield", async () => {
+			expect(await screen.findByText(/^The scale couldn’t measure the yield/)).toBeOnTheScreen();
+			expect(screen.getByLabelText("Yield")).toHaveDisplayValue("");
+		});
+
+		it("saves the estimate once it is chosen", async () => {
+			await pressButton("Use 32 g");
+			expect((await saveAndReadShot()).yield_g).toBe(32);
+		});
 	});
 
 	it("keeps the first drip's mark when the link drops", async () => {
