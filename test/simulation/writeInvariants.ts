@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 
+import { milliseconds } from "date-fns";
+
 import type { ServerRecord } from "@/contract/api/sync";
 import { listParentKeysByRule } from "@/contract/references";
 import { isPurged } from "@/contract/versions";
@@ -7,6 +9,9 @@ import { isPurged } from "@/contract/versions";
 import type { TeamOutcome } from "./invariants";
 import type { World } from "./World";
 import { getMarker, getVersionId, type SavedWrite, type WriteLog } from "./WriteLog";
+
+// The cache's 30 days, less the day by which a device's clock can be ahead.
+const MIN_EVICTION_AGE_MS = milliseconds({ days: 29 });
 
 /** A write that is not the final version must have lost to a later one, and been shown in Review. */
 function assertLostVisibly(log: WriteLog, write: SavedWrite, record: ServerRecord): void {
@@ -68,10 +73,13 @@ export function assertNoFalseConflict(log: WriteLog, { records }: TeamOutcome): 
 	}
 }
 
-export function assertNoPhotoLost({ devices }: World, log: WriteLog, { records }: TeamOutcome): void {
+export function assertNoPhotoLost({ devices, timeMs }: World, log: WriteLog, { records }: TeamOutcome): void {
 	const writes = [...log.photoWrites.values()];
 	const evictableWrites = writes.filter(
-		({ state, deviceIndex }) => state === "sentBeforeRestore" && devices[deviceIndex]?.wasDiskFull,
+		({ state, deviceIndex, updatedAt }) =>
+			state === "sentBeforeRestore" &&
+			devices[deviceIndex]?.wasDiskFull &&
+			timeMs - Date.parse(updatedAt) > MIN_EVICTION_AGE_MS,
 	);
 	for (const { recordId, updatedAt } of writes) {
 		// A restored server gets back neither a photo that the cache has evicted nor those that it replaced.

@@ -1,7 +1,7 @@
 import type { SyncRun } from "@/app/core/sync/engine/SyncRun";
 import { ATTACHMENT_SLOTS } from "@/contract/attachments";
 
-import type { UploadedAttachment } from "./attachmentStore.gateway";
+import type { EvictionThresholds, UploadedAttachment } from "./attachmentStore.gateway";
 
 /** The cache is a workspace's full files that the server also holds. Unsynced files are never part of it. */
 export const CACHE_LIMITS = {
@@ -13,7 +13,9 @@ export const CACHE_LIMITS = {
 };
 
 // A file that was opened within this time may be on screen.
-const EVICTION_DELAY_MS = 10 * 60 * 1000;
+const OPENED_FILE_RETENTION_MS = 10 * 60 * 1000;
+// A file that this device added within this time may be missing from the backup that the server is restored from.
+const ADDED_FILE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 const BATCH_SIZE = 100;
 
 /** Also drops the name of a file that does not exist, so that it is downloaded again. */
@@ -46,8 +48,12 @@ async function measureAvailableBytes(run: SyncRun): Promise<number> {
 	return Math.min(CACHE_LIMITS.maxBytes - cachedBytes, freeBytes - CACHE_LIMITS.minFreeBytes);
 }
 
-function computeEvictionThreshold({ gateways }: SyncRun): string {
-	return new Date(gateways.clock.getTime() - EVICTION_DELAY_MS).toISOString();
+function computeEvictionThresholds({ gateways }: SyncRun): EvictionThresholds {
+	const timeMs = gateways.clock.getTime();
+	return {
+		openedBefore: new Date(timeMs - OPENED_FILE_RETENTION_MS).toISOString(),
+		addedBefore: new Date(timeMs - ADDED_FILE_RETENTION_MS).toISOString(),
+	};
 }
 
 /** Evicts the least recently used files until `excessBytes` or a batch is reached. Resolves to their size. */
@@ -55,8 +61,8 @@ async function evictBatch(run: SyncRun, excessBytes: number): Promise<number> {
 	const evicted: UploadedAttachment[] = [];
 	let evictedBytes = 0;
 	await run.runTransaction(async (transaction) => {
-		for (const attachment of await transaction.listCachedAttachments(
-			computeEvictionThreshold(run),
+		for (const attachment of await transaction.listEvictableAttachments(
+			computeEvictionThresholds(run),
 			BATCH_SIZE,
 		)) {
 			if (evictedBytes >= excessBytes) break;
@@ -89,7 +95,7 @@ export async function canCacheFile(run: SyncRun, attachment: UploadedAttachment,
 	if (availableBytes < 0) return false;
 	if (availableBytes >= ATTACHMENT_SLOTS[attachment.slot].maxBytes) return true;
 	const [oldest] = await run.runTransaction((transaction) =>
-		transaction.listCachedAttachments(computeEvictionThreshold(run), 1),
+		transaction.listEvictableAttachments(computeEvictionThresholds(run), 1),
 	);
 	return oldest !== undefined && oldest.usedAt < attachment.usedAt;
 }

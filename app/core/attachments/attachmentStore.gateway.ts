@@ -9,6 +9,12 @@ export interface UploadedAttachment extends StoredAttachment {
 	usedAt: string;
 }
 
+export interface EvictionThresholds {
+	openedBefore: string;
+	/** Applies only to a file that the user added on this device. */
+	addedBefore: string;
+}
+
 /** Of deleted records, the lists of uploads include only the unsent files, and those of downloads nothing. */
 export interface AttachmentTransaction {
 	/** The unsynced attachments of synced records whose `retryAt` has passed: fewest failures, then newest. */
@@ -23,8 +29,8 @@ export interface AttachmentTransaction {
 	): Promise<UploadedAttachment[]>;
 	/** Of those without their full file, the one with the fewest failures and then the latest `usedAt`. */
 	findMissingAttachment(excludedPaths: string[]): Promise<UploadedAttachment | undefined>;
-	/** The synced attachments that have their full file and were not opened since `timestamp`, by `usedAt`. */
-	listCachedAttachments(timestamp: string, limit: number): Promise<UploadedAttachment[]>;
+	/** The synced attachments that have their full file and meet both `thresholds`, by `usedAt`. */
+	listEvictableAttachments(thresholds: EvictionThresholds, limit: number): Promise<UploadedAttachment[]>;
 	/** The synced attachments that have their full file and no `byteCount`. */
 	listUnmeasuredAttachments(limit: number): Promise<(UploadedAttachment & { fileName: string })[]>;
 	sumCachedBytes(): Promise<number>;

@@ -120,8 +120,16 @@ describe("a full cache", () => {
 });
 
 describe("with little free space", () => {
-	it("deletes uploaded photos and keeps their thumbnails", async () => {
+	it("keeps a photo that it uploaded recently, which the server's backup may lack", async () => {
 		const [shotId] = await uploadPhotos(1);
+		author.device.attachmentFiles.capacityBytes = CACHE_LIMITS.minFreeBytes;
+		await syncInOrder(author);
+		expect(await readPhotoFile(author, shotId!)).toEqual(JPEG);
+	});
+
+	it("deletes older uploaded photos and keeps their thumbnails", async () => {
+		const [shotId] = await uploadPhotos(1);
+		author.device.clock.timeMs += 31 * 24 * HOUR_MS;
 		author.device.attachmentFiles.capacityBytes = CACHE_LIMITS.minFreeBytes;
 		await syncInOrder(author);
 		expect(await author.gateways.attachmentFiles.listFileNames(author.scope.accountId)).toEqual([
@@ -148,6 +156,7 @@ describe("with little free space", () => {
 
 	it("keeps the photo that is open", async () => {
 		const [shotId] = await uploadPhotos(1);
+		author.device.clock.timeMs += 31 * 24 * HOUR_MS;
 		author.device.attachmentFiles.capacityBytes = CACHE_LIMITS.minFreeBytes;
 		await author.store.dispatch(openAttachment(getPhotoKey(shotId!)));
 		await syncInOrder(author);

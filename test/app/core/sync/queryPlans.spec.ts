@@ -29,7 +29,10 @@ it("syncs a shot and its photo without scanning all records or photos", async ()
 it.each<[string, (transaction: SyncTransaction) => Promise<unknown>]>([
 	["missing_thumbnails", (transaction) => transaction.listMissingThumbnails("photo", [], 1)],
 	["missing_attachments", (transaction) => transaction.findMissingAttachment([])],
-	["cached_attachments", (transaction) => transaction.listCachedAttachments("", 1)],
+	[
+		"cached_attachments",
+		(transaction) => transaction.listEvictableAttachments({ openedBefore: "", addedBefore: "" }, 1),
+	],
 ])("reads the index %s in order", async (indexName, runQuery) => {
 	const app = await startUnmeteredApp(new InMemorySyncServer());
 	const plan = await explainQuery(app, () => app.gateways.syncStore.runTransaction(app.scope, runQuery));

@@ -126,9 +126,11 @@ export function createAttachmentTransaction(executeSql: ExecuteSql, teamId: stri
 			return attachment;
 		},
 
-		listCachedAttachments: (timestamp, limit) =>
+		listEvictableAttachments: ({ openedBefore, addedBefore }, limit) =>
 			executeSql(sql`
-				${SELECT_UPLOADED} ${fromCached} AND coalesce(opened_at, '') < ${timestamp} ORDER BY used_at LIMIT ${limit}`),
+				${SELECT_UPLOADED} ${fromCached} AND coalesce(opened_at, '') < ${openedBefore}
+					AND (base_path IS NULL OR updated_at < ${addedBefore})
+				ORDER BY used_at LIMIT ${limit}`),
 
 		listUnmeasuredAttachments: (limit) =>
 			executeSql(sql`${SELECT_UPLOADED} ${fromCached} AND byte_count IS NULL LIMIT ${limit}`),
