@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { deleteCoffeeUse } from "@/app/core/stock/usecases/deleteCoffeeUse";
 import type { ServerRecord } from "@/contract/api/sync";
+import { changeBagWeight, computeRemainingGrams } from "@/contract/bagStock";
 import { editRecord, findBag } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { findStoredRecord, syncInOrder } from "@/test/support/app/syncActions";
@@ -66,7 +67,12 @@ async function pullAsRelease(): Promise<ServerRecord> {
 
 async function pushAsRelease(changes: object, id = BAG_ID) {
 	const bag = await pullAsRelease();
-	const record = { ...bag, id, fields: { ...bag.fields, ...changes }, updated_at: EDIT_TIMESTAMP };
+	const record = {
+		...bag,
+		id,
+		fields: { deducted_shot_ids: null, ...bag.fields, ...changes },
+		updated_at: EDIT_TIMESTAMP,
+	};
 	return (await member.request("POST", "/sync/push", [record])).json();
 }
 
@@ -163,6 +169,19 @@ describe("release 1.0", () => {
 		const { accepted } = await pushAsRelease({ deducted_shot_ids: [randomUUID(), randomUUID()] }, bagId);
 		expect(accepted).toEqual([{ id: bagId, table: "bags" }]);
 		expect(await readStock(await startNewPhone(), bagId)).toEqual({ grams: 218, amounts: [15, 17] });
+	});
+
+	it("can set a Remaining that a later change of weight leaves alone", async () => {
+		const bagId = randomUUID();
+		await pushAsRelease({ adjustment_g: -100, deducted_shot_ids: null, deducted_doses_g: null }, bagId);
+		const bag = await findBag(await startNewPhone(), bagId);
+		expect(computeRemainingGrams(changeBagWeight(bag!, 1000), 0)).toBe(150);
+	});
+
+	it("can edit an imported bag, whose Remaining still follows its weight", async () => {
+		await pushAsRelease({ notes: "Edited" });
+		const bag = await findBag(await startNewPhone(), BAG_ID);
+		expect(computeRemainingGrams(changeBagWeight(bag!, 1000), 18)).toBe(950);
 	});
 
 	it("can set Remaining to 150 g", async () => {
