@@ -13,8 +13,10 @@ export interface LogEntry extends Failure {
 
 /** An account's most recent failures. They stay on the device and are erased with the account's database. */
 export interface LogGateway {
-	/** Never rejects. A failure that cannot be stored waits in memory for the next call. */
-	addFailure(accountId: string, failure: Failure): Promise<void>;
+	/** Keeps `failure` in memory until `storeFailures` succeeds. */
+	addFailure(failure: Failure): Promise<void>;
+	/** Never rejects. */
+	storeFailures(accountId: string): Promise<void>;
 	/** Newest first. */
 	listEntries(accountId: string): Promise<LogEntry[]>;
 	discardUnstoredFailures(): Promise<void>;

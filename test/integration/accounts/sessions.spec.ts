@@ -1,5 +1,6 @@
 import { selectIsSessionExpired } from "@/app/core/account/account.selector";
 import { signOut } from "@/app/core/account/usecases/signOut";
+import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { syncNow } from "@/app/core/sync/usecases/syncNow";
 import { refreshTeams } from "@/app/core/team/usecases/refreshTeams";
 import { flushBackgroundWork } from "@/test/support/app/syncActions";
@@ -122,4 +123,14 @@ describe("with pending work in a team that is no longer the one last used", () =
 		await phone.dispatch(syncNow());
 		expect(await phone.countShots(owner.teamId)).toBe(0);
 	});
+});
+
+test("a failure while signed out is stored in the log of the account that signs in", async () => {
+	const { session } = await createTestAccount(server);
+	const phone = await startPhone(server, null);
+	phone.dispatch(logFailure("test operation", new Error("Failed")));
+	await phone.signIn(session.user.email);
+	await phone.gateways.log.discardUnstoredFailures();
+	const entries = await phone.gateways.log.listEntries(session.user.id);
+	expect(entries.map(({ operation }) => operation)).toContain("test operation");
 });

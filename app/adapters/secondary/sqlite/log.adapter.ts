@@ -29,24 +29,29 @@ function mergeFailure(entries: LogEntry[], failure: Failure): LogEntry[] {
 
 export function createLogAdapter(keyValues: KeyValueGateway): LogGateway {
 	const queue = new TaskQueue();
-	const unstoredFailuresByAccountId = new Map<string, Failure[]>();
+	let unstoredFailures: Failure[] = [];
 
 	async function readEntries(accountId: string): Promise<LogEntry[]> {
 		const storedEntries = await keyValues.readValue({ accountId }, LOG_KEY, entriesSchema);
-		return (unstoredFailuresByAccountId.get(accountId) ?? []).reduce(mergeFailure, storedEntries ?? []);
+		return unstoredFailures.reduce(mergeFailure, storedEntries ?? []);
 	}
 
-	async function storeFailure(accountId: string, failure: Failure): Promise<void> {
-		const failures = [...(unstoredFailuresByAccountId.get(accountId) ?? []), failure];
-		unstoredFailuresByAccountId.set(accountId, failures.slice(-MAX_ENTRY_COUNT));
+	async function storeFailures(accountId: string): Promise<void> {
+		if (unstoredFailures.length === 0) return;
 		await keyValues.writeValue({ accountId }, LOG_KEY, await readEntries(accountId));
-		unstoredFailuresByAccountId.delete(accountId);
+		unstoredFailures = [];
 	}
 
 	return {
-		addFailure: (accountId, failure) =>
-			queue.runTask(() => storeFailure(accountId, failure)).catch(() => undefined),
+		addFailure: (failure) =>
+			queue.runTask(async () => {
+				unstoredFailures = [...unstoredFailures, failure].slice(-MAX_ENTRY_COUNT);
+			}),
+		storeFailures: (accountId) => queue.runTask(() => storeFailures(accountId)).catch(() => undefined),
 		listEntries: (accountId) => queue.runTask(() => readEntries(accountId)),
-		discardUnstoredFailures: () => queue.runTask(async () => unstoredFailuresByAccountId.clear()),
+		discardUnstoredFailures: () =>
+			queue.runTask(async () => {
+				unstoredFailures = [];
+			}),
 	};
 }

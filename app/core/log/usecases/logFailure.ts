@@ -16,14 +16,15 @@ function isExpectedError(error: unknown): boolean {
 
 function storeFailure(operation: string, error: unknown): AppThunk<Promise<void>> {
 	return async (_dispatch, getState, { clock, log }) => {
-		const session = selectSession(getState());
-		if (!session || isExpectedError(error)) return;
+		if (isExpectedError(error)) return;
 		const occurredAt = new Date(clock.getTime()).toISOString();
-		await log.addFailure(session.user.id, { operation, details: summarizeError(error), occurredAt });
+		await log.addFailure({ operation, details: summarizeError(error), occurredAt });
+		const session = selectSession(getState());
+		if (session) await log.storeFailures(session.user.id);
 	};
 }
 
-/** Adds `error` to the signed-in account's log. It never throws. */
+/** Adds `error` to the log of the account that is signed in, or signs in next. It never throws. */
 export function logFailure<Operation extends string>(
 	operation: StringLiteral<Operation>,
 	error: unknown,

@@ -26,6 +26,8 @@ it("opens the journal on Retry once the database is readable", async () => {
 });
 
 describe("the log", () => {
+	afterEach(() => void Reflect.deleteProperty(globalThis, "HermesInternal"));
+
 	async function listOperations({ gateways, scope }: ReturnType<typeof createTestGateways>) {
 		return (await gateways.log.listEntries(scope.accountId)).map(({ operation }) => operation);
 	}
@@ -40,6 +42,18 @@ describe("the log", () => {
 		ErrorUtils.getGlobalHandler()(new TypeError("Handler failed"), true);
 
 		expect(await operationsAtExit).toContain("uncaught error");
+	});
+
+	it("has an unhandled promise rejection", async () => {
+		jest.spyOn(console, "error").mockImplementation(() => undefined);
+		const enablePromiseRejectionTracker = jest.fn();
+		Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker } });
+		const environment = createTestGateways();
+		await renderApp(environment);
+
+		enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(0, new Error("Rejected"));
+
+		expect(await listOperations(environment)).toContain("unhandled rejection");
 	});
 
 	it("has a render error from outside the screens", async () => {
