@@ -15,6 +15,8 @@ const POUR_INTERVALS = { count: 3, seconds: 0.5, minGainGrams: 0.05 };
 const END_TIMEOUT_SECONDS = 3;
 // Below this fraction of the target, no flow may be a pre-infusion pause, which lasts 30 s in a blooming shot.
 const PAUSE = { maxTargetFraction: 0.6, timeoutSeconds: 40 };
+// Reaches back from the first drip to before the pump began to shake the scale.
+const READING_HISTORY_SECONDS = 15;
 const MAX_MEDIAN_LAG_SECONDS = 0.5;
 const DEFAULT_TARGET_GRAMS = 36;
 /** The scale's lag and the drips from the spout add about this much of the flow after the pump has stopped. */
@@ -45,7 +47,7 @@ function roundToTenth(value: number): number {
 /** Follows one shot through a scale's readings, at any sample rate. It recognises a tare from the readings. */
 export class ShotDetector {
 	private readonly filter = new NetWeightFilter();
-	private readonly readings: WeightSample[] = [];
+	private readings: WeightSample[] = [];
 	private readonly sentTareTimes: number[] = [];
 	private phase: ShotProgress["phase"] = "waiting";
 	private currentSeconds = 0;
@@ -149,6 +151,7 @@ export class ShotDetector {
 			this.phase = "waiting";
 			this.restSample = sample;
 			this.filter.trimSamples(END_TIMEOUT_SECONDS);
+			this.readings = selectWindow(this.readings, READING_HISTORY_SECONDS);
 		} else if (this.phase === "waiting") {
 			if (this.hasMinPourGain() && this.isRising()) this.phase = "pouring";
 		} else if (sample.grams >= SHOT_RANGES.yield_g.min && this.hasFlowEnded()) {
