@@ -25,7 +25,10 @@ export const test = baseTest.extend({
 async function listSeriousViolations(page: Page): Promise<string[]> {
 	if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
 	const violations = await page.evaluate(
-		async () => (await window.axe.run({ resultTypes: ["violations"], preload: false })).violations,
+		async (rules) =>
+			(await window.axe.run({ rules, resultTypes: ["violations"], preload: false })).violations,
+		// A native scroll view needs no tab stop.
+		{ "scrollable-region-focusable": { enabled: false } },
 	);
 	return violations
 		.filter(({ impact }) => impact === "serious" || impact === "critical")

@@ -34,7 +34,6 @@ export function FormScreen({ children, footer, submitCount = 0, ...headerProps }
 			<KeyboardAwareScrollView
 				ref={scrollRef}
 				bottomOffset={CARET_CLEARANCE + (footer ? footerHeight - bottom : 0)}
-				tabIndex={0}
 				keyboardDismissMode="interactive"
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.scrollContent}

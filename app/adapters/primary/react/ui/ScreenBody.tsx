@@ -9,7 +9,6 @@ export function ScreenBody({ children, isScrollable, paddingBottom }: ScreenBody
 	if (!isScrollable) return <View style={[styles.content, styles.fixed]}>{children}</View>;
 	return (
 		<ScrollView
-			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={[styles.content, { paddingBottom }]}
 		>

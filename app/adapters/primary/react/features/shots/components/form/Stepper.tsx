@@ -108,7 +108,7 @@ export function Stepper({
 					)}
 					<Pressable
 						accessible={false}
-						tabIndex={-1}
+						focusable={false}
 						onPress={() => inputRef.current?.focus()}
 						style={[
 							styles.field,
