@@ -23,6 +23,9 @@ jest.mock(
 	() => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 
+// React Native provides these. No idle callback runs unless a spec calls it.
+Object.assign(globalThis, { requestIdleCallback: () => 0, cancelIdleCallback: () => undefined });
+
 // FlashList renders no row until it has measured itself, and Jest has no layout engine.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 	...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),

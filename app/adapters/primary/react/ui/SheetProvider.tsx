@@ -1,15 +1,9 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { createContext, useCallback, useMemo, useState, type ReactNode } from "react";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-type SheetRegistry = {
-	/** True from the moment the last sheet closes, while its exit animation is still running. */
-	areAllClosed: boolean;
-	/** Counts a sheet as open until the returned function is called. */
-	registerOpenSheet: () => () => void;
-};
-
-export const SheetRegistryContext = createContext<SheetRegistry | null>(null);
+import { SearchSheetProvider } from "./picker/SearchSheetProvider";
+import { SheetRegistryContext } from "./SheetRegistryContext";
 
 /** Hosts the sheets, and hides `children` from screen readers while one is open. */
 export function SheetProvider({ children }: { children: ReactNode }) {
@@ -24,9 +18,11 @@ export function SheetProvider({ children }: { children: ReactNode }) {
 	return (
 		<SheetRegistryContext value={registry}>
 			<BottomSheetModalProvider>
-				<View aria-hidden={!areAllClosed} collapsable={false} style={styles.screens}>
-					{children}
-				</View>
+				<SearchSheetProvider>
+					<View aria-hidden={!areAllClosed} collapsable={false} style={styles.screens}>
+						{children}
+					</View>
+				</SearchSheetProvider>
 			</BottomSheetModalProvider>
 		</SheetRegistryContext>
 	);

@@ -1,5 +1,6 @@
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
-import { type PickerOption, PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
+import type { PickerOption } from "@/app/adapters/primary/react/ui/picker/picker.model";
+import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 
 import { describeBagOption } from "../bagText";
 import { useBagPicker } from "../viewModels/useBagPicker";

@@ -1,7 +1,8 @@
 import { memo, useState } from "react";
 
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
-import { type PickerOption, PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
+import type { PickerOption } from "@/app/adapters/primary/react/ui/picker/picker.model";
+import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 import type { BagSortOrder } from "@/app/core/bags/bags.gateway";
 
 const SORT_OPTIONS: PickerOption<BagSortOrder>[] = [

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 
 import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
-import { PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
+import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 import { SelectField } from "@/app/adapters/primary/react/ui/SelectField";
 import { formatPriceInput, parsePrice } from "@/app/core/money/priceInput";
 import { formatMoney } from "@/contract/money";

@@ -1,7 +1,7 @@
 import { getBagName } from "@/app/adapters/primary/react/features/shots/getBagName";
 import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
-import { PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
+import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { formatDecimal } from "@/contract/decimal";
 import { formatRatio } from "@/contract/ratio";

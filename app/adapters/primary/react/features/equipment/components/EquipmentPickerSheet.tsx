@@ -1,6 +1,6 @@
 import { useIsJournalIncomplete } from "@/app/adapters/primary/react/features/sync/viewModels/useFirstSyncStatus";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
-import { PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
+import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 import type { Equipment } from "@/app/core/equipment/equipment.gateway";
 import { listActiveEquipment } from "@/app/core/equipment/equipmentLists";
 import { type EquipmentKind, formatEquipmentName } from "@/contract/equipment";

@@ -1,4 +1,5 @@
-import { type PickerOption, PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
+import type { PickerOption } from "@/app/adapters/primary/react/ui/picker/picker.model";
+import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
 import { containsRetiredItem, describeEquipment } from "@/app/core/equipment/equipmentLists";
 import { listSetupEquipmentIds } from "@/contract/setup";

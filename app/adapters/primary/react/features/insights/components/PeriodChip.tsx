@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { Chip } from "@/app/adapters/primary/react/ui/Chip";
-import { PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
+import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 import { type Period, PERIODS } from "@/app/core/insights/insights.model";
 
 import { PERIOD_LABELS } from "../insightsText";

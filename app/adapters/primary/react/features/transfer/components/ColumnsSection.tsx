@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
-import { PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
+import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import { Text } from "@/app/adapters/primary/react/ui/Text";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { Button } from "@/app/adapters/primary/react/ui/Button";
-import { PickerOptionRow } from "@/app/adapters/primary/react/ui/PickerOptionRow";
+import { PickerOptionRow } from "@/app/adapters/primary/react/ui/picker/PickerOptionRow";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { formatInteger } from "@/contract/decimal";

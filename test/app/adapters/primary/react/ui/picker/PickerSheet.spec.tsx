@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { PickerSheet } from "@/app/adapters/primary/react/ui/PickerSheet";
+import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 import { renderUi } from "@/test/support/app/renderUi";
 
 async function renderPicker({ optionCount = 3, isMultiple = false } = {}) {

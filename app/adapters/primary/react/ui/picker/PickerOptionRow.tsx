@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
 
-import { Icon } from "./Icon";
-import { Text } from "./Text";
-import { Touchable } from "./Touchable";
+import { Icon } from "../Icon";
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
 
 type PickerOptionRowProps = {
 	title: string;

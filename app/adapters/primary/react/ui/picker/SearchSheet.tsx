@@ -1,0 +1,93 @@
+import BottomSheet from "@gorhom/bottom-sheet";
+import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
+
+import { ExitTouchBlocker, SheetContainer, useSheetProps } from "../sheetParts";
+import type { Picker } from "./picker.model";
+import { PickerHeader } from "./PickerHeader";
+import { PickerList } from "./PickerList";
+
+/** A fixed height keeps the search field still while the results change. */
+const SNAP_POINTS = ["100%"];
+const OPEN_RETRY_INTERVAL_MS = 30;
+
+interface SearchSheetProps {
+	/** Null until the sheet first opens. */
+	picker: Picker | null;
+	isOpen: boolean;
+	/** Called once the sheet has left the screen. */
+	onExit: () => void;
+}
+
+/** A full-height sheet that mounts closed, and opens once. */
+export function SearchSheet({ picker, isOpen, onExit }: SearchSheetProps) {
+	const sheetProps = useSheetProps();
+	const sheetRef = useRef<BottomSheet>(null);
+	const hasMovedRef = useRef(false);
+	const [position, setPosition] = useState<"initial" | "expanded" | "closed">("initial");
+	const isExiting = picker !== null && !isOpen;
+
+	// BottomSheet rebuilds its worklets when a callback changes.
+	const handleAnimate = useCallback(() => void (hasMovedRef.current = true), []);
+	const handleChange = useCallback((index: number) => index === 0 && setPosition("expanded"), []);
+	const handleClose = useCallback(() => setPosition("closed"), []);
+
+	const finishExit = useEffectEvent(() => {
+		// A drag or a tap on the backdrop has closed it.
+		if (isOpen) picker?.onClose();
+		onExit();
+	});
+
+	useLayoutEffect(() => {
+		if (!isOpen) return;
+		let retryTimer: ReturnType<typeof setTimeout>;
+		// BottomSheet ignores commands until it has measured itself, and does not report when it has.
+		function openSheet() {
+			if (hasMovedRef.current) return;
+			sheetRef.current?.snapToIndex(0);
+			retryTimer = setTimeout(openSheet, OPEN_RETRY_INTERVAL_MS);
+		}
+		openSheet();
+		return () => clearTimeout(retryTimer);
+	}, [isOpen]);
+
+	useLayoutEffect(() => {
+		if (position === "closed" || (isExiting && !hasMovedRef.current)) finishExit();
+		else if (isExiting) sheetRef.current?.forceClose();
+	}, [isExiting, position]);
+
+	return (
+		<SheetContainer isOpen={isOpen} isInvisible={picker === null}>
+			<BottomSheet
+				{...sheetProps}
+				ref={sheetRef}
+				index={-1}
+				snapPoints={SNAP_POINTS}
+				enableDynamicSizing={false}
+				enablePanDownToClose
+				onAnimate={handleAnimate}
+				onChange={handleChange}
+				onClose={handleClose}
+			>
+				<View
+					role={picker ? "dialog" : undefined}
+					aria-label={picker?.title}
+					onAccessibilityEscape={picker?.onClose}
+					style={styles.dialog}
+				>
+					<View style={styles.header}>{picker && <PickerHeader picker={picker} />}</View>
+					{/* Rows below the first viewport would compete with the opening animation. */}
+					<PickerList picker={picker} windowSize={position === "initial" ? 1 : undefined} />
+				</View>
+				<ExitTouchBlocker />
+			</BottomSheet>
+		</SheetContainer>
+	);
+}
+
+const styles = StyleSheet.create({
+	dialog: { flex: 1 },
+	header: { paddingHorizontal: spacing.margin },
+});

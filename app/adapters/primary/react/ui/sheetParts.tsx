@@ -1,0 +1,104 @@
+import {
+	BottomSheetBackdrop,
+	type BottomSheetBackdropProps,
+	type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { createContext, type ReactNode, use } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { colors, opacities } from "@/app/adapters/primary/react/theme/colors";
+import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
+
+import { SheetRegistryContext } from "./SheetRegistryContext";
+
+const ANIMATION_CONFIG = { duration: 220 };
+
+/** The look and behaviour that every sheet shares. */
+export function useSheetProps() {
+	return {
+		topInset: useSafeAreaInsets().top + spacing.lg,
+		animationConfigs: ANIMATION_CONFIG,
+		enableOverDrag: false,
+		overDragResistanceFactor: 0,
+		// The defaults merge the whole content into one adjustable element for screen readers.
+		accessible: false,
+		accessibilityRole: null,
+		accessibilityLabel: null,
+		backdropComponent: Backdrop,
+		backgroundComponent: Background,
+		handleComponent: Handle,
+	};
+}
+
+type SheetContainerProps = {
+	isOpen: boolean;
+	/** For a sheet that is mounted before it opens. It keeps its layout, but draws nothing and takes no touch. */
+	isInvisible?: boolean;
+	children?: ReactNode;
+};
+
+const IsInvisibleContext = createContext(false);
+
+export function SheetContainer({ isOpen, isInvisible = false, children }: SheetContainerProps) {
+	return (
+		<View
+			aria-hidden={!isOpen}
+			accessibilityViewIsModal={isOpen}
+			collapsable={false}
+			style={[styles.container, isInvisible && styles.invisible]}
+		>
+			<IsInvisibleContext value={isInvisible}>{children}</IsInvisibleContext>
+		</View>
+	);
+}
+
+/** Keeps a double tap from running a sheet's action twice during the exit animation. */
+export function ExitTouchBlocker() {
+	const isExiting = use(SheetRegistryContext)?.areAllClosed;
+	return isExiting ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
+
+function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
+	const isInvisible = use(IsInvisibleContext);
+	return (
+		<BottomSheetBackdrop
+			{...props}
+			style={[style, isInvisible && styles.removed]}
+			appearsOnIndex={0}
+			disappearsOnIndex={-1}
+			opacity={opacities.backdrop}
+			accessibilityLabel="Dismiss"
+			accessibilityHint="Closes the sheet"
+		/>
+	);
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+	return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+	return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+	container: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+	invisible: { opacity: 0, pointerEvents: "none" },
+	removed: { display: "none" },
+	background: {
+		borderTopLeftRadius: radii.sheet,
+		borderTopRightRadius: radii.sheet,
+		backgroundColor: colors.card,
+		pointerEvents: "none",
+	},
+	handle: {
+		width: 40,
+		height: 4,
+		alignSelf: "center",
+		marginTop: 10,
+		marginBottom: 20,
+		borderRadius: radii.pill,
+		backgroundColor: colors.fieldEdge,
+	},
+});
