@@ -7,10 +7,8 @@ import { createQueryFn, queryApi } from "@/app/store/queryApi";
 import type { GrinderHistory, Suggestion } from "./dialIn.model";
 import type { FormSuggestionRequest } from "./formSuggestionRequest";
 import { buildGrinderCurve, type GrinderCurve } from "./grinderCurve";
+import { CHARTED_SHOT_PAGE, readBestShot } from "./readBestShot";
 import { readAdvice, readBagSuggestion, readFormSuggestion, readGrinderHistory } from "./readSuggestions";
-import { findBestShot } from "./verdict";
-
-const CHARTED_SHOT_PAGE = { cursor: null, limit: 60 };
 
 interface BagDialIn {
 	/** The bag's latest shots, oldest first. */
@@ -47,20 +45,8 @@ export const dialInQueries = queryApi.injectEndpoints({
 			}),
 			providesTags: [...HISTORY_TABLES, "setups"],
 		}),
-		/**
-		 * The account's best shot, else anyone's. An unrated shot is a candidate only while it is charted, because
-		 * compass marks have no index.
-		 */
 		findBestShot: build.query<Shot | null, string>({
-			queryFn: createQueryFn(async ({ bags, shots }, scope, bagId) => {
-				async function findAuthorBestShot(authorId?: string) {
-					const { items } = await shots.listShots(scope, { bagId, authorId }, CHARTED_SHOT_PAGE);
-					const topRatedId = await bags.findTopRatedShotId(scope, bagId, authorId);
-					const topRatedShot = topRatedId === null ? null : await shots.findShot(scope, topRatedId);
-					return findBestShot(topRatedShot ? [...items, topRatedShot] : items);
-				}
-				return (await findAuthorBestShot(scope.accountId)) ?? findAuthorBestShot();
-			}),
+			queryFn: createQueryFn(readBestShot),
 			providesTags: ["shots"],
 		}),
 		// Read once per form and untagged, so a sync never resizes the card above the inputs.

@@ -29,21 +29,17 @@ export const BagDetailHeader = memo(function BagDetailHeader({
 		<View style={styles.header}>
 			<BagSummaryCard bag={bag} today={today} />
 			{bag.status === "completed" && <VerdictCard bag={bag} />}
-			<CompleteBagPrompt bagId={bag.id} />
+			<CompleteBagPrompt bag={bag} />
 			<BagRecipes {...detail} />
-			{detail.dialIn.isSettled && (
-				<>
-					<BagDialInSection bag={bag} dialIn={detail.dialIn}>
-						<StockCard bag={bag} />
-					</BagDialInSection>
-					<DeferredContent>
-						<BagDetailsCard bag={bag} today={today} />
-						<BagActions bag={bag} today={today} />
-						{bag.photo && <RecordPhoto photo={bag.photo} label="Bag photo" />}
-						{bag.shotCount > 0 && <SectionHeading title={formatCount(bag.shotCount, "shot")} />}
-					</DeferredContent>
-				</>
-			)}
+			<BagDialInSection bag={bag} dialIn={detail.dialIn}>
+				<StockCard bag={bag} />
+			</BagDialInSection>
+			<DeferredContent>
+				<BagDetailsCard bag={bag} today={today} />
+				<BagActions bag={bag} today={today} />
+				{bag.photo && <RecordPhoto photo={bag.photo} label="Bag photo" />}
+				{bag.shotCount > 0 && <SectionHeading title={formatCount(bag.shotCount, "shot")} />}
+			</DeferredContent>
 		</View>
 	);
 });

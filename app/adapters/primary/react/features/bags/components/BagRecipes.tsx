@@ -13,7 +13,7 @@ import { RepeatShotButton } from "./RepeatShotButton";
 /** The latest recipe, followed by the best-rated one when that is another shot. */
 export function BagRecipes({
 	bag,
-	shots: [latestShot],
+	latestShot,
 	bestShot,
 	accountId,
 	setups,

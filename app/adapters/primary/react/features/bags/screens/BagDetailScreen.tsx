@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { describeShotChanges } from "@/app/adapters/primary/react/features/dialIn/shotChanges";
@@ -9,6 +8,7 @@ import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
+import { ErrorState } from "@/app/adapters/primary/react/ui/ErrorState";
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
@@ -16,7 +16,7 @@ import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
 
 import { BagDetailHeader } from "../components/BagDetailHeader";
 import { RowSeparator } from "../components/RowSeparator";
-import { type BagDetail, useBagDetail } from "../viewModels/useBagDetail";
+import { type BagDetail, useBagDetail, useBagShots } from "../viewModels/useBagDetail";
 
 export function BagDetailScreen({ route, navigation }: ScreenProps<"BagDetail">) {
 	const { bagId } = route.params;
@@ -36,39 +36,35 @@ export function BagDetailScreen({ route, navigation }: ScreenProps<"BagDetail">)
 			}
 		>
 			<QueryState query={query} errorTitle="This bag couldn’t be loaded">
-				{(detail) =>
-					detail ? (
-						<BagShotList detail={detail} onEndReached={query.loadNextPage} />
-					) : (
-						<DeletedRecordState noun="bag" />
-					)
-				}
+				{(detail) => (detail ? <BagShotList detail={detail} /> : <DeletedRecordState noun="bag" />)}
 			</QueryState>
 		</StackScreen>
 	);
 }
 
-function BagShotList({ detail, onEndReached }: { detail: BagDetail; onEndReached: () => void }) {
+function BagShotList({ detail }: { detail: BagDetail }) {
 	const today = useToday();
 	const temperatureUnit = useTemperatureUnit();
 	const { bottom } = useSafeAreaInsets();
-	// The rows start below the viewport, so they render after the complete header is on screen.
-	const isHeaderComplete = useDeferredValue(detail.dialIn.isSettled, false);
+	const { shots, loadNextPage, hasError, refetch } = useBagShots(detail.bag.id);
 	return (
 		<RecyclingList
-			data={isHeaderComplete ? detail.shots : []}
+			data={shots}
 			extraData={today}
 			keyExtractor={(shot) => shot.id}
 			renderItem={({ item: shot, index }) => (
 				<ShotRow
 					shot={shot}
 					title={formatDayAndTime(shot.pulled_at, today)}
-					caption={describeShotChanges(detail.shots[index + 1], shot, detail.equipment, temperatureUnit)}
+					caption={describeShotChanges(shots[index + 1], shot, detail.equipment, temperatureUnit)}
 				/>
 			)}
 			ListHeaderComponent={<BagDetailHeader detail={detail} today={today} />}
+			ListFooterComponent={
+				hasError ? <ErrorState title="Its shots couldn’t be loaded" onRetry={refetch} /> : null
+			}
 			ItemSeparatorComponent={RowSeparator}
-			onEndReached={onEndReached}
+			onEndReached={loadNextPage}
 			onEndReachedThreshold={2}
 			// By default the list scrolls to keep its first row still when the header's height changes.
 			maintainVisibleContentPosition={{ disabled: true }}

@@ -1,3 +1,4 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useMemo } from "react";
 
 import {
@@ -5,58 +6,33 @@ import {
 	useBagDialIn,
 } from "@/app/adapters/primary/react/features/dialIn/viewModels/useBagDialIn";
 import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useIsPainted } from "@/app/adapters/primary/react/hooks/useIsPainted";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
 import { selectSession } from "@/app/core/account/account.selector";
-import type { Bag } from "@/app/core/bags/bags.gateway";
-import { bagQueries } from "@/app/core/bags/bags.queries";
-import { dialInQueries } from "@/app/core/dialIn/dialIn.queries";
-import type { Equipment, Setup } from "@/app/core/equipment/equipment.gateway";
-import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
-import type { Shot } from "@/app/core/shots/shots.gateway";
+import { bagDetailQueries, type BagWithRecipes } from "@/app/core/bags/bagDetail.queries";
 import { shotQueries } from "@/app/core/shots/shots.queries";
-import { stockQueries } from "@/app/core/stock/stock.queries";
 
-export interface BagDetail {
-	bag: Bag;
-	/** The loaded pages, newest first. */
-	shots: Shot[];
-	bestShot: Shot | null;
+export interface BagDetail extends BagWithRecipes {
 	accountId: string | undefined;
-	setups: Setup[];
-	equipment: Equipment[];
-	/** Does not delay the cards above it. Those below it render once it has settled. */
 	dialIn: BagDialInState;
 }
 
-/** `data` is undefined until every query has loaded, so that the layout never shifts. It is null for a deleted bag. */
+/** `data` is undefined until the advice has settled too, so that the layout never shifts. It is null for a deleted bag. */
 export function useBagDetail(bagId: string) {
 	const accountId = useAppSelector(selectSession)?.user.id;
-	const bagQuery = bagQueries.useFindBagQuery(bagId);
-	const shotsQuery = shotQueries.useListShotsInfiniteQuery({ bagId });
-	const bestShotQuery = dialInQueries.useFindBestShotQuery(bagId);
-	const setupsQuery = equipmentQueries.useListSetupsQuery();
-	const equipmentQuery = equipmentQueries.useListEquipmentQuery();
-	// Queued ahead of the dial-in, so that the Stock card has its rows before the cards below it render.
-	stockQueries.useListCoffeeUsesInfiniteQuery(bagId);
+	const { currentData: bagWithRecipes, error, refetch } = bagDetailQueries.useFindBagWithRecipesQuery(bagId);
 	const dialIn = useBagDialIn(bagId);
-	const queries = [bagQuery, shotsQuery, bestShotQuery, setupsQuery, equipmentQuery];
+	const data = useMemo(
+		(): BagDetail | null | undefined =>
+			dialIn.isSettled ? bagWithRecipes && { ...bagWithRecipes, accountId, dialIn } : undefined,
+		[bagWithRecipes, accountId, dialIn],
+	);
+	return { data, error, refetch };
+}
 
-	const { items: shots, loadNextPage } = usePagedItems(shotsQuery);
-	const bag = bagQuery.data;
-	const bestShot = bestShotQuery.data;
-	const setups = setupsQuery.data;
-	const equipment = equipmentQuery.data;
-
-	const data = useMemo((): BagDetail | null | undefined => {
-		if (bag === null) return null;
-		if (!bag || !shots || !setups || !equipment || bestShot === undefined) return undefined;
-		return { bag, shots, bestShot, accountId, setups, equipment, dialIn };
-	}, [bag, shots, bestShot, accountId, setups, equipment, dialIn]);
-
-	return {
-		data,
-		error: queries.find((query) => query.isError)?.error,
-		refetch: () => queries.forEach((query) => query.refetch()),
-		loadNextPage,
-	};
+/** The rows start below the viewport, so they load after the first paint. */
+export function useBagShots(bagId: string) {
+	const query = shotQueries.useListShotsInfiniteQuery(useIsPainted(true) ? { bagId } : skipToken);
+	const { items: shots = [], loadNextPage } = usePagedItems(query);
+	return { shots, loadNextPage, hasError: query.isError, refetch: query.refetch };
 }

@@ -1,4 +1,5 @@
 import { CompleteBagPrompt } from "@/app/adapters/primary/react/features/bags/components/CompleteBagPrompt";
+import { useBag } from "@/app/adapters/primary/react/features/bags/viewModels/useBag";
 import { ShotCurveCard } from "@/app/adapters/primary/react/features/curves/components/ShotCurveCard";
 import { AdviceErrorBanner } from "@/app/adapters/primary/react/features/dialIn/components/AdviceErrorBanner";
 import { NextShotCard } from "@/app/adapters/primary/react/features/dialIn/components/NextShotCard";
@@ -47,6 +48,7 @@ function ShotDetail({ shot }: { shot: Shot }) {
 function AdviceAndFollowingSections({ shot }: { shot: Shot }) {
 	const navigation = useStackNavigation();
 	const { suggestion, hasError, isSettled, refetch } = useShotSuggestion(shot.id);
+	const bag = useBag(shot.bag_id);
 	if (!isSettled) return null;
 	return (
 		<>
@@ -54,7 +56,7 @@ function AdviceAndFollowingSections({ shot }: { shot: Shot }) {
 			{suggestion && suggestion.kind !== "recordTaste" && (
 				<NextShotCard bagId={shot.bag_id} suggestion={suggestion} />
 			)}
-			<CompleteBagPrompt bagId={shot.bag_id} />
+			{bag && <CompleteBagPrompt bag={bag} />}
 			<DeferredContent>
 				{shot.curve && <ShotCurveCard shot={shot} />}
 				<ShotActions shot={shot} />
