@@ -11,7 +11,7 @@ export function registerShotPrefetchListener(startListening: StartListening): vo
 		actionCreator: sessionOpened,
 		effect: (_action, { dispatch }) => {
 			void dispatch(upNextQueries.endpoints.findUpNext.initiate(null, { subscribe: false }));
-			dispatch(prefetchShots({}));
+			void dispatch(prefetchShots({}));
 			void dispatch(shotQueries.endpoints.listAuthorIds.initiate(undefined, { subscribe: false }));
 		},
 	});

@@ -1,9 +1,15 @@
+import { bagQueries } from "@/app/core/bags/bags.queries";
 import type { AppThunk } from "@/app/store/types";
 
 import type { ShotFilter } from "../shots.gateway";
 import { shotQueries } from "../shots.queries";
 
-/** Starts reading the first page of `filter`, so that the database works while React renders. */
-export function prefetchShots(filter: ShotFilter): AppThunk {
-	return (dispatch) => void dispatch(shotQueries.endpoints.listShots.initiate(filter, { subscribe: false }));
+/** Caches the first page of `filter`, and the bag that labels it. Never rejects. */
+export function prefetchShots(filter: ShotFilter): AppThunk<Promise<void>> {
+	return async (dispatch) => {
+		await Promise.all([
+			dispatch(shotQueries.endpoints.listShots.initiate(filter, { subscribe: false })),
+			filter.bagId && dispatch(bagQueries.endpoints.findBag.initiate(filter.bagId, { subscribe: false })),
+		]);
+	};
 }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { PhotoImage } from "@/app/adapters/primary/react/features/photos/components/PhotoImage";
 import { SyncStatusPill } from "@/app/adapters/primary/react/features/sync/components/SyncStatusPill";
 import { CompassDot } from "@/app/adapters/primary/react/features/taste/components/CompassDot";
-import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Icon } from "@/app/adapters/primary/react/ui/Icon";
@@ -16,6 +15,7 @@ import { formatDecimal } from "@/contract/decimal";
 import { formatRatio } from "@/contract/ratio";
 
 import { formatRating } from "../formatRating";
+import { useOpenShot } from "../viewModels/useOpenShot";
 import { ExcerptText } from "./ExcerptText";
 
 interface ShotRowProps {
@@ -25,7 +25,7 @@ interface ShotRowProps {
 }
 
 export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowProps) {
-	const navigation = useStackNavigation();
+	const openShot = useOpenShot(shot);
 	const { photo, rating, excerpt } = shot;
 	const excerptText = excerpt && excerpt.before + excerpt.match + excerpt.after;
 	const isTitleMatch = excerptText === title;
@@ -52,7 +52,7 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 		<Card
 			testID="shot-row"
 			aria-label={labelParts.filter(Boolean).join(", ")}
-			onPress={() => navigation.navigate("ShotDetail", { shotId: shot.id })}
+			onPress={openShot}
 			style={styles.row}
 		>
 			<CompassDot point={point} />

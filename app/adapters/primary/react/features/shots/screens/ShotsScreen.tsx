@@ -4,16 +4,19 @@ import { FirstSyncGate } from "@/app/adapters/primary/react/features/sync/compon
 import { SyncBanner } from "@/app/adapters/primary/react/features/sync/components/SyncBanner";
 import { UpNextSection } from "@/app/adapters/primary/react/features/upNext/components/UpNextSection";
 import { useIsUpNextPending } from "@/app/adapters/primary/react/features/upNext/viewModels/useUpNext";
+import { useIsPainted } from "@/app/adapters/primary/react/hooks/useIsPainted";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { EmptyListView } from "@/app/adapters/primary/react/ui/EmptyListView";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { ErrorState } from "@/app/adapters/primary/react/ui/ErrorState";
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
+import { usePreloadSearchSheet } from "@/app/adapters/primary/react/ui/picker/SearchSheetProvider";
 import { SearchField } from "@/app/adapters/primary/react/ui/SearchField";
 import { TabScreen } from "@/app/adapters/primary/react/ui/TabScreen";
 import { useHasLargeText } from "@/app/adapters/primary/react/ui/useHasLargeText";
 import { TEXT_LIMITS } from "@/contract/limits";
 
+import { ShotFormPreloader } from "../components/form/ShotFormPreloader";
 import { DraftBanner } from "../components/list/DraftBanner";
 import { NoShotsState } from "../components/list/NoShotsState";
 import { ShotFilterChips } from "../components/list/ShotFilterChips";
@@ -22,11 +25,14 @@ import { useShotList } from "../viewModels/useShotList";
 
 export function ShotsScreen() {
 	const navigation = useStackNavigation();
-	const { filter, isFiltered, updateFilter, clearFilter, shotsQuery, loadNextPage } = useShotList();
+	const { filter, isFiltered, updateFilter, setSearchQuery, clearFilter, shotsQuery, loadNextPage } =
+		useShotList();
 	const [isSearchOpen, setIsSearchOpen] = useState(false);
 	const [chosenBagId, setChosenBagId] = useState<string | null>(null);
 	const isJournalEmpty = shotsQuery.data?.length === 0 && !isFiltered;
 	const isUpNextPending = useIsUpNextPending(chosenBagId);
+	const isPainted = useIsPainted(shotsQuery.data !== undefined && !isUpNextPending);
+	usePreloadSearchSheet(isPainted);
 	// The first run and large text fill the screen's width, so a floating button would cover them.
 	const hasHeaderButton = useHasLargeText() || isJournalEmpty;
 	const hasFloatingButton = !hasHeaderButton && Boolean(shotsQuery.data?.length ?? shotsQuery.error);
@@ -39,7 +45,7 @@ export function ShotsScreen() {
 	const filterChips = <ShotFilterChips filter={filter} onChange={updateFilter} />;
 
 	function toggleSearch() {
-		if (filter.searchQuery) updateFilter({ searchQuery: undefined });
+		if (filter.searchQuery) setSearchQuery(undefined);
 		setIsSearchOpen(!isSearchOpen);
 	}
 
@@ -105,13 +111,14 @@ export function ShotsScreen() {
 					placeholder="Bags, descriptors and notes"
 					maxLength={TEXT_LIMITS.name}
 					value={filter.searchQuery ?? ""}
-					onChangeText={(searchQuery) => updateFilter({ searchQuery })}
+					onChangeText={setSearchQuery}
 				/>
 			)}
 			<SyncBanner />
 			<DraftBanner />
 			{isFiltered && !shotsQuery.data?.length && filterChips}
 			{renderShots()}
+			{isPainted && <ShotFormPreloader />}
 		</TabScreen>
 	);
 }

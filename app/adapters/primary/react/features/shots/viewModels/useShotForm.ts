@@ -7,7 +7,7 @@ import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useS
 import { useDiscardGuard } from "@/app/adapters/primary/react/ui/useDiscardGuard";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { hasUnsavedChanges, type ShotDraft } from "@/app/core/shots/shotDraft";
-import { shotQueries } from "@/app/core/shots/shots.queries";
+import { prefetchShotDetail } from "@/app/core/shots/usecases/prefetchShotDetail";
 import { saveShot } from "@/app/core/shots/usecases/saveShot";
 import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
 
@@ -22,7 +22,6 @@ export function useShotForm(draft: ShotDraft) {
 	const navigation = useStackNavigation();
 	const discardStoredDraft = useDiscardDraft();
 	const editor = useShotEditor(draft);
-	const [loadShot] = shotQueries.endpoints.findShot.useLazyQuerySubscription();
 	const [isDirty, setIsDirty] = useState(() => hasUnsavedChanges(draft));
 	// A change that arrives after Save or Discard must not store the draft again.
 	const isClosedRef = useRef(false);
@@ -47,11 +46,14 @@ export function useShotForm(draft: ShotDraft) {
 
 	const guard = useDiscardGuard(isDirty, { onDiscard: discardDraft });
 
-	async function saveValidShot() {
+	async function saveValidShot(bagId: string) {
 		isClosedRef.current = true;
 		try {
-			// The database runs requests in order, so Shot detail's read follows the write and precedes every refresh.
-			await Promise.all([dispatch(saveShot(editor.getDraft())), loadShot(draft.shotId)]);
+			// The database runs requests in order, so Shot detail's reads follow the write and precede every refresh.
+			await Promise.all([
+				dispatch(saveShot(editor.getDraft())),
+				dispatch(prefetchShotDetail(draft.shotId, bagId)),
+			]);
 		} catch (error) {
 			isClosedRef.current = false;
 			throw error;
@@ -64,7 +66,10 @@ export function useShotForm(draft: ShotDraft) {
 	const save = useAsyncAction(async () => {
 		await editor.waitForSelections();
 		if (isClosedRef.current) return;
-		await editor.form.handleSubmit(saveValidShot)();
+		const { data: fields } = editor.schema.safeParse(editor.form.getValues());
+		// handleSubmit re-renders every input, so it runs only to show the errors.
+		if (fields) await saveValidShot(fields.bag_id);
+		else await editor.form.handleSubmit(() => undefined)();
 	}, SAVE_FAILURE_MESSAGE);
 
 	return {

@@ -23,16 +23,23 @@ export function useShotList() {
 	// The rows of the previous filter stay while the next ones load. Its empty state would be wrong.
 	const isPreviousResultUsable = !query.error && items?.length !== 0;
 
-	function updateFilter(changes: ShotFilter) {
-		const nextFilter = { ...filter, ...changes };
-		dispatch(prefetchShots(trimSearchQuery(nextFilter)));
-		setFilter(nextFilter);
+	/** Waits for the rows, so that the list is laid out once and never shows old rows under a new chip. */
+	async function updateFilter(changes: ShotFilter) {
+		await dispatch(prefetchShots({ ...queryFilter, ...changes }));
+		setFilter((currentFilter) => ({ ...currentFilter, ...changes }));
+	}
+
+	/** Does not wait, since the search field shows this text. */
+	function setSearchQuery(searchQuery: string | undefined) {
+		void dispatch(prefetchShots(trimSearchQuery({ ...filter, searchQuery })));
+		setFilter({ ...filter, searchQuery });
 	}
 
 	return {
 		filter,
 		isFiltered: Boolean(filter.bagId ?? filter.setupId ?? filter.authorId ?? queryFilter.searchQuery),
 		updateFilter,
+		setSearchQuery,
 		clearFilter: () => setFilter({}),
 		shotsQuery: {
 			data: query.currentData || isPreviousResultUsable ? items : undefined,

@@ -1,7 +1,8 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
 import { addBag, addShot } from "@/test/support/app/journalActions";
+import { recordIdleCallbacks } from "@/test/support/app/recordIdleCallbacks";
 import { renderApp } from "@/test/support/app/renderApp";
 import { fillField, pressButton } from "@/test/support/app/screenActions";
 import { editDraft, openDraft } from "@/test/support/app/shotFormActions";
@@ -49,4 +50,27 @@ it("offers an unfinished shot under the date that it will be saved with", async 
 	await app.store.dispatch(storeShotDraft(editDraft(await openDraft(app), { interruptedAt })));
 	await renderApp(app);
 	expect(await screen.findByText(/^Unfinished shot · .*8 Mar.*8:15$/)).toBeOnTheScreen();
+});
+
+describe("while idle", () => {
+	const queryDoseInput = () => screen.queryByLabelText("Dose", { includeHiddenElements: true });
+	let runIdleCallbacks: () => Promise<void>;
+
+	beforeEach(async () => {
+		runIdleCallbacks = recordIdleCallbacks();
+		await renderApp(app);
+		await waitFor(() => expect(requestIdleCallback).toHaveBeenCalled());
+		await runIdleCallbacks();
+	});
+
+	afterEach(() => jest.restoreAllMocks());
+
+	it("renders the shot form", () => {
+		expect(queryDoseInput()).not.toBeNull();
+	});
+
+	it("unmounts the preloaded shot form", async () => {
+		await runIdleCallbacks();
+		expect(queryDoseInput()).toBeNull();
+	});
 });

@@ -24,8 +24,8 @@ export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor:
 			<BagAndSetupSection editor={editor} />
 			<RecipeWithSuggestion editor={editor} />
 			<SectionHeading title="Taste" />
-			<CompassInput editor={editor} />
 			<DeferredContent>
+				<CompassInput editor={editor} />
 				<DescriptorInput editor={editor} />
 				<RatingInput editor={editor} />
 				{/* Below the taste inputs, so that a change in its height moves none of them. */}
