@@ -8,6 +8,7 @@ import type {
 	ClockGateway,
 	IdGateway,
 	LocaleGateway,
+	RuntimeGateway,
 	ScreenLockGateway,
 	ShareSheetGateway,
 	SystemSettingsGateway,
@@ -41,6 +42,7 @@ export interface DeviceGateways {
 	locale: LocaleGateway;
 	attachmentFiles: AttachmentFilesGateway;
 	photoPicker: PhotoPickerGateway;
+	runtime: RuntimeGateway;
 	screenLock: ScreenLockGateway;
 	sessionStorage: SessionStorageGateway;
 	shareSheet: ShareSheetGateway;

@@ -34,6 +34,8 @@ export function createBrowserGateways(): DeviceGateways {
 			// A browser holds the picked photo in memory.
 			deleteTemporaryFiles: async () => {},
 		},
+		// A browser's `Date` follows the system's time zone.
+		runtime: { isTimeZoneStale: () => false, reloadApp: async () => location.reload() },
 		sessionStorage: {
 			readSession: async () => localStorage.getItem(STORAGE_KEYS.session),
 			writeSession: async (session) => localStorage.setItem(STORAGE_KEYS.session, session),

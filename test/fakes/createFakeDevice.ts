@@ -38,6 +38,16 @@ export function createFakeDevice() {
 				}
 			},
 		},
+		runtime: {
+			hasTimeZoneChanged: false,
+			reloadCount: 0,
+			isTimeZoneStale() {
+				return this.hasTimeZoneChanged;
+			},
+			async reloadApp() {
+				this.reloadCount += 1;
+			},
+		},
 		screenLock: {
 			isPrevented: false,
 			preventScreenLock() {

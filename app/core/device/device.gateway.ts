@@ -14,6 +14,13 @@ export interface LocaleGateway {
 	getCurrencyCode(): string | null;
 }
 
+export interface RuntimeGateway {
+	/** True when `Date` still uses a time zone that the system has left. */
+	isTimeZoneStale(): boolean;
+	/** Replaces the JavaScript runtime, within the same process. */
+	reloadApp(): Promise<void>;
+}
+
 export interface SystemSettingsGateway {
 	openAppSettings(): Promise<void>;
 }

@@ -18,6 +18,8 @@ import type {
 export interface DatabaseGateway {
 	/** Opens and migrates the account's database, and closes the previous one. */
 	openDatabase(accountId: string): Promise<void>;
+	/** Closes the open database, after the operations that are already queued. */
+	closeDatabase(): Promise<void>;
 	deleteDatabase(accountId: string): Promise<void>;
 }
 

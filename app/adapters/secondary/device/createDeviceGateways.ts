@@ -1,5 +1,6 @@
 import type { DeviceGateways } from "@/app/store/gateways";
 
+import { createExpoRuntime } from "./createExpoRuntime";
 import { expoClipboard } from "./expoClipboard";
 import { expoDocuments } from "./expoDocuments";
 import { expoAttachmentFiles } from "./expoAttachmentFiles";
@@ -23,6 +24,7 @@ export function createDeviceGateways(): DeviceGateways {
 		locale: expoLocale,
 		attachmentFiles: expoAttachmentFiles,
 		photoPicker: expoPhotoPicker,
+		runtime: createExpoRuntime(),
 		screenLock: expoScreenLock,
 		sessionStorage: secureSessionStorage,
 		shareSheet: systemShareSheet,

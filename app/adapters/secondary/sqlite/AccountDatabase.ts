@@ -53,6 +53,10 @@ export class AccountDatabase implements DatabaseGateway {
 		});
 	}
 
+	closeDatabase(): Promise<void> {
+		return this.enqueueWrite(() => this.closeCurrentConnection());
+	}
+
 	deleteDatabase(accountId: string): Promise<void> {
 		return this.enqueueWrite(async () => {
 			if (this.current?.accountId === accountId) await this.closeCurrentConnection();

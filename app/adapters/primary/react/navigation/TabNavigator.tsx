@@ -5,6 +5,7 @@ import { EquipmentScreen } from "@/app/adapters/primary/react/features/equipment
 import { InsightsScreen } from "@/app/adapters/primary/react/features/insights/screens/InsightsScreen";
 import { SettingsScreen } from "@/app/adapters/primary/react/features/settings/screens/SettingsScreen";
 import { ShotsScreen } from "@/app/adapters/primary/react/features/shots/screens/ShotsScreen";
+import { useTimeZoneReload } from "@/app/adapters/primary/react/hooks/useTimeZoneReload";
 
 import { renderScreenBoundary } from "./renderScreenBoundary";
 import type { TabRoutes } from "./routes";
@@ -17,6 +18,8 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+	// Every form, timer and import is a screen above the tabs.
+	useTimeZoneReload();
 	return (
 		<Tabs.Navigator
 			tabBar={renderTabBar}

@@ -1,7 +1,9 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 import * as sheets from "@/app/adapters/primary/react/ui/SheetProvider";
 import { renderApp } from "@/test/support/app/renderApp";
+import { pressButton, pressTab } from "@/test/support/app/screenActions";
 import { createTestGateways } from "@/test/support/app/startTestApp";
 
 it("opens on Shots when a session is stored", async () => {
@@ -23,6 +25,38 @@ it("opens the journal on Retry once the database is readable", async () => {
 	environment.sqliteDriver.failingStatement = null;
 	await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
 	expect(await screen.findByRole("heading", { name: "Shots" })).toBeOnTheScreen();
+});
+
+describe("in another time zone", () => {
+	let environment: ReturnType<typeof createTestGateways>;
+
+	beforeEach(async () => {
+		jest.mocked(AppState.addEventListener).mockClear();
+		environment = createTestGateways();
+		await renderApp(environment);
+	});
+
+	async function resumeInOtherTimeZone() {
+		environment.device.runtime.hasTimeZoneChanged = true;
+		const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+		const activeCalls = calls.filter((_, index) => results[index]!.value.remove.mock.calls.length === 0);
+		await act(async () => activeCalls.forEach(([, listener]) => listener("active")));
+	}
+
+	it("the app reloads on its return to a tab", async () => {
+		await resumeInOtherTimeZone();
+		await waitFor(() => expect(environment.device.runtime.reloadCount).toBe(1));
+	});
+
+	it("the app reloads only once an open screen is closed", async () => {
+		await pressTab("Settings");
+		await pressButton(/^Import/);
+		await resumeInOtherTimeZone();
+		expect(environment.device.runtime.reloadCount).toBe(0);
+
+		await pressButton("Back");
+		await waitFor(() => expect(environment.device.runtime.reloadCount).toBe(1));
+	});
 });
 
 describe("the log", () => {
