@@ -1,5 +1,4 @@
 const DEVICE_ADAPTER_SPECS = "<rootDir>/test/app/adapters/secondary/device/";
-const UNREF_TIMERS = "<rootDir>/test/support/jest/unrefTimers.ts";
 
 /** Specs of device adapters and of code that branches on `Platform.OS`. They run for iOS and for Android. */
 const PLATFORM_SPECS = [
@@ -7,7 +6,7 @@ const PLATFORM_SPECS = [
 	"<rootDir>/test/app/**/{GrindInput,NativeDatePicker,Sheet,productionEntry}.spec.tsx",
 ];
 
-/** Packages that ship ES modules, JSX or Flow, and therefore need Babel. Each name is a prefix. */
+/** Packages that ship ES modules, JSX or Flow, and therefore need a transform. Each name is a prefix. */
 const UNTRANSPILED_PACKAGES = [
 	"@expo",
 	"@gorhom",
@@ -31,7 +30,44 @@ const UNTRANSPILED_PACKAGES = [
 	"uuid",
 ];
 
-const rootAlias = { "^@/(.*)$": "<rootDir>/$1" };
+/** Packages that need babel-preset-expo's plugins, for worklets or `process.env.EXPO_OS`. SWC is much faster. */
+const BABEL_PACKAGES = ["@?expo[^/]*", "@gorhom/bottom-sheet", "react-native-zoom-toolkit"];
+
+/** Jest's sandbox intercepts each read of a global, which is slow. It passes these to modules as arguments. */
+const INJECTED_GLOBALS = [
+	"Array",
+	"Error",
+	"JSON",
+	"Map",
+	"Math",
+	"Number",
+	"Object",
+	"Reflect",
+	"Set",
+	"String",
+];
+
+const ROOT_ALIAS = { "^@/(.*)$": "<rootDir>/$1" };
+
+function getSetupFiles(...names) {
+	return names.map((name) => `<rootDir>/test/support/jest/${name}.ts`);
+}
+
+function createSwcTransform(parser) {
+	return [
+		"@swc/jest",
+		{
+			jsc: {
+				target: "es2022",
+				parser,
+				// In Flow, a class field without a value only declares a type.
+				transform: { react: { runtime: "automatic" }, useDefineForClassFields: parser?.syntax !== "flow" },
+			},
+			// Evaluates a module at its first use, as Metro's inline requires do, so a spec loads only what it runs.
+			module: { lazy: { patterns: ["."] } },
+		},
+	];
+}
 
 function createNodeProject(displayName, directories) {
 	return {
@@ -39,17 +75,21 @@ function createNodeProject(displayName, directories) {
 		testEnvironment: "node",
 		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.spec.ts`),
 		testPathIgnorePatterns: [DEVICE_ADAPTER_SPECS],
-		setupFilesAfterEnv: [UNREF_TIMERS],
-		transform: { "\\.m?[jt]sx?$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+		setupFilesAfterEnv: getSetupFiles("unrefTimers", "failOnConsoleOutput"),
+		transform: { "\\.m?[jt]sx?$": createSwcTransform() },
 		transformIgnorePatterns: ["/node_modules/(?!(d3-array|dom[a-z-]+|entities|htmlparser2|internmap|uuid)/)"],
-		moduleNameMapper: rootAlias,
+		sandboxInjectedGlobals: INJECTED_GLOBALS,
+		moduleNameMapper: ROOT_ALIAS,
 	};
 }
 
 function createPhoneProject(platform, testMatch) {
-	const babel = [
+	const babelTransform = [
 		"babel-jest",
-		{ presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
+		{
+			presets: [["babel-preset-expo", { lazyImports: true }]],
+			caller: { name: "metro", bundler: "jest", engine: "hermes", platform },
+		},
 	];
 	return {
 		displayName: platform,
@@ -57,13 +97,27 @@ function createPhoneProject(platform, testMatch) {
 		testMatch,
 		resolver: "react-native-worklets/jest/resolver",
 		setupFiles: ["react-native-gesture-handler/jestSetup"],
-		setupFilesAfterEnv: [UNREF_TIMERS, "<rootDir>/test/support/jest/setUpPhone.ts"],
-		transform: { "\\.[jt]sx?$": babel, "\\.mjs$": babel },
+		setupFilesAfterEnv: getSetupFiles("unrefTimers", "unmountAfterEach", "setUpPhone", "failOnConsoleOutput"),
+		// The first matching pattern applies.
+		transform: {
+			[`/node_modules/(${BABEL_PACKAGES.join("|")})/.+\\.[jt]sx?$`]: babelTransform,
+			"/node_modules/@?react-native/.+\\.js$": createSwcTransform({
+				syntax: "flow",
+				jsx: true,
+				all: true,
+				enums: true,
+				components: true,
+				patternMatching: true,
+			}),
+			"\\.m?js$": createSwcTransform({ syntax: "ecmascript", jsx: true }),
+			"\\.tsx?$": createSwcTransform(),
+		},
 		transformIgnorePatterns: [
 			`/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
 			"/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/",
 		],
-		moduleNameMapper: { ...rootAlias, "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts" },
+		sandboxInjectedGlobals: INJECTED_GLOBALS,
+		moduleNameMapper: { ...ROOT_ALIAS, "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts" },
 	};
 }
 

@@ -1,4 +1,5 @@
 import { act, render, screen } from "@testing-library/react-native";
+import { registerRootComponent } from "expo";
 import type { ComponentType } from "react";
 import { AppRegistry } from "react-native";
 
@@ -11,6 +12,10 @@ import { renderApp } from "@/test/support/app/renderApp";
 import { pressTab } from "@/test/support/app/screenActions";
 import { buildSession, startTestApp } from "@/test/support/app/startTestApp";
 
+jest.mock("expo", () => {
+	const expo = jest.requireActual("expo");
+	return { ...expo, registerRootComponent: jest.fn(expo.registerRootComponent) };
+});
 jest.mock("expo-constants", () => ({ expoConfig: { extra: { apiUrl: "https://api.example.com" } } }));
 jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null, deleteItemAsync: async () => {} }));
 jest.mock("expo-sqlite", () => ({}));
@@ -102,11 +107,9 @@ async function expectHeading(name: string) {
 }
 
 it("registers an app that opens on Sign-in at its first launch", async () => {
-	const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
-
 	jest.requireActual("@/index");
-	const [, getRootComponent] = registerComponent.mock.calls.find(([appKey]) => appKey === "main")!;
-	const App = getRootComponent();
+	expect(AppRegistry.getAppKeys()).toContain("main");
+	const App = jest.mocked(registerRootComponent).mock.lastCall![0] as ComponentType;
 	render(<App />);
 
 	expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();

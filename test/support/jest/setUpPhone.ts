@@ -4,6 +4,9 @@ import type { AppStore } from "@/app/store/createStore";
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React captures a stack trace for each element, and Jest raises the limit from this default to 100 frames.
+Error.stackTraceLimit = 10;
+
 jest.mock("@react-native-community/datetimepicker", () => ({
 	__esModule: true,
 	default: jest.fn(() => null),

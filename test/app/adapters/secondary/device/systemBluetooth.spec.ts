@@ -1,14 +1,11 @@
 import { EventEmitter } from "node:events";
 
-import { PermissionsAndroid, Platform } from "react-native";
+import { NativeModules, PermissionsAndroid, Platform } from "react-native";
 
 import { systemBluetooth } from "@/app/adapters/secondary/device/systemBluetooth";
 
 // The library's JavaScript runs unmocked, over `nativeModule`.
-jest.mock("react-native-ble-manager", () => {
-	jest.requireActual("react-native").NativeModules.BleManager = {};
-	return jest.requireActual("react-native-ble-manager");
-});
+NativeModules.BleManager = {};
 
 const LONG_UUID = "0000FFF4-0000-1000-8000-00805F9B34FB";
 const events = new EventEmitter();
@@ -42,7 +39,7 @@ function mockNativeModule(state = "on") {
 		onDisconnectPeripheral: mockEvent("disconnection"),
 		onDidUpdateValueForCharacteristic: mockEvent("value"),
 	};
-	Object.assign(jest.requireActual("react-native").NativeModules.BleManager, nativeModule);
+	Object.assign(NativeModules.BleManager, nativeModule);
 	return nativeModule;
 }
 
