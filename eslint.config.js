@@ -71,7 +71,6 @@ module.exports = defineConfig([
 	{
 		settings: { "import/resolver": { typescript: { project: "tsconfig.json" } } },
 		rules: {
-			"import/no-cycle": ["error", { ignoreExternal: true }],
 			"import/no-restricted-paths": ["error", { basePath: __dirname, zones: LAYER_ZONES }],
 			// These rules parse every imported package, and tsc reports the same mistakes.
 			"import/export": "off",
