@@ -2,8 +2,7 @@ import type { TestApp } from "@/test/support/app/startTestApp";
 import { type TestAccount } from "@/test/support/server/accounts";
 import { backUpTeams } from "@/test/support/server/teamBackup";
 import type { TestServer } from "@/test/support/server/testServer";
-import { registerServerHooks } from "@/test/support/sync/serverFixture";
-import { startSharedJournal } from "@/test/support/sync/startSharedJournal";
+import { OWNER_LEAD_MS, registerSharedJournalHooks } from "@/test/support/sync/sharedJournalFixture";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
 import { listEditorIds } from "@/contract/conflicts";
 import { dismissAllConflicts, listConflicts, restoreFirstConflict } from "@/test/support/app/reviewActions";
@@ -17,27 +16,15 @@ import { syncInOrder } from "@/test/support/app/syncActions";
 
 let server: TestServer;
 let owner: TestAccount;
-registerServerHooks((fixture) => ({ server, owner } = fixture));
-
 let member: TestAccount;
 let ownerPhone: TestApp;
 let memberPhone: TestApp;
 let bagId: string;
 let shotId: string;
 
-// The owner's clock is ahead, so the owner's edit wins.
-const OWNER_LEAD_MS = 60_000;
-
-beforeEach(async () => {
-	({ member, ownerPhone, memberPhone, bagId, shotId } = await startSharedJournal(server, owner));
+const { syncOwnerFirst, syncMemberFirst, syncOrders } = registerSharedJournalHooks((fixture) => {
+	({ server, owner, member, ownerPhone, memberPhone, bagId, shotId } = fixture);
 });
-
-const syncOwnerFirst = () => syncInOrder(ownerPhone, memberPhone, ownerPhone);
-const syncMemberFirst = () => syncInOrder(memberPhone, ownerPhone, memberPhone);
-const SYNC_ORDERS = [
-	{ order: "first", syncPhones: syncMemberFirst },
-	{ order: "last", syncPhones: syncOwnerFirst },
-];
 
 async function editConcurrently(memberChanges: Partial<ShotFields>, ownerChanges: Partial<ShotFields>) {
 	await editRecord(memberPhone, "shots", shotId, memberChanges);
@@ -52,7 +39,7 @@ async function countConflicts() {
 	};
 }
 
-describe.each(SYNC_ORDERS)("a member's note that syncs $order and loses to a rating", ({ syncPhones }) => {
+describe.each(syncOrders)("a member's note that syncs $order and loses to a rating", ({ syncPhones }) => {
 	beforeEach(async () => {
 		await editConcurrently({ notes: "Jammy" }, { rating: 5 });
 		await syncPhones();
@@ -129,7 +116,7 @@ describe("a member's conflict that the owner dismissed before a server restore",
 		await restoreBackup();
 	});
 
-	it.each(SYNC_ORDERS)("stays when the member syncs $order", async ({ syncPhones }) => {
+	it.each(syncOrders)("stays when the member syncs $order", async ({ syncPhones }) => {
 		await syncPhones();
 		expect((await countConflicts()).member).toBe(1);
 	});

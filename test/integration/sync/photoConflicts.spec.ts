@@ -1,8 +1,7 @@
 import type { TestApp } from "@/test/support/app/startTestApp";
 import { createTestAccount, type TestAccount } from "@/test/support/server/accounts";
 import type { TestServer } from "@/test/support/server/testServer";
-import { registerServerHooks } from "@/test/support/sync/serverFixture";
-import { startSharedJournal } from "@/test/support/sync/startSharedJournal";
+import { OWNER_LEAD_MS, registerSharedJournalHooks } from "@/test/support/sync/sharedJournalFixture";
 import { bagFormSchema, buildBagEditValues } from "@/app/core/bags/bagForm";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { saveBag } from "@/app/core/bags/usecases/saveBag";
@@ -21,27 +20,15 @@ import { readImageWidth } from "@/test/support/upgrade/readJournal";
 
 let server: TestServer;
 let owner: TestAccount;
-registerServerHooks((fixture) => ({ server, owner } = fixture));
-
 let member: TestAccount;
 let ownerPhone: TestApp;
 let memberPhone: TestApp;
 let bagId: string;
 let shotId: string;
 
-// The owner's clock is ahead, so the owner's edit wins.
-const OWNER_LEAD_MS = 60_000;
-
-beforeEach(async () => {
-	({ member, ownerPhone, memberPhone, bagId, shotId } = await startSharedJournal(server, owner));
+const { syncOwnerFirst, syncMemberFirst, syncOrders } = registerSharedJournalHooks((fixture) => {
+	({ server, owner, member, ownerPhone, memberPhone, bagId, shotId } = fixture);
 });
-
-const syncOwnerFirst = () => syncInOrder(ownerPhone, memberPhone, ownerPhone);
-const syncMemberFirst = () => syncInOrder(memberPhone, ownerPhone, memberPhone);
-const SYNC_ORDERS = [
-	{ order: "first", syncPhones: syncMemberFirst },
-	{ order: "last", syncPhones: syncOwnerFirst },
-];
 
 /** The widths tell the photos apart. */
 const MEMBER_WIDTH = 16;
@@ -69,7 +56,7 @@ describe.each([
 	{ change: "removal", makeChange: () => setPhoto(ownerPhone, shotId, null), expectedWidth: null },
 	{ change: "delete", makeChange: () => deleteShot(), expectedWidth: null },
 ])("after the owner's $change", ({ makeChange, expectedWidth }) => {
-	describe.each(SYNC_ORDERS)("a member's concurrent photo that syncs $order", ({ syncPhones }) => {
+	describe.each(syncOrders)("a member's concurrent photo that syncs $order", ({ syncPhones }) => {
 		beforeEach(async () => {
 			await addMemberPhoto();
 			ownerPhone.device.clock.timeMs += OWNER_LEAD_MS;
@@ -231,7 +218,7 @@ it("restores a photo from a phone that was away until its shot was purged", asyn
 	expect(await findShot(ownerPhone, shotId)).toMatchObject({ dose_g: 18, photo: { syncStatus: "synced" } });
 });
 
-describe.each(SYNC_ORDERS)(
+describe.each(syncOrders)(
 	"a bag that is deleted unseen with its photo, and used by a shot that syncs $order",
 	({ syncPhones }) => {
 		beforeEach(async () => {
