@@ -1,19 +1,20 @@
 import { defineConfig } from "@playwright/test";
 
-import { getLaunchOptions } from "./dev/web/chromium";
+import { getTestLaunchOptions } from "./dev/web/chromium";
 
 export default defineConfig({
 	testDir: "test/e2e",
 	globalSetup: require.resolve("./test/e2e/support/globalSetup"),
 	fullyParallel: true,
-	workers: "100%",
+	// More than one per core, because a test idles during the sync delay and the double-tap guard.
+	workers: "150%",
 	forbidOnly: Boolean(process.env.CI),
 	reporter: "list",
 	// These only bound a hang, so they leave room for a slow, busy machine.
 	timeout: 180_000,
 	expect: { timeout: 20_000 },
 	use: {
-		launchOptions: getLaunchOptions(),
+		launchOptions: getTestLaunchOptions(),
 		actionTimeout: 20_000,
 		navigationTimeout: 120_000,
 		viewport: { width: 390, height: 844 },

@@ -22,6 +22,12 @@ interface TestFixtures {
 	openDevice(options?: DeviceOptions): Promise<Device>;
 }
 
+/** Runs in the browser before each page load, and stores `items` only before the first. */
+function seedLocalStorage({ origin, items }: { origin: string; items: Record<string, string> }) {
+	if (location.origin !== origin || localStorage.length > 0) return;
+	for (const [key, value] of Object.entries(items)) localStorage.setItem(key, value);
+}
+
 export const test = baseTest.extend<TestFixtures, { backend: TemporaryBackend }>({
 	backend: [
 		async ({}, provide) => {
@@ -34,24 +40,23 @@ export const test = baseTest.extend<TestFixtures, { backend: TemporaryBackend }>
 
 	account: async ({ backend }, provide) => provide(await backend.createAccount()),
 
-	async openDevice({ browser, backend }, provide) {
+	async openDevice({ playwright, backend }, provide) {
 		const appUrl = new URL(process.env.APP_URL!).origin;
 		const devices: Device[] = [];
 
 		await provide(async ({ account, time, ...contextOptions } = {}) => {
-			const localStorage: { name: string; value: string }[] = [
-				{ name: STORAGE_KEYS.apiUrl, value: backend.apiUrl },
-			];
-			if (account)
-				localStorage.push({
-					name: STORAGE_KEYS.session,
-					value: JSON.stringify(await account.createSession()),
-				});
-			const context = await browser.newContext({
+			// A temporary profile on disk. An incognito context sends each SQLite read and write to another process.
+			const context = await playwright.chromium.launchPersistentContext("", {
 				...contextOptions,
 				// A page loaded while offline has no IP address, so Chromium asks before it may reach 127.0.0.1.
 				permissions: ["clipboard-read", "clipboard-write", "local-network-access"],
-				storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
+			});
+			await context.addInitScript(seedLocalStorage, {
+				origin: appUrl,
+				items: {
+					[STORAGE_KEYS.apiUrl]: backend.apiUrl,
+					...(account && { [STORAGE_KEYS.session]: JSON.stringify(await account.createSession()) }),
+				},
 			});
 			// When `APP_URL` is a Metro server, its sockets would reload the page whenever a file is saved.
 			await context.routeWebSocket(
@@ -60,7 +65,7 @@ export const test = baseTest.extend<TestFixtures, { backend: TemporaryBackend }>
 			);
 			if (time) await context.clock.install({ time });
 
-			const device = new Device(await context.newPage(), { appUrl, apiUrl: backend.apiUrl });
+			const device = new Device(context.pages()[0]!, { appUrl, apiUrl: backend.apiUrl });
 			devices.push(device);
 			await device.launchApp();
 			return device;
