@@ -49,7 +49,8 @@ const INJECTED_GLOBALS = [
 
 const ROOT_ALIAS = { "^@/(.*)$": "<rootDir>/$1" };
 
-function getSetupFiles(...names) {
+function getSetupFiles(...projectFileNames) {
+	const names = ["unrefTimers", ...projectFileNames, "restoreTimeZoneAfterEach", "failOnConsoleOutput"];
 	return names.map((name) => `<rootDir>/test/support/jest/${name}.ts`);
 }
 
@@ -75,7 +76,7 @@ function createNodeProject(displayName, directories) {
 		testEnvironment: "node",
 		testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.spec.ts`),
 		testPathIgnorePatterns: [DEVICE_ADAPTER_SPECS],
-		setupFilesAfterEnv: getSetupFiles("unrefTimers", "failOnConsoleOutput"),
+		setupFilesAfterEnv: getSetupFiles(),
 		transform: { "\\.m?[jt]sx?$": createSwcTransform() },
 		transformIgnorePatterns: ["/node_modules/(?!(d3-array|dom[a-z-]+|entities|htmlparser2|internmap|uuid)/)"],
 		sandboxInjectedGlobals: INJECTED_GLOBALS,
@@ -97,7 +98,7 @@ function createPhoneProject(platform, testMatch) {
 		testMatch,
 		resolver: "react-native-worklets/jest/resolver",
 		setupFiles: ["react-native-gesture-handler/jestSetup"],
-		setupFilesAfterEnv: getSetupFiles("unrefTimers", "unmountAfterEach", "setUpPhone", "failOnConsoleOutput"),
+		setupFilesAfterEnv: getSetupFiles("unmountAfterEach", "setUpPhone"),
 		// The first matching pattern applies.
 		transform: {
 			[`/node_modules/(${BABEL_PACKAGES.join("|")})/.+\\.[jt]sx?$`]: babelTransform,
@@ -123,6 +124,7 @@ function createPhoneProject(platform, testMatch) {
 
 // `npm run test:specs` passes --liftoff-only, or V8 would optimize SQLite's WebAssembly for every spec file.
 module.exports = {
+	maxWorkers: "100%",
 	// Generous, because the first test of a screen spec transforms React Native on a cold cache.
 	testTimeout: 120_000,
 	// Restarts a worker that has grown past this size, since every screen spec loads React Native again.

@@ -4,12 +4,13 @@ import { runInThisContext } from "node:vm";
 const environment = runInThisContext("process.env") as NodeJS.ProcessEnv;
 const originalTimeZone = environment.TZ;
 
-afterEach(() => {
-	if (originalTimeZone === undefined) delete environment.TZ;
-	else environment.TZ = originalTimeZone;
-});
-
 /** Applies until the end of the test. */
 export function setTimeZone(timeZone: string): void {
 	environment.TZ = timeZone;
+}
+
+export function restoreTimeZone(): void {
+	if (environment.TZ === originalTimeZone) return;
+	if (originalTimeZone === undefined) delete environment.TZ;
+	else environment.TZ = originalTimeZone;
 }

@@ -1,10 +1,15 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
-import * as sheets from "@/app/adapters/primary/react/ui/SheetProvider";
+import { SheetProvider } from "@/app/adapters/primary/react/ui/SheetProvider";
 import { renderApp } from "@/test/support/app/renderApp";
 import { pressButton, pressTab } from "@/test/support/app/screenActions";
 import { createTestGateways } from "@/test/support/app/startTestApp";
+
+jest.mock("@/app/adapters/primary/react/ui/SheetProvider", () => {
+	const sheets = jest.requireActual("@/app/adapters/primary/react/ui/SheetProvider");
+	return { ...sheets, SheetProvider: jest.fn(sheets.SheetProvider) };
+});
 
 it("opens on Shots when a session is stored", async () => {
 	await renderApp(createTestGateways());
@@ -93,7 +98,7 @@ describe("the log", () => {
 	it("has a render error from outside the screens", async () => {
 		// React logs every error that a boundary catches.
 		jest.spyOn(console, "error").mockImplementation(() => undefined);
-		jest.spyOn(sheets, "SheetProvider").mockImplementation(() => {
+		jest.mocked(SheetProvider).mockImplementation(() => {
 			throw new Error("Render failed");
 		});
 		const environment = createTestGateways();

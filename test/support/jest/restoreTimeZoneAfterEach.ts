@@ -1,0 +1,3 @@
+import { restoreTimeZone } from "../setTimeZone";
+
+afterEach(restoreTimeZone);
