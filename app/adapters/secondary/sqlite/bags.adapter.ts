@@ -46,7 +46,7 @@ const BAG_SELECTION: Selection<BagRow> = {
 	rating: sql`totals.rating`,
 	photo: buildAttachmentViewColumn("photo"),
 	last_dose_g: sql`(SELECT shot.dose_g ${FROM_BAG_SHOTS} ORDER BY shot.sort_value DESC, shot.id DESC LIMIT 1)`,
-	mean_dose_g: sql`totals.dose_mg / 1000.0 / totals.shot_count`,
+	mean_dose_g: sql`totals.mean_dose_g`,
 	dosed_g: sql`totals.dose_mg / 1000.0`,
 	first_pulled_at: sql`(SELECT min(shot.sort_value) ${FROM_BAG_SHOTS})`,
 };

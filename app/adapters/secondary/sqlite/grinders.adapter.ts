@@ -64,12 +64,10 @@ export function createGrinderAdapter(database: AccountDatabase): GrinderGateway 
 		},
 
 		async sumDoses({ accountId, teamId }, grinderId) {
-			const [row] = await database.executeSql<{ dose_sum: number }>(
-				accountId,
-				sql`
-					SELECT total(dose_mg) / 1000 AS dose_sum FROM shot_counts
-					WHERE team_id = ${teamId} AND instr(equipment_ids, ${grinderId})`,
-			);
+			const [row] = await database.selectRows<{ dose_sum: number }>(accountId, {
+				columns: { dose_sum: sql`total(dose_mg) / 1000` },
+				clauses: sql`FROM shot_counts WHERE team_id = ${teamId} AND instr(equipment_ids, ${grinderId})`,
+			});
 			return row?.dose_sum ?? 0;
 		},
 	};

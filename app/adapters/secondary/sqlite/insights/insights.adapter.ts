@@ -1,9 +1,9 @@
 import { computeShotCost } from "@/app/core/bags/shotCost";
-import type { InsightsGateway } from "@/app/core/insights/insights.gateway";
-import type { BagCounts, Coffee, SelectedBag } from "@/app/core/insights/insights.model";
+import type { DatedUsage, InsightsGateway } from "@/app/core/insights/insights.gateway";
+import type { BagCounts, Coffee, RatingGroup, SelectedBag } from "@/app/core/insights/insights.model";
 
 import type { AccountDatabase } from "../AccountDatabase";
-import { buildPage, parseRecordView, RECORD_VIEW_COLUMNS, type RecordViewRow } from "../recordViews";
+import { buildPage, parseRecordView, RECORD_VIEW_SELECTION, type RecordViewRow } from "../recordViews";
 import { sql, type Sql } from "../sql";
 import { listStaleBagIds, summarizeBags } from "./staleBags";
 import { buildRatingSource, buildSummarySource, buildUsageSource, selectBagValues } from "./summarySources";
@@ -46,57 +46,66 @@ export function createInsightsAdapter(database: AccountDatabase): InsightsGatewa
 			database.runTransaction(accountId, (executeSql) => summarizeBags(executeSql, teamId, bagIds)),
 
 		listUsage: ({ accountId, teamId }, filter) =>
-			database.executeSql(
-				accountId,
-				sql`
-					SELECT date, nullif(currency, '') AS currency, total(shot_count) AS shotCount, total(grams) AS grams,
-						total(cost) AS cost, total(dose_cost) AS doseCost
-					${buildUsageSource(teamId, filter)} GROUP BY date, usage.currency`,
-			),
+			database.selectRows<DatedUsage>(accountId, {
+				columns: {
+					date: sql`date`,
+					currency: sql`nullif(currency, '')`,
+					shotCount: sql`total(shot_count)`,
+					grams: sql`total(grams)`,
+					cost: sql`total(cost)`,
+					doseCost: sql`total(dose_cost)`,
+				},
+				clauses: sql`${buildUsageSource(teamId, filter)} GROUP BY date, usage.currency`,
+			}),
 
 		async countBags({ accountId, teamId }, filter, dimension) {
-			const [counts] = await database.executeSql<BagCounts>(
-				accountId,
-				sql`
-					SELECT count(*) AS total,
-						(SELECT count(DISTINCT +bag_id) ${buildUsageSource(teamId, filter)} AND currency = '') AS unpriced,
-						count(*) - (
-							SELECT count(*) FROM (SELECT 1 ${buildRatingSource(teamId, filter, dimension)} GROUP BY last_date, bag_id)
-						) AS ungrouped
-					${buildSummarySource(teamId, filter)}`,
-			);
+			const selectGroupedBags = sql`SELECT 1 ${buildRatingSource(teamId, filter, dimension)} GROUP BY last_date, bag_id`;
+			const [counts] = await database.selectRows<BagCounts>(accountId, {
+				columns: {
+					total: sql`count(*)`,
+					unpriced: sql`(SELECT count(DISTINCT +bag_id) ${buildUsageSource(teamId, filter)} AND currency = '')`,
+					ungrouped: sql`count(*) - (SELECT count(*) FROM (${selectGroupedBags}))`,
+				},
+				clauses: buildSummarySource(teamId, filter),
+			});
 			return { total: 0, unpriced: 0, ungrouped: 0, ...counts };
 		},
 
 		// Of the spellings of a group, the last in text order with a capital is the label: "Kenya" over "KENYA" and "kenya".
 		listRatingGroups: ({ accountId, teamId }, filter, dimension) =>
-			database.executeSql(
-				accountId,
-				sql`
-					SELECT group_key AS key, coalesce(max(label) FILTER (WHERE label < 'a'), min(label)) AS label,
-						avg(rating) AS rating, count(*) AS bagCount
-					${buildRatingSource(teamId, filter, dimension)} GROUP BY group_key`,
-			),
+			database.selectRows<RatingGroup>(accountId, {
+				columns: {
+					key: sql`group_key`,
+					label: sql`coalesce(max(label) FILTER (WHERE label < 'a'), min(label))`,
+					rating: sql`avg(rating)`,
+					bagCount: sql`count(*)`,
+				},
+				clauses: sql`${buildRatingSource(teamId, filter, dimension)} GROUP BY group_key`,
+			}),
 
 		// The maximum of a text that starts with `last_date` ends with the value of the latest bag.
 		async listCoffeesToBuy({ accountId, teamId }, filter, { minRating, limit }) {
 			const bestFirst = sql`ORDER BY mean_rating DESC, latest_verdict IS NULL, bagCount DESC, latest_bag DESC`;
-			const rows = await database.executeSql<CoffeeRow>(
-				accountId,
-				sql`
-					WITH coffees AS (
-						SELECT coffee_key, round(avg(rating) * 1e6) / 1e6 AS mean_rating, count(*) AS bagCount,
+			const rows = await database.selectRows<CoffeeRow>(accountId, {
+				columns: {
+					...RECORD_VIEW_SELECTION,
+					coffee_key: sql`coffee_key`,
+					mean_rating: sql`mean_rating`,
+					bagCount: sql`bagCount`,
+					mean_dose_g: sql`totals.mean_dose_g`,
+				},
+				clauses: sql`
+					FROM (
+						SELECT coffee_key, round(avg(rating), 6) AS mean_rating, count(*) AS bagCount,
 							max(last_date || bag_id) AS latest_bag, max(last_date || bag_id || would_buy_again) AS latest_verdict
 						${buildSummarySource(teamId, filter)} GROUP BY coffee_key
 						HAVING coalesce(substr(latest_verdict, -1) = '1', mean_rating >= ${minRating})
 						${bestFirst} LIMIT ${limit}
 					)
-					SELECT coffee_key, mean_rating, bagCount, totals.mean_dose_g, ${RECORD_VIEW_COLUMNS}
-					FROM coffees
 					CROSS JOIN bag_totals totals ON totals.bag_id = substr(latest_bag, -${ID_LENGTH}) AND totals.team_id = ${teamId}
 					CROSS JOIN live_bags record ON record.id = totals.bag_id AND record.team_id = totals.team_id
 					${bestFirst}`,
-			);
+			});
 			return rows.map(parseCoffee);
 		},
 
@@ -106,13 +115,15 @@ export function createInsightsAdapter(database: AccountDatabase): InsightsGatewa
 				SELECT avg(dial_in_shot_count) FROM (
 					SELECT dial_in_shot_count ${source} ORDER BY last_date ${direction}, bag_id ${direction} LIMIT ${trendBagCount}
 				)`;
-			const [row] = await database.executeSql<DialInRow>(
-				accountId,
-				sql`
-					SELECT count(*) AS bagCount, avg(dial_in_shot_count) AS meanShotCount,
-						(${selectTrendMean(sql`ASC`)}) AS earliest, (${selectTrendMean(sql`DESC`)}) AS latest
-					${source} HAVING bagCount > 0`,
-			);
+			const [row] = await database.selectRows<DialInRow>(accountId, {
+				columns: {
+					bagCount: sql`count(*)`,
+					meanShotCount: sql`avg(dial_in_shot_count)`,
+					earliest: sql`(${selectTrendMean(sql`ASC`)})`,
+					latest: sql`(${selectTrendMean(sql`DESC`)})`,
+				},
+				clauses: sql`${source} HAVING bagCount > 0`,
+			});
 			if (!row) return null;
 			const { bagCount, meanShotCount, ...trend } = row;
 			return { bagCount, meanShotCount, trend: bagCount >= 2 * trendBagCount ? trend : null };
