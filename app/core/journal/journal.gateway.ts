@@ -34,6 +34,8 @@ export interface JournalTransaction {
 	putAttachments(attachments: StoredAttachment[]): Promise<void>;
 	eraseAttachments(keys: AttachmentKey[]): Promise<void>;
 	readSyncState(): Promise<SyncState>;
+	/** Increases with every write to the open database. */
+	readRevision(): Promise<number>;
 	/** These three access the team's entries of `KeyValueGateway`, such as the draft of the record being saved. */
 	readValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null>;
 	writeValue(key: string, value: unknown): Promise<void>;

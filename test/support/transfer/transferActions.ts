@@ -24,13 +24,14 @@ export async function previewFiles(app: TestApp, files: TestFile | TestFile[], c
 	app.device.documents.filesToPick = [files].flat();
 	const source = (await app.store.dispatch(pickImportSource()))!;
 	const fallbacks = { ...source.defaultOptions.fallbacks, ...changes.fallbacks };
-	const { batch, plan } = await app.store.dispatch(
+	const { batch, plan, revision } = await app.store.dispatch(
 		previewImport(source, { ...source.defaultOptions, ...changes, fallbacks }),
 	);
 	return {
 		source,
 		batch,
 		plan,
+		revision,
 		shots: plan.newRecords.flatMap((record) => (record.table === "shots" ? record.fields : [])),
 		bags: plan.newRecords.flatMap((record) => (record.table === "bags" ? record.fields : [])),
 		equipment: plan.newRecords.flatMap((record) => (record.table === "equipment" ? record.fields : [])),
@@ -39,8 +40,8 @@ export async function previewFiles(app: TestApp, files: TestFile | TestFile[], c
 }
 
 export async function importFiles(app: TestApp, files: TestFile | TestFile[], changes?: OptionChanges) {
-	const { source, batch } = await previewFiles(app, files, changes);
-	return app.store.dispatch(importBatch(batch, source.title));
+	const preview = await previewFiles(app, files, changes);
+	return app.store.dispatch(importBatch(preview, preview.source.title));
 }
 
 /** Imports `file` with its first left-out row corrected to `cells`. */

@@ -3,7 +3,7 @@ import type { JournalScope } from "@/app/core/journal/journal.model";
 
 import type { AccountDatabase } from "./AccountDatabase";
 import { createValueStore } from "./keyValues.adapter";
-import type { ExecuteSql } from "./sql";
+import { type ExecuteSql, sql } from "./sql";
 import { eraseAttachments, findAttachments, putAttachments } from "./tables/attachments";
 import { findRecords, isReferenced, listLiveBags, listStoredShots, putRecords } from "./tables/records";
 import { readSyncState } from "./tables/syncStates";
@@ -20,6 +20,10 @@ export function createJournalTransaction(executeSql: ExecuteSql, scope: JournalS
 		putAttachments: (attachments) => putAttachments(executeSql, teamId, attachments),
 		eraseAttachments: (keys) => eraseAttachments(executeSql, teamId, keys),
 		readSyncState: () => readSyncState(executeSql, teamId),
+		async readRevision() {
+			const [row] = await executeSql<{ revision: number }>(sql`SELECT total_changes() AS revision`);
+			return row!.revision;
+		},
 		...createValueStore(executeSql, scope),
 	};
 }

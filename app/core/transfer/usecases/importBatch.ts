@@ -11,12 +11,12 @@ import { formatRecordKey, indexByRecordKey, type RecordContent, TABLE_NAMES } fr
 
 import { countAttachments, formatJournalCounts } from "../counts";
 import { DamagedFileError, type SourceFile } from "../files/sourceFile";
-import type { ImportBatch } from "../ImportBatch";
 import { addPastImport, type PastImport, type WrittenVersion } from "../importHistory";
 import { buildImportVersion, writeImportAttachment } from "../importVersions";
 import { isUndone } from "../plan/plan.model";
 import { type ImportPlan, planImport } from "../planImport";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
+import type { ImportPreview } from "./previewImport";
 
 const WRITE_CHUNK_SIZE = 500;
 
@@ -59,7 +59,7 @@ async function readIntactFile(file: SourceFile, progress: ProgressTracker) {
  * A failure or an abort leaves the journal unchanged.
  */
 export function importBatch(
-	batch: ImportBatch,
+	{ batch, plan: previewPlan, revision }: ImportPreview,
 	title: string,
 	task?: TaskOptions,
 ): AppThunk<Promise<ImportResult>> {
@@ -71,12 +71,10 @@ export function importBatch(
 		const writtenFileNames: string[] = [];
 
 		async function writeNewRecords(transaction: JournalTransaction): Promise<ImportResult> {
-			// Planned again, because sync may have pulled some of these records since the preview.
-			const { newRecords, newAttachments, newCounts, rejectedRows } = await planImport(
-				batch,
-				transaction,
-				progress,
-			);
+			// Sync may have pulled some of these records since the preview.
+			const isPreviewCurrent = (await transaction.readRevision()) === revision;
+			const plan = isPreviewCurrent ? previewPlan : await planImport(batch, transaction, progress);
+			const { newRecords, newAttachments, newCounts, rejectedRows } = plan;
 			const writer = await createJournalWriter(transaction, scope, { clock, ids });
 			const versions: WrittenVersion[] = [];
 			for (const table of TABLE_NAMES) {

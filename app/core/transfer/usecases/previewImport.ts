@@ -11,6 +11,8 @@ import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 export interface ImportPreview {
 	batch: ImportBatch;
 	plan: ImportPlan;
+	/** The journal's revision before `plan` read it. */
+	revision: number;
 }
 
 /** Reads `source` under `options` and compares it with the journal. It writes nothing. */
@@ -44,6 +46,7 @@ export function previewImport(
 			listStoredShots: (filter) =>
 				journal.runTransaction(scope, (transaction) => transaction.listStoredShots(filter)),
 		};
-		return { batch, plan: await planImport(batch, lookup, progress) };
+		const revision = await journal.runTransaction(scope, (transaction) => transaction.readRevision());
+		return { batch, plan: await planImport(batch, lookup, progress), revision };
 	};
 }

@@ -49,7 +49,8 @@ export function buildKeyJoin(teamId: string, keys: RecordKey[]): Sql {
 			ON record.table_name = pair.value ->> 0 AND record.id = pair.value ->> 1 AND record.team_id = ${teamId}`;
 }
 
-export function findRecords(executeSql: ExecuteSql, teamId: string, keys: RecordKey[]) {
+export async function findRecords(executeSql: ExecuteSql, teamId: string, keys: RecordKey[]) {
+	if (keys.length === 0) return [];
 	return selectRecords(executeSql, buildKeyJoin(teamId, keys));
 }
 

@@ -100,12 +100,12 @@ describe.each([-9, 9])("a shot that was imported %i hours away is recognized", (
 	const NEXT_DAY_ROW = ROW.replace("03-01", "03-02");
 
 	async function importInOtherZone(...rows: string[]) {
-		const { batch, source } = await previewFiles(app, buildCsvFile(HEADER, ...rows));
-		for (const { fields } of batch.records.shots) {
+		const preview = await previewFiles(app, buildCsvFile(HEADER, ...rows));
+		for (const { fields } of preview.batch.records.shots) {
 			fields.pulled_at = addHours(fields.pulled_at, hourCount).toISOString();
 			fields.created_at = fields.pulled_at;
 		}
-		await app.store.dispatch(importBatch(batch, source.title));
+		await app.store.dispatch(importBatch(preview, preview.source.title));
 	}
 
 	it.each([

@@ -49,19 +49,19 @@ describe("an import", () => {
 	});
 
 	it("adds nothing when the database fails after several chunks", async () => {
-		const { batch } = await previewFiles(app, buildCsvFile(HEADER, ...Array(1200).fill(FIRST_ROW)));
+		const preview = await previewFiles(app, buildCsvFile(HEADER, ...Array(1200).fill(FIRST_ROW)));
 		app.sqliteDriver.failingStatement = /COMMIT/;
 
-		await expect(app.store.dispatch(importBatch(batch, "log.csv"))).rejects.toThrow("SQLITE_FULL");
+		await expect(app.store.dispatch(importBatch(preview, "log.csv"))).rejects.toThrow("SQLITE_FULL");
 
 		expect(await countRecords(app)).toMatchObject({ shots: 0, bags: 0 });
 	});
 
 	it("adds nothing when it is cancelled", async () => {
-		const { batch } = await previewFiles(app, LOG);
+		const preview = await previewFiles(app, LOG);
 
 		await expect(
-			app.store.dispatch(importBatch(batch, "log.csv", { signal: AbortSignal.abort() })),
+			app.store.dispatch(importBatch(preview, "log.csv", { signal: AbortSignal.abort() })),
 		).rejects.toThrow("aborted");
 
 		expect(await listShots(app)).toEqual([]);
@@ -73,11 +73,19 @@ describe("an import", () => {
 		await expect(importFiles(app, file)).rejects.toThrow("Choose whether the day or the month comes first");
 	});
 
+	it("reuses the preview's plan while the journal is unchanged", async () => {
+		const preview = await previewFiles(app, LOG);
+
+		const result = await app.store.dispatch(importBatch(preview, "log.csv"));
+
+		expect(result.rejectedRows).toBe(preview.plan.rejectedRows);
+	});
+
 	it("does not overwrite a record that arrived after the preview", async () => {
-		const { batch } = await previewFiles(app, LOG);
+		const preview = await previewFiles(app, LOG);
 		await editRecord(app, "shots", (await importFirstShot()).id, { notes: "edited" });
 
-		await app.store.dispatch(importBatch(batch, "log.csv"));
+		await app.store.dispatch(importBatch(preview, "log.csv"));
 
 		expect(await listShots(app)).toMatchObject([{ notes: "edited" }]);
 	});

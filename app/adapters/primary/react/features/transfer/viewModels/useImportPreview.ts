@@ -53,13 +53,14 @@ export function useImportPreview(source: PickedSource, onImported: OnImported) {
 		setOptions((previousOptions) => ({ ...previousOptions, ...changes }));
 	};
 
-	const currentBatch = preview?.batch.options === options ? preview.batch : null;
+	const currentPreview = preview?.batch.options === options ? preview : null;
 	const fallbackErrors = listFallbackErrors(options, preview?.batch.missingCounts ?? {});
 
 	const importTask = useCancellableTask(async (task) => {
 		setSubmitCount((count) => count + 1);
-		if (!currentBatch || currentBatch.needsDateOrder || Object.keys(fallbackErrors).length > 0) return;
-		onImported(await dispatch(importBatch(currentBatch, source.title, task)), options);
+		if (!currentPreview || currentPreview.batch.needsDateOrder || Object.keys(fallbackErrors).length > 0)
+			return;
+		onImported(await dispatch(importBatch(currentPreview, source.title, task)), options);
 	}, "The import failed, so nothing was added. Check that your phone has free space and try again.");
 
 	return {
@@ -71,7 +72,7 @@ export function useImportPreview(source: PickedSource, onImported: OnImported) {
 		previewProgress,
 		previewError,
 		retryPreview: () => changeOptions({}),
-		isPreviewCurrent: currentBatch !== null,
+		isPreviewCurrent: currentPreview !== null,
 		importTask,
 		submitCount,
 	};
