@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { expect, test } from "./support/oneShotFixture";
-import { getTextField, pressButton } from "./support/pageActions";
+import { getButton, getTextField, pressButton } from "./support/pageActions";
 import { getShotRows, logShot, saveShot } from "./support/shotActions";
 
 /** Starts and ends on the Shots tab. */
@@ -27,6 +27,27 @@ test("acceptance 5: offline save", async ({ account, device, openDevice }) => {
 
 	const secondDevice = await openDevice({ account });
 	await expect(getShotRows(secondDevice.page).filter({ hasText: "41 g" })).toBeVisible();
+});
+
+test("the sync banner moves no control of the Shots tab", async ({ device }) => {
+	const { page } = device;
+	const banner = page.getByText("1 change waiting to sync");
+	const controls = [
+		getButton(page, "Pull this shot"),
+		getButton(page, "New shot"),
+		getShotRows(page).first(),
+	];
+	const measureControls = () => Promise.all(controls.map((control) => control.boundingBox()));
+	await device.goOffline();
+	await logShot(page, { Yield: "41" });
+	await device.launchApp();
+	await expect(banner).toBeVisible();
+	const boxesWithBanner = await measureControls();
+
+	await device.goOnline();
+	await expect(banner).toBeHidden();
+
+	expect(await measureControls()).toEqual(boxesWithBanner);
 });
 
 test("a shot saved offline syncs after a restart", async ({ account, device }) => {

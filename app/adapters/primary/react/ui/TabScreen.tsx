@@ -16,6 +16,8 @@ type TabScreenProps = {
 	title: string;
 	children: ReactNode;
 	trailing?: ReactNode;
+	/** Shown below the content, so that a list stays in position when it appears or disappears. */
+	footer?: ReactNode;
 	/** A labelled button below the content, for a list whose rows a floating button would obscure. */
 	addAction?: Action;
 	floatingAction?: Action;
@@ -40,6 +42,7 @@ export function TabScreen({
 	title,
 	children,
 	trailing,
+	footer,
 	addAction,
 	floatingAction,
 	isScrollable = true,
@@ -66,6 +69,7 @@ export function TabScreen({
 			>
 				{children}
 			</ScreenBody>
+			{footer && <View style={[styles.footer, floatingAction && styles.footerBesideButton]}>{footer}</View>}
 			{addAction && <Button {...addAction} style={styles.addButton} />}
 			{floatingAction && <FloatingButton {...floatingAction} />}
 		</ScreenFrame>
@@ -81,6 +85,8 @@ const styles = StyleSheet.create({
 		marginHorizontal: spacing.margin,
 		marginBottom: 9,
 	},
+	footer: { marginHorizontal: spacing.margin },
+	footerBesideButton: { marginRight: spacing.margin + sizes.control + spacing.sm },
 	addButton: {
 		alignSelf: "center",
 		minHeight: sizes.touchTarget + spacing.xs,

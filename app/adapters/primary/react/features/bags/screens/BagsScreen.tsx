@@ -51,6 +51,7 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 	return (
 		<TabScreen
 			title="Bags"
+			footer={<SyncBanner />}
 			isScrollable={false}
 			addAction={query.data?.length ? addAction : undefined}
 			trailing={
@@ -67,8 +68,7 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 			{isSearching && (
 				<SearchField autoFocus label="Search bags" value={searchText} onChangeText={setSearchText} />
 			)}
-			<SyncBanner />
-			{status !== "completed" && Boolean(query.data?.length) && <FirstShotBanner />}
+			{status !== "completed" && query.data?.[0]?.shotCount === 0 && <FirstShotBanner />}
 			<SegmentedControl label="Bag status" options={segments} value={status} onChange={selectStatus} />
 			{status !== "completed" && !isSearching && <CoffeeAtHomeLine />}
 			<QueryState query={query} errorTitle="Your bags couldn’t be loaded">

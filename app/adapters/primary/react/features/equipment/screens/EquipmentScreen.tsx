@@ -25,8 +25,12 @@ export function EquipmentScreen() {
 	};
 
 	return (
-		<TabScreen title="Equipment" isScrollable={false} addAction={hasRecords ? addAction : undefined}>
-			<SyncBanner />
+		<TabScreen
+			title="Equipment"
+			footer={<SyncBanner />}
+			isScrollable={false}
+			addAction={hasRecords ? addAction : undefined}
+		>
 			<QueryState query={query} errorTitle="Your equipment couldn’t be loaded">
 				{(inventory) =>
 					hasRecords ? (

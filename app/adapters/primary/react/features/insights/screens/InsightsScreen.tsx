@@ -27,8 +27,7 @@ export function InsightsScreen() {
 	const periodChip = <PeriodChip period={period} onChange={setPeriod} />;
 
 	return (
-		<TabScreen title="Insights" trailing={!hasFilterRow && periodChip}>
-			<SyncBanner />
+		<TabScreen title="Insights" footer={<SyncBanner />} trailing={!hasFilterRow && periodChip}>
 			{hasFilterRow && (
 				<WrapRow variant="chips">
 					{periodChip}

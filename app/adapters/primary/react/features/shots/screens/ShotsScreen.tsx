@@ -95,6 +95,7 @@ export function ShotsScreen() {
 	return (
 		<TabScreen
 			title="Shots"
+			footer={<SyncBanner />}
 			isScrollable={false}
 			trailing={
 				<>
@@ -114,7 +115,6 @@ export function ShotsScreen() {
 					onChangeText={setSearchQuery}
 				/>
 			)}
-			<SyncBanner />
 			<DraftBanner />
 			{isFiltered && !shotsQuery.data?.length && filterChips}
 			{renderShots()}

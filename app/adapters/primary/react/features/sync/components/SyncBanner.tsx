@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { RemovalNotice } from "@/app/adapters/primary/react/features/team/components/RemovalNotice";
+import { usePendingRemoval } from "@/app/adapters/primary/react/features/team/viewModels/usePendingRemoval";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Banner } from "@/app/adapters/primary/react/ui/Banner";
 import { ProgressBar } from "@/app/adapters/primary/react/ui/ProgressBar";
@@ -22,7 +23,7 @@ function ProgressBanner({ progress }: { progress: SyncProgress }) {
 	);
 }
 
-function StatusBanner({
+function renderStatusBanner({
 	phase,
 	pendingCount,
 	isJournalIncomplete,
@@ -56,17 +57,21 @@ function StatusBanner({
 /** Renders nothing while the journal is up to date. */
 export function SyncBanner() {
 	const status = useSyncStatus();
+	const removedTeam = usePendingRemoval();
+	const statusBanner = renderStatusBanner(status);
+	if (!removedTeam && status.reviewNotices.length === 0 && !statusBanner) return null;
 	return (
-		<>
+		<View style={styles.banners}>
 			<RemovalNotice />
 			{status.reviewNotices.map(({ key, text, action }) => (
 				<Banner key={key} icon="alert-circle-outline" tone="danger" text={text} action={action} />
 			))}
-			<StatusBanner {...status} />
-		</>
+			{statusBanner}
+		</View>
 	);
 }
 
 const styles = StyleSheet.create({
+	banners: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.margin },
 	progress: { gap: spacing.xs },
 });
