@@ -16,6 +16,8 @@ export class FakeClock implements ClockGateway {
 		return () => void this.timers.delete(timer);
 	}
 
+	async waitForIdle() {}
+
 	advanceTime(durationMs: number) {
 		this.timeMs += durationMs;
 		for (const timer of [...this.timers]) {

@@ -79,6 +79,7 @@ export class SimulatedDevice {
 				// No timer fires: the history decides when a device syncs.
 				clock: {
 					getTime: () => options.trueClock.now().getTime() + this.clockErrorMs,
+					waitForIdle: async () => undefined,
 					startTimer: () => () => {},
 				},
 				attachmentFiles: process.guardOperations(hardware.attachmentFiles),

@@ -3,6 +3,8 @@ export interface ClockGateway {
 	getTime(): number;
 	/** Returns a function that cancels the timer. */
 	startTimer(callback: () => void, delayMs: number): () => void;
+	/** Resolves once pending renders and input have been handled. */
+	waitForIdle(): Promise<void>;
 }
 
 export interface IdGateway {

@@ -38,7 +38,12 @@ function repairValue(schema: Schema, value: unknown): unknown {
  */
 export function parseStoredValue<Value>(schema: z.ZodType<Value>, json: string): Value | null {
 	const value: unknown = JSON.parse(json);
-	return schema.safeParse(value).data ?? schema.safeParse(repairValue(schema, value)).data ?? null;
+	// A stored value is parsed about once per launch, which takes less time than compiling its parser.
+	return (
+		schema.safeParse(value, { jitless: true }).data ??
+		schema.safeParse(repairValue(schema, value)).data ??
+		null
+	);
 }
 
 /** Returns `schema` with a default for every field. */

@@ -5,7 +5,7 @@ import type { StartListening } from "@/app/store/types";
 import { shotQueries } from "./shots.queries";
 import { prefetchShots } from "./usecases/prefetchShots";
 
-/** Reads the Shots tab's Up next, first page and authors as soon as a journal opens, before the tab renders. */
+/** Reads the Shots tab's Up next, first page, authors and drafts as soon as a journal opens, before the tab renders. */
 export function registerShotPrefetchListener(startListening: StartListening): void {
 	startListening({
 		actionCreator: sessionOpened,
@@ -13,6 +13,7 @@ export function registerShotPrefetchListener(startListening: StartListening): vo
 			void dispatch(upNextQueries.endpoints.findUpNext.initiate(null, { subscribe: false }));
 			void dispatch(prefetchShots({}));
 			void dispatch(shotQueries.endpoints.listAuthorIds.initiate(undefined, { subscribe: false }));
+			void dispatch(shotQueries.endpoints.listShotDrafts.initiate(undefined, { subscribe: false }));
 		},
 	});
 }

@@ -1,5 +1,7 @@
 import type { ClockGateway } from "@/app/core/device/device.gateway";
 
+const IDLE_TIMEOUT_MS = 1000;
+
 export const systemClock: ClockGateway = {
 	getTime: () => Date.now(),
 
@@ -7,4 +9,7 @@ export const systemClock: ClockGateway = {
 		const timer = setTimeout(callback, delayMs);
 		return () => clearTimeout(timer);
 	},
+
+	waitForIdle: () =>
+		new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS })),
 };

@@ -33,3 +33,12 @@ it("runs its last query before a deferred thunk starts", async () => {
 	await app.store.dispatch(runAfterUpNext(countQueries));
 	expect(countQueries).toHaveReturnedWith(1);
 });
+
+it("defers a thunk until the app is idle after the query", async () => {
+	jest.spyOn(app.device.clock, "waitForIdle").mockReturnValue(new Promise(() => {}));
+	const thunk = jest.fn();
+	void app.store.dispatch(upNextQueries.endpoints.findUpNext.initiate(null));
+	void app.store.dispatch(runAfterUpNext(thunk));
+	await flushBackgroundWork();
+	expect(thunk).not.toHaveBeenCalled();
+});

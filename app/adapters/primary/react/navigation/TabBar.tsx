@@ -1,7 +1,9 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CareDueBadge } from "@/app/adapters/primary/react/features/care/components/CareDueBadge";
+import { useTabPrefetch } from "@/app/adapters/primary/react/features/startup/viewModels/useTabPrefetch";
 import { TeamNoticeBadge } from "@/app/adapters/primary/react/features/team/components/TeamNoticeBadge";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -17,41 +19,51 @@ const TAB_ICONS: Record<string, IconName> = {
 	Settings: "settings",
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-	function selectTab(route: { key: string; name: string }) {
+interface TabButtonProps extends Pick<BottomTabBarProps, "navigation"> {
+	route: { key: string; name: string };
+	isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({ route, navigation, isSelected }: TabButtonProps) {
+	const tone = isSelected ? "crema" : "faint";
+	const icon = TAB_ICONS[route.name];
+	const prefetchTab = useTabPrefetch(route.name);
+
+	function selectTab() {
 		const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
 		if (!event.defaultPrevented) navigation.navigate(route.name);
 	}
 
 	return (
+		<Touchable
+			role="tab"
+			aria-selected={isSelected}
+			onPressIn={prefetchTab}
+			onPress={selectTab}
+			style={styles.tab}
+		>
+			{icon && <Icon name={icon} size={24} tone={tone} />}
+			<Text
+				variant="captionStrong"
+				tone={tone}
+				numberOfLines={1}
+				adjustsFontSizeToFit
+				maxFontSizeMultiplier={1.2}
+			>
+				{route.name}
+			</Text>
+			{route.name === "Equipment" && <CareDueBadge />}
+			{route.name === "Settings" && <TeamNoticeBadge />}
+		</Touchable>
+	);
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+	return (
 		<View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
-			{state.routes.map((route, index) => {
-				const isSelected = index === state.index;
-				const tone = isSelected ? "crema" : "faint";
-				const icon = TAB_ICONS[route.name];
-				return (
-					<Touchable
-						key={route.key}
-						role="tab"
-						aria-selected={isSelected}
-						onPress={() => selectTab(route)}
-						style={styles.tab}
-					>
-						{icon && <Icon name={icon} size={24} tone={tone} />}
-						<Text
-							variant="captionStrong"
-							tone={tone}
-							numberOfLines={1}
-							adjustsFontSizeToFit
-							maxFontSizeMultiplier={1.2}
-						>
-							{route.name}
-						</Text>
-						{route.name === "Equipment" && <CareDueBadge />}
-						{route.name === "Settings" && <TeamNoticeBadge />}
-					</Touchable>
-				);
-			})}
+			{state.routes.map((route, index) => (
+				<TabButton key={route.key} route={route} navigation={navigation} isSelected={index === state.index} />
+			))}
 		</View>
 	);
 }

@@ -7,6 +7,8 @@ import { BAG_STATUSES, type BagStatus } from "@/contract/bag";
 
 import { BAG_STATUS_LABELS } from "../bagText";
 
+export const INITIAL_BAG_FILTER = { status: "open", searchQuery: "", sortOrder: "added" } as const;
+
 /** Calls `onOpened` when the last unopened bag becomes an open one. */
 function useLastBagOpened(onOpened: () => void) {
 	const { data: counts } = bagQueries.useCountBagsByStatusQuery("");
@@ -26,12 +28,13 @@ function useLastBagOpened(onOpened: () => void) {
 export function useBagList(selectedStatus: BagStatus | undefined, selectStatus: (status: BagStatus) => void) {
 	// Null while the search field is hidden.
 	const [searchText, setSearchText] = useState<string | null>(null);
-	const searchQuery = searchText?.trim() ?? "";
-	const [sortOrder, setSortOrder] = useState<BagSortOrder>("added");
+	const searchQuery = searchText?.trim() ?? INITIAL_BAG_FILTER.searchQuery;
+	const [sortOrder, setSortOrder] = useState<BagSortOrder>(INITIAL_BAG_FILTER.sortOrder);
 
 	const countsQuery = bagQueries.useCountBagsByStatusQuery(searchQuery);
 	const counts = countsQuery.data;
-	const status = selectedStatus ?? (counts?.open === 0 && counts.unopened > 0 ? "unopened" : "open");
+	const status =
+		selectedStatus ?? (counts?.open === 0 && counts.unopened > 0 ? "unopened" : INITIAL_BAG_FILTER.status);
 	useLastBagOpened(() => {
 		if (selectedStatus === "unopened") selectStatus("open");
 	});

@@ -1,10 +1,14 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, render, screen } from "@testing-library/react-native";
 
+import { FIRST_READ_TIMEOUT_MS } from "@/app/adapters/primary/react/features/startup/viewModels/useStartup";
+import { NativeDatePicker } from "@/app/adapters/primary/react/ui/datePicker/NativeDatePicker";
+import { createApp } from "@/app/adapters/primary/wiring/createApp";
 import { addOwnShot } from "@/test/support/app/householdActions";
 import { addBag, listShots } from "@/test/support/app/journalActions";
 import { renderApp } from "@/test/support/app/renderApp";
 import { pressButton } from "@/test/support/app/screenActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { flushBackgroundWork } from "@/test/support/app/syncActions";
 
 let app: TestApp;
 let bagId: string;
@@ -14,18 +18,35 @@ beforeEach(async () => {
 	bagId = await addBag(app);
 });
 
-it("renders the first row together with Up next", async () => {
-	await addOwnShot(app, bagId);
-	let resolveQuery = () => {};
-	const pendingQuery = new Promise<[]>((resolve) => (resolveQuery = () => resolve([])));
-	jest.spyOn(app.gateways.dialIn, "listFreezeDates").mockReturnValue(pendingQuery);
-	await renderApp(app);
-	await expect(screen.findByTestId("shot-row", {}, { timeout: 500 })).rejects.toThrow();
+describe("while Up next loads at the start", () => {
+	let resolveQuery: () => void;
 
-	await act(async () => resolveQuery());
+	beforeEach(async () => {
+		await addOwnShot(app, bagId);
+		const pendingQuery = new Promise<[]>((resolve) => (resolveQuery = () => resolve([])));
+		jest.spyOn(app.gateways.dialIn, "listFreezeDates").mockReturnValue(pendingQuery);
+		const App = createApp(app.gateways, NativeDatePicker);
+		render(<App />);
+		await act(flushBackgroundWork);
+	});
 
-	await screen.findByTestId("shot-row");
-	expect(screen.getByLabelText("Up next")).toBeOnTheScreen();
+	const reachTimeout = () => act(async () => app.device.clock.advanceTime(FIRST_READ_TIMEOUT_MS));
+
+	it("renders no screen", () => {
+		expect(screen.queryByRole("heading")).not.toBeOnTheScreen();
+	});
+
+	it("renders the Shots tab without rows after the timeout", async () => {
+		await reachTimeout();
+		expect(screen.getByRole("heading", { name: "Shots" })).toBeOnTheScreen();
+		expect(screen.queryByTestId("shot-row")).not.toBeOnTheScreen();
+	});
+
+	it("renders the first row together with Up next", async () => {
+		await act(async () => resolveQuery());
+		await screen.findByTestId("shot-row");
+		expect(screen.getByLabelText("Up next")).toBeOnTheScreen();
+	});
 });
 
 it("does not repeat the advice to keep a recipe in the form that Up next opens", async () => {

@@ -1,0 +1,19 @@
+import { getCalendarDate } from "@/app/adapters/primary/react/format/dates";
+import { bagQueries } from "@/app/core/bags/bags.queries";
+import { stockQueries } from "@/app/core/stock/stock.queries";
+import type { AppThunk } from "@/app/store/types";
+
+import { describeShotCost } from "../bagText";
+import { INITIAL_BAG_FILTER } from "./useBagList";
+
+export function prefetchBagsTab(): AppThunk<Promise<void>> {
+	return async (dispatch, _getState, { clock }) => {
+		const { countBagsByStatus, listBags } = bagQueries.endpoints;
+		const today = getCalendarDate(clock.getTime());
+		void dispatch(countBagsByStatus.initiate(INITIAL_BAG_FILTER.searchQuery, { subscribe: false }));
+		void dispatch(stockQueries.endpoints.getCoffeeAtHome.initiate(today, { subscribe: false }));
+		const { data } = await dispatch(listBags.initiate(INITIAL_BAG_FILTER, { subscribe: false }));
+		// The first price in a currency loads locale data, which takes as long as rendering the list.
+		data?.pages[0]?.items.forEach(describeShotCost);
+	};
+}
