@@ -125,6 +125,7 @@ function createPhoneProject(platform, testMatch) {
 // `npm run test:specs` passes --liftoff-only, or V8 would optimize SQLite's WebAssembly for every spec file.
 module.exports = {
 	maxWorkers: "100%",
+	testSequencer: "<rootDir>/test/support/jest/SlowFirstSequencer.js",
 	// Generous, because the first test of a screen spec transforms React Native on a cold cache.
 	testTimeout: 120_000,
 	// Restarts a worker that has grown past this size, since every screen spec loads React Native again.
