@@ -1,3 +1,4 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { NavigationContainer } from "@react-navigation/native";
 import { renderAsync } from "@testing-library/react-native";
 import type { ReactElement, ReactNode } from "react";
@@ -20,6 +21,8 @@ function Providers({ children }: { children: ReactNode }) {
 }
 
 /** Renders a shared part with the UI providers and no store. */
-export function renderUi(element: ReactElement) {
+export async function renderUi(element: ReactElement) {
+	// An icon that mounts before its font has loaded sets state later, outside act().
+	await Ionicons.loadFont();
 	return renderAsync(element, { wrapper: Providers });
 }
