@@ -18,6 +18,8 @@ import { createStore } from "@/app/store/createStore";
 import type { Gateways } from "@/app/store/gateways";
 import { listenerRegistrations } from "@/app/store/listeners";
 
+import { preloadFirstScreen } from "./preloadFirstScreen";
+
 /** Returns the root component. This function owns the boot order. */
 export function createApp(gateways: Gateways, DatePicker: ComponentType<DatePickerProps>) {
 	void holdSplashScreen();
@@ -30,6 +32,8 @@ export function createApp(gateways: Gateways, DatePicker: ComponentType<DatePick
 	// Both start before the first render. `useStartup` waits for the fonts and handles their failure.
 	void store.dispatch(startApp());
 	loadFonts(fontAssets).catch(() => undefined);
+	// The JavaScript thread is idle while the fonts load and the database opens.
+	void gateways.clock.waitForIdle().then(preloadFirstScreen);
 
 	return function App() {
 		useEffect(() => watchUncaughtErrors(store.dispatch), []);
