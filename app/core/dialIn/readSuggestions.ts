@@ -29,14 +29,12 @@ export async function readGrinderHistory(
 	const equipment = await gateways.equipment.listUsedEquipment(scope);
 	const grinder = findGrinder(equipmentIds, equipment);
 	const grinderId = grinder?.id ?? null;
-	const [dial, shots] = await Promise.all([
+	const page = { cursor, limit: MODEL_SHOT_COUNT };
+	const [dial, shots, freezeDates] = await Promise.all([
 		readDial(gateways, scope, grinder),
-		gateways.grinders.listGrinderShots(scope, { grinderId }, { cursor, limit: MODEL_SHOT_COUNT }),
+		gateways.grinders.listGrinderShots(scope, { grinderId }, page),
+		gateways.dialIn.listFreezeDates(scope, { grinderId }, page),
 	]);
-	const freezeDates = await gateways.dialIn.listFreezeDates(
-		scope,
-		shots.map((shot) => shot.bag_id),
-	);
 	const brewers = equipment.filter(({ kind }) => kind === "basket" || kind === "machine");
 	return {
 		readerId: scope.accountId,

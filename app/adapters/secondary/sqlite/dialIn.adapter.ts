@@ -3,6 +3,7 @@ import type { BagCoffee, DialInGateway } from "@/app/core/dialIn/dialIn.gateway"
 import { buildSearchText } from "@/app/core/journal/searchText";
 
 import type { AccountDatabase } from "./AccountDatabase";
+import { buildGrinderShotClauses } from "./grinders.adapter";
 import { sql } from "./sql";
 
 // Keeps the cost of a starting recipe the same for any journal.
@@ -15,7 +16,7 @@ type FreezeDatesRow = Omit<BagDates, "past_freezes"> & { id: string; past_freeze
 
 export function createDialInAdapter(database: AccountDatabase): DialInGateway {
 	return {
-		async listFreezeDates({ accountId, teamId }, bagIds) {
+		async listFreezeDates({ accountId, teamId }, filter, page) {
 			const rows = await database.selectRows<FreezeDatesRow>(accountId, {
 				columns: {
 					id: sql`bag.id`,
@@ -29,8 +30,10 @@ export function createDialInAdapter(database: AccountDatabase): DialInGateway {
 					)`,
 				},
 				clauses: sql`
-					FROM json_each(${JSON.stringify([...new Set(bagIds)])}) requested
-					CROSS JOIN live_bags bag ON bag.id = requested.value AND bag.team_id = ${teamId}`,
+					FROM (
+						SELECT DISTINCT bag_id FROM (SELECT record.bag_id ${buildGrinderShotClauses(teamId, filter, page)})
+					) shots
+					CROSS JOIN live_bags bag ON bag.id = shots.bag_id AND bag.team_id = ${teamId}`,
 				isCached: true,
 			});
 			return rows.map(({ past_freezes, batches, ...bag }) => ({

@@ -17,7 +17,8 @@ function selectEquipmentLists(teamId: string, grinderId: string | null): Sql {
 			AND ${grinderId === null ? hasNoGrinder : sql`instr(equipment_ids, ${grinderId})`}`;
 }
 
-function buildGrinderShotClauses(
+/** The clauses that select a page of the grinder's shots, aliased as `record`. */
+export function buildGrinderShotClauses(
 	teamId: string,
 	{ grinderId, bagId }: GrinderShotFilter,
 	{ cursor, limit }: PageRequest,

@@ -13,11 +13,11 @@ beforeEach(async () => {
 	await addOwnShot(app, await addBag(app));
 });
 
-it("executes four statements", async () => {
+it("executes three statements", async () => {
 	await flushBackgroundWork();
 	const executeStatement = jest.spyOn(app.sqliteDriver.files.get(`${app.scope.accountId}.db`)!, "all");
 	await readUpNext(app.gateways, app.scope, null);
-	expect(executeStatement).toHaveBeenCalledTimes(4);
+	expect(executeStatement).toHaveBeenCalledTimes(3);
 });
 
 it("finds the default bag's setup without a query that depends on the bag", async () => {
