@@ -59,5 +59,7 @@ export class KalmanFilter {
 }
 
 function computeCovariance({ covariances }: State, terms: Terms): number {
-	return terms.reduce((sum, { state, weight }) => sum + weight * (covariances[state.index] ?? 0), 0);
+	let sum = 0;
+	for (const { state, weight } of terms) sum += weight * (covariances[state.index] ?? 0);
+	return sum;
 }

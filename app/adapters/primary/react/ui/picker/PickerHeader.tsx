@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { colors } from "@/app/adapters/primary/react/theme/colors";
@@ -12,7 +12,7 @@ import type { Picker, PickerSearch } from "./picker.model";
 
 const MIN_TITLE_WIDTH = 130;
 
-export function PickerHeader({
+export const PickerHeader = memo(function PickerHeader({
 	picker: { title, isMultiple, addAction, search, onClose },
 }: {
 	picker: Picker;
@@ -45,7 +45,7 @@ export function PickerHeader({
 			{isMultiple && addButton}
 		</View>
 	);
-}
+});
 
 /** Holds its own text: props cross the sheet's portal one render late, which would move the caret. */
 function PickerSearchField({ label, value, onChangeText }: PickerSearch) {

@@ -1,4 +1,5 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { memo } from "react";
 import { type FlatListProps, StyleSheet } from "react-native";
 
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -19,7 +20,11 @@ type ListProps = Pick<
 >;
 
 /** Without a `picker`, the list is blank. */
-export function PickerList({ picker, windowSize = 7, ...listProps }: ListProps & { picker: Picker | null }) {
+export const PickerList = memo(function PickerList({
+	picker,
+	windowSize = 7,
+	...listProps
+}: ListProps & { picker: Picker | null }) {
 	const paddingBottom = useSheetBottomPadding();
 
 	function selectOption(value: string | null) {
@@ -49,7 +54,7 @@ export function PickerList({ picker, windowSize = 7, ...listProps }: ListProps &
 			}
 		/>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	empty: { paddingVertical: spacing.lg },
