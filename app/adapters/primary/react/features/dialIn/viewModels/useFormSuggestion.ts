@@ -1,13 +1,14 @@
-import { useRoute } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import type { ShotEditor } from "@/app/adapters/primary/react/features/shots/viewModels/useShotEditor";
-import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import type { Suggestion } from "@/app/core/dialIn/dialIn.model";
 import { dialInQueries } from "@/app/core/dialIn/dialIn.queries";
-import { buildFormSuggestionRequest } from "@/app/core/dialIn/formSuggestionRequest";
+import {
+	buildFormSuggestionRequest,
+	type FormSuggestionParams,
+} from "@/app/core/dialIn/formSuggestionRequest";
 import { pickChangedFields } from "@/app/core/journal/changedFields";
 import { buildSuggestedValues } from "@/app/core/shots/shotFormValues";
 
@@ -21,8 +22,7 @@ function pickNamedValues(suggestion: Suggestion | null): Suggestion["changes"] {
 	return { dose_g, yield_g, grind };
 }
 
-export function useFormSuggestion(editor: ShotEditor) {
-	const { params } = useRoute<ScreenProps<"ShotForm">["route"]>();
+export function useFormSuggestion(editor: ShotEditor, params: FormSuggestionParams) {
 	const [appliedShotId, setAppliedShotId] = useState(params.suggestionShotId);
 	const [bag_id, setup_id, dose_g, yield_g, grind, temperature] = useWatch({
 		control: editor.form.control,

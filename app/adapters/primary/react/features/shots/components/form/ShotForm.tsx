@@ -59,7 +59,7 @@ export function ShotForm({ entry, title, isRestored, offeredDraft, params, onReo
 					onConfirm={() => replaceForm({ draftShotId: offeredDraft.shotId })}
 				/>
 			)}
-			<ShotFormFields editor={editor} />
+			<ShotFormFields editor={editor} params={params} />
 			<DiscardSheet {...form.discardSheetProps} />
 		</FormScreen>
 	);

@@ -6,6 +6,7 @@ import { useFormSuggestion } from "@/app/adapters/primary/react/features/dialIn/
 import { DeferredContent } from "@/app/adapters/primary/react/ui/DeferredContent";
 import { FormTextField } from "@/app/adapters/primary/react/ui/FormTextField";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
+import type { FormSuggestionParams } from "@/app/core/dialIn/formSuggestionRequest";
 
 import type { ShotEditor } from "../../viewModels/useShotEditor";
 import { BagAndSetupSection } from "./BagAndSetupSection";
@@ -18,11 +19,13 @@ import { RecipeSection } from "./RecipeSection";
 import { ShotPhotoInput } from "./ShotPhotoInput";
 import { TdsInput } from "./TdsInput";
 
-export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor: ShotEditor }) {
+type ShotFormFieldsProps = { editor: ShotEditor; params: FormSuggestionParams };
+
+export const ShotFormFields = memo(function ShotFormFields({ editor, params }: ShotFormFieldsProps) {
 	return (
 		<>
 			<BagAndSetupSection editor={editor} />
-			<RecipeWithSuggestion editor={editor} />
+			<RecipeWithSuggestion editor={editor} params={params} />
 			<SectionHeading title="Taste" />
 			<DeferredContent>
 				<CompassInput editor={editor} />
@@ -40,8 +43,8 @@ export const ShotFormFields = memo(function ShotFormFields({ editor }: { editor:
 	);
 });
 
-function RecipeWithSuggestion({ editor }: { editor: ShotEditor }) {
-	const formSuggestion = useFormSuggestion(editor);
+function RecipeWithSuggestion({ editor, params }: ShotFormFieldsProps) {
+	const formSuggestion = useFormSuggestion(editor, params);
 	return (
 		<>
 			<FormSuggestionCard {...formSuggestion} />

@@ -1,19 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
 import { Activity, useEffect, useState } from "react";
 
-import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
 import { DEFAULT_TEMPERATURE_UNIT } from "@/app/core/preferences/temperatureUnit";
 import type { ShotDraft } from "@/app/core/shots/shotDraft";
 import { BLANK_SHOT_VALUES } from "@/app/core/shots/shotFormValues";
 
-import { useShotEditor } from "../../viewModels/useShotEditor";
-import { BagAndSetupSection } from "./BagAndSetupSection";
-import { CompassInput } from "./CompassInput";
-import { RecipeSection } from "./RecipeSection";
+import { OpenedShot } from "./OpenedShot";
 
 /**
- * Modules are evaluated at their first use, which for the shot form would be the user's tap. This renders its first
- * screenful once while the app is idle. A hidden Activity renders at the lowest priority, and runs no effect.
+ * Modules are evaluated at their first use, which for the shot form would be the user's tap. This renders a blank
+ * form once while the app is idle. A hidden Activity renders at the lowest priority, and runs no effect.
  */
 export function ShotFormPreloader() {
 	const isFocused = useIsFocused();
@@ -28,7 +24,13 @@ export function ShotFormPreloader() {
 	if (status !== "rendering" || !isFocused) return null;
 	return (
 		<Activity mode="hidden">
-			<BlankShotForm />
+			<OpenedShot
+				draft={createBlankDraft()}
+				isRestored={false}
+				title=""
+				params={{}}
+				onReopen={() => undefined}
+			/>
 		</Activity>
 	);
 }
@@ -44,15 +46,4 @@ function createBlankDraft(): ShotDraft {
 		brewSession: null,
 		updatedAt: "",
 	};
-}
-
-function BlankShotForm() {
-	const editor = useShotEditor(createBlankDraft());
-	return (
-		<FormScreen title="">
-			<BagAndSetupSection editor={editor} />
-			<RecipeSection editor={editor} inputNotes={{}} />
-			<CompassInput editor={editor} />
-		</FormScreen>
-	);
 }
