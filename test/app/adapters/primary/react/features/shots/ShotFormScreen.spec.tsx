@@ -225,6 +225,16 @@ describe("an unfinished shot", () => {
 	});
 });
 
+it("shows an added setup as loading, not deleted, until the setups are refetched", async () => {
+	await openNewShot();
+	await pressButton(/^Setup:/);
+	await pressButton("New setup");
+	await fillField("Name", "Travel kit");
+	jest.spyOn(app.gateways.equipment, "listSetups").mockImplementationOnce(() => new Promise(() => undefined));
+	await pressButton("Save setup");
+	expect(await screen.findByRole("button", { name: /^Setup: (…|Travel kit|Deleted)/ })).not.toHaveAccessibleName(/Deleted/);
+});
+
 it("flags a pre-filled setup that contains a retired item", async () => {
 	const grinder_id = await addEquipment(app, { retired_at: "2026-03-01T08:00:00.000Z" });
 	const [shot] = await listShots(app);
