@@ -1,14 +1,17 @@
 import { startTransition, useEffect, useState } from "react";
 
-/** Becomes true in the frame after `isRendered` first does. Off-screen content can wait for it. */
-export function useIsPainted(isRendered: boolean): boolean {
-	const [isPainted, setIsPainted] = useState(false);
+/**
+ * Becomes true in the frame after `isRendered` first does, and again after each change of `contentKey`.
+ * Off-screen content can wait for it.
+ */
+export function useIsPainted(isRendered: boolean, contentKey: object | null = null): boolean {
+	const [paintedKey, setPaintedKey] = useState<object | null>();
 
 	useEffect(() => {
 		if (!isRendered) return;
-		const frameRequest = requestAnimationFrame(() => startTransition(() => setIsPainted(true)));
+		const frameRequest = requestAnimationFrame(() => startTransition(() => setPaintedKey(contentKey)));
 		return () => cancelAnimationFrame(frameRequest);
-	}, [isRendered]);
+	}, [isRendered, contentKey]);
 
-	return isPainted;
+	return paintedKey === contentKey;
 }

@@ -2,6 +2,7 @@ import {
 	createContext,
 	type Dispatch,
 	type ReactNode,
+	startTransition,
 	use,
 	useEffect,
 	useLayoutEffect,
@@ -50,7 +51,7 @@ export function SearchSheetProvider({ children }: { children: ReactNode }) {
 
 	useEffect(() => {
 		if (status !== "preloadRequested") return;
-		const idleRequest = requestIdleCallback(() => dispatch({ type: "preload" }));
+		const idleRequest = requestIdleCallback(() => startTransition(() => dispatch({ type: "preload" })));
 		return () => cancelIdleCallback(idleRequest);
 	}, [status]);
 

@@ -232,7 +232,9 @@ it("shows an added setup as loading, not deleted, until the setups are refetched
 	await fillField("Name", "Travel kit");
 	jest.spyOn(app.gateways.equipment, "listSetups").mockImplementationOnce(() => new Promise(() => undefined));
 	await pressButton("Save setup");
-	expect(await screen.findByRole("button", { name: /^Setup: (…|Travel kit|Deleted)/ })).not.toHaveAccessibleName(/Deleted/);
+	expect(
+		await screen.findByRole("button", { name: /^Setup: (…|Travel kit|Deleted)/ }),
+	).not.toHaveAccessibleName(/Deleted/);
 });
 
 it("flags a pre-filled setup that contains a retired item", async () => {

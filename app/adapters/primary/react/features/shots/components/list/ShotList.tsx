@@ -22,7 +22,7 @@ import type { Shot, ShotFilter } from "@/app/core/shots/shots.gateway";
 import { getBagName } from "../../getBagName";
 import { ShotRow } from "../ShotRow";
 
-/** Points rendered beyond each edge of the viewport. Every rendered row adds to a start or a filter change. */
+/** Points rendered beyond each edge of the viewport. */
 const DRAW_DISTANCE = 250;
 
 interface ShotListProps {
@@ -52,7 +52,7 @@ function getHeading(shot: Shot, previousShot: Shot | undefined, today: string): 
 export function ShotList({ shots, filter, header, filterChips, onEndReached }: ShotListProps) {
 	const today = useToday();
 	const listRef = useRef<FlashListRef<Shot>>(null);
-	const isFirstPagePainted = useIsPainted(shots !== undefined);
+	const isFirstPagePainted = useIsPainted(shots !== undefined, filter);
 	useScrollToTop(listRef);
 	useEffect(() => listRef.current?.scrollToTop(), [filter]);
 	const renderItem = useCallback(
