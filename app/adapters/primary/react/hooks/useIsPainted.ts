@@ -4,8 +4,8 @@ import { startTransition, useEffect, useState } from "react";
  * Becomes true in the frame after `isRendered` first does, and again after each change of `contentKey`.
  * Off-screen content can wait for it.
  */
-export function useIsPainted(isRendered: boolean, contentKey: object | null = null): boolean {
-	const [paintedKey, setPaintedKey] = useState<object | null>();
+export function useIsPainted(isRendered: boolean, contentKey = ""): boolean {
+	const [paintedKey, setPaintedKey] = useState<string | null>(null);
 
 	useEffect(() => {
 		if (!isRendered) return;

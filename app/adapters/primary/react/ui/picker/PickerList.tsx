@@ -22,7 +22,7 @@ type ListProps = Pick<
 /** Without a `picker`, the list is blank. */
 export const PickerList = memo(function PickerList({
 	picker,
-	windowSize = 7,
+	windowSize = 5,
 	...listProps
 }: ListProps & { picker: Picker | null }) {
 	const paddingBottom = useSheetBottomPadding();

@@ -52,7 +52,10 @@ function getHeading(shot: Shot, previousShot: Shot | undefined, today: string): 
 export function ShotList({ shots, filter, header, filterChips, onEndReached }: ShotListProps) {
 	const today = useToday();
 	const listRef = useRef<FlashListRef<Shot>>(null);
-	const isFirstPagePainted = useIsPainted(shots !== undefined, filter);
+	const isFirstPagePainted = useIsPainted(
+		shots !== undefined,
+		[filter.bagId, filter.setupId, filter.authorId].join(),
+	);
 	useScrollToTop(listRef);
 	useEffect(() => listRef.current?.scrollToTop(), [filter]);
 	const renderItem = useCallback(
