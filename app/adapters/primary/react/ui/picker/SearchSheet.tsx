@@ -1,5 +1,5 @@
 import BottomSheet from "@gorhom/bottom-sheet";
-import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
+import { createContext, use, useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -12,6 +12,14 @@ import { PickerList } from "./PickerList";
 /** A fixed height keeps the search field still while the results change. */
 const SNAP_POINTS = ["100%"];
 const OPEN_RETRY_INTERVAL_MS = 30;
+
+const ContentContext = createContext<{ picker: Picker | null; isOpening: boolean }>({
+	picker: null,
+	isOpening: true,
+});
+
+/** One element, fed by `ContentContext`, so that BottomSheet does not render again when its picker changes. */
+const CONTENT = <SheetContent />;
 
 interface SearchSheetProps {
 	/** Null until the sheet first opens. */
@@ -60,30 +68,39 @@ export function SearchSheet({ picker, isOpen, onExit }: SearchSheetProps) {
 
 	return (
 		<SheetContainer isOpen={isOpen} isInvisible={picker === null}>
-			<BottomSheet
-				{...sheetProps}
-				ref={sheetRef}
-				index={-1}
-				snapPoints={SNAP_POINTS}
-				enableDynamicSizing={false}
-				enablePanDownToClose
-				onAnimate={handleAnimate}
-				onChange={handleChange}
-				onClose={handleClose}
-			>
-				<View
-					role={picker ? "dialog" : undefined}
-					aria-label={picker?.title}
-					onAccessibilityEscape={picker?.onClose}
-					style={styles.dialog}
+			<ContentContext value={{ picker, isOpening: position === "initial" }}>
+				<BottomSheet
+					{...sheetProps}
+					ref={sheetRef}
+					index={-1}
+					snapPoints={SNAP_POINTS}
+					enableDynamicSizing={false}
+					enablePanDownToClose
+					onAnimate={handleAnimate}
+					onChange={handleChange}
+					onClose={handleClose}
 				>
-					<View style={styles.header}>{picker && <PickerHeader picker={picker} />}</View>
-					{/* Rows below the first viewport would compete with the opening animation. */}
-					<PickerList picker={picker} windowSize={position === "initial" ? 1 : undefined} />
-				</View>
-				<ExitTouchBlocker />
-			</BottomSheet>
+					{CONTENT}
+				</BottomSheet>
+			</ContentContext>
 		</SheetContainer>
+	);
+}
+
+function SheetContent() {
+	const { picker, isOpening } = use(ContentContext);
+	return (
+		<View
+			role={picker ? "dialog" : undefined}
+			aria-label={picker?.title}
+			onAccessibilityEscape={picker?.onClose}
+			style={styles.dialog}
+		>
+			<View style={styles.header}>{picker && <PickerHeader picker={picker} />}</View>
+			{/* Rows below the first viewport would compete with the opening animation. */}
+			<PickerList picker={picker} windowSize={isOpening ? 1 : undefined} />
+			<ExitTouchBlocker />
+		</View>
 	);
 }
 
