@@ -57,6 +57,8 @@ export interface SourceRow {
 	cells: string[];
 	/** True when an edited file, or another format of it, gives the same shot another id. */
 	isMatchedByContent?: boolean;
+	/** The shot's id if its sheet was imported alone, when the sheet's name gave no coffee. */
+	standaloneShotId?: string;
 }
 
 export interface ImportRecord<Table extends TableName> {

@@ -11,6 +11,7 @@ import { isAttachmentUndone } from "./importVersions";
 import { findCorrectedRows } from "./plan/findCorrectedRows";
 import { matchBags } from "./plan/matchBags";
 import { matchShots } from "./plan/matchShots";
+import { matchStandaloneShots } from "./plan/matchStandaloneShots";
 import {
 	type BatchRecord,
 	findStoredStates,
@@ -52,6 +53,7 @@ async function matchRecords(batch: ImportBatch, lookup: JournalLookup, progress:
 
 	const matched = { ...batch.records, ...(await matchBags(batch.records, journalBags, progress)) };
 	matched.shots = await matchShots(matched.shots, { batch, coffeeNamesByBagId, lookup, progress });
+	matched.shots = await matchStandaloneShots(matched.shots, lookup, progress);
 	return { records: TABLE_NAMES.flatMap((table): BatchRecord[] => matched[table]), coffeeNamesByBagId };
 }
 

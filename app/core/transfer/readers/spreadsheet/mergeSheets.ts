@@ -30,7 +30,7 @@ function isCoffeeName(sheetName: string): boolean {
 	return !GENERIC_NAME.test(words) && !isDateWithoutYear(standardizeDate(`1 ${words}`));
 }
 
-/** Adds to the rows what only the sheet's name states: their coffee, or the year of their dates. */
+/** Adds to the rows, and to their ids, what only the sheet's name states: their coffee, or the year of their dates. */
 function applySheetName(sheet: NamedSheet): NamedSheet {
 	const { name, headers } = sheet;
 	const { date, coffee } = guessSheetColumns(sheet);
@@ -45,7 +45,10 @@ function applySheetName(sheet: NamedSheet): NamedSheet {
 
 	const rows = sheet.rows.map((row) => {
 		const cells = row.cells.map(addYear);
-		return { ...row, cells: isCoffee ? [name, ...cells] : cells };
+		const isYearAdded = year && date !== undefined && cells[date] !== row.cells[date];
+		const shotId = isYearAdded ? deriveId(row.shotId, year) : row.shotId;
+		if (!isCoffee) return { ...row, cells, shotId };
+		return { ...row, cells: [name, ...cells], shotId: deriveId(shotId, name), standaloneShotId: row.shotId };
 	});
 	return { ...sheet, rows, headers: isCoffee ? ["Coffee", ...headers] : headers };
 }

@@ -179,6 +179,35 @@ describe("a workbook with several sheets of shots", () => {
 		expect((await previewFiles(app, file)).plan.notices).toContainEqual(expect.stringContaining("(“Best”)"));
 	});
 
+	it("adds a row whose values another coffee's sheet had in an earlier import", async () => {
+		const sheet = formatRows(HEADER, RECIPE);
+		await importFiles(app, buildWorkbook({ Guji: sheet, Huila: sheet }));
+
+		const { shots, bags } = await previewFiles(
+			app,
+			buildWorkbook({ Nyeri: sheet, Guji: sheet, Huila: sheet }),
+		);
+
+		expect(bags).toMatchObject([{ name: "Nyeri" }]);
+		expect(shots).toHaveLength(1);
+	});
+
+	it("adds a row whose values another year's sheet had in an earlier import", async () => {
+		const sheet = formatDatedSheet("5 Mar");
+		await importFiles(app, buildWorkbook({ 2022: sheet, 2023: sheet }));
+
+		const { shots } = await previewFiles(app, buildWorkbook({ 2024: sheet, 2025: sheet }));
+
+		expect(shots).toHaveLength(2);
+	});
+
+	it("adds no shot again after its sheet is renamed", async () => {
+		const [Guji, Huila] = [formatDatedSheet("2026-03-01"), formatDatedSheet("2026-03-02")];
+		await importFiles(app, buildWorkbook({ Guji, Huila }));
+
+		expect((await previewFiles(app, buildWorkbook({ Guji, "Huila Decaf": Huila }))).shots).toEqual([]);
+	});
+
 	it("adds only the new sheet after the first was imported alone", async () => {
 		const Guji = formatDatedSheet("2026-03-01");
 		await importFiles(app, buildWorkbook({ Guji }));
