@@ -1,5 +1,5 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
@@ -17,6 +17,8 @@ function trimSearchQuery(filter: ShotFilter): ShotFilter {
 export function useShotList() {
 	const dispatch = useAppDispatch();
 	const [filter, setFilter] = useState<ShotFilter>({});
+	// Ahead of `filter` while `updateFilter` waits.
+	const requestedFilterRef = useRef(filter);
 	const queryFilter = trimSearchQuery(filter);
 	const query = shotQueries.useListShotsInfiniteQuery(queryFilter);
 	const { items, loadNextPage } = usePagedItems(query);
@@ -25,22 +27,26 @@ export function useShotList() {
 
 	/** Waits for the rows, so that the list is laid out once and never shows old rows under a new chip. */
 	async function updateFilter(changes: ShotFilter) {
-		await dispatch(prefetchShots({ ...queryFilter, ...changes }));
-		setFilter((currentFilter) => ({ ...currentFilter, ...changes }));
+		const nextFilter = { ...requestedFilterRef.current, ...changes };
+		requestedFilterRef.current = nextFilter;
+		await dispatch(prefetchShots(trimSearchQuery(nextFilter)));
+		if (requestedFilterRef.current === nextFilter) setFilter(nextFilter);
 	}
 
-	/** Does not wait, since the search field shows this text. */
-	function setSearchQuery(searchQuery: string | undefined) {
-		void dispatch(prefetchShots(trimSearchQuery({ ...filter, searchQuery })));
-		setFilter({ ...filter, searchQuery });
+	/** Does not wait, since the search field shows `searchQuery`. */
+	function replaceFilter(nextFilter: ShotFilter) {
+		requestedFilterRef.current = nextFilter;
+		void dispatch(prefetchShots(trimSearchQuery(nextFilter)));
+		setFilter(nextFilter);
 	}
 
 	return {
 		filter,
 		isFiltered: Boolean(filter.bagId ?? filter.setupId ?? filter.authorId ?? queryFilter.searchQuery),
 		updateFilter,
-		setSearchQuery,
-		clearFilter: () => setFilter({}),
+		setSearchQuery: (searchQuery: string | undefined) =>
+			replaceFilter({ ...requestedFilterRef.current, searchQuery }),
+		clearFilter: () => replaceFilter({}),
 		shotsQuery: {
 			data: query.currentData || isPreviousResultUsable ? items : undefined,
 			error: query.error,

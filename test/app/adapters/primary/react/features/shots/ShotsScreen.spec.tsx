@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
 import { addBag, addShot } from "@/test/support/app/journalActions";
@@ -7,6 +7,7 @@ import { renderApp } from "@/test/support/app/renderApp";
 import { fillField, pressButton } from "@/test/support/app/screenActions";
 import { editDraft, openDraft } from "@/test/support/app/shotFormActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
+import { flushBackgroundWork } from "@/test/support/app/syncActions";
 
 let app: TestApp;
 
@@ -37,6 +38,27 @@ it("offers all shots again when a search matches none", async () => {
 	await fillField("Search shots", "rhubarb");
 	await pressButton("Show all shots");
 	expect(await screen.findByTestId("shot-row")).toBeOnTheScreen();
+});
+
+it("keeps the latest filter when an earlier one loads after it", async () => {
+	async function selectBagFilter(name: RegExp) {
+		await pressButton(/^Filter by bag/);
+		await fireEventAsync.press(await screen.findByRole("radio", { name }));
+	}
+	await renderApp(app);
+	let finishLoading!: () => void;
+	jest
+		.spyOn(app.gateways.shots, "listShots")
+		.mockReturnValueOnce(
+			new Promise((resolve) => (finishLoading = () => resolve({ items: [], nextCursor: null }))),
+		);
+	await selectBagFilter(/Guji Hambela/);
+	await selectBagFilter(/All bags/);
+
+	finishLoading();
+	await act(flushBackgroundWork);
+
+	expect(screen.getByRole("button", { name: "Filter by bag: All bags" })).toBeOnTheScreen();
 });
 
 it("reports a failed read instead of showing an empty journal", async () => {
