@@ -24,7 +24,7 @@ export function useBagPicker(secondStatus: "unopened" | "completed") {
 		isJournalIncomplete: useIsJournalIncomplete(),
 		bags: openQuery.hasNextPage ? openBags : [...openBags, ...secondBags],
 		loadNextPage: openQuery.hasNextPage ? loadOpenPage : loadSecondPage,
-		isSearchable: bagCount > MAX_BAG_COUNT_WITHOUT_SEARCH,
+		isSearchable: bagCount > MAX_BAG_COUNT_WITHOUT_SEARCH || searchQuery !== "",
 		searchQuery,
 		setSearchQuery,
 	};
