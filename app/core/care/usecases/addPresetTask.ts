@@ -1,8 +1,8 @@
+import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import { deriveId } from "@/app/core/transfer/derivedIds";
 import { buildImportVersion } from "@/app/core/transfer/importVersions";
 import type { AppThunk } from "@/app/store/types";
-import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
 
 import type { CarePreset } from "../carePresets";
 

@@ -16,7 +16,10 @@ export function UndoneStep({ result, onReset }: { result: UndoResult; onReset: (
 				message={removed ? `Removed ${removed}.` : "There was nothing to remove."}
 			/>
 			{kept !== "" && (
-				<Banner icon="information-circle-outline" text={`Kept what was edited or used since: ${kept}.`} />
+				<Banner
+					icon="information-circle-outline"
+					text={`Kept what was edited, used or imported again since: ${kept}.`}
+				/>
 			)}
 		</StackScreen>
 	);
