@@ -8,3 +8,7 @@ export function getCurrentTime(): AppThunk<number> {
 export function startTimer(callback: () => void, delayMs: number): AppThunk<() => void> {
 	return (_dispatch, _getState, { clock }) => clock.startTimer(callback, delayMs);
 }
+
+export function waitForIdle(): AppThunk<Promise<void>> {
+	return (_dispatch, _getState, { clock }) => clock.waitForIdle();
+}

@@ -30,10 +30,14 @@ async function renderMachineScreen() {
 
 it("badges the Equipment tab, with no query during start", async () => {
 	const listTasks = jest.spyOn(app.gateways.care, "listTasks");
+	let becomeIdle!: () => void;
+	jest
+		.spyOn(app.device.clock, "waitForIdle")
+		.mockReturnValue(new Promise((resolve) => (becomeIdle = resolve)));
 	await renderApp(app);
 	await screen.findByRole("tab", { name: "Equipment" });
 	expect(listTasks).not.toHaveBeenCalled();
-	await act(async () => app.device.clock.advanceTime(2000));
+	await act(async () => becomeIdle());
 	expect(await screen.findByLabelText("1 task due")).toBeOnTheScreen();
 });
 
