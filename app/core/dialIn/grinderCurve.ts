@@ -7,14 +7,14 @@ import { roundDecimal } from "@/contract/decimal";
 import type { GrinderHistory } from "./dialIn.model";
 import { convertToTimedShot, fitShots } from "./timedShots";
 
-/** Time against setting, for the bag and recipe of the grinder's latest timed shot. */
+/** Time against setting, for the bag of the grinder's latest timed shot, at the median dose and yield. */
 export interface GrinderCurve {
 	dose_g: number;
 	yield_g: number;
 	finer: FinerDirection;
 	isDirectionKnown: boolean;
 	shotCount: number;
-	/** What an ordinary adjustment finer, of `size` positions, adds to that shot's time. */
+	/** What an ordinary adjustment finer, of `size` positions, adds at that shot's setting. */
 	adjustment: { size: number; gain_s: number };
 	/** The shots, each with its time adjusted to that bag and recipe. */
 	points: { position: number; time_s: number }[];
@@ -36,16 +36,22 @@ export function buildGrinderCurve(history: GrinderHistory): GrinderCurve | null 
 	const latestShot = samples[0]?.shot;
 	if (!latestShot || settingsByPosition.size < 2) return null;
 
-	const predictAtSetting = (grind: string) => predictTime({ ...latestShot, grind });
+	// The latest shot's own recipe would let one aborted shot rescale the whole curve.
+	const referenceShot = {
+		...latestShot,
+		dose_g: findMedian(samples.map(({ shot }) => shot.dose_g)) ?? latestShot.dose_g,
+		yield_g: findMedian(samples.map(({ shot }) => shot.yield_g)) ?? latestShot.yield_g,
+	};
+	const predictAtSetting = (grind: string) => predictTime({ ...referenceShot, grind });
 	// The model holds today's drift, so an older bag's residuals share an offset.
 	const findBagOffset = (bagId: string) =>
 		findMedian(samples.filter(({ shot }) => shot.bag_id === bagId).map(({ residual }) => residual)) ?? 0;
 	const { step } = history.dial;
 	const size = roundDecimal(Math.round(adjustmentSize / step) * step);
-	const { time_s } = predictTime(latestShot);
+	const { time_s } = predictTime(referenceShot);
 	return {
-		dose_g: latestShot.dose_g,
-		yield_g: latestShot.yield_g,
+		dose_g: referenceShot.dose_g,
+		yield_g: referenceShot.yield_g,
 		finer: slope.mean < 0 ? "lower" : "higher",
 		isDirectionKnown: slope.isDirectionKnown,
 		shotCount,

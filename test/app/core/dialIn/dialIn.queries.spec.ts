@@ -201,6 +201,12 @@ describe("a grinder's curve", () => {
 			.map(({ time_s }) => time_s);
 		expect(times).toEqual([expect.closeTo(30, -1), expect.closeTo(30, -1), expect.closeTo(30, -1)]);
 	});
+
+	it("keeps the median recipe after an aborted shot", async () => {
+		await addCalibrationShots({ dose_g: 18, yield_g: 36 });
+		await addNextShot({ dose_g: 17, yield_g: 6, time_s: 11 });
+		expect(await readCurve()).toMatchObject({ dose_g: 18, yield_g: 36 });
+	});
 });
 
 it("charts only the latest 60 shots of a bag, oldest first", async () => {
