@@ -1,7 +1,11 @@
 import { type ReactNode, useDeferredValue } from "react";
 
+/** False in a component's first render, and true from the render that mounts its `DeferredContent`. */
+export function useIsDeferredContentMounted(): boolean {
+	return useDeferredValue(true, false);
+}
+
 /** Mounts `children` in a background render, so that they do not delay the content above them. */
 export function DeferredContent({ children }: { children: ReactNode }) {
-	const isMounted = useDeferredValue(true, false);
-	return isMounted ? children : null;
+	return useIsDeferredContentMounted() ? children : null;
 }

@@ -8,6 +8,7 @@ import {
 import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useIsPainted } from "@/app/adapters/primary/react/hooks/useIsPainted";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
+import { useIsDeferredContentMounted } from "@/app/adapters/primary/react/ui/DeferredContent";
 import { selectSession } from "@/app/core/account/account.selector";
 import { bagDetailQueries, type BagWithRecipes } from "@/app/core/bags/bagDetail.queries";
 import { shotQueries } from "@/app/core/shots/shots.queries";
@@ -30,9 +31,10 @@ export function useBagDetail(bagId: string) {
 	return { data, error, refetch };
 }
 
-/** The rows start below the viewport, so they load after the first paint. */
+/** The rows load once the deferred sections above them are painted, or they would flash in those sections' position. */
 export function useBagShots(bagId: string) {
-	const query = shotQueries.useListShotsInfiniteQuery(useIsPainted(true) ? { bagId } : skipToken);
+	const isHeaderPainted = useIsPainted(useIsDeferredContentMounted());
+	const query = shotQueries.useListShotsInfiniteQuery(isHeaderPainted ? { bagId } : skipToken);
 	const { items: shots = [], loadNextPage } = usePagedItems(query);
 	return { shots, loadNextPage, hasError: query.isError, refetch: query.refetch };
 }

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from "react-native";
+
 import { CompleteBagPrompt } from "@/app/adapters/primary/react/features/bags/components/CompleteBagPrompt";
 import { useBag } from "@/app/adapters/primary/react/features/bags/viewModels/useBag";
 import { ShotCurveCard } from "@/app/adapters/primary/react/features/curves/components/ShotCurveCard";
@@ -9,6 +11,7 @@ import { DeletedRecordState } from "@/app/adapters/primary/react/features/record
 import { TasteQuestionCard } from "@/app/adapters/primary/react/features/taste/components/TasteQuestionCard";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { DeferredContent } from "@/app/adapters/primary/react/ui/DeferredContent";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
@@ -19,7 +22,7 @@ import { ShotActions } from "../components/detail/ShotActions";
 import { ShotLinks } from "../components/detail/ShotLinks";
 import { ShotSummaryCard } from "../components/detail/ShotSummaryCard";
 import { TasteCard } from "../components/detail/TasteCard";
-import { useShotDetail } from "../viewModels/useShotDetail";
+import { useIsBagLoading, useShotDetail } from "../viewModels/useShotDetail";
 
 export function ShotDetailScreen({ route }: ScreenProps<"ShotDetail">) {
 	const { shotId } = route.params;
@@ -34,13 +37,15 @@ export function ShotDetailScreen({ route }: ScreenProps<"ShotDetail">) {
 	);
 }
 
+/** Mounts while the bag loads, but stays invisible, because its roaster and age change the summary's height. */
 function ShotDetail({ shot }: { shot: Shot }) {
+	const isBagLoading = useIsBagLoading(shot.bag_id);
 	return (
-		<>
+		<View collapsable={false} style={[styles.sections, isBagLoading && styles.invisible]}>
 			<ShotSummaryCard shot={shot} />
 			<TasteQuestionCard shot={shot} />
 			<AdviceAndFollowingSections shot={shot} />
-		</>
+		</View>
 	);
 }
 
@@ -73,3 +78,8 @@ function AdviceAndFollowingSections({ shot }: { shot: Shot }) {
 		</>
 	);
 }
+
+const styles = StyleSheet.create({
+	sections: { gap: spacing.gap },
+	invisible: { opacity: 0, pointerEvents: "none" },
+});

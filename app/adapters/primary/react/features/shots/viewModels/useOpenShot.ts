@@ -4,7 +4,7 @@ import type { Shot } from "@/app/core/shots/shots.gateway";
 import { shotQueries } from "@/app/core/shots/shots.queries";
 import { prefetchShotDetail } from "@/app/core/shots/usecases/prefetchShotDetail";
 
-/** Shot detail's first render shows `shot`, while the database reads it again with its bag and advice. */
+/** Shot detail's first render has `shot`, while the database reads it again with its bag and advice. */
 export function useOpenShot(shot: Shot) {
 	const dispatch = useAppDispatch();
 	const navigation = useStackNavigation();

@@ -44,6 +44,15 @@ it("shows the equipment as it was, not as the setup is now", async () => {
 	expect(screen.queryByText("Niche Duo")).not.toBeOnTheScreen();
 });
 
+it("shows the shot when its bag cannot be read", async () => {
+	await addShot(app, await addBag(app));
+	jest.spyOn(app.gateways.bags, "findBag").mockRejectedValue(new Error("findBag failed."));
+	await renderApp(app);
+	await userEvent.press(await screen.findByTestId("shot-row"));
+	await screen.findByRole("button", { name: "Compare with another shot" });
+	expect(screen.getByLabelText("Shot summary")).toBeVisible();
+});
+
 it("shows a failed delete", async () => {
 	await addShot(app, await addBag(app));
 	await openShotDetail();
