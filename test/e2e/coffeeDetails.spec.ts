@@ -41,6 +41,17 @@ test("a price typed as 1,800 yen gives ¥130 a shot", async ({ account, openDevi
 	await expect(getBagCard(page)).toContainText("¥130 a shot");
 });
 
+test("the currency list fills its sheet", async ({ account, openDevice }) => {
+	const { page } = await openDevice({ account });
+	await openNewBag(page);
+	await pressButton(page, "More details");
+	await getTextbox(page, "Price").fill("€20");
+
+	await pressButton(page, "Currency: EUR");
+
+	await expect(page.getByRole("dialog").getByRole("radio").nth(10)).toBeInViewport();
+});
+
 test("a currency can be found by its country", async ({ account, openDevice }) => {
 	const { page } = await openDevice({ account });
 	await openNewBag(page);
