@@ -17,6 +17,14 @@ async function openNewBag(page: Page) {
 	await pressButton(page, "Add bag");
 }
 
+/** Opens it from a new bag that costs €20. */
+async function openCurrencyPicker(page: Page) {
+	await openNewBag(page);
+	await pressButton(page, "More details");
+	await getTextbox(page, "Price").fill("€20");
+	await pressButton(page, "Currency: EUR");
+}
+
 test("a suggestion and a weight shortcut leave only the name to type", async ({ account, openDevice }) => {
 	await account.pushRecords([buildBag({ roaster: "North Kiln" })]);
 	const { page } = await openDevice({ account });
@@ -43,22 +51,16 @@ test("a price typed as 1,800 yen gives ¥130 a shot", async ({ account, openDevi
 
 test("the currency list fills its sheet", async ({ account, openDevice }) => {
 	const { page } = await openDevice({ account });
-	await openNewBag(page);
-	await pressButton(page, "More details");
-	await getTextbox(page, "Price").fill("€20");
 
-	await pressButton(page, "Currency: EUR");
+	await openCurrencyPicker(page);
 
 	await expect(page.getByRole("dialog").getByRole("radio").nth(10)).toBeInViewport();
 });
 
 test("a currency can be found by its country", async ({ account, openDevice }) => {
 	const { page } = await openDevice({ account });
-	await openNewBag(page);
-	await pressButton(page, "More details");
-	await getTextbox(page, "Price").fill("€20");
+	await openCurrencyPicker(page);
 
-	await pressButton(page, "Currency: EUR");
 	await page.getByLabel("Search currencies").fill("australia");
 	await page.getByRole("radio", { name: "AUD" }).click();
 

@@ -1,6 +1,7 @@
 import { bagQueries } from "@/app/core/bags/bags.queries";
 
-/** Undefined while the bag loads, and null if it is deleted. */
+/** `bag` is null if it is deleted. After a failed read it is undefined, and `isLoading` is false. */
 export function useBag(bagId: string) {
-	return bagQueries.useFindBagQuery(bagId).currentData;
+	const { currentData: bag, isLoading } = bagQueries.useFindBagQuery(bagId);
+	return { bag, isLoading };
 }

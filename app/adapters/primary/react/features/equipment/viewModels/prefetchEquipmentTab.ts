@@ -1,13 +1,10 @@
-import { getCalendarDate } from "@/app/adapters/primary/react/format/dates";
-import { careQueries } from "@/app/core/care/care.queries";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import type { AppThunk } from "@/app/store/types";
 
+/** `useDueTaskCount` keeps the tab's care statuses cached. */
 export function prefetchEquipmentTab(): AppThunk {
-	return (dispatch, _getState, { clock }) => {
-		const today = getCalendarDate(clock.getTime());
+	return (dispatch) => {
 		void dispatch(equipmentQueries.endpoints.listEquipment.initiate(undefined, { subscribe: false }));
 		void dispatch(equipmentQueries.endpoints.listSetups.initiate(undefined, { subscribe: false }));
-		void dispatch(careQueries.endpoints.listCareStatuses.initiate({ today }, { subscribe: false }));
 	};
 }

@@ -16,13 +16,14 @@ import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { DeferredContent } from "@/app/adapters/primary/react/ui/DeferredContent";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
 import { StackScreen } from "@/app/adapters/primary/react/ui/StackScreen";
+import type { Bag } from "@/app/core/bags/bags.gateway";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 
 import { ShotActions } from "../components/detail/ShotActions";
 import { ShotLinks } from "../components/detail/ShotLinks";
 import { ShotSummaryCard } from "../components/detail/ShotSummaryCard";
 import { TasteCard } from "../components/detail/TasteCard";
-import { useIsBagLoading, useShotDetail } from "../viewModels/useShotDetail";
+import { useShotDetail } from "../viewModels/useShotDetail";
 
 export function ShotDetailScreen({ route }: ScreenProps<"ShotDetail">) {
 	const { shotId } = route.params;
@@ -39,21 +40,20 @@ export function ShotDetailScreen({ route }: ScreenProps<"ShotDetail">) {
 
 /** Mounts while the bag loads, but stays invisible, because its roaster and age change the summary's height. */
 function ShotDetail({ shot }: { shot: Shot }) {
-	const isBagLoading = useIsBagLoading(shot.bag_id);
+	const { bag, isLoading: isBagLoading } = useBag(shot.bag_id);
 	return (
 		<View collapsable={false} style={[styles.sections, isBagLoading && styles.invisible]}>
 			<ShotSummaryCard shot={shot} />
 			<TasteQuestionCard shot={shot} />
-			<AdviceAndFollowingSections shot={shot} />
+			<AdviceAndFollowingSections shot={shot} bag={bag} />
 		</View>
 	);
 }
 
 /** The sections wait for the advice, so that it neither delays the summary nor moves them. */
-function AdviceAndFollowingSections({ shot }: { shot: Shot }) {
+function AdviceAndFollowingSections({ shot, bag }: { shot: Shot; bag: Bag | null | undefined }) {
 	const navigation = useStackNavigation();
 	const { suggestion, hasError, isSettled, refetch } = useShotSuggestion(shot.id);
-	const bag = useBag(shot.bag_id);
 	if (!isSettled) return null;
 	return (
 		<>

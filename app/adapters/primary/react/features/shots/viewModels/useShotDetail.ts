@@ -1,6 +1,5 @@
 import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
-import { bagQueries } from "@/app/core/bags/bags.queries";
 import { shotQueries } from "@/app/core/shots/shots.queries";
 
 export function useShotDetail(shotId: string) {
@@ -10,9 +9,4 @@ export function useShotDetail(shotId: string) {
 		title: shot ? formatDayAndTime(shot.pulled_at, today) : "Shot",
 		shotQuery: { data: shot, error, refetch },
 	};
-}
-
-/** False after a failed read too, so that the shot still shows. */
-export function useIsBagLoading(bagId: string): boolean {
-	return bagQueries.useFindBagQuery(bagId).isLoading;
 }
