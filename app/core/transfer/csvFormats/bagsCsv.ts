@@ -4,6 +4,7 @@ import type { BagFields } from "@/contract/bag";
 import { USE_PURPOSE } from "@/contract/coffeeUse";
 import { roundDecimal } from "@/contract/decimal";
 import type { FieldsByTable } from "@/contract/records";
+import { listFrozenPeriods } from "@/contract/roastAge";
 
 import type { CsvCell } from "../files/csvText";
 import { LOG_COLUMNS, type LogField } from "../log/logColumns";
@@ -37,6 +38,7 @@ const COLUMNS = [
 	{ field: "frozenGrams", header: "Frozen (g)" },
 	{ field: "portionCount", header: "Portions" },
 	...LOG_COLUMNS.filter(({ field }) => SHARED_FIELDS.includes(field)),
+	{ field: "thawDate", header: "Thawed on" },
 ] as const;
 
 type Row = Partial<Record<(typeof COLUMNS)[number]["field"], CsvCell>>;
@@ -44,6 +46,12 @@ type Row = Partial<Record<(typeof COLUMNS)[number]["field"], CsvCell>>;
 function buildBagRow(bag: BagFields): Row {
 	const date = lightFormat(bag.created_at, "yyyy-MM-dd");
 	return { date, event: "Added", notes: bag.notes, ...buildBagCells(bag) };
+}
+
+function buildFreezeRows(bag: BagFields): Row[] {
+	return listFrozenPeriods(bag)
+		.filter(({ freeze_date }) => freeze_date !== null)
+		.map(({ freeze_date, thaw_date }) => ({ date: freeze_date, event: "Froze bag", thawDate: thaw_date }));
 }
 
 function buildBatchRow(batch: FieldsByTable["portion_batches"]): Row {
@@ -79,19 +87,19 @@ function createRowBuilder(): RowBuilder {
 	return ({ table, id, fields }) => {
 		if (table === "bags") {
 			bagsById.set(id, fields);
-			return buildCells(id, buildBagRow(fields));
+			return [buildBagRow(fields), ...buildFreezeRows(fields)].map((row) => buildCells(id, row));
 		}
-		if (table === "portion_batches") return buildCells(fields.bag_id, buildBatchRow(fields));
+		if (table === "portion_batches") return [buildCells(fields.bag_id, buildBatchRow(fields))];
 		// A snapshot has the shots before the uses.
 		if (table === "shots") shotIds.add(id);
 		if (table === "coffee_uses" && fields.amount_g > 0 && !shotIds.has(fields.shot_id)) {
-			return buildCells(fields.bag_id, buildUseRow(fields));
+			return [buildCells(fields.bag_id, buildUseRow(fields))];
 		}
-		return null;
+		return [];
 	};
 }
 
-/** A row for each bag, each frozen batch and each use that deducts coffee. Only a bag's own row has its price. */
+/** A row for each bag, frozen period, frozen batch and use that deducts coffee. Only a bag's own row has its price. */
 export const BAGS_CSV: CsvFormat = {
 	contentName: "bags",
 	headers: COLUMNS.map(({ header }) => header),

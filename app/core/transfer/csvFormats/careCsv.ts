@@ -20,9 +20,9 @@ function createRowBuilder(): RowBuilder {
 		if (table === "care_tasks") {
 			const equipmentName = equipmentNamesById.get(fields.equipment_id) ?? "";
 			taskCellsById.set(id, [equipmentName, fields.name, fields.interval_amount, fields.interval_unit]);
-			return buildCells(fields.created_at, "Added", id);
+			return [buildCells(fields.created_at, "Added", id)];
 		}
-		return table === "care_completions" ? buildCells(fields.created_at, "Done", fields.task_id) : null;
+		return table === "care_completions" ? [buildCells(fields.created_at, "Done", fields.task_id)] : [];
 	};
 }
 

@@ -93,7 +93,7 @@ function createRowBuilder(): RowBuilder {
 	};
 	return (record) => {
 		if (isParent(record, parents)) addParent(parents, record);
-		return record.table === "shots" ? buildShotCells(record, parents) : null;
+		return record.table === "shots" ? [buildShotCells(record, parents)] : [];
 	};
 }
 

@@ -10,8 +10,8 @@ import { appendCsvHeader, appendCsvRows, type CsvCell } from "../files/csvText";
 import { writeExportFile } from "../files/writeExportFile";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 
-/** Receives every record of the journal, each parent before its children. Returns null for one that has no row. */
-export type RowBuilder = (record: RecordContent) => CsvCell[] | null;
+/** Receives every record of the journal, each parent before its children. Returns that record's rows. */
+export type RowBuilder = (record: RecordContent) => CsvCell[][];
 
 export interface CsvFormat {
 	/** Appears in the file name and the progress label. */
@@ -30,14 +30,13 @@ export function exportCsv(
 		const progress = new ProgressTracker(gateways.clock, task);
 		const counts = await gateways.snapshots.countRecords(scope);
 		const totalCount = sum(TABLE_NAMES, (table) => counts[table]);
-		const buildRow = createRowBuilder();
+		const buildRows = createRowBuilder();
 		let readCount = 0;
 
 		return writeExportFile(gateways, { contentName, teamName: team.name, fileType: "csv" }, async (file) => {
 			appendCsvHeader(file, [...headers]);
 			await gateways.snapshots.readSnapshot(scope, async (records) => {
-				const rows = records.map(buildRow).filter((row) => row !== null);
-				appendCsvRows(file, rows);
+				appendCsvRows(file, records.flatMap(buildRows));
 				readCount += records.length;
 				await progress.reportProgress(`Writing ${contentName}`, readCount / totalCount);
 			});

@@ -2,7 +2,14 @@ import Papa from "papaparse";
 
 import { BAGS_CSV } from "@/app/core/transfer/csvFormats/bagsCsv";
 import { exportCsv } from "@/app/core/transfer/usecases/exportCsv";
-import { addBag, addCoffeeUse, addPortionBatch, addShot, findBag } from "@/test/support/app/journalActions";
+import {
+	addBag,
+	addCoffeeUse,
+	addPortionBatch,
+	addShot,
+	editRecord,
+	findBag,
+} from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import {
 	getLastSharedFile,
@@ -69,6 +76,15 @@ describe("the bags CSV", () => {
 		expect(await exportBagRows()).toContainEqual(
 			expect.objectContaining({ What: "Added", Coffee: "Nyeri", "Bag price": "20", Currency: "EUR" }),
 		);
+	});
+
+	it("lists each period that a bag was frozen", async () => {
+		const past_freezes = [{ freeze_date: "2026-01-05", thaw_date: "2026-02-01" }];
+		await editRecord(app, "bags", bagId, { past_freezes, freeze_date: "2026-02-10" });
+		expect((await exportBagRows()).slice(1, 3)).toMatchObject([
+			{ Date: "2026-01-05", Coffee: "Guji Hambela", What: "Froze bag", "Thawed on": "2026-02-01" },
+			{ Date: "2026-02-10", Coffee: "Guji Hambela", What: "Froze bag", "Thawed on": "" },
+		]);
 	});
 
 	it("omits a left-out brew that has since become a shot", async () => {
