@@ -6,7 +6,12 @@ import { FIELD_DEFAULTS, FIELD_NAMES, TABLE_NAMES, type TableName } from "./reco
 /** Older than any edit, so an import on any device loses to every later edit or delete of the same record. */
 export const IMPORT_TIMESTAMP = "2000-01-01T00:00:00.000Z";
 
-/** Above every result of `computeImportTimestamp` until the year 2134. */
+/**
+ * The timestamp of a record that more than one device imported. No undo removes it, because it is above every
+ * result of `computeImportTimestamp` until the year 2131.
+ */
+export const PINNED_IMPORT_TIMESTAMP = "2000-02-29T00:00:00.000Z";
+
 export const IMPORT_TIMESTAMP_LIMIT = "2000-03-01T00:00:00.000Z";
 
 /**
@@ -22,6 +27,11 @@ export function computeImportTimestamp(correctedTimeMs: number, previousTimestam
 
 export function isImportTimestamp(timestamp: string): boolean {
 	return timestamp < IMPORT_TIMESTAMP_LIMIT;
+}
+
+/** True for the timestamp of an import that the device that made it may still undo. */
+export function isUndoableTimestamp(timestamp: string): boolean {
+	return timestamp > IMPORT_TIMESTAMP && timestamp < PINNED_IMPORT_TIMESTAMP;
 }
 
 /** A purged tombstone keeps only its id and its timestamps. */

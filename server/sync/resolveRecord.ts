@@ -4,7 +4,12 @@ import type { PushRecord, Rejection, ServerRecord } from "@/contract/api/sync";
 import { pickAttachmentFields } from "@/contract/attachments";
 import { appendFieldEdit, hasFieldEdits, listUnknownConflicts } from "@/contract/conflicts";
 import { FIELD_NAMES, FIELD_SCHEMAS } from "@/contract/records";
-import { isClockAhead, isImportTimestamp, listDifferingFields } from "@/contract/versions";
+import {
+	isClockAhead,
+	isImportTimestamp,
+	listDifferingFields,
+	PINNED_IMPORT_TIMESTAMP,
+} from "@/contract/versions";
 
 import {
 	addConflict,
@@ -103,9 +108,12 @@ export function isRepeatedImport(pushed: PushRecord, stored: ServerRecord | unde
 function chooseWinner(pushed: PushRecord, stored: ServerRecord, context: PushContext): Resolution {
 	const isLater = pushed.updated_at > stored.updated_at;
 	const isConflict = isConcurrent(pushed, stored);
+	// A second device's import changes no field, and keeps the record from the undo of either.
+	const isOtherImport =
+		stored.updated_at < PINNED_IMPORT_TIMESTAMP && stored.updated_at !== pushed.updated_at;
+	if (isOtherImport && isRepeatedImport(pushed, stored))
+		return { record: { ...stored, updated_at: PINNED_IMPORT_TIMESTAMP } };
 	if (!isLater && !isConflict) return { record: stored };
-	// It changes no field. Its timestamp keeps the record from an earlier undo that arrives later.
-	if (isRepeatedImport(pushed, stored)) return { record: { ...stored, updated_at: pushed.updated_at } };
 
 	const resolution = buildVersion(pushed, stored.fields, context);
 	if ("rejection" in resolution) return resolution;
