@@ -22,6 +22,7 @@ const EMPTY_JOURNAL: JournalLookup = {
 	findAttachments: async () => [],
 	listLiveBags: async () => [],
 	listStoredShots: async () => [],
+	readValue: async () => null,
 };
 
 async function openFile(path: string): Promise<PickedFile> {

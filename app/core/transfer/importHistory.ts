@@ -30,16 +30,18 @@ const writtenVersionsSchema = z.array(
 export type PastImport = z.output<typeof pastImportSchema>;
 export type WrittenVersion = z.output<typeof writtenVersionsSchema>[number];
 
+type ValueReader = Pick<JournalTransaction, "readValue">;
+
 function formatVersionsKey(importId: string): string {
 	return `${HISTORY_KEY}/${importId}`;
 }
 
 /** Newest first. */
-export async function listPastImports(transaction: JournalTransaction): Promise<PastImport[]> {
+export async function listPastImports(transaction: ValueReader): Promise<PastImport[]> {
 	return (await transaction.readValue(HISTORY_KEY, z.array(pastImportSchema))) ?? [];
 }
 
-export async function listWrittenVersions(transaction: JournalTransaction, importId: string) {
+export async function listWrittenVersions(transaction: ValueReader, importId: string) {
 	return (await transaction.readValue(formatVersionsKey(importId), writtenVersionsSchema)) ?? [];
 }
 

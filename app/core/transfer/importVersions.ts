@@ -4,7 +4,12 @@ import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { getServerVersion } from "@/app/core/journal/recordVersions";
 import type { AttachmentKey } from "@/contract/attachments";
 import { SYNC_LIMITS } from "@/contract/limits";
-import { computeImportTimestamp, isImportTimestamp, listEditIds } from "@/contract/versions";
+import {
+	computeImportTimestamp,
+	isImportTimestamp,
+	listEditIds,
+	PINNED_IMPORT_TIMESTAMP,
+} from "@/contract/versions";
 
 /**
  * Builds the version that an import or its undo writes over `previous`. It is no edit, so it loses
@@ -27,6 +32,13 @@ export function buildImportVersion(
 		serverVersion: previous ? getServerVersion(previous) : null,
 		rejectionReason: null,
 	};
+}
+
+/** A first version stays one, so that the server takes it for a repeated import and not for an edit. */
+export function buildPinnedVersion(record: StoredRecord, correctedTimeMs: number): StoredRecord {
+	const version = buildImportVersion(record, record, correctedTimeMs);
+	const prior_edit_ids = record.edit_id === undefined ? undefined : version.prior_edit_ids;
+	return { ...version, updated_at: PINNED_IMPORT_TIMESTAMP, prior_edit_ids };
 }
 
 /** Stores an import's file, or its undo if `fileName` is null. Resolves to the attachment's `updatedAt`. */

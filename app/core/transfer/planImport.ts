@@ -1,4 +1,5 @@
 import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
+import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { type AttachmentKey, formatAttachmentKey, listAttachmentKeys } from "@/contract/attachments";
 import { formatRecordKey, type RecordContent, type RecordKey, TABLE_NAMES } from "@/contract/records";
 import { listParentKeys } from "@/contract/references";
@@ -9,6 +10,7 @@ import type { RejectedRow } from "./import.model";
 import type { ImportBatch } from "./ImportBatch";
 import { isAttachmentUndone } from "./importVersions";
 import { findCorrectedRows } from "./plan/findCorrectedRows";
+import { findRecordsToPin } from "./plan/findRecordsToPin";
 import { matchBags } from "./plan/matchBags";
 import { matchShots } from "./plan/matchShots";
 import { matchStandaloneShots } from "./plan/matchStandaloneShots";
@@ -37,6 +39,8 @@ export interface ImportPlan {
 	sampleShots: RecordContent<"shots">[];
 	/** The batch's shots that the journal has. */
 	existingShotCount: number;
+	/** What the journal has from another device's import of these records. Importing pins it against that one's undo. */
+	pinnedRecords: StoredRecord[];
 	/** The batch's records that the user deleted, and can choose in `ImportOptions.restoredKeys`. */
 	deletedRecords: RecordContent[];
 	/** For the bags of both the batch and the journal. */
@@ -82,7 +86,7 @@ async function selectNewAttachments(
 	});
 }
 
-/** A record that the journal has is never written again, and a deleted one only if the user chooses it. */
+/** A record that the journal has is never changed, and a deleted one returns only if the user chooses it. */
 export async function planImport(
 	batch: ImportBatch,
 	lookup: JournalLookup,
@@ -109,6 +113,7 @@ export async function planImport(
 
 	const isLive = (key: RecordKey) => states.get(formatRecordKey(key)) === "live";
 	const liveKeys = batchKeys.filter(isLive);
+	const statedKeys = [...records.filter(({ isImplied }) => !isImplied), ...batch.rejectedRows];
 	const newAttachments = await selectNewAttachments(batch, [...newRecords, ...liveKeys], lookup, progress);
 	return {
 		newRecords,
@@ -116,6 +121,7 @@ export async function planImport(
 		newCounts: { ...countRecords(newRecords), ...countAttachments(newAttachments) },
 		sampleShots: newRecords.filter((record) => record.table === "shots").slice(0, SAMPLE_SHOT_COUNT),
 		existingShotCount: liveKeys.filter((key) => key.table === "shots").length,
+		pinnedRecords: await findRecordsToPin(statedKeys.filter(isLive), lookup, progress),
 		deletedRecords,
 		coffeeNamesByBagId,
 		rejectedRows: [...correctedRows, ...orphanedRows, ...batch.rejectedRows.filter((key) => !isLive(key))],

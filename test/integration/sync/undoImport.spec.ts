@@ -165,6 +165,75 @@ describe("undoing an import that has synced", () => {
 	});
 });
 
+describe("a file that is imported while its rows are already in the journal", () => {
+	const EXTENDED_LOG = { ...LOG, content: `${LOG.content}\n2026-03-03,Guji,18,40,31,10,Niche Zero,42` };
+
+	it("keeps them from the undo of the phone that added them", async () => {
+		await importFiles(otherPhone, LOG);
+		await syncPhones();
+
+		expect(await undoLastImport(phone)).toMatchObject({ removedCounts: NO_RECORDS, keptCounts: ALL_RECORDS });
+	});
+
+	it.each(["before", "after"])(
+		"keeps them from a later undo that reaches the server %s it",
+		async (order) => {
+			await importFiles(otherPhone, LOG);
+			phone.device.clock.timeMs += 60_000;
+			await undoLastImport(phone);
+
+			if (order === "after") await syncInOrder(otherPhone);
+			await syncPhones();
+
+			expect(await countRecords(phone)).toMatchObject(ALL_RECORDS);
+			expect(await phone.gateways.equipment.listEquipment(phone.scope)).toMatchObject([{ retired_at: null }]);
+		},
+	);
+
+	it("loses without a conflict to an offline edit of one", async () => {
+		await editRecord(phone, "shots", shotId, { rating: 5 });
+		await importFiles(otherPhone, LOG);
+
+		await syncInOrder(otherPhone, phone, otherPhone);
+
+		expect((await listShots(otherPhone))[0]).toMatchObject({ rating: 5 });
+		expect(await listConflicts(phone)).toEqual([]);
+	});
+
+	it("loses without a conflict to an offline delete of one", async () => {
+		await deleteShot(shotId);
+		await importFiles(otherPhone, LOG);
+
+		await syncInOrder(otherPhone, phone, otherPhone);
+
+		expect(await listShots(otherPhone)).toHaveLength(1);
+		expect(await listConflicts(phone)).toEqual([]);
+	});
+
+	it("has nothing left to keep the next time", async () => {
+		await importFiles(otherPhone, LOG);
+
+		expect((await previewFiles(otherPhone, LOG)).plan.pinnedRecords).toEqual([]);
+	});
+
+	it("removes only its own rows when it is undone", async () => {
+		await importFiles(otherPhone, EXTENDED_LOG);
+
+		await undoLastImport(otherPhone);
+
+		expect(await countRecords(otherPhone)).toMatchObject(ALL_RECORDS);
+	});
+
+	it("lets the phone that added them undo both imports", async () => {
+		await importFiles(phone, EXTENDED_LOG);
+
+		await undoLastImport(phone);
+		await undoLastImport(phone);
+
+		expect(await countRecords(phone)).toMatchObject(NO_RECORDS);
+	});
+});
+
 describe("a file that two phones import without a pull between", () => {
 	const file = buildCsvFile("date,coffee,dose,yield,time,grind,tasse", "2026-03-05,Huila,18,36,28,12,40");
 
@@ -183,6 +252,16 @@ describe("a file that two phones import without a pull between", () => {
 
 		expect(await countRecords(phone)).toMatchObject({ shots: 3, bags: 2 });
 		expect(await countRecords(otherPhone)).toMatchObject({ shots: 3, bags: 2 });
+	});
+
+	it("survives the undo of the second import", async () => {
+		await importFiles(otherPhone, file);
+		await syncPhones();
+
+		await undoLastImport(otherPhone);
+		await syncPhones();
+
+		expect(await countRecords(phone)).toMatchObject({ shots: 3, bags: 2 });
 	});
 
 	it("has the values of the first import on both", async () => {

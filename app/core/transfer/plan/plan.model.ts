@@ -11,7 +11,7 @@ export const STEP_LABEL = "Comparing with your journal";
 
 export type JournalLookup = Pick<
 	JournalTransaction,
-	"findRecords" | "findAttachments" | "listLiveBags" | "listStoredShots"
+	"findRecords" | "findAttachments" | "listLiveBags" | "listStoredShots" | "readValue"
 >;
 
 export type BatchRecords = ImportBatch["records"];

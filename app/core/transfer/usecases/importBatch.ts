@@ -12,7 +12,7 @@ import { formatRecordKey, indexByRecordKey, type RecordContent, TABLE_NAMES } fr
 import { countAttachments, formatJournalCounts } from "../counts";
 import { DamagedFileError, type SourceFile } from "../files/sourceFile";
 import { addPastImport, type PastImport, type WrittenVersion } from "../importHistory";
-import { buildImportVersion, writeImportAttachment } from "../importVersions";
+import { buildImportVersion, buildPinnedVersion, writeImportAttachment } from "../importVersions";
 import { isUndone } from "../plan/plan.model";
 import { type ImportPlan, planImport } from "../planImport";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
@@ -74,7 +74,7 @@ export function importBatch(
 			// Sync may have pulled some of these records since the preview.
 			const isPreviewCurrent = (await transaction.readRevision()) === revision;
 			const plan = isPreviewCurrent ? previewPlan : await planImport(batch, transaction, progress);
-			const { newRecords, newAttachments, newCounts, rejectedRows } = plan;
+			const { newRecords, pinnedRecords, newAttachments, newCounts, rejectedRows } = plan;
 			const writer = await createJournalWriter(transaction, scope, { clock, ids });
 			const versions: WrittenVersion[] = [];
 			for (const table of TABLE_NAMES) {
@@ -86,6 +86,9 @@ export function importBatch(
 					async (chunk) => versions.push(...(await writeRecords(writer, chunk))),
 				);
 			}
+			await progress.processChunks("Keeping what is already here", pinnedRecords, WRITE_CHUNK_SIZE, (chunk) =>
+				transaction.putRecords(chunk.map((record) => buildPinnedVersion(record, writer.correctedTimeMs))),
+			);
 			const newRecordIds = new Set(versions.map(({ id }) => id));
 			const addedKeys: AttachmentKey[] = [];
 			const damagedAttachments: AttachmentKey[] = [];

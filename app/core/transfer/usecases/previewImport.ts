@@ -1,4 +1,5 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
+import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
 import type { AppThunk } from "@/app/store/types";
 
 import type { ImportOptions } from "../import.model";
@@ -24,29 +25,29 @@ export function previewImport(
 	return async (_dispatch, getState, { journal, equipment, clock }) => {
 		const scope = selectJournalScope(getState());
 		const progress = new ProgressTracker(clock, task);
+		// One transaction per lookup, so that a long preview does not block sync or other screens.
+		const runTransaction = <Result>(work: (transaction: JournalTransaction) => Promise<Result>) =>
+			journal.runTransaction(scope, work);
+		const lookup: JournalLookup = {
+			findRecords: (keys) => runTransaction((transaction) => transaction.findRecords(keys)),
+			findAttachments: (keys) => runTransaction((transaction) => transaction.findAttachments(keys)),
+			listLiveBags: () => runTransaction((transaction) => transaction.listLiveBags()),
+			listStoredShots: (filter) => runTransaction((transaction) => transaction.listStoredShots(filter)),
+			readValue: (key, schema) => runTransaction((transaction) => transaction.readValue(key, schema)),
+		};
 		const batch = new ImportBatch(options, {
 			scope,
 			currentTimestamp: new Date(clock.getTime()).toISOString(),
 			existingEquipment: await equipment.listEquipment(scope),
 			existingSetups: await equipment.listSetups(scope),
 			async findStoredIds(table, ids) {
-				const keys = ids.map((id) => ({ table, id }));
-				const records = await journal.runTransaction(scope, (transaction) => transaction.findRecords(keys));
+				const records = await lookup.findRecords(ids.map((id) => ({ table, id })));
 				return new Set(records.map((record) => record.id));
 			},
 		});
 		await source.readRecords(batch, progress);
 
-		// One transaction per lookup, so that a long preview does not block sync or other screens.
-		const lookup: JournalLookup = {
-			findRecords: (keys) => journal.runTransaction(scope, (transaction) => transaction.findRecords(keys)),
-			findAttachments: (keys) =>
-				journal.runTransaction(scope, (transaction) => transaction.findAttachments(keys)),
-			listLiveBags: () => journal.runTransaction(scope, (transaction) => transaction.listLiveBags()),
-			listStoredShots: (filter) =>
-				journal.runTransaction(scope, (transaction) => transaction.listStoredShots(filter)),
-		};
-		const revision = await journal.runTransaction(scope, (transaction) => transaction.readRevision());
+		const revision = await runTransaction((transaction) => transaction.readRevision());
 		return { batch, plan: await planImport(batch, lookup, progress), revision };
 	};
 }

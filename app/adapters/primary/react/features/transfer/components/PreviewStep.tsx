@@ -27,12 +27,17 @@ interface PreviewStepProps {
 	onReset: () => void;
 }
 
-function isEmptyPlan({ newRecords, newAttachments }: ImportPlan): boolean {
-	return newRecords.length === 0 && newAttachments.length === 0;
+function hasAdditions({ newRecords, newAttachments }: ImportPlan): boolean {
+	return newRecords.length > 0 || newAttachments.length > 0;
+}
+
+function isEmptyPlan(plan: ImportPlan): boolean {
+	return !hasAdditions(plan) && plan.pinnedRecords.length === 0;
 }
 
 function formatImportLabel(plan: ImportPlan): string {
 	if (isEmptyPlan(plan)) return "Nothing to import";
+	if (!hasAdditions(plan)) return "Keep what’s already here";
 	return plan.newCounts.shots > 0 ? `Import ${formatCount(plan.newCounts.shots, "shot")}` : "Import";
 }
 

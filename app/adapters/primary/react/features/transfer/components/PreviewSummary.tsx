@@ -12,11 +12,14 @@ import { FORMAT_NAMES } from "../transferText";
 function describeAdditions({
 	newCounts,
 	existingShotCount,
+	pinnedRecords,
 	deletedRecords,
 	rejectedRows,
 }: ImportPlan): string {
 	const additions = formatJournalCounts(newCounts);
 	if (additions) return `Adds ${additions}.`;
+	if (pinnedRecords.length > 0)
+		return "Nothing is new. Keep it, and it stays even if the earlier import is undone on another phone.";
 	if (deletedRecords.length > 0) return "Nothing is new, but you can bring back what you deleted.";
 	const isEveryRowRejected = existingShotCount === 0 && rejectedRows.length > 0;
 	return isEveryRowRejected

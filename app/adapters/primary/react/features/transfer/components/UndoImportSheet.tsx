@@ -11,7 +11,7 @@ export function UndoImportSheet({ pastImport, undoTask, closeSheet }: ReturnType
 			isOpen
 			onClose={closeSheet}
 			title="Undo this import?"
-			message={`This removes what ${pastImport.title} added (${pastImport.summary}), on every phone. Anything edited, used or imported again since then stays.`}
+			message={`This removes what ${pastImport.title} added (${pastImport.summary}), on every phone. Anything edited or used since, or also imported on another phone, stays.`}
 		>
 			<TaskButton task={undoTask} variant="danger" label="Undo import" />
 			{!undoTask.progress && <Button variant="secondary" label="Cancel" onPress={closeSheet} />}

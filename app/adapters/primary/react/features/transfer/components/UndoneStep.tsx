@@ -18,7 +18,7 @@ export function UndoneStep({ result, onReset }: { result: UndoResult; onReset: (
 			{kept !== "" && (
 				<Banner
 					icon="information-circle-outline"
-					text={`Kept what was edited, used or imported again since: ${kept}.`}
+					text={`Kept what was edited, used or also imported on another phone: ${kept}.`}
 				/>
 			)}
 		</StackScreen>
