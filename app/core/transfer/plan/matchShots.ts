@@ -3,22 +3,20 @@ import { addDays } from "date-fns/addDays";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { startOfDay } from "date-fns/startOfDay";
 
-import type { StoredShot, StoredShotFilter } from "@/app/core/journal/journal.model";
+import type { StoredShot } from "@/app/core/journal/journal.model";
 import { listFieldEdits } from "@/contract/conflicts";
 import { formatRecordKey } from "@/contract/records";
 import type { ShotFields } from "@/contract/shot";
 
 import type { ImportRecord } from "../import.model";
 import type { ImportBatch } from "../ImportBatch";
-import { IMPORT_LIMITS } from "../importLimits";
 import { type CellReader, createCellReader } from "../log/log.model";
 import type { ProgressTracker } from "../ProgressTracker";
+import { buildDayFilters, listStoredShots } from "./listStoredShots";
 import { normalizeName } from "./matchBags";
 import { matchShiftedShots, SHIFTS_IN_MINUTES } from "./matchShiftedShots";
-import { findStoredStates, isUndone, type JournalLookup, STEP_LABEL } from "./plan.model";
-
-const DAY_CHUNK_SIZE = 250;
-const RECIPE_FIELDS = ["dose_g", "yield_g", "time_s", "grind"] as const;
+import { findStoredStates, type JournalLookup, STEP_LABEL } from "./plan.model";
+import { buildRecipeKey, hasTimeOfDay, RECIPE_FIELDS } from "./shotKeys";
 
 type SheetShot = ImportRecord<"shots">;
 
@@ -36,24 +34,13 @@ interface MatchContext {
 	progress: ProgressTracker;
 }
 
-/** A shot without one is stored at midnight plus a millisecond for each row. */
-function hasTimeOfDay({ pulled_at }: ShotFields): boolean {
-	return Date.parse(pulled_at) - startOfDay(pulled_at).getTime() > IMPORT_LIMITS.rowCount;
-}
-
 function readStatedParts({ row, fields }: SheetShot, readCell: CellReader): StatedParts {
 	const hasDate = readCell(row, "date") !== "";
 	return {
 		hasCoffee: readCell(row, "coffee") !== "",
 		hasDate,
-		hasTimeOfDay: hasDate && hasTimeOfDay(fields),
+		hasTimeOfDay: hasDate && hasTimeOfDay(fields.pulled_at),
 	};
-}
-
-export function buildRecipeKey(fields: ShotFields): string {
-	return RECIPE_FIELDS.map((name) => fields[name])
-		.join("\n")
-		.toLowerCase();
 }
 
 /** True when `stored` was imported as `shot`, and differs from it only by what the user has edited since. */
@@ -75,25 +62,20 @@ async function listCandidates(shots: SheetShot[], { batch, lookup, progress }: M
 		else shotDays.add(startOfDay(shot.fields.pulled_at).getTime());
 	});
 	// An import in another time zone can have stored a shot on an adjacent day.
-	const days = new Set(
-		[...shotDays].flatMap((day) => [-1, 0, 1].map((dayCount) => addDays(day, dayCount).toISOString())),
-	);
+	const days = [...shotDays].flatMap((day) => [-1, 0, 1].map((dayCount) => addDays(day, dayCount)));
+	const filters = [
+		...buildDayFilters(days),
+		...[...bagIds].map((bagId) => ({ bagId })),
+		{ isDeleted: true } as const,
+	];
 	const recipeKeys = new Set(shots.map((shot) => buildRecipeKey(shot.fields)));
 	const creationTimestamps = new Set(shots.map((shot) => shot.fields.created_at));
 
-	const candidatesById = new Map<string, StoredShot>();
-	async function addCandidates(filter: StoredShotFilter) {
-		for (const stored of await lookup.listStoredShots(filter)) {
-			const isSimilar =
-				recipeKeys.has(buildRecipeKey(stored.fields)) || creationTimestamps.has(stored.fields.created_at);
-			if (isSimilar && !isUndone(stored)) candidatesById.set(stored.id, stored);
-		}
-	}
-	await progress.processChunks(STEP_LABEL, [...days], DAY_CHUNK_SIZE, (chunk) =>
-		addCandidates({ periods: chunk.map((day) => [day, addDays(day, 1).toISOString()]) }),
-	);
-	await progress.processItems(STEP_LABEL, [...bagIds], (bagId) => addCandidates({ bagId }));
-	await addCandidates({ isDeleted: true });
+	const isSimilar = ({ fields }: StoredShot) =>
+		recipeKeys.has(buildRecipeKey(fields)) || creationTimestamps.has(fields.created_at);
+
+	const candidates = await listStoredShots(filters, isSimilar, lookup, progress);
+	const candidatesById = new Map(candidates.map((stored) => [stored.id, stored]));
 	// These are already matched by id.
 	for (const { id } of [...batch.records.shots, ...batch.rejectedRows]) candidatesById.delete(id);
 	return candidatesById;
@@ -172,7 +154,7 @@ export async function matchShots(shots: SheetShot[], context: MatchContext): Pro
 		await matchByKey(
 			rows,
 			createKeyFormatter(parts),
-			(stored) => !parts.hasTimeOfDay || !hasTimeOfDay(stored.fields),
+			(stored) => !parts.hasTimeOfDay || !hasTimeOfDay(stored.fields.pulled_at),
 		);
 	}
 	await matchByKey(unknownShots, (fields) => fields.created_at, isEditedCopy);
