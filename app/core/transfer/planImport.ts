@@ -12,6 +12,7 @@ import { isAttachmentUndone } from "./importVersions";
 import { findCorrectedRows } from "./plan/findCorrectedRows";
 import { findRecordsToPin } from "./plan/findRecordsToPin";
 import { matchBags } from "./plan/matchBags";
+import { matchRenamedBags } from "./plan/matchRenamedBags";
 import { matchShots } from "./plan/matchShots";
 import { matchStandaloneShots } from "./plan/matchStandaloneShots";
 import {
@@ -56,6 +57,7 @@ async function matchRecords(batch: ImportBatch, lookup: JournalLookup, progress:
 	for (const { id, name } of journalBags) coffeeNamesByBagId.set(id, name);
 
 	const matched = { ...batch.records, ...(await matchBags(batch.records, journalBags, progress)) };
+	matched.shots = await matchRenamedBags(matched.shots, { batch, journalBags, lookup, progress });
 	matched.shots = await matchShots(matched.shots, { batch, coffeeNamesByBagId, lookup, progress });
 	matched.shots = await matchStandaloneShots(matched.shots, lookup, progress);
 	return { records: TABLE_NAMES.flatMap((table): BatchRecord[] => matched[table]), coffeeNamesByBagId };
