@@ -29,7 +29,7 @@ const fieldEditSchema = z.object({
 
 const recordVersionSchema = z.object({
 	/** Validated against the table's schema in `FIELD_SCHEMAS`. Empty for a purged tombstone. */
-	fields: z.record(z.string(), z.unknown()),
+	fields: z.looseObject({}),
 	updated_at: timestampSchema,
 	deleted_at: timestampSchema.nullable().default(null),
 	/** A random id of the edit that made this version. A record's first version has none. */

@@ -16,6 +16,9 @@ const PAGE_CACHE_KIB = 32 * 1024;
 // Keeps a statement far below SQLite's limits on columns and parameters.
 const MAX_BATCH_SIZE = 50;
 
+// Triggers queue the bag of each changed record, and compute the totals of each dequeued bag.
+const UPDATE_BAG_TOTALS = "DELETE FROM changed_bags";
+
 interface ReadBatch {
 	accountId: string;
 	reads: Read[];
@@ -43,7 +46,7 @@ export class AccountDatabase implements DatabaseGateway {
 			try {
 				await connection.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}; PRAGMA temp_store = MEMORY`);
 				await migrateDatabase(connection, MIGRATIONS);
-				await connection.execAsync(KIND_SCHEMA);
+				await connection.execAsync(`BEGIN; ${KIND_SCHEMA} COMMIT`);
 			} catch (error) {
 				await connection.closeAsync();
 				throw error;
@@ -67,15 +70,20 @@ export class AccountDatabase implements DatabaseGateway {
 		});
 	}
 
-	/** Reads that wait in the queue together share one statement. */
+	/** Reads that wait in the queue together share one statement. If that fails, each is repeated alone. */
 	async selectRows<Row>(accountId: string, select: Select<Row>): Promise<Row[]> {
 		if (this.waitingBatch?.accountId !== accountId || this.waitingBatch.reads.length === MAX_BATCH_SIZE) {
 			this.waitingBatch = this.enqueueBatch(accountId);
 		}
 		const { reads, values } = this.waitingBatch;
 		const readIndex = reads.length;
-		reads.push({ subquery: buildJsonRows(select), isCached: select.isCached ?? false });
-		return JSON.parse((await values)[readIndex]!) as Row[];
+		const read = { subquery: buildJsonRows(select), isCached: select.isCached ?? false };
+		reads.push(read);
+		const json = await values.then(
+			(batchValues) => batchValues[readIndex]!,
+			(error) => (reads.length > 1 ? this.readAlone(accountId, read) : Promise.reject(error)),
+		);
+		return JSON.parse(json) as Row[];
 	}
 
 	/** Executes any one statement, so it counts as a write. */
@@ -83,6 +91,7 @@ export class AccountDatabase implements DatabaseGateway {
 		return this.enqueueWrite(() => this.getConnection(accountId).getAllAsync<Row>(text, parameters));
 	}
 
+	/** `bag_totals` follows the writes of `work` at the commit, and not before. */
 	runTransaction<Result>(
 		accountId: string,
 		work: (executeSql: ExecuteSql) => Promise<Result>,
@@ -90,7 +99,7 @@ export class AccountDatabase implements DatabaseGateway {
 		return this.enqueueWrite(() => {
 			const connection = this.getConnection(accountId);
 			const executeSql: ExecuteSql = ({ text, parameters }) => connection.getAllAsync(text, parameters);
-			return runInTransaction(connection, () => work(executeSql));
+			return runInTransaction(connection, () => work(executeSql), UPDATE_BAG_TOTALS);
 		});
 	}
 
@@ -110,6 +119,12 @@ export class AccountDatabase implements DatabaseGateway {
 			return this.reader.readValues(this.getConnection(accountId), reads);
 		});
 		return { accountId, reads, values };
+	}
+
+	private readAlone(accountId: string, read: Read): Promise<string> {
+		return this.queue.runTask(
+			async () => (await this.reader.readValues(this.getConnection(accountId), [read]))[0]!,
+		);
 	}
 
 	private getConnection(accountId: string): SqliteConnection {

@@ -5,7 +5,8 @@ import type { AccountDatabase } from "./AccountDatabase";
 import { createValueStore } from "./keyValues.adapter";
 import { type ExecuteSql, sql } from "./sql";
 import { eraseAttachments, findAttachments, putAttachments } from "./tables/attachments";
-import { findRecords, isReferenced, listLiveBags, listStoredShots, putRecords } from "./tables/records";
+import { putRecords } from "./tables/putRecords";
+import { findRecords, isReferenced, listLiveBags, listStoredShots } from "./tables/records";
 import { readSyncState } from "./tables/syncStates";
 
 export function createJournalTransaction(executeSql: ExecuteSql, scope: JournalScope): JournalTransaction {

@@ -12,6 +12,7 @@ import { CONVERT_DEDUCTED_BREWS } from "./migrations/009-convertDeductedBrews";
 import { CREATE_BAG_TOTALS } from "./migrations/010-createBagTotals";
 import { CREATE_BAG_SUMMARIES } from "./migrations/011-createBagSummaries";
 import { CREATE_SHOT_WORDS } from "./migrations/012-createShotWords";
+import { SPEED_UP_BULK_WRITES } from "./migrations/013-speedUpBulkWrites";
 import type { SqliteConnection } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
@@ -29,6 +30,7 @@ export const MIGRATIONS = [
 	CREATE_BAG_TOTALS,
 	CREATE_BAG_SUMMARIES,
 	CREATE_SHOT_WORDS,
+	SPEED_UP_BULK_WRITES,
 ];
 
 // Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.
@@ -48,8 +50,6 @@ export async function migrateDatabase(connection: SqliteConnection, migrations: 
 
 	// Both settings are stored in the file, and cannot change inside a transaction.
 	await connection.execAsync(`PRAGMA page_size = ${PAGE_SIZE_BYTES}; PRAGMA journal_mode = WAL`);
-	await runInTransaction(connection, async () => {
-		for (const migration of migrations.slice(storedVersion)) await connection.execAsync(migration);
-		await connection.execAsync(`PRAGMA user_version = ${migrations.length}`);
-	});
+	const statements = [...migrations.slice(storedVersion), `PRAGMA user_version = ${migrations.length}`];
+	await runInTransaction(connection, () => connection.execAsync(statements.join(";")));
 }

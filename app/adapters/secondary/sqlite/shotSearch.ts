@@ -6,6 +6,9 @@ import type { AccountDatabase } from "./AccountDatabase";
 import { buildTermCondition } from "./searchConditions";
 import { joinConditions, sql, type Sql } from "./sql";
 
+// Keeps the statement within SQLite's limits. A longer query is a pasted text, which this many terms identify.
+const MAX_TERM_COUNT = 50;
+
 function selectMatchingBagIds(teamId: string, terms: string[]): Sql {
 	return sql`SELECT id FROM live_bags WHERE team_id = ${teamId} AND ${joinConditions(terms.map(buildTermCondition))}`;
 }
@@ -14,7 +17,8 @@ function selectMatchingBagIds(teamId: string, terms: string[]): Sql {
  * The conditions of a search's two groups: the shots that hold one of `terms` themselves, and those that match
  * only through their bag. In both, the shot or its bag holds each term.
  */
-export function buildSearchGroups(teamId: string, terms: string[]): Sql[][] {
+export function buildSearchGroups(teamId: string, queryTerms: string[]): Sql[][] {
+	const terms = queryTerms.slice(0, MAX_TERM_COUNT);
 	const hasOwnMatch = terms
 		.map(buildTermCondition)
 		.reduce((joined, condition) => sql`${joined} OR ${condition}`);

@@ -2,7 +2,7 @@ import type { JournalScope } from "@/app/core/journal/journal.model";
 import type { SyncStoreGateway, SyncTransaction } from "@/app/core/sync/syncStore.gateway";
 
 import type { AccountDatabase } from "./AccountDatabase";
-import { SUMMARY_TABLES } from "./insights/summarySources";
+import { SUMMARY_TABLES } from "./insights/staleBags";
 import { createJournalTransaction } from "./journal.adapter";
 import { type ExecuteSql, sql } from "./sql";
 import { createAttachmentTransaction, markAttachmentsPending } from "./tables/attachments";

@@ -13,7 +13,7 @@ import type { TableName } from "@/contract/records";
 import { progressChanged, type SyncProgress } from "../sync.reducer";
 import type { SyncTransaction } from "../syncStore.gateway";
 
-const REFRESH_INTERVAL_MS = 1000;
+const REFRESH_INTERVAL_MS = 3000;
 // A push of this many shots needs about 5 kbit/s to finish within its timeout, and a full one 100 kbit/s.
 const SLOW_CONNECTION_BATCH_SIZE = 50;
 

@@ -40,6 +40,17 @@ it.each<[string, (transaction: SyncTransaction) => Promise<unknown>]>([
 	expect(plan).not.toContain("TEMP B-TREE");
 });
 
+it("joins the rows of a written batch to their fields by an index", async () => {
+	const app = await startUnmeteredApp(new InMemorySyncServer());
+	const key = { table: "bags", id: await addBag(app) } as const;
+	const plan = await explainQuery(app, () =>
+		app.gateways.journal.runTransaction(app.scope, async (transaction) =>
+			transaction.putRecords(await transaction.findRecords([key])),
+		),
+	);
+	expect(plan).toContain("SEARCH input_rows USING AUTOMATIC");
+});
+
 it("summarizes the workspaces from the indexes of unsynced and conflicting records", async () => {
 	const app = await startUnmeteredApp(new InMemorySyncServer());
 	const plan = await explainQuery(app, () =>

@@ -1,9 +1,16 @@
-import type { Usage } from "@/app/core/insights/insights.model";
+import { DIMENSIONS, type Usage } from "@/app/core/insights/insights.model";
 import { type BagSummary, summarizeBag } from "@/app/core/insights/summarizeBag";
 
 import { type ExecuteSql, sql, type Sql } from "../sql";
 import { readBagRecords } from "./readBagRecords";
-import { SUMMARY_TABLES } from "./summarySources";
+
+const TABLES_INDEXED_BY_BAG = [
+	sql`bag_summaries`,
+	sql`bag_summary_months`,
+	sql`bag_summary_days`,
+	sql`stale_bags`,
+];
+export const SUMMARY_TABLES = [sql`bag_summary_ratings`, ...TABLES_INDEXED_BY_BAG];
 
 const TIME_ZONE_KEY = "summaryTimeZone";
 
@@ -16,10 +23,11 @@ function serializeTimeZone(): string {
 }
 
 /** Summaries hold local dates, so a change of time zone makes them all stale. */
-async function recordTimeZone(executeSql: ExecuteSql, teamId: string): Promise<void> {
+async function updateTimeZone(executeSql: ExecuteSql, teamId: string): Promise<void> {
+	const timeZone = serializeTimeZone();
 	const changedRows = await executeSql(sql`
-		INSERT INTO key_values VALUES (${teamId}, ${TIME_ZONE_KEY}, ${serializeTimeZone()})
-		ON CONFLICT DO UPDATE SET value = excluded.value WHERE value <> excluded.value RETURNING key`);
+		UPDATE key_values SET value = ${timeZone}
+		WHERE team_id = ${teamId} AND key = ${TIME_ZONE_KEY} AND value <> ${timeZone} RETURNING key`);
 	if (changedRows.length === 0) return;
 	await executeSql(
 		sql`INSERT OR IGNORE INTO stale_bags SELECT team_id, bag_id FROM bag_summaries WHERE team_id = ${teamId}`,
@@ -31,7 +39,7 @@ async function recordTimeZone(executeSql: ExecuteSql, teamId: string): Promise<v
  * The order is by date, so that a batch writes few pages of the summary tables.
  */
 export async function listStaleBagIds(executeSql: ExecuteSql, teamId: string, startDate: string | null) {
-	await recordTimeZone(executeSql, teamId);
+	await updateTimeZone(executeSql, teamId);
 	// `last_pulled_at` is in UTC, which is less than a day behind any local time.
 	// A bag without shots may be dated by its completion, which `bag_totals` does not hold.
 	const mayBeInPeriod = sql`
@@ -86,14 +94,25 @@ async function insertSummaries(
 	await insertRows(executeSql, teamId, sql`bag_summary_ratings`, ratingRows);
 }
 
+async function deleteSummaries(executeSql: ExecuteSql, teamId: string, selectBagIds: Sql) {
+	// The unary plus keeps SQLite from scanning the team's rows by the primary key.
+	const isOfBags = sql`bag_id IN (${selectBagIds}) AND +team_id = ${teamId}`;
+	await executeSql(sql`
+		DELETE FROM bag_summary_ratings WHERE (team_id, person_id, dimension, last_date, bag_id) IN (
+			SELECT team_id, person_id, CAST(dimension.value AS TEXT), last_date, bag_id
+			FROM bag_summaries CROSS JOIN json_each(${JSON.stringify(DIMENSIONS)}) dimension WHERE ${isOfBags}
+		)`);
+	for (const table of TABLES_INDEXED_BY_BAG) await executeSql(sql`DELETE FROM ${table} WHERE ${isOfBags}`);
+}
+
 export async function summarizeBags(executeSql: ExecuteSql, teamId: string, bagIds: string[]): Promise<void> {
+	await executeSql(
+		sql`INSERT OR IGNORE INTO key_values VALUES (${teamId}, ${TIME_ZONE_KEY}, ${serializeTimeZone()})`,
+	);
 	// The time zone may have changed since `bagIds` were listed.
-	await recordTimeZone(executeSql, teamId);
+	await updateTimeZone(executeSql, teamId);
 	const selectBagIds = sql`SELECT value FROM json_each(${JSON.stringify(bagIds)})`;
-	for (const table of SUMMARY_TABLES) {
-		// The unary plus keeps SQLite from scanning the team's rows by the primary key.
-		await executeSql(sql`DELETE FROM ${table} WHERE bag_id IN (${selectBagIds}) AND +team_id = ${teamId}`);
-	}
+	await deleteSummaries(executeSql, teamId, selectBagIds);
 	const bags = await readBagRecords(executeSql, teamId, selectBagIds);
 	const summaries = bags.flatMap((records) =>
 		summarizeBag(records).map((summary) => ({ ...summary, bagId: records.bagId })),

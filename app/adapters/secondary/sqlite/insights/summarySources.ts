@@ -2,14 +2,6 @@ import type { BagSelection, DateRange, Dimension, InsightsFilter } from "@/app/c
 
 import { sql, type Sql } from "../sql";
 
-export const SUMMARY_TABLES = [
-	sql`bag_summaries`,
-	sql`bag_summary_months`,
-	sql`bag_summary_days`,
-	sql`bag_summary_ratings`,
-	sql`stale_bags`,
-];
-
 // A figure and the list of its bags share these FROM and WHERE clauses, so that they cannot disagree.
 
 export function buildSummarySource(teamId: string, { personId, startDate }: InsightsFilter): Sql {

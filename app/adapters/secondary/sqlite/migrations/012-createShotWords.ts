@@ -16,7 +16,7 @@ const SHOT_WORDS = `
 `;
 
 /** Adds `increment` to the count of each word of the shot `row`. `source` declares `row` outside a trigger. */
-function buildWordUpsert(row: string, increment: 1 | -1, source = ""): string {
+export function buildWordUpsert(row: string, increment: 1 | -1, source = ""): string {
 	return `
 		INSERT INTO shot_words
 		SELECT ${row}.team_id, word.value, ${increment}, ${row}.sort_value, ${row}.sort_value

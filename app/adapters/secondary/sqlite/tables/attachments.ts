@@ -6,6 +6,7 @@ import type {
 import type { AttachmentKey, AttachmentSlot } from "@/contract/attachments";
 
 import { type ExecuteSql, sql, type Sql } from "../sql";
+import { KEY_ID } from "./records";
 
 const KEY_COLUMNS = sql`attachment.table_name AS "table", record_id AS id, slot`;
 
@@ -49,10 +50,10 @@ export function parseAttachmentView(column: string | null): AttachmentView | nul
 }
 
 function buildKeyJoin(teamId: string, keys: AttachmentKey[]): Sql {
-	const tuples = JSON.stringify(keys.map(({ id, table, slot }) => [id, table, slot]));
+	const keysJson = JSON.stringify(keys.map(({ id, table, slot }) => `${id}/${table}/${slot}`));
 	return sql`
-		json_each(${tuples}) CROSS JOIN attachments attachment
-			ON record_id = value ->> 0 AND table_name = value ->> 1 AND slot = value ->> 2 AND team_id = ${teamId}`;
+		json_each(${keysJson}) CROSS JOIN attachments attachment
+			ON record_id = ${KEY_ID} AND concat_ws('/', record_id, table_name, slot) = value AND team_id = ${teamId}`;
 }
 
 export async function findAttachments(executeSql: ExecuteSql, teamId: string, keys: AttachmentKey[]) {

@@ -4,7 +4,7 @@ import { listParentKeys } from "@/contract/references";
 
 import { type ExecuteSql, sql } from "../sql";
 import { IS_UNSENT_UPLOAD } from "./attachments";
-import { buildKeyJoin, selectRecords, updateBagTotals } from "./records";
+import { buildKeyJoin, selectRecords } from "./records";
 
 export function listUnsyncedKeys(executeSql: ExecuteSql, teamId: string) {
 	return executeSql<UnsyncedRecordKey>(sql`
@@ -79,5 +79,4 @@ export async function eraseRecords(executeSql: ExecuteSql, teamId: string, keys:
 	await executeSql(
 		sql`DELETE FROM records WHERE rowid IN (SELECT record.rowid FROM ${buildKeyJoin(teamId, keys)})`,
 	);
-	await updateBagTotals(executeSql);
 }

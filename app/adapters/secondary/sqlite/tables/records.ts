@@ -1,5 +1,4 @@
 import type { StoredRecord, StoredShot, StoredShotFilter } from "@/app/core/journal/journal.model";
-import { buildSearchText } from "@/app/core/journal/searchText";
 import type { DeleteRule } from "@/contract/recordKind";
 import type { RecordKey } from "@/contract/records";
 import { listReferencesTo, type Reference } from "@/contract/references";
@@ -41,12 +40,14 @@ export async function selectRecords(executeSql: ExecuteSql, source: Sql): Promis
 	return rows.map(parseRecord);
 }
 
+/** The id of a key that `json_each` yields as `id/…`. SQLite reads such a text four times as fast as a JSON array. */
+export const KEY_ID = sql`substr(value, 1, instr(value, '/') - 1)`;
+
 /** CROSS JOIN fixes the loop order, so each key is one primary-key lookup. */
 export function buildKeyJoin(teamId: string, keys: RecordKey[]): Sql {
 	return sql`
-		json_each(${JSON.stringify(keys.map(({ table, id }) => [table, id]))}) pair
-		CROSS JOIN records record
-			ON record.table_name = pair.value ->> 0 AND record.id = pair.value ->> 1 AND record.team_id = ${teamId}`;
+		json_each(${JSON.stringify(keys.map(({ id, table }) => `${id}/${table}`))}) CROSS JOIN records record
+			ON record.id = ${KEY_ID} AND concat_ws('/', record.id, table_name) = value AND team_id = ${teamId}`;
 }
 
 export async function findRecords(executeSql: ExecuteSql, teamId: string, keys: RecordKey[]) {
@@ -73,55 +74,6 @@ function buildShotSource(teamId: string, filter: StoredShotFilter): Sql {
 
 export function listStoredShots(executeSql: ExecuteSql, teamId: string, filter: StoredShotFilter) {
 	return selectRecords(executeSql, buildShotSource(teamId, filter)) as Promise<StoredShot[]>;
-}
-
-/** Call it after each statement that changes `fields` or `deleted_at`. A trigger computes the totals of each dequeued bag. */
-export async function updateBagTotals(executeSql: ExecuteSql): Promise<void> {
-	await executeSql(sql`DELETE FROM changed_bags`);
-}
-
-export async function putRecords(executeSql: ExecuteSql, teamId: string, records: StoredRecord[]) {
-	if (records.length === 0) return;
-	// Arrays in column order, which SQLite reads twice as fast as objects.
-	const rows = records.map((record) => [
-		record.table,
-		record.id,
-		record.fields,
-		record.updated_at,
-		record.deleted_at,
-		buildSearchText(record.table, record.fields),
-		record.syncStatus,
-		record.baseUpdatedAt,
-		record.serverVersion,
-		record.rejectionReason,
-		record.edit_id,
-		record.prior_edit_ids,
-		record.resolvedEditIds,
-		record.conflicts?.length ? record.conflicts : null,
-		record.field_edits,
-	]);
-	// One statement over json_each is about ten times faster than one statement per row.
-	// Without MATERIALIZED, json_each would format the whole row as text again for each column.
-	await executeSql(sql`
-		WITH input_rows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(rows)}))
-		INSERT INTO records (
-			team_id, table_name, id, fields, updated_at, deleted_at, search_text,
-			sync_status, base_updated_at, server_version, rejection_reason,
-			edit_id, prior_edit_ids, resolved_edit_ids, conflicts, field_edits
-		)
-		SELECT ${teamId},
-			value ->> '$[0]', value ->> '$[1]', value ->> '$[2]', value ->> '$[3]', value ->> '$[4]',
-			value ->> '$[5]', value ->> '$[6]', value ->> '$[7]', value ->> '$[8]', value ->> '$[9]',
-			value ->> '$[10]', value ->> '$[11]', value ->> '$[12]', value ->> '$[13]', value ->> '$[14]'
-		FROM input_rows WHERE TRUE
-		ON CONFLICT DO UPDATE SET
-			fields = excluded.fields, updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
-			search_text = excluded.search_text, sync_status = excluded.sync_status,
-			base_updated_at = excluded.base_updated_at, server_version = excluded.server_version,
-			rejection_reason = excluded.rejection_reason, edit_id = excluded.edit_id,
-			prior_edit_ids = excluded.prior_edit_ids, resolved_edit_ids = excluded.resolved_edit_ids,
-			conflicts = excluded.conflicts, field_edits = excluded.field_edits`);
-	await updateBagTotals(executeSql);
 }
 
 function selectLiveChildren(teamId: string, reference: Reference, parentId: string): Sql {

@@ -69,6 +69,11 @@ describe("selectRows", () => {
 		expect(results).toMatchObject([{ value: [{ dose: 18 }] }, { reason: { code: "session_changed" } }]);
 	});
 
+	it("rejects only the failing read of a shared statement", async () => {
+		const results = await Promise.allSettled([selectValue(sql`${1}`), selectValue(sql`json('{')`)]);
+		expect(results).toMatchObject([{ value: [{ value: 1 }] }, { reason: { message: "malformed JSON" } }]);
+	});
+
 	it("reads again after a failed statement", async () => {
 		await expect(selectValue(sql`json('{')`)).rejects.toThrow("malformed JSON");
 		expect(await selectValue(sql`${1}`)).toEqual([{ value: 1 }]);

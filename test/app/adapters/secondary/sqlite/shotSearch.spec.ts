@@ -82,6 +82,23 @@ it("still finds a word that another shot has lost", async () => {
 	expect(await listShots(app, { searchQuery: "peach" })).toHaveLength(1);
 });
 
+it("still finds a word after one batch has written another shot with it twice", async () => {
+	const id = await addShot(app, bagId, { notes: "Peach", pulled_at: "2020-01-01T08:00:00.000Z" });
+	await app.gateways.journal.runTransaction(app.scope, async (transaction) => {
+		const [shot] = await transaction.findRecords([{ table: "shots", id }]);
+		const fields = { ...shot!.fields, pulled_at: "2026-01-01T08:00:00.000Z" };
+		const laterShot = { ...shot!, id: app.gateways.ids.createId(), fields };
+		await transaction.putRecords([laterShot, laterShot]);
+	});
+	expect(await listShots(app, { searchQuery: "peach" })).toHaveLength(2);
+});
+
+it("finds a shot by a pasted note of 600 words", async () => {
+	const notes = Array.from({ length: 600 }, (_, index) => index.toString(36)).join(" ");
+	await addShot(app, bagId, { notes });
+	expect(await listShots(app, { searchQuery: notes })).toHaveLength(1);
+});
+
 it("keeps no word of an erased journal", async () => {
 	await editRecord(app, "shots", await addShot(app, bagId, { notes: "Peach peach" }), { notes: "Melon" });
 	await app.gateways.syncStore.runTransaction(app.scope, (transaction) => transaction.eraseTeam());
