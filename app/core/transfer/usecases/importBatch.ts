@@ -18,7 +18,7 @@ import { type ImportPlan, planImport } from "../planImport";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 import type { ImportPreview } from "./previewImport";
 
-const WRITE_CHUNK_SIZE = 500;
+const WRITE_CHUNK_SIZE = 1000;
 
 export interface ImportResult extends Pick<ImportPlan, "newCounts" | "rejectedRows"> {
 	damagedAttachments: AttachmentKey[];
