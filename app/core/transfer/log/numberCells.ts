@@ -18,9 +18,15 @@ function normalizeNumberText(cell: string): string {
 	return /^[ -~]*$/.test(cell) ? cell : cell.replace("º", "°").normalize("NFKC");
 }
 
+/** True for "1.8E+01". Without the sign it could be a grind setting, such as "2E1". */
+export function hasExponent(cell: string): boolean {
+	return /^-?\d(?:[.,]\d+)?e[-+]\d\d?$/i.test(cell);
+}
+
 /** For values that never reach 1,000, where "8.125" can only be a fraction. Returns null for other text. */
 export function parseSmallNumber(cell: string, unit?: DecimalUnit): number | null {
 	if (cell.length > MAX_NUMBER_LENGTH) return null;
+	if (hasExponent(cell)) return roundDecimal(Number(cell.replace(",", ".")), FRACTION_DIGITS);
 	const [, sign, magnitudeText = ""] = /^([-−+]?)(.*)$/.exec(normalizeNumberText(cell)) ?? [];
 	const magnitude = parseDecimal(magnitudeText.replace(/^\d[.,]\d{3}(?!\d)/, "$&0"), unit);
 	if (magnitude === null) return null;
@@ -107,9 +113,10 @@ export function parseRating(cell: string, scale: number = SHOT_RANGES.rating.max
 	return Math.max(SHOT_RANGES.rating.min, Math.round((value * SHOT_RANGES.rating.max) / maxValue));
 }
 
-/** Grind is text, so only a decimal comma and float noise are changed: "1.00" stays "1.00". */
+/** Grind is text, so only how a number is encoded is changed: "1,50" becomes "1.50". */
 export function normalizeGrind(cell: string): string {
-	if (!/^\d+[.,]\d+$/.test(cell)) return cell;
-	const text = cell.replace(",", ".");
+	if (hasExponent(cell)) return String(parseSmallNumber(cell) ?? cell);
+	if (!/^[\d０-９]+(?:[.,．][\d０-９]+)?$/.test(cell)) return cell;
+	const text = normalizeNumberText(cell).replace(",", ".");
 	return /\.\d{7,}$/.test(text) ? String(roundDecimal(Number(text), FRACTION_DIGITS)) : text;
 }

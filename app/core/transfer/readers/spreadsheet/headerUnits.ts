@@ -5,8 +5,18 @@ import { normalizeHeader } from "./guessColumns";
 const MEASURED_FIELDS = ["dose", "yield", "time", "temperature", "bagWeight"] as const;
 // Anchored to the end, so that "Time (min:sec)" has no unit.
 const HEADER_UNIT = /\b(fl oz|oz|lbs?|kg|ml|ms|mins?|minutes|f|fahrenheit)$/;
+const UNIT_CELL = /^(?:g|gr|grams?|fl oz|oz|lbs?|kg|ml|ms|s|secs?|seconds|mins?|minutes|c|f|%)$/;
 const HEADER_RATING_SCALE =
 	/(?:\/|\b(?:out of|sur|su|sobre|max\.?)|\b[01] ?(?:-|–|to|bis|tot|[aà])) ?([1-9]\d{0,2})\b/i;
+
+export function isUnitCell(cell: string): boolean {
+	return UNIT_CELL.test(normalizeHeader(cell.toLowerCase()));
+}
+
+/** True for the second line of a header, such as "g, g, sec". */
+export function isUnitRow(cells: string[]): boolean {
+	return cells.filter(isUnitCell).length > 1 && cells.every((cell) => parseSmallNumber(cell, "g") === null);
+}
 
 export function listHeaderUnits(headers: string[], columns: ColumnMapping): (string | undefined)[] {
 	return headers.map((header, index) =>

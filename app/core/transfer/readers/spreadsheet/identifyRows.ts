@@ -4,7 +4,7 @@ import { createIdDisambiguator, deriveId } from "../../derivedIds";
 import { readDate } from "../../log/dateCells";
 import type { LogRow } from "../../log/log.model";
 import { memoizeByCell } from "../../log/memoizeByCell";
-import { parseSmallNumber } from "../../log/numberCells";
+import { hasExponent, parseSmallNumber } from "../../log/numberCells";
 import type { ProgressTracker } from "../../ProgressTracker";
 import { formatColumnName, type Table } from "./buildTable";
 import { matchOwnColumns } from "./guessColumns";
@@ -31,7 +31,8 @@ function isSummaryRow(cells: string[], previousRow: LogRow | undefined): boolean
 
 /** Spells a value the same way however a spreadsheet saved it: "18,0" as "18", "9.2.2024" as "2024-02-09". */
 function canonicalizeCell(cell: string): string {
-	const number = parseSmallNumber(cell);
+	// Ids that are already stored hash a number with an exponent as text.
+	const number = hasExponent(cell) ? null : parseSmallNumber(cell);
 	if (number !== null) return String(number);
 	const reading = readDate(cell, "dayFirst");
 	return reading ? `${reading.date} ${reading.time ?? ""}` : cell.toLowerCase();

@@ -263,3 +263,33 @@ describe("Pucknote's own CSV", () => {
 		expect((await previewFiles(app, file)).shots).toHaveLength(1);
 	});
 });
+
+describe("a row of units below the header", () => {
+	const file = buildCsvFile("Dose,Yield,Time,Grind,Bag weight", "g,(g),[min],-,oz", "18,36,0.5,12,12");
+
+	it("is not listed as a left-out shot", async () => {
+		expect((await previewFiles(app, file)).rejections).toEqual([]);
+	});
+
+	it("applies to its columns", async () => {
+		expect(await previewFiles(app, file)).toMatchObject({
+			shots: [{ time_s: 30 }],
+			bags: [{ weight_g: 340 }],
+		});
+	});
+});
+
+it("reads a grind in full-width digits as its number", async () => {
+	const { shots } = await previewFiles(app, buildCsvFile("dose,yield,time,grind", "18,36,28,１２．５"));
+
+	expect(shots).toMatchObject([{ grind: "12.5" }]);
+});
+
+it("reads numbers in exponent notation", async () => {
+	const { shots } = await previewFiles(
+		app,
+		buildCsvFile("in,out,time,grind", "1.85E+01,3.6e+01,2.8E+01,1.2E+01"),
+	);
+
+	expect(shots).toMatchObject([{ dose_g: 18.5, yield_g: 36, time_s: 28, grind: "12" }]);
+});
