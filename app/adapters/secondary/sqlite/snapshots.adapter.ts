@@ -1,17 +1,12 @@
 import type { Page, PageRequest } from "@/app/core/journal/journal.model";
 import { createEmptyCounts } from "@/app/core/transfer/counts";
 import type { JournalCounts, SnapshotGateway, SnapshotRecord } from "@/app/core/transfer/snapshot.gateway";
-import { TABLE_NAMES, type TableName } from "@/contract/records";
+import type { AttachmentSlot } from "@/contract/attachments";
+import { FIELD_DEFAULTS, type RecordFields, TABLE_NAMES, type TableName } from "@/contract/records";
 
 import type { AccountDatabase } from "./AccountDatabase";
 import { getLiveView } from "./kindSchema";
-import {
-	buildPage,
-	buildPageClauses,
-	parseFields,
-	RECORD_VIEW_COLUMNS,
-	type RecordViewRow,
-} from "./recordViews";
+import { buildPageClauses } from "./recordViews";
 import { type ExecuteSql, sql } from "./sql";
 import { IS_SUPERSEDED_USE } from "./stockColumns";
 import { ATTACHMENTS_OF_LIVE_RECORDS } from "./tables/attachments";
@@ -33,21 +28,37 @@ const IS_SUPERSEDED_BY_DELETED_SHOT = sql`(
 	) FROM (SELECT record.fields, record.team_id) used
 )`;
 
+type PageEntry = [id: string, sortValue: string, fields: RecordFields, slots: AttachmentSlot[]];
+
+/** Selects the page as one JSON text, which reaches JavaScript faster than its rows would. */
 async function readPage(
 	executeSql: ExecuteSql,
 	teamId: string,
 	table: TableName,
 	page: PageRequest,
 ): Promise<Page<SnapshotRecord>> {
-	const isEmptiedUse = table === "coffee_uses" ? IS_SUPERSEDED_BY_DELETED_SHOT : sql`FALSE`;
-	const rows = await executeSql<RecordViewRow & { slots: string; is_emptied_use: 0 | 1 }>(sql`
-		SELECT ${RECORD_VIEW_COLUMNS}, ${FILLED_SLOTS} AS slots, ${isEmptiedUse} AS is_emptied_use
-		FROM ${getLiveView(table)} record
-		${buildPageClauses([sql`record.team_id = ${teamId}`], page)}`);
-	return buildPage(rows, page, (row) => {
-		const fields = row.is_emptied_use ? { ...parseFields(row), amount_g: 0 } : parseFields(row);
-		return { table, id: row.id, fields, slots: JSON.parse(row.slots) } as SnapshotRecord;
-	});
+	const fields =
+		table === "coffee_uses"
+			? sql`iif(${IS_SUPERSEDED_BY_DELETED_SHOT}, json_set(record.fields, '$.amount_g', 0), record.fields)`
+			: sql`record.fields`;
+	const [row] = await executeSql<{ entries: string }>(sql`
+		WITH page AS MATERIALIZED (
+			SELECT '[' || concat_ws(',', json_quote(record.id), json_quote(record.sort_value), ${fields}, ${FILLED_SLOTS}) || ']' AS entry
+			FROM ${getLiveView(table)} record
+			${buildPageClauses([sql`record.team_id = ${teamId}`], page)}
+		)
+		SELECT concat('[', group_concat(entry), ']') AS entries FROM page`);
+	const entries = JSON.parse(row!.entries) as PageEntry[];
+	const lastEntry = entries.length > page.limit ? entries[page.limit - 1] : undefined;
+	return {
+		items: entries
+			.slice(0, page.limit)
+			.map(
+				([id, , storedFields, slots]) =>
+					({ table, id, fields: { ...FIELD_DEFAULTS[table], ...storedFields }, slots }) as SnapshotRecord,
+			),
+		nextCursor: lastEntry ? { id: lastEntry[0], sortValue: lastEntry[1] } : null,
+	};
 }
 
 export function createSnapshotAdapter(database: AccountDatabase): SnapshotGateway {

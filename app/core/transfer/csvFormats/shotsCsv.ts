@@ -1,4 +1,4 @@
-import { format } from "date-fns/format";
+import { formatRFC3339 } from "date-fns/formatRFC3339";
 
 import { roundDecimal } from "@/contract/decimal";
 import { formatEquipmentName } from "@/contract/equipment";
@@ -9,9 +9,10 @@ import { computeRoastAge } from "@/contract/roastAge";
 
 import { type CsvCell, formatListCell } from "../files/csvText";
 import { buildBagDetailCells } from "../log/bagDetailCells";
-import { buildEquipmentCells, buildLogCells, LOG_HEADERS } from "../log/logColumns";
+import { buildEquipmentCells, LOG_COLUMNS, LOG_HEADERS, type LogField } from "../log/logColumns";
 import type { CsvFormat, RowBuilder } from "../usecases/exportCsv";
 
+type Cells = Partial<Record<LogField, CsvCell>>;
 type ParentTable = "bags" | "setups" | "equipment" | "portion_batches";
 type ParentsById = { [Table in ParentTable]: Map<string, FieldsByTable[Table]> };
 
@@ -39,23 +40,20 @@ export function buildBagCells(bag: FieldsByTable["bags"]) {
 	};
 }
 
-function buildAgeCells(shot: FieldsByTable["shots"], bag: FieldsByTable["bags"], parents: ParentsById) {
-	const batch = shot.portion_batch_id === null ? null : parents.portion_batches.get(shot.portion_batch_id);
-	const portionFreezeDate = batch?.bag_id === shot.bag_id ? batch.freeze_date : null;
-	const age = computeRoastAge(bag, new Date(shot.pulled_at), portionFreezeDate);
-	return { portionFreezeDate, unfrozenDays: age?.unfrozenDays };
+/** Local time with its UTC offset is readable, and identifies the instant in any time zone. */
+function formatDateAndTime(timestamp: string): string[] {
+	return formatRFC3339(timestamp, { fractionDigits: 3 })
+		.replace(".000", "")
+		.replace("Z", "+00:00")
+		.split("T");
 }
 
-function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: ParentsById): CsvCell[] {
+function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: ParentsById): Cells {
 	const bag = parents.bags.get(shot.bag_id);
-	const equipment = shot.equipment_ids
-		.flatMap((equipmentId) => parents.equipment.get(equipmentId) ?? [])
-		.map((item) => ({ kind: item.kind, name: formatEquipmentName(item) }));
-	// Local time with its UTC offset is readable, and identifies the instant in any time zone.
-	const [date, timeOfDay] = format(shot.pulled_at, "yyyy-MM-dd HH:mm:ss.SSSxxx")
-		.replace(".000", "")
-		.split(" ");
-	return buildLogCells<CsvCell>({
+	const batch = shot.portion_batch_id === null ? null : parents.portion_batches.get(shot.portion_batch_id);
+	const portionFreezeDate = batch?.bag_id === shot.bag_id ? batch.freeze_date : null;
+	const [date, timeOfDay] = formatDateAndTime(shot.pulled_at);
+	return {
 		date,
 		timeOfDay,
 		dose: shot.dose_g,
@@ -71,9 +69,8 @@ function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: P
 		descriptors: formatListCell(shot.descriptors),
 		notes: shot.notes,
 		setup: shot.setup_id && parents.setups.get(shot.setup_id)?.name,
-		...buildEquipmentCells(equipment),
-		...(bag && buildBagCells(bag)),
-		...(bag && buildAgeCells(shot, bag, parents)),
+		portionFreezeDate,
+		unfrozenDays: bag && computeRoastAge(bag, new Date(shot.pulled_at), portionFreezeDate)?.unfrozenDays,
 		timeSource: shot.time_source,
 		firstDrip: shot.first_drip_s,
 		tds: shot.tds_percent,
@@ -81,7 +78,15 @@ function buildShotCells({ id, fields: shot }: RecordContent<"shots">, parents: P
 		bagId: shot.bag_id,
 		shotId: id,
 		drink: shot.drink,
-	});
+	};
+}
+
+function buildParentCells({ bag_id, equipment_ids }: FieldsByTable["shots"], parents: ParentsById): Cells {
+	const bag = parents.bags.get(bag_id);
+	const equipment = equipment_ids
+		.flatMap((equipmentId) => parents.equipment.get(equipmentId) ?? [])
+		.map((item) => ({ kind: item.kind, name: formatEquipmentName(item) }));
+	return { ...buildEquipmentCells(equipment), ...(bag && buildBagCells(bag)) };
 }
 
 function createRowBuilder(): RowBuilder {
@@ -91,9 +96,20 @@ function createRowBuilder(): RowBuilder {
 		equipment: new Map(),
 		portion_batches: new Map(),
 	};
+	// Many shots share a bag and its equipment.
+	const parentCellsByKey = new Map<string, Cells>();
+
+	function buildRow(shot: RecordContent<"shots">): CsvCell[] {
+		const key = shot.fields.bag_id + shot.fields.equipment_ids.join();
+		const parentCells = parentCellsByKey.get(key) ?? buildParentCells(shot.fields, parents);
+		parentCellsByKey.set(key, parentCells);
+		const shotCells = buildShotCells(shot, parents);
+		return LOG_COLUMNS.map(({ field }) => shotCells[field] ?? parentCells[field] ?? null);
+	}
+
 	return (record) => {
 		if (isParent(record, parents)) addParent(parents, record);
-		return record.table === "shots" ? [buildShotCells(record, parents)] : [];
+		return record.table === "shots" ? [buildRow(record)] : [];
 	};
 }
 

@@ -72,7 +72,7 @@ export const STANDARD_COLUMN_MAPPING: ColumnMapping = Object.fromEntries(
 );
 
 /** Arranges `values` in the order of `LOG_COLUMNS`. */
-export function buildLogCells<Cell>(values: Partial<Record<LogField, Cell>>): (Cell | string)[] {
+export function buildLogCells(values: Partial<Record<LogField, string>>): string[] {
 	return LOG_COLUMNS.map((column) => values[column.field] ?? "");
 }
 

@@ -131,7 +131,7 @@ describe("exporting a backup", () => {
 	});
 
 	it("leaves no partial file when it fails", async () => {
-		app.sqliteDriver.failingStatement = /AS slots/;
+		app.sqliteDriver.failingStatement = /AS entries/;
 
 		await expect(shareBackup(app)).rejects.toThrow("SQLITE_FULL");
 
