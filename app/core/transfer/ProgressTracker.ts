@@ -2,6 +2,8 @@ import type { ClockGateway } from "@/app/core/device/device.gateway";
 import { sleep } from "@/app/core/device/sleep";
 
 const TIME_SLICE_MS = 50;
+// Each report renders the screen.
+const MIN_REPORT_INTERVAL_MS = 200;
 // An interpreter, as Hermes is, deflates this many bytes within a time slice.
 const DEFAULT_RANGE_LENGTH = 32 * 1024;
 
@@ -17,9 +19,14 @@ export interface TaskOptions {
 	signal?: AbortSignal;
 }
 
+function isThenable(value: unknown): value is PromiseLike<unknown> {
+	return typeof value === "object" && value !== null && "then" in value;
+}
+
 /** Splits a long task into time slices, between which the screen renders and handles touches. */
 export class ProgressTracker {
 	private sliceStartMs: number;
+	private lastReportMs = -Infinity;
 	private latestProgress: Progress | null = null;
 
 	constructor(
@@ -40,12 +47,23 @@ export class ProgressTracker {
 		items: readonly Item[],
 		processItem: (item: Item, index: number) => unknown,
 	): Promise<void> {
-		for (const [index, item] of items.entries()) {
-			await processItem(item, index);
-			// Awaiting `reportProgress` would cost more than most items do.
+		for (let index = 0; index < items.length; index++) {
+			const result = processItem(items[index]!, index);
+			// An `await` costs more than most items do, so only a promise gets one.
+			if (isThenable(result)) await result;
 			this.latestProgress = { stepLabel, fraction: (index + 1) / items.length };
 			if (this.isSliceOver) await this.endSlice();
 		}
+	}
+
+	async mapItems<Item, Result>(
+		stepLabel: string,
+		items: readonly Item[],
+		mapItem: (item: Item) => Result,
+	): Promise<Result[]> {
+		const results: Result[] = [];
+		await this.processItems(stepLabel, items, (item) => results.push(mapItem(item)));
+		return results;
 	}
 
 	async processChunks<Item>(
@@ -79,7 +97,10 @@ export class ProgressTracker {
 
 	private async endSlice(): Promise<void> {
 		this.assertNotAborted();
-		if (this.latestProgress) this.options.onProgress?.(this.latestProgress);
+		if (this.latestProgress && this.clock.getTime() - this.lastReportMs >= MIN_REPORT_INTERVAL_MS) {
+			this.lastReportMs = this.clock.getTime();
+			this.options.onProgress?.(this.latestProgress);
+		}
 		await sleep(this.clock, 0);
 		this.sliceStartMs = this.clock.getTime();
 		this.assertNotAborted();

@@ -1,14 +1,17 @@
-import { v5 as hashToUuid } from "uuid";
+import { parse as parseUuid, v5 as hashToUuid } from "uuid";
 
 import { sanitizeText } from "@/contract/text";
 
 // Changing this namespace, or any caller's `keyParts`, makes every earlier import look new.
-const IMPORT_NAMESPACE = "5c1f0d0e-7a55-4b7e-9d38-2f6f3f1b8a64";
+const IMPORT_NAMESPACE = parseUuid("5c1f0d0e-7a55-4b7e-9d38-2f6f3f1b8a64");
 const UUID_VERSION_INDEX = 14;
+
+// Native, unlike the conversion that `hashToUuid` applies to a string.
+const textEncoder = new TextEncoder();
 
 /** Equal `keyParts` give the same id on every device. */
 export function deriveId(...keyParts: (string | number)[]): string {
-	return hashToUuid(sanitizeText(keyParts.join("\u001f")), IMPORT_NAMESPACE);
+	return hashToUuid(textEncoder.encode(sanitizeText(keyParts.join("\u001f"))), IMPORT_NAMESPACE);
 }
 
 /** True for a result of `deriveId`. A record that was created in the app has a random id, of version 4. */

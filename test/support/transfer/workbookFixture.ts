@@ -13,10 +13,16 @@ export function formatRows(...rows: Cell[][]): string {
 	return rows.map((cells) => `<row>${cells.map(formatCell).join("")}</row>`).join("");
 }
 
+interface WorkbookOptions {
+	chartSheetNames?: string[];
+	propertiesXml?: string;
+	/** Adds or replaces parts. */
+	xmlByPath?: Record<string, string>;
+}
+
 export function buildWorkbook(
 	rowsBySheetName: Record<string, string>,
-	chartSheetNames: string[] = [],
-	propertiesXml = "",
+	{ chartSheetNames = [], propertiesXml = "", xmlByPath = {} }: WorkbookOptions = {},
 ) {
 	const names = Object.keys(rowsBySheetName);
 	const type = "http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet";
@@ -34,6 +40,7 @@ export function buildWorkbook(
 			`xl/worksheets/${name}.xml`,
 			`<worksheet><sheetData>${rowsBySheetName[name]}</sheetData></worksheet>`,
 		]),
+		...Object.entries(xmlByPath),
 	];
 	return {
 		name: "log.xlsx",

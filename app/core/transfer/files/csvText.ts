@@ -37,6 +37,7 @@ export function formatListCell(items: string[]): string {
 }
 
 export function parseListCell(cell: string): string[] {
+	if (cell === "") return [];
 	const items = Array.from(
 		cell.matchAll(LIST_ITEM),
 		([item, quotedItem]) => quotedItem?.replaceAll('""', '"') ?? item,

@@ -19,8 +19,8 @@ const ZIP64_EXTRA_FIELD_ID = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
 const MAX_COMMENT_BYTES = 0xffff;
 const STORED_METHOD = 0;
-// Deflate expands at most 1,032 times, so one chunk inflates to 17 MB at worst.
-const INFLATE_CHUNK_BYTES = 16 * 1024;
+// Deflate expands at most 1,032 times, so one chunk inflates to 4 MB at worst.
+const INFLATE_CHUNK_BYTES = 4 * 1024;
 
 export interface ZipEntryFile extends SourceFile {
 	path: string;

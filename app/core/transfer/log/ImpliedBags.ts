@@ -4,6 +4,7 @@ import { idSchema } from "@/contract/primitives";
 
 import { deriveId } from "../derivedIds";
 import type { ImportBatch } from "../ImportBatch";
+import type { ProgressTracker } from "../ProgressTracker";
 import { readDate } from "./dateCells";
 import type { CellReader, LogRow } from "./log.model";
 import { memoizeByCell } from "./memoizeByCell";
@@ -67,31 +68,35 @@ export class ImpliedBags {
 	}
 
 	/** Call it after the shots are in the batch, because they determine each bag's dates and status. */
-	addBagsToBatch(): void {
+	async addBagsToBatch(progress: ProgressTracker): Promise<void> {
 		for (const { fields } of this.batch.records.shots) {
 			this.bagsById.get(fields.bag_id)?.shotTimestamps.push(fields.pulled_at);
 		}
 		const importedValues: OptionalValues[] = [];
 		let hasCompletedBag = false;
-		for (const [id, { row, cells, shotTimestamps }] of this.bagsById) {
-			// Read even without shots, so that the preview asks for every missing value at once.
-			const details = readBagFields(cells, this.conventions, this.batch);
-			const firstPulledAt = shotTimestamps.sort()[0];
-			const lastPulledAt = shotTimestamps.at(-1);
-			if (!lastPulledAt) continue;
-			const isCompleted =
-				differenceInDays(this.batch.context.currentTimestamp, lastPulledAt) > COMPLETED_AFTER_DAYS;
-			hasCompletedBag ||= isCompleted;
-			const fields = {
-				...details.fields,
-				status: isCompleted ? "completed" : "open",
-				created_at: firstPulledAt,
-				opened_at: firstPulledAt,
-				completed_at: isCompleted ? lastPulledAt : null,
-			};
-			this.batch.addRecord({ table: "bags", id, fields, row, isImplied: true });
-			importedValues.push(details.values);
-		}
+		await progress.processItems(
+			"Reading bags",
+			[...this.bagsById],
+			([id, { row, cells, shotTimestamps }]) => {
+				// Read even without shots, so that the preview asks for every missing value at once.
+				const details = readBagFields(cells, this.conventions, this.batch);
+				const firstPulledAt = shotTimestamps.sort()[0];
+				const lastPulledAt = shotTimestamps.at(-1);
+				if (!lastPulledAt) return;
+				const isCompleted =
+					differenceInDays(this.batch.context.currentTimestamp, lastPulledAt) > COMPLETED_AFTER_DAYS;
+				hasCompletedBag ||= isCompleted;
+				const fields = {
+					...details.fields,
+					status: isCompleted ? "completed" : "open",
+					created_at: firstPulledAt,
+					opened_at: firstPulledAt,
+					completed_at: isCompleted ? lastPulledAt : null,
+				};
+				this.batch.addRecord({ table: "bags", id, fields, row, isImplied: true });
+				importedValues.push(details.values);
+			},
+		);
 		if (hasCompletedBag) {
 			this.batch.notices.push(
 				`A new bag with no shot in the last ${COMPLETED_AFTER_DAYS} days is marked completed.`,

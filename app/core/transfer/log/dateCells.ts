@@ -25,7 +25,7 @@ export const TIME_SUFFIX =
 	/(?:^|[\sT,]+)(?:at )?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?([+-][01]\d(?::?[0-5]\d)?)?$/i;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const ORDINAL_SUFFIX = /(\d)(?:st|nd|rd|th)\b(?: of)?/;
-const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
+export const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 const SECONDS_PER_DAY = 24 * 60 * 60;
 
 function padNumber(value: number): string {

@@ -9,6 +9,7 @@ import { ImpliedBags } from "./ImpliedBags";
 import { ImpliedSetups } from "./ImpliedSetups";
 import { inferConventions } from "./inferConventions";
 import { createCellReader, type Log, type LogRow, RowError } from "./log.model";
+import { memoizeByCell } from "./memoizeByCell";
 import { normalizeGrind, readDose, readDuration, readRatio, readYield } from "./numberCells";
 import { listOptionalValueNotices, OptionalValues } from "./OptionalValues";
 import { readOptionalShotFields } from "./readOptionalShotFields";
@@ -29,9 +30,12 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 	const { columns } = batch.options;
 	const isYieldComputed = columns.yield === undefined && columns.ratio !== undefined;
 	const importedValues: OptionalValues[] = [];
+	const getDose = memoizeByCell(readDose);
+	const getYield = memoizeByCell(readYield);
+	const getDuration = memoizeByCell(readDuration);
 
 	function computeYield(doseCell: string, ratioCell: string): number | null {
-		const dose = readDose(doseCell);
+		const dose = getDose(doseCell);
 		const ratio = readRatio(ratioCell);
 		return dose === null || ratio === null ? null : roundDecimal(dose * ratio);
 	}
@@ -46,11 +50,11 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 			bag_id: row.bagId ?? bags.resolveBagId(row),
 			portion_batch_id: row.portionBatchId,
 			pulled_at: dates.readPulledAt(dateCell, readCell(row, "timeOfDay"), rowIndex, values),
-			dose_g: readDose(doseCell),
+			dose_g: getDose(doseCell),
 			yield_g: isYieldComputed
 				? computeYield(doseCell, readCell(row, "ratio"))
-				: readYield(readCell(row, "yield")),
-			time_s: readDuration(readCell(row, "time")),
+				: getYield(readCell(row, "yield")),
+			time_s: getDuration(readCell(row, "time")),
 			...readOptionalShotFields((field) => readCell(row, field), conventions.ratingScale, values),
 			...setups.resolveLinks(row),
 		};
@@ -77,7 +81,7 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 
 	// Listed last, so that hundreds of filter brews do not hide the few shots that need fixing.
 	for (const row of skippedRows) batch.rejectedRows.push(row);
-	bags.addBagsToBatch();
+	await bags.addBagsToBatch(progress);
 	batch.notices.push(...listOptionalValueNotices(importedValues, "shot"));
 	if (isYieldComputed) batch.notices.push("No column is the yield, so it is the dose times the ratio.");
 	if (dates.hasUntimedShot)

@@ -67,13 +67,12 @@ export async function matchBags(
 		);
 	});
 
-	const matchedShots: BatchRecords["shots"] = [];
 	const replacedBagIds = new Set<string>();
-	await progress.processItems(STEP_LABEL, shots, (shot) => {
+	const matchedShots = await progress.mapItems(STEP_LABEL, shots, (shot) => {
 		const { bag_id: ownId, pulled_at } = shot.fields;
 		const bag_id = chooseBagId(candidatesByBagId.get(ownId) ?? [], ownId, pulled_at);
 		if (bag_id !== ownId) replacedBagIds.add(ownId);
-		matchedShots.push(bag_id === ownId ? shot : { ...shot, fields: { ...shot.fields, bag_id } });
+		return bag_id === ownId ? shot : { ...shot, fields: { ...shot.fields, bag_id } };
 	});
 
 	// The shots that remain in a replaced bag are from another bag of that coffee, which must not be open too.

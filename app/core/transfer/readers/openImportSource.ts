@@ -4,7 +4,7 @@ import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 
 import { MANIFEST_FILE_NAME } from "../backupFormat";
 import type { PickedFile } from "../documents.gateway";
-import { listWorkbookParts } from "../files/readWorkbook";
+import { listWorkbookParts } from "../files/workbook/readWorkbook";
 import { isZipFile, listZipEntries } from "../files/readZip";
 import { isJsonFile, parseJson, readText, type SourceFile, SPREADSHEET_ADVICE } from "../files/sourceFile";
 import type { ImportSource } from "../ImportSource";
@@ -67,7 +67,7 @@ export async function openImportSource(
 	const text = await readText(mainFile, progress);
 	if (hasShotSignature(text)) return openShotFiles(textFiles, progress);
 	if (!isJsonFile(mainFile.name, text))
-		return openSpreadsheet(await readSheet(await parseCsvRows(text, progress), progress), today);
+		return openSpreadsheet(await readSheet(await parseCsvRows(text, progress), progress), today, progress);
 	const content = await parseJson(text, mainFile.name, progress);
 	if (isBeanconquerorBackup(content))
 		return openBeanconqueror({ name: mainFile.name, content }, partFiles, progress);

@@ -27,6 +27,16 @@ describe("a long task", () => {
 		expect(reports).toEqual([{ stepLabel: "Reading", fraction: 0.5 }]);
 	});
 
+	it("yields without a report when the last one was recent", async () => {
+		const { clock, processedItems, reports } = startTask();
+
+		clock.advanceTime(0);
+		await flushPromises();
+
+		expect(processedItems).toEqual([1, 2, 3, 4]);
+		expect(reports).toHaveLength(1);
+	});
+
 	it("processes no further item after an abort", async () => {
 		const controller = new AbortController();
 		const { clock, processedItems, completion } = startTask(controller.signal);

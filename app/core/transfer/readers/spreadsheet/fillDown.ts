@@ -20,12 +20,20 @@ const REPEATABLE_FIELDS: LogField[] = [
 	"machine",
 ];
 
+function isRepeatable(field: LogField, isNewCoffee: boolean): boolean {
+	return REPEATABLE_FIELDS.includes(field) && !(isNewCoffee && BAG_FIELDS.includes(field));
+}
+
 /**
  * Returns a function to call with each row in order. It replaces a ditto mark with the value above it, and an
  * empty cell too if `options.isFillDownEnabled`. It lists the fields that have such empty cells in `batch`.
  */
 export function createFillDown(batch: ImportBatch): (cells: string[]) => string[] {
 	const { columns, isFillDownEnabled } = batch.options;
+	const mappedColumns = MAPPABLE_COLUMNS.flatMap(({ field }) => {
+		const index = columns[field];
+		return index === undefined || field === "notes" ? [] : { field, index };
+	});
 	let previousCells: string[] = [];
 	let previousCoffee = "";
 
@@ -35,13 +43,10 @@ export function createFillDown(batch: ImportBatch): (cells: string[]) => string[
 		if (isNewCoffee) previousCoffee = coffee;
 
 		const filledCells = [...cells];
-		for (const { field } of MAPPABLE_COLUMNS) {
-			const index = columns[field];
-			if (index === undefined || field === "notes") continue;
+		for (const { field, index } of mappedColumns) {
 			const cell = cells[index] ?? "";
 			const cellAbove = previousCells[index] ?? "";
-			const isRepeatable = REPEATABLE_FIELDS.includes(field) && !(isNewCoffee && BAG_FIELDS.includes(field));
-			const isFillable = cell === "" && cellAbove !== "" && isRepeatable;
+			const isFillable = cell === "" && cellAbove !== "" && isRepeatable(field, isNewCoffee);
 			if (isFillable) batch.fillableFields.add(field);
 			if (DITTO_MARK.test(cell) || (isFillable && isFillDownEnabled)) filledCells[index] = cellAbove;
 		}

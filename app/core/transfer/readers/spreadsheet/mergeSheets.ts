@@ -4,10 +4,12 @@ import { deriveId } from "../../derivedIds";
 import { assertWithinLimit } from "../../importLimits";
 import { insertYear, isDateWithoutYear, standardizeDate } from "../../log/dateSpellings";
 import { findMappedColumn } from "../../log/logColumns";
+import type { ProgressTracker } from "../../ProgressTracker";
 import { guessColumns } from "./guessColumns";
 import { listHeaderUnits, parseHeaderRatingScale } from "./headerUnits";
 import { sampleColumns, type Sheet } from "./readSheet";
 
+const STEP_LABEL = "Combining the sheets";
 const YEAR = /\b(?:19|20)\d\d\b/;
 const GENERIC_NAME =
 	/^(?:sheet|tabelle|feuil(?:le)?|hoja|planilha|folha|foglio|blad|copy of|espresso|coffee|log|shots?|data|archive|week|q|\s)*$/i;
@@ -31,7 +33,7 @@ function isCoffeeName(sheetName: string): boolean {
 }
 
 /** Adds to the rows, and to their ids, what only the sheet's name states: their coffee, or the year of their dates. */
-function applySheetName(sheet: NamedSheet): NamedSheet {
+async function applySheetName(sheet: NamedSheet, progress: ProgressTracker): Promise<NamedSheet> {
 	const { name, headers } = sheet;
 	const { date, coffee } = guessSheetColumns(sheet);
 	const year = YEAR.exec(name)?.[0];
@@ -43,7 +45,7 @@ function applySheetName(sheet: NamedSheet): NamedSheet {
 		return isDateWithoutYear(text) ? insertYear(text, year) : cell;
 	}
 
-	const rows = sheet.rows.map((row) => {
+	const rows = await progress.mapItems(STEP_LABEL, sheet.rows, (row) => {
 		const cells = row.cells.map(addYear);
 		const isYearAdded = year && date !== undefined && cells[date] !== row.cells[date];
 		const shotId = isYearAdded ? deriveId(row.shotId, year) : row.shotId;
@@ -85,17 +87,18 @@ function mergeColumns(mergedColumns: Column[], sheet: Sheet): number[] {
 }
 
 /** Concatenates the rows of `sheets` under one header. */
-export function mergeSheets(sheets: NamedSheet[]): Sheet {
+export async function mergeSheets(sheets: NamedSheet[], progress: ProgressTracker): Promise<Sheet> {
 	assertWithinLimit(
 		"rowCount",
 		sum(sheets, ({ rows }) => rows.length),
 	);
 	const columns: Column[] = [];
 	const rowsById = new Map<string, Sheet["rows"][number]>();
-	for (const sheet of sheets.map(applySheetName)) {
+	for (const namedSheet of sheets) {
+		const sheet = await applySheetName(namedSheet, progress);
 		const indexes = mergeColumns(columns, sheet);
 		assertWithinLimit("columnCount", columns.length);
-		for (const [rowIndex, sheetRow] of sheet.rows.entries()) {
+		await progress.processItems(STEP_LABEL, sheet.rows, (sheetRow, rowIndex) => {
 			const row = {
 				...sheetRow,
 				label: `${sheetRow.label} of “${sheet.name}”`,
@@ -109,7 +112,7 @@ export function mergeSheets(sheets: NamedSheet[]): Sheet {
 				row.rejectionReason ??= `It repeats ${earlierRow.label}`;
 			}
 			rowsById.set(row.shotId, row);
-		}
+		});
 	}
 	return {
 		headers: columns.map(({ header }) => header),

@@ -1,3 +1,5 @@
+import { range } from "d3-array";
+
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { formatCount } from "@/contract/counts";
 
@@ -21,13 +23,19 @@ const METHOD_HEADER =
 const BREWER_NAME = /^(aero.?press|(hario )?v60|chemex|french press|moka pot|pour.?over)$/i;
 
 /** Finds it by its header, or else by a brewer's name. Returns -1 when there is none, or when it has too many distinct values for the user to tick. */
-function findMethodColumn(headers: string[], rows: LogRow[], columns: ColumnMapping): number {
-	const namesBrewer = (index: number) =>
-		index !== columns.notes && rows.some((row) => BREWER_NAME.test(row.cells[index] ?? ""));
+async function findMethodColumn({ headers, rows }: Sheet, columns: ColumnMapping, progress: ProgressTracker) {
+	const methodNamesByColumn = await progress.mapItems("Reading columns", range(headers.length), (index) => {
+		const names = new Set<string>();
+		const hasFewNames = rows.every(
+			({ cells }) => names.add(cells[index]?.toLowerCase() ?? "").size <= MAX_METHOD_COUNT,
+		);
+		return hasFewNames ? [...names] : null;
+	});
 	const headerIndex = headers.findIndex((header) => METHOD_HEADER.test(normalizeHeader(header)));
-	const columnIndex = headerIndex === -1 ? headers.findIndex((_, index) => namesBrewer(index)) : headerIndex;
-	const methodNames = new Set(rows.map((row) => row.cells[columnIndex]?.toLowerCase()));
-	return methodNames.size <= MAX_METHOD_COUNT ? columnIndex : -1;
+	if (headerIndex !== -1) return methodNamesByColumn[headerIndex] ? headerIndex : -1;
+	return methodNamesByColumn.findIndex(
+		(names, index) => index !== columns.notes && names?.some((name) => BREWER_NAME.test(name)),
+	);
 }
 
 /** True for a row with values only in columns that are not imported, such as a counter or a checkbox. */
@@ -57,14 +65,19 @@ async function resolveLog(
 }
 
 /** `today` is the calendar date that is proposed for a log without a date column. */
-export function openSpreadsheet({ headers, rows, titleRowCount }: Sheet, today: string): ImportSource {
+export async function openSpreadsheet(
+	sheet: Sheet,
+	today: string,
+	progress: ProgressTracker,
+): Promise<ImportSource> {
+	const { headers, rows, titleRowCount } = sheet;
 	if (rows.length === 0) throw new RuleViolationError("This file has a header but no shots.");
 
 	const samples = sampleColumns(rows, headers.length);
 	const ownColumns = matchOwnColumns(headers);
 	const columns = ownColumns ?? guessColumns(headers, samples);
 
-	const methodIndex = ownColumns ? -1 : findMethodColumn(headers, rows, columns);
+	const methodIndex = ownColumns ? -1 : await findMethodColumn(sheet, columns, progress);
 	for (const row of rows) {
 		const name = row.cells[methodIndex];
 		if (name) row.method = { id: `method/${name.toLowerCase()}`, name };

@@ -1,6 +1,6 @@
-import { greatest, sort } from "d3-array";
+import { greatest, range, sort } from "d3-array";
 
-import { readWorkbook } from "../../files/readWorkbook";
+import { readWorkbook } from "../../files/workbook/readWorkbook";
 import type { ZipEntryFile } from "../../files/readZip";
 import type { ImportSource } from "../../ImportSource";
 import type { LogField } from "../../log/logColumns";
@@ -16,6 +16,23 @@ interface Worksheet {
 	rows: TableRow[];
 	/** Those that its header names. */
 	fields: LogField[];
+}
+
+/** Lists the sheets that have values, with every row as long as the sheet's longest. */
+async function listWorksheets(fileName: string, parts: ZipEntryFile[], progress: ProgressTracker) {
+	const worksheets: Worksheet[] = [];
+	for (const { name, cellsByRowNumber, columnCount } of await readWorkbook(fileName, parts, progress)) {
+		const columnIndexes = range(columnCount);
+		const rows: TableRow[] = [];
+		await progress.processItems("Reading rows", [...cellsByRowNumber], ([rowNumber, cells]) => {
+			const paddedCells = columnIndexes.map((index) => cells[index] ?? "");
+			const row = buildTableRow(paddedCells, rowNumber);
+			if (hasValues(row)) rows.push(row);
+		});
+		const headerRow = rows[locateHeader(rows)?.rowIndex ?? 0];
+		if (headerRow) worksheets.push({ name, rows, fields: listKnownFields(headerRow.cells) });
+	}
+	return worksheets;
 }
 
 function countRecipeFields({ fields }: Worksheet): number {
@@ -42,7 +59,7 @@ async function readSheets(worksheets: Worksheet[], progress: ProgressTracker): P
 	if (worksheets.length <= 1) return readSheet(worksheets[0]?.rows ?? [], progress);
 	const sheets = [];
 	for (const { name, rows } of worksheets) sheets.push({ ...(await readSheet(rows, progress)), name });
-	return mergeSheets(sheets);
+	return mergeSheets(sheets, progress);
 }
 
 function formatNames(sheets: Worksheet[]): string {
@@ -55,14 +72,10 @@ export async function openWorkbook(
 	today: string,
 	progress: ProgressTracker,
 ): Promise<ImportSource> {
-	const sheets = (await readWorkbook(fileName, parts, progress)).flatMap((sheet) => {
-		const rows = sheet.rows.map((cells, index) => buildTableRow(cells, index + 1)).filter(hasValues);
-		const headerRow = rows[locateHeader(rows)?.rowIndex ?? 0];
-		return headerRow ? { name: sheet.name, rows, fields: listKnownFields(headerRow.cells) } : [];
-	});
+	const sheets = await listWorksheets(fileName, parts, progress);
 	const logSheets = selectLogSheets(sheets);
 	const otherSheets = sheets.filter((sheet) => !logSheets.includes(sheet));
-	const source = openSpreadsheet(await readSheets(logSheets, progress), today);
+	const source = await openSpreadsheet(await readSheets(logSheets, progress), today, progress);
 	if (otherSheets.length === 0) return source;
 	const importedText =
 		logSheets.length === 1 ? `sheet ${formatNames(logSheets)} is` : `sheets ${formatNames(logSheets)} are`;
