@@ -23,7 +23,7 @@ import type {
 import type { DateOrder } from "./log/dateCells";
 import type { LogField } from "./log/logColumns";
 
-export interface ImportContext {
+interface ImportContext {
 	scope: JournalScope;
 	currentTimestamp: string;
 	existingEquipment: Equipment[];

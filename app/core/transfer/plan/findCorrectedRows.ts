@@ -7,20 +7,13 @@ import { formatRecordKey, type RecordKey } from "@/contract/records";
 import type { ShotFields } from "@/contract/shot";
 
 import { isDerivedId } from "../derivedIds";
-import type { ImportRecord, RejectedRow } from "../import.model";
-import type { ImportBatch } from "../ImportBatch";
-import type { ProgressTracker } from "../ProgressTracker";
+import type { RejectedRow } from "../import.model";
 import { buildDayFilters, listStoredShots } from "./listStoredShots";
-import { type JournalLookup, STEP_LABEL, type StoredStates } from "./plan.model";
+import { type PlanContext, type SheetShot, STEP_LABEL, type StoredStates } from "./plan.model";
 import { getRowPosition, hasTimeOfDay, RECIPE_FIELDS } from "./shotKeys";
 
-type SheetShot = ImportRecord<"shots">;
-
-interface CorrectionContext {
-	batch: ImportBatch;
+interface CorrectionContext extends PlanContext {
 	states: StoredStates;
-	lookup: JournalLookup;
-	progress: ProgressTracker;
 }
 
 /** The times are those of `created_at`, which no edit of the shot changes. */
@@ -59,11 +52,7 @@ function describeCorrection({ pulled_at, dose_g, yield_g, time_s }: ShotFields):
 }
 
 /** Lists the live shots that have no row among `shots`, and share a bag or a day with one of `newShots`. */
-function listCandidates(
-	shots: SheetShot[],
-	newShots: SheetShot[],
-	{ batch, lookup, progress }: CorrectionContext,
-) {
+function listCandidates(shots: SheetShot[], newShots: SheetShot[], { batch, lookup, progress }: PlanContext) {
 	const bagIds = new Set(newShots.map(({ fields }) => fields.bag_id));
 	const filters = [
 		...[...bagIds].map((bagId) => ({ bagId })),

@@ -5,19 +5,12 @@ import type { RecordView } from "@/app/core/journal/journal.model";
 import type { ShotFields } from "@/contract/shot";
 
 import { isDerivedId } from "../derivedIds";
-import type { ImportRecord } from "../import.model";
-import type { ImportBatch } from "../ImportBatch";
-import type { ProgressTracker } from "../ProgressTracker";
-import { type JournalLookup, STEP_LABEL } from "./plan.model";
+import { DEFAULT_IMPORT_OPTIONS } from "../import.model";
+import { type PlanContext, type SheetShot, STEP_LABEL } from "./plan.model";
 import { buildRecipeKey } from "./shotKeys";
 
-type SheetShot = ImportRecord<"shots">;
-
-interface RenameContext {
-	batch: ImportBatch;
+interface RenameContext extends PlanContext {
 	journalBags: RecordView<"bags">[];
-	lookup: JournalLookup;
-	progress: ProgressTracker;
 }
 
 function countShotsByKey(shots: { fields: ShotFields }[], isDated: boolean): Map<string, number> {
@@ -31,9 +24,12 @@ function countShotsByKey(shots: { fields: ShotFields }[], isDated: boolean): Map
 
 /** Returns the id of the bag that has most of its imported shots among the rows, if there is one. */
 function findRepeatedBagId(rowCounts: Map<string, number>, countsByBagId: Map<string, Map<string, number>>) {
+	// One equal row among several is a coincidence.
+	const minRepeatedCount = Math.min(2, sum(rowCounts.values()));
 	const repeatedBags = [...countsByBagId].flatMap(([bagId, storedCounts]) => {
 		const repeatedCount = sum(storedCounts, ([key, count]) => Math.min(count, rowCounts.get(key) ?? 0));
-		return repeatedCount * 2 > sum(storedCounts.values()) ? { bagId, repeatedCount } : [];
+		const isRepeated = repeatedCount >= minRepeatedCount && repeatedCount * 2 > sum(storedCounts.values());
+		return isRepeated ? { bagId, repeatedCount } : [];
 	});
 	return greatest(repeatedBags, ({ repeatedCount }) => repeatedCount)?.bagId;
 }
@@ -46,10 +42,11 @@ export async function matchRenamedBags(
 	shots: SheetShot[],
 	{ batch, journalBags, lookup, progress }: RenameContext,
 ): Promise<SheetShot[]> {
-	const { coffee, date } = batch.options.columns;
-	const isDated = date !== undefined;
+	const { columns, fallbacks } = batch.options;
+	const isDated = columns.date !== undefined;
 	// With a date and no coffee, `matchShots` finds a row in any bag.
-	const hasOnlyRecipes = !isDated && coffee === undefined;
+	const hasOnlyRecipes =
+		!isDated && columns.coffee === undefined && fallbacks.coffee === DEFAULT_IMPORT_OPTIONS.fallbacks.coffee;
 	const journalBagIds = new Set(journalBags.map(({ id }) => id));
 	const shotsByNewBagId = group(
 		shots.filter(

@@ -8,17 +8,18 @@ import { listFieldEdits } from "@/contract/conflicts";
 import { formatRecordKey } from "@/contract/records";
 import type { ShotFields } from "@/contract/shot";
 
-import type { ImportRecord } from "../import.model";
-import type { ImportBatch } from "../ImportBatch";
 import { type CellReader, createCellReader } from "../log/log.model";
-import type { ProgressTracker } from "../ProgressTracker";
 import { buildDayFilters, listStoredShots } from "./listStoredShots";
 import { normalizeName } from "./matchBags";
 import { matchShiftedShots, SHIFTS_IN_MINUTES } from "./matchShiftedShots";
-import { findStoredStates, type JournalLookup, STEP_LABEL } from "./plan.model";
+import {
+	findStoredStates,
+	type JournalLookup,
+	type PlanContext,
+	type SheetShot,
+	STEP_LABEL,
+} from "./plan.model";
 import { buildRecipeKey, hasTimeOfDay, RECIPE_FIELDS } from "./shotKeys";
-
-type SheetShot = ImportRecord<"shots">;
 
 /** What a row states beside its recipe. It is compared on nothing else, since that would be a fallback. */
 interface StatedParts {
@@ -27,11 +28,8 @@ interface StatedParts {
 	hasTimeOfDay: boolean;
 }
 
-interface MatchContext {
-	batch: ImportBatch;
+interface MatchContext extends PlanContext {
 	coffeeNamesByBagId: Map<string, string>;
-	lookup: JournalLookup;
-	progress: ProgressTracker;
 }
 
 function readStatedParts({ row, fields }: SheetShot, readCell: CellReader): StatedParts {

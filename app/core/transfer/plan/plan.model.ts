@@ -14,8 +14,15 @@ export type JournalLookup = Pick<
 	"findRecords" | "findAttachments" | "listLiveBags" | "listStoredShots" | "readValue"
 >;
 
+export interface PlanContext {
+	batch: ImportBatch;
+	lookup: JournalLookup;
+	progress: ProgressTracker;
+}
+
 export type BatchRecords = ImportBatch["records"];
 export type BatchRecord = BatchRecords[TableName][number];
+export type SheetShot = BatchRecords["shots"][number];
 
 /** By `formatRecordKey`. A record that an undo removed has no entry, like one that was never imported. */
 export type StoredStates = Map<string, "live" | "deleted">;

@@ -9,7 +9,7 @@ const FIRST_LETTER_CODE = "A".charCodeAt(0);
 const ESCAPED_CHARACTER = /_x([\da-f]{4})_/gi;
 
 /** What the cells of every sheet refer to. */
-export interface WorkbookContext {
+interface WorkbookContext {
 	fileName: string;
 	sharedStrings: string[];
 	/** By a cell's style index. */

@@ -9,7 +9,7 @@ import { readCalendarDate } from "../../log/dateCells";
 import { type BeanUsage, getCreatedAt } from "./beanconquerorSchema";
 
 /** A single frozen dose. Beanconqueror keeps it as a bean of its own, after the bean that it was taken from. */
-export interface FrozenPortion {
+interface FrozenPortion {
 	bean: BeanUsage;
 	bagId: string;
 	batchId: string;

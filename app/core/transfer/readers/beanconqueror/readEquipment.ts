@@ -9,7 +9,7 @@ export const ESPRESSO_STYLE = "ESPRESSO";
 
 const BASKET_NAME = /basket|sieb\b|\b(vst|pullman|ridgeless)\b|\d ?g\b/i;
 
-export type EquipmentItem = Item & EquipmentReference & { isImplied: boolean };
+type EquipmentItem = Item & EquipmentReference & { isImplied: boolean };
 
 /** A method that is not known to be espresso is implied, so it is added only with a shot that uses it. */
 export function listEquipment(backup: Backup): EquipmentItem[] {

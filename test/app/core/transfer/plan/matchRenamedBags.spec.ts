@@ -1,6 +1,6 @@
 import { editRecord, listShots } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
-import { importFiles, previewFiles } from "@/test/support/transfer/transferActions";
+import { buildCsvFile, importFiles, previewFiles } from "@/test/support/transfer/transferActions";
 import { buildWorkbook, formatRows } from "@/test/support/transfer/workbookFixture";
 
 describe.each([
@@ -52,5 +52,26 @@ describe.each([
 		const file = buildWorkbook({ Nyeri: formatSheet(40, 50), Kochere: formatSheet(51) });
 
 		expect((await previewFiles(app, file)).plan.newCounts).toMatchObject({ shots: 3, bags: 2 });
+	});
+});
+
+describe("a log of recipes alone", () => {
+	const buildLog = (...yields: number[]) =>
+		buildCsvFile("dose,yield,time,grind", ...yields.map((yieldGrams) => `18,${yieldGrams},28,12`));
+
+	it("adds its new rows to the coffee that the user names", async () => {
+		const app = await startTestApp();
+		await importFiles(app, buildLog(36, 37));
+
+		const { bags } = await previewFiles(app, buildLog(36, 37, 38), { fallbacks: { coffee: "Huila" } });
+
+		expect(bags).toMatchObject([{ name: "Huila" }]);
+	});
+
+	it("does not join a bag whose only shot has the recipe of one row", async () => {
+		const app = await startTestApp();
+		await importFiles(app, buildCsvFile("coffee,dose,yield,time,grind", "Guji,18,36,28,12"));
+
+		expect((await previewFiles(app, buildLog(36, 37))).plan.newCounts).toMatchObject({ shots: 2, bags: 1 });
 	});
 });

@@ -19,7 +19,7 @@ function describeAdditions({
 	const additions = formatJournalCounts(newCounts);
 	if (additions) return `Adds ${additions}.`;
 	if (pinnedRecords.length > 0)
-		return "Nothing is new. Keep it, and it stays even if the earlier import is undone on another phone.";
+		return "This was imported before. Keep it, so that an undo on another phone can’t remove it.";
 	if (deletedRecords.length > 0) return "Nothing is new, but you can bring back what you deleted.";
 	const isEveryRowRejected = existingShotCount === 0 && rejectedRows.length > 0;
 	return isEveryRowRejected
