@@ -1,6 +1,7 @@
 import { addPresetTask } from "@/app/core/care/usecases/addPresetTask";
 import { completeCareTask } from "@/app/core/care/usecases/completeCareTask";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { purgeTombstones } from "@/server/sync/purgeTombstones";
 import { addCareTask, addEquipment, addRecord, editRecord } from "@/test/support/app/journalActions";
 import type { TestApp } from "@/test/support/app/startTestApp";
 import { syncInOrder } from "@/test/support/app/syncActions";
@@ -72,6 +73,9 @@ describe("a preset", () => {
 	}
 
 	let presetTaskId: string;
+	const deletePresetTask = ({ store }: TestApp) =>
+		store.dispatch(deleteRecord({ table: "care_tasks", id: presetTaskId }));
+
 	beforeEach(async () => {
 		await addPreset(ownerPhone);
 		presetTaskId = (await listAddedTasks(ownerPhone))[0]!.id;
@@ -96,9 +100,46 @@ describe("a preset", () => {
 		expect(await listAddedTasks(memberPhone)).toMatchObject([{ interval_amount: 3 }]);
 	});
 
+	describe("that an offline phone adds while another phone deletes its own", () => {
+		beforeEach(async () => {
+			await addPreset(memberPhone);
+			await memberPhone.store.dispatch(completeCareTask(presetTaskId));
+			ownerPhone.device.clock.timeMs += 120_000;
+			await deletePresetTask(ownerPhone);
+			await syncInOrder(ownerPhone);
+		});
+
+		it.each([0, 31])("stays with its completion after %d days", async (days) => {
+			server.clock.advanceTime({ days });
+			await purgeTombstones(server.dependencies);
+			await syncInOrder(memberPhone, ownerPhone);
+			expect(await listAddedTasks(ownerPhone)).toMatchObject([
+				{ lastCompletion: { id: expect.any(String) } },
+			]);
+		});
+
+		it("leaves nothing to send or review", async () => {
+			await syncInOrder(memberPhone);
+			const expectedCounts = { pendingCount: 0, conflictCount: 0, rejectedCount: 0 };
+			expect(memberPhone.store.getState().sync).toMatchObject(expectedCounts);
+		});
+	});
+
+	it("stays deleted when the push that added it is repeated", async () => {
+		const { journal } = ownerPhone.gateways;
+		const pendingTasks = await journal.runTransaction(ownerPhone.scope, (transaction) =>
+			transaction.findRecords([{ table: "care_tasks", id: presetTaskId }]),
+		);
+		await syncInOrder(ownerPhone, memberPhone);
+		await deletePresetTask(memberPhone);
+		await journal.runTransaction(ownerPhone.scope, (transaction) => transaction.putRecords(pendingTasks));
+		await syncInOrder(memberPhone, ownerPhone);
+		expect(await listAddedTasks(ownerPhone)).toEqual([]);
+	});
+
 	it("gives a task without history after its task was deleted", async () => {
 		await ownerPhone.store.dispatch(completeCareTask(presetTaskId));
-		await ownerPhone.store.dispatch(deleteRecord({ table: "care_tasks", id: presetTaskId }));
+		await deletePresetTask(ownerPhone);
 		await addPreset(ownerPhone);
 		expect(await listAddedTasks(ownerPhone)).toMatchObject([{ lastCompletion: null }]);
 	});

@@ -5,12 +5,13 @@ import { formatRecordKey, indexByRecordKey } from "@/contract/records";
 import { listParentKeysByRule } from "@/contract/references";
 import { isPurged } from "@/contract/versions";
 
+import { isPresetDeletedUnseen } from "../rules/carePresets";
 import {
 	isUnchangedSincePush,
 	markRejected,
 	rebaseRecord,
 	restampRecord,
-	reviveParent,
+	reviveRecord,
 } from "../rules/pushResults";
 import type { SyncTransaction } from "../syncStore.gateway";
 import { storeServerRecords } from "./storeServerRecords";
@@ -26,25 +27,34 @@ interface Settlement {
 	ids: IdGateway;
 }
 
+/** Resolves to true when it revives a record, which needs another push. */
 async function settleAccepted(
-	{ transaction, sentByKey, localByKey }: Settlement,
+	{ transaction, sentByKey, localByKey, correctedTimeMs, ids }: Settlement,
 	accepted: PushResponse["accepted"],
-) {
+): Promise<boolean> {
 	const syncedRecords = [];
 	const rebasedRecords = [];
+	const revivedRecords = [];
 	const remoteRecords: ServerRecord[] = [];
 	for (const result of accepted) {
+		const { winner } = result;
 		const sent = sentByKey.get(formatRecordKey(result));
 		const local = localByKey.get(formatRecordKey(result));
 		if (!sent) continue;
-		if (local && isUnchangedSincePush(local, sent)) syncedRecords.push(local);
-		else if (local && !result.winner) rebasedRecords.push(rebaseRecord(local, sent));
 		// Without `local`, the user discarded the record too late: the server has it.
-		if (result.winner || !local) remoteRecords.push(result.winner ?? sent);
+		if (winner || !local) remoteRecords.push(winner ?? sent);
+		if (!local) continue;
+		if (winner && isPresetDeletedUnseen(local, winner)) {
+			// With the stored `created_at`, two devices that revive the task make no conflict.
+			const fields = { ...local.fields, created_at: winner.fields.created_at ?? local.fields.created_at };
+			revivedRecords.push(reviveRecord({ ...local, fields }, winner, correctedTimeMs, ids.createId()));
+		} else if (isUnchangedSincePush(local, sent)) syncedRecords.push(local);
+		else if (!winner) rebasedRecords.push(rebaseRecord(local, sent));
 	}
 	await transaction.markRecordsSynced(syncedRecords);
-	await transaction.putRecords(rebasedRecords);
+	await transaction.putRecords([...rebasedRecords, ...revivedRecords]);
 	await storeServerRecords(transaction, remoteRecords);
+	return revivedRecords.length > 0;
 }
 
 /** Resolves to true when another push can supply the parents. A child of a rejected parent waits for Review. */
@@ -65,7 +75,7 @@ async function supplyParents(
 		}
 		if (parent.syncStatus === "error") return false;
 		if (parent.syncStatus === "synced" || parent.deleted_at !== null) {
-			await transaction.putRecords([reviveParent(parent, missing, correctedTimeMs, ids.createId())]);
+			await transaction.putRecords([reviveRecord(parent, missing, correctedTimeMs, ids.createId())]);
 		}
 	}
 	return true;
@@ -100,7 +110,7 @@ export async function settlePush(
 ): Promise<boolean> {
 	const localByKey = indexByRecordKey(await context.transaction.findRecords(sentRecords));
 	const settlement = { ...context, sentByKey: indexByRecordKey(sentRecords), localByKey };
-	await settleAccepted(settlement, accepted);
+	const hasRevivedRecords = await settleAccepted(settlement, accepted);
 	await storeServerRecords(context.transaction, changes?.rows ?? []);
-	return settleRejected(settlement, rejected);
+	return (await settleRejected(settlement, rejected)) || hasRevivedRecords;
 }

@@ -1,6 +1,6 @@
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { buildEditIds, pickVersion } from "@/app/core/journal/recordVersions";
-import type { MissingParent, PushRecord } from "@/contract/api/sync";
+import type { PushRecord, RecordVersion } from "@/contract/api/sync";
 import { listUnknownConflicts, takeNewestConflicts } from "@/contract/conflicts";
 import { SYNC_LIMITS } from "@/contract/limits";
 import { computeEditTimestamp, undeleteRecord } from "@/contract/versions";
@@ -47,17 +47,17 @@ export function restampRecord(local: StoredRecord, correctedTimeMs: number): Sto
 	return { ...local, updated_at: timestamp, deleted_at: local.deleted_at && timestamp };
 }
 
-/** Turns the device's copy of a parent that the server lacks into an edit that wins over its purged tombstone. */
-export function reviveParent(
+/** Turns the device's copy of a record that the server lacks into an edit that wins over its tombstone. */
+export function reviveRecord(
 	local: StoredRecord,
-	missing: MissingParent,
+	tombstone: Partial<RecordVersion>,
 	correctedTimeMs: number,
 	editId: string,
 ): StoredRecord {
-	const baseUpdatedAt = missing.updated_at ?? local.updated_at;
+	const baseUpdatedAt = tombstone.updated_at ?? local.updated_at;
 	return {
 		...undeleteRecord(local),
-		...buildEditIds(editId, missing, local),
+		...buildEditIds(editId, tombstone, local),
 		updated_at: computeEditTimestamp(correctedTimeMs, baseUpdatedAt),
 		baseUpdatedAt,
 		syncStatus: "pending",
