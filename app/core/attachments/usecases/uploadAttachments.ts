@@ -15,8 +15,6 @@ const UPLOADS_PER_PULL = 20;
 const PASS_COUNT = 2;
 // A hanging upload cannot be told from a slow one, so after this long the next starts beside it.
 const OVERDUE_DELAY_MS = 15_000;
-// They share the connection. At 16 kbit/s, this many still finish within their timeouts.
-const MAX_CONCURRENT_UPLOADS = 3;
 const REVIEW_FAILURE_COUNT = 3;
 const HOUR_MS = 60 * 60 * 1000;
 const RETRY_DELAYS_MS = { afterFailures: HOUR_MS, afterRefusal: 24 * HOUR_MS };
@@ -116,25 +114,24 @@ async function uploadAttachment(run: SyncRun, failures: TransferFailures, key: A
 	}
 }
 
-function listOverdueKeys({ gateways, scope }: SyncRun): string[] {
-	return gateways.syncQueues.getOverdueUploads(scope).listKeys();
+function getOverdueUploads({ gateways, scope }: SyncRun) {
+	return gateways.syncQueues.getOverdueUploads(scope);
 }
 
-/** The run that follows retries a failed `upload`, and sends those that `MAX_CONCURRENT_UPLOADS` held back. */
-async function finishOverdueUpload(run: SyncRun, key: AttachmentKey, upload: Promise<void>): Promise<void> {
+/** The run that follows retries a failed `upload`, and sends those that a pause held back. */
+function trackOverdueUpload(run: SyncRun, key: AttachmentKey, upload: Promise<void>): void {
 	const outcome = upload.then(() => pullOutcomes(run));
-	await Promise.allSettled([
-		run.gateways.syncQueues.getOverdueUploads(run.scope).trackUpload(run, key, outcome),
-	]);
-	if (run.isActive) await run.dispatch(uploadAttachments(run.scope));
+	void getOverdueUploads(run).trackUpload(run, key, outcome, () => {
+		// A job reports its own failure.
+		if (run.isActive) run.dispatch(uploadAttachments(run.scope)).catch(() => undefined);
+	});
 }
 
 /** Settles as `upload` does, or resolves once it is overdue. */
 function waitForUpload(run: SyncRun, key: AttachmentKey, upload: Promise<void>): Promise<void> {
 	return new Promise((resolve, reject) => {
 		const cancelTimer = run.gateways.clock.startTimer(() => {
-			// A job reports its own failure.
-			finishOverdueUpload(run, key, upload).catch(() => undefined);
+			trackOverdueUpload(run, key, upload);
 			resolve();
 		}, OVERDUE_DELAY_MS);
 		upload.finally(cancelTimer).then(resolve, reject);
@@ -144,7 +141,7 @@ function waitForUpload(run: SyncRun, key: AttachmentKey, upload: Promise<void>):
 async function runPass(run: SyncRun, keys: AttachmentKey[]): Promise<void> {
 	const failures = new TransferFailures();
 	for (const [index, key] of keys.entries()) {
-		if (listOverdueKeys(run).length >= MAX_CONCURRENT_UPLOADS) break;
+		if (getOverdueUploads(run).isPaused) break;
 		if (index > 0 && index % UPLOADS_PER_PULL === 0) await pullOutcomes(run);
 		await waitForUpload(run, key, uploadAttachment(run, failures, key));
 	}
@@ -154,8 +151,8 @@ async function runPass(run: SyncRun, keys: AttachmentKey[]): Promise<void> {
 }
 
 async function listDueUploads(run: SyncRun): Promise<AttachmentKey[]> {
-	const overdueKeys = listOverdueKeys(run);
-	if (overdueKeys.length >= MAX_CONCURRENT_UPLOADS) return [];
+	if (getOverdueUploads(run).isPaused) return [];
+	const overdueKeys = getOverdueUploads(run).listKeys();
 	const currentTimestamp = new Date(run.gateways.clock.getTime()).toISOString();
 	const keys = await run.runTransaction((transaction) => transaction.listDueUploads(currentTimestamp));
 	return keys.filter((key) => !overdueKeys.includes(formatAttachmentKey(key)));

@@ -150,6 +150,22 @@ describe("an upload without a response for 15 s", () => {
 	});
 });
 
+it.each([
+	{ hangingCount: 3, expectedSeconds: 90 },
+	{ hangingCount: 4, expectedSeconds: 330 },
+])(
+	"uploads a photo behind $hangingCount hanging ones in $expectedSeconds s",
+	async ({ hangingCount, expectedSeconds }) => {
+		const uploadSpy = jest.spyOn(server, "uploadAttachment");
+		for (let index = 0; index < hangingCount; index++) {
+			uploadSpy.mockReturnValueOnce(new Promise(() => undefined));
+			await addNewestPhoto();
+		}
+		await advanceTime(3000, ...Array(expectedSeconds / 15).fill(15_000));
+		expect((await findStoredPhoto(app, shotId))?.syncStatus).toBe("synced");
+	},
+);
+
 describe("five uploads on a slow connection", () => {
 	let uploadSpy: jest.SpyInstance;
 
@@ -162,7 +178,7 @@ describe("five uploads on a slow connection", () => {
 		for (let index = 0; index < 4; index++) await addNewestPhoto();
 	});
 
-	it("run three at a time", async () => {
+	it("start no fourth within a minute of the third", async () => {
 		await advanceTime(...Array(6).fill(15_000));
 		expect(uploadSpy).toHaveBeenCalledTimes(3);
 	});
