@@ -66,8 +66,9 @@ export class ShotDetector {
 	/** True if the shot has ended with a yield that the readings do not confirm. */
 	isYieldEstimated(): boolean {
 		if (this.yieldGrams === null) return false;
+		const endSeconds = this.listPourSamples().at(-1)?.timeSeconds ?? this.currentSeconds;
 		return !isPourMeasured({
-			readings: this.readings,
+			readings: this.readings.filter(({ timeSeconds }) => timeSeconds <= endSeconds),
 			sentTareTimes: this.sentTareTimes,
 			firstDripSeconds: this.getFirstDripTime(),
 			fullSample: this.listRisingSamples(this.yieldGrams).at(-1) ?? this.getLastSample(),

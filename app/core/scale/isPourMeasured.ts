@@ -1,20 +1,22 @@
-import { median, pairs, range, sum } from "d3-array";
+import { extent, pairs, sum } from "d3-array";
 
 import type { WeightSample } from "@/contract/weightCurve";
 
-import { MAX_DRIP_GRAMS, NOISE_GRAMS } from "./readingLimits";
-import { computeDuration, interpolateWeight, selectWindow } from "./sampleWindows";
+import { listSteps } from "./listSteps";
+import { MAX_DRIP_GRAMS, NOISE_GRAMS, STEADY_GRAMS } from "./readingLimits";
+import { computeDuration, selectWindow } from "./sampleWindows";
 
 const REST = { minSeconds: 0.9, toleranceGrams: 0.3 };
 // A tare hides what lands while it runs, so one this close before the first drip may have hidden the real one.
 const MAX_TARE_SECONDS = 1;
-// A step is an interval whose gain is more than `minGrams` from the median of its neighbours' gains.
-const STEP = { intervalSeconds: 0.5, neighbourCount: 2, minGrams: 1 };
-// Between the largest first surge of coffee and the lightest cup.
-const MAX_STEP_SUM_GRAMS = 3.5;
+// A spout fills and then releases its coffee at once. `maxGrams` is between the largest such surge and the lightest cup.
+const FIRST_SURGE = { seconds: 2.5, maxGrams: 3.75 };
+// Coffee keeps flowing after its first drip, where an object has come to rest by then.
+const OBJECT_SETTLING_SECONDS = 1.6;
+const MAX_LASTING_STEP_GRAMS = 1.2;
 
 interface Pour {
-	/** The unfiltered readings, oldest first. */
+	/** The unfiltered readings, oldest first, up to the last one before a hand took the cup. */
 	readings: WeightSample[];
 	/** When the app sent a tare, which leaves no trace in readings of zero. */
 	sentTareTimes: number[];
@@ -41,18 +43,24 @@ function isAtRest(readings: WeightSample[], endSeconds: number, expectedGrams: n
 	);
 }
 
-/** The weight that came or went suddenly. A press and its release cancel each other. */
-function sumSteps(readings: WeightSample[]): number {
-	const { intervalSeconds, neighbourCount, minGrams } = STEP;
-	const gains = range(readings[0]?.timeSeconds ?? 0, readings.at(-1)?.timeSeconds ?? 0, intervalSeconds).map(
-		(seconds) =>
-			interpolateWeight(readings, seconds + intervalSeconds) - interpolateWeight(readings, seconds),
+function isSteady(readings: WeightSample[], endSeconds: number): boolean {
+	const recentReadings = selectWindow(readings, REST.minSeconds, endSeconds);
+	const [minGrams = 0, maxGrams = 0] = extent(recentReadings, ({ grams }) => grams);
+	return maxGrams - minGrams <= STEADY_GRAMS;
+}
+
+/** True if, after the reading `empty`, weight came or went for good other than by the flow and its first surge. */
+function hasLastingStep(readings: WeightSample[], empty: WeightSample, firstDripSeconds: number): boolean {
+	const earlyReadings = readings.filter(
+		({ timeSeconds }) =>
+			timeSeconds >= empty.timeSeconds && timeSeconds <= firstDripSeconds + OBJECT_SETTLING_SECONDS,
 	);
-	return sum(gains, (gain, index) => {
-		const nearIndexes = range(index - neighbourCount, index + neighbourCount + 1);
-		const stepGrams = gain - (median(nearIndexes, (nearIndex) => gains[nearIndex] ?? 0) ?? 0);
-		return Math.abs(stepGrams) > minGrams ? stepGrams : 0;
-	});
+	const flowStart = earlyReadings.findLast(({ timeSeconds }) => isSteady(readings, timeSeconds)) ?? empty;
+	const steps = listSteps(readings.filter(({ timeSeconds }) => timeSeconds >= flowStart.timeSeconds));
+	const surgeEndSeconds = Math.max(flowStart.timeSeconds, firstDripSeconds) + FIRST_SURGE.seconds;
+	const surgeGrams = sum(steps, ({ timeSeconds, grams }) => (timeSeconds < surgeEndSeconds ? grams : 0));
+	const lastingGrams = flowStart.grams - empty.grams + sum(steps, ({ grams }) => grams) - surgeGrams;
+	return Math.abs(surgeGrams) > FIRST_SURGE.maxGrams || Math.abs(lastingGrams) > MAX_LASTING_STEP_GRAMS;
 }
 
 /**
@@ -65,8 +73,8 @@ export function isPourMeasured({ readings, sentTareTimes, firstDripSeconds, full
 	if (tareTimes.some((seconds) => seconds >= firstDripSeconds - MAX_TARE_SECONDS)) return false;
 
 	const emptyGrams = (shotReadings.at(-1)?.grams ?? 0) - fullSample.grams;
-	const restIndex = shotReadings.findLastIndex(
+	const rest = shotReadings.findLast(
 		({ timeSeconds }) => timeSeconds < firstDripSeconds && isAtRest(shotReadings, timeSeconds, emptyGrams),
 	);
-	return restIndex >= 0 && Math.abs(sumSteps(shotReadings.slice(restIndex))) <= MAX_STEP_SUM_GRAMS;
+	return rest !== undefined && !hasLastingStep(readings, { ...rest, grams: emptyGrams }, firstDripSeconds);
 }

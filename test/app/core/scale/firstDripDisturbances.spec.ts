@@ -27,6 +27,10 @@ function createPress(grams: number, startSeconds: number, endSeconds: number): G
 	return (seconds) => (seconds >= startSeconds && seconds < endSeconds ? grams : 0);
 }
 
+function createFinalStep(grams: number, delaySeconds: number): GetDisturbance {
+	return (seconds, getCoffee) => (getCoffee(seconds - delaySeconds) === YIELD_GRAMS ? grams : 0);
+}
+
 function createTare(tareSeconds: number, cupGrams: number): GetDisturbance {
 	return (seconds, getCoffee) => (seconds < tareSeconds ? cupGrams : -getCoffee(tareSeconds));
 }
@@ -75,6 +79,12 @@ describe.each([5, 10])("at %i samples a second", (hz) => {
 			"a tare that takes a second",
 			(seconds, getCoffee) => (seconds < 8 ? 0 : -getCoffee(Math.min(seconds, 9))),
 		],
+		["an object of 2 g set down 3 s before the first drip", createPress(2, -3, Infinity)],
+		["an object of 2 g added during constant flow", createPress(2, 8, Infinity)],
+		["an object of 2 g added 2 s after the flow ends", createFinalStep(2, 2)],
+		["a contact at the zero that ends before the first drip", createPress(-3, -3, Infinity)],
+		["a contact at the zero that ends during constant flow", createPress(-3, 8, Infinity)],
+		["a contact at the zero that ends with the flow", createFinalStep(-3, 0)],
 		["a flow of 20 g/s", (seconds) => 20 * clampSeconds(seconds - 8, 2)],
 	])("marks the yield as an estimate after %s", (_name, getDisturbance) => {
 		expect(runSeededShots(hz, getDisturbance).filter(({ isEstimated }) => !isEstimated)).toEqual([]);
