@@ -59,6 +59,7 @@ export function listEditorIds(record: ServerRecord, loser: LosingVersion): strin
 export function isOpenConflict(record: ServerRecord, loser: LosingVersion): boolean {
 	if (record.deleted_at !== null) return loser.deleted_at === null;
 	const { attachment } = loser;
+	if (attachment?.is_missing) return true;
 	if (attachment) return attachment.path !== readAttachmentState(record.fields, attachment.slot).path;
 	return loser.deleted_at !== null || listLostFields(record, loser).length > 0;
 }

@@ -31,6 +31,8 @@ export const attachmentWriteQuerySchema = z.object({
 	at: timestampSchema.optional(),
 	/** The path that this write replaces, or "" for none. With it, a file that loses unseen becomes a conflict. */
 	base_path: pathSchema.optional(),
+	/** The path that the uploaded file had before a restore of the server, and keeps. */
+	path: pathSchema.optional(),
 });
 
 export const uploadResponseSchema = z.object({

@@ -41,8 +41,11 @@ const recordVersionSchema = z.object({
 });
 
 const losingVersionSchema = recordVersionSchema.required({ edit_id: true }).extend({
-	/** Present when what lost is a file. `slot` can be one that only a newer app has. */
-	attachment: z.object({ slot: z.string(), path: z.string() }).optional(),
+	/**
+	 * Present when what lost is a file. `slot` can be one that only a newer app has. `is_missing` is true from a restore
+	 * of the server until a device has uploaded the file again.
+	 */
+	attachment: z.object({ slot: z.string(), path: z.string(), is_missing: z.boolean().optional() }).optional(),
 	/** Present for the values that restoring another conflict replaced: who restored it, and when. */
 	replacement: z.object({ user_id: idSchema, replaced_at: timestampSchema }).optional(),
 	/** True in a push after `history_changed`, which stores it even if the record's `prior_edit_ids` list it. */

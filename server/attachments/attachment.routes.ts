@@ -46,11 +46,11 @@ function createSlotRoutes(table: TableName, slot: AttachmentSlot): RoutePlugin {
 					response: { 200: responseSchema },
 				},
 			},
-			({ caller, params: { id }, query: { at, base_path: basePath }, body }) => {
+			({ caller, params: { id }, query: { at, base_path: basePath, path }, body }) => {
 				if (!Buffer.isBuffer(body)) {
 					throw new ApiError("unsupported_media_type", `The ${slot} must be sent as ${contentType}.`);
 				}
-				return storeAttachment(dependencies, { caller, key: { table, id, slot }, at, basePath }, body);
+				return storeAttachment(dependencies, { caller, key: { table, id, slot }, at, basePath, path }, body);
 			},
 		);
 
@@ -79,7 +79,7 @@ function createSlotRoutes(table: TableName, slot: AttachmentSlot): RoutePlugin {
 				schema: {
 					summary: `Remove the ${slot} of a record in ${table}`,
 					params: idParamsSchema,
-					querystring: attachmentWriteQuerySchema,
+					querystring: attachmentWriteQuerySchema.omit({ path: true }),
 					response: noContentResponses,
 				},
 			},

@@ -1,6 +1,3 @@
-import { createHash } from "node:crypto";
-
-import { buildAttachmentRoute } from "@/contract/api/attachments";
 import type { ServerRecord } from "@/contract/api/sync";
 import {
 	type AttachmentKey,
@@ -16,12 +13,7 @@ import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
 import { encodePhoto } from "@/server/photos/encodePhoto";
 import { findQuotaMessage } from "@/server/quotas";
-import {
-	dropResolvedConflicts,
-	filterConflicts,
-	findConflictLimitMessage,
-	mergeEditIds,
-} from "@/server/sync/conflicts";
+import { dropResolvedConflicts, filterConflicts, findConflictLimitMessage } from "@/server/sync/conflicts";
 import { createNotFoundError } from "@/server/sync/liveRecord";
 import { findRecords } from "@/server/sync/recordRows";
 import { type TeamWriter, writeTeam } from "@/server/sync/writeTeam";
@@ -32,8 +24,10 @@ import {
 	deleteResolvedFiles,
 	type FileEdit,
 	getFileEditId,
+	isFileMissing,
 	keepUnseenFile,
 } from "./conflictFiles";
+import { buildAttachmentPath, isAttachmentPath } from "./paths";
 
 interface EncodedAttachment {
 	content: Buffer;
@@ -47,6 +41,8 @@ interface AttachmentWrite {
 	at?: string;
 	/** The path that the client replaces knowingly, or "" for none. Without it, the write makes no conflict. */
 	basePath?: string;
+	/** The path that the file had before a restore. */
+	path?: string;
 }
 
 /** Each slot's content check. It returns the bytes to store, or throws an `ApiError`. */
@@ -84,9 +80,11 @@ async function replaceFile(
 }
 
 /** A deleted record accepts only a write that can become a conflict. */
-async function getWritableRecord(database: Database, { caller, key, basePath }: AttachmentWrite) {
+async function getWritableRecord(database: Database, { caller, key, basePath, path }: AttachmentWrite) {
 	const [record] = await findRecords(database, caller.teamId, key.table, [key.id]);
-	if (!record || (record.deleted_at !== null && basePath === undefined)) throw createNotFoundError(key);
+	const isWritable =
+		record && (record.deleted_at === null || basePath !== undefined || isFileMissing(record, path));
+	if (!isWritable) throw createNotFoundError(key);
 	return record;
 }
 
@@ -97,13 +95,14 @@ async function keepLosingFile(
 	{ key, basePath }: AttachmentWrite,
 	{ edit, isWinner }: { edit: FileEdit | null; isWinner: boolean },
 ): Promise<ServerRecord> {
-	if (basePath === undefined) return stored;
-	if (!isWinner) {
-		const isNewFile = edit !== null && !stored.prior_edit_ids?.includes(getFileEditId(edit));
-		return isNewFile ? addFileConflict(writer, stored, edit) : stored;
+	const storedPath = readAttachmentState(stored.fields, key.slot).path;
+	if (isWinner) {
+		if (basePath === undefined && !isFileMissing(stored, storedPath)) return stored;
+		return keepUnseenFile(writer, stored, key.slot, basePath ?? null);
 	}
-	const record = await keepUnseenFile(writer, stored, key.slot, basePath);
-	return edit ? mergeEditIds(record, { edit_id: getFileEditId(edit) }) : record;
+	if (!edit || (edit.path === storedPath && stored.deleted_at === null)) return stored;
+	const isNewFile = basePath !== undefined && !stored.prior_edit_ids?.includes(getFileEditId(edit));
+	return isNewFile || isFileMissing(stored, edit.path) ? addFileConflict(writer, stored, edit) : stored;
 }
 
 function writeAttachment(
@@ -147,12 +146,13 @@ function writeAttachment(
 export async function storeAttachment(dependencies: Dependencies, write: AttachmentWrite, upload: Buffer) {
 	const { caller, key } = write;
 	const { database, settings } = dependencies;
+	const { path = buildAttachmentPath(key, upload) } = write;
+	if (!isAttachmentPath(key, path))
+		throw new ApiError("invalid_request", `path: Not a path of this ${key.slot}`);
 	// Refuses an unknown record or a full team before the cost of decoding.
 	await getWritableRecord(database, write);
 	const quotaMessage = await findQuotaMessage(database, settings, caller.teamId, "attachments");
 	if (quotaMessage) throw new ApiError("quota_exceeded", quotaMessage);
-	const contentHash = createHash("sha256").update(upload).digest("hex").slice(0, 32);
-	const path = `${buildAttachmentRoute(key)}?v=${contentHash}`;
 	const file = { ...(await ENCODERS[key.slot](upload)), path, editor_id: caller.userId };
 	const state = await writeAttachment(dependencies, write, file);
 	return { ...buildAttachmentFields(key.slot, state), upload_path: path };

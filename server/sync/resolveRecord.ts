@@ -10,6 +10,7 @@ import {
 	listDifferingFields,
 	PINNED_IMPORT_TIMESTAMP,
 } from "@/contract/versions";
+import { addResentFileConflict } from "@/server/attachments/conflictFiles";
 
 import {
 	addConflict,
@@ -127,20 +128,25 @@ function chooseWinner(pushed: PushRecord, stored: ServerRecord, context: PushCon
 	return { record: isConflict ? addConflict(winner, loser) : mergeEditIds(winner, loser) };
 }
 
-/** Leaves out a conflict of a file, which a push cannot supply. */
-function validateUnknownConflicts(
+/** Returns `record` with the valid conflicts of `pushed` of which `stored` has no trace. */
+function addUnknownConflicts(
+	record: ServerRecord,
 	pushed: PushRecord,
 	stored: ServerRecord | undefined,
 	context: PushContext,
-) {
+): ServerRecord {
 	const { id, table } = pushed;
 	// After a restore, `stored` can come from a device that lists a conflict's edit without holding the conflict.
 	const resentConflicts = pushed.conflicts?.filter(({ is_resent }) => is_resent) ?? [];
-	return [...new Set([...resentConflicts, ...listUnknownConflicts(pushed, stored)])].flatMap((loser) => {
-		const resolution = buildVersion({ id, table, ...loser }, {}, context);
-		if (loser.attachment || "rejection" in resolution) return [];
-		return [{ ...resolution.record, replacement: loser.replacement }];
-	});
+	return [...new Set([...resentConflicts, ...listUnknownConflicts(pushed, stored)])].reduce(
+		(result, loser) => {
+			if (loser.attachment) return loser.is_resent ? addResentFileConflict(result, loser) : result;
+			const resolution = buildVersion({ id, table, ...loser }, {}, context);
+			if ("rejection" in resolution) return result;
+			return addConflict(result, { ...resolution.record, replacement: loser.replacement });
+		},
+		record,
+	);
 }
 
 export function resolveRecord(
@@ -153,6 +159,6 @@ export function resolveRecord(
 	}
 	const resolution = stored ? chooseWinner(pushed, stored, context) : buildVersion(pushed, {}, context);
 	if ("rejection" in resolution) return resolution;
-	const record = validateUnknownConflicts(pushed, stored, context).reduce(addConflict, resolution.record);
+	const record = addUnknownConflicts(resolution.record, pushed, stored, context);
 	return { record: dismissConflicts(dropResolvedConflicts(record), pushed.resolved_edit_ids ?? [], context) };
 }

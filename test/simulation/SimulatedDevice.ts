@@ -3,6 +3,10 @@ import assert from "node:assert/strict";
 import { createGateways } from "@/app/adapters/primary/wiring/createGateways";
 import { migrateDatabase, MIGRATIONS } from "@/app/adapters/secondary/sqlite/migrate";
 import { type ExecuteSql, sql } from "@/app/adapters/secondary/sqlite/sql";
+import {
+	createAttachmentTransaction,
+	findAttachments,
+} from "@/app/adapters/secondary/sqlite/tables/attachments";
 import { selectRecords } from "@/app/adapters/secondary/sqlite/tables/records";
 import {
 	selectIsSessionExpired,
@@ -16,10 +20,12 @@ import type { IdGateway } from "@/app/core/device/device.gateway";
 import { meteringChanged } from "@/app/core/device/device.reducer";
 import { GatewayError } from "@/app/core/errors/GatewayError";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
+import { listLosingFiles } from "@/app/core/sync/review/losingFiles";
 import { type AppStore, createStore } from "@/app/store/createStore";
 import type { Gateways } from "@/app/store/gateways";
 import type { AppThunk } from "@/app/store/types";
 import type { SessionResponse, TeamSummary } from "@/contract/api/accounts";
+import { listAttachmentKeys } from "@/contract/attachments";
 import { TABLE_NAMES, type TableName } from "@/contract/records";
 import type { Clock } from "@/server/clock";
 import { createFakeDevice } from "@/test/fakes/createFakeDevice";
@@ -50,6 +56,9 @@ export class SimulatedDevice {
 	store!: AppStore;
 	private readonly hardware = createFakeDevice();
 	private readonly sqliteDriver = new InMemorySqliteDriver();
+	/** Reads the database file directly, so it is no operation of the app. */
+	private readonly executeSql: ExecuteSql = async ({ text, parameters }) =>
+		this.sqliteDriver.files.get(`${this.options.session.user.id}.db`)!.all(text, parameters) as never;
 
 	constructor(readonly options: DeviceOptions) {
 		this.knownTables = options.knownTables;
@@ -153,11 +162,24 @@ export class SimulatedDevice {
 		await this.recoverApp();
 	}
 
-	/** Reads the database file directly, so it is no operation of the app. */
-	async readRecords(teamId = this.teamId) {
-		const database = this.sqliteDriver.files.get(`${this.options.session.user.id}.db`)!;
-		const executeSql: ExecuteSql = async ({ text, parameters }) => database.all(text, parameters) as never;
-		return selectRecords(executeSql, sql`records record WHERE team_id = ${teamId} ORDER BY id`);
+	readRecords(teamId = this.teamId) {
+		return selectRecords(this.executeSql, sql`records record WHERE team_id = ${teamId} ORDER BY id`);
+	}
+
+	/** Lists the paths of the device's copies of files in Review, and of its own files on live records. */
+	async listHeldPhotoPaths(teamId: string): Promise<string[]> {
+		const fileNames = await this.hardware.attachmentFiles.listFileNames(this.options.session.user.id);
+		const liveRecords = (await this.readRecords(teamId)).filter(({ deleted_at }) => deleted_at === null);
+		const attachments = await findAttachments(
+			this.executeSql,
+			teamId,
+			liveRecords.flatMap(listAttachmentKeys),
+		);
+		const losingFiles = await listLosingFiles(createAttachmentTransaction(this.executeSql, teamId));
+		return [
+			...attachments.filter(({ basePath, fileName }) => basePath !== null && fileName !== null),
+			...losingFiles.filter(({ fileName }) => fileNames.includes(fileName)).map(({ file }) => file),
+		].flatMap(({ path }) => path ?? []);
 	}
 
 	async dispose(): Promise<void> {

@@ -10,11 +10,12 @@ import type { AttachmentKey } from "@/contract/attachments";
 import type { RecordKey, TableName } from "@/contract/records";
 import { listDifferingFields } from "@/contract/versions";
 import { encodeWeightCurve, type WeightCurve } from "@/contract/weightCurve";
+import { buildAttachmentPath } from "@/server/attachments/paths";
 
 import { assertRestoreUndoable } from "./conflictInvariants";
 import type { UserStep } from "./history";
 import type { SimulatedDevice } from "./SimulatedDevice";
-import { buildPhotoPath, getVersionId, PHOTO_TABLES, type WriteLog } from "./WriteLog";
+import { getVersionId, PHOTO_TABLES, type WriteLog } from "./WriteLog";
 
 const VALID_MARKER_YEAR = 2020;
 export const INVALID_MARKER_YEAR = 1999;
@@ -90,7 +91,7 @@ export class SimulatedUser {
 		if (!isSaved) return;
 		this.log.addPhotoWrite(this.step.deviceIndex, key.id, updatedAt);
 		for (const path of seenPaths) this.log.releasedPhotoPaths.add(path);
-		if (jpeg) this.log.addedPhotoPaths.add(buildPhotoPath(key, jpeg));
+		if (jpeg) this.log.addedPhotoPaths.add(buildAttachmentPath(key, jpeg));
 	}
 
 	async setCurve(curve: WeightCurve) {
@@ -169,6 +170,6 @@ export class SimulatedUser {
 		if (photo?.path) return [photo.path];
 		const jpeg =
 			photo?.fileName && (await this.device.gateways.attachmentFiles.readFile(this.userId, photo.fileName));
-		return jpeg ? [buildPhotoPath(key, jpeg)] : [];
+		return jpeg ? [buildAttachmentPath(key, jpeg)] : [];
 	}
 }

@@ -1,8 +1,5 @@
-import { createHash } from "node:crypto";
-
-import { buildAttachmentRoute } from "@/contract/api/attachments";
 import type { ServerRecord } from "@/contract/api/sync";
-import { type AttachmentKey, listSlots } from "@/contract/attachments";
+import { listSlots } from "@/contract/attachments";
 import { TABLE_NAMES } from "@/contract/records";
 import { listParentKeysByRule } from "@/contract/references";
 
@@ -41,11 +38,6 @@ export function getMarker({ table, fields }: Pick<ServerRecord, "table" | "field
 	return String(fields[RECORD_GENERATORS[table].markerField]);
 }
 
-/** The path that the server gives to `jpeg`. */
-export function buildPhotoPath(key: AttachmentKey, jpeg: Uint8Array): string {
-	return `${buildAttachmentRoute(key)}?v=${createHash("sha256").update(jpeg).digest("hex").slice(0, 32)}`;
-}
-
 /** What the users of one team saved. The invariants compare it with what the server ends up holding. */
 export class WriteLog {
 	readonly writes = new Map<string, SavedWrite>();
@@ -56,7 +48,7 @@ export class WriteLog {
 	/** Losing versions that no device held in Review when the server was restored. */
 	readonly rolledBackIds = new Set<string>();
 	readonly addedPhotoPaths = new Set<string>();
-	/** Photos that a user knowingly replaced, deleted or resolved, or that a restore of the server can erase. */
+	/** Photos that a user knowingly replaced, deleted or resolved, or that no device held at a restore of the server. */
 	readonly releasedPhotoPaths = new Set<string>();
 	readonly sentPhotoPaths = new Set<string>();
 	/** Purged records that a device brought back because it used them. That undoes a delete without a notice. */
@@ -101,8 +93,10 @@ export class WriteLog {
 		if (write?.state === "unsent") write.state = "sent";
 	}
 
-	addRestore(): void {
-		for (const path of this.sentPhotoPaths) this.releasedPhotoPaths.add(path);
+	/** `heldPhotoPaths` are those of the photos that a device can return. */
+	addRestore(heldPhotoPaths: string[]): void {
+		for (const path of this.sentPhotoPaths)
+			if (!heldPhotoPaths.includes(path)) this.releasedPhotoPaths.add(path);
 		for (const write of this.photoWrites.values())
 			if (write.state === "sent") write.state = "sentBeforeRestore";
 	}

@@ -4,11 +4,12 @@ import type { ServerRecord } from "@/contract/api/sync";
 import { FIELD_NAMES } from "@/contract/records";
 import { listParentKeys } from "@/contract/references";
 import { isClockAhead, isPurged } from "@/contract/versions";
+import { buildAttachmentPath } from "@/server/attachments/paths";
 import { readAttachment } from "@/server/attachments/readAttachments";
 
 import type { SimulatedDevice } from "./SimulatedDevice";
 import type { World } from "./World";
-import { buildPhotoPath, PHOTO_TABLES } from "./WriteLog";
+import { PHOTO_TABLES } from "./WriteLog";
 
 export interface TeamOutcome {
 	teamId: string;
@@ -101,7 +102,7 @@ export async function assertPhotosEqual(
 		assert.equal(Boolean(deviceJpeg), Boolean(serverJpeg), `Only one side has a photo file for record ${id}`);
 		if (!deviceJpeg || !serverJpeg) continue;
 		const isSamePhoto =
-			serverJpeg.equals(deviceJpeg) || fields.photo_path === buildPhotoPath(key, deviceJpeg);
+			serverJpeg.equals(deviceJpeg) || fields.photo_path === buildAttachmentPath(key, deviceJpeg);
 		assert(isSamePhoto, `The photo file of record ${id} is neither the upload nor the download`);
 
 		const serverThumbnail = await readAttachment(server.database, scope.teamId, key, "thumb");

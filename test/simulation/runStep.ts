@@ -43,7 +43,10 @@ const SERVER_EVENTS: Record<ServerEventName, (world: World) => unknown> = {
 		world.timeMs += milliseconds({ minutes: 1 });
 		await logServerOnlyConflicts(world);
 		await world.restoreBackup();
-		for (const log of world.logsByTeamId.values()) log.addRestore();
+		for (const [teamId, log] of world.logsByTeamId) {
+			const heldPaths = await Promise.all(world.devices.map((device) => device.listHeldPhotoPaths(teamId)));
+			log.addRestore(heldPaths.flat());
+		}
 		await SERVER_EVENTS.endSessions(world);
 	},
 

@@ -3,12 +3,13 @@ import type { User } from "@/contract/api/accounts";
 import { buildAttachmentRoute } from "@/contract/api/attachments";
 import type { PushRecord } from "@/contract/api/sync";
 import type { AttachmentKey } from "@/contract/attachments";
+import { buildAttachmentPath } from "@/server/attachments/paths";
 import { createSession } from "@/server/accounts/sessions";
 import { createInjectFetch } from "@/test/support/server/injectFetch";
 import type { TestServer } from "@/test/support/server/testServer";
 
 import { INVALID_MARKER_YEAR } from "./SimulatedUser";
-import { buildPhotoPath, getMarker, PHOTO_TABLES, type WriteLog } from "./WriteLog";
+import { getMarker, PHOTO_TABLES, type WriteLog } from "./WriteLog";
 
 interface ConnectionOptions {
 	server: TestServer;
@@ -50,7 +51,8 @@ export function connectToServer({
 		if (photoKey) {
 			const photoTimestamp = searchParams.get("at");
 			if (photoTimestamp) log?.addSentPhoto(deviceIndex, photoKey.id, photoTimestamp);
-			if (init.method === "PUT") log?.sentPhotoPaths.add(buildPhotoPath(photoKey, init.body as Uint8Array));
+			if (init.method === "PUT")
+				log?.sentPhotoPaths.add(buildAttachmentPath(photoKey, init.body as Uint8Array));
 		}
 
 		let { body } = init;

@@ -9,6 +9,8 @@ export interface StoredAttachment extends AttachmentKey {
 	path: string | null;
 	/** The path of the file that the user replaced, or "" for none. Null for an import or a download. */
 	basePath: string | null;
+	/** For a file that the user added, the restores of the server since a response last showed its slot. */
+	resendCount: number;
 	updatedAt: string;
 	/** "pending" covers both an upload and a removal that no pull has confirmed yet. */
 	syncStatus: SyncStatus;
@@ -44,6 +46,7 @@ export function buildPendingAttachment(
 		...NO_FAILURES,
 		path: null,
 		basePath: null,
+		resendCount: 0,
 		updatedAt,
 		syncStatus: "pending",
 	};

@@ -1,4 +1,6 @@
+import type { LosingVersion } from "@/contract/api/sync";
 import type { AttachmentKey, AttachmentSlot } from "@/contract/attachments";
+import type { RecordKey } from "@/contract/records";
 
 import type { StoredAttachment } from "./attachment.model";
 
@@ -34,6 +36,8 @@ export interface AttachmentTransaction {
 	/** The synced attachments that have their full file and no `byteCount`. */
 	listUnmeasuredAttachments(limit: number): Promise<(UploadedAttachment & { fileName: string })[]>;
 	sumCachedBytes(): Promise<number>;
+	/** The conflicts in which a file lost, in all the account's teams. */
+	listFileConflicts(): Promise<(RecordKey & { teamId: string; loser: LosingVersion })[]>;
 	/** The file names in the attachment rows of all the account's teams. */
 	listAttachmentFileNames(): Promise<string[]>;
 }

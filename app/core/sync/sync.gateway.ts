@@ -13,7 +13,7 @@ export interface PullOptions {
 	rowLimit?: number;
 }
 
-export type AttachmentWrite = AttachmentKey & Pick<StoredAttachment, "updatedAt" | "basePath">;
+export type AttachmentWrite = AttachmentKey & Pick<StoredAttachment, "updatedAt" | "basePath" | "path">;
 
 /** The server's copy of a team's journal. */
 export interface SyncGateway {

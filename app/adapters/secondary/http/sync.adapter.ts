@@ -49,7 +49,7 @@ export function createSyncAdapter(sessionClient: SessionClient): SyncGateway {
 			const response = await sessionClient.sendTeamRequest(scope, {
 				method: "PUT",
 				path: buildAttachmentRoute(write),
-				query: { at: write.updatedAt, base_path: write.basePath },
+				query: { at: write.updatedAt, base_path: write.basePath, path: write.path },
 				file: { contentType: ATTACHMENT_SLOTS[write.slot].contentType, bytes },
 				timeoutMs: IDLE_TIMEOUT_MS + bytes.length * UPLOAD_MS_PER_BYTE,
 				readResponse: createJsonReader(uploadResponseSchema),

@@ -13,6 +13,7 @@ import { CREATE_BAG_TOTALS } from "./migrations/010-createBagTotals";
 import { CREATE_BAG_SUMMARIES } from "./migrations/011-createBagSummaries";
 import { CREATE_SHOT_WORDS } from "./migrations/012-createShotWords";
 import { SPEED_UP_BULK_WRITES } from "./migrations/013-speedUpBulkWrites";
+import { ADD_RESEND_COUNT } from "./migrations/014-addResendCount";
 import type { SqliteConnection } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
 
@@ -31,6 +32,7 @@ export const MIGRATIONS = [
 	CREATE_BAG_SUMMARIES,
 	CREATE_SHOT_WORDS,
 	SPEED_UP_BULK_WRITES,
+	ADD_RESEND_COUNT,
 ];
 
 // Four times SQLite's default, so that a search or a first sync needs fewer file reads and writes.

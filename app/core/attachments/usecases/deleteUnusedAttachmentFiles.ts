@@ -2,21 +2,23 @@ import { z } from "zod";
 
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import { readBagDraft } from "@/app/core/bags/bagDraft";
+import { listLosingFiles } from "@/app/core/sync/review/losingFiles";
 import type { AppThunk } from "@/app/store/types";
 
 export const DRAFT_FILE_PREFIX = "draft-";
 const LAST_CLEANUP_KEY = "lastPhotoCleanupMs";
 const CLEANUP_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
-/** Deletes the account's files that no row or draft refers to. */
+/** Deletes the account's files that no row, conflict or draft refers to. */
 export function deleteUnusedAttachmentFiles(): AppThunk<Promise<void>> {
 	return async (_dispatch, getState, { attachmentFiles, keyValues, shots, syncStore }) => {
 		const scope = selectJournalScope(getState());
 		// Files first: each is written inside the transaction that adds its row, which the read below waits for.
 		const fileNames = await attachmentFiles.listFileNames(scope.accountId);
-		const usedNames = new Set(
-			await syncStore.runTransaction(scope, (transaction) => transaction.listAttachmentFileNames()),
-		);
+		const usedNames = await syncStore.runTransaction(scope, async (transaction) => {
+			const losingNames = (await listLosingFiles(transaction)).map(({ fileName }) => fileName);
+			return new Set([...losingNames, ...(await transaction.listAttachmentFileNames())]);
+		});
 		const bagDraft = await readBagDraft(keyValues, scope.accountId);
 		const isInBagDraft = (fileName: string) =>
 			bagDraft?.isPickingPhoto || bagDraft?.changes.draftPhotoFileName === fileName;

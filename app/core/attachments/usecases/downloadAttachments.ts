@@ -3,6 +3,7 @@ import { hasErrorCode } from "@/app/core/errors/GatewayError";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { runJob } from "@/app/core/sync/engine/runJob";
 import { SyncRun } from "@/app/core/sync/engine/SyncRun";
+import { listLosingFiles } from "@/app/core/sync/review/losingFiles";
 import type { AppThunk } from "@/app/store/types";
 import { type AttachmentVersion, THUMBNAILS_PER_REQUEST } from "@/contract/api/attachments";
 import {
@@ -88,6 +89,25 @@ async function downloadThumbnails(run: SyncRun, failures: TransferFailures, slot
 	}
 }
 
+/** A restored server gets the files in Review back from these copies. */
+async function downloadLosingFiles(run: SyncRun, failures: TransferFailures): Promise<void> {
+	const { sync, attachmentFiles } = run.gateways;
+	const { accountId } = run.scope;
+	for (const { teamId, loser, file, fileName } of await run.runTransaction(listLosingFiles)) {
+		if (teamId !== run.scope.teamId || loser.attachment?.is_missing) continue;
+		if ((await attachmentFiles.readFileSize(accountId, fileName)) !== null) continue;
+		if ((await attachmentFiles.readFreeBytes()) < CACHE_LIMITS.minFreeBytesForThumbnails) return;
+		const [bytes] = await attemptDownload(
+			run,
+			failures,
+			[],
+			Promise.all([sync.downloadAttachment(run.scope, file)]),
+		);
+		// The transaction drops a response that arrives after a sign-out.
+		if (bytes) await run.runTransaction(() => attachmentFiles.writeFile(accountId, fileName, bytes));
+	}
+}
+
 async function fillCache(run: SyncRun, failures: TransferFailures): Promise<void> {
 	const skippedPaths: string[] = [];
 	while (!selectIsMetered(run.getState())) {
@@ -103,7 +123,7 @@ async function fillCache(run: SyncRun, failures: TransferFailures): Promise<void
 	}
 }
 
-/** Downloads every missing thumbnail and then, on an unmetered connection, the full files that the cache can hold. */
+/** Downloads the thumbnails, the files in Review and, on an unmetered connection, the full files that the cache can hold. */
 export function downloadAttachments() {
 	return runJob("downloads", async (run) => {
 		const failures = new TransferFailures();
@@ -111,6 +131,7 @@ export function downloadAttachments() {
 		for (const slot of SLOT_NAMES) {
 			if (ATTACHMENT_SLOTS[slot].hasThumbnail) await downloadThumbnails(run, failures, slot);
 		}
+		await downloadLosingFiles(run, failures);
 		await fillCache(run, failures);
 		failures.throwIfAny();
 	});

@@ -3,11 +3,12 @@ import type { JournalScope } from "@/app/core/journal/journal.model";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { runJob } from "@/app/core/sync/engine/runJob";
 import type { SyncRun } from "@/app/core/sync/engine/SyncRun";
+import { listLosingFiles } from "@/app/core/sync/review/losingFiles";
 import { syncRecords } from "@/app/core/sync/usecases/syncRecords";
 import { type AttachmentKey, formatAttachmentKey, readAttachmentState } from "@/contract/attachments";
 import { computeEditTimestamp, isClockAhead } from "@/contract/versions";
 
-import { NO_FAILURES, type StoredAttachment } from "../attachment.model";
+import { buildPendingAttachment, NO_FAILURES, type StoredAttachment } from "../attachment.model";
 import { TransferFailures } from "../TransferFailures";
 
 const UPLOADS_PER_PULL = 20;
@@ -166,7 +167,23 @@ async function runPasses(run: SyncRun): Promise<void> {
 	}
 }
 
+/** Returns to a restored server the files in Review that it lacks. */
+async function uploadMissingFiles(run: SyncRun): Promise<void> {
+	for (const { teamId, loser, file, fileName } of await run.runTransaction(listLosingFiles)) {
+		if (teamId !== run.scope.teamId || !loser.attachment?.is_missing) continue;
+		const [record] = await run.runTransaction((transaction) => transaction.findRecords([file]));
+		// The file stays in its slot until a device returns the one that replaced it.
+		if (record?.deleted_at === null && readAttachmentState(record.fields, file.slot).path === file.path)
+			continue;
+		const { path } = await sendAttachment(run, {
+			...buildPendingAttachment(file, fileName, loser.updated_at),
+			...file,
+		});
+		if (path) await pullOutcomes(run);
+	}
+}
+
 /** Sends the unsynced attachments and removals of synced records. The pull that follows marks them as synced. */
 export function uploadAttachments(scope?: JournalScope) {
-	return runJob("uploads", runPasses, scope);
+	return runJob("uploads", (run) => runPasses(run).then(() => uploadMissingFiles(run)), scope);
 }

@@ -1,4 +1,5 @@
 import { buildFileName } from "@/app/core/attachments/attachment.model";
+import type { AttachmentTransaction } from "@/app/core/attachments/attachmentStore.gateway";
 import type { JournalScope } from "@/app/core/journal/journal.model";
 import type { Gateways } from "@/app/store/gateways";
 import type { AttachmentVersion } from "@/contract/api/attachments";
@@ -15,14 +16,26 @@ export function getLosingFile(
 	return attachment && slot && { table, id, slot, path: attachment.path };
 }
 
-/** Downloads the file of the conflict `editId` unless the device has it. The daily clean-up deletes the copy. */
+function buildLosingFileName({ slot }: AttachmentVersion, editId: string): string {
+	return buildFileName(`conflict-${editId}`, slot);
+}
+
+/** Lists the files in Review of all the account's teams. `fileName` names the device's copy, which may not exist. */
+export async function listLosingFiles(transaction: AttachmentTransaction) {
+	return (await transaction.listFileConflicts()).flatMap(({ teamId, loser, ...key }) => {
+		const file = getLosingFile(key, loser);
+		return file ? { teamId, loser, file, fileName: buildLosingFileName(file, loser.edit_id) } : [];
+	});
+}
+
+/** Downloads the file of the conflict `editId` unless the device has it. */
 export async function loadLosingFile(
 	{ attachmentFiles, sync }: Gateways,
 	scope: JournalScope,
 	file: AttachmentVersion,
 	editId: string,
 ) {
-	const fileName = buildFileName(`conflict-${editId}`, file.slot);
+	const fileName = buildLosingFileName(file, editId);
 	const storedBytes = await attachmentFiles.readFile(scope.accountId, fileName);
 	if (storedBytes) return { fileName, bytes: storedBytes };
 	const bytes = await sync.downloadAttachment(scope, file);

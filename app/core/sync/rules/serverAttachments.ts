@@ -27,6 +27,11 @@ export function mergeServerAttachment(
 	remote: AttachmentState,
 ): StoredAttachment | null {
 	if (!local) return adoptServerAttachment(key, local, remote);
+	if (local.resendCount > 0) {
+		// A restored server that shows another file may never have had this one, which is then unsent again.
+		const path = local.path === remote.path ? local.path : null;
+		return mergeServerAttachment(key, { ...local, path, resendCount: 0 }, remote);
+	}
 	// It is sent even if it loses, so that the server keeps it for Review.
 	if (isUnsentUpload(local)) return local;
 

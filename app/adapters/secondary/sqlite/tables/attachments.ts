@@ -3,7 +3,9 @@ import type {
 	AttachmentTransaction,
 	UploadedAttachment,
 } from "@/app/core/attachments/attachmentStore.gateway";
+import type { LosingVersion } from "@/contract/api/sync";
 import type { AttachmentKey, AttachmentSlot } from "@/contract/attachments";
+import type { RecordKey } from "@/contract/records";
 
 import { type ExecuteSql, sql, type Sql } from "../sql";
 import { KEY_ID } from "./records";
@@ -14,7 +16,7 @@ const COLUMNS = sql`
 	${KEY_COLUMNS}, file_name AS fileName, thumbnail_file_name AS thumbnailFileName, attachment.path,
 	attachment.updated_at AS updatedAt, attachment.sync_status AS syncStatus, failure_count AS failureCount,
 	attachment.rejection_reason AS rejectionReason, retry_at AS retryAt, byte_count AS byteCount, opened_at AS openedAt,
-	base_path AS basePath`;
+	base_path AS basePath, resend_count AS resendCount`;
 
 const SELECT_UPLOADED = sql`SELECT ${COLUMNS}, used_at AS usedAt`;
 
@@ -70,12 +72,12 @@ export async function putAttachments(
 	await executeSql(sql`
 		REPLACE INTO attachments (
 			team_id, table_name, record_id, slot, file_name, thumbnail_file_name, path, updated_at, sync_status,
-			failure_count, rejection_reason, retry_at, byte_count, opened_at, base_path, sort_value
+			failure_count, rejection_reason, retry_at, byte_count, opened_at, base_path, resend_count, sort_value
 		)
 		SELECT ${teamId}, value ->> '$.table', value ->> '$.id', value ->> '$.slot', value ->> '$.fileName',
 			value ->> '$.thumbnailFileName', value ->> '$.path', value ->> '$.updatedAt', value ->> '$.syncStatus',
 			value ->> '$.failureCount', value ->> '$.rejectionReason', value ->> '$.retryAt', value ->> '$.byteCount',
-			value ->> '$.openedAt', value ->> '$.basePath', record.sort_value
+			value ->> '$.openedAt', value ->> '$.basePath', value ->> '$.resendCount', record.sort_value
 		FROM json_each(${JSON.stringify(attachments)}) LEFT JOIN records record
 			ON record.id = value ->> '$.id' AND table_name = value ->> '$.table' AND team_id = ${teamId}`);
 }
@@ -90,6 +92,11 @@ export async function markAttachmentsPending(executeSql: ExecuteSql, teamId: str
 	await executeSql(sql`
 		UPDATE attachments SET sync_status = 'pending', failure_count = 0, rejection_reason = NULL, retry_at = NULL
 		WHERE team_id = ${teamId} AND (file_name IS NOT NULL OR path IS NULL)`);
+	await executeSql(sql`
+		UPDATE attachments SET resend_count = resend_count + 1 WHERE rowid IN (
+			SELECT attachment.rowid FROM ${ATTACHMENTS_OF_LIVE_RECORDS}
+			WHERE attachment.team_id = ${teamId} AND file_name IS NOT NULL AND path IS NOT NULL AND base_path IS NOT NULL
+		)`);
 }
 
 export function createAttachmentTransaction(executeSql: ExecuteSql, teamId: string): AttachmentTransaction {
@@ -139,6 +146,14 @@ export function createAttachmentTransaction(executeSql: ExecuteSql, teamId: stri
 		async sumCachedBytes() {
 			const [row] = await executeSql<{ bytes: number }>(sql`SELECT total(byte_count) AS bytes ${fromCached}`);
 			return row?.bytes ?? 0;
+		},
+
+		async listFileConflicts() {
+			const rows = await executeSql<Record<"teamId" | "loserJson", string> & RecordKey>(sql`
+				SELECT team_id AS teamId, table_name AS "table", record.id, loser.value AS loserJson
+				FROM sync_states CROSS JOIN records record USING (team_id) CROSS JOIN json_each(conflicts) loser
+				WHERE conflicts IS NOT NULL AND loser.value ->> '$.attachment' IS NOT NULL`);
+			return rows.map(({ loserJson, ...row }) => ({ ...row, loser: JSON.parse(loserJson) as LosingVersion }));
 		},
 
 		async listAttachmentFileNames() {
