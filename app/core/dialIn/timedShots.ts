@@ -36,8 +36,13 @@ function countShotFrozenDays(
 }
 
 export function convertToTimedShot(shot: ShotFields, history: GrinderHistory): TimedShot {
+	const { bag_id, pulled_at, grind, dose_g, yield_g } = shot;
 	return {
-		...shot,
+		bag_id,
+		pulled_at,
+		grind,
+		dose_g,
+		yield_g,
 		brewerKey: getBrewerKey(shot, history),
 		frozenDays: countShotFrozenDays(shot, history),
 		measuredTime_s: getMeasuredTime(shot),

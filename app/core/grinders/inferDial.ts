@@ -118,7 +118,9 @@ export function inferDial(settingsFromNewest: readonly string[], corrections: Di
 	const minSetting = corrections.dial_min ?? "";
 	const maxSetting = corrections.dial_max ?? "";
 	const parseSettings = (texts: readonly string[]) =>
-		texts.map(parseSetting).filter((setting): setting is ParsedSetting => setting?.notation === notation);
+		texts
+			.map((text) => parseSetting(text))
+			.filter((setting): setting is ParsedSetting => setting?.notation === notation);
 	const usedSettings = parseSettings(settingsFromNewest);
 	const knownSettings = [...usedSettings, ...parseSettings([minSetting, maxSetting])];
 

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
+
 import { formatDecimal } from "@/contract/decimal";
 
 import type { DialNotation, SettingFormat } from "./dial.model";
@@ -8,7 +10,7 @@ export const LETTERS = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 export interface ParsedSetting {
 	notation: Exclude<DialNotation, "text">;
 	/** Most significant first: [12.5], [1, 4, 2], or [7, 2] for "7C". */
-	parts: number[];
+	parts: readonly number[];
 	/** Null for a number that is written without a fraction. */
 	separator: string | null;
 	fractionDigits: number;
@@ -59,13 +61,13 @@ function parseNumberSetting(text: string): UnprefixedSetting | null {
 	};
 }
 
-/** Returns null for free text. */
-export function parseSetting(setting: string): ParsedSetting | null {
+/** Returns null for free text. Memoized, because a grinder's history repeats a few settings many times. */
+export const parseSetting = weakMapMemoize((setting: string): ParsedSetting | null => {
 	const prefix = PREFIX.exec(setting.trim())?.[0] ?? "";
 	const text = setting.trim().slice(prefix.length);
 	const parsedSetting = parseDottedSetting(text) ?? parseLetteredSetting(text) ?? parseNumberSetting(text);
 	return parsedSetting && { ...parsedSetting, prefix };
-}
+});
 
 /** The inverse of `parseSetting`, without the prefix and suffix. */
 export function formatParts(notation: DialNotation, parts: number[], format: SettingFormat): string {

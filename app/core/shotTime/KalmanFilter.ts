@@ -10,6 +10,11 @@ export interface State {
 /** A weighted sum of states. */
 export type Terms = readonly { state: State; weight: number }[];
 
+/** The estimate of `Terms`, and its covariance with each state. It is valid until the filter next changes. */
+export interface Sum extends Gaussian {
+	readonly covariances: number[];
+}
+
 /** Bayesian linear regression, one observation at a time, with coefficients that may drift in between. */
 export class KalmanFilter {
 	private readonly states: State[] = [];
@@ -26,40 +31,35 @@ export class KalmanFilter {
 		covariances[index] = (covariances[index] ?? 0) + variance;
 	}
 
-	estimateSum(terms: Terms): Gaussian {
-		const sum = { mean: 0, variance: 0 };
+	estimateSum(terms: Terms): Sum {
+		const covariances = this.states.map(() => 0);
+		for (const { state, weight } of terms) addScaledVector(covariances, state.covariances, weight);
+		const sum = { mean: 0, variance: 0, covariances };
 		for (const { state, weight } of terms) {
 			sum.mean += weight * state.mean;
-			sum.variance += weight * computeCovariance(state, terms);
+			sum.variance += weight * (covariances[state.index] ?? 0);
 		}
 		return sum;
 	}
 
-	/** Learns from a measurement of the sum of `terms`. */
-	observeSum(terms: Terms, measurement: Gaussian): void {
-		const { mean, variance } = this.estimateSum(terms);
+	/** Learns from a measurement of a sum. */
+	observeSum(prior: Sum, measurement: Gaussian): void {
+		const { mean, variance } = prior;
 		const gain = variance / (variance + measurement.variance);
-		this.reviseSum(terms, { mean: mean + gain * (measurement.mean - mean), variance: (1 - gain) * variance });
+		this.reviseSum(prior, { mean: mean + gain * (measurement.mean - mean), variance: (1 - gain) * variance });
 	}
 
-	/** Gives the sum of `terms` the distribution `posterior`. Each state follows by its covariance with the sum. */
-	reviseSum(terms: Terms, posterior: Gaussian): void {
-		const prior = this.estimateSum(terms);
-		const gains = this.states.map((state) => computeCovariance(state, terms) / prior.variance);
+	/** Gives a sum the distribution `posterior`. Each state follows by its covariance with the sum. */
+	reviseSum(prior: Sum, posterior: Gaussian): void {
+		const gains = prior.covariances.map((covariance) => covariance / prior.variance);
 		for (const state of this.states) {
-			const { index, covariances } = state;
-			const gain = gains[index] ?? 0;
-			const rowFactor = gain * (posterior.variance - prior.variance);
+			const gain = gains[state.index] ?? 0;
 			state.mean += gain * (posterior.mean - prior.mean);
-			for (let column = 0; column < gains.length; column++) {
-				covariances[column] = (covariances[column] ?? 0) + rowFactor * (gains[column] ?? 0);
-			}
+			addScaledVector(state.covariances, gains, gain * (posterior.variance - prior.variance));
 		}
 	}
 }
 
-function computeCovariance({ covariances }: State, terms: Terms): number {
-	let sum = 0;
-	for (const { state, weight } of terms) sum += weight * (covariances[state.index] ?? 0);
-	return sum;
+function addScaledVector(target: number[], vector: readonly number[], factor: number): void {
+	for (let index = 0; index < target.length; index++) target[index]! += factor * vector[index]!;
 }

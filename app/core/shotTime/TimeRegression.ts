@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 
-import { KalmanFilter, type State, type Terms } from "./KalmanFilter";
+import { KalmanFilter, type State, type Sum, type Terms } from "./KalmanFilter";
 import { convertToLogTime, USUAL_TIME_S } from "./logTime";
 import type { DialScale, ShotConditions } from "./shotTime.model";
 import type { Gaussian } from "./statistics";
@@ -61,19 +61,20 @@ export class TimeRegression {
 		const { day, ageingDay, position, move, bagLevel, drift, terms } = this.encodeShot(shot);
 		this.filter.addDrift(bagLevel, drift.bag);
 		this.filter.addDrift(this.grinderLevel, drift.grinder);
-		const error = logTime - this.filter.estimateSum(terms).mean;
+		let expected = this.filter.estimateSum(terms);
+		const error = logTime - expected.mean;
 		const isNewBag = !this.lastBagShots.has(shot.bag_id);
 		if (isNewBag ? this.isUnusualStart(position, error) : this.isFalseMove(move, error)) {
 			this.filter.addDrift(bagLevel, LEVEL_RESET_VARIANCE);
+			expected = this.filter.estimateSum(terms);
 		}
 
-		const expected = this.filter.estimateSum(terms);
 		const noiseVariance = this.noise.variance / weight;
 		const errorVariance = expected.variance + noiseVariance;
 		const squaredScore = (logTime - expected.mean) ** 2 / errorVariance;
 		// An outlier gets the extra noise that would explain it, and makes room for the next shot to confirm it.
 		const outlierVariance = errorVariance * Math.max(0, squaredScore / OUTLIER_SQUARED_SCORE - 1);
-		this.filter.observeSum(terms, { mean: logTime, variance: noiseVariance + outlierVariance });
+		this.filter.observeSum(expected, { mean: logTime, variance: noiseVariance + outlierVariance });
 		this.filter.addDrift(bagLevel, LASTING_CHANGE_PROBABILITY * OUTLIER_SQUARED_SCORE * outlierVariance);
 
 		this.learnNoise(squaredScore, weight * (noiseVariance / errorVariance) ** 2);
@@ -87,12 +88,12 @@ export class TimeRegression {
 		return { mean, variance: variance + drift.bag + drift.grinder + this.noise.variance };
 	}
 
-	getSlope(): Gaussian {
+	getSlope(): Sum {
 		return this.filter.estimateSum([{ state: this.slope, weight: 1 }]);
 	}
 
 	setSlope(slope: Gaussian): void {
-		this.filter.reviseSum([{ state: this.slope, weight: 1 }], slope);
+		this.filter.reviseSum(this.getSlope(), slope);
 	}
 
 	/**
