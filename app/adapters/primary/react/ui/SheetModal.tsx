@@ -1,8 +1,8 @@
 import { BottomSheetModal } from "@gorhom/bottom-sheet";
-import { use, useLayoutEffect, useRef, type ReactNode } from "react";
+import { useLayoutEffect, useRef, type ReactNode } from "react";
 
 import { ExitTouchBlocker, SheetContainer, useSheetProps } from "./sheetParts";
-import { SheetRegistryContext } from "./SheetRegistryContext";
+import { useHasOpenSheet } from "./SheetRegistryContext";
 import { useOpenSheet } from "./useOpenSheet";
 
 type SheetModalProps = {
@@ -49,5 +49,6 @@ export function SheetModal({ children, onClose, isContentDraggable = true }: She
 }
 
 function Container({ children }: { children?: ReactNode }) {
-	return <SheetContainer isOpen={!use(SheetRegistryContext)?.areAllClosed}>{children}</SheetContainer>;
+	const hasOpenSheet = useHasOpenSheet();
+	return <SheetContainer isOpen={hasOpenSheet}>{children}</SheetContainer>;
 }

@@ -1,30 +1,30 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SearchSheetProvider } from "./picker/SearchSheetProvider";
-import { SheetRegistryContext } from "./SheetRegistryContext";
+import { createSheetRegistry, SheetRegistryContext, useHasOpenSheet } from "./SheetRegistryContext";
 
 /** Hosts the sheets, and hides `children` from screen readers while one is open. */
 export function SheetProvider({ children }: { children: ReactNode }) {
-	const [openSheetCount, setOpenSheetCount] = useState(0);
-	const areAllClosed = openSheetCount === 0;
-	const registerOpenSheet = useCallback(() => {
-		setOpenSheetCount((count) => count + 1);
-		return () => setOpenSheetCount((count) => count - 1);
-	}, []);
-	const registry = useMemo(() => ({ areAllClosed, registerOpenSheet }), [areAllClosed, registerOpenSheet]);
-
+	const [registry] = useState(createSheetRegistry);
 	return (
 		<SheetRegistryContext value={registry}>
 			<BottomSheetModalProvider>
 				<SearchSheetProvider>
-					<View aria-hidden={!areAllClosed} collapsable={false} style={styles.screens}>
-						{children}
-					</View>
+					<ScreenContainer>{children}</ScreenContainer>
 				</SearchSheetProvider>
 			</BottomSheetModalProvider>
 		</SheetRegistryContext>
+	);
+}
+
+function ScreenContainer({ children }: { children: ReactNode }) {
+	const hasOpenSheet = useHasOpenSheet();
+	return (
+		<View aria-hidden={hasOpenSheet} collapsable={false} style={styles.screens}>
+			{children}
+		</View>
 	);
 }
 

@@ -5,14 +5,16 @@ import {
 } from "@gorhom/bottom-sheet";
 import { createContext, type ReactNode, use } from "react";
 import { StyleSheet, View } from "react-native";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, opacities } from "@/app/adapters/primary/react/theme/colors";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 
-import { SheetRegistryContext } from "./SheetRegistryContext";
+import { useHasOpenSheet } from "./SheetRegistryContext";
 
-const ANIMATION_CONFIG = { duration: 220 };
+// A duration alone would replace the library's decelerating curve with one that starts slowly.
+const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.exp) };
 
 /** The look and behaviour that every sheet shares. */
 export function useSheetProps() {
@@ -55,7 +57,7 @@ export function SheetContainer({ isOpen, isInvisible = false, children }: SheetC
 
 /** Keeps a double tap from running a sheet's action twice during the exit animation. */
 export function ExitTouchBlocker() {
-	const isExiting = use(SheetRegistryContext)?.areAllClosed;
+	const isExiting = !useHasOpenSheet();
 	return isExiting ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
 

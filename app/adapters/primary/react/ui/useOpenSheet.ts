@@ -5,8 +5,8 @@ import { SheetRegistryContext } from "./SheetRegistryContext";
 
 /** Counts the calling sheet as open, dismisses the keyboard, and routes Android's back button to `onClose`. */
 export function useOpenSheet(onClose: () => void) {
-	const registerOpenSheet = use(SheetRegistryContext)?.registerOpenSheet;
-	useLayoutEffect(() => registerOpenSheet?.(), [registerOpenSheet]);
+	const registry = use(SheetRegistryContext);
+	useLayoutEffect(() => registry.registerOpenSheet(), [registry]);
 	useLayoutEffect(() => Keyboard.dismiss(), []);
 
 	const handleBackPress = useEffectEvent(() => {
