@@ -3,6 +3,7 @@ import { createQueryFn, PAGING_OPTIONS, queryApi } from "@/app/store/queryApi";
 import type { BagStatus } from "@/contract/bag";
 
 import type { Bag, BagFilter, SuggestedBagField } from "./bags.gateway";
+import { type BagOptionFilter, readBagOptions } from "./readBagOptions";
 
 const PAGE_SIZE = 30;
 const SUGGESTION_BAG_COUNT = 300;
@@ -16,6 +17,13 @@ export const bagQueries = queryApi.injectEndpoints({
 			infiniteQueryOptions: PAGING_OPTIONS,
 			queryFn: createQueryFn(({ bags }, scope, { queryArg, pageParam }) =>
 				bags.listBags(scope, queryArg, { cursor: pageParam, limit: PAGE_SIZE }),
+			),
+			providesTags: BAG_TABLES,
+		}),
+		listBagOptions: build.infiniteQuery<Page<Bag>, BagOptionFilter, PageCursor | null>({
+			infiniteQueryOptions: PAGING_OPTIONS,
+			queryFn: createQueryFn((gateways, scope, { queryArg, pageParam }) =>
+				readBagOptions(gateways, scope, queryArg, pageParam),
 			),
 			providesTags: BAG_TABLES,
 		}),

@@ -6,6 +6,8 @@ import { LATEST_SHOT_PAGE } from "./previousShots";
 import { readShotDrafts, type ShotDraft } from "./shotDraft";
 import type { Shot, ShotFilter } from "./shots.gateway";
 
+/** Just over the three screens at which a list asks for its next page. */
+const FIRST_PAGE_SIZE = 24;
 const PAGE_SIZE = 40;
 
 export const shotQueries = queryApi.injectEndpoints({
@@ -13,7 +15,10 @@ export const shotQueries = queryApi.injectEndpoints({
 		listShots: build.infiniteQuery<Page<Shot>, ShotFilter, PageCursor | null>({
 			infiniteQueryOptions: PAGING_OPTIONS,
 			queryFn: createQueryFn(({ shots }, scope, { queryArg, pageParam }) =>
-				shots.listShots(scope, queryArg, { cursor: pageParam, limit: PAGE_SIZE }),
+				shots.listShots(scope, queryArg, {
+					cursor: pageParam,
+					limit: pageParam ? PAGE_SIZE : FIRST_PAGE_SIZE,
+				}),
 			),
 			providesTags: ["shots", "bags"],
 		}),

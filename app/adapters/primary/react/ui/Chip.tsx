@@ -12,6 +12,7 @@ const ROLES = { toggle: "checkbox", option: "radio", dropdown: "button", action:
 type ChipProps = {
 	label: string;
 	onPress: () => void;
+	onPressIn?: () => void;
 	/** A "toggle" has the checkbox role and an "option" the radio role; "dropdown" and "action" are buttons. */
 	variant?: "toggle" | "option" | "dropdown" | "action";
 	isSelected?: boolean;

@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 
 import { colors, type Tone } from "@/app/adapters/primary/react/theme/colors";
 
@@ -7,6 +8,6 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 type IconProps = { name: IconName; size?: number; tone?: Tone };
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, size = 20, tone = "ink" }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, tone = "ink" }: IconProps) {
 	return <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
-}
+});

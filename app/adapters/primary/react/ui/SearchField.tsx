@@ -1,26 +1,37 @@
+import { useState } from "react";
+
 import { IconButton } from "./IconButton";
 import { TextField, type TextFieldProps } from "./TextField";
 
-type SearchFieldProps = TextFieldProps & { value: string; onChangeText: (text: string) => void };
+type SearchFieldProps = Omit<TextFieldProps, "value"> & { onChangeText: (text: string) => void };
 
-export function SearchField(props: SearchFieldProps) {
-	const { label, value, onChangeText } = props;
+/** Holds its own text, so that a keystroke does not wait for its results. */
+export function SearchField({ onChangeText, ...props }: SearchFieldProps) {
+	const [text, setText] = useState("");
+
+	function changeText(nextText: string) {
+		setText(nextText);
+		onChangeText(nextText);
+	}
+
 	return (
 		<TextField
 			isLabelHidden
 			icon="search"
-			placeholder={label}
+			placeholder={props.label}
+			value={text}
+			onChangeText={changeText}
 			autoCapitalize="none"
 			autoCorrect={false}
 			enterKeyHint="search"
 			trailing={
-				value !== "" && (
+				text !== "" && (
 					<IconButton
 						variant="plain"
 						tone="faint"
 						icon="close-circle"
 						label="Clear search"
-						onPress={() => onChangeText("")}
+						onPress={() => changeText("")}
 					/>
 				)
 			}

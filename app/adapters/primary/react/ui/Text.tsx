@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { colors, type Tone, TONES } from "@/app/adapters/primary/react/theme/colors";
@@ -11,7 +12,13 @@ export type TextProps = NativeTextProps & {
 
 const LARGE_FONT_SIZE = 20;
 
-export function Text({ variant = "body", tone = "ink", align, style, ...props }: TextProps) {
+export const Text = memo(function Text({
+	variant = "body",
+	tone = "ink",
+	align,
+	style,
+	...props
+}: TextProps) {
 	const variantStyle = variantStyles[variant];
 	return (
 		<NativeText
@@ -20,7 +27,7 @@ export function Text({ variant = "body", tone = "ink", align, style, ...props }:
 			{...props}
 		/>
 	);
-}
+});
 
 const variantStyles = StyleSheet.create(typography);
 

@@ -3,6 +3,7 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
 import { formatMeanRating } from "@/app/adapters/primary/react/features/shots/formatRating";
+import { NO_BREAK_SPACE } from "@/app/adapters/primary/react/format/spaces";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { findDefaultBatchId } from "@/app/core/stock/shotPortion";
 import type { BagStatus, RoastLevel } from "@/contract/bag";
@@ -40,7 +41,7 @@ export function formatShortDate(isoDate: string, today: string): string {
 }
 
 function formatUnfrozenSuffix({ daysSinceRoast, unfrozenDays }: RoastAge): string {
-	return unfrozenDays === daysSinceRoast ? "" : ` · ${unfrozenDays} unfrozen`;
+	return unfrozenDays === daysSinceRoast ? "" : ` · ${unfrozenDays}${NO_BREAK_SPACE}unfrozen`;
 }
 
 /** "Roasted 26 Dec · 12 days ago" */

@@ -1,11 +1,10 @@
+import { NO_BREAK_SPACE } from "@/app/adapters/primary/react/format/spaces";
 import { hasSameGrind, hasSameGrinder } from "@/app/core/dialIn/comparability";
 import { getMeasuredTime } from "@/app/core/dialIn/timedShots";
 import type { Equipment } from "@/app/core/equipment/equipment.gateway";
 import { roundDecimal } from "@/contract/decimal";
 import type { ShotFields } from "@/contract/shot";
 import { convertFromCelsius, type TemperatureUnit } from "@/contract/temperature";
-
-const NO_BREAK_SPACE = "\u00a0";
 
 /** "+4 g" or "−2 s". Null when the values are equal or one is missing. */
 function formatDifference(from: number | null, to: number | null, unit: string): string | null {

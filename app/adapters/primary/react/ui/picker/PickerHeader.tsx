@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { colors } from "@/app/adapters/primary/react/theme/colors";
@@ -8,7 +8,7 @@ import { Button } from "../Button";
 import { SearchField } from "../SearchField";
 import { Text } from "../Text";
 import { useAnnouncement } from "../useAnnouncement";
-import type { Picker, PickerSearch } from "./picker.model";
+import type { Picker } from "./picker.model";
 
 const MIN_TITLE_WIDTH = 130;
 
@@ -41,23 +41,11 @@ export const PickerHeader = memo(function PickerHeader({
 				</Text>
 				{isMultiple ? <Button size="compact" label="Done" onPress={onClose} /> : addButton}
 			</View>
-			{search && <PickerSearchField {...search} />}
+			{search && <SearchField {...search} />}
 			{isMultiple && addButton}
 		</View>
 	);
 });
-
-/** Holds its own text: props cross the sheet's portal one render late, which would move the caret. */
-function PickerSearchField({ label, value, onChangeText }: PickerSearch) {
-	const [text, setText] = useState(value);
-
-	function changeText(nextText: string) {
-		setText(nextText);
-		onChangeText(nextText);
-	}
-
-	return <SearchField label={label} value={text} onChangeText={changeText} />;
-}
 
 const styles = StyleSheet.create({
 	header: { gap: spacing.gap, paddingBottom: spacing.gap, backgroundColor: colors.card },

@@ -1,5 +1,5 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
-import { memo } from "react";
+import { memo, useCallback } from "react";
 import { type FlatListProps, StyleSheet } from "react-native";
 
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -27,10 +27,13 @@ export const PickerList = memo(function PickerList({
 }: ListProps & { picker: Picker | null }) {
 	const paddingBottom = useSheetBottomPadding();
 
-	function selectOption(value: string | null) {
-		if (!picker?.isMultiple) picker?.onClose();
-		picker?.onSelect(value);
-	}
+	const selectOption = useCallback(
+		(value: string | null) => {
+			if (!picker?.isMultiple) picker?.onClose();
+			picker?.onSelect(value);
+		},
+		[picker],
+	);
 
 	return (
 		<BottomSheetFlatList
@@ -38,7 +41,7 @@ export const PickerList = memo(function PickerList({
 			data={picker?.options}
 			keyExtractor={(option) => String(option.value)}
 			renderItem={({ item }) => (
-				<PickerOptionRow {...item} isMultiple={picker?.isMultiple} onPress={() => selectOption(item.value)} />
+				<PickerOptionRow {...item} isMultiple={picker?.isMultiple} onSelect={selectOption} />
 			)}
 			onEndReached={picker?.onEndReached}
 			windowSize={windowSize}

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors } from "@/app/adapters/primary/react/theme/colors";
@@ -6,28 +7,27 @@ import { radii, sizes, spacing } from "@/app/adapters/primary/react/theme/layout
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
+import type { PickerOption } from "./picker.model";
 
-type PickerOptionRowProps = {
-	title: string;
-	subtitle?: string;
-	isSelected?: boolean;
+type PickerOptionRowProps = PickerOption<string | null> & {
 	isMultiple?: boolean;
-	onPress: () => void;
+	onSelect: (value: string | null) => void;
 };
 
-export function PickerOptionRow({
+export const PickerOptionRow = memo(function PickerOptionRow({
+	value,
 	title,
 	subtitle,
 	isSelected = false,
 	isMultiple = false,
-	onPress,
+	onSelect,
 }: PickerOptionRowProps) {
 	return (
 		<Touchable
 			role={isMultiple ? "checkbox" : "radio"}
 			aria-checked={isSelected}
 			isRepeatable={isMultiple}
-			onPress={onPress}
+			onPress={() => onSelect(value)}
 			style={[styles.row, isSelected && styles.selected]}
 		>
 			<View style={styles.texts}>
@@ -44,7 +44,7 @@ export function PickerOptionRow({
 			{!isSelected && isMultiple && <Icon name="square-outline" size={22} tone="faint" />}
 		</Touchable>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	row: {

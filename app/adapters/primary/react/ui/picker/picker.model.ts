@@ -7,14 +7,12 @@ export type PickerOption<Value extends string | null = string> = {
 	isSelected?: boolean;
 };
 
-export type PickerSearch = { label: string; value: string; onChangeText: (text: string) => void };
-
 export interface Picker<Value extends string | null = string | null> {
 	title: string;
 	options: readonly PickerOption<Value>[];
 	isMultiple?: boolean;
 	addAction?: Action;
-	search?: PickerSearch;
+	search?: { label: string; onChangeText: (text: string) => void };
 	emptyMessage?: string;
 	onSelect(value: Value): void;
 	onEndReached?(): void;

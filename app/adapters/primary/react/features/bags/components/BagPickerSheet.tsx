@@ -3,7 +3,7 @@ import type { PickerOption } from "@/app/adapters/primary/react/ui/picker/picker
 import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 
 import { describeBagOption } from "../bagText";
-import { useBagPicker } from "../viewModels/useBagPicker";
+import { type BagPickerPurpose, useBagPicker } from "../viewModels/useBagPicker";
 
 interface BagPickerSheetProps {
 	isOpen: boolean;
@@ -11,8 +11,7 @@ interface BagPickerSheetProps {
 	selectedId: string | null | undefined;
 	/** Null is "All bags", which only a filter offers. */
 	onSelect: (bagId: string | null) => void;
-	/** A shot offers open and unopened bags. A filter offers open and completed bags. */
-	purpose: "shot" | "filter";
+	purpose: BagPickerPurpose;
 	onAdd?: () => void;
 }
 
@@ -34,8 +33,8 @@ export function BagPickerSheet(props: BagPickerSheetProps) {
 function BagPicker({ onClose, selectedId, onSelect, purpose, onAdd }: BagPickerSheetProps) {
 	const today = useToday();
 	const isFilter = purpose === "filter";
-	const picker = useBagPicker(isFilter ? "completed" : "unopened");
-	const search = { label: "Search bags", value: picker.searchQuery, onChangeText: picker.setSearchQuery };
+	const picker = useBagPicker(purpose);
+	const search = { label: "Search bags", onChangeText: picker.setSearchQuery };
 
 	const options: PickerOption<string | null>[] = picker.bags.map((bag) => ({
 		value: bag.id,

@@ -63,7 +63,7 @@ function CurrencySheet({ selectedCode, ...sheetProps }: CurrencySheetProps) {
 			isOpen
 			title="Currency"
 			options={options}
-			search={{ label: "Search currencies", value: searchQuery, onChangeText: setSearchQuery }}
+			search={{ label: "Search currencies", onChangeText: setSearchQuery }}
 			emptyMessage="No currency matches. Try its code or its country."
 			{...sheetProps}
 		/>

@@ -65,9 +65,7 @@ export function BagsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 				</>
 			}
 		>
-			{isSearching && (
-				<SearchField autoFocus label="Search bags" value={searchText} onChangeText={setSearchText} />
-			)}
+			{isSearching && <SearchField autoFocus label="Search bags" onChangeText={setSearchText} />}
 			{status !== "completed" && query.data?.[0]?.shotCount === 0 && <FirstShotBanner />}
 			<SegmentedControl label="Bag status" options={segments} value={status} onChange={selectStatus} />
 			{status !== "completed" && !isSearching && <CoffeeAtHomeLine />}

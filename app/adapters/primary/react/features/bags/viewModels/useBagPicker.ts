@@ -3,28 +3,36 @@ import { useState } from "react";
 import { useIsJournalIncomplete } from "@/app/adapters/primary/react/features/sync/viewModels/useFirstSyncStatus";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
 import { bagQueries } from "@/app/core/bags/bags.queries";
+import type { BagStatus } from "@/contract/bag";
 
 const MAX_BAG_COUNT_WITHOUT_SEARCH = 7;
 
-/** Lists the open bags, followed by the bags with `secondStatus`. */
-export function useBagPicker(secondStatus: "unopened" | "completed") {
-	const [searchQuery, setSearchQuery] = useState("");
-	const countsQuery = bagQueries.useCountBagsByStatusQuery();
-	const openQuery = bagQueries.useListBagsInfiniteQuery({ status: "open", searchQuery });
-	const secondQuery = bagQueries.useListBagsInfiniteQuery({ status: secondStatus, searchQuery });
-	const { items: openBags = [], loadNextPage: loadOpenPage } = usePagedItems(openQuery);
-	const { items: secondBags = [], loadNextPage: loadSecondPage } = usePagedItems(secondQuery);
+export type BagPickerPurpose = "shot" | "filter";
 
-	const queries = [countsQuery, openQuery, secondQuery];
-	const bagCount = countsQuery.data ? countsQuery.data.open + countsQuery.data[secondStatus] : 0;
+const STATUSES: Record<BagPickerPurpose, BagStatus[]> = {
+	shot: ["open", "unopened"],
+	filter: ["open", "completed"],
+};
+
+export function prefetchBagPicker(purpose: BagPickerPurpose) {
+	const filter = { statuses: STATUSES[purpose], searchQuery: "" };
+	return bagQueries.endpoints.listBagOptions.initiate(filter, { subscribe: false });
+}
+
+export function useBagPicker(purpose: BagPickerPurpose) {
+	// Null until the user types. From then on, few results must not remove the search field.
+	const [typedQuery, setSearchQuery] = useState<string | null>(null);
+	const searchQuery = typedQuery ?? "";
+	const query = bagQueries.useListBagOptionsInfiniteQuery({ statuses: STATUSES[purpose], searchQuery });
+	const { items: bags = [], loadNextPage } = usePagedItems(query);
 
 	return {
-		isLoading: queries.some((query) => query.isLoading),
-		hasError: queries.some((query) => query.isError),
+		isLoading: query.isLoading,
+		hasError: query.isError,
 		isJournalIncomplete: useIsJournalIncomplete(),
-		bags: openQuery.hasNextPage ? openBags : [...openBags, ...secondBags],
-		loadNextPage: openQuery.hasNextPage ? loadOpenPage : loadSecondPage,
-		isSearchable: bagCount > MAX_BAG_COUNT_WITHOUT_SEARCH || searchQuery !== "",
+		bags,
+		loadNextPage,
+		isSearchable: bags.length > MAX_BAG_COUNT_WITHOUT_SEARCH || typedQuery !== null,
 		searchQuery,
 		setSearchQuery,
 	};

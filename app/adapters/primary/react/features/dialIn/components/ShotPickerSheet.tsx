@@ -39,7 +39,7 @@ export function ShotPickerSheet({ selectedShot, onSelect, onClose }: ShotPickerS
 			}))}
 			onSelect={onSelect}
 			onEndReached={picker.loadNextPage}
-			search={{ label: "Search all shots", value: picker.searchQuery, onChangeText: picker.setSearchQuery }}
+			search={{ label: "Search all shots", onChangeText: picker.setSearchQuery }}
 			emptyMessage={picker.hasError ? "Your shots couldn’t be loaded." : "No shots match."}
 		/>
 	);

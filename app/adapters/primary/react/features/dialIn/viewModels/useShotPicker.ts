@@ -13,7 +13,6 @@ export function useShotPicker(bagId: string | undefined) {
 		loadNextPage,
 		isLoading: query.isLoading,
 		hasError: query.isError,
-		searchQuery,
 		setSearchQuery,
 	};
 }

@@ -4,10 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { PhotoImage } from "@/app/adapters/primary/react/features/photos/components/PhotoImage";
 import { SyncStatusPill } from "@/app/adapters/primary/react/features/sync/components/SyncStatusPill";
 import { CompassDot } from "@/app/adapters/primary/react/features/taste/components/CompassDot";
+import { NO_BREAK_SPACE } from "@/app/adapters/primary/react/format/spaces";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Icon } from "@/app/adapters/primary/react/ui/Icon";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { combineSyncStatuses } from "@/app/core/sync/combineSyncStatuses";
 import { formatCompassLabel, getCompassPoint } from "@/contract/compass";
@@ -17,6 +19,8 @@ import { formatRatio } from "@/contract/ratio";
 import { formatRating } from "../formatRating";
 import { useOpenShot } from "../viewModels/useOpenShot";
 import { ExcerptText } from "./ExcerptText";
+
+const FIGURE_GAP = "  ";
 
 interface ShotRowProps {
 	shot: Shot;
@@ -64,14 +68,18 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 						{title}
 					</Text>
 				)}
-				<View style={styles.recipeLine}>
-					<Text variant="label">{weights}</Text>
+				<Text variant="label">
+					{weights + FIGURE_GAP}
 					<Text variant="label" tone="crema">
 						{ratio}
 					</Text>
-					<Text variant="label">{time}</Text>
-					{isRejected && <SyncStatusPill syncStatus="error" />}
-				</View>
+					{FIGURE_GAP + time.replace(" ", NO_BREAK_SPACE)}
+				</Text>
+				{isRejected && (
+					<WrapRow>
+						<SyncStatusPill syncStatus="error" />
+					</WrapRow>
+				)}
 				<View style={styles.captionLine}>
 					<Text variant="caption" tone="faint" numberOfLines={2} style={styles.caption}>
 						{caption}
@@ -97,7 +105,6 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: spacing.gap, padding: spacing.gap },
 	texts: { flex: 1, gap: 1 },
-	recipeLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
 	captionLine: { flexDirection: "row", alignItems: "center", gap: 2 },
 	caption: { flexShrink: 1, marginRight: spacing.xs },
 	thumbnail: { width: 48, height: 48, borderRadius: radii.small },

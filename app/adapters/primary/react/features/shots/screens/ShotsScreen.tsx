@@ -41,12 +41,17 @@ export function ShotsScreen() {
 		onPress: () =>
 			navigation.navigate("ShotForm", { preferredBagId: filter.bagId ?? chosenBagId ?? undefined }),
 	};
-	const showAllAction = { label: "Show all shots", onPress: clearFilter };
+	const showAllAction = { label: "Show all shots", onPress: showAllShots };
 	const filterChips = <ShotFilterChips filter={filter} onChange={updateFilter} />;
 
 	function toggleSearch() {
-		if (filter.searchQuery) setSearchQuery(undefined);
+		if (isSearchOpen) void setSearchQuery("");
 		setIsSearchOpen(!isSearchOpen);
+	}
+
+	function showAllShots() {
+		setIsSearchOpen(false);
+		void clearFilter();
 	}
 
 	function renderShots() {
@@ -111,7 +116,6 @@ export function ShotsScreen() {
 					label="Search shots"
 					placeholder="Bags, descriptors and notes"
 					maxLength={TEXT_LIMITS.name}
-					value={filter.searchQuery ?? ""}
 					onChangeText={setSearchQuery}
 				/>
 			)}

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 
 import { prefetchBagsTab } from "@/app/adapters/primary/react/features/bags/viewModels/prefetchBagsTab";
+import { prefetchBagPicker } from "@/app/adapters/primary/react/features/bags/viewModels/useBagPicker";
 import { prefetchEquipmentTab } from "@/app/adapters/primary/react/features/equipment/viewModels/prefetchEquipmentTab";
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { selectSession } from "@/app/core/account/account.selector";
@@ -8,6 +9,7 @@ import type { AppThunk } from "@/app/store/types";
 
 function prefetchTab(tabName: string): AppThunk {
 	return (dispatch) => {
+		if (tabName === "Shots") void dispatch(prefetchBagPicker("filter"));
 		if (tabName === "Bags") void dispatch(prefetchBagsTab());
 		if (tabName === "Equipment") dispatch(prefetchEquipmentTab());
 	};

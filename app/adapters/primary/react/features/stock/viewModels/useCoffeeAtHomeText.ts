@@ -1,9 +1,8 @@
+import { NO_BREAK_SPACE } from "@/app/adapters/primary/react/format/spaces";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { stockQueries } from "@/app/core/stock/stock.queries";
 
 import { formatCoffeeAtHome } from "../stockText";
-
-const NO_BREAK_SPACE = "\u00a0";
 
 /** Null when no coffee is at home. A blank line while it loads, so that the result does not move the list. */
 export function useCoffeeAtHomeText(): string | null {

@@ -47,10 +47,11 @@ export function DeletedRecordsSection({
 					return (
 						<PickerOptionRow
 							key={key}
+							value={key}
 							{...describeRecord(record, plan)}
 							isMultiple
 							isSelected={selectedKeys.has(key)}
-							onPress={() => toggleKey(key)}
+							onSelect={() => toggleKey(key)}
 						/>
 					);
 				})}

@@ -9,7 +9,7 @@ it("keeps a search that has text when the bag count falls below eight", async ()
 	const app = await startTestApp();
 	for (let index = 0; index < 7; index++) await addBag(app, { name: "Spare bag" });
 	const bagId = await addBag(app, { name: "Huila" });
-	const { result } = renderHook(() => useBagPicker("unopened"), {
+	const { result } = renderHook(() => useBagPicker("shot"), {
 		wrapper: ({ children }) => <Provider store={app.store}>{children}</Provider>,
 	});
 	act(() => result.current.setSearchQuery("huila"));

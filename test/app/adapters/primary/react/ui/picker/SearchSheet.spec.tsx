@@ -19,7 +19,7 @@ function BagScreen() {
 				isOpen={isOpen}
 				title="Choose a bag"
 				options={[{ value: "Guji", title: "Guji" }]}
-				search={{ label: "Search bags", value: "", onChangeText: () => undefined }}
+				search={{ label: "Search bags", onChangeText: () => undefined }}
 				onSelect={(name) => setBagName(name)}
 				onClose={() => setIsOpen(false)}
 			/>

@@ -8,7 +8,7 @@ import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Chip } from "@/app/adapters/primary/react/ui/Chip";
 import type { ShotFilter } from "@/app/core/shots/shots.gateway";
 
-import { useFilterLabels } from "../../viewModels/useShotList";
+import { useFilterChips } from "../../viewModels/useFilterChips";
 
 interface ShotFilterChipsProps {
 	filter: ShotFilter;
@@ -16,7 +16,7 @@ interface ShotFilterChipsProps {
 }
 
 export function ShotFilterChips({ filter, onChange }: ShotFilterChipsProps) {
-	const { bagLabel, setupLabel } = useFilterLabels(filter);
+	const { bagLabel, setupLabel, prefetchBags } = useFilterChips(filter);
 	const [openPicker, setOpenPicker] = useState<"bag" | "setup" | null>(null);
 	const closePicker = () => setOpenPicker(null);
 	return (
@@ -26,6 +26,7 @@ export function ShotFilterChips({ filter, onChange }: ShotFilterChipsProps) {
 				label={bagLabel}
 				aria-label={`Filter by bag: ${bagLabel}`}
 				isSelected={filter.bagId !== undefined}
+				onPressIn={prefetchBags}
 				onPress={() => setOpenPicker("bag")}
 			/>
 			<Chip

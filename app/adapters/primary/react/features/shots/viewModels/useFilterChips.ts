@@ -1,0 +1,18 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
+
+import { prefetchBagPicker } from "@/app/adapters/primary/react/features/bags/viewModels/useBagPicker";
+import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { bagQueries } from "@/app/core/bags/bags.queries";
+import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
+import type { ShotFilter } from "@/app/core/shots/shots.gateway";
+
+export function useFilterChips({ bagId, setupId }: ShotFilter) {
+	const dispatch = useAppDispatch();
+	const { currentData: bag } = bagQueries.useFindBagQuery(bagId ?? skipToken);
+	const { data: setups } = equipmentQueries.useListSetupsQuery(setupId ? undefined : skipToken);
+	return {
+		bagLabel: bagId ? (bag?.name ?? "One bag") : "All bags",
+		setupLabel: setupId ? (setups?.find(({ id }) => id === setupId)?.name ?? "One setup") : "All setups",
+		prefetchBags: () => void dispatch(prefetchBagPicker("filter")),
+	};
+}
