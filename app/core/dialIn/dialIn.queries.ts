@@ -23,7 +23,11 @@ export const dialInQueries = queryApi.injectEndpoints({
 	endpoints: (build) => ({
 		findShotSuggestion: build.query<Suggestion | null, string>({
 			queryFn: createQueryFn(async (gateways, scope, shotId) => {
-				const shot = await gateways.shots.findShot(scope, shotId);
+				// The equipment is cached for `readAdvice`, which saves it a statement.
+				const [shot] = await Promise.all([
+					gateways.shots.findShot(scope, shotId),
+					gateways.equipment.listUsedEquipment(scope),
+				]);
 				return shot && readAdvice(gateways, scope, shot);
 			}),
 			providesTags: HISTORY_TABLES,
@@ -71,17 +75,19 @@ export const dialInQueries = queryApi.injectEndpoints({
 			providesTags: HISTORY_TABLES,
 		}),
 		/** The shot before `shotId` in its bag, else the bag's latest other shot. */
-		findComparisonShotId: build.query<string | null, string>({
+		findComparisonShot: build.query<Shot | null, string>({
 			queryFn: createQueryFn(async ({ shots }, scope, shotId) => {
 				const shot = await shots.findShot(scope, shotId);
 				if (!shot) return null;
 				const filter = { bagId: shot.bag_id };
 				const cursor = { sortValue: shot.pulled_at, id: shot.id };
-				const earlierPage = await shots.listShots(scope, filter, { cursor, limit: 1 });
-				const latestPage = await shots.listShots(scope, filter, LATEST_SHOT_PAGE);
-				return [...earlierPage.items, ...latestPage.items].find(({ id }) => id !== shotId)?.id ?? null;
+				const pages = await Promise.all([
+					shots.listShots(scope, filter, { cursor, limit: 1 }),
+					shots.listShots(scope, filter, LATEST_SHOT_PAGE),
+				]);
+				return pages.flatMap(({ items }) => items).find(({ id }) => id !== shotId) ?? null;
 			}),
-			providesTags: ["shots"],
+			providesTags: ["shots", "bags"],
 		}),
 	}),
 });

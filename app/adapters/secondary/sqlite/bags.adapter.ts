@@ -132,14 +132,14 @@ export function createBagAdapter(database: AccountDatabase): BagGateway {
 		},
 
 		async findTopRatedShotId({ accountId, teamId }, bagId, authorId) {
-			const [row] = await database.executeSql<{ id: string }>(
-				accountId,
-				sql`
-					SELECT id FROM live_shots
+			const [row] = await database.selectRows<{ id: string }>(accountId, {
+				columns: { id: sql`id` },
+				clauses: sql`
+					FROM live_shots
 					WHERE bag_id = ${bagId} AND team_id = ${teamId} AND fields ->> '$.rating' IS NOT NULL
 						AND ${authorId ? sql`+(fields ->> '$.author_id') = ${authorId}` : sql`TRUE`}
 					ORDER BY fields ->> '$.rating' DESC, sort_value DESC LIMIT 1`,
-			);
+			});
 			return row?.id ?? null;
 		},
 	};

@@ -12,3 +12,12 @@ export function startTimer(callback: () => void, delayMs: number): AppThunk<() =
 export function waitForIdle(): AppThunk<Promise<void>> {
 	return (_dispatch, _getState, { clock }) => clock.waitForIdle();
 }
+
+/** Settles with `promise`, or resolves after `timeoutMs` if that is sooner. */
+export function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): AppThunk<Promise<void>> {
+	return (_dispatch, _getState, { clock }) =>
+		new Promise((resolve, reject) => {
+			const cancelTimer = clock.startTimer(resolve, timeoutMs);
+			promise.finally(cancelTimer).then(() => resolve(), reject);
+		});
+}

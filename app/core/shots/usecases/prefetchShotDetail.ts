@@ -1,17 +1,28 @@
 import { bagQueries } from "@/app/core/bags/bags.queries";
 import { dialInQueries } from "@/app/core/dialIn/dialIn.queries";
+import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
+import { preferenceQueries } from "@/app/core/preferences/preferences.queries";
 import type { AppThunk } from "@/app/store/types";
 
 import { shotQueries } from "../shots.queries";
 
-const PREFETCH_OPTIONS = { subscribe: false, forceRefetch: true };
+const PREFETCH_OPTIONS = { subscribe: false };
+const REFETCH_OPTIONS = { subscribe: false, forceRefetch: true };
 
-/** Starts the reads of Shot detail together. Resolves once the shot is cached, and never rejects. */
-export function prefetchShotDetail(shotId: string, bagId: string): AppThunk<Promise<void>> {
-	return async (dispatch) => {
-		const shotRequest = dispatch(shotQueries.endpoints.findShot.initiate(shotId, PREFETCH_OPTIONS));
-		void dispatch(bagQueries.endpoints.findBag.initiate(bagId, { subscribe: false }));
-		void dispatch(dialInQueries.endpoints.findShotSuggestion.initiate(shotId, PREFETCH_OPTIONS));
-		await shotRequest;
-	};
+interface ShotDetailRequests {
+	summary: Promise<unknown>;
+	advice: Promise<unknown>;
+}
+
+/** Starts the reads of Shot detail together. Neither request rejects. */
+export function prefetchShotDetail(shotId: string, bagId: string): AppThunk<ShotDetailRequests> {
+	return (dispatch) => ({
+		summary: Promise.all([
+			dispatch(shotQueries.endpoints.findShot.initiate(shotId, REFETCH_OPTIONS)),
+			dispatch(bagQueries.endpoints.findBag.initiate(bagId, PREFETCH_OPTIONS)),
+			dispatch(equipmentQueries.endpoints.listSetups.initiate(undefined, PREFETCH_OPTIONS)),
+			dispatch(preferenceQueries.endpoints.readTemperatureUnit.initiate(undefined, PREFETCH_OPTIONS)),
+		]),
+		advice: dispatch(dialInQueries.endpoints.findShotSuggestion.initiate(shotId, REFETCH_OPTIONS)),
+	});
 }

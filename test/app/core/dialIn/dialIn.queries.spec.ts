@@ -7,8 +7,7 @@ import { explainQuery } from "@/test/support/app/queryPlans";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { buildCalibrationShots, type ShotOverrides, TASTES } from "@/test/support/dialInShots";
 
-const { findShotSuggestion, findFormSuggestion, getBagDialIn, findComparisonShotId } =
-	dialInQueries.endpoints;
+const { findShotSuggestion, findFormSuggestion, getBagDialIn, findComparisonShot } = dialInQueries.endpoints;
 
 let app: TestApp;
 let bagId: string;
@@ -220,7 +219,9 @@ it("compares a shot with the one before it in its bag", async () => {
 	await addShotOfNewBag({});
 	const shotId = await addNextShot();
 	await addNextShot();
-	expect(await app.store.dispatch(findComparisonShotId.initiate(shotId)).unwrap()).toBe(previousId);
+	expect(await app.store.dispatch(findComparisonShot.initiate(shotId)).unwrap()).toMatchObject({
+		id: previousId,
+	});
 });
 
 it("reads the bags for a starting recipe through indexes", async () => {

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { useShotEditor } from "@/app/adapters/primary/react/features/shots/viewModels/useShotEditor";
 import { PortionInput } from "@/app/adapters/primary/react/features/stock/components/PortionInput";
 import { DrinkInput } from "@/app/adapters/primary/react/features/shots/components/form/DrinkInput";
 import { GrindInput } from "@/app/adapters/primary/react/features/shots/components/form/GrindInput";
@@ -21,15 +22,15 @@ import { EstimatedYieldBanner } from "./EstimatedYieldBanner";
 
 /** The figures of a shot that has just been timed, ready to correct and save. */
 export function BrewResult({ entry: { draft, showView } }: { entry: ShotEntry }) {
-	const form = useShotForm(draft);
-	const { editor } = form;
+	const editor = useShotEditor(draft);
+	const form = useShotForm(editor);
 	const { bag } = useBagAndSetup(draft.values);
 	const allFieldsAction = { label: "Details", onPress: () => showView("form", editor.getDraft()) };
 	return (
 		<FormScreen
 			title={bag?.name}
 			leading="close"
-			submitCount={form.submitCount}
+			submitCount={editor.form.formState.submitCount}
 			footer={<ShotFormFooter form={form} secondaryAction={allFieldsAction} />}
 		>
 			<SectionHeading

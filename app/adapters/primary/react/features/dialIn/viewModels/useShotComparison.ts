@@ -22,9 +22,8 @@ export function useShotComparison(shotId: string) {
 	const [selectedLeftId, selectLeftShot] = useState<string>();
 	const [rightId, selectRightShot] = useState(shotId);
 
-	const defaultLeftQuery = dialInQueries.useFindComparisonShotIdQuery(shotId);
-	const leftId = selectedLeftId ?? defaultLeftQuery.data;
-	const leftQuery = shotQueries.useFindShotQuery(leftId ?? skipToken);
+	const defaultLeftQuery = dialInQueries.useFindComparisonShotQuery(shotId);
+	const leftQuery = shotQueries.useFindShotQuery(selectedLeftId ?? skipToken);
 	const rightQuery = shotQueries.useFindShotQuery(rightId);
 	const setupsQuery = equipmentQueries.useListSetupsQuery();
 	const equipmentQuery = equipmentQueries.useListEquipmentQuery();
@@ -32,7 +31,7 @@ export function useShotComparison(shotId: string) {
 		(query) => query.isError,
 	);
 
-	const left = leftId === null ? null : leftQuery.data;
+	const left = leftQuery.data === undefined ? defaultLeftQuery.data : leftQuery.data;
 	const right = rightQuery.data;
 	const setups = setupsQuery.data;
 	const equipment = equipmentQuery.data;

@@ -1,5 +1,3 @@
-import { StyleSheet, View } from "react-native";
-
 import { CompleteBagPrompt } from "@/app/adapters/primary/react/features/bags/components/CompleteBagPrompt";
 import { useBag } from "@/app/adapters/primary/react/features/bags/viewModels/useBag";
 import { ShotCurveCard } from "@/app/adapters/primary/react/features/curves/components/ShotCurveCard";
@@ -11,7 +9,6 @@ import { DeletedRecordState } from "@/app/adapters/primary/react/features/record
 import { TasteQuestionCard } from "@/app/adapters/primary/react/features/taste/components/TasteQuestionCard";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
-import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { DeferredContent } from "@/app/adapters/primary/react/ui/DeferredContent";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
@@ -38,15 +35,16 @@ export function ShotDetailScreen({ route }: ScreenProps<"ShotDetail">) {
 	);
 }
 
-/** Mounts while the bag loads, but stays invisible, because its roaster and age change the summary's height. */
+/** Waits for the bag, because its roaster and age change the summary's height. */
 function ShotDetail({ shot }: { shot: Shot }) {
 	const { bag, isLoading: isBagLoading } = useBag(shot.bag_id);
+	if (isBagLoading) return null;
 	return (
-		<View collapsable={false} style={[styles.sections, isBagLoading && styles.invisible]}>
-			<ShotSummaryCard shot={shot} />
+		<>
+			<ShotSummaryCard shot={shot} bag={bag} />
 			<TasteQuestionCard shot={shot} />
 			<AdviceAndFollowingSections shot={shot} bag={bag} />
-		</View>
+		</>
 	);
 }
 
@@ -78,8 +76,3 @@ function AdviceAndFollowingSections({ shot, bag }: { shot: Shot; bag: Bag | null
 		</>
 	);
 }
-
-const styles = StyleSheet.create({
-	sections: { gap: spacing.gap },
-	invisible: { opacity: 0, pointerEvents: "none" },
-});

@@ -1,16 +1,19 @@
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { waitWithTimeout } from "@/app/core/device/usecases/clock";
 import type { Shot } from "@/app/core/shots/shots.gateway";
-import { shotQueries } from "@/app/core/shots/shots.queries";
 import { prefetchShotDetail } from "@/app/core/shots/usecases/prefetchShotDetail";
 
-/** Shot detail's first render has `shot`, while the database reads it again with its bag and advice. */
+/** Bounds the wait while a sync or an import occupies the database. */
+export const SHOT_READ_TIMEOUT_MS = 250;
+
+/** Reads Shot detail before opening it, so that it renders once and nothing moves during its transition. */
 export function useOpenShot(shot: Shot) {
 	const dispatch = useAppDispatch();
 	const navigation = useStackNavigation();
-	return function openShot() {
-		dispatch(shotQueries.util.upsertQueryEntries([{ endpointName: "findShot", arg: shot.id, value: shot }]));
-		void dispatch(prefetchShotDetail(shot.id, shot.bag_id));
-		navigation.navigate("ShotDetail", { shotId: shot.id });
+	return async function openShot() {
+		const { summary, advice } = dispatch(prefetchShotDetail(shot.id, shot.bag_id));
+		await dispatch(waitWithTimeout(Promise.all([summary, advice]), SHOT_READ_TIMEOUT_MS));
+		if (navigation.isFocused()) navigation.navigate("ShotDetail", { shotId: shot.id });
 	};
 }

@@ -6,23 +6,22 @@ import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncActio
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { useDiscardGuard } from "@/app/adapters/primary/react/ui/useDiscardGuard";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
-import { hasUnsavedChanges, type ShotDraft } from "@/app/core/shots/shotDraft";
+import { hasUnsavedChanges } from "@/app/core/shots/shotDraft";
 import { prefetchShotDetail } from "@/app/core/shots/usecases/prefetchShotDetail";
 import { saveShot } from "@/app/core/shots/usecases/saveShot";
 import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
 
 import { useDiscardDraft } from "./useDiscardDraft";
-import { useShotEditor } from "./useShotEditor";
+import type { ShotEditor } from "./useShotEditor";
 
 const SAVE_FAILURE_MESSAGE = "This shot couldn’t be saved. What you entered is still here, so try again.";
 
 /** The lifecycle of the shot form: it stores a draft on every change, until the shot is saved or discarded. */
-export function useShotForm(draft: ShotDraft) {
+export function useShotForm(editor: ShotEditor) {
 	const dispatch = useAppDispatch();
 	const navigation = useStackNavigation();
 	const discardStoredDraft = useDiscardDraft();
-	const editor = useShotEditor(draft);
-	const [isDirty, setIsDirty] = useState(() => hasUnsavedChanges(draft));
+	const [isDirty, setIsDirty] = useState(() => hasUnsavedChanges(editor.getDraft()));
 	// A change that arrives after Save or Discard must not store the draft again.
 	const isClosedRef = useRef(false);
 
@@ -52,7 +51,7 @@ export function useShotForm(draft: ShotDraft) {
 			// The database runs requests in order, so Shot detail's reads follow the write and precede every refresh.
 			await Promise.all([
 				dispatch(saveShot(editor.getDraft())),
-				dispatch(prefetchShotDetail(draft.shotId, bagId)),
+				dispatch(prefetchShotDetail(editor.shotId, bagId)).summary,
 			]);
 		} catch (error) {
 			isClosedRef.current = false;
@@ -60,7 +59,7 @@ export function useShotForm(draft: ShotDraft) {
 		}
 		Keyboard.dismiss();
 		guard.allowLeave();
-		navigation.popTo("ShotDetail", { shotId: draft.shotId });
+		navigation.popTo("ShotDetail", { shotId: editor.shotId });
 	}
 
 	const save = useAsyncAction(async () => {
@@ -75,7 +74,6 @@ export function useShotForm(draft: ShotDraft) {
 	return {
 		editor,
 		isDirty,
-		submitCount: editor.form.formState.submitCount,
 		submitForm: save.runAction,
 		isSaving: save.isRunning,
 		saveErrorMessage: save.errorMessage,

@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
+import { SHOT_READ_TIMEOUT_MS } from "@/app/adapters/primary/react/features/shots/viewModels/useOpenShot";
 import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
 import { addBag, addShot } from "@/test/support/app/journalActions";
 import { recordIdleCallbacks } from "@/test/support/app/recordIdleCallbacks";
@@ -38,6 +39,61 @@ it("offers all shots again when a search matches none", async () => {
 	await fillField("Search shots", "rhubarb");
 	await pressButton("Show all shots");
 	expect(await screen.findByTestId("shot-row")).toBeOnTheScreen();
+});
+
+it("closes the search with Show all shots", async () => {
+	await renderApp(app);
+	await pressButton("Search");
+	await fillField("Search shots", "rhubarb");
+	await pressButton("Show all shots");
+	await screen.findByTestId("shot-row");
+	expect(screen.queryByLabelText("Search shots")).not.toBeOnTheScreen();
+});
+
+it("shows a search's text while its rows load", async () => {
+	await renderApp(app);
+	await pressButton("Search");
+	jest.spyOn(app.gateways.shots, "listShots").mockReturnValue(new Promise(() => undefined));
+	await fillField("Search shots", "rhubarb");
+	expect(screen.getByLabelText("Search shots")).toHaveDisplayValue("rhubarb");
+});
+
+it("reports a failed search instead of showing the previous rows", async () => {
+	await renderApp(app);
+	await pressButton("Search");
+	app.sqliteDriver.failingStatement = /FROM live_shots record/;
+	await fillField("Search shots", "rhubarb");
+	expect(await screen.findByText("Your shots couldn’t be loaded")).toBeOnTheScreen();
+});
+
+describe("while a tapped shot's advice loads", () => {
+	let finishLoading: () => void;
+
+	beforeEach(async () => {
+		await renderApp(app);
+		const row = await screen.findByTestId("shot-row");
+		jest
+			.spyOn(app.gateways.dialIn, "listFreezeDates")
+			.mockReturnValue(new Promise((resolve) => (finishLoading = () => resolve([]))));
+		await fireEventAsync.press(row);
+		await act(flushBackgroundWork);
+	});
+
+	it("stays on the list", () => {
+		expect(screen.queryByLabelText("Shot summary")).not.toBeOnTheScreen();
+	});
+
+	it("opens the shot after the timeout", async () => {
+		await act(async () => app.device.clock.advanceTime(SHOT_READ_TIMEOUT_MS));
+		expect(await screen.findByLabelText("Shot summary")).toBeOnTheScreen();
+	});
+
+	it("does not open the shot over a screen that was opened meanwhile", async () => {
+		await fireEventAsync.press(screen.getByRole("tab", { name: "Bags" }));
+		finishLoading();
+		await act(flushBackgroundWork);
+		expect(screen.queryByLabelText("Shot summary")).not.toBeOnTheScreen();
+	});
 });
 
 it("keeps the latest filter when an earlier one loads after it", async () => {

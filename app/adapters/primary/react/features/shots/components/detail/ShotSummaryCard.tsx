@@ -5,9 +5,11 @@ import { SyncStatusPill } from "@/app/adapters/primary/react/features/sync/compo
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { typography } from "@/app/adapters/primary/react/theme/typography";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
+import { DeferredContent } from "@/app/adapters/primary/react/ui/DeferredContent";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { FigureRow } from "@/app/adapters/primary/react/ui/FigureRow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import type { Bag } from "@/app/core/bags/bags.gateway";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { combineSyncStatuses } from "@/app/core/sync/combineSyncStatuses";
 import { describeTds } from "@/contract/extractionYield";
@@ -17,8 +19,8 @@ import { buildShotFigures } from "../../buildShotFigures";
 import { getBagName } from "../../getBagName";
 import { useShotSummary } from "../../viewModels/useShotSummary";
 
-export function ShotSummaryCard({ shot }: { shot: Shot }) {
-	const { roaster, context } = useShotSummary(shot);
+export function ShotSummaryCard({ shot, bag }: { shot: Shot; bag: Bag | null | undefined }) {
+	const { roaster, context } = useShotSummary(shot, bag);
 	return (
 		<Card aria-label="Shot summary">
 			<View style={styles.header}>
@@ -27,7 +29,9 @@ export function ShotSummaryCard({ shot }: { shot: Shot }) {
 						{roaster}
 					</Eyebrow>
 					<SyncStatusPill syncStatus={combineSyncStatuses(shot, shot.photo, shot.curve)} />
-					<SharedPill shotId={shot.id} />
+					<DeferredContent>
+						<SharedPill shotId={shot.id} />
+					</DeferredContent>
 				</View>
 				<Text role="heading" variant="title">
 					{getBagName(shot)}

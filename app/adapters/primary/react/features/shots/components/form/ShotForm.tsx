@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import type { StackRoutes } from "@/app/adapters/primary/react/navigation/routes";
 import { DiscardSheet } from "@/app/adapters/primary/react/ui/DiscardSheet";
 import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
@@ -5,6 +7,7 @@ import type { OpenedShotForm } from "@/app/core/shots/usecases/openShotForm";
 
 import { useCreatedRecords } from "../../viewModels/useCreatedRecords";
 import type { ReopenForm } from "../../viewModels/useOpenedShotForm";
+import { type ShotEditor, useShotEditor } from "../../viewModels/useShotEditor";
 import type { ShotEntry } from "../../viewModels/useShotEntry";
 import { useShotForm } from "../../viewModels/useShotForm";
 import { FormDraftBanner } from "./FormDraftBanner";
@@ -18,10 +21,24 @@ export interface ShotFormProps extends Omit<OpenedShotForm, "draft"> {
 	onReopen: ReopenForm;
 }
 
-export function ShotForm({ entry, title, isRestored, offeredDraft, params, onReopen }: ShotFormProps) {
+/** react-hook-form renders its caller again after mounting, which the memoized content skips. */
+export function ShotForm(props: ShotFormProps) {
+	const editor = useShotEditor(props.entry.draft);
+	return <ShotFormContent {...props} editor={editor} submitCount={editor.form.formState.submitCount} />;
+}
+
+const ShotFormContent = memo(function ShotFormContent({
+	editor,
+	submitCount,
+	entry,
+	title,
+	isRestored,
+	offeredDraft,
+	params,
+	onReopen,
+}: ShotFormProps & { editor: ShotEditor; submitCount: number }) {
 	const { draft } = entry;
-	const form = useShotForm(draft);
-	const { editor } = form;
+	const form = useShotForm(editor);
 	useCreatedRecords(editor, params);
 
 	const replaceForm: ReopenForm = async (changes) => {
@@ -42,7 +59,7 @@ export function ShotForm({ entry, title, isRestored, offeredDraft, params, onReo
 	);
 
 	return (
-		<FormScreen title={title} leading="close" footer={footer} submitCount={form.submitCount}>
+		<FormScreen title={title} leading="close" footer={footer} submitCount={submitCount}>
 			{isRestored && (
 				<FormDraftBanner
 					draft={draft}
@@ -63,4 +80,4 @@ export function ShotForm({ entry, title, isRestored, offeredDraft, params, onReo
 			<DiscardSheet {...form.discardSheetProps} />
 		</FormScreen>
 	);
-}
+});
