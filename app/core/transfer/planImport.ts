@@ -17,9 +17,10 @@ import { matchShots } from "./plan/matchShots";
 import { matchStandaloneShots } from "./plan/matchStandaloneShots";
 import {
 	type BatchRecord,
-	findStoredStates,
+	createStateFinder,
 	type JournalLookup,
 	LOOKUP_CHUNK_SIZE,
+	type PlanContext,
 	STEP_LABEL,
 } from "./plan/plan.model";
 import { listDeletedRecords, listRestoredKeys, selectNewRecords } from "./plan/selectRecords";
@@ -51,15 +52,16 @@ export interface ImportPlan {
 }
 
 /** Lists the batch's records, parents first, under the ids by which the journal knows them. */
-async function matchRecords(batch: ImportBatch, lookup: JournalLookup, progress: ProgressTracker) {
+async function matchRecords(context: PlanContext) {
+	const { batch, lookup, progress } = context;
 	const journalBags = await lookup.listLiveBags();
 	const coffeeNamesByBagId = new Map(batch.records.bags.map(({ id, fields }) => [id, fields.name]));
 	for (const { id, name } of journalBags) coffeeNamesByBagId.set(id, name);
 
 	const matched = { ...batch.records, ...(await matchBags(batch.records, journalBags, progress)) };
-	matched.shots = await matchRenamedBags(matched.shots, { batch, journalBags, lookup, progress });
-	matched.shots = await matchShots(matched.shots, { batch, coffeeNamesByBagId, lookup, progress });
-	matched.shots = await matchStandaloneShots(matched.shots, lookup, progress);
+	matched.shots = await matchRenamedBags(matched.shots, { ...context, journalBags });
+	matched.shots = await matchShots(matched.shots, { ...context, coffeeNamesByBagId });
+	matched.shots = await matchStandaloneShots(matched.shots, context);
 	return { records: TABLE_NAMES.flatMap((table): BatchRecord[] => matched[table]), coffeeNamesByBagId };
 }
 
@@ -94,14 +96,15 @@ export async function planImport(
 	lookup: JournalLookup,
 	progress: ProgressTracker,
 ): Promise<ImportPlan> {
-	const { records, coffeeNamesByBagId } = await matchRecords(batch, lookup, progress);
+	const context = { batch, lookup, findStoredStates: createStateFinder(lookup, progress), progress };
+	const { records, coffeeNamesByBagId } = await matchRecords(context);
 	const batchKeys = [...records, ...batch.rejectedRows];
 	const parentKeys: RecordKey[] = [];
 	await progress.processItems(STEP_LABEL, records, (record) => parentKeys.push(...listParentKeys(record)));
-	const states = await findStoredStates([...batchKeys, ...parentKeys], lookup, progress);
+	const states = await context.findStoredStates([...batchKeys, ...parentKeys]);
 
 	const shots = records.filter((record) => record.table === "shots");
-	const correctedRows = await findCorrectedRows(shots, { batch, states, lookup, progress });
+	const correctedRows = await findCorrectedRows(shots, { ...context, states });
 	const correctedIds = new Set(correctedRows.map(({ id }) => id));
 	const includedRecords = records.filter(({ id }) => !correctedIds.has(id));
 

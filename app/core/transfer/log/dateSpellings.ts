@@ -26,6 +26,8 @@ const MONTHS_BY_ALIAS = new Map(
 	),
 );
 
+// Most cells are in this form, which has nothing to rewrite.
+const NUMERIC_DATE = /^[\d./-]*(?:\d[ T]\d\d?:\d\d(?::\d\d)?)?$/;
 const TIME_AND_SUFFIX = /^(.*?\d:\d\d(?::\d\d(?:[.,]\d+)?)?(?:\s?[ap]m\b)?)(.*)$/i;
 const DOTTED_MERIDIEM = /(\d\s?[ap])\.\s?m\b\.?/i;
 const YEAR_AFTER_TIME = /^(.*?) (\d{1,2}:\d\d.*) (\d{4})$/;
@@ -51,7 +53,7 @@ function splitAfterTime(cell: string): { text: string; suffix: string } {
 
 /** Returns the name of the time zone in `cell` if it has no fixed offset, as in "Europe/Berlin", and otherwise "". */
 export function readZoneName(cell: string): string {
-	if (cell.length > MAX_SPELLING_LENGTH) return "";
+	if (cell.length > MAX_SPELLING_LENGTH || NUMERIC_DATE.test(cell)) return "";
 	const { suffix } = splitAfterTime(cell);
 	return isZoneName(suffix) && !parseOffset(suffix) ? suffix : "";
 }
@@ -65,7 +67,7 @@ export function standardizeTime(cell: string): string {
 
 /** Rewrites a weekday, a month, a time zone and C's "Mar 3 07:41:10 2026" for `parseDateCell`. */
 export function standardizeDate(cell: string): string {
-	if (cell.length > MAX_SPELLING_LENGTH) return cell;
+	if (cell.length > MAX_SPELLING_LENGTH || NUMERIC_DATE.test(cell)) return cell;
 	const text = standardizeTime(cell)
 		.replace(TRAILING_WEEKDAY, "")
 		.replace(/\b1er\b/, "1")

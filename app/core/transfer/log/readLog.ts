@@ -32,6 +32,7 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 	const importedValues: OptionalValues[] = [];
 	const getDose = memoizeByCell(readDose);
 	const getYield = memoizeByCell(readYield);
+	const getGrind = memoizeByCell(normalizeGrind);
 	const getDuration = memoizeByCell(readDuration);
 
 	function computeYield(doseCell: string, ratioCell: string): number | null {
@@ -46,7 +47,7 @@ export async function readLog(log: Log, batch: ImportBatch, progress: ProgressTr
 		const doseCell = batch.applyFallback("dose", readCell(row, "dose"));
 		const grindCell = readCell(row, "grind");
 		return {
-			grind: batch.applyFallback("grind", log.isVerbatim ? grindCell : normalizeGrind(grindCell)),
+			grind: batch.applyFallback("grind", log.isVerbatim ? grindCell : getGrind(grindCell)),
 			bag_id: row.bagId ?? bags.resolveBagId(row),
 			portion_batch_id: row.portionBatchId,
 			pulled_at: dates.readPulledAt(dateCell, readCell(row, "timeOfDay"), rowIndex, values),

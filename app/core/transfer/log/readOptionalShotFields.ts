@@ -26,7 +26,10 @@ export function readOptionalShotFields(
 	ratingScale: number,
 	values: OptionalValues,
 ) {
-	const readEnteredCell = (field: LogField) => (NOT_ENTERED.test(readCell(field)) ? "" : readCell(field));
+	function readEnteredCell(field: LogField): string {
+		const cell = readCell(field);
+		return NOT_ENTERED.test(cell) ? "" : cell;
+	}
 	const parseTds = (cell: string) => parseSmallNumber(cell, "%");
 	const parseStars = (cell: string) => parseRating(cell, ratingScale);
 	return {

@@ -12,13 +12,7 @@ import { type CellReader, createCellReader } from "../log/log.model";
 import { buildDayFilters, listStoredShots } from "./listStoredShots";
 import { normalizeName } from "./matchBags";
 import { matchShiftedShots, SHIFTS_IN_MINUTES } from "./matchShiftedShots";
-import {
-	findStoredStates,
-	type JournalLookup,
-	type PlanContext,
-	type SheetShot,
-	STEP_LABEL,
-} from "./plan.model";
+import { type JournalLookup, type PlanContext, type SheetShot, STEP_LABEL } from "./plan.model";
 import { buildRecipeKey, hasTimeOfDay, RECIPE_FIELDS } from "./shotKeys";
 
 /** What a row states beside its recipe. It is compared on nothing else, since that would be a fallback. */
@@ -96,7 +90,7 @@ async function hasTimeZoneChanged(knownShot: SheetShot | undefined, lookup: Jour
 export async function matchShots(shots: SheetShot[], context: MatchContext): Promise<SheetShot[]> {
 	const { batch, coffeeNamesByBagId, lookup, progress } = context;
 	const sheetShots = shots.filter((shot) => shot.row.isMatchedByContent);
-	const states = await findStoredStates(sheetShots, lookup, progress);
+	const states = await context.findStoredStates(sheetShots);
 	const unknownShots = sheetShots.filter((shot) => !states.has(formatRecordKey(shot)));
 	if (unknownShots.length === 0) return shots;
 	const candidatesById = await listCandidates(unknownShots, context);

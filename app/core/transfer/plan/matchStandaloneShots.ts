@@ -1,15 +1,12 @@
 import { formatRecordKey } from "@/contract/records";
 
-import type { ImportRecord } from "../import.model";
-import type { ProgressTracker } from "../ProgressTracker";
-import { findStoredStates, type JournalLookup } from "./plan.model";
+import type { PlanContext, SheetShot } from "./plan.model";
 
 /** Gives a new shot its row's `standaloneShotId`, if the journal has that shot and no other row matches it. */
 export async function matchStandaloneShots(
-	shots: ImportRecord<"shots">[],
-	lookup: JournalLookup,
-	progress: ProgressTracker,
-): Promise<ImportRecord<"shots">[]> {
+	shots: SheetShot[],
+	{ findStoredStates }: PlanContext,
+): Promise<SheetShot[]> {
 	const keys = shots.flatMap(({ table, id, row: { standaloneShotId } }) =>
 		standaloneShotId
 			? [
@@ -19,7 +16,7 @@ export async function matchStandaloneShots(
 			: [],
 	);
 	if (keys.length === 0) return shots;
-	const states = await findStoredStates(keys, lookup, progress);
+	const states = await findStoredStates(keys);
 	const isStored = (id: string) => states.has(formatRecordKey({ table: "shots", id }));
 	const matchedIds = new Set(shots.map(({ id }) => id));
 	return shots.map((shot) => {

@@ -1,6 +1,6 @@
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
 import type { RecordVersion } from "@/contract/api/sync";
-import { formatRecordKey, indexByRecordKey, type RecordKey, type TableName } from "@/contract/records";
+import { formatRecordKey, type RecordKey, type TableName } from "@/contract/records";
 import { isImportTimestamp } from "@/contract/versions";
 
 import type { ImportBatch } from "../ImportBatch";
@@ -17,6 +17,7 @@ export type JournalLookup = Pick<
 export interface PlanContext {
 	batch: ImportBatch;
 	lookup: JournalLookup;
+	findStoredStates: ReturnType<typeof createStateFinder>;
 	progress: ProgressTracker;
 }
 
@@ -32,14 +33,23 @@ export function isUndone({ deleted_at, updated_at }: RecordVersion): boolean {
 	return deleted_at !== null && isImportTimestamp(updated_at);
 }
 
-export async function findStoredStates(keys: RecordKey[], lookup: JournalLookup, progress: ProgressTracker) {
+/** The returned function reads each key once. It resolves to the states of all the keys that it has been given. */
+export function createStateFinder(lookup: JournalLookup, progress: ProgressTracker) {
 	const states: StoredStates = new Map();
-	const distinctKeys = [...indexByRecordKey(keys).values()];
-	await progress.processChunks(STEP_LABEL, distinctKeys, LOOKUP_CHUNK_SIZE, async (chunk) => {
-		for (const record of await lookup.findRecords(chunk)) {
-			if (!isUndone(record))
-				states.set(formatRecordKey(record), record.deleted_at === null ? "live" : "deleted");
-		}
-	});
-	return states;
+	const readKeys = new Set<string>();
+	return async (keys: RecordKey[]): Promise<StoredStates> => {
+		const unreadKeys = keys.filter((key) => {
+			const formattedKey = formatRecordKey(key);
+			const isUnread = !readKeys.has(formattedKey);
+			readKeys.add(formattedKey);
+			return isUnread;
+		});
+		await progress.processChunks(STEP_LABEL, unreadKeys, LOOKUP_CHUNK_SIZE, async (chunk) => {
+			for (const record of await lookup.findRecords(chunk)) {
+				if (!isUndone(record))
+					states.set(formatRecordKey(record), record.deleted_at === null ? "live" : "deleted");
+			}
+		});
+		return states;
+	};
 }
