@@ -80,19 +80,10 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 						<SyncStatusPill syncStatus="error" />
 					</WrapRow>
 				)}
-				<View style={styles.captionLine}>
-					<Text variant="caption" tone="faint" numberOfLines={2} style={styles.caption}>
-						{caption}
-					</Text>
-					{rating !== null && (
-						<>
-							<Icon name="star" size={11} tone="crema" />
-							<Text variant="captionStrong" tone="crema">
-								{rating}
-							</Text>
-						</>
-					)}
-				</View>
+				<Text variant="caption" tone="faint">
+					{caption}
+					{rating !== null && <RatingText rating={rating} />}
+				</Text>
 				{excerpt && !isTitleMatch && <ExcerptText variant="detail" tone="soft" excerpt={excerpt} />}
 			</View>
 			{photo && (
@@ -102,10 +93,18 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 	);
 });
 
+const RatingText = memo(function RatingText({ rating }: { rating: number }) {
+	return (
+		<Text variant="captionStrong" tone="crema">
+			{FIGURE_GAP}
+			<Icon name="star" size={11} tone="crema" />
+			{NO_BREAK_SPACE + rating}
+		</Text>
+	);
+});
+
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: spacing.gap, padding: spacing.gap },
 	texts: { flex: 1, gap: 1 },
-	captionLine: { flexDirection: "row", alignItems: "center", gap: 2 },
-	caption: { flexShrink: 1, marginRight: spacing.xs },
 	thumbnail: { width: 48, height: 48, borderRadius: radii.small },
 });

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors } from "@/app/adapters/primary/react/theme/colors";
@@ -29,12 +30,20 @@ export function CompassDot({ point }: { point: CompassPoint | null }) {
 	}
 	return (
 		<View style={[styles.slot, styles.tile]}>
-			<View style={[styles.axis, styles.horizontalAxis]} />
-			<View style={[styles.axis, styles.verticalAxis]} />
+			<Axes />
 			<View style={[styles.dot, getDotStyle(point)]} />
 		</View>
 	);
 }
+
+const Axes = memo(function Axes() {
+	return (
+		<>
+			<View style={[styles.axis, styles.horizontalAxis]} />
+			<View style={[styles.axis, styles.verticalAxis]} />
+		</>
+	);
+});
 
 const styles = StyleSheet.create({
 	slot: { width: TILE_SIZE, height: TILE_SIZE, alignItems: "center", justifyContent: "center" },
