@@ -1,6 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
-import { memo, type ReactNode, useCallback, useEffect, useRef } from "react";
+import { isSameDay } from "date-fns/isSameDay";
+import { memo, type ReactNode, useCallback, useEffect, useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
@@ -24,6 +25,8 @@ import { ShotRow } from "../ShotRow";
 
 /** Points rendered beyond each edge of the viewport. */
 const DRAW_DISTANCE = 250;
+/** Fills a phone's screen. With more data, a new filter would render every recycled row before its first paint. */
+const FIRST_PAINT_ROW_COUNT = 7;
 
 interface ShotListProps {
 	/** Undefined while the first page loads, so that the list mounts during the wait. */
@@ -43,10 +46,8 @@ function getHeading(shot: Shot, previousShot: Shot | undefined, today: string): 
 		if (shot.excerpt.table === previousShot?.excerpt?.table) return null;
 		return shot.excerpt.table === "shots" ? "In descriptors and notes" : "From matching bags";
 	}
-	const date = getCalendarDate(shot.pulled_at);
-	return previousShot && getCalendarDate(previousShot.pulled_at) === date
-		? null
-		: formatDayHeading(date, today);
+	if (previousShot && isSameDay(previousShot.pulled_at, shot.pulled_at)) return null;
+	return formatDayHeading(getCalendarDate(shot.pulled_at), today);
 }
 
 export function ShotList({ shots, filter, header, filterChips, onEndReached }: ShotListProps) {
@@ -68,13 +69,14 @@ export function ShotList({ shots, filter, header, filterChips, onEndReached }: S
 		),
 		[shots, today],
 	);
+	const firstRows = useMemo(() => shots?.slice(0, FIRST_PAINT_ROW_COUNT), [shots]);
 	const firstHeading = shots?.[0] && getHeading(shots[0], undefined, today);
 
 	return (
 		<RecyclingList
 			ref={listRef}
 			testID="shot-list"
-			data={shots}
+			data={isFirstPagePainted ? shots : firstRows}
 			keyExtractor={(shot) => shot.id}
 			renderItem={renderItem}
 			drawDistance={isFirstPagePainted ? DRAW_DISTANCE : 0}
@@ -92,7 +94,7 @@ export function ShotList({ shots, filter, header, filterChips, onEndReached }: S
 				</View>
 			}
 			ListEmptyComponent={LoadingState}
-			onEndReached={onEndReached}
+			onEndReached={isFirstPagePainted ? onEndReached : undefined}
 			onEndReachedThreshold={2}
 			// The default would insert a new shot above the visible area.
 			maintainVisibleContentPosition={{ disabled: true }}
