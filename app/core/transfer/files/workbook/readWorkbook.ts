@@ -70,7 +70,8 @@ export async function readWorkbook(fileName: string, parts: ZipEntryFile[], prog
 	function takePart(path: string) {
 		const part = partsByPath.get(path.toLowerCase());
 		partsByPath.delete(path.toLowerCase());
-		return part;
+		// An error names the workbook, since the user does not know its parts.
+		return part && { ...part, name: fileName };
 	}
 	const visitPart: VisitPart = async (path, visitElement) => {
 		const part = takePart(path);

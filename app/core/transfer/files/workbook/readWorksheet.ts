@@ -1,9 +1,10 @@
 import { assertWithinLimit } from "../../importLimits";
 import type { ProgressTracker } from "../../ProgressTracker";
 import { DamagedFileError, type SourceFile } from "../sourceFile";
-import { formatDateCell, formatSerialDate } from "./cellFormats";
+import { formatIsoDate, formatSerialDate } from "./cellFormats";
 import { visitXmlElements, type XmlElement } from "./visitXmlElements";
 
+const SIGNIFICANT_DIGITS = 15;
 const LETTER_COUNT = 26;
 const FIRST_LETTER_CODE = "A".charCodeAt(0);
 const ESCAPED_CHARACTER = /_x([\da-f]{4})_/gi;
@@ -17,12 +18,15 @@ interface WorkbookContext {
 	isFrom1904: boolean;
 }
 
-/** Returns the part of a string that `element` holds. A phonetic guide is no part of it. */
-export function readTextRun({ name, text, parent }: XmlElement): string {
-	if (name !== "t" || parent?.name === "rPh") return "";
+function unescapeText(text: string): string {
 	return text.replace(ESCAPED_CHARACTER, (_escape, code: string) =>
 		String.fromCharCode(Number.parseInt(code, 16)),
 	);
+}
+
+/** Returns the part of a string that `element` holds. A phonetic guide is no part of it. */
+export function readTextRun({ name, text, parent }: XmlElement): string {
+	return name === "t" && parent?.name !== "rPh" ? unescapeText(text) : "";
 }
 
 /** Reads "B7" as row 7 and column 2. A number that `address` lacks is 0. */
@@ -44,26 +48,30 @@ function formatCell(
 		if (text === undefined) throw new DamagedFileError(workbook.fileName);
 		return text;
 	}
+	if (type === "str") return unescapeText(value);
 	if (type === "b") return String(value === "1" || value === "true");
 	if (type === "e") return "";
-	if (type === "d") return formatDateCell(value);
+	if (type === "d") return formatIsoDate(value);
 	const number = Number(value);
 	if (type !== "n" || Number.isNaN(number)) return value;
 	if (workbook.dateFlags[Number(style)]) return formatSerialDate(number, workbook.isFrom1904);
-	return String(Number.isInteger(number) ? number : Number(number.toPrecision(15)));
+	return String(value.length > SIGNIFICANT_DIGITS ? Number(number.toPrecision(SIGNIFICANT_DIGITS)) : number);
 }
 
 /** Returns the text of the cells that have a value. Each row is a sparse array. */
 export async function readWorksheet(file: SourceFile, workbook: WorkbookContext, progress: ProgressTracker) {
 	const cellsByRowNumber = new Map<number, (string | undefined)[]>();
 	let [previousRowNumber, columnNumber, rowCount, columnCount] = [0, 0, 0, 0];
-	let value = "";
+	let [storedValue, inlineText] = ["", ""];
 	// Every address is optional, and defaults to the one after the previous.
 	const getRowNumber = (row?: XmlElement) => Number(row?.attributes.r) || previousRowNumber + 1;
 
 	function addCell({ attributes, parent }: XmlElement) {
 		const address = parseAddress(attributes.r);
 		columnNumber = address.columnNumber || columnNumber + 1;
+		const value = inlineText || storedValue;
+		storedValue = "";
+		inlineText = "";
 		if (value === "") return;
 		const rowNumber = address.rowNumber || getRowNumber(parent);
 		// The header is not counted.
@@ -75,14 +83,13 @@ export async function readWorksheet(file: SourceFile, workbook: WorkbookContext,
 		const cells = cellsByRowNumber.get(rowNumber) ?? [];
 		cells[columnNumber - 1] = formatCell(value, attributes, workbook);
 		cellsByRowNumber.set(rowNumber, cells);
-		value = "";
 	}
 
 	await visitXmlElements(file, progress, (element) => {
-		if (element.name === "v") value = element.text;
+		if (element.name === "v") storedValue = element.text;
 		else if (element.name === "c") addCell(element);
 		else if (element.name === "row") [previousRowNumber, columnNumber] = [getRowNumber(element), 0];
-		else value += readTextRun(element);
+		else inlineText += readTextRun(element);
 	});
 	return { cellsByRowNumber, rowCount, columnCount };
 }

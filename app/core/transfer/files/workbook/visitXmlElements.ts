@@ -3,7 +3,7 @@ import { Parser } from "htmlparser2";
 
 import { assertWithinLimit } from "../../importLimits";
 import type { ProgressTracker } from "../../ProgressTracker";
-import { readText, type SourceFile } from "../sourceFile";
+import { DamagedFileError, readText, type SourceFile } from "../sourceFile";
 
 const RANGE_LENGTH = 8 * 1024;
 
@@ -46,5 +46,7 @@ export async function visitXmlElements(
 	await progress.processItems("Reading the file", range(0, xml.length, RANGE_LENGTH), (offset) =>
 		parser.write(xml.slice(offset, offset + RANGE_LENGTH)),
 	);
+	// The parser would close the open elements of a truncated file, and so shorten its last value.
+	if (depth > 0) throw new DamagedFileError(file.name);
 	parser.end();
 }
