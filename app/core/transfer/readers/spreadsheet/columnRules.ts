@@ -70,7 +70,7 @@ export const COLUMN_RULES: ColumnRule[] = [
 	{ field: "bagTastingNotes", patterns: [/^(bag|roaster( s)?)( tasting| flavou?r)? notes$/] },
 	{ field: "bagRating", patterns: [/^(bag|bean) rating$/] },
 	{ field: "firstDrip", patterns: [/\b(first|1st) dr[io]ps?\b/], acceptsCell: isShotDuration },
-	{ field: "tds", patterns: [/^(drink |beverage )?tds( %)?$/], acceptsCell: isTds },
+	{ field: "tds", patterns: [/^(drink |beverage )?tds( %)*$/], acceptsCell: isTds },
 	{
 		field: "date",
 		patterns: [
@@ -117,9 +117,9 @@ export const COLUMN_RULES: ColumnRule[] = [
 	{
 		field: "dose",
 		patterns: [
-			/^(\w+ |weight)?(in|input|rein)( ?(weight|mass|amount|wt))?( g| grams)?$/,
+			/^(\w+ |weight)?(in|input|rein)( ?(weight|mass|amount|wt))?( g| gr| grams?| oz)*$/,
 			/\b(coffee|beans?|grounds?|grinds?|dry) (weight|mass|amount|g|grams)\b|grams of (coffee|beans)/,
-			/^(coffee|beans|grounds|kaffee|bohnen|caff?e|koffie)( g)?$/,
+			/^(coffee|beans|grounds|kaffee|bohnen|caff?e|koffie)( g| gr| grams?| oz)*$/,
 		],
 		exclusion: /water|temp|flow|milk|dial/,
 		acceptsCell: isWeight,
@@ -131,7 +131,7 @@ export const COLUMN_RULES: ColumnRule[] = [
 			/(bezugs|lauf|extraktions|bruh)(zeit|dauer)|doorlooptijd/,
 			/^time (in )?(s|secs?|seconds)$|^(duration|seconds|secs?|sekunden|secondi|secondes|segundos|dauer|duree|duracion|durata|duur)\b/,
 			AMBIGUOUS_TIME_HEADER,
-			/\b(time|duration|seconds|secs?|zeit|tijd|tempo|tiempo|temps)\b/,
+			/\b(time|duration|seconds|secs?|zeit|tijd|tid|tempo|tiempo|temps)\b/,
 		],
 		exclusion: OTHER_DURATION_HEADER,
 		acceptsCell: isNumeric,

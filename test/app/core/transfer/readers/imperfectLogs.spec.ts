@@ -271,6 +271,22 @@ describe("a row of units below the header", () => {
 		expect((await previewFiles(app, file)).rejections).toEqual([]);
 	});
 
+	it.each([
+		["Weight in", "gr"],
+		["In (g)", "g"],
+		["Kaffee", "gram"],
+	])("leaves the header %s with the unit %s as the dose", async (header, unit) => {
+		const log = buildCsvFile(`${header},Yield,Time,Grind`, `${unit},g,s,`, "18,36,28,12");
+
+		expect((await previewFiles(app, log)).shots).toMatchObject([{ dose_g: 18 }]);
+	});
+
+	it("leaves the header Tid with the unit s as the time", async () => {
+		const log = buildCsvFile("Dose,Yield,Tid,Grind", "g,g,s,", "18,36,28,12");
+
+		expect((await previewFiles(app, log)).shots).toMatchObject([{ time_s: 28 }]);
+	});
+
 	it("applies to its columns", async () => {
 		expect(await previewFiles(app, file)).toMatchObject({
 			shots: [{ time_s: 30 }],
