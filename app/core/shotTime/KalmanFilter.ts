@@ -11,7 +11,7 @@ export interface State {
 export type Terms = readonly { state: State; weight: number }[];
 
 /** The estimate of `Terms`, and its covariance with each state. It is valid until the filter next changes. */
-export interface Sum extends Gaussian {
+interface Sum extends Gaussian {
 	readonly covariances: number[];
 }
 
@@ -31,8 +31,12 @@ export class KalmanFilter {
 		covariances[index] = (covariances[index] ?? 0) + variance;
 	}
 
+	estimateState({ index, mean, covariances }: State): Gaussian {
+		return { mean, variance: covariances[index] ?? 0 };
+	}
+
 	estimateSum(terms: Terms): Sum {
-		const covariances = this.states.map(() => 0);
+		const covariances = new Array<number>(this.states.length).fill(0);
 		for (const { state, weight } of terms) addScaledVector(covariances, state.covariances, weight);
 		const sum = { mean: 0, variance: 0, covariances };
 		for (const { state, weight } of terms) {

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 
-import { KalmanFilter, type State, type Sum, type Terms } from "./KalmanFilter";
+import { KalmanFilter, type State, type Terms } from "./KalmanFilter";
 import { convertToLogTime, USUAL_TIME_S } from "./logTime";
 import type { DialScale, ShotConditions } from "./shotTime.model";
 import type { Gaussian } from "./statistics";
@@ -88,12 +88,12 @@ export class TimeRegression {
 		return { mean, variance: variance + drift.bag + drift.grinder + this.noise.variance };
 	}
 
-	getSlope(): Sum {
-		return this.filter.estimateSum([{ state: this.slope, weight: 1 }]);
+	getSlope(): Gaussian {
+		return this.filter.estimateState(this.slope);
 	}
 
 	setSlope(slope: Gaussian): void {
-		this.filter.reviseSum(this.getSlope(), slope);
+		this.filter.reviseSum(this.filter.estimateSum([{ state: this.slope, weight: 1 }]), slope);
 	}
 
 	/**
