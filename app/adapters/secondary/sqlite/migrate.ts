@@ -40,7 +40,7 @@ const PAGE_SIZE_BYTES = 16_384;
 
 /** Applies every missing migration in one transaction, so a failure leaves the database as it was. */
 export async function migrateDatabase(connection: SqliteConnection, migrations: string[]): Promise<void> {
-	const [row] = await connection.getAllAsync<{ user_version: number }>("PRAGMA user_version", []);
+	const row = await connection.getFirstAsync<{ user_version: number }>("PRAGMA user_version", []);
 	const storedVersion = row?.user_version ?? 0;
 	if (storedVersion > migrations.length) {
 		throw new GatewayError(

@@ -4,6 +4,7 @@ export type SqlValue = string | number | null;
 export interface SqliteConnection {
 	execAsync(source: string): Promise<void>;
 	getAllAsync<Row>(source: string, parameters: SqlValue[]): Promise<Row[]>;
+	/** `source` must not write. */
 	getFirstAsync<Row>(source: string, parameters: SqlValue[]): Promise<Row | null>;
 	closeAsync(): Promise<void>;
 }
