@@ -4,6 +4,8 @@ import { findTermIndex, normalizeSearchText, splitSearchTerms } from "@/app/core
 
 // ISO 4217 lists metals and test codes under countries whose names start with "ZZ".
 const CURRENCIES = ISO_CURRENCIES.filter(({ countries }) => !countries[0]?.startsWith("Zz"));
+/** Funds and units of account, in which nothing is sold. */
+const ACCOUNTING_CODES = "BOV CHE CHW CLF COU MXV USN UYI UYW XDR XSU XUA".split(" ");
 const CURRENCIES_BY_CODE = new Map(CURRENCIES.map((currency) => [currency.code, currency]));
 
 const DOLLARS = ["USD", "CAD", "AUD", "NZD", "SGD", "HKD", "TWD"];
@@ -48,7 +50,7 @@ export function searchCurrencies(query: string, preferredCodes: string[]): { cod
 	const terms = splitSearchTerms(query);
 	const matches = CURRENCIES.filter(({ code, currency, countries }) => {
 		const text = normalizeSearchText([code, currency, ...countries].join(" "));
-		return terms.every((term) => findTermIndex(text, term) !== -1);
+		return !ACCOUNTING_CODES.includes(code) && terms.every((term) => findTermIndex(text, term) !== -1);
 	}).map(({ code, currency }) => ({ code, name: currency }));
 	return [
 		...matches.filter(({ code }) => preferredCodes.includes(code)),
