@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
+import type { TextInput } from "react-native";
 
 import { IconButton } from "./IconButton";
 import { TextField, type TextFieldProps } from "./TextField";
@@ -7,6 +8,7 @@ type SearchFieldProps = Omit<TextFieldProps, "value"> & { onChangeText: (text: s
 
 /** Holds its own text, so that a keystroke does not wait for its results. */
 export function SearchField({ onChangeText, ...props }: SearchFieldProps) {
+	const inputRef = useRef<TextInput>(null);
 	const [text, setText] = useState("");
 
 	function changeText(nextText: string) {
@@ -14,8 +16,14 @@ export function SearchField({ onChangeText, ...props }: SearchFieldProps) {
 		onChangeText(nextText);
 	}
 
+	function clearText() {
+		changeText("");
+		inputRef.current?.focus();
+	}
+
 	return (
 		<TextField
+			ref={inputRef}
 			isLabelHidden
 			icon="search"
 			placeholder={props.label}
@@ -31,7 +39,7 @@ export function SearchField({ onChangeText, ...props }: SearchFieldProps) {
 						tone="faint"
 						icon="close-circle"
 						label="Clear search"
-						onPress={() => changeText("")}
+						onPress={clearText}
 					/>
 				)
 			}

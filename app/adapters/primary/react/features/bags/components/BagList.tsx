@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useRef } from "react";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -28,7 +28,7 @@ export function BagList({ bags, onEndReached }: { bags: Bag[]; onEndReached: () 
 			// By default a new first row is inserted above the viewport.
 			maintainVisibleContentPosition={{ disabled: true }}
 			keyboardShouldPersistTaps="handled"
-			keyboardDismissMode="on-drag"
+			onScrollBeginDrag={Keyboard.dismiss}
 			showsVerticalScrollIndicator={false}
 			contentContainerStyle={styles.content}
 		/>

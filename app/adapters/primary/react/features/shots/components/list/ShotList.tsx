@@ -2,7 +2,7 @@ import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { isSameDay } from "date-fns/isSameDay";
 import { memo, type ReactNode, useCallback, useEffect, useMemo, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
 import {
@@ -98,7 +98,7 @@ export function ShotList({ shots, filter, header, filterChips, onEndReached }: S
 			onEndReachedThreshold={2}
 			// The default would insert a new shot above the visible area.
 			maintainVisibleContentPosition={{ disabled: true }}
-			keyboardDismissMode="on-drag"
+			onScrollBeginDrag={Keyboard.dismiss}
 			keyboardShouldPersistTaps="handled"
 			showsVerticalScrollIndicator={false}
 			contentContainerStyle={styles.content}
