@@ -13,8 +13,9 @@ import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 
 import { useHasOpenSheet } from "./SheetRegistryContext";
 
+export const SHEET_ANIMATION_MS = 220;
 // A duration alone would replace the library's decelerating curve with one that starts slowly.
-const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.exp) };
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.exp) };
 
 /** The look and behaviour that every sheet shares. */
 export function useSheetProps() {

@@ -1,10 +1,19 @@
 import BottomSheet from "@gorhom/bottom-sheet";
-import { createContext, use, useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
+import {
+	createContext,
+	use,
+	useCallback,
+	useEffect,
+	useEffectEvent,
+	useLayoutEffect,
+	useRef,
+	useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 
-import { ExitTouchBlocker, SheetContainer, useSheetProps } from "../sheetParts";
+import { ExitTouchBlocker, SHEET_ANIMATION_MS, SheetContainer, useSheetProps } from "../sheetParts";
 import type { Picker } from "./picker.model";
 import { PickerHeader } from "./PickerHeader";
 import { PickerList } from "./PickerList";
@@ -13,12 +22,9 @@ import { PickerList } from "./PickerList";
 const SNAP_POINTS = ["100%"];
 const OPEN_RETRY_INTERVAL_MS = 30;
 
-const ContentContext = createContext<{ picker: Picker | null; isOpening: boolean }>({
-	picker: null,
-	isOpening: true,
-});
+const PickerContext = createContext<Picker | null>(null);
 
-/** One element, fed by `ContentContext`, so that BottomSheet does not render again when its picker changes. */
+/** One element, fed by `PickerContext`, so that BottomSheet does not render again when its picker changes. */
 const CONTENT = <SheetContent />;
 
 interface SearchSheetProps {
@@ -34,13 +40,12 @@ export function SearchSheet({ picker, isOpen, onExit }: SearchSheetProps) {
 	const sheetProps = useSheetProps();
 	const sheetRef = useRef<BottomSheet>(null);
 	const hasMovedRef = useRef(false);
-	const [position, setPosition] = useState<"initial" | "expanded" | "closed">("initial");
+	const [isClosed, setIsClosed] = useState(false);
 	const isExiting = picker !== null && !isOpen;
 
 	// BottomSheet rebuilds its worklets when a callback changes.
 	const handleAnimate = useCallback(() => void (hasMovedRef.current = true), []);
-	const handleChange = useCallback((index: number) => index === 0 && setPosition("expanded"), []);
-	const handleClose = useCallback(() => setPosition("closed"), []);
+	const handleClose = useCallback(() => setIsClosed(true), []);
 
 	const finishExit = useEffectEvent(() => {
 		// A drag or a tap on the backdrop has closed it.
@@ -62,13 +67,13 @@ export function SearchSheet({ picker, isOpen, onExit }: SearchSheetProps) {
 	}, [isOpen]);
 
 	useLayoutEffect(() => {
-		if (position === "closed" || (isExiting && !hasMovedRef.current)) finishExit();
+		if (isClosed || (isExiting && !hasMovedRef.current)) finishExit();
 		else if (isExiting) sheetRef.current?.forceClose();
-	}, [isExiting, position]);
+	}, [isClosed, isExiting]);
 
 	return (
 		<SheetContainer isOpen={isOpen} isInvisible={picker === null}>
-			<ContentContext value={{ picker, isOpening: position === "initial" }}>
+			<PickerContext value={picker}>
 				<BottomSheet
 					{...sheetProps}
 					ref={sheetRef}
@@ -77,18 +82,27 @@ export function SearchSheet({ picker, isOpen, onExit }: SearchSheetProps) {
 					enableDynamicSizing={false}
 					enablePanDownToClose
 					onAnimate={handleAnimate}
-					onChange={handleChange}
 					onClose={handleClose}
 				>
 					{CONTENT}
 				</BottomSheet>
-			</ContentContext>
+			</PickerContext>
 		</SheetContainer>
 	);
 }
 
 function SheetContent() {
-	const { picker, isOpening } = use(ContentContext);
+	const picker = use(PickerContext);
+	const hasPicker = picker !== null;
+	const [isOpening, setIsOpening] = useState(true);
+
+	// BottomSheet reports no end of an animation that a touch interrupts.
+	useEffect(() => {
+		if (!hasPicker) return;
+		const timer = setTimeout(() => setIsOpening(false), SHEET_ANIMATION_MS);
+		return () => clearTimeout(timer);
+	}, [hasPicker]);
+
 	return (
 		<View
 			role={picker ? "dialog" : undefined}

@@ -16,27 +16,28 @@ import { SearchSheet } from "./SearchSheet";
 interface SheetState {
 	/** Each opening gets a new sheet, so that none inherits an interrupted animation or a scroll position. */
 	key: number;
-	status: "unmounted" | "preloadRequested" | "preloaded" | "open" | "exiting";
+	status: "unmounted" | "preloaded" | "open" | "exiting";
 	picker: Picker | null;
 }
 
-type SheetAction =
-	{ type: "show"; picker: Picker } | { type: "requestPreload" | "preload" | "hide" | "exit" };
+type SheetAction = { type: "show"; picker: Picker } | { type: "preload" | "hide" | "exit" };
 
 function reduceSheetState(state: SheetState, action: SheetAction): SheetState {
 	const { key, status } = state;
 	switch (action.type) {
-		case "requestPreload":
-			return status === "unmounted" ? { ...state, status: "preloadRequested" } : state;
 		case "preload":
-			return status === "preloadRequested" ? { ...state, status: "preloaded" } : state;
+			return status === "unmounted" ? { ...state, status: "preloaded" } : state;
 		case "show":
 			return { key: status === "exiting" ? key + 1 : key, status: "open", picker: action.picker };
 		case "hide":
 			return status === "open" ? { ...state, status: "exiting" } : state;
 		case "exit":
-			return { key: key + 1, status: "preloadRequested", picker: null };
+			return { key: key + 1, status: "unmounted", picker: null };
 	}
+}
+
+function preloadSheet(dispatch: Dispatch<SheetAction>) {
+	startTransition(() => dispatch({ type: "preload" }));
 }
 
 const DispatchContext = createContext<Dispatch<SheetAction>>(() => undefined);
@@ -49,22 +50,16 @@ export function SearchSheetProvider({ children }: { children: ReactNode }) {
 		picker: null,
 	});
 
-	useEffect(() => {
-		if (status !== "preloadRequested") return;
-		const idleRequest = requestIdleCallback(() => startTransition(() => dispatch({ type: "preload" })));
-		return () => cancelIdleCallback(idleRequest);
-	}, [status]);
+	function replaceSheet() {
+		dispatch({ type: "exit" });
+		preloadSheet(dispatch);
+	}
 
 	return (
 		<DispatchContext value={dispatch}>
 			{children}
 			{(picker !== null || status === "preloaded") && (
-				<SearchSheet
-					key={key}
-					picker={picker}
-					isOpen={status === "open"}
-					onExit={() => dispatch({ type: "exit" })}
-				/>
+				<SearchSheet key={key} picker={picker} isOpen={status === "open"} onExit={replaceSheet} />
 			)}
 		</DispatchContext>
 	);
@@ -79,10 +74,10 @@ export function SearchSheetPortal({ picker }: { picker: Picker }) {
 	return null;
 }
 
-/** Mounts the closed sheet at the first idle time after `isEnabled` becomes true. */
+/** Mounts the closed sheet in a background render, once `isEnabled` is true. */
 export function usePreloadSearchSheet(isEnabled: boolean) {
 	const dispatch = use(DispatchContext);
 	useEffect(() => {
-		if (isEnabled) dispatch({ type: "requestPreload" });
+		if (isEnabled) preloadSheet(dispatch);
 	}, [dispatch, isEnabled]);
 }

@@ -1,17 +1,18 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useState } from "react";
+import { FlatList } from "react-native";
 
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 import { usePreloadSearchSheet } from "@/app/adapters/primary/react/ui/picker/SearchSheetProvider";
-import { recordIdleCallbacks } from "@/test/support/app/recordIdleCallbacks";
+import { SHEET_ANIMATION_MS } from "@/app/adapters/primary/react/ui/sheetParts";
 import { renderUi } from "@/test/support/app/renderUi";
 
-function BagScreen() {
+function BagScreen({ isPreloaded }: { isPreloaded: boolean }) {
 	const [isOpen, setIsOpen] = useState(false);
 	const [bagName, setBagName] = useState("none");
-	usePreloadSearchSheet(true);
+	usePreloadSearchSheet(isPreloaded);
 	return (
 		<>
 			<Button label={`Bag: ${bagName}`} onPress={() => setIsOpen(true)} />
@@ -46,9 +47,7 @@ describe.each([
 	{ state: "not preloaded", isPreloaded: false },
 ])("a search picker whose sheet is $state", ({ isPreloaded }) => {
 	beforeEach(async () => {
-		const runIdleCallbacks = recordIdleCallbacks();
-		await renderUi(<BagScreen />);
-		if (isPreloaded) await runIdleCallbacks();
+		await renderUi(<BagScreen isPreloaded={isPreloaded} />);
 	});
 
 	it("exposes only the screen's controls while closed", () => {
@@ -67,6 +66,15 @@ describe.each([
 		fireEvent.press(screen.getByRole("radio", { name: "Guji" }));
 
 		expect(screen.getByRole("button", { name: "Bag: Guji" })).toBeOnTheScreen();
+	});
+
+	it("renders beyond the first viewport when its animation reports no end", () => {
+		openPicker();
+		emitSheetEvent("onAnimate");
+
+		act(() => jest.advanceTimersByTime(SHEET_ANIMATION_MS));
+
+		expect(screen.UNSAFE_getByType(FlatList).props.windowSize).toBeGreaterThan(1);
 	});
 
 	it("opens again after it was dragged closed", () => {

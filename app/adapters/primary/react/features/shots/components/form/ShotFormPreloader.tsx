@@ -9,19 +9,18 @@ import { OpenedShot } from "./OpenedShot";
 
 /**
  * Modules are evaluated at their first use, which for the shot form would be the user's tap. This renders a blank
- * form once while the app is idle. A hidden Activity renders at the lowest priority, and runs no effect.
+ * form until the app is next idle. A hidden Activity renders at the lowest priority, and runs no effect.
  */
 export function ShotFormPreloader() {
 	const isFocused = useIsFocused();
-	const [status, setStatus] = useState<"waiting" | "rendering" | "done">("waiting");
+	const [isComplete, setIsComplete] = useState(false);
 
 	useEffect(() => {
-		if (status === "done") return;
-		const idleRequest = requestIdleCallback(() => setStatus(status === "waiting" ? "rendering" : "done"));
+		const idleRequest = requestIdleCallback(() => setIsComplete(true));
 		return () => cancelIdleCallback(idleRequest);
-	}, [status]);
+	}, []);
 
-	if (status !== "rendering" || !isFocused) return null;
+	if (isComplete || !isFocused) return null;
 	return (
 		<Activity mode="hidden">
 			<OpenedShot
