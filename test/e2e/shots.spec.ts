@@ -133,6 +133,21 @@ test("the list narrows by bag, by setup and by search", async ({ account, openDe
 	await expect(getShotRows(page)).toHaveCount(1);
 });
 
+test("a search keeps its focus while its results scroll to the top", async ({ account, openDevice }) => {
+	const bag = buildBag();
+	await account.pushRecords([bag, ...Array.from({ length: 20 }, () => buildShot(bag))]);
+	const { page } = await openDevice({ account });
+	await getShotRows(page).first().hover();
+	await page.mouse.wheel(0, 900);
+	await expect(page.getByTestId("shot-list-header")).not.toBeInViewport();
+
+	await page.getByRole("button", { name: "Search" }).click();
+	await page.keyboard.type("guji", { delay: 100 });
+
+	await expect(page.getByTestId("shot-list-header")).toBeInViewport();
+	await expect(page.getByRole("textbox", { name: "Search shots" })).toBeFocused();
+});
+
 test("an open shot says so when another device deletes it", async ({ account, openDevice }) => {
 	const bag = buildBag();
 	const shot = buildShot(bag);

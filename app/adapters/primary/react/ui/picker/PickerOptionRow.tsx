@@ -9,6 +9,8 @@ import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import type { PickerOption } from "./picker.model";
 
+const MARK_SIZE = 22;
+
 type PickerOptionRowProps = PickerOption<string | null> & {
 	isMultiple?: boolean;
 	onSelect: (value: string | null) => void;
@@ -22,26 +24,33 @@ export const PickerOptionRow = memo(function PickerOptionRow({
 	isMultiple = false,
 	onSelect,
 }: PickerOptionRowProps) {
+	const hasMark = isSelected || isMultiple;
+	const selectedIcon = isMultiple ? "checkbox" : "checkmark";
 	return (
 		<Touchable
 			role={isMultiple ? "checkbox" : "radio"}
 			aria-checked={isSelected}
 			isRepeatable={isMultiple}
 			onPress={() => onSelect(value)}
-			style={[styles.row, isSelected && styles.selected]}
+			style={[styles.row, hasMark && styles.marked, isSelected && styles.selected]}
 		>
-			<View style={styles.texts}>
-				<Text variant="bodyStrong" tone={isSelected ? "crema" : "ink"} numberOfLines={2}>
-					{title}
+			<Text variant="bodyStrong" tone={isSelected ? "crema" : "ink"} numberOfLines={2}>
+				{title}
+			</Text>
+			{subtitle ? (
+				<Text variant="caption" tone={isSelected ? "soft" : "faint"} numberOfLines={2}>
+					{subtitle}
 				</Text>
-				{subtitle ? (
-					<Text variant="caption" tone={isSelected ? "soft" : "faint"} numberOfLines={2}>
-						{subtitle}
-					</Text>
-				) : null}
-			</View>
-			{isSelected && <Icon name={isMultiple ? "checkbox" : "checkmark"} size={22} tone="crema" />}
-			{!isSelected && isMultiple && <Icon name="square-outline" size={22} tone="faint" />}
+			) : null}
+			{hasMark && (
+				<View style={styles.mark}>
+					<Icon
+						name={isSelected ? selectedIcon : "square-outline"}
+						size={MARK_SIZE}
+						tone={isSelected ? "crema" : "faint"}
+					/>
+				</View>
+			)}
 		</Touchable>
 	);
 });
@@ -49,9 +58,7 @@ export const PickerOptionRow = memo(function PickerOptionRow({
 const styles = StyleSheet.create({
 	row: {
 		minHeight: sizes.control,
-		flexDirection: "row",
-		alignItems: "center",
-		gap: spacing.gap,
+		justifyContent: "center",
 		marginBottom: 6,
 		paddingHorizontal: spacing.card,
 		paddingVertical: 10,
@@ -60,5 +67,6 @@ const styles = StyleSheet.create({
 		borderColor: colors.line,
 	},
 	selected: { borderColor: colors.accentEdge, backgroundColor: colors.selected },
-	texts: { flex: 1 },
+	marked: { paddingRight: spacing.card + MARK_SIZE + spacing.gap },
+	mark: { position: "absolute", top: 0, right: spacing.card, bottom: 0, justifyContent: "center" },
 });
