@@ -8,7 +8,7 @@ import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { TABLE_NAMES } from "@/contract/records";
 
 import type { Gateways } from "./gateways";
-import type { AppState } from "./types";
+import type { AppDispatch, AppState } from "./types";
 
 export interface QueryError {
 	/** Shown to the user. */
@@ -34,14 +34,19 @@ export const PAGING_OPTIONS = {
 
 /** Adapts a gateway read in the current journal to RTK Query's `queryFn`. */
 export function createQueryFn<Argument, Result>(
-	read: (gateways: Gateways, scope: JournalScope, argument: Argument) => Promise<Result>,
+	read: (
+		gateways: Gateways,
+		scope: JournalScope,
+		argument: Argument,
+		dispatch: AppDispatch,
+	) => Promise<Result>,
 ) {
 	return async (argument: Argument, api: BaseQueryApi): Promise<{ data: Result } | { error: QueryError }> => {
 		let scope: JournalScope | undefined;
 		try {
 			// RTK Query types the store's state and extra argument as unknown.
 			scope = selectJournalScope(api.getState() as AppState);
-			return { data: await read(api.extra as Gateways, scope, argument) };
+			return { data: await read(api.extra as Gateways, scope, argument, api.dispatch) };
 		} catch (error) {
 			api.dispatch(logFailure("query", error));
 			if (scope) api.dispatch(reportRequestFailure(scope, error));

@@ -93,12 +93,11 @@ function findInitialBagId({
 }
 
 function loadNewShotValues(
-	request: ShotFormRequest,
+	{ recipe, recipeSource, drink }: ShotFormRequest,
+	bagId: string | null,
 	temperatureUnit: TemperatureUnit,
 ): AppThunk<Promise<ShotFormValues>> {
 	return async (dispatch) => {
-		const { recipe, recipeSource = null, drink } = request;
-		const bagId = await dispatch(findInitialBagId(request));
 		const values = {
 			...BLANK_SHOT_VALUES,
 			bag_id: bagId,
@@ -106,7 +105,8 @@ function loadNewShotValues(
 			isDrinkChosen: drink !== undefined,
 		};
 		const formState = { values, temperatureUnit };
-		if (recipe) return { ...values, ...(await dispatch(loadRecipeChanges(recipe, recipeSource, formState))) };
+		if (recipe)
+			return { ...values, ...(await dispatch(loadRecipeChanges(recipe, recipeSource ?? null, formState))) };
 		return bagId ? { ...values, ...(await dispatch(loadBagChanges(bagId, formState))) } : values;
 	};
 }
@@ -115,9 +115,10 @@ function loadNewShotValues(
 export function openShotForm(request: ShotFormRequest): AppThunk<Promise<OpenedShotForm | null>> {
 	return async (dispatch, getState, { keyValues, ids, clock, shots }) => {
 		const scope = selectJournalScope(getState());
-		const [storedDraft, temperatureUnit] = await Promise.all([
+		const [storedDraft, temperatureUnit, bagId] = await Promise.all([
 			dispatch(findStoredDraft(request)),
 			readTemperatureUnit(keyValues, scope.accountId),
+			request.shotId ? null : dispatch(findInitialBagId(request)),
 		]);
 		const isDraftRequested = Boolean(request.shotId ?? request.draftShotId);
 		if (storedDraft && (isDraftRequested || (await dispatch(isShotInProgress(storedDraft))))) {
@@ -128,7 +129,7 @@ export function openShotForm(request: ShotFormRequest): AppThunk<Promise<OpenedS
 		if (request.shotId && !shot) return null;
 		const values = shot
 			? buildShotEditValues(shot, temperatureUnit)
-			: await dispatch(loadNewShotValues(request, temperatureUnit));
+			: await dispatch(loadNewShotValues(request, bagId, temperatureUnit));
 		const draft = {
 			shotId: request.shotId ?? ids.createId(),
 			isNewShot: !request.shotId,

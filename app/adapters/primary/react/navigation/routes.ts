@@ -19,6 +19,8 @@ export type TabRoutes = {
 interface ShotFormParams extends ShotFormRequest, FormSuggestionParams {
 	/** Opens on the full-screen timer, ready to start. */
 	opensTimer?: boolean;
+	/** Set if the starting state has been requested already. */
+	requestId?: string;
 	createdBagId?: string;
 	createdSetupId?: string;
 }

@@ -1,38 +1,20 @@
-import { useEffect, useState } from "react";
+import { nanoid } from "@reduxjs/toolkit";
+import { useState } from "react";
 
-import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
-import type { FormSuggestionParams } from "@/app/core/dialIn/formSuggestionRequest";
-import {
-	type OpenedShotForm,
-	openShotForm,
-	type ShotFormRequest,
-} from "@/app/core/shots/usecases/openShotForm";
-import { preloadFormQueries } from "@/app/core/shots/usecases/preloadFormQueries";
+import type { StackRoutes } from "@/app/adapters/primary/react/navigation/routes";
+import { shotFormQueries } from "@/app/core/shots/shotForm.queries";
+import type { ShotFormRequest } from "@/app/core/shots/usecases/openShotForm";
 
-/** Loads the form's starting state once. It is not a cached query, because a refresh would reset the form. */
-export function useOpenedShotForm(initialRequest: ShotFormRequest & FormSuggestionParams) {
-	const dispatch = useAppDispatch();
-	const [request, setRequest] = useState(initialRequest);
-	const [result, setResult] = useState<{ data?: OpenedShotForm | null; error?: unknown }>({});
-
-	useEffect(() => {
-		async function loadForm() {
-			const openedForm = await dispatch(openShotForm(request));
-			if (openedForm) await dispatch(preloadFormQueries(openedForm.draft, request));
-			return openedForm;
-		}
-		loadForm().then(
-			(data) => setResult({ data }),
-			(error: unknown) => setResult({ error }),
-		);
-	}, [dispatch, request]);
+/** Loads the form's starting state once, and ignores later `params`. */
+export function useOpenedShotForm(params: StackRoutes["ShotForm"]) {
+	const [request, setRequest] = useState(() => ({ requestId: nanoid(), ...params }));
+	const { currentData: data, error } = shotFormQueries.useOpenShotFormQuery(request);
 
 	function reopenForm(changes: Pick<ShotFormRequest, "draftShotId" | "ignoresDrafts">) {
-		setResult({});
-		setRequest({ ...request, ...changes });
+		setRequest({ ...request, ...changes, requestId: nanoid() });
 	}
 
-	return { ...result, reopenForm, refetch: () => reopenForm({}) };
+	return { data, error, reopenForm, refetch: () => reopenForm({}) };
 }
 
 export type ReopenForm = ReturnType<typeof useOpenedShotForm>["reopenForm"];

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
+import { useStartNewShot } from "@/app/adapters/primary/react/features/shots/viewModels/useStartNewShot";
 import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
-import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
@@ -15,12 +15,12 @@ import { buildUpNextFigures, describeBagState, describeUpNext } from "../upNextT
 
 export function UpNextCard({ upNext }: { upNext: UpNext }) {
 	const { bag, suggestion, grinderMove } = upNext;
-	const navigation = useStackNavigation();
+	const startNewShot = useStartNewShot();
 	const today = useToday();
 	const teammateName = useAuthorLabel(grinderMove?.teammateId ?? null);
 
 	function openTimer() {
-		navigation.navigate("ShotForm", {
+		startNewShot({
 			opensTimer: true,
 			bagId: bag.id,
 			recipe: suggestion?.recipe,

@@ -1,8 +1,8 @@
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
-import { SHOT_READ_TIMEOUT_MS } from "@/app/adapters/primary/react/features/shots/viewModels/useOpenShot";
+import { SCREEN_READ_TIMEOUT_MS } from "@/app/adapters/primary/react/hooks/useNavigateAfterRead";
 import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
-import { addBag, addShot } from "@/test/support/app/journalActions";
+import { addBag, addShot, listShots } from "@/test/support/app/journalActions";
 import { recordIdleCallbacks } from "@/test/support/app/recordIdleCallbacks";
 import { renderApp } from "@/test/support/app/renderApp";
 import { fillField, pressButton } from "@/test/support/app/screenActions";
@@ -84,7 +84,7 @@ describe("while a tapped shot's advice loads", () => {
 	});
 
 	it("opens the shot after the timeout", async () => {
-		await act(async () => app.device.clock.advanceTime(SHOT_READ_TIMEOUT_MS));
+		await act(async () => app.device.clock.advanceTime(SCREEN_READ_TIMEOUT_MS));
 		expect(await screen.findByLabelText("Shot summary")).toBeOnTheScreen();
 	});
 
@@ -94,6 +94,14 @@ describe("while a tapped shot's advice loads", () => {
 		await act(flushBackgroundWork);
 		expect(screen.queryByLabelText("Shot summary")).not.toBeOnTheScreen();
 	});
+});
+
+it("gives each opening of New shot a shot of its own", async () => {
+	await renderApp(app);
+	for (const buttonName of ["New shot", "Save shot", "Back", "New shot", "Save shot", "Back"]) {
+		await pressButton(buttonName);
+	}
+	expect(await listShots(app)).toHaveLength(3);
 });
 
 it("keeps the latest filter when an earlier one loads after it", async () => {

@@ -1,0 +1,23 @@
+import type { FormSuggestionParams } from "@/app/core/dialIn/formSuggestionRequest";
+import { createQueryFn, queryApi } from "@/app/store/queryApi";
+
+import { type OpenedShotForm, openShotForm, type ShotFormRequest } from "./usecases/openShotForm";
+import { preloadFormQueries } from "./usecases/preloadFormQueries";
+
+interface OpenFormRequest extends ShotFormRequest, FormSuggestionParams {
+	/** Unique for each opening, so that two forms never share a draft. */
+	requestId: string;
+}
+
+export const shotFormQueries = queryApi.injectEndpoints({
+	endpoints: (build) => ({
+		// Untagged, because a refresh would reset the form.
+		openShotForm: build.query<OpenedShotForm | null, OpenFormRequest>({
+			queryFn: createQueryFn(async (_gateways, _scope, request, dispatch) => {
+				const openedForm = await dispatch(openShotForm(request));
+				if (openedForm) await dispatch(preloadFormQueries(openedForm.draft, request));
+				return openedForm;
+			}),
+		}),
+	}),
+});
