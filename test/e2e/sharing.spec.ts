@@ -1,8 +1,10 @@
+import type { Page } from "@playwright/test";
+
 import { buildBag, buildShot } from "@/dev/sample/records";
 
 import type { Device } from "./support/Device";
 import { expect, test } from "./support/fixtures";
-import { pressButton } from "./support/pageActions";
+import { getButton, pressButton } from "./support/pageActions";
 import { getShotRows } from "./support/shotActions";
 
 test.beforeEach(async ({ account }) => {
@@ -17,6 +19,17 @@ async function copyShareLink(device: Device): Promise<string> {
 	await pressButton(device.page, "Copy");
 	await expect(device.page.getByText("Link copied")).toBeVisible();
 	return device.readClipboard();
+}
+
+/** Keeps share link requests pending until the returned function is called. */
+async function deferShareRequests(page: Page): Promise<() => void> {
+	let resumeRequests: () => void;
+	const resumption = new Promise<void>((resolve) => (resumeRequests = resolve));
+	await page.route(
+		(url) => url.pathname.endsWith("/share"),
+		(route) => resumption.then(() => route.continue()),
+	);
+	return () => resumeRequests();
 }
 
 test("acceptance 8: disable share link", async ({ openDevice, account, page: viewerPage }) => {
@@ -37,4 +50,22 @@ test("acceptance 9: share offline", async ({ openDevice, account }) => {
 	await device.goOffline();
 	await pressButton(device.page, "Share");
 	await expect(device.page.getByText("Sharing needs a connection")).toBeVisible();
+});
+
+test("the share sheet keeps its height from the lookup to the new link", async ({ openDevice, account }) => {
+	const { page } = await openDevice({ account });
+	const getSheetHeight = () => page.getByRole("dialog").evaluate((sheet) => sheet.clientHeight);
+	await getShotRows(page).click();
+	const resumeRequests = await deferShareRequests(page);
+	await pressButton(page, "Share");
+	await expect(page.getByText("Checking for a link…")).toBeVisible();
+	const initialHeight = await getSheetHeight();
+
+	resumeRequests();
+	await expect(getButton(page, "Create link")).toBeVisible();
+	expect(await getSheetHeight()).toBe(initialHeight);
+
+	await pressButton(page, "Create link");
+	await expect(getButton(page, "Copy")).toBeVisible();
+	expect(await getSheetHeight()).toBe(initialHeight);
 });

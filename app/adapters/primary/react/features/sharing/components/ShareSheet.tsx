@@ -13,6 +13,7 @@ import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { useShareSheet } from "../viewModels/useShareSheet";
 
 type ShareSheetProps = { shotId: string; isOpen: boolean; onClose: () => void };
+type ShareSheetBodyProps = ReturnType<typeof useShareSheet> & { onClose: () => void };
 
 export function ShareSheet({ shotId, isOpen, onClose }: ShareSheetProps) {
 	const viewModel = useShareSheet(shotId, isOpen, onClose);
@@ -21,35 +22,30 @@ export function ShareSheet({ shotId, isOpen, onClose }: ShareSheetProps) {
 			isOpen={isOpen}
 			onClose={onClose}
 			title="Share this shot"
-			message="Anyone with the link sees the recipe, taste notes, curve and photo. Your name and e-mail stay private."
+			message="Anyone with the link sees the recipe, bag, equipment, taste notes, curve and photo. Your name and e-mail stay private."
 		>
 			<ShareSheetBody {...viewModel} onClose={onClose} />
 		</Sheet>
 	);
 }
 
-function ShareSheetBody({
-	url,
-	onClose,
-	...viewModel
-}: ReturnType<typeof useShareSheet> & { onClose: () => void }) {
-	if (!viewModel.isOnline) return <Banner icon="cloud-offline-outline" text="Sharing needs a connection" />;
-	if (viewModel.isSessionExpired) return <ExpiredSessionBanner onSignIn={viewModel.openSignIn} />;
-	if (viewModel.isLoading) {
-		return (
-			<View role="status" style={styles.linkBox}>
-				<Text variant="detail" tone="soft" style={styles.fill}>
-					Checking for a link…
-				</Text>
-				<ActivityIndicator aria-hidden color={colors.crema} />
-			</View>
-		);
-	}
+function ShareSheetBody(props: ShareSheetBodyProps) {
+	if (!props.isOnline) return <Banner icon="cloud-offline-outline" text="Sharing needs a connection" />;
+	if (props.isSessionExpired) return <ExpiredSessionBanner onSignIn={props.openSignIn} />;
+	return (
+		<View style={styles.body}>
+			{props.isLoading ? <LinkBox text="Checking for a link…" isBusy /> : <LookupResult {...props} />}
+		</View>
+	);
+}
+
+function LookupResult({ url, onClose, ...viewModel }: ShareSheetBodyProps) {
 	return (
 		<>
 			<FormError message={viewModel.loadError} action={{ label: "Retry", onPress: viewModel.loadLink }} />
 			{url === null && !viewModel.loadError && (
 				<>
+					<LinkBox text="No link yet" />
 					<FormError message={viewModel.actionError} />
 					<Button
 						icon="link-outline"
@@ -62,12 +58,7 @@ function ShareSheetBody({
 			)}
 			{url !== null && (
 				<>
-					<View style={styles.linkBox}>
-						<Text variant="detail" tone="soft" numberOfLines={1} style={styles.fill}>
-							{url.replace(/^https?:\/\//, "")}
-						</Text>
-						<Icon name="link-outline" size={18} tone="soft" />
-					</View>
+					<LinkBox text={url.replace(/^https?:\/\//, "")} />
 					<View style={styles.buttons}>
 						<Button
 							variant="secondary"
@@ -96,7 +87,24 @@ function ShareSheetBody({
 	);
 }
 
+function LinkBox({ text, isBusy = false }: { text: string; isBusy?: boolean }) {
+	return (
+		<View role="status" style={styles.linkBox}>
+			<Text variant="detail" tone="soft" numberOfLines={1} style={styles.fill}>
+				{text}
+			</Text>
+			{isBusy ? (
+				<ActivityIndicator aria-hidden color={colors.crema} />
+			) : (
+				<Icon name="link-outline" size={18} tone="soft" />
+			)}
+		</View>
+	);
+}
+
 const styles = StyleSheet.create({
+	// Reserves the link box and both button rows, so that the sheet does not resize when the lookup ends.
+	body: { minHeight: 2 * (sizes.control + spacing.gap) + sizes.touchTarget, gap: spacing.gap },
 	linkBox: {
 		flexDirection: "row",
 		alignItems: "center",

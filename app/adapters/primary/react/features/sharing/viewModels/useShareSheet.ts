@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { useIsSessionExpired } from "@/app/adapters/primary/react/features/account/viewModels/useIsSessionExpired";
 import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
@@ -44,9 +44,19 @@ export function useShareSheet(shotId: string, isOpen: boolean, onClose: () => vo
 		return dispatch(loadShareLink(shotId));
 	});
 
+	// `loading.isRunning` is still false in the render before the effect starts the lookup.
+	const [isLookupSettled, setIsLookupSettled] = useState(false);
 	const loadLink = useEffectEvent(loading.runAction);
 	useEffect(() => {
-		if (isOpen && isOnline && !isSessionExpired) void loadLink();
+		if (!isOpen || !isOnline || isSessionExpired) return;
+		let isCurrent = true;
+		void loadLink().then(() => {
+			if (isCurrent) setIsLookupSettled(true);
+		});
+		return () => {
+			isCurrent = false;
+			setIsLookupSettled(false);
+		};
 	}, [isOpen, isOnline, isSessionExpired]);
 
 	function openSignIn() {
@@ -59,7 +69,7 @@ export function useShareSheet(shotId: string, isOpen: boolean, onClose: () => vo
 		isSessionExpired,
 		openSignIn,
 		url,
-		isLoading: loading.isRunning,
+		isLoading: !isLookupSettled || loading.isRunning,
 		loadError: loading.errorMessage,
 		loadLink: loading.runAction,
 		isCreating: creating.isRunning,
