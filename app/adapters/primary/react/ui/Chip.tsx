@@ -8,9 +8,14 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const ROLES = { toggle: "checkbox", option: "radio", dropdown: "button", action: "button" } as const;
+const MAX_SUFFIX_WIDTH_FRACTION = 0.6;
 
 type ChipProps = {
 	label: string;
+	/** Follows `label`, and stays visible when `label` is truncated. */
+	suffix?: string;
+	/** Needed in a horizontal scroll view, which does not limit its children's width. */
+	maxWidth?: number;
 	onPress: () => void;
 	onPressIn?: () => void;
 	/** A "toggle" has the checkbox role and an "option" the radio role; "dropdown" and "action" are buttons. */
@@ -26,6 +31,8 @@ type ChipProps = {
 
 export function Chip({
 	label,
+	suffix,
+	maxWidth,
 	onPress,
 	variant = "toggle",
 	isSelected = false,
@@ -35,14 +42,15 @@ export function Chip({
 }: ChipProps) {
 	const tone = isSelected ? "crema" : "soft";
 	const role = ROLES[variant];
+	const hasMaxWidth = maxWidth !== undefined;
 	return (
 		<Touchable
 			role={role}
-			aria-label={label}
+			aria-label={suffix ? `${label} ${suffix}` : label}
 			aria-checked={role === "button" ? undefined : isSelected}
 			isRepeatable={variant !== "dropdown"}
 			onPress={() => onPress()}
-			style={styles.target}
+			style={[styles.target, hasMaxWidth && { maxWidth }]}
 			{...props}
 		>
 			<View style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}>
@@ -50,6 +58,16 @@ export function Chip({
 				<Text variant="detailStrong" tone={tone} numberOfLines={1} style={styles.label}>
 					{label}
 				</Text>
+				{suffix ? (
+					<Text
+						variant="detailStrong"
+						tone={tone}
+						numberOfLines={1}
+						style={[styles.suffix, hasMaxWidth && { maxWidth: maxWidth * MAX_SUFFIX_WIDTH_FRACTION }]}
+					>
+						{suffix}
+					</Text>
+				) : null}
 				{variant === "dropdown" && <Icon name="chevron-down" size={14} tone={tone} />}
 			</View>
 		</Touchable>
@@ -73,4 +91,5 @@ const styles = StyleSheet.create({
 	compact: { paddingHorizontal: 9 },
 	selected: { borderColor: colors.accentEdge, backgroundColor: colors.selected },
 	label: { flexShrink: 1 },
+	suffix: { flexShrink: 0 },
 });

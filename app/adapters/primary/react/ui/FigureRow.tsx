@@ -7,6 +7,9 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { useIsNarrowWindow } from "./useIsNarrowWindow";
 
+/** The longest value that fits beside two other figures on the smallest phone. */
+const MAX_SHORT_VALUE_LENGTH = 9;
+
 export type Figure = {
 	label: string;
 	value: string | number;
@@ -46,10 +49,17 @@ function FigureCell({ label, value, unit, tone, onPress, isHalfWidth }: Figure &
 	);
 }
 
+function hasLongValue({ value }: Figure): boolean {
+	return String(value).length > MAX_SHORT_VALUE_LENGTH;
+}
+
+/** A long value, such as a free-text grind setting, goes last, so that it wraps without splitting the others. */
 export function FigureRow({ figures }: { figures: readonly Figure[] }) {
+	const shortFigures = figures.filter((figure) => !hasLongValue(figure));
+	const longFigures = figures.filter(hasLongValue);
 	return (
 		<View style={styles.row}>
-			{figures.map((figure, index) => (
+			{[...shortFigures, ...longFigures].map((figure, index) => (
 				<FigureCell key={index} {...figure} isHalfWidth={figures.length === 2} />
 			))}
 		</View>

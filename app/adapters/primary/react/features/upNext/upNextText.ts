@@ -15,8 +15,11 @@ export function describeBagState({ bag, portionFreezeDate }: UpNext, today: stri
 	return roastAge ? `${stockText} · day ${roastAge.unfrozenDays}` : stockText;
 }
 
-/** Includes the roast date only if another bag in `upNext` has the same name. */
-export function describeBagChip(
+/**
+ * Returns the text after the bag's name, such as "· flat white", or an empty string. It includes the roast date
+ * only if another bag in `upNext` has the same name.
+ */
+export function formatBagChipSuffix(
 	{ id, name, roastDate, isOpen, drink, portionCount }: OtherBag,
 	upNext: UpNext,
 	today: string,
@@ -24,7 +27,10 @@ export function describeBagChip(
 	const isNameShared = [upNext.bag, ...upNext.otherBags].some((bag) => bag.id !== id && bag.name === name);
 	const roastText = isNameShared && roastDate && `roasted ${formatShortDate(roastDate, today)}`;
 	const portionsText = portionCount > 0 && formatCount(portionCount, "portion");
-	return [name, roastText, isOpen ? drink : "unopened", portionsText].filter(Boolean).join(" · ");
+	return [roastText, isOpen ? drink : "unopened", portionsText]
+		.filter(Boolean)
+		.map((detail) => `· ${detail}`)
+		.join(" ");
 }
 
 /** Highlights the figures that the user has to change. */

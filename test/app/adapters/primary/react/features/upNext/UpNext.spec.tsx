@@ -75,14 +75,16 @@ it("counts another coffee's frozen portions on its chip", async () => {
 	await addPortionBatch(app, decafId, { portion_count: 7 });
 	await addOwnShot(app, bagId);
 	await renderApp(app);
-	expect(await screen.findByText("Huila Decaf · 7 portions")).toBeOnTheScreen();
+	const chip = await screen.findByRole("button", { name: /^Switch to Huila Decaf/ });
+	expect(chip).toHaveTextContent(/· 7 portions$/);
 });
 
 it("tells a second bag of the coffee apart by its roast date", async () => {
 	await addBag(app, { roast_date: "2025-02-02" });
 	await addOwnShot(app, bagId);
 	await renderApp(app);
-	expect(await screen.findByText("Guji Hambela · roasted 2 Feb 2025 · unopened")).toBeOnTheScreen();
+	const chip = await screen.findByRole("button", { name: /^Switch to Guji Hambela/ });
+	expect(chip).toHaveTextContent(/· roasted 2 Feb 2025 · unopened$/);
 });
 
 it("saves the advised recipe with the timed shot", async () => {

@@ -25,11 +25,12 @@ const MAX_LETTER_WIDTH = 27;
 const FIELD_WIDTH = 100;
 const MAX_FIGURE_LENGTH = 4;
 
-function estimateFigureWidth(text: string): number {
+function estimateFigureWidth(text: string, fontSize: number): number {
 	const digitCount = text.match(/\d/g)?.length ?? 0;
 	const separatorCount = text.match(/[.,]/g)?.length ?? 0;
 	const letterCount = text.length - digitCount - separatorCount;
-	return digitCount * DIGIT_WIDTH + separatorCount * SEPARATOR_WIDTH + letterCount * MAX_LETTER_WIDTH;
+	const width = digitCount * DIGIT_WIDTH + separatorCount * SEPARATOR_WIDTH + letterCount * MAX_LETTER_WIDTH;
+	return (width * fontSize) / typography.figure.fontSize;
 }
 
 interface StepperProps {
@@ -83,7 +84,8 @@ export function Stepper({
 	// first layout after focus, and the next keystroke would replace it.
 	const areButtonsVisible = computeStep !== undefined && (unit !== undefined || !isFocused);
 	const isLongText = !areButtonsVisible || text.length > MAX_FIGURE_LENGTH;
-	const isFullWidth = isFocused || isLongText || text === "";
+	const { fontSize } = isLongText ? typography.heading : typography.figure;
+	const isFullWidth = isFocused || !areButtonsVisible || text === "";
 
 	function applyStep(direction: 1 | -1) {
 		if (!computeStep) return;
@@ -139,8 +141,8 @@ export function Stepper({
 							maxFontSizeMultiplier={MAX_FONT_SCALE}
 							style={[
 								styles.input,
-								isFullWidth ? styles.fullWidth : { width: estimateFigureWidth(text) * fontScale },
-								isLongText && styles.longText,
+								{ fontSize },
+								isFullWidth ? styles.fullWidth : { width: estimateFigureWidth(text, fontSize * fontScale) },
 								caveat !== undefined && styles.dimmed,
 							]}
 						/>
@@ -200,15 +202,15 @@ const styles = StyleSheet.create({
 	invalid: { borderColor: colors.danger },
 	// No textAlign: on Android, a centred or right-aligned input consumes the drags that scroll the form.
 	input: {
+		flexShrink: 1,
+		minWidth: 0,
 		height: sizes.touchTarget,
 		padding: 0,
 		fontFamily: typography.figure.fontFamily,
-		fontSize: typography.figure.fontSize,
 		fontVariant: typography.figure.fontVariant,
 		color: colors.ink,
 	},
-	fullWidth: { flex: 1, minWidth: 0, marginLeft: spacing.sm },
-	longText: { fontSize: typography.heading.fontSize },
+	fullWidth: { flex: 1, marginLeft: spacing.sm },
 	dimmed: { color: colors.faint },
 	unit: { marginTop: 9, marginLeft: 2, marginRight: spacing.sm },
 });
