@@ -32,6 +32,10 @@ export const PAGING_OPTIONS = {
 	getNextPageParam: (lastPage: Page<unknown>) => lastPage.nextCursor,
 };
 
+/** For `initiate`: caches a result that no component has subscribed to yet. */
+export const PREFETCH_OPTIONS = { subscribe: false };
+export const REFETCH_OPTIONS = { subscribe: false, forceRefetch: true };
+
 /** Adapts a gateway read in the current journal to RTK Query's `queryFn`. */
 export function createQueryFn<Argument, Result>(
 	read: (

@@ -1,5 +1,6 @@
 import { sessionOpened } from "@/app/core/account/account.reducer";
 import { upNextQueries } from "@/app/core/upNext/upNext.queries";
+import { PREFETCH_OPTIONS } from "@/app/store/queryApi";
 import type { StartListening } from "@/app/store/types";
 
 import { shotQueries } from "./shots.queries";
@@ -10,10 +11,10 @@ export function registerShotPrefetchListener(startListening: StartListening): vo
 	startListening({
 		actionCreator: sessionOpened,
 		effect: (_action, { dispatch }) => {
-			void dispatch(upNextQueries.endpoints.findUpNext.initiate(null, { subscribe: false }));
+			void dispatch(upNextQueries.endpoints.findUpNext.initiate(null, PREFETCH_OPTIONS));
 			void dispatch(prefetchShots({}));
-			void dispatch(shotQueries.endpoints.listAuthorIds.initiate(undefined, { subscribe: false }));
-			void dispatch(shotQueries.endpoints.listShotDrafts.initiate(undefined, { subscribe: false }));
+			void dispatch(shotQueries.endpoints.listAuthorIds.initiate(undefined, PREFETCH_OPTIONS));
+			void dispatch(shotQueries.endpoints.listShotDrafts.initiate(undefined, PREFETCH_OPTIONS));
 		},
 	});
 }

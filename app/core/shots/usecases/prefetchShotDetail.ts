@@ -2,12 +2,10 @@ import { bagQueries } from "@/app/core/bags/bags.queries";
 import { dialInQueries } from "@/app/core/dialIn/dialIn.queries";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import { preferenceQueries } from "@/app/core/preferences/preferences.queries";
+import { PREFETCH_OPTIONS, REFETCH_OPTIONS } from "@/app/store/queryApi";
 import type { AppThunk } from "@/app/store/types";
 
 import { shotQueries } from "../shots.queries";
-
-const PREFETCH_OPTIONS = { subscribe: false };
-const REFETCH_OPTIONS = { subscribe: false, forceRefetch: true };
 
 interface ShotDetailRequests {
 	summary: Promise<unknown>;

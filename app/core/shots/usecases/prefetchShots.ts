@@ -1,4 +1,5 @@
 import { bagQueries } from "@/app/core/bags/bags.queries";
+import { PREFETCH_OPTIONS } from "@/app/store/queryApi";
 import type { AppThunk } from "@/app/store/types";
 
 import type { ShotFilter } from "../shots.gateway";
@@ -8,8 +9,8 @@ import { shotQueries } from "../shots.queries";
 export function prefetchShots(filter: ShotFilter): AppThunk<Promise<void>> {
 	return async (dispatch) => {
 		await Promise.all([
-			dispatch(shotQueries.endpoints.listShots.initiate(filter, { subscribe: false })),
-			filter.bagId && dispatch(bagQueries.endpoints.findBag.initiate(filter.bagId, { subscribe: false })),
+			dispatch(shotQueries.endpoints.listShots.initiate(filter, PREFETCH_OPTIONS)),
+			filter.bagId && dispatch(bagQueries.endpoints.findBag.initiate(filter.bagId, PREFETCH_OPTIONS)),
 		]);
 	};
 }

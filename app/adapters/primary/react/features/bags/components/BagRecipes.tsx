@@ -1,5 +1,5 @@
 import { useNoShotsText } from "@/app/adapters/primary/react/features/sync/viewModels/useFirstSyncStatus";
-import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
@@ -19,7 +19,7 @@ export function BagRecipes({
 	setups,
 	dialIn: { suggestion },
 }: BagDetail) {
-	const navigation = useStackNavigation();
+	const { openShotForm } = useOpenScreen();
 	const noShotsText = useNoShotsText();
 
 	if (!latestShot) {
@@ -28,10 +28,7 @@ export function BagRecipes({
 				<Eyebrow role="heading">Latest recipe</Eyebrow>
 				<Text variant="subheading">{noShotsText}</Text>
 				{bag.status !== "completed" && (
-					<Button
-						label="Pull the first shot"
-						onPress={() => navigation.navigate("ShotForm", { bagId: bag.id })}
-					/>
+					<Button label="Pull the first shot" onPress={() => openShotForm({ bagId: bag.id })} />
 				)}
 			</Card>
 		);

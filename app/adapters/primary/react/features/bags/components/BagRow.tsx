@@ -1,7 +1,7 @@
 import { memo } from "react";
 
 import { formatPortionAge, formatPortionsLeft } from "@/app/adapters/primary/react/features/stock/stockText";
-import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { Icon } from "@/app/adapters/primary/react/ui/Icon";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import type { Bag } from "@/app/core/bags/bags.gateway";
@@ -13,7 +13,7 @@ import { describeLowStock, describeRoastDate, describeShotCost, formatBagRating 
 import { BagCard } from "./BagCard";
 
 export const BagRow = memo(function BagRow({ bag, today }: { bag: Bag; today: string }) {
-	const navigation = useStackNavigation();
+	const { openBag } = useOpenScreen();
 	const isInStock = bag.status !== "completed";
 	const lowStockText = describeLowStock(bag);
 	const portionsText = isInStock && formatPortionsLeft(bag);
@@ -25,7 +25,7 @@ export const BagRow = memo(function BagRow({ bag, today }: { bag: Bag; today: st
 		.filter(Boolean)
 		.join(" · ");
 	return (
-		<BagCard bag={bag} onPress={() => navigation.navigate("BagDetail", { bagId: bag.id })}>
+		<BagCard bag={bag} onPress={() => openBag(bag.id)}>
 			<Text variant="detail" tone="soft">
 				{portionAgeText || describeRoastDate(bag, today)}
 			</Text>

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { Button, type ButtonProps } from "@/app/adapters/primary/react/ui/Button";
 import { Sheet } from "@/app/adapters/primary/react/ui/Sheet";
 import type { Bag } from "@/app/core/bags/bags.gateway";
@@ -17,18 +17,18 @@ interface RepeatShotButtonProps extends Pick<ButtonProps, "label" | "variant" | 
 
 /** Opens a new shot with the recipe of `shot`. A completed bag takes no shot, so it asks which bag to use. */
 export function RepeatShotButton({ bag, shot, recipeSource, ...buttonProps }: RepeatShotButtonProps) {
-	const navigation = useStackNavigation();
+	const { openShotForm } = useOpenScreen();
 	const { reopenAction } = useBagStatusActions(bag);
 	const [isSheetOpen, setIsSheetOpen] = useState(false);
 	const recipe = pickRecipe(shot);
 
 	function pullFromThisBag() {
-		navigation.navigate("ShotForm", { bagId: bag.id, recipe, recipeSource });
+		openShotForm({ bagId: bag.id, recipe, recipeSource });
 	}
 
 	function pullFromAnotherBag() {
 		setIsSheetOpen(false);
-		navigation.navigate("ShotForm", { recipe, recipeSource: `from ${bag.name}` });
+		openShotForm({ recipe, recipeSource: `from ${bag.name}` });
 	}
 
 	async function reopenAndPull() {

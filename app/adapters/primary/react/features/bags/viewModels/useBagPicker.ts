@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useIsJournalIncomplete } from "@/app/adapters/primary/react/features/sync/viewModels/useFirstSyncStatus";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
 import { bagQueries } from "@/app/core/bags/bags.queries";
+import { PREFETCH_OPTIONS } from "@/app/store/queryApi";
 import type { BagStatus } from "@/contract/bag";
 
 const MAX_BAG_COUNT_WITHOUT_SEARCH = 7;
@@ -16,7 +17,7 @@ const STATUSES: Record<BagPickerPurpose, BagStatus[]> = {
 
 export function prefetchBagPicker(purpose: BagPickerPurpose) {
 	const filter = { statuses: STATUSES[purpose], searchQuery: "" };
-	return bagQueries.endpoints.listBagOptions.initiate(filter, { subscribe: false });
+	return bagQueries.endpoints.listBagOptions.initiate(filter, PREFETCH_OPTIONS);
 }
 
 export function useBagPicker(purpose: BagPickerPurpose) {

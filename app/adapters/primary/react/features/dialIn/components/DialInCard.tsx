@@ -1,7 +1,7 @@
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
@@ -32,7 +32,7 @@ interface DialInCardProps {
 }
 
 export const DialInCard = memo(function DialInCard({ shots, bagShotCount }: DialInCardProps) {
-	const navigation = useStackNavigation();
+	const { openComparison } = useOpenScreen();
 	const tileSize = useIsNarrowWindow() ? TILE_SIZES.narrow : TILE_SIZES.regular;
 	const [metricName, setMetricName] = useState<keyof typeof METRICS>("time");
 	const { width: chartWidth, onLayout } = useLayoutWidth();
@@ -69,7 +69,7 @@ export const DialInCard = memo(function DialInCard({ shots, bagShotCount }: Dial
 					size="compact"
 					label="Compare"
 					aria-label="Compare shots"
-					onPress={() => navigation.navigate("CompareShots", { shotId: latestShot.id })}
+					onPress={() => openComparison(latestShot.id)}
 					style={{ minWidth: tileSize }}
 				/>
 				<View style={styles.metricControl}>

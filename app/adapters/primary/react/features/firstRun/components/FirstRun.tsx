@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { InvitationCard } from "@/app/adapters/primary/react/features/team/components/InvitationCard";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Icon } from "@/app/adapters/primary/react/ui/Icon";
@@ -16,6 +17,7 @@ import { StarterRecipeCard } from "./StarterRecipeCard";
 /** The content of a journal without shots. */
 export function FirstRun() {
 	const navigation = useStackNavigation();
+	const { openShotForm } = useOpenScreen();
 	const { invitations, bagQuery, setupId, setupText, hasEquipment } = useFirstRun();
 	const bagId = bagQuery.data?.id;
 
@@ -29,7 +31,7 @@ export function FirstRun() {
 	}
 
 	function openTimer() {
-		navigation.navigate("ShotForm", { bagId, opensTimer: true });
+		openShotForm({ bagId, opensTimer: true });
 	}
 
 	return (

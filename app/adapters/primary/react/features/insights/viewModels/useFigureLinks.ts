@@ -1,4 +1,5 @@
 import { useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import {
 	type BagSelection,
@@ -15,6 +16,7 @@ import { PERIOD_LABELS } from "../insightsText";
 /** Opens the bags or shots behind a figure of `insights`. */
 export function useFigureLinks({ filter, request }: Insights) {
 	const navigation = useStackNavigation();
+	const { openBag } = useOpenScreen();
 	const personSuffix = useAppSelector((state) =>
 		filter.personId === EVERYONE ? "" : ` · by ${selectAuthorName(state, filter.personId)}`,
 	);
@@ -30,5 +32,5 @@ export function useFigureLinks({ filter, request }: Insights) {
 		navigation.navigate("InsightShots", { title, subtitle: rangeName + personSuffix, filter: shotFilter });
 	}
 
-	return { openBags, openSeries, openBag: (bagId: string) => navigation.navigate("BagDetail", { bagId }) };
+	return { openBags, openSeries, openBag };
 }

@@ -5,6 +5,7 @@ import { PhotoImage } from "@/app/adapters/primary/react/features/photos/compone
 import { SyncStatusPill } from "@/app/adapters/primary/react/features/sync/components/SyncStatusPill";
 import { CompassDot } from "@/app/adapters/primary/react/features/taste/components/CompassDot";
 import { NO_BREAK_SPACE } from "@/app/adapters/primary/react/format/spaces";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Icon } from "@/app/adapters/primary/react/ui/Icon";
@@ -17,7 +18,6 @@ import { formatDecimal } from "@/contract/decimal";
 import { formatRatio } from "@/contract/ratio";
 
 import { formatRating } from "../formatRating";
-import { useOpenShot } from "../viewModels/useOpenShot";
 import { ExcerptText } from "./ExcerptText";
 
 const FIGURE_GAP = "  ";
@@ -29,7 +29,7 @@ interface ShotRowProps {
 }
 
 export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowProps) {
-	const openShot = useOpenShot(shot);
+	const { openShot } = useOpenScreen();
 	const { photo, rating, excerpt } = shot;
 	const excerptText = excerpt && excerpt.before + excerpt.match + excerpt.after;
 	const isTitleMatch = excerptText === title;
@@ -56,7 +56,7 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 		<Card
 			testID="shot-row"
 			aria-label={labelParts.filter(Boolean).join(", ")}
-			onPress={openShot}
+			onPress={() => openShot(shot.id, shot.bag_id)}
 			style={styles.row}
 		>
 			<CompassDot point={point} />

@@ -7,8 +7,8 @@ import { useShotSuggestion } from "@/app/adapters/primary/react/features/dialIn/
 import { RecordPhoto } from "@/app/adapters/primary/react/features/photos/components/RecordPhoto";
 import { DeletedRecordState } from "@/app/adapters/primary/react/features/records/components/DeletedRecordState";
 import { TasteQuestionCard } from "@/app/adapters/primary/react/features/taste/components/TasteQuestionCard";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import type { ScreenProps } from "@/app/adapters/primary/react/navigation/routes";
-import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { DeferredContent } from "@/app/adapters/primary/react/ui/DeferredContent";
 import { QueryState } from "@/app/adapters/primary/react/ui/QueryState";
@@ -50,7 +50,7 @@ function ShotDetail({ shot }: { shot: Shot }) {
 
 /** The sections wait for the advice, so that it neither delays the summary nor moves them. */
 function AdviceAndFollowingSections({ shot, bag }: { shot: Shot; bag: Bag | null | undefined }) {
-	const navigation = useStackNavigation();
+	const { openComparison } = useOpenScreen();
 	const { suggestion, hasError, isSettled, refetch } = useShotSuggestion(shot.id);
 	if (!isSettled) return null;
 	return (
@@ -70,7 +70,7 @@ function AdviceAndFollowingSections({ shot, bag }: { shot: Shot; bag: Bag | null
 					variant="secondary"
 					icon="git-compare-outline"
 					label="Compare with another shot"
-					onPress={() => navigation.navigate("CompareShots", { shotId: shot.id })}
+					onPress={() => openComparison(shot.id)}
 				/>
 			</DeferredContent>
 		</>

@@ -5,6 +5,7 @@ import { SyncBanner } from "@/app/adapters/primary/react/features/sync/component
 import { UpNextSection } from "@/app/adapters/primary/react/features/upNext/components/UpNextSection";
 import { useIsUpNextPending } from "@/app/adapters/primary/react/features/upNext/viewModels/useUpNext";
 import { useIsPainted } from "@/app/adapters/primary/react/hooks/useIsPainted";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { EmptyListView } from "@/app/adapters/primary/react/ui/EmptyListView";
 import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { ErrorState } from "@/app/adapters/primary/react/ui/ErrorState";
@@ -20,11 +21,10 @@ import { DraftBanner } from "../components/list/DraftBanner";
 import { NoShotsState } from "../components/list/NoShotsState";
 import { ShotFilterChips } from "../components/list/ShotFilterChips";
 import { ShotList } from "../components/list/ShotList";
-import { useStartNewShot } from "../viewModels/useStartNewShot";
 import { useShotList } from "../viewModels/useShotList";
 
 export function ShotsScreen() {
-	const startNewShot = useStartNewShot();
+	const { openShotForm } = useOpenScreen();
 	const { filter, isFiltered, updateFilter, setSearchQuery, clearFilter, shotsQuery, loadNextPage } =
 		useShotList();
 	const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -38,7 +38,7 @@ export function ShotsScreen() {
 	const hasFloatingButton = !hasHeaderButton && Boolean(shotsQuery.data?.length ?? shotsQuery.error);
 	const newShotAction = {
 		label: "New shot",
-		onPress: () => startNewShot({ preferredBagId: filter.bagId ?? chosenBagId ?? undefined }),
+		onPress: () => openShotForm({ preferredBagId: filter.bagId ?? chosenBagId ?? undefined }),
 	};
 	const showAllAction = { label: "Show all shots", onPress: showAllShots };
 	const filterChips = <ShotFilterChips filter={filter} onChange={updateFilter} />;

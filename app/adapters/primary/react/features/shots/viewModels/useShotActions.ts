@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useAsyncAction } from "@/app/adapters/primary/react/hooks/useAsyncAction";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { useToast } from "@/app/adapters/primary/react/ui/Toast";
 import { pickRecipe } from "@/app/core/shots/recipe";
@@ -11,6 +12,7 @@ import { deleteShot } from "@/app/core/shots/usecases/deleteShot";
 export function useShotActions(shot: Shot) {
 	const dispatch = useAppDispatch();
 	const navigation = useStackNavigation();
+	const { openShotForm } = useOpenScreen();
 	const { showToast } = useToast();
 	const [openSheet, setOpenSheet] = useState<"share" | "delete" | null>(null);
 
@@ -24,9 +26,9 @@ export function useShotActions(shot: Shot) {
 	return {
 		openSheet,
 		setOpenSheet,
-		editShot: () => navigation.navigate("ShotForm", { shotId: shot.id }),
+		editShot: () => openShotForm({ shotId: shot.id }),
 		duplicateShot: () =>
-			navigation.navigate("ShotForm", {
+			openShotForm({
 				bagId: shot.bag_id,
 				recipe: pickRecipe(shot),
 				recipeSource: "duplicated",

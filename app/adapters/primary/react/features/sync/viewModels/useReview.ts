@@ -1,6 +1,7 @@
 import { useTemperatureUnit } from "@/app/adapters/primary/react/features/shots/viewModels/useTemperatureUnit";
 import { useAppDispatch, useAppSelector } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { useConfirmation } from "@/app/adapters/primary/react/hooks/useConfirmation";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { useToastAction } from "@/app/adapters/primary/react/hooks/useToastAction";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
@@ -17,6 +18,7 @@ import { useSyncNow } from "./useSyncNow";
 export function useReview() {
 	const dispatch = useAppDispatch();
 	const navigation = useStackNavigation();
+	const { openShotForm } = useOpenScreen();
 	const runWithToast = useToastAction();
 	const query = reviewQueries.useReadReviewQuery();
 	const { rejections = [], conflicts = [], names = {} } = query.data ?? {};
@@ -39,7 +41,7 @@ export function useReview() {
 		equipment: ({ id }) => navigation.navigate("EquipmentForm", { equipmentId: id }),
 		setups: ({ id }) => navigation.navigate("SetupForm", { setupId: id }),
 		bags: ({ id }) => navigation.navigate("BagForm", { bagId: id }),
-		shots: ({ id }) => navigation.navigate("ShotForm", { shotId: id }),
+		shots: ({ id }) => openShotForm({ shotId: id }),
 		portion_batches: ({ id, fields }) =>
 			navigation.navigate("PortionBatchForm", { bagId: String(fields.bag_id), batchId: id }),
 		coffee_uses: ({ id, fields }) =>

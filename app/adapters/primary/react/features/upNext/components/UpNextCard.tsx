@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
-import { useStartNewShot } from "@/app/adapters/primary/react/features/shots/viewModels/useStartNewShot";
 import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { Card } from "@/app/adapters/primary/react/ui/Card";
@@ -15,12 +15,12 @@ import { buildUpNextFigures, describeBagState, describeUpNext } from "../upNextT
 
 export function UpNextCard({ upNext }: { upNext: UpNext }) {
 	const { bag, suggestion, grinderMove } = upNext;
-	const startNewShot = useStartNewShot();
+	const { openShotForm } = useOpenScreen();
 	const today = useToday();
 	const teammateName = useAuthorLabel(grinderMove?.teammateId ?? null);
 
 	function openTimer() {
-		startNewShot({
+		openShotForm({
 			opensTimer: true,
 			bagId: bag.id,
 			recipe: suggestion?.recipe,

@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
-import { SCREEN_READ_TIMEOUT_MS } from "@/app/adapters/primary/react/hooks/useNavigateAfterRead";
+import { SCREEN_READ_TIMEOUT_MS } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
 import { addBag, addShot, listShots } from "@/test/support/app/journalActions";
 import { recordIdleCallbacks } from "@/test/support/app/recordIdleCallbacks";

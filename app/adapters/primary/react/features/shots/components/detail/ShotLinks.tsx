@@ -1,5 +1,5 @@
 import { KIND_PRESENTATION } from "@/app/adapters/primary/react/features/equipment/equipmentKinds";
-import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
+import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { ListGroup } from "@/app/adapters/primary/react/ui/ListGroup";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { Pill } from "@/app/adapters/primary/react/ui/Pill";
@@ -11,7 +11,7 @@ import { useBagAndSetup } from "../../viewModels/useBagAndSetup";
 
 /** The shot's bag, and its equipment as it was when the shot was pulled. */
 export function ShotLinks({ shot }: { shot: Shot }) {
-	const navigation = useStackNavigation();
+	const { openBag } = useOpenScreen();
 	const { bag, equipment } = useBagAndSetup(shot);
 	if (!bag) return null;
 	return (
@@ -23,7 +23,7 @@ export function ShotLinks({ shot }: { shot: Shot }) {
 					title={bag.name}
 					maxSubtitleLineCount={2}
 					subtitle={[bag.roaster, bag.origin, bag.process].filter(Boolean).join(" · ")}
-					onPress={() => navigation.navigate("BagDetail", { bagId: bag.id }, { pop: true })}
+					onPress={() => openBag(bag.id)}
 				/>
 				{equipment.map((item) => (
 					<ListRow
