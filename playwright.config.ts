@@ -10,12 +10,12 @@ export default defineConfig({
 	workers: "150%",
 	forbidOnly: Boolean(process.env.CI),
 	reporter: "list",
-	// These only bound a hang, so they leave room for a slow, busy machine.
-	timeout: 180_000,
-	expect: { timeout: 20_000 },
+	// These only bound a hang. On a busy machine, a step that waits for a sync takes over ten times as long.
+	timeout: 300_000,
+	expect: { timeout: 60_000 },
 	use: {
 		launchOptions: getTestLaunchOptions(),
-		actionTimeout: 20_000,
+		actionTimeout: 60_000,
 		navigationTimeout: 120_000,
 		viewport: { width: 390, height: 844 },
 		hasTouch: true,
