@@ -133,6 +133,19 @@ test("the list narrows by bag, by setup and by search", async ({ account, openDe
 	await expect(getShotRows(page)).toHaveCount(1);
 });
 
+test("a filter also replaces the rows below the screen", async ({ account, openDevice }) => {
+	const [bag, decaf] = [buildBag(), buildBag({ name: "Huila Decaf" })];
+	const shots = Array.from({ length: 30 }, (_, index) => buildShot(index % 2 === 0 ? bag : decaf));
+	await account.pushRecords([bag, decaf, ...shots]);
+	const { page } = await openDevice({ account });
+	await expect(getShotRows(page).nth(9)).toBeAttached();
+
+	await page.getByRole("button", { name: "All bags" }).click();
+	await page.getByRole("radio", { name: "Huila Decaf" }).click();
+
+	await expect(getShotRows(page).filter({ hasText: "Guji Hambela" })).toHaveCount(0);
+});
+
 test("a search keeps its focus while its results scroll to the top", async ({ account, openDevice }) => {
 	const bag = buildBag();
 	await account.pushRecords([bag, ...Array.from({ length: 20 }, () => buildShot(bag))]);

@@ -41,7 +41,12 @@ export const PickerList = memo(function PickerList({
 			data={picker?.options}
 			keyExtractor={(option) => String(option.value)}
 			renderItem={({ item }) => (
-				<PickerOptionRow {...item} isMultiple={picker?.isMultiple} onSelect={selectOption} />
+				<PickerOptionRow
+					{...item}
+					isMultiple={picker?.isMultiple}
+					onPressIn={picker?.onOptionPressIn}
+					onSelect={selectOption}
+				/>
 			)}
 			onEndReached={picker?.onEndReached}
 			windowSize={windowSize}

@@ -13,6 +13,7 @@ const MARK_SIZE = 22;
 
 type PickerOptionRowProps = PickerOption<string | null> & {
 	isMultiple?: boolean;
+	onPressIn?: (value: string | null) => void;
 	onSelect: (value: string | null) => void;
 };
 
@@ -22,6 +23,7 @@ export const PickerOptionRow = memo(function PickerOptionRow({
 	subtitle,
 	isSelected = false,
 	isMultiple = false,
+	onPressIn,
 	onSelect,
 }: PickerOptionRowProps) {
 	const hasMark = isSelected || isMultiple;
@@ -31,6 +33,7 @@ export const PickerOptionRow = memo(function PickerOptionRow({
 			role={isMultiple ? "checkbox" : "radio"}
 			aria-checked={isSelected}
 			isRepeatable={isMultiple}
+			onPressIn={() => onPressIn?.(value)}
 			onPress={() => onSelect(value)}
 			style={[styles.row, hasMark && styles.marked, isSelected && styles.selected]}
 		>

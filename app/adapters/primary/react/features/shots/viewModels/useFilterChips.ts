@@ -5,8 +5,10 @@ import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { bagQueries } from "@/app/core/bags/bags.queries";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import type { ShotFilter } from "@/app/core/shots/shots.gateway";
+import { prefetchShots } from "@/app/core/shots/usecases/prefetchShots";
 
-export function useFilterChips({ bagId, setupId }: ShotFilter) {
+export function useFilterChips(filter: ShotFilter) {
+	const { bagId, setupId } = filter;
 	const dispatch = useAppDispatch();
 	const { currentData: bag } = bagQueries.useFindBagQuery(bagId ?? skipToken);
 	const { data: setups } = equipmentQueries.useListSetupsQuery(setupId ? undefined : skipToken);
@@ -14,5 +16,7 @@ export function useFilterChips({ bagId, setupId }: ShotFilter) {
 		bagLabel: bagId ? (bag?.name ?? "One bag") : "All bags",
 		setupLabel: setupId ? (setups?.find(({ id }) => id === setupId)?.name ?? "One setup") : "All setups",
 		prefetchBags: () => void dispatch(prefetchBagPicker("filter")),
+		prefetchBagShots: (nextBagId: string | null) =>
+			void dispatch(prefetchShots({ ...filter, bagId: nextBagId ?? undefined })),
 	};
 }

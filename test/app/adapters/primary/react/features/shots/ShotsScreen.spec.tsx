@@ -125,6 +125,19 @@ it("keeps the latest filter when an earlier one loads after it", async () => {
 	expect(screen.getByRole("button", { name: "Filter by bag: All bags" })).toBeOnTheScreen();
 });
 
+it("reads a bag's shots while its filter option is still being pressed", async () => {
+	await renderApp(app);
+	await pressButton(/^Filter by bag/);
+	const option = await screen.findByRole("radio", { name: /Guji Hambela/ });
+	await fireEventAsync(option, "pressIn");
+	await act(flushBackgroundWork);
+	jest.spyOn(app.gateways.shots, "listShots").mockReturnValue(new Promise(() => undefined));
+
+	await fireEventAsync.press(option);
+
+	expect(await screen.findByRole("button", { name: "Filter by bag: Guji Hambela" })).toBeOnTheScreen();
+});
+
 it("reports a failed read instead of showing an empty journal", async () => {
 	app.sqliteDriver.failingStatement = /FROM live_shots record/;
 	await renderApp(app);

@@ -16,7 +16,7 @@ interface ShotFilterChipsProps {
 }
 
 export function ShotFilterChips({ filter, onChange }: ShotFilterChipsProps) {
-	const { bagLabel, setupLabel, prefetchBags } = useFilterChips(filter);
+	const { bagLabel, setupLabel, prefetchBags, prefetchBagShots } = useFilterChips(filter);
 	const [openPicker, setOpenPicker] = useState<"bag" | "setup" | null>(null);
 	const closePicker = () => setOpenPicker(null);
 	return (
@@ -42,6 +42,7 @@ export function ShotFilterChips({ filter, onChange }: ShotFilterChipsProps) {
 				isOpen={openPicker === "bag"}
 				onClose={closePicker}
 				selectedId={filter.bagId}
+				onOptionPressIn={prefetchBagShots}
 				onSelect={(bagId) => onChange({ bagId: bagId ?? undefined })}
 			/>
 			<SetupPickerSheet

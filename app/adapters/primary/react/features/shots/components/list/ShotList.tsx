@@ -1,8 +1,9 @@
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { isSameDay } from "date-fns/isSameDay";
-import { memo, type ReactNode, useCallback, useEffect, useMemo, useRef } from "react";
+import { memo, type ReactNode, useCallback, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
 
 import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
 import {
@@ -25,7 +26,7 @@ import { ShotRow } from "../ShotRow";
 
 /** Points rendered beyond each edge of the viewport. */
 const DRAW_DISTANCE = 250;
-/** Fills a phone's screen. With more data, a new filter would render every recycled row before its first paint. */
+/** Fills a phone's screen. */
 const FIRST_PAINT_ROW_COUNT = 7;
 
 interface ShotListProps {
@@ -53,10 +54,7 @@ function getHeading(shot: Shot, previousShot: Shot | undefined, today: string): 
 export function ShotList({ shots, filter, header, filterChips, onEndReached }: ShotListProps) {
 	const today = useToday();
 	const listRef = useRef<FlashListRef<Shot>>(null);
-	const isFirstPagePainted = useIsPainted(
-		shots !== undefined,
-		[filter.bagId, filter.setupId, filter.authorId].join(),
-	);
+	const isFirstPagePainted = useIsPainted(shots !== undefined, JSON.stringify(filter));
 	useScrollToTop(listRef);
 	useEffect(() => listRef.current?.scrollToTop(), [filter]);
 	const renderItem = useCallback(
@@ -65,18 +63,18 @@ export function ShotList({ shots, filter, header, filterChips, onEndReached }: S
 				shot={item}
 				today={today}
 				heading={index === 0 ? null : getHeading(item, shots?.[index - 1], today)}
+				isUpdateDeferred={!isFirstPagePainted && index >= FIRST_PAINT_ROW_COUNT}
 			/>
 		),
-		[shots, today],
+		[shots, today, isFirstPagePainted],
 	);
-	const firstRows = useMemo(() => shots?.slice(0, FIRST_PAINT_ROW_COUNT), [shots]);
 	const firstHeading = shots?.[0] && getHeading(shots[0], undefined, today);
 
 	return (
 		<RecyclingList
 			ref={listRef}
 			testID="shot-list"
-			data={isFirstPagePainted ? shots : firstRows}
+			data={shots}
 			keyExtractor={(shot) => shot.id}
 			renderItem={renderItem}
 			drawDistance={isFirstPagePainted ? DRAW_DISTANCE : 0}
@@ -110,6 +108,12 @@ interface ShotListItemProps {
 	shot: Shot;
 	heading: string | null;
 	today: string;
+	/** Keeps the previous content, so that recycled rows below the screen do not delay a new filter's first paint. */
+	isUpdateDeferred: boolean;
+}
+
+function canSkipRender(previousProps: ShotListItemProps, props: ShotListItemProps): boolean {
+	return props.isUpdateDeferred || shallowEqual(previousProps, props);
 }
 
 const ShotListItem = memo(function ShotListItem({ shot, heading, today }: ShotListItemProps) {
@@ -124,7 +128,7 @@ const ShotListItem = memo(function ShotListItem({ shot, heading, today }: ShotLi
 			<ShotRow shot={shot} title={getBagName(shot)} caption={caption} />
 		</View>
 	);
-});
+}, canSkipRender);
 
 const styles = StyleSheet.create({
 	content: { paddingBottom: sizes.floatingButtonClearance },
