@@ -1,6 +1,7 @@
 import { deleteUnusedAttachmentFiles } from "@/app/core/attachments/usecases/deleteUnusedAttachmentFiles";
 import { meteringChanged } from "@/app/core/device/device.reducer";
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
+import { retryRejections } from "@/app/core/sync/usecases/retryRejections";
 import { editRecord } from "@/test/support/app/journalActions";
 import { listConflicts } from "@/test/support/app/reviewActions";
 import type { TestApp } from "@/test/support/app/startTestApp";
@@ -71,6 +72,35 @@ describe.each([
 		});
 	},
 );
+
+describe("a photo in Review that a restored server refuses for its quota", () => {
+	beforeEach(async () => {
+		await addOwnerPhoto();
+		await syncOwnerFirst();
+		await restoreBackup();
+		const { quotaBytes } = server.settings;
+		server.settings.quotaBytes = { ...quotaBytes, attachments: 0 };
+		await syncInOrder(ownerPhone);
+		server.settings.quotaBytes = quotaBytes;
+	});
+
+	it("is not sent again by the next sync", async () => {
+		const uploadSpy = jest.spyOn(ownerPhone.gateways.sync, "uploadAttachment");
+		await syncInOrder(ownerPhone);
+		expect(uploadSpy).not.toHaveBeenCalled();
+	});
+
+	it("is sent again after a day", async () => {
+		ownerPhone.device.clock.timeMs += 24 * 60 * 60 * 1000;
+		await syncInOrder(ownerPhone);
+		expect(await listLosingWidths()).toEqual([MEMBER_WIDTH]);
+	});
+
+	it("is sent again by retryRejections", async () => {
+		await ownerPhone.store.dispatch(retryRejections());
+		expect(await listLosingWidths()).toEqual([MEMBER_WIDTH]);
+	});
+});
 
 it("keeps a rolled-back photo that loses before its phone can return it", async () => {
 	await restoreBackup();

@@ -1,14 +1,16 @@
+import { waitWithTimeout } from "@/app/core/device/usecases/clock";
 import { GatewayError, type GatewayErrorCode, hasErrorCode } from "@/app/core/errors/GatewayError";
 import type { JournalScope } from "@/app/core/journal/journal.model";
 import { logFailure } from "@/app/core/log/usecases/logFailure";
 import { runJob } from "@/app/core/sync/engine/runJob";
 import type { SyncRun } from "@/app/core/sync/engine/SyncRun";
-import { listLosingFiles } from "@/app/core/sync/review/losingFiles";
+import { listLosingFiles, type LosingFile } from "@/app/core/sync/review/losingFiles";
 import { syncRecords } from "@/app/core/sync/usecases/syncRecords";
 import { type AttachmentKey, formatAttachmentKey, readAttachmentState } from "@/contract/attachments";
 import { computeEditTimestamp, isClockAhead } from "@/contract/versions";
 
 import { buildPendingAttachment, NO_FAILURES, type StoredAttachment } from "../attachment.model";
+import { isMissingFileDue, postponeMissingFile } from "../missingFileRetries";
 import { TransferFailures } from "../TransferFailures";
 
 const UPLOADS_PER_PULL = 20;
@@ -128,23 +130,13 @@ function trackOverdueUpload(run: SyncRun, key: AttachmentKey, upload: Promise<vo
 	});
 }
 
-/** Settles as `upload` does, or resolves once it is overdue. */
-function waitForUpload(run: SyncRun, key: AttachmentKey, upload: Promise<void>): Promise<void> {
-	return new Promise((resolve, reject) => {
-		const cancelTimer = run.gateways.clock.startTimer(() => {
-			trackOverdueUpload(run, key, upload);
-			resolve();
-		}, OVERDUE_DELAY_MS);
-		upload.finally(cancelTimer).then(resolve, reject);
-	});
-}
-
 async function runPass(run: SyncRun, keys: AttachmentKey[]): Promise<void> {
 	const failures = new TransferFailures();
 	for (const [index, key] of keys.entries()) {
 		if (getOverdueUploads(run).isPaused) break;
 		if (index > 0 && index % UPLOADS_PER_PULL === 0) await pullOutcomes(run);
-		await waitForUpload(run, key, uploadAttachment(run, failures, key));
+		const upload = uploadAttachment(run, failures, key);
+		await run.dispatch(waitWithTimeout(upload, OVERDUE_DELAY_MS, () => trackOverdueUpload(run, key, upload)));
 	}
 	await pullOutcomes(run);
 	// An attachment that went to Review has its own retry time, and must not show sync as paused.
@@ -167,19 +159,31 @@ async function runPasses(run: SyncRun): Promise<void> {
 	}
 }
 
+/** Does nothing if the device lacks the file, or until the retry time of its last refusal. */
+async function uploadMissingFile(run: SyncRun, { loser, file, fileName }: LosingFile): Promise<void> {
+	const { attachmentFiles, clock } = run.gateways;
+	const isDue = await run.runTransaction((transaction) =>
+		isMissingFileDue(transaction, fileName, clock.getTime()),
+	);
+	if (!isDue || (await attachmentFiles.readFileSize(run.scope.accountId, fileName)) === null) return;
+	const { path, retryAt } = await sendAttachment(run, {
+		...buildPendingAttachment(file, fileName, loser.updated_at),
+		...file,
+	});
+	if (retryAt) await run.runTransaction((transaction) => postponeMissingFile(transaction, fileName, retryAt));
+	if (path) await pullOutcomes(run);
+}
+
 /** Returns to a restored server the files in Review that it lacks. */
 async function uploadMissingFiles(run: SyncRun): Promise<void> {
-	for (const { teamId, loser, file, fileName } of await run.runTransaction(listLosingFiles)) {
+	for (const losingFile of await run.runTransaction(listLosingFiles)) {
+		const { teamId, loser, file } = losingFile;
 		if (teamId !== run.scope.teamId || !loser.attachment?.is_missing) continue;
 		const [record] = await run.runTransaction((transaction) => transaction.findRecords([file]));
 		// The file stays in its slot until a device returns the one that replaced it.
 		if (record?.deleted_at === null && readAttachmentState(record.fields, file.slot).path === file.path)
 			continue;
-		const { path } = await sendAttachment(run, {
-			...buildPendingAttachment(file, fileName, loser.updated_at),
-			...file,
-		});
-		if (path) await pullOutcomes(run);
+		await uploadMissingFile(run, losingFile);
 	}
 }
 

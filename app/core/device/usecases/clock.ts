@@ -13,11 +13,18 @@ export function waitForIdle(): AppThunk<Promise<void>> {
 	return (_dispatch, _getState, { clock }) => clock.waitForIdle();
 }
 
-/** Settles with `promise`, or resolves after `timeoutMs` if that is sooner. */
-export function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): AppThunk<Promise<void>> {
+/** Settles with `promise`, or calls `onTimeout` and resolves after `timeoutMs` if that is sooner. */
+export function waitWithTimeout(
+	promise: Promise<unknown>,
+	timeoutMs: number,
+	onTimeout?: () => void,
+): AppThunk<Promise<void>> {
 	return (_dispatch, _getState, { clock }) =>
 		new Promise((resolve, reject) => {
-			const cancelTimer = clock.startTimer(resolve, timeoutMs);
+			const cancelTimer = clock.startTimer(() => {
+				onTimeout?.();
+				resolve();
+			}, timeoutMs);
 			promise.finally(cancelTimer).then(() => resolve(), reject);
 		});
 }

@@ -20,8 +20,16 @@ function buildLosingFileName({ slot }: AttachmentVersion, editId: string): strin
 	return buildFileName(`conflict-${editId}`, slot);
 }
 
-/** Lists the files in Review of all the account's teams. `fileName` names the device's copy, which may not exist. */
-export async function listLosingFiles(transaction: AttachmentTransaction) {
+export interface LosingFile {
+	teamId: string;
+	loser: LosingVersion;
+	file: AttachmentVersion;
+	/** Names the device's copy, which may not exist. */
+	fileName: string;
+}
+
+/** Lists the files in Review of all the account's teams. */
+export async function listLosingFiles(transaction: AttachmentTransaction): Promise<LosingFile[]> {
 	return (await transaction.listFileConflicts()).flatMap(({ teamId, loser, ...key }) => {
 		const file = getLosingFile(key, loser);
 		return file ? { teamId, loser, file, fileName: buildLosingFileName(file, loser.edit_id) } : [];

@@ -1,5 +1,6 @@
 import { selectJournalScope } from "@/app/core/account/account.selector";
 import { NO_FAILURES } from "@/app/core/attachments/attachment.model";
+import { markMissingFilesDue } from "@/app/core/attachments/missingFileRetries";
 import { recordsChanged } from "@/app/core/journal/journal.events";
 import type { AppThunk } from "@/app/store/types";
 import { TABLE_NAMES } from "@/contract/records";
@@ -18,6 +19,7 @@ async function markRejectionsPending(transaction: SyncTransaction): Promise<void
 	await transaction.putAttachments(
 		attachments.map((attachment) => ({ ...attachment, ...NO_FAILURES, syncStatus: "pending" })),
 	);
+	await markMissingFilesDue(transaction);
 }
 
 /** Sends every rejected record and attachment again unchanged, as when a full team has space again. */
