@@ -34,6 +34,16 @@ export function isUndoableTimestamp(timestamp: string): boolean {
 	return timestamp > IMPORT_TIMESTAMP && timestamp < PINNED_IMPORT_TIMESTAMP;
 }
 
+/** A user's delete has the current time as `updated_at`. An undo has an import's. */
+export function isUndone({ deleted_at, updated_at }: RecordVersion): boolean {
+	return deleted_at !== null && isImportTimestamp(updated_at);
+}
+
+/** The version of an import or an undo has no `edit_id`, so a later one lists it in `prior_edit_ids` by this id. */
+export function formatImportVersionId({ updated_at }: RecordVersion): string {
+	return `import-${Date.parse(updated_at)}`;
+}
+
 /** A purged tombstone keeps only its id and its timestamps. */
 export function isPurged({ fields, deleted_at }: RecordVersion): boolean {
 	return deleted_at !== null && Object.keys(fields).length === 0;

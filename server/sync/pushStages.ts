@@ -5,10 +5,11 @@ import { getPushRank, undeleteRecord } from "@/contract/versions";
 import { deleteResolvedFiles, keepUnseenFiles } from "@/server/attachments/conflictFiles";
 
 import { Ancestors } from "./Ancestors";
+import { isRepeatedImport } from "./concurrentImports";
 import { dropResolvedConflicts } from "./conflicts";
 import { findIdsInUse } from "./references";
 import { createMissingParentRejection } from "./rejections";
-import { isRepeatedImport, type PushContext, resolveRecord } from "./resolveRecord";
+import { type PushContext, resolveRecord } from "./resolveRecord";
 import { validateChange } from "./validateChange";
 import type { TeamWriter } from "./writeTeam";
 

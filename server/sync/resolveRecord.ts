@@ -4,14 +4,10 @@ import type { PushRecord, Rejection, ServerRecord } from "@/contract/api/sync";
 import { pickAttachmentFields } from "@/contract/attachments";
 import { appendFieldEdit, hasFieldEdits, listUnknownConflicts } from "@/contract/conflicts";
 import { FIELD_NAMES, FIELD_SCHEMAS } from "@/contract/records";
-import {
-	isClockAhead,
-	isImportTimestamp,
-	listDifferingFields,
-	PINNED_IMPORT_TIMESTAMP,
-} from "@/contract/versions";
+import { isClockAhead, listDifferingFields, PINNED_IMPORT_TIMESTAMP } from "@/contract/versions";
 import { addResentFileConflict } from "@/server/attachments/conflictFiles";
 
+import { isRepeatedImport, isUndoOfOtherImport } from "./concurrentImports";
 import {
 	addConflict,
 	dismissConflicts,
@@ -98,23 +94,19 @@ function deriveFieldEdits(
 	});
 }
 
-/** True when a device that had no version of the live record `stored` has imported it again. */
-export function isRepeatedImport(pushed: PushRecord, stored: ServerRecord | undefined): boolean {
-	const isFirstVersion = pushed.prior_edit_ids === undefined && getEditId(pushed) === undefined;
-	const areBothLive = pushed.deleted_at === null && stored?.deleted_at === null;
-	return isFirstVersion && areBothLive && isImportTimestamp(pushed.updated_at);
-}
-
-/** The later `updated_at` wins, and the stored version on a tie. The loser of concurrent edits is kept. */
+/**
+ * The later `updated_at` wins, and the stored version on a tie, but an undo removes only its own import. The loser
+ * of concurrent edits is kept.
+ */
 function chooseWinner(pushed: PushRecord, stored: ServerRecord, context: PushContext): Resolution {
-	const isLater = pushed.updated_at > stored.updated_at;
-	const isConflict = isConcurrent(pushed, stored);
+	if (isUndoOfOtherImport(pushed, stored)) return { record: stored };
 	// A second device's import changes no field, and keeps the record from the undo of either.
-	const isOtherImport =
-		stored.updated_at < PINNED_IMPORT_TIMESTAMP && stored.updated_at !== pushed.updated_at;
-	if (isOtherImport && isRepeatedImport(pushed, stored))
+	if (stored.updated_at < PINNED_IMPORT_TIMESTAMP && isRepeatedImport(pushed, stored))
 		return { record: { ...stored, updated_at: PINNED_IMPORT_TIMESTAMP } };
-	if (!isLater && !isConflict) return { record: stored };
+	const overridesUndo = isUndoOfOtherImport(stored, pushed);
+	const isWinner = overridesUndo || pushed.updated_at > stored.updated_at;
+	const isConflict = !overridesUndo && isConcurrent(pushed, stored);
+	if (!isWinner && !isConflict) return { record: stored };
 
 	const resolution = buildVersion(pushed, stored.fields, context);
 	if ("rejection" in resolution) return resolution;
@@ -124,7 +116,9 @@ function chooseWinner(pushed: PushRecord, stored: ServerRecord, context: PushCon
 		const editorId = pushed.base_updated_at === pushed.updated_at ? undefined : context.userId;
 		version.field_edits = deriveFieldEdits(version, isConflict ? undefined : stored, editorId);
 	}
-	const [winner, loser] = isLater ? [{ ...version, conflicts: stored.conflicts }, stored] : [stored, version];
+	const [winner, loser] = isWinner
+		? [{ ...version, conflicts: stored.conflicts }, stored]
+		: [stored, version];
 	return { record: isConflict ? addConflict(winner, loser) : mergeEditIds(winner, loser) };
 }
 

@@ -6,6 +6,7 @@ import type { AttachmentKey } from "@/contract/attachments";
 import { SYNC_LIMITS } from "@/contract/limits";
 import {
 	computeImportTimestamp,
+	formatImportVersionId,
 	isImportTimestamp,
 	listEditIds,
 	PINNED_IMPORT_TIMESTAMP,
@@ -26,7 +27,9 @@ export function buildImportVersion(
 		fields,
 		updated_at: computeImportTimestamp(correctedTimeMs, previous?.updated_at ?? null),
 		deleted_at,
-		prior_edit_ids: previous && listEditIds(previous).slice(-SYNC_LIMITS.priorEditCount),
+		prior_edit_ids:
+			previous &&
+			[...listEditIds(previous), formatImportVersionId(previous)].slice(-SYNC_LIMITS.priorEditCount),
 		syncStatus: "pending",
 		baseUpdatedAt: null,
 		serverVersion: previous ? getServerVersion(previous) : null,

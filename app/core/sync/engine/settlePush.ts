@@ -1,5 +1,6 @@
 import type { IdGateway } from "@/app/core/device/device.gateway";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
+import { buildPinnedVersion } from "@/app/core/transfer/importVersions";
 import type { PushRecord, PushResponse, Rejection, ServerRecord } from "@/contract/api/sync";
 import { formatRecordKey, indexByRecordKey } from "@/contract/records";
 import { listParentKeysByRule } from "@/contract/references";
@@ -7,6 +8,7 @@ import { isPurged } from "@/contract/versions";
 
 import { isPresetDeletedUnseen } from "../rules/carePresets";
 import {
+	isImportUndoneUnseen,
 	isUnchangedSincePush,
 	markRejected,
 	rebaseRecord,
@@ -48,8 +50,11 @@ async function settleAccepted(
 			// With the stored `created_at`, two devices that revive the task make no conflict.
 			const fields = { ...local.fields, created_at: winner.fields.created_at ?? local.fields.created_at };
 			revivedRecords.push(reviveRecord({ ...local, fields }, winner, correctedTimeMs, ids.createId()));
-		} else if (isUnchangedSincePush(local, sent)) syncedRecords.push(local);
-		else if (!winner) rebasedRecords.push(rebaseRecord(local, sent));
+		} else if (!isUnchangedSincePush(local, sent)) {
+			if (!winner) rebasedRecords.push(rebaseRecord(local, sent));
+		} else if (winner && isImportUndoneUnseen(local, winner)) {
+			revivedRecords.push(buildPinnedVersion(local, correctedTimeMs));
+		} else syncedRecords.push(local);
 	}
 	await transaction.markRecordsSynced(syncedRecords);
 	await transaction.putRecords([...rebasedRecords, ...revivedRecords]);

@@ -5,6 +5,7 @@ import {
 	type StoredAttachment,
 } from "@/app/core/attachments/attachment.model";
 import type { AttachmentKey, AttachmentState } from "@/contract/attachments";
+import { isUndoableTimestamp, PINNED_IMPORT_TIMESTAMP } from "@/contract/versions";
 
 /** Keeps the device's files only if they are the server's content. Null when the slot was never written. */
 function adoptServerAttachment(
@@ -42,8 +43,12 @@ export function mergeServerAttachment(
 		return local.syncStatus === "synced" ? { ...local, syncStatus: "pending" } : local;
 	}
 
-	// On a tie, the server's content may be this upload or another device's. The upload's response tells which.
 	const isUnacknowledgedUpload = local.fileName !== null && local.path === null;
+	const isRemoteUndone =
+		remote.path === null && remote.updatedAt !== null && isUndoableTimestamp(remote.updatedAt);
+	// Another device's undo does not remove the file that this one imported.
+	if (isUnacknowledgedUpload && isRemoteUndone) return { ...local, updatedAt: PINNED_IMPORT_TIMESTAMP };
+	// On a tie, the server's content may be this upload or another device's. The upload's response tells which.
 	if (isUnacknowledgedUpload && local.updatedAt === remote.updatedAt) return local;
 	return adoptServerAttachment(key, local, remote);
 }

@@ -2,9 +2,10 @@ import { range } from "d3-array";
 import { addDays } from "date-fns/addDays";
 
 import type { StoredShot, StoredShotFilter } from "@/app/core/journal/journal.model";
+import { isUndone } from "@/contract/versions";
 
 import type { ProgressTracker } from "../ProgressTracker";
-import { isUndone, type JournalLookup, STEP_LABEL } from "./plan.model";
+import { type JournalLookup, STEP_LABEL } from "./plan.model";
 
 const DAYS_PER_FILTER = 250;
 

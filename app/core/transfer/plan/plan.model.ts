@@ -1,7 +1,6 @@
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
-import type { RecordVersion } from "@/contract/api/sync";
 import { formatRecordKey, type RecordKey, type TableName } from "@/contract/records";
-import { isImportTimestamp } from "@/contract/versions";
+import { isUndone } from "@/contract/versions";
 
 import type { ImportBatch } from "../ImportBatch";
 import type { ProgressTracker } from "../ProgressTracker";
@@ -27,11 +26,6 @@ export type SheetShot = BatchRecords["shots"][number];
 
 /** By `formatRecordKey`. A record that an undo removed has no entry, like one that was never imported. */
 export type StoredStates = Map<string, "live" | "deleted">;
-
-/** A user's delete has the current time as `updated_at`. An undo keeps an import's: see `buildImportVersion`. */
-export function isUndone({ deleted_at, updated_at }: RecordVersion): boolean {
-	return deleted_at !== null && isImportTimestamp(updated_at);
-}
 
 /** The returned function reads each key once. It resolves to the states of all the keys that it has been given. */
 export function createStateFinder(lookup: JournalLookup, progress: ProgressTracker) {

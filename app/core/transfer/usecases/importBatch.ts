@@ -8,12 +8,12 @@ import { createJournalWriter } from "@/app/core/journal/usecases/writeJournal";
 import type { AppThunk } from "@/app/store/types";
 import type { AttachmentKey } from "@/contract/attachments";
 import { formatRecordKey, indexByRecordKey, type RecordContent, TABLE_NAMES } from "@/contract/records";
+import { isUndone } from "@/contract/versions";
 
 import { countAttachments, formatJournalCounts } from "../counts";
 import { DamagedFileError, type SourceFile } from "../files/sourceFile";
 import { addPastImport, type PastImport, type WrittenVersion } from "../importHistory";
 import { buildImportVersion, buildPinnedVersion, writeImportAttachment } from "../importVersions";
-import { isUndone } from "../plan/plan.model";
 import { type ImportPlan, planImport } from "../planImport";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 import type { ImportPreview } from "./previewImport";
