@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 import type { FieldDefinition, RecordKind } from "./recordKind";
 import { RECORD_KINDS } from "./recordKinds";
@@ -58,10 +58,10 @@ export const FIELD_NAMES = mapTables((table) => Object.keys(getRecordKind(table)
 
 /** The default of each optional field. A record stored before a field was added reads as having it. */
 export const FIELD_DEFAULTS = mapTables((table): RecordFields => {
-	const entries = Object.entries(getRecordKind(table).schema.shape).map(
-		([name, schema]) => [name, schema.safeParse(undefined).data] as const,
+	const entries = Object.entries(getRecordKind(table).schema.shape).filter(
+		([, schema]) => schema instanceof z.ZodDefault,
 	);
-	return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
+	return Object.fromEntries(entries.map(([name, schema]) => [name, schema.parse(undefined)]));
 });
 
 export interface RecordKey {

@@ -49,13 +49,6 @@ export function readShotDraft({ keyValues }: Gateways, scope: JournalScope, shot
 	return keyValues.readValue(scope, getShotDraftKey(shotId), shotDraftSchema);
 }
 
-/** Most recently changed first. */
-export async function readShotDrafts(gateways: Gateways, scope: JournalScope): Promise<ShotDraft[]> {
-	const shotIds = await gateways.shots.listDraftShotIds(scope);
-	const drafts = await Promise.all(shotIds.map((shotId) => readShotDraft(gateways, scope, shotId)));
-	return drafts.filter((draft) => draft !== null);
-}
-
 /** The date under which a new shot is saved once it is resumed, or the time of an edit's last change. */
 export function getDraftTimestamp({ isNewShot, values, updatedAt }: ShotDraft): string {
 	return isNewShot ? (values.pulled_at ?? values.interruptedAt ?? updatedAt) : updatedAt;

@@ -3,7 +3,8 @@ import type { Page, PageCursor } from "@/app/core/journal/journal.model";
 
 import { SUGGESTED_DESCRIPTOR_COUNT } from "./descriptors";
 import { LATEST_SHOT_PAGE } from "./previousShots";
-import { readShotDrafts, type ShotDraft } from "./shotDraft";
+import { readShotDrafts } from "./readShotDrafts";
+import type { ShotDraft } from "./shotDraft";
 import type { Shot, ShotFilter } from "./shots.gateway";
 
 /** Just over the three screens at which a list asks for its next page. */

@@ -1,4 +1,5 @@
-import { readShotDrafts, type ShotDraft } from "@/app/core/shots/shotDraft";
+import { readShotDrafts } from "@/app/core/shots/readShotDrafts";
+import type { ShotDraft } from "@/app/core/shots/shotDraft";
 import type { ShotFormValues } from "@/app/core/shots/shotFormValues";
 import { openShotForm, type ShotFormRequest } from "@/app/core/shots/usecases/openShotForm";
 

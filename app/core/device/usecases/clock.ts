@@ -9,10 +9,6 @@ export function startTimer(callback: () => void, delayMs: number): AppThunk<() =
 	return (_dispatch, _getState, { clock }) => clock.startTimer(callback, delayMs);
 }
 
-export function waitForIdle(): AppThunk<Promise<void>> {
-	return (_dispatch, _getState, { clock }) => clock.waitForIdle();
-}
-
 /** Settles with `promise`, or calls `onTimeout` and resolves after `timeoutMs` if that is sooner. */
 export function waitWithTimeout(
 	promise: Promise<unknown>,

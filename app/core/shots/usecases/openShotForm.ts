@@ -4,7 +4,8 @@ import type { AppThunk } from "@/app/store/types";
 import type { Recipe } from "@/contract/shot";
 import type { TemperatureUnit } from "@/contract/temperature";
 
-import { readShotDraft, readShotDrafts, type ShotDraft } from "../shotDraft";
+import { readShotDrafts } from "../readShotDrafts";
+import { readShotDraft, type ShotDraft } from "../shotDraft";
 import { BLANK_SHOT_VALUES, buildShotEditValues, type ShotFormValues } from "../shotFormValues";
 import { deleteDraftPhoto, recoverDraftPhoto } from "@/app/core/photos/usecases/draftPhoto";
 import { loadBagChanges, loadRecipeChanges } from "./prefillShotForm";

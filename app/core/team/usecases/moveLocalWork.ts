@@ -8,7 +8,8 @@ import type { JournalScope, StoredRecord } from "@/app/core/journal/journal.mode
 import type { JournalWriter } from "@/app/core/journal/JournalWriter";
 import { getServerVersion } from "@/app/core/journal/recordVersions";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
-import { getShotDraftKey, readShotDrafts, type ShotDraft } from "@/app/core/shots/shotDraft";
+import { readShotDrafts } from "@/app/core/shots/readShotDrafts";
+import { getShotDraftKey, type ShotDraft } from "@/app/core/shots/shotDraft";
 import { refreshShotDrafts } from "@/app/core/shots/usecases/storeShotDraft";
 import type { Gateways } from "@/app/store/gateways";
 import type { AppThunk } from "@/app/store/types";

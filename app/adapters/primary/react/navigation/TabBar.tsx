@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { CareDueBadge } from "@/app/adapters/primary/react/features/care/components/CareDueBadge";
 import { useTabPrefetch } from "@/app/adapters/primary/react/features/startup/viewModels/useTabPrefetch";
 import { TeamNoticeBadge } from "@/app/adapters/primary/react/features/team/components/TeamNoticeBadge";
+import { useIsPainted } from "@/app/adapters/primary/react/hooks/useIsPainted";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Icon, type IconName } from "@/app/adapters/primary/react/ui/Icon";
@@ -22,9 +23,10 @@ const TAB_ICONS: Record<string, IconName> = {
 interface TabButtonProps extends Pick<BottomTabBarProps, "navigation"> {
 	route: { key: string; name: string };
 	isSelected: boolean;
+	isBadgeEnabled: boolean;
 }
 
-const TabButton = memo(function TabButton({ route, navigation, isSelected }: TabButtonProps) {
+const TabButton = memo(function TabButton({ route, navigation, isSelected, isBadgeEnabled }: TabButtonProps) {
 	const tone = isSelected ? "crema" : "faint";
 	const icon = TAB_ICONS[route.name];
 	const prefetchTab = useTabPrefetch(route.name);
@@ -52,17 +54,25 @@ const TabButton = memo(function TabButton({ route, navigation, isSelected }: Tab
 			>
 				{route.name}
 			</Text>
-			{route.name === "Equipment" && <CareDueBadge />}
-			{route.name === "Settings" && <TeamNoticeBadge />}
+			{isBadgeEnabled && route.name === "Equipment" && <CareDueBadge />}
+			{isBadgeEnabled && route.name === "Settings" && <TeamNoticeBadge />}
 		</Touchable>
 	);
 });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+	// The badges and their queries must not delay the first screen.
+	const isPainted = useIsPainted(true);
 	return (
 		<View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
 			{state.routes.map((route, index) => (
-				<TabButton key={route.key} route={route} navigation={navigation} isSelected={index === state.index} />
+				<TabButton
+					key={route.key}
+					route={route}
+					navigation={navigation}
+					isSelected={index === state.index}
+					isBadgeEnabled={isPainted}
+				/>
 			))}
 		</View>
 	);
