@@ -5,12 +5,12 @@ import type { AppThunk } from "@/app/store/types";
 import type { ShotFilter } from "../shots.gateway";
 import { shotQueries } from "../shots.queries";
 
-/** Caches the first page of `filter`, and the bag that labels it. Never rejects. */
+/** Caches the first page of `filter`, and its bag if no shot supplies that name. Never rejects. */
 export function prefetchShots(filter: ShotFilter): AppThunk<Promise<void>> {
 	return async (dispatch) => {
-		await Promise.all([
-			dispatch(shotQueries.endpoints.listShots.initiate(filter, PREFETCH_OPTIONS)),
-			filter.bagId && dispatch(bagQueries.endpoints.findBag.initiate(filter.bagId, PREFETCH_OPTIONS)),
-		]);
+		const { data } = await dispatch(shotQueries.endpoints.listShots.initiate(filter, PREFETCH_OPTIONS));
+		if (filter.bagId && !data?.pages[0]?.items.length) {
+			await dispatch(bagQueries.endpoints.findBag.initiate(filter.bagId, PREFETCH_OPTIONS));
+		}
 	};
 }

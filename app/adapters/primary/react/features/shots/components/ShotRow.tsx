@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { PhotoImage } from "@/app/adapters/primary/react/features/photos/components/PhotoImage";
 import { SyncStatusPill } from "@/app/adapters/primary/react/features/sync/components/SyncStatusPill";
@@ -26,9 +26,10 @@ interface ShotRowProps {
 	shot: Shot;
 	title: string;
 	caption: string;
+	style?: ViewStyle;
 }
 
-export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowProps) {
+export const ShotRow = memo(function ShotRow({ shot, title, caption, style }: ShotRowProps) {
 	const { openShot } = useOpenScreen();
 	const { photo, rating, excerpt } = shot;
 	const excerptText = excerpt && excerpt.before + excerpt.match + excerpt.after;
@@ -57,7 +58,7 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption }: ShotRowPr
 			testID="shot-row"
 			aria-label={labelParts.filter(Boolean).join(", ")}
 			onPress={() => openShot(shot.id, shot.bag_id)}
-			style={styles.row}
+			style={[styles.row, style]}
 		>
 			<CompassDot point={point} />
 			<View style={styles.texts}>

@@ -41,7 +41,9 @@ export function ShotsScreen() {
 		onPress: () => openShotForm({ preferredBagId: filter.bagId ?? chosenBagId ?? undefined }),
 	};
 	const showAllAction = { label: "Show all shots", onPress: showAllShots };
-	const filterChips = <ShotFilterChips filter={filter} onChange={updateFilter} />;
+	const filterChips = (
+		<ShotFilterChips filter={filter} firstShot={shotsQuery.data?.[0]} onChange={updateFilter} />
+	);
 
 	function toggleSearch() {
 		if (isSearchOpen) void setSearchQuery("");
@@ -59,12 +61,12 @@ export function ShotsScreen() {
 		if (data?.length !== 0) {
 			// Rows rendered before Up next would delay its queries, and then move down.
 			const shots = isUpNextPending ? undefined : data;
-			const isUpNextVisible = shots !== undefined && !isFiltered && !isSearchOpen;
 			return (
 				<ShotList
 					shots={shots}
 					filter={filter}
-					header={isUpNextVisible && <UpNextSection chosenBagId={chosenBagId} onChooseBag={setChosenBagId} />}
+					header={shots && <UpNextSection chosenBagId={chosenBagId} onChooseBag={setChosenBagId} />}
+					isHeaderHidden={isFiltered || isSearchOpen}
 					filterChips={shots && filterChips}
 					onEndReached={loadNextPage}
 				/>

@@ -4,16 +4,16 @@ import { prefetchBagPicker } from "@/app/adapters/primary/react/features/bags/vi
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { bagQueries } from "@/app/core/bags/bags.queries";
 import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
-import type { ShotFilter } from "@/app/core/shots/shots.gateway";
+import type { Shot, ShotFilter } from "@/app/core/shots/shots.gateway";
 import { prefetchShots } from "@/app/core/shots/usecases/prefetchShots";
 
-export function useFilterChips(filter: ShotFilter) {
+export function useFilterChips(filter: ShotFilter, firstShot: Shot | undefined) {
 	const { bagId, setupId } = filter;
 	const dispatch = useAppDispatch();
-	const { currentData: bag } = bagQueries.useFindBagQuery(bagId ?? skipToken);
+	const { currentData: bag } = bagQueries.useFindBagQuery(bagId && !firstShot ? bagId : skipToken);
 	const { data: setups } = equipmentQueries.useListSetupsQuery(setupId ? undefined : skipToken);
 	return {
-		bagLabel: bagId ? (bag?.name ?? "One bag") : "All bags",
+		bagLabel: bagId ? (firstShot?.bagName ?? bag?.name ?? "One bag") : "All bags",
 		setupLabel: setupId ? (setups?.find(({ id }) => id === setupId)?.name ?? "One setup") : "All setups",
 		prefetchBags: () => void dispatch(prefetchBagPicker("filter")),
 		prefetchBagShots: (nextBagId: string | null) =>

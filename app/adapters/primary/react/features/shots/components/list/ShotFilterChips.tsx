@@ -6,17 +6,19 @@ import { SetupPickerSheet } from "@/app/adapters/primary/react/features/equipmen
 import { PersonFilterChip } from "@/app/adapters/primary/react/features/team/components/PersonFilterChip";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Chip } from "@/app/adapters/primary/react/ui/Chip";
-import type { ShotFilter } from "@/app/core/shots/shots.gateway";
+import type { Shot, ShotFilter } from "@/app/core/shots/shots.gateway";
 
 import { useFilterChips } from "../../viewModels/useFilterChips";
 
 interface ShotFilterChipsProps {
 	filter: ShotFilter;
+	/** The first match of `filter`. It names the bag, which saves a query. */
+	firstShot: Shot | undefined;
 	onChange: (changes: ShotFilter) => void;
 }
 
-export function ShotFilterChips({ filter, onChange }: ShotFilterChipsProps) {
-	const { bagLabel, setupLabel, prefetchBags, prefetchBagShots } = useFilterChips(filter);
+export function ShotFilterChips({ filter, firstShot, onChange }: ShotFilterChipsProps) {
+	const { bagLabel, setupLabel, prefetchBags, prefetchBagShots } = useFilterChips(filter, firstShot);
 	const [openPicker, setOpenPicker] = useState<"bag" | "setup" | null>(null);
 	const closePicker = () => setOpenPicker(null);
 	return (

@@ -3,7 +3,6 @@ import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { isSameDay } from "date-fns/isSameDay";
 import { memo, type ReactNode, useCallback, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { shallowEqual } from "react-redux";
 
 import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
 import {
@@ -18,7 +17,6 @@ import { sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { LoadingState } from "@/app/adapters/primary/react/ui/LoadingState";
 import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
-import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import type { Shot, ShotFilter } from "@/app/core/shots/shots.gateway";
 
 import { getBagName } from "../../getBagName";
@@ -36,6 +34,8 @@ interface ShotListProps {
 	filter: ShotFilter;
 	/** Scrolls with the rows. */
 	header?: ReactNode;
+	/** Hiding `header` is faster than unmounting it and mounting it again. */
+	isHeaderHidden?: boolean;
 	/** Shares a line with the first heading. */
 	filterChips?: ReactNode;
 	onEndReached: () => void;
@@ -51,7 +51,14 @@ function getHeading(shot: Shot, previousShot: Shot | undefined, today: string): 
 	return formatDayHeading(getCalendarDate(shot.pulled_at), today);
 }
 
-export function ShotList({ shots, filter, header, filterChips, onEndReached }: ShotListProps) {
+export function ShotList({
+	shots,
+	filter,
+	header,
+	isHeaderHidden,
+	filterChips,
+	onEndReached,
+}: ShotListProps) {
 	const today = useToday();
 	const listRef = useRef<FlashListRef<Shot>>(null);
 	const isFirstPagePainted = useIsPainted(shots !== undefined, JSON.stringify(filter));
@@ -79,8 +86,8 @@ export function ShotList({ shots, filter, header, filterChips, onEndReached }: S
 			renderItem={renderItem}
 			drawDistance={isFirstPagePainted ? DRAW_DISTANCE : 0}
 			ListHeaderComponent={
-				<View testID="shot-list-header" style={styles.item}>
-					{header}
+				<View testID="shot-list-header" style={styles.listHeader}>
+					{header && <View style={isHeaderHidden ? styles.hidden : styles.header}>{header}</View>}
 					<View style={styles.filterRow}>
 						{firstHeading && (
 							<Eyebrow role="heading" tone="faint" style={styles.firstHeading}>
@@ -112,8 +119,9 @@ interface ShotListItemProps {
 	isUpdateDeferred: boolean;
 }
 
-function canSkipRender(previousProps: ShotListItemProps, props: ShotListItemProps): boolean {
-	return props.isUpdateDeferred || shallowEqual(previousProps, props);
+function canSkipRender(previous: ShotListItemProps, next: ShotListItemProps): boolean {
+	if (next.isUpdateDeferred) return true;
+	return previous.shot === next.shot && previous.heading === next.heading && previous.today === next.today;
 }
 
 const ShotListItem = memo(function ShotListItem({ shot, heading, today }: ShotListItemProps) {
@@ -123,17 +131,25 @@ const ShotListItem = memo(function ShotListItem({ shot, heading, today }: ShotLi
 		.filter(Boolean)
 		.join(" · ");
 	return (
-		<View style={styles.item}>
-			{heading && <SectionHeading title={heading} />}
-			<ShotRow shot={shot} title={getBagName(shot)} caption={caption} />
-		</View>
+		<>
+			{heading && (
+				<Eyebrow role="heading" tone="faint" style={styles.heading}>
+					{heading}
+				</Eyebrow>
+			)}
+			<ShotRow shot={shot} title={getBagName(shot)} caption={caption} style={styles.row} />
+		</>
 	);
 }, canSkipRender);
 
 const styles = StyleSheet.create({
 	content: { paddingBottom: sizes.floatingButtonClearance },
+	listHeader: { gap: spacing.gap, paddingBottom: spacing.gap },
+	header: { gap: spacing.gap },
+	hidden: { display: "none" },
 	// If both do not fit on one line, the heading stays next to its rows.
 	filterRow: { flexDirection: "row", flexWrap: "wrap-reverse", alignItems: "center", gap: spacing.gap },
 	firstHeading: { flexGrow: 1, paddingLeft: 2 },
-	item: { gap: spacing.gap, paddingBottom: spacing.gap },
+	heading: { marginTop: spacing.xs, marginBottom: 10, paddingLeft: 2 },
+	row: { marginBottom: spacing.gap },
 });
