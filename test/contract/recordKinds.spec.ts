@@ -11,6 +11,13 @@ describe.each(TABLE_NAMES)("the kind %s", (table) => {
 		).toEqual([]);
 	});
 
+	it("has a default for every field that may be omitted", () => {
+		const optionalFields = Object.entries(getRecordKind(table).schema.shape).filter(
+			([, schema]) => schema.safeParse(undefined).success,
+		);
+		expect(Object.keys(FIELD_DEFAULTS[table])).toEqual(optionalFields.map(([name]) => name));
+	});
+
 	it("is on neither side of a restriction if it cascades, since a hidden record must block nothing", () => {
 		const rules = REFERENCES_BY_CHILD[table].map(({ onDelete }) => onDelete);
 		const isInRestriction = rules.includes("restrict") || listReferencesTo(table, "restrict").length > 0;

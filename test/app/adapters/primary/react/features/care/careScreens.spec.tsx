@@ -30,14 +30,12 @@ async function renderMachineScreen() {
 
 it("badges the Equipment tab, with no query during start", async () => {
 	const listTasks = jest.spyOn(app.gateways.care, "listTasks");
-	let becomeIdle!: () => void;
-	jest
-		.spyOn(app.device.clock, "waitForIdle")
-		.mockReturnValue(new Promise((resolve) => (becomeIdle = resolve)));
+	const requestFrame = jest.spyOn(globalThis, "requestAnimationFrame").mockReturnValue(0);
 	await renderApp(app);
 	await screen.findByRole("tab", { name: "Equipment" });
 	expect(listTasks).not.toHaveBeenCalled();
-	await act(async () => becomeIdle());
+	await act(async () => requestFrame.mock.calls.forEach(([callback]) => callback(0)));
+	requestFrame.mockRestore();
 	expect(await screen.findByLabelText("1 task due")).toBeOnTheScreen();
 });
 
