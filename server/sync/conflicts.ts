@@ -10,7 +10,7 @@ import {
 } from "@/contract/api/sync";
 import { isOpenConflict, listEditorIds, takeNewestConflicts } from "@/contract/conflicts";
 import { SYNC_LIMITS } from "@/contract/limits";
-import { listEditIds } from "@/contract/versions";
+import { isImportTimestamp, listEditIds } from "@/contract/versions";
 
 /** Every write of a record reads all its conflicts, so their size needs a bound. */
 const MAX_STORED_CONFLICT_BYTES = 4 * 1024 * 1024;
@@ -32,6 +32,8 @@ export function getEditId(pushed: PushRecord): string | undefined {
 export function isConcurrent(pushed: PushRecord, stored: ServerRecord): boolean {
 	const pushedEditId = getEditId(pushed);
 	if (pushedEditId === undefined || stored.edit_id === undefined) return false;
+	// An import or an undo is no edit, although the server stores it with a hash as `edit_id`.
+	if (isImportTimestamp(stored.updated_at)) return false;
 	if (pushed.updated_at <= stored.updated_at) return !listEditIds(stored).includes(pushedEditId);
 	if (listEditIds(pushed).includes(stored.edit_id)) return false;
 	// Two devices can choose the same timestamp, so the base decides only where the edit ids cannot.

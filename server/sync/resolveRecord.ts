@@ -103,9 +103,8 @@ function chooseWinner(pushed: PushRecord, stored: ServerRecord, context: PushCon
 	// A second device's import changes no field, and keeps the record from the undo of either.
 	if (stored.updated_at < PINNED_IMPORT_TIMESTAMP && isRepeatedImport(pushed, stored))
 		return { record: { ...stored, updated_at: PINNED_IMPORT_TIMESTAMP } };
-	const overridesUndo = isUndoOfOtherImport(stored, pushed);
-	const isWinner = overridesUndo || pushed.updated_at > stored.updated_at;
-	const isConflict = !overridesUndo && isConcurrent(pushed, stored);
+	const isWinner = isUndoOfOtherImport(stored, pushed) || pushed.updated_at > stored.updated_at;
+	const isConflict = isConcurrent(pushed, stored);
 	if (!isWinner && !isConflict) return { record: stored };
 
 	const resolution = buildVersion(pushed, stored.fields, context);

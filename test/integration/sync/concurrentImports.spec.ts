@@ -2,7 +2,7 @@ import { addYears } from "date-fns/addYears";
 
 import { toPushRecord } from "@/app/core/sync/rules/pushResults";
 import { purgeTombstones } from "@/server/sync/purgeTombstones";
-import { listShots } from "@/test/support/app/journalActions";
+import { editRecord, listShots } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { setPhoto, syncInOrder } from "@/test/support/app/syncActions";
 import { backUpTeams } from "@/test/support/server/teamBackup";
@@ -101,6 +101,14 @@ describe.each([
 		});
 
 		it("survives", async () => {
+			await syncOtherFirst();
+
+			await expectRecordCounts(ALL_RECORDS);
+		});
+
+		it("raises no conflict between the undo and an unsynced edit", async () => {
+			await editRecord(otherPhone, "shots", (await listShots(otherPhone))[0]!.id, { rating: 4 });
+
 			await syncOtherFirst();
 
 			await expectRecordCounts(ALL_RECORDS);
