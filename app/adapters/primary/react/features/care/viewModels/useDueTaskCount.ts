@@ -1,8 +1,6 @@
-import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
-import { careQueries } from "@/app/core/care/care.queries";
+import { useCareStatuses } from "./useCareStatuses";
 
 export function useDueTaskCount(): number {
-	const today = useToday();
-	const { data: statuses = [] } = careQueries.useListCareStatusesQuery({ today });
+	const { data: statuses = [] } = useCareStatuses();
 	return statuses.filter((status) => status.isDue).length;
 }

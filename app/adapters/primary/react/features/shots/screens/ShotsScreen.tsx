@@ -61,12 +61,12 @@ export function ShotsScreen() {
 		if (data?.length !== 0) {
 			// Rows rendered before Up next would delay its queries, and then move down.
 			const shots = isUpNextPending ? undefined : data;
+			const isUpNextVisible = shots !== undefined && !isFiltered && !isSearchOpen;
 			return (
 				<ShotList
 					shots={shots}
 					filter={filter}
-					header={shots && <UpNextSection chosenBagId={chosenBagId} onChooseBag={setChosenBagId} />}
-					isHeaderHidden={isFiltered || isSearchOpen}
+					header={isUpNextVisible && <UpNextSection chosenBagId={chosenBagId} onChooseBag={setChosenBagId} />}
 					filterChips={shots && filterChips}
 					onEndReached={loadNextPage}
 				/>

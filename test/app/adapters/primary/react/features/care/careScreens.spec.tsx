@@ -30,6 +30,8 @@ async function renderMachineScreen() {
 
 it("badges the Equipment tab, with no query during start", async () => {
 	const listTasks = jest.spyOn(app.gateways.care, "listTasks");
+	// Loading Reanimated replaces `requestAnimationFrame`, which would remove the spy.
+	jest.requireActual("react-native-reanimated");
 	const requestFrame = jest.spyOn(globalThis, "requestAnimationFrame").mockReturnValue(0);
 	await renderApp(app);
 	await screen.findByRole("tab", { name: "Equipment" });

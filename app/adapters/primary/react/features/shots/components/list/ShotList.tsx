@@ -34,8 +34,6 @@ interface ShotListProps {
 	filter: ShotFilter;
 	/** Scrolls with the rows. */
 	header?: ReactNode;
-	/** Hiding `header` is faster than unmounting it and mounting it again. */
-	isHeaderHidden?: boolean;
 	/** Shares a line with the first heading. */
 	filterChips?: ReactNode;
 	onEndReached: () => void;
@@ -51,14 +49,7 @@ function getHeading(shot: Shot, previousShot: Shot | undefined, today: string): 
 	return formatDayHeading(getCalendarDate(shot.pulled_at), today);
 }
 
-export function ShotList({
-	shots,
-	filter,
-	header,
-	isHeaderHidden,
-	filterChips,
-	onEndReached,
-}: ShotListProps) {
+export function ShotList({ shots, filter, header, filterChips, onEndReached }: ShotListProps) {
 	const today = useToday();
 	const listRef = useRef<FlashListRef<Shot>>(null);
 	const isFirstPagePainted = useIsPainted(shots !== undefined, JSON.stringify(filter));
@@ -86,8 +77,8 @@ export function ShotList({
 			renderItem={renderItem}
 			drawDistance={isFirstPagePainted ? DRAW_DISTANCE : 0}
 			ListHeaderComponent={
-				<View testID="shot-list-header" style={styles.listHeader}>
-					{header && <View style={isHeaderHidden ? styles.hidden : styles.header}>{header}</View>}
+				<View testID="shot-list-header" style={styles.header}>
+					{header}
 					<View style={styles.filterRow}>
 						{firstHeading && (
 							<Eyebrow role="heading" tone="faint" style={styles.firstHeading}>
@@ -144,9 +135,7 @@ const ShotListItem = memo(function ShotListItem({ shot, heading, today }: ShotLi
 
 const styles = StyleSheet.create({
 	content: { paddingBottom: sizes.floatingButtonClearance },
-	listHeader: { gap: spacing.gap, paddingBottom: spacing.gap },
-	header: { gap: spacing.gap },
-	hidden: { display: "none" },
+	header: { gap: spacing.gap, paddingBottom: spacing.gap },
 	// If both do not fit on one line, the heading stays next to its rows.
 	filterRow: { flexDirection: "row", flexWrap: "wrap-reverse", alignItems: "center", gap: spacing.gap },
 	firstHeading: { flexGrow: 1, paddingLeft: 2 },
