@@ -3,7 +3,7 @@ import type { PickerOption } from "@/app/adapters/primary/react/ui/picker/picker
 import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 
 import { describeBagOption } from "../bagText";
-import { type BagPickerPurpose, useBagPicker } from "../viewModels/useBagPicker";
+import { type BagPickerPurpose, PICKER_STATUSES, useBagPicker } from "../viewModels/useBagPicker";
 
 interface BagPickerSheetProps {
 	isOpen: boolean;
@@ -16,14 +16,14 @@ interface BagPickerSheetProps {
 	onAdd?: () => void;
 }
 
-function getEmptyMessage({
-	hasError,
-	isJournalIncomplete,
-	searchQuery,
-}: ReturnType<typeof useBagPicker>): string {
+function getEmptyMessage(
+	{ hasError, isJournalIncomplete, searchQuery }: ReturnType<typeof useBagPicker>,
+	purpose: BagPickerPurpose,
+): string {
 	if (hasError) return "Your bags couldn’t be loaded. Close this and try again.";
 	if (isJournalIncomplete) return "Your bags haven’t all been fetched yet.";
-	return searchQuery ? "No bag matches your search." : "You have no open or unopened bags.";
+	const statusText = PICKER_STATUSES[purpose].join(" or ");
+	return searchQuery ? `No ${statusText} bag matches your search.` : `You have no ${statusText} bags.`;
 }
 
 /** Runs no query while it is closed. */
@@ -58,7 +58,7 @@ function BagPicker({ onClose, selectedId, onSelect, onOptionPressIn, purpose, on
 			addAction={onAdd && { label: "Add bag", onPress: onAdd }}
 			search={picker.isSearchable ? search : undefined}
 			onEndReached={picker.loadNextPage}
-			emptyMessage={getEmptyMessage(picker)}
+			emptyMessage={getEmptyMessage(picker, purpose)}
 		/>
 	);
 }

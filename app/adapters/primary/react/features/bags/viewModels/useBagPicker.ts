@@ -10,13 +10,13 @@ const MAX_BAG_COUNT_WITHOUT_SEARCH = 7;
 
 export type BagPickerPurpose = "shot" | "filter";
 
-const STATUSES: Record<BagPickerPurpose, BagStatus[]> = {
+export const PICKER_STATUSES: Record<BagPickerPurpose, BagStatus[]> = {
 	shot: ["open", "unopened"],
 	filter: ["open", "completed"],
 };
 
 export function prefetchBagPicker(purpose: BagPickerPurpose) {
-	const filter = { statuses: STATUSES[purpose], searchQuery: "" };
+	const filter = { statuses: PICKER_STATUSES[purpose], searchQuery: "" };
 	return bagQueries.endpoints.listBagOptions.initiate(filter, PREFETCH_OPTIONS);
 }
 
@@ -24,7 +24,10 @@ export function useBagPicker(purpose: BagPickerPurpose) {
 	// Null until the user types. From then on, few results must not remove the search field.
 	const [typedQuery, setSearchQuery] = useState<string | null>(null);
 	const searchQuery = typedQuery ?? "";
-	const query = bagQueries.useListBagOptionsInfiniteQuery({ statuses: STATUSES[purpose], searchQuery });
+	const query = bagQueries.useListBagOptionsInfiniteQuery({
+		statuses: PICKER_STATUSES[purpose],
+		searchQuery,
+	});
 	const { items: bags = [], loadNextPage } = usePagedItems(query);
 
 	return {
