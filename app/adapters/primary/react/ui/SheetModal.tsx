@@ -1,7 +1,7 @@
 import { BottomSheetModal } from "@gorhom/bottom-sheet";
 import { useLayoutEffect, useRef, type ReactNode } from "react";
 
-import { ExitTouchBlocker, SheetContainer, useSheetProps } from "./sheetParts";
+import { SheetContainer, useSheetProps } from "./sheetParts";
 import { useHasOpenSheet } from "./SheetRegistryContext";
 import { useOpenSheet } from "./useOpenSheet";
 
@@ -43,7 +43,6 @@ export function SheetModal({ children, onClose, isContentDraggable = true }: She
 			onDismiss={handleDismiss}
 		>
 			{children}
-			<ExitTouchBlocker />
 		</BottomSheetModal>
 	);
 }

@@ -3,7 +3,7 @@ import {
 	type BottomSheetBackdropProps,
 	type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { createContext, type ReactNode, use } from "react";
+import { createContext, type ReactNode, use, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,9 +11,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, opacities } from "@/app/adapters/primary/react/theme/colors";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 
-import { useHasOpenSheet } from "./SheetRegistryContext";
-
 export const SHEET_ANIMATION_MS = 220;
+const EXIT_BLOCK_DURATION_MS = 3 * SHEET_ANIMATION_MS;
 // A duration alone would replace the library's decelerating curve with one that starts slowly.
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.exp) };
 
@@ -52,14 +51,22 @@ export function SheetContainer({ isOpen, isInvisible = false, children }: SheetC
 			style={[styles.container, isInvisible && styles.invisible]}
 		>
 			<IsInvisibleContext value={isInvisible}>{children}</IsInvisibleContext>
+			{!isOpen && !isInvisible && <ExitTouchBlocker />}
 		</View>
 	);
 }
 
-/** Keeps a double tap from running a sheet's action twice during the exit animation. */
-export function ExitTouchBlocker() {
-	const isExiting = !useHasOpenSheet();
-	return isExiting ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+/**
+ * Covers a sheet during its exit, when a tap would repeat its action and a drag would cancel the animation. It
+ * expires, because a finger that was down already can still do the latter.
+ */
+function ExitTouchBlocker() {
+	const [isExpired, setIsExpired] = useState(false);
+	useEffect(() => {
+		const timer = setTimeout(() => setIsExpired(true), EXIT_BLOCK_DURATION_MS);
+		return () => clearTimeout(timer);
+	}, []);
+	return isExpired ? null : <View style={styles.touchBlocker} />;
 }
 
 function Backdrop({ style, ...props }: BottomSheetBackdropProps) {
@@ -88,6 +95,7 @@ function Handle() {
 const styles = StyleSheet.create({
 	container: { position: "absolute", inset: 0, pointerEvents: "box-none" },
 	invisible: { opacity: 0, pointerEvents: "none" },
+	touchBlocker: { position: "absolute", inset: 0, backgroundColor: colors.touchBlocker },
 	removed: { display: "none" },
 	background: {
 		borderTopLeftRadius: radii.sheet,

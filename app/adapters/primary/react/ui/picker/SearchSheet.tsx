@@ -13,7 +13,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 
-import { ExitTouchBlocker, SHEET_ANIMATION_MS, SheetContainer, useSheetProps } from "../sheetParts";
+import { SHEET_ANIMATION_MS, SheetContainer, useSheetProps } from "../sheetParts";
 import type { Picker } from "./picker.model";
 import { PickerHeader } from "./PickerHeader";
 import { PickerList } from "./PickerList";
@@ -113,7 +113,6 @@ function SheetContent() {
 			<View style={styles.header}>{picker && <PickerHeader picker={picker} />}</View>
 			{/* Rows below the first viewport would compete with the opening animation. */}
 			<PickerList picker={picker} windowSize={isOpening ? 1 : undefined} />
-			<ExitTouchBlocker />
 		</View>
 	);
 }
