@@ -44,7 +44,7 @@ export const PickerList = memo(function PickerList({
 				<PickerOptionRow
 					{...item}
 					isMultiple={picker?.isMultiple}
-					onPressIn={picker?.onOptionPressIn}
+					onTouch={picker?.onOptionTouch}
 					onSelect={selectOption}
 				/>
 			)}

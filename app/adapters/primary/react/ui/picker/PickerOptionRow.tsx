@@ -13,7 +13,7 @@ const MARK_SIZE = 22;
 
 type PickerOptionRowProps = PickerOption<string | null> & {
 	isMultiple?: boolean;
-	onPressIn?: (value: string | null) => void;
+	onTouch?: (value: string | null) => void;
 	onSelect: (value: string | null) => void;
 };
 
@@ -23,7 +23,7 @@ export const PickerOptionRow = memo(function PickerOptionRow({
 	subtitle,
 	isSelected = false,
 	isMultiple = false,
-	onPressIn,
+	onTouch,
 	onSelect,
 }: PickerOptionRowProps) {
 	const hasMark = isSelected || isMultiple;
@@ -33,7 +33,7 @@ export const PickerOptionRow = memo(function PickerOptionRow({
 			role={isMultiple ? "checkbox" : "radio"}
 			aria-checked={isSelected}
 			isRepeatable={isMultiple}
-			onPressIn={() => onPressIn?.(value)}
+			onTouchStart={() => onTouch?.(value)}
 			onPress={() => onSelect(value)}
 			style={[styles.row, hasMark && styles.marked, isSelected && styles.selected]}
 		>

@@ -15,7 +15,7 @@ export interface Picker<Value extends string | null = string | null> {
 	search?: { label: string; onChangeText: (text: string) => void };
 	emptyMessage?: string;
 	/** Precedes `onSelect` by the duration of the touch, which can also end as a scroll. */
-	onOptionPressIn?(value: Value): void;
+	onOptionTouch?(value: Value): void;
 	onSelect(value: Value): void;
 	onEndReached?(): void;
 	onClose(): void;

@@ -11,7 +11,7 @@ interface BagPickerSheetProps {
 	selectedId: string | null | undefined;
 	/** Null is "All bags", which only a filter offers. */
 	onSelect: (bagId: string | null) => void;
-	onOptionPressIn?: (bagId: string | null) => void;
+	onOptionTouch?: (bagId: string | null) => void;
 	purpose: BagPickerPurpose;
 	onAdd?: () => void;
 }
@@ -31,7 +31,7 @@ export function BagPickerSheet(props: BagPickerSheetProps) {
 	return props.isOpen ? <BagPicker {...props} /> : null;
 }
 
-function BagPicker({ onClose, selectedId, onSelect, onOptionPressIn, purpose, onAdd }: BagPickerSheetProps) {
+function BagPicker({ onClose, selectedId, onSelect, onOptionTouch, purpose, onAdd }: BagPickerSheetProps) {
 	const today = useToday();
 	const isFilter = purpose === "filter";
 	const picker = useBagPicker(purpose);
@@ -54,7 +54,7 @@ function BagPicker({ onClose, selectedId, onSelect, onOptionPressIn, purpose, on
 			title={isFilter ? "Filter by bag" : "Choose a bag"}
 			options={options}
 			onSelect={onSelect}
-			onOptionPressIn={onOptionPressIn}
+			onOptionTouch={onOptionTouch}
 			addAction={onAdd && { label: "Add bag", onPress: onAdd }}
 			search={picker.isSearchable ? search : undefined}
 			onEndReached={picker.loadNextPage}

@@ -129,7 +129,7 @@ it("reads a bag's shots while its filter option is still being pressed", async (
 	await renderApp(app);
 	await pressButton(/^Filter by bag/);
 	const option = await screen.findByRole("radio", { name: /Guji Hambela/ });
-	await fireEventAsync(option, "pressIn");
+	await fireEventAsync(option, "touchStart");
 	await act(flushBackgroundWork);
 	jest.spyOn(app.gateways.shots, "listShots").mockReturnValue(new Promise(() => undefined));
 

@@ -44,7 +44,7 @@ export function ShotFilterChips({ filter, firstShot, onChange }: ShotFilterChips
 				isOpen={openPicker === "bag"}
 				onClose={closePicker}
 				selectedId={filter.bagId}
-				onOptionPressIn={prefetchBagShots}
+				onOptionTouch={prefetchBagShots}
 				onSelect={(bagId) => onChange({ bagId: bagId ?? undefined })}
 			/>
 			<SetupPickerSheet
