@@ -52,7 +52,11 @@ function getHeading(shot: Shot, previousShot: Shot | undefined, today: string): 
 export function ShotList({ shots, filter, header, filterChips, onEndReached }: ShotListProps) {
 	const today = useToday();
 	const listRef = useRef<FlashListRef<Shot>>(null);
-	const isFirstPagePainted = useIsPainted(shots !== undefined, JSON.stringify(filter));
+	// The key omits `searchQuery`, because a second render after each keystroke would delay the next one.
+	const isFirstPagePainted = useIsPainted(
+		shots !== undefined,
+		[filter.bagId, filter.setupId, filter.authorId].join(),
+	);
 	useScrollToTop(listRef);
 	useEffect(() => listRef.current?.scrollToTop(), [filter]);
 	const renderItem = useCallback(
