@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { isSameDay } from "date-fns/isSameDay";
-import { memo, type ReactNode, useCallback, useEffect, useRef } from "react";
+import { memo, type ReactNode, useCallback, useEffect, useMemo, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { useAuthorLabel } from "@/app/adapters/primary/react/features/team/viewModels/useAuthorLabel";
@@ -24,7 +24,7 @@ import { ShotRow } from "../ShotRow";
 
 /** Points rendered beyond each edge of the viewport. */
 const DRAW_DISTANCE = 250;
-/** Fills a phone's screen. */
+/** Fills a phone's screen. With more data, a new filter would render every recycled row before its first paint. */
 const FIRST_PAINT_ROW_COUNT = 7;
 
 interface ShotListProps {
@@ -65,18 +65,18 @@ export function ShotList({ shots, filter, header, filterChips, onEndReached }: S
 				shot={item}
 				today={today}
 				heading={index === 0 ? null : getHeading(item, shots?.[index - 1], today)}
-				isUpdateDeferred={!isFirstPagePainted && index >= FIRST_PAINT_ROW_COUNT}
 			/>
 		),
-		[shots, today, isFirstPagePainted],
+		[shots, today],
 	);
+	const firstRows = useMemo(() => shots?.slice(0, FIRST_PAINT_ROW_COUNT), [shots]);
 	const firstHeading = shots?.[0] && getHeading(shots[0], undefined, today);
 
 	return (
 		<RecyclingList
 			ref={listRef}
 			testID="shot-list"
-			data={shots}
+			data={isFirstPagePainted ? shots : firstRows}
 			keyExtractor={(shot) => shot.id}
 			renderItem={renderItem}
 			drawDistance={isFirstPagePainted ? DRAW_DISTANCE : 0}
@@ -110,13 +110,6 @@ interface ShotListItemProps {
 	shot: Shot;
 	heading: string | null;
 	today: string;
-	/** Keeps the previous content, so that recycled rows below the screen do not delay a new filter's first paint. */
-	isUpdateDeferred: boolean;
-}
-
-function canSkipRender(previous: ShotListItemProps, next: ShotListItemProps): boolean {
-	if (next.isUpdateDeferred) return true;
-	return previous.shot === next.shot && previous.heading === next.heading && previous.today === next.today;
 }
 
 const ShotListItem = memo(function ShotListItem({ shot, heading, today }: ShotListItemProps) {
@@ -135,7 +128,7 @@ const ShotListItem = memo(function ShotListItem({ shot, heading, today }: ShotLi
 			<ShotRow shot={shot} title={getBagName(shot)} caption={caption} style={styles.row} />
 		</>
 	);
-}, canSkipRender);
+});
 
 const styles = StyleSheet.create({
 	content: { paddingBottom: sizes.floatingButtonClearance },
