@@ -50,7 +50,7 @@ export function BagRecipes({
 					recipeSource={describeRecipeSource(latestShot, "last", accountId)}
 				/>
 				{suggestion?.kind === "keep" && bag.status !== "completed" && (
-					<Text variant="detail" tone="soft">
+					<Text testID="keep-advice" variant="detail" tone="soft">
 						{suggestion.headline}. {suggestion.reason} {suggestion.expectation}
 					</Text>
 				)}
