@@ -17,6 +17,7 @@ import { sizes, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { LoadingState } from "@/app/adapters/primary/react/ui/LoadingState";
 import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
+import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import type { Shot, ShotFilter } from "@/app/core/shots/shots.gateway";
 
 import { getBagName } from "../../getBagName";
@@ -120,11 +121,7 @@ const ShotListItem = memo(function ShotListItem({ shot, heading, today }: ShotLi
 		.join(" · ");
 	return (
 		<>
-			{heading && (
-				<Eyebrow role="heading" tone="faint" style={styles.heading}>
-					{heading}
-				</Eyebrow>
-			)}
+			{heading && <SectionHeading title={heading} style={styles.heading} />}
 			<ShotRow shot={shot} title={getBagName(shot)} caption={caption} style={styles.row} />
 		</>
 	);
@@ -136,6 +133,6 @@ const styles = StyleSheet.create({
 	// If both do not fit on one line, the heading stays next to its rows.
 	filterRow: { flexDirection: "row", flexWrap: "wrap-reverse", alignItems: "center", gap: spacing.gap },
 	firstHeading: { flexGrow: 1, paddingLeft: 2 },
-	heading: { marginTop: spacing.xs, marginBottom: 10, paddingLeft: 2 },
+	heading: { marginBottom: 10 },
 	row: { marginBottom: spacing.gap },
 });
