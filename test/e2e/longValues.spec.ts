@@ -62,3 +62,20 @@ test("a long grind setting wraps below Up next's other figures", async ({ accoun
 	expect([await getTop("Stop at"), await getTop("Expect")]).toEqual([doseTop, doseTop]);
 	expect(await getTop("Grind")).toBeGreaterThan(doseTop);
 });
+
+for (const width of [320, 360, 390]) {
+	test(`the shot form's steppers share one layout at ${width} px`, async ({ account, openDevice }) => {
+		const { page } = await openDevice({ account, viewport: { width, height: 844 } });
+		await expect(page.getByRole("group", { name: "Up next" })).toBeVisible();
+		await openNewShot(page);
+
+		const labelOffsets = new Set<number>();
+		for (const label of ["Dose", "Yield", "Time", "Temperature"]) {
+			const labelBox = await page.getByText(label, { exact: true }).last().boundingBox();
+			const inputBox = await getTextField(page, label).boundingBox();
+			labelOffsets.add(Math.round(inputBox!.y - labelBox!.y));
+		}
+
+		expect([...labelOffsets]).toHaveLength(1);
+	});
+}

@@ -24,6 +24,8 @@ const SEPARATOR_WIDTH = 8;
 const MAX_LETTER_WIDTH = 27;
 const FIELD_WIDTH = 100;
 const MAX_FIGURE_LENGTH = 4;
+/** In a narrower window, the longer labels do not fit beside the controls, so every label goes above them. */
+const MIN_INLINE_WINDOW_WIDTH = 360;
 
 function estimateFigureWidth(text: string, fontSize: number): number {
 	const digitCount = text.match(/\d/g)?.length ?? 0;
@@ -76,8 +78,9 @@ export function Stepper({
 }: StepperProps) {
 	const inputRef = useRef<TextInput>(null);
 	const [isFocused, setIsFocused] = useState(false);
-	const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-	const hasLargeText = useHasLargeText();
+	const dimensions = useWindowDimensions();
+	const fontScale = Math.min(dimensions.fontScale, MAX_FONT_SCALE);
+	const isStacked = useHasLargeText() || dimensions.width < MIN_INLINE_WINDOW_WIDTH;
 	const name = label.toLowerCase();
 
 	// Typing must not resize the input: with selectTextOnFocus, Android selects all the text again on the
@@ -98,13 +101,13 @@ export function Stepper({
 	return (
 		<View style={styles.container}>
 			<View style={styles.row}>
-				<View style={hasLargeText ? styles.labelLine : styles.label}>
+				<View style={isStacked ? styles.labelLine : styles.label}>
 					<Text variant="label">{label}</Text>
 					<Text variant={note ? "captionStrong" : "caption"} tone={note ? "crema" : "faint"}>
 						{note ?? caveat ?? hint}
 					</Text>
 				</View>
-				<View style={[styles.controls, hasLargeText && styles.controlsLine]}>
+				<View style={[styles.controls, isStacked && styles.controlsLine]}>
 					{areButtonsVisible && (
 						<IconButton isRepeatable icon="remove" label={`Decrease ${name}`} onPress={() => applyStep(-1)} />
 					)}
