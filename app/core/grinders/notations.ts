@@ -1,5 +1,3 @@
-import { weakMapMemoize } from "@reduxjs/toolkit";
-
 import { formatDecimal } from "@/contract/decimal";
 
 import type { DialNotation, SettingFormat } from "./dial.model";
@@ -61,13 +59,25 @@ function parseNumberSetting(text: string): UnprefixedSetting | null {
 	};
 }
 
-/** Returns null for free text. Memoized, because a grinder's history repeats a few settings many times. */
-export const parseSetting = weakMapMemoize((setting: string): ParsedSetting | null => {
+function parsePrefixedSetting(setting: string): ParsedSetting | null {
 	const prefix = PREFIX.exec(setting.trim())?.[0] ?? "";
 	const text = setting.trim().slice(prefix.length);
 	const parsedSetting = parseDottedSetting(text) ?? parseLetteredSetting(text) ?? parseNumberSetting(text);
 	return parsedSetting && { ...parsedSetting, prefix };
-});
+}
+
+export const MAX_CACHED_SETTING_COUNT = 1000;
+const settingCache = new Map<string, ParsedSetting | null>();
+
+/** Returns null for free text. Memoized, because a grinder's history repeats a few settings many times. */
+export function parseSetting(setting: string): ParsedSetting | null {
+	const cachedSetting = settingCache.get(setting);
+	if (cachedSetting !== undefined) return cachedSetting;
+	if (settingCache.size >= MAX_CACHED_SETTING_COUNT) settingCache.clear();
+	const parsedSetting = parsePrefixedSetting(setting);
+	settingCache.set(setting, parsedSetting);
+	return parsedSetting;
+}
 
 /** The inverse of `parseSetting`, without the prefix and suffix. */
 export function formatParts(notation: DialNotation, parts: number[], format: SettingFormat): string {
