@@ -34,7 +34,7 @@ export function BagPickerSheet(props: BagPickerSheetProps) {
 function BagPicker({ onClose, selectedId, onSelect, onOptionTouch, purpose, onAdd }: BagPickerSheetProps) {
 	const today = useToday();
 	const isFilter = purpose === "filter";
-	const picker = useBagPicker(purpose);
+	const picker = useBagPicker(purpose, selectedId);
 	const search = { label: "Search bags", onChangeText: picker.setSearchQuery };
 
 	const options: PickerOption<string | null>[] = picker.bags.map((bag) => ({

@@ -1,7 +1,9 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useState } from "react";
 
 import { useIsJournalIncomplete } from "@/app/adapters/primary/react/features/sync/viewModels/useFirstSyncStatus";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
+import { pinSelectedItem } from "@/app/adapters/primary/react/ui/picker/pinSelectedItem";
 import { bagQueries } from "@/app/core/bags/bags.queries";
 import { PREFETCH_OPTIONS } from "@/app/store/queryApi";
 import type { BagStatus } from "@/contract/bag";
@@ -20,7 +22,7 @@ export function prefetchBagPicker(purpose: BagPickerPurpose) {
 	return bagQueries.endpoints.listBagOptions.initiate(filter, PREFETCH_OPTIONS);
 }
 
-export function useBagPicker(purpose: BagPickerPurpose) {
+export function useBagPicker(purpose: BagPickerPurpose, selectedId?: string | null) {
 	// Null until the user types. From then on, few results must not remove the search field.
 	const [typedQuery, setSearchQuery] = useState<string | null>(null);
 	const searchQuery = typedQuery ?? "";
@@ -30,11 +32,17 @@ export function useBagPicker(purpose: BagPickerPurpose) {
 	});
 	const { items: bags = [], loadNextPage } = usePagedItems(query);
 
+	const pinnedId = searchQuery ? null : selectedId;
+	const listedBag = bags.find(({ id }) => id === pinnedId);
+	const { currentData: unlistedBag } = bagQueries.useFindBagQuery(
+		pinnedId && query.isSuccess && !listedBag ? pinnedId : skipToken,
+	);
+
 	return {
 		isLoading: query.isLoading,
 		hasError: query.isError,
 		isJournalIncomplete: useIsJournalIncomplete(),
-		bags,
+		bags: pinSelectedItem(bags, listedBag ?? unlistedBag),
 		loadNextPage,
 		isSearchable: bags.length > MAX_BAG_COUNT_WITHOUT_SEARCH || typedQuery !== null,
 		searchQuery,

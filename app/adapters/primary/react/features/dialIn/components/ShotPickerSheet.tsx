@@ -25,7 +25,7 @@ function describeShot(shot: Shot): string {
 /** Mounted only while open, so that it queries nothing until then. */
 export function ShotPickerSheet({ selectedShot, onSelect, onClose }: ShotPickerSheetProps) {
 	const today = useToday();
-	const picker = useShotPicker(selectedShot?.bag_id);
+	const picker = useShotPicker(selectedShot);
 	return (
 		<PickerSheet
 			isOpen={!picker.isLoading}
