@@ -9,7 +9,7 @@ void runCommand(async (settings, logger) => {
 	try {
 		await migrateDatabase(database);
 		await revokeAllAccess(database, new Date());
-		logger.info("all sessions, codes, invitations and share links revoked");
+		logger.info("all sessions, codes, invitations, share links, passwords and non-owner memberships revoked");
 	} finally {
 		await database.destroy();
 	}

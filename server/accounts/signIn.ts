@@ -9,8 +9,12 @@ import { createAccount } from "./createAccount";
 import { type Credentials, findUserByCredentials, hashPassword } from "./passwords";
 import { createSession } from "./sessions";
 
+/** The hint is for passwords that `revokeAllAccess` invalidated. Every address gets it, so it reveals no account. */
 function createWrongCredentialsError(): ApiError {
-	return new ApiError("wrong_credentials", "That e-mail and password don’t match.");
+	return new ApiError(
+		"wrong_credentials",
+		"That e-mail and password don’t match. If they used to work, tap “Forgot password?” to set a new one.",
+	);
 }
 
 function listPasswordCounters(email: string, clientKey: string): RateCounter[] {

@@ -33,8 +33,16 @@ export interface PushContext {
 /** `record` is the row's next state. It is the stored record itself when nothing changes. */
 export type Resolution = { record: ServerRecord } | { rejection: Rejection };
 
-function getServerOwnedShotFields(fields: Fields, storedFields: Fields, context: PushContext): Fields {
-	const namedAuthorId = context.memberIds.find((memberId) => memberId === fields.author_id);
+/** A shot with a `base_updated_at` has synced before, so it keeps an author whose membership a restore ended. */
+function getServerOwnedShotFields(
+	pushed: PushRecord,
+	fields: Fields,
+	storedFields: Fields,
+	context: PushContext,
+): Fields {
+	const namedAuthorId = pushed.base_updated_at
+		? fields.author_id
+		: context.memberIds.find((memberId) => memberId === fields.author_id);
 	return { author_id: storedFields.author_id ?? namedAuthorId ?? context.userId };
 }
 
@@ -74,7 +82,8 @@ function buildVersion(pushed: PushRecord, storedFields: Fields, context: PushCon
 		return { rejection: createRejection(pushed, "invalid", result.error.issues[0]?.message) };
 	}
 	const fields: Fields = Object.assign(result.data, pickAttachmentFields(table, storedFields));
-	if (table === "shots") Object.assign(fields, getServerOwnedShotFields(fields, storedFields, context));
+	if (table === "shots")
+		Object.assign(fields, getServerOwnedShotFields(pushed, fields, storedFields, context));
 	if (table === "bags") Object.assign(fields, getServerOwnedBagFields(fields, storedFields));
 	return { record: { ...version, fields } };
 }
@@ -128,13 +137,13 @@ function addUnknownConflicts(
 	stored: ServerRecord | undefined,
 	context: PushContext,
 ): ServerRecord {
-	const { id, table } = pushed;
+	const { id, table, base_updated_at } = pushed;
 	// After a restore, `stored` can come from a device that lists a conflict's edit without holding the conflict.
 	const resentConflicts = pushed.conflicts?.filter(({ is_resent }) => is_resent) ?? [];
 	return [...new Set([...resentConflicts, ...listUnknownConflicts(pushed, stored)])].reduce(
 		(result, loser) => {
 			if (loser.attachment) return loser.is_resent ? addResentFileConflict(result, loser) : result;
-			const resolution = buildVersion({ id, table, ...loser }, {}, context);
+			const resolution = buildVersion({ id, table, base_updated_at, ...loser }, {}, context);
 			if ("rejection" in resolution) return result;
 			return addConflict(result, { ...resolution.record, replacement: loser.replacement });
 		},

@@ -1,4 +1,5 @@
-import type { Role, User } from "@/contract/api/accounts";
+import type { Profile, Role, User } from "@/contract/api/accounts";
+import { getShortName } from "@/contract/people";
 import type { Database } from "@/server/db/database";
 import { ApiError } from "@/server/http/apiError";
 
@@ -48,6 +49,19 @@ export async function addMember(
 	for (const table of ["removals", "former_members"] as const) {
 		await transaction.deleteFrom(table).where("team_id", "=", teamId).where("user_id", "=", userId).execute();
 	}
+}
+
+/** The team keeps the name of `member`, to label that user's shots. */
+export async function endMembership(transaction: Database, teamId: string, member: Profile): Promise<void> {
+	await transaction
+		.deleteFrom("memberships")
+		.where("team_id", "=", teamId)
+		.where("user_id", "=", member.id)
+		.execute();
+	await transaction
+		.insertInto("former_members")
+		.values({ team_id: teamId, user_id: member.id, name: getShortName(member) })
+		.execute();
 }
 
 /** Longest-standing member first. */

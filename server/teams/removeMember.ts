@@ -1,11 +1,10 @@
 import type { TeamResponse } from "@/contract/api/team";
-import { getShortName } from "@/contract/people";
 import type { Database } from "@/server/db/database";
 import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
 
 import { createOwnerOnlyError } from "./authorization";
-import { lockTeamAsMember, type MembershipKey } from "./membership";
+import { endMembership, lockTeamAsMember, type MembershipKey } from "./membership";
 import { notifySuccessor, type OwnershipTransfer, transferOwnership } from "./ownership";
 import { getTeam, isInheritedTeam, listTeams } from "./teams";
 
@@ -48,15 +47,7 @@ export async function removeMember(
 		if (!member) throw new ApiError("not_found", "That person is no longer in this team.");
 		const teamTransfer = userId === team.owner_id ? await transferInheritedTeam(transaction, team) : null;
 
-		await transaction
-			.deleteFrom("memberships")
-			.where("team_id", "=", team.id)
-			.where("user_id", "=", userId)
-			.execute();
-		await transaction
-			.insertInto("former_members")
-			.values({ team_id: team.id, user_id: userId, name: getShortName(member) })
-			.execute();
+		await endMembership(transaction, team.id, member);
 		await recordRemoval(transaction, team, userId, clock.now());
 		return teamTransfer;
 	});

@@ -1,5 +1,5 @@
 import type { CodeAttempt } from "@/server/accounts/challenges";
-import { signIn, type TestAccount, toTestAccount } from "@/test/support/server/accounts";
+import { generateEmail, signIn, type TestAccount, toTestAccount } from "@/test/support/server/accounts";
 import { formatOutcome } from "@/test/support/server/apiClient";
 import { requestCode } from "@/test/support/server/challenges";
 import { createTeamFixture, type TeamFixture } from "@/test/support/server/routeTable";
@@ -12,6 +12,11 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
+async function signInWithCode(email: string): Promise<TestAccount> {
+	const attempt = await requestCode(server, "/auth/code/request", { email });
+	return toTestAccount(server, (await server.request("POST", "/auth/code/verify", attempt)).json());
+}
+
 describe("the after-restore command", () => {
 	let fixture: TeamFixture;
 	let codeAttempt: CodeAttempt;
@@ -22,7 +27,7 @@ describe("the after-restore command", () => {
 		codeAttempt = await requestCode(server, "/auth/code/request", { email });
 		const { databaseUrl, smtpUrl } = server.settings;
 		await runEntry("server/afterRestore.ts", createServerEnvironment(databaseUrl, smtpUrl));
-		signedInAgain = toTestAccount(server, (await signIn(server, email)).json());
+		signedInAgain = await signInWithCode(email);
 	});
 
 	it("ends every session", async () => {
@@ -45,6 +50,33 @@ describe("the after-restore command", () => {
 
 	it("withdraws every invitation", async () => {
 		expect((await signedInAgain.request("GET", "/team")).json().invitations).toEqual([]);
+	});
+
+	it("invalidates every password", async () => {
+		expect(formatOutcome(await signIn(server, fixture.owner.email))).toBe("401 wrong_credentials");
+	});
+
+	it("leaves an invalidated password indistinguishable from an unknown address", async () => {
+		const knownAddressResponse = await signIn(server, fixture.owner.email);
+		const unknownAddressResponse = await signIn(server, generateEmail());
+
+		expect(knownAddressResponse.body).toBe(unknownAddressResponse.body);
+	});
+
+	it("ends every membership but the owner's", async () => {
+		expect((await signedInAgain.request("GET", "/team")).json()).toMatchObject({
+			members: [{ id: fixture.owner.userId }],
+			former_members: [{ id: fixture.member.userId }],
+		});
+	});
+
+	it("records no removal, which would let a device erase its copy", async () => {
+		const member = await signInWithCode(fixture.member.email);
+
+		expect((await member.request("GET", "/account")).json()).toMatchObject({
+			teams: [{ role: "owner" }],
+			removed_teams: [],
+		});
 	});
 
 	it("keeps the journal", async () => {

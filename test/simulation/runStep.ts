@@ -6,7 +6,6 @@ import { syncNow } from "@/app/core/sync/usecases/syncNow";
 import { openWorkspace } from "@/app/core/team/usecases/openWorkspace";
 import type { ServerRecord } from "@/contract/api/sync";
 import { TABLE_NAMES } from "@/contract/records";
-import { revokeAllAccess } from "@/server/db/revokeAllAccess";
 import { purgeTombstones } from "@/server/sync/purgeTombstones";
 import { findRecords } from "@/server/sync/recordRows";
 
@@ -37,7 +36,7 @@ async function logServerOnlyConflicts({ server, devices, logsByTeamId }: World):
 const SERVER_EVENTS: Record<ServerEventName, (world: World) => unknown> = {
 	takeBackup: (world) => world.takeBackup(),
 	expireAccessTokens: (world) => (world.timeMs += milliseconds({ minutes: 20 })),
-	endSessions: ({ server }) => revokeAllAccess(server.database, server.clock.now()),
+	endSessions: ({ server }) => server.database.deleteFrom("sessions").execute(),
 
 	async restoreBackup(world) {
 		world.timeMs += milliseconds({ minutes: 1 });

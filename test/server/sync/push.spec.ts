@@ -158,6 +158,13 @@ describe("fields that the server owns", () => {
 		expect((await pullRecord(owner, shot)).fields.author_id).toBe(owner.userId);
 	});
 
+	it("keeps the author of a shot that is resent after a restore, although not a member", async () => {
+		const authorId = randomUUID();
+		const shot = buildShot(bag, { author_id: authorId });
+		await pushRecords(owner, [bag, { ...shot, base_updated_at: shot.updated_at }]);
+		expect((await pullRecord(owner, shot)).fields.author_id).toBe(authorId);
+	});
+
 	it("ignores an edit of the author and the photo path", async () => {
 		const member = await createTestMember(server, owner);
 		const shot = buildShot(bag);

@@ -1,3 +1,5 @@
+import { revokeAllAccess } from "@/server/db/revokeAllAccess";
+import { listTeams } from "@/server/teams/teams";
 import {
 	createTestAccount,
 	createTestMember,
@@ -29,6 +31,14 @@ describe("a new owner", () => {
 		const { text } = await server.mailCatcher.waitForMail(newOwner.email);
 
 		expect(text).toContain("The owner of “Barista’s journal” has left");
+	});
+
+	it("keeps the team through a restore", async () => {
+		await revokeAllAccess(server.database, server.clock.now());
+
+		expect(await listTeams(server.database, newOwner.userId)).toContainEqual(
+			expect.objectContaining({ id: newOwner.teamId, role: "owner" }),
+		);
 	});
 
 	it("has the team marked as inherited, unlike their personal team", async () => {

@@ -57,7 +57,7 @@ export function SettingsScreen() {
 				<Banner
 					tone="danger"
 					icon="alert-circle"
-					text="You can’t sync with this team any more. Its workspace is still on this phone: export it, or ask the owner to invite you again."
+					text="The server was restored from a backup, so ask this team’s owner to invite you again. Until then, keep logging: the workspace stays on this phone, and you can export it."
 				/>
 			)}
 			<ListGroup>

@@ -8,9 +8,15 @@ import { fillField, pressButton } from "@/test/support/app/screenActions";
 import { addBag } from "@/test/support/app/journalActions";
 import { renderApp } from "@/test/support/app/renderApp";
 import { renderSettings } from "@/test/support/app/renderSettings";
+import { setConnection } from "@/test/support/app/setConnection";
 import { editDraft, openDraft } from "@/test/support/app/shotFormActions";
 import { buildSession, createTestGateways, startTestApp } from "@/test/support/app/startTestApp";
-import { buildAccountResponse, buildInvitation, createTeamApi } from "@/test/support/app/teamResponses";
+import {
+	buildAccountResponse,
+	buildInvitation,
+	buildWorkspace,
+	createTeamApi,
+} from "@/test/support/app/teamResponses";
 
 const INVITATION = buildInvitation();
 
@@ -76,6 +82,32 @@ test("sign-out warns of a shot draft", async () => {
 	await renderSettings(app);
 	await pressButton("Sign out");
 	expect(await screen.findByText(/^You’ll lose 1 unfinished shot/)).toBeOnTheScreen();
+});
+
+describe("a membership that a server restore ended", () => {
+	async function renderSettingsAfterRestore() {
+		const session = buildSession();
+		const api = createTeamApi(session);
+		await renderSettings(createTestGateways({ session, fetch: api.fetch }));
+		await screen.findByText("1 member");
+		api.setResponse("GET /account", buildAccountResponse(session, { teams: [buildWorkspace()] }));
+		await setConnection("offline");
+		await setConnection("online");
+		await screen.findByText("You’re no longer a member");
+	}
+
+	test("is explained, with the way to rejoin", async () => {
+		await renderSettingsAfterRestore();
+		expect(
+			screen.getByText(/restored from a backup, so ask this team’s owner to invite you again/),
+		).toBeOnTheScreen();
+	});
+
+	test("makes sign-out warn, although no change is pending", async () => {
+		await renderSettingsAfterRestore();
+		await pressButton("Sign out");
+		expect(await screen.findByText(/^You’ll lose anything in “Kitchen counter”/)).toBeOnTheScreen();
+	});
 });
 
 test("signing in after an expiry returns to the screen that asked for it", async () => {
