@@ -165,6 +165,19 @@ describe("fields that the server owns", () => {
 		expect((await pullRecord(owner, shot)).fields.author_id).toBe(authorId);
 	});
 
+	it("keeps that author in the losing versions of a resent shot", async () => {
+		const authorId = randomUUID();
+		const shot = buildShot(bag, { author_id: authorId });
+		const loser = {
+			...shot,
+			edit_id: randomUUID(),
+			fields: { ...shot.fields, notes: "Lost edit" },
+			is_resent: true,
+		};
+		await pushRecords(owner, [bag, { ...shot, base_updated_at: shot.updated_at, conflicts: [loser] }]);
+		expect((await pullRecord(owner, shot)).conflicts).toMatchObject([{ fields: { author_id: authorId } }]);
+	});
+
 	it("ignores an edit of the author and the photo path", async () => {
 		const member = await createTestMember(server, owner);
 		const shot = buildShot(bag);
