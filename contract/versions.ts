@@ -6,23 +6,26 @@ import { FIELD_DEFAULTS, FIELD_NAMES, TABLE_NAMES, type TableName } from "./reco
 /** Older than any edit, so an import on any device loses to every later edit or delete of the same record. */
 export const IMPORT_TIMESTAMP = "2000-01-01T00:00:00.000Z";
 
-/**
- * The timestamp of a record that more than one device imported. No undo removes it, because it is above every
- * result of `computeImportTimestamp` until the year 2131.
- */
+/** The timestamp of what more than one device imported. No undo removes it. */
 export const PINNED_IMPORT_TIMESTAMP = "2000-02-29T00:00:00.000Z";
 
 export const IMPORT_TIMESTAMP_LIMIT = "2000-03-01T00:00:00.000Z";
 
+const MAX_IMPORT_SPAN_MS = 8;
+
+/** The timestamp of an import or its undo, which loses to any edit. It is at least 1 ms after `previousTimestamp`. */
+export function computeImportTimestamp(previousTimestamp: string | null, offsetMs: number): string {
+	const baseTimestamp = previousTimestamp ?? IMPORT_TIMESTAMP;
+	return computeEditTimestamp(Date.parse(baseTimestamp) + offsetMs, baseTimestamp);
+}
+
 /**
- * The timestamp of an import or its undo: `IMPORT_TIMESTAMP` plus a millisecond for each second of `correctedTimeMs`.
- * So the later of two wins, and both lose to any edit.
+ * True when two timestamps of an attachment belong to different imports, and neither is pinned. An import has a random
+ * offset, whereas its undo, and the device's further imports and undos until that has synced, each add 1 ms.
  */
-export function computeImportTimestamp(correctedTimeMs: number, previousTimestamp: string | null): string {
-	return computeEditTimestamp(
-		Date.parse(IMPORT_TIMESTAMP) + Math.floor(correctedTimeMs / 1000),
-		previousTimestamp,
-	);
+export function areDifferentImports(leftTimestamp: string, rightTimestamp: string): boolean {
+	const isUnpinned = leftTimestamp < PINNED_IMPORT_TIMESTAMP && rightTimestamp < PINNED_IMPORT_TIMESTAMP;
+	return isUnpinned && Math.abs(Date.parse(leftTimestamp) - Date.parse(rightTimestamp)) > MAX_IMPORT_SPAN_MS;
 }
 
 export function isImportTimestamp(timestamp: string): boolean {

@@ -13,6 +13,7 @@ import type { Dependencies } from "@/server/dependencies";
 import { ApiError } from "@/server/http/apiError";
 import { encodePhoto } from "@/server/photos/encodePhoto";
 import { findQuotaMessage } from "@/server/quotas";
+import { resolveAttachmentState } from "@/server/sync/concurrentImports";
 import { dropResolvedConflicts, filterConflicts, findConflictLimitMessage } from "@/server/sync/conflicts";
 import { createNotFoundError } from "@/server/sync/liveRecord";
 import { findRecords } from "@/server/sync/recordRows";
@@ -120,8 +121,9 @@ function writeAttachment(
 
 		const storedState = readAttachmentState(stored.fields, key.slot);
 		const updatedAt = at ?? computeEditTimestamp(now.getTime(), storedState.updatedAt);
-		const isWinner = stored.deleted_at === null && updatedAt > (storedState.updatedAt ?? "");
-		const state = isWinner ? { path: file?.path ?? null, updatedAt } : storedState;
+		const written = { path: file?.path ?? null, updatedAt };
+		const state = stored.deleted_at === null ? resolveAttachmentState(written, storedState) : storedState;
+		const isWinner = state === written || state.path !== storedState.path;
 		const edit = file && { ...file, slot: key.slot, updatedAt, editorId: caller.userId };
 		const withLoser = await keepLosingFile(writer, stored, write, { edit, isWinner });
 		const record = dropResolvedConflicts({
@@ -130,7 +132,7 @@ function writeAttachment(
 				withLoser,
 				({ attachment }) => !isWinner || !attachment || attachment.path !== basePath,
 			),
-			fields: { ...stored.fields, ...(isWinner && buildAttachmentFields(key.slot, state)) },
+			fields: { ...stored.fields, ...(state !== storedState && buildAttachmentFields(key.slot, state)) },
 		});
 		const conflictLimitMessage = findConflictLimitMessage(record, stored);
 		if (conflictLimitMessage) throw new ApiError("quota_exceeded", conflictLimitMessage);

@@ -1,5 +1,12 @@
 import type { RecordVersion } from "@/contract/api/sync";
-import { formatImportVersionId, isImportTimestamp, isUndone } from "@/contract/versions";
+import type { AttachmentState } from "@/contract/attachments";
+import {
+	areDifferentImports,
+	formatImportVersionId,
+	isImportTimestamp,
+	isUndone,
+	PINNED_IMPORT_TIMESTAMP,
+} from "@/contract/versions";
 
 function isImported({ deleted_at, updated_at }: RecordVersion): boolean {
 	return deleted_at === null && isImportTimestamp(updated_at);
@@ -21,4 +28,24 @@ export function isRepeatedImport(pushed: RecordVersion, stored: RecordVersion | 
 /** True when `version` is an import, and `tombstone` is the undo of a different import of the record. */
 export function isUndoOfOtherImport(tombstone: RecordVersion, version: RecordVersion): boolean {
 	return isUndone(tombstone) && isImported(version) && !derivesFromImport(tombstone, version);
+}
+
+/**
+ * Returns a slot's next state. The later write wins, and `stored` on a tie, but an undo removes only its own import's
+ * file, and a second import pins the stored file without replacing it.
+ */
+export function resolveAttachmentState(
+	written: AttachmentState & { updatedAt: string },
+	stored: AttachmentState,
+): AttachmentState {
+	if (stored.updatedAt === null) return written;
+	const isLater = written.updatedAt > stored.updatedAt;
+	const isOtherImport = areDifferentImports(written.updatedAt, stored.updatedAt);
+	const isPin = written.updatedAt === PINNED_IMPORT_TIMESTAMP && isLater;
+	if (stored.path !== null && (isOtherImport || isPin))
+		return written.path === null ? stored : { ...stored, updatedAt: PINNED_IMPORT_TIMESTAMP };
+	// Devices adopt only a later state, so a file that outlives a later undo needs a new timestamp.
+	if (isOtherImport && !isLater && written.path !== null)
+		return { ...written, updatedAt: PINNED_IMPORT_TIMESTAMP };
+	return isLater ? written : stored;
 }

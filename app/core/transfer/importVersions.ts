@@ -1,8 +1,6 @@
-import { buildPendingAttachment, type StoredAttachment } from "@/app/core/attachments/attachment.model";
-import type { JournalWriter } from "@/app/core/journal/JournalWriter";
+import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { getServerVersion } from "@/app/core/journal/recordVersions";
-import type { AttachmentKey } from "@/contract/attachments";
 import { SYNC_LIMITS } from "@/contract/limits";
 import {
 	computeImportTimestamp,
@@ -12,6 +10,16 @@ import {
 	PINNED_IMPORT_TIMESTAMP,
 } from "@/contract/versions";
 
+export const UNDO_OFFSET_MS = 1;
+
+/**
+ * Sync identifies an import by its timestamp, so the offset is the last 24 bits of the random UUID `importId`. That
+ * leaves room below `PINNED_IMPORT_TIMESTAMP` for about 600 imports and undos of one record.
+ */
+export function computeImportOffsetMs(importId: string): number {
+	return Number.parseInt(importId.slice(-6), 16);
+}
+
 /**
  * Builds the version that an import or its undo writes over `previous`. It is no edit, so it loses
  * without a conflict to whatever a user has done to the record on any device.
@@ -19,13 +27,13 @@ import {
 export function buildImportVersion(
 	{ table, id, fields, deleted_at }: Pick<StoredRecord, "table" | "id" | "fields" | "deleted_at">,
 	previous: StoredRecord | undefined,
-	correctedTimeMs: number,
+	offsetMs: number,
 ): StoredRecord {
 	return {
 		table,
 		id,
 		fields,
-		updated_at: computeImportTimestamp(correctedTimeMs, previous?.updated_at ?? null),
+		updated_at: computeImportTimestamp(previous?.updated_at ?? null, offsetMs),
 		deleted_at,
 		prior_edit_ids:
 			previous &&
@@ -38,22 +46,16 @@ export function buildImportVersion(
 }
 
 /** A first version stays one, so that the server takes it for a repeated import and not for an edit. */
-export function buildPinnedVersion(record: StoredRecord, correctedTimeMs: number): StoredRecord {
-	const version = buildImportVersion(record, record, correctedTimeMs);
+export function buildPinnedVersion(record: StoredRecord): StoredRecord {
+	const version = buildImportVersion(record, record, 0);
 	const prior_edit_ids = record.edit_id === undefined ? undefined : version.prior_edit_ids;
 	return { ...version, updated_at: PINNED_IMPORT_TIMESTAMP, prior_edit_ids };
 }
 
-/** Stores an import's file, or its undo if `fileName` is null. Resolves to the attachment's `updatedAt`. */
-export async function writeImportAttachment(
-	{ transaction, correctedTimeMs }: JournalWriter,
-	key: AttachmentKey,
-	fileName: string | null,
-	previousTimestamp: string | null,
-): Promise<string> {
-	const updatedAt = computeImportTimestamp(correctedTimeMs, previousTimestamp);
-	await transaction.putAttachments([buildPendingAttachment(key, fileName, updatedAt)]);
-	return updatedAt;
+/** Over an unsynced `undo` it continues that import, whose file the server may still hold. See `areDifferentImports`. */
+export function computeAttachmentTimestamp(undo: StoredAttachment | undefined, offsetMs: number): string {
+	if (!undo) return computeImportTimestamp(null, offsetMs);
+	return computeImportTimestamp(undo.updatedAt, undo.syncStatus === "synced" ? offsetMs : UNDO_OFFSET_MS);
 }
 
 export function isAttachmentUndone({ fileName, path, updatedAt }: StoredAttachment): boolean {

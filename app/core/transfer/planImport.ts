@@ -1,21 +1,21 @@
 import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
-import { type AttachmentKey, formatAttachmentKey, listAttachmentKeys } from "@/contract/attachments";
+import { formatAttachmentKey, listAttachmentKeys } from "@/contract/attachments";
 import { formatRecordKey, type RecordContent, type RecordKey, TABLE_NAMES } from "@/contract/records";
 import { listParentKeys } from "@/contract/references";
 
 import { countAttachments, countRecords } from "./counts";
-import type { SourceFile } from "./files/sourceFile";
 import type { RejectedRow } from "./import.model";
 import type { ImportBatch } from "./ImportBatch";
 import { isAttachmentUndone } from "./importVersions";
 import { findCorrectedRows } from "./plan/findCorrectedRows";
-import { findRecordsToPin } from "./plan/findRecordsToPin";
+import { findPins } from "./plan/findPins";
 import { matchBags } from "./plan/matchBags";
 import { matchRenamedBags } from "./plan/matchRenamedBags";
 import { matchShots } from "./plan/matchShots";
 import { matchStandaloneShots } from "./plan/matchStandaloneShots";
 import {
+	type BatchAttachment,
 	type BatchRecord,
 	createStateFinder,
 	type JournalLookup,
@@ -35,14 +35,16 @@ const UNLINKED_NOTICE =
 export interface ImportPlan {
 	/** Includes the restored records. */
 	newRecords: RecordContent[];
-	/** `undoneAt` is the timestamp of the undo that emptied the slot, if one did. */
-	newAttachments: (AttachmentKey & { file: SourceFile; undoneAt: string | null })[];
+	/** `undo` is the removal by which an undo emptied the slot, if one did. */
+	newAttachments: (BatchAttachment & { undo?: StoredAttachment })[];
 	newCounts: JournalCounts;
 	sampleShots: RecordContent<"shots">[];
 	/** The batch's shots that the journal has. */
 	existingShotCount: number;
 	/** What the journal has from another device's import of these records. Importing pins it against that one's undo. */
 	pinnedRecords: StoredRecord[];
+	/** As `pinnedRecords`, for the files that another device's import added to existing records. */
+	pinnedAttachments: BatchAttachment[];
 	/** The batch's records that the user deleted, and can choose in `ImportOptions.restoredKeys`. */
 	deletedRecords: RecordContent[];
 	/** For the bags of both the batch and the journal. */
@@ -65,13 +67,8 @@ async function matchRecords(context: PlanContext) {
 	return { records: TABLE_NAMES.flatMap((table): BatchRecord[] => matched[table]), coffeeNamesByBagId };
 }
 
-async function selectNewAttachments(
-	batch: ImportBatch,
-	liveKeys: RecordKey[],
-	lookup: JournalLookup,
-	progress: ProgressTracker,
-): Promise<ImportPlan["newAttachments"]> {
-	if (batch.attachmentFiles.size === 0) return [];
+async function partitionAttachments(liveKeys: RecordKey[], { batch, lookup, progress }: PlanContext) {
+	if (batch.attachmentFiles.size === 0) return { newAttachments: [], existingAttachments: [] };
 	const attachments = liveKeys.flatMap(listAttachmentKeys).flatMap((key) => {
 		const file = batch.attachmentFiles.get(formatAttachmentKey(key));
 		return file ? [{ ...key, file }] : [];
@@ -82,12 +79,14 @@ async function selectNewAttachments(
 		for (const stored of await lookup.findAttachments(chunk))
 			storedByKey.set(formatAttachmentKey(stored), stored);
 	});
-	return attachments.flatMap((attachment) => {
+	const newAttachments: ImportPlan["newAttachments"] = [];
+	const existingAttachments = [];
+	for (const attachment of attachments) {
 		const stored = storedByKey.get(formatAttachmentKey(attachment));
-		return !stored || isAttachmentUndone(stored)
-			? { ...attachment, undoneAt: stored?.updatedAt ?? null }
-			: [];
-	});
+		if (!stored || isAttachmentUndone(stored)) newAttachments.push({ ...attachment, undo: stored });
+		else existingAttachments.push({ ...attachment, stored });
+	}
+	return { newAttachments, existingAttachments };
 }
 
 /** A record that the journal has is never changed, and a deleted one returns only if the user chooses it. */
@@ -119,14 +118,17 @@ export async function planImport(
 	const isLive = (key: RecordKey) => states.get(formatRecordKey(key)) === "live";
 	const liveKeys = batchKeys.filter(isLive);
 	const statedKeys = [...records.filter(({ isImplied }) => !isImplied), ...batch.rejectedRows];
-	const newAttachments = await selectNewAttachments(batch, [...newRecords, ...liveKeys], lookup, progress);
+	const { newAttachments, existingAttachments } = await partitionAttachments(
+		[...newRecords, ...liveKeys],
+		context,
+	);
 	return {
 		newRecords,
 		newAttachments,
 		newCounts: { ...countRecords(newRecords), ...countAttachments(newAttachments) },
 		sampleShots: newRecords.filter((record) => record.table === "shots").slice(0, SAMPLE_SHOT_COUNT),
 		existingShotCount: liveKeys.filter((key) => key.table === "shots").length,
-		pinnedRecords: await findRecordsToPin(statedKeys.filter(isLive), lookup, progress),
+		...(await findPins(statedKeys.filter(isLive), existingAttachments, context)),
 		deletedRecords,
 		coffeeNamesByBagId,
 		rejectedRows: [...correctedRows, ...orphanedRows, ...batch.rejectedRows.filter((key) => !isLive(key))],

@@ -1,10 +1,14 @@
+import { randomUUID } from "node:crypto";
+
 import { addYears } from "date-fns/addYears";
 
-import { toPushRecord } from "@/app/core/sync/rules/pushResults";
+import { markRejected, toPushRecord } from "@/app/core/sync/rules/pushResults";
+import { discardRejectedRecord } from "@/app/core/sync/usecases/discardRejection";
 import { purgeTombstones } from "@/server/sync/purgeTombstones";
+import type { TestFile } from "@/test/fakes/InMemoryDocuments";
 import { editRecord, listShots } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
-import { setPhoto, syncInOrder } from "@/test/support/app/syncActions";
+import { findStoredRecord, setPhoto, syncInOrder } from "@/test/support/app/syncActions";
 import { backUpTeams } from "@/test/support/server/teamBackup";
 import type { TestServer } from "@/test/support/server/testServer";
 import { drawJpeg } from "@/test/support/sync/drawJpeg";
@@ -45,16 +49,32 @@ const SYNC_ORDERS = [
 	{ order: "last", syncPhones: syncOtherLast },
 ];
 
-function advanceClocks() {
-	server.clock.advanceTime({ minutes: 1 });
-	for (const { device } of [phone, otherPhone]) device.clock.timeMs += 60_000;
+/** Imports `file` in the same second on each of `importers`, with ids that give ascending timestamps. */
+async function importSimultaneously(file: TestFile, ...importers: TestApp[]) {
+	for (const [index, importer] of importers.entries()) {
+		const { device, gateways, scope } = importer;
+		const { clockOffsetMs } = await gateways.journal.runTransaction(scope, (transaction) =>
+			transaction.readSyncState(),
+		);
+		device.clock.timeMs = Date.parse("2026-03-11T08:00:00.000Z") - clockOffsetMs;
+		const createId = jest
+			.spyOn(gateways.ids, "createId")
+			.mockImplementation(() => `${randomUUID().slice(0, -6)}${index + 1}00000`);
+		await importFiles(importer, file);
+		createId.mockRestore();
+	}
 }
 
-async function importInOrder(...phones: TestApp[]) {
-	for (const importer of phones) {
-		await importFiles(importer, LOG);
-		advanceClocks();
-	}
+const IMPORT_ORDERS = [
+	{ rank: "lower", importOnBoth: (file: TestFile) => importSimultaneously(file, otherPhone, phone) },
+	{ rank: "higher", importOnBoth: (file: TestFile) => importSimultaneously(file, phone, otherPhone) },
+];
+
+async function createBackupWithPhoto() {
+	const otherJournal = await startTestApp();
+	await importFiles(otherJournal, LOG);
+	await setPhoto(otherJournal, (await listShots(otherJournal))[0]!.id, await drawJpeg(8));
+	return shareBackup(otherJournal);
 }
 
 async function expectRecordCounts(expectedCounts: typeof ALL_RECORDS) {
@@ -64,107 +84,118 @@ async function expectRecordCounts(expectedCounts: typeof ALL_RECORDS) {
 	}
 }
 
-describe.each([
-	{ time: "earlier", importOnBoth: () => importInOrder(otherPhone, phone) },
-	{ time: "later", importOnBoth: () => importInOrder(phone, otherPhone) },
-])("another phone's $time import of the same file", ({ importOnBoth }) => {
-	beforeEach(importOnBoth);
+describe.each(IMPORT_ORDERS)(
+	"another phone's import of the same file with a $rank id",
+	({ importOnBoth }) => {
+		beforeEach(() => importOnBoth(LOG));
 
-	it.each(SYNC_ORDERS)(
-		"survives the undo of an unsynced import when it syncs $order",
-		async ({ syncPhones }) => {
+		it("survives an undo after both have synced", async () => {
+			await syncOtherLast();
+
 			await undoLastImport(phone);
-
-			await syncPhones();
+			await syncOtherLast();
 
 			await expectRecordCounts(ALL_RECORDS);
-		},
-	);
+		});
 
-	it("survives a restore of the server to before the undo", async () => {
-		await syncInOrder(phone);
-		restoreBackup = await backUpTeams(server.database, phone.scope.teamId);
-		await undoLastImport(phone);
-		await syncInOrder(phone, otherPhone);
-		await restoreBackup();
+		it.each(SYNC_ORDERS)(
+			"survives the undo of an unsynced import when it syncs $order",
+			async ({ syncPhones }) => {
+				await undoLastImport(phone);
 
-		await syncOtherFirst();
+				await syncPhones();
 
-		await expectRecordCounts(ALL_RECORDS);
-	});
+				await expectRecordCounts(ALL_RECORDS);
+			},
+		);
 
-	describe("when it syncs after the undo of a synced import", () => {
-		beforeEach(async () => {
-			await syncInOrder(phone);
+		it("survives the undo of an import whose rejected record was discarded", async () => {
+			const { id } = (await listShots(phone))[0]!;
+			const shot = (await findStoredRecord(phone, "shots", id))!;
+			await phone.gateways.journal.runTransaction(phone.scope, (transaction) =>
+				transaction.putRecords([markRejected(shot, "The journal is full")]),
+			);
+			await phone.store.dispatch(discardRejectedRecord(shot));
+			await syncOtherFirst();
+
 			await undoLastImport(phone);
+			await syncOtherLast();
+
+			await expectRecordCounts(ALL_RECORDS);
+		});
+
+		it("survives a restore of the server to before the undo", async () => {
 			await syncInOrder(phone);
-		});
-
-		it("survives", async () => {
-			await syncOtherFirst();
-
-			await expectRecordCounts(ALL_RECORDS);
-		});
-
-		it("raises no conflict between the undo and an unsynced edit", async () => {
-			await editRecord(otherPhone, "shots", (await listShots(otherPhone))[0]!.id, { rating: 4 });
-
-			await syncOtherFirst();
-
-			await expectRecordCounts(ALL_RECORDS);
-		});
-
-		it("survives the purge", async () => {
-			const now = () => addYears(server.dependencies.clock.now(), 1);
-			await purgeTombstones({ ...server.dependencies, clock: { now } });
-
-			await syncOtherFirst();
-
-			await expectRecordCounts(ALL_RECORDS);
-		});
-
-		it.each(SYNC_ORDERS)("survives a server restore after which it syncs $order", async ({ syncPhones }) => {
-			await syncInOrder(otherPhone);
+			restoreBackup = await backUpTeams(server.database, phone.scope.teamId);
+			await undoLastImport(phone);
+			await syncInOrder(phone, otherPhone);
 			await restoreBackup();
 
-			await syncPhones();
+			await syncOtherFirst();
 
 			await expectRecordCounts(ALL_RECORDS);
 		});
 
-		it("can be undone too", async () => {
-			await syncOtherFirst();
+		describe("when it syncs after the undo of a synced import", () => {
+			beforeEach(async () => {
+				await syncInOrder(phone);
+				await undoLastImport(phone);
+				await syncInOrder(phone);
+			});
 
-			await undoLastImport(otherPhone);
-			await syncOtherFirst();
+			it("survives", async () => {
+				await syncOtherFirst();
 
-			await expectRecordCounts(NO_RECORDS);
+				await expectRecordCounts(ALL_RECORDS);
+			});
+
+			it("raises no conflict between the undo and an unsynced edit", async () => {
+				await editRecord(otherPhone, "shots", (await listShots(otherPhone))[0]!.id, { rating: 4 });
+
+				await syncOtherFirst();
+
+				await expectRecordCounts(ALL_RECORDS);
+			});
+
+			it("survives the purge", async () => {
+				const now = () => addYears(server.dependencies.clock.now(), 1);
+				await purgeTombstones({ ...server.dependencies, clock: { now } });
+
+				await syncOtherFirst();
+
+				await expectRecordCounts(ALL_RECORDS);
+			});
+
+			it.each(SYNC_ORDERS)(
+				"survives a server restore after which it syncs $order",
+				async ({ syncPhones }) => {
+					await syncInOrder(otherPhone);
+					await restoreBackup();
+
+					await syncPhones();
+
+					await expectRecordCounts(ALL_RECORDS);
+				},
+			);
+
+			it("can be undone too", async () => {
+				await syncOtherFirst();
+
+				await undoLastImport(otherPhone);
+				await syncOtherFirst();
+
+				await expectRecordCounts(NO_RECORDS);
+			});
 		});
-	});
-});
+	},
+);
 
 it("keeps a file that both phones import again after its undo from the next undo", async () => {
-	await importInOrder(phone);
-	await undoLastImport(phone);
-	await syncOtherLast();
-	await importInOrder(otherPhone, phone);
-	await syncOtherLast();
-
-	await undoLastImport(phone);
-	await syncOtherLast();
-
-	await expectRecordCounts(ALL_RECORDS);
-});
-
-it("keeps an unsynced import that has the timestamp of the undone one", async () => {
-	for (const { device, gateways, scope } of [phone, otherPhone]) {
-		const { clockOffsetMs } = await gateways.journal.runTransaction(scope, (transaction) =>
-			transaction.readSyncState(),
-		);
-		device.clock.timeMs = Date.parse("2026-03-11T08:00:00.000Z") - clockOffsetMs;
-	}
 	await importFiles(phone, LOG);
-	await importFiles(otherPhone, LOG);
+	await undoLastImport(phone);
+	await syncOtherLast();
+	await importSimultaneously(LOG, otherPhone, phone);
+	await syncOtherLast();
 
 	await undoLastImport(phone);
 	await syncOtherLast();
@@ -172,31 +203,57 @@ it("keeps an unsynced import that has the timestamp of the undone one", async ()
 	await expectRecordCounts(ALL_RECORDS);
 });
 
-it.each(["a new", "an existing"])(
-	"keeps the photo that an unsynced import added to %s shot",
-	async (shot) => {
-		if (shot === "an existing") {
-			await importInOrder(phone);
-			await syncOtherLast();
-		}
-		const otherJournal = await startTestApp();
-		await importFiles(otherJournal, LOG);
-		await setPhoto(otherJournal, (await listShots(otherJournal))[0]!.id, await drawJpeg(8));
-		const backup = await shareBackup(otherJournal);
-		await importFiles(otherPhone, backup);
-		advanceClocks();
-		await importFiles(phone, backup);
-		await syncInOrder(phone);
+describe.each(IMPORT_ORDERS)(
+	"another phone's import of the same backup with a $rank id",
+	({ importOnBoth }) => {
+		describe.each(["a new", "an existing"])("that adds a photo to %s shot", (shot) => {
+			const ALL_RECORDS_AND_PHOTO = { ...ALL_RECORDS, photos: 1 };
 
-		await undoLastImport(phone);
-		await syncOtherLast();
+			beforeEach(async () => {
+				if (shot === "an existing") {
+					await importFiles(phone, LOG);
+					await syncOtherLast();
+				}
+				await importOnBoth(await createBackupWithPhoto());
+			});
 
-		expect(await countRecords(phone)).toMatchObject({ ...ALL_RECORDS, photos: 1 });
+			it.each(SYNC_ORDERS)(
+				"survives the undo of an unsynced import when it syncs $order",
+				async ({ syncPhones }) => {
+					await undoLastImport(phone);
+
+					await syncPhones();
+
+					await expectRecordCounts(ALL_RECORDS_AND_PHOTO);
+				},
+			);
+
+			it.each(SYNC_ORDERS)(
+				"survives the undo of a synced import when it syncs $order",
+				async ({ syncPhones }) => {
+					await syncInOrder(phone);
+					await undoLastImport(phone);
+
+					await syncPhones();
+
+					await expectRecordCounts(ALL_RECORDS_AND_PHOTO);
+				},
+			);
+
+			it("survives an undo after both have synced", async () => {
+				await syncOtherLast();
+
+				await undoLastImport(phone);
+				await syncOtherLast();
+
+				await expectRecordCounts(ALL_RECORDS_AND_PHOTO);
+			});
+		});
 	},
 );
 
 describe("the undo of the only import", () => {
-	beforeEach(() => importInOrder(phone));
+	beforeEach(() => importFiles(phone, LOG));
 
 	it.each(SYNC_ORDERS)(
 		"removes the records when a phone that pulled them syncs $order after a server restore",
@@ -232,7 +289,7 @@ describe("the undo of the only import", () => {
 	it("removes the records when the file is imported and undone again before a sync", async () => {
 		await syncOtherLast();
 		await undoLastImport(phone);
-		await importInOrder(phone);
+		await importFiles(phone, LOG);
 		await undoLastImport(phone);
 
 		await syncOtherLast();

@@ -11,6 +11,7 @@ import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
 import { findStoredPhoto, setPhoto, syncInOrder } from "@/test/support/app/syncActions";
 import type { TestAccount } from "@/test/support/server/accounts";
 import type { TestServer } from "@/test/support/server/testServer";
+import { drawJpeg } from "@/test/support/sync/drawJpeg";
 import { registerServerHooks } from "@/test/support/sync/serverFixture";
 import { startSyncedPhone } from "@/test/support/sync/startSyncedPhone";
 import {
@@ -279,11 +280,15 @@ describe("a file that two phones import without a pull between", () => {
 describe("a photo that an import added to an existing shot", () => {
 	let backup: TestFile;
 
-	beforeEach(async () => {
+	async function createBackup(jpeg: Uint8Array<ArrayBuffer>) {
 		const otherJournal = await startTestApp();
 		await importFiles(otherJournal, LOG);
-		await setPhoto(otherJournal, shotId, await drawCupPhoto());
-		backup = await shareBackup(otherJournal);
+		await setPhoto(otherJournal, shotId, jpeg);
+		return shareBackup(otherJournal);
+	}
+
+	beforeEach(async () => {
+		backup = await createBackup(await drawCupPhoto());
 		await importFiles(phone, backup);
 		await syncPhones();
 	});
@@ -302,6 +307,58 @@ describe("a photo that an import added to an existing shot", () => {
 		await undoLastImport(phone);
 
 		expect(await countRecords(phone)).toMatchObject({ shots: 2, photos: 1 });
+	});
+
+	it.each(["before", "after"])(
+		"is kept by another phone's import that reaches the server %s the undo",
+		async (order) => {
+			await importFiles(otherPhone, backup);
+			await undoLastImport(phone);
+
+			if (order === "before") await syncInOrder(otherPhone);
+			await syncPhones();
+
+			expect(await countRecords(phone)).toMatchObject({ shots: 2, photos: 1 });
+			expect(await countRecords(otherPhone)).toMatchObject({ shots: 2, photos: 1 });
+		},
+	);
+
+	it("is not counted by another phone's import", async () => {
+		expect(await importFiles(otherPhone, backup)).toMatchObject({
+			newCounts: { photos: 0 },
+			pastImport: null,
+		});
+	});
+
+	it("is not replaced by another phone's import of a different photo", async () => {
+		const { path } = (await findStoredPhoto(phone, shotId))!;
+
+		await importFiles(otherPhone, await createBackup(await drawJpeg(8)));
+		await syncPhones();
+
+		expect(await findStoredPhoto(otherPhone, shotId)).toMatchObject({ path, syncStatus: "synced" });
+	});
+
+	it("is removed by the undo after the same phone has imported the file again", async () => {
+		await importFiles(phone, backup);
+		await syncPhones();
+
+		await undoLastImport(phone);
+		await syncPhones();
+
+		expect(await countRecords(otherPhone)).toMatchObject({ shots: 2, photos: 0 });
+	});
+
+	it.each(["synced", "unsynced"])("can be imported and undone again after a %s undo", async (status) => {
+		await undoLastImport(phone);
+		if (status === "synced") await syncPhones();
+		await importFiles(phone, backup);
+		await syncPhones();
+
+		await undoLastImport(phone);
+		await syncPhones();
+
+		expect(await countRecords(otherPhone)).toMatchObject({ shots: 2, photos: 0 });
 	});
 
 	it("returns when the file is imported after the undo", async () => {

@@ -1,5 +1,6 @@
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
 import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
+import { computePresetOffsetMs } from "@/app/core/sync/rules/carePresets";
 import { deriveId } from "@/app/core/transfer/derivedIds";
 import { buildImportVersion } from "@/app/core/transfer/importVersions";
 import type { AppThunk } from "@/app/store/types";
@@ -18,12 +19,14 @@ async function findUnusedTaskId(transaction: JournalTransaction, equipmentId: st
 
 /** Writes the task as an import does, so that two offline devices add one task and overwrite no edit of it. */
 export function addPresetTask(equipmentId: string, preset: CarePreset): AppThunk<Promise<void>> {
-	return writeJournal(async ({ transaction, changedTables, currentTimestamp, correctedTimeMs }) => {
+	return writeJournal(async ({ transaction, changedTables, currentTimestamp }) => {
 		const id = await findUnusedTaskId(transaction, equipmentId, preset.name);
 		if (id === null) return;
 		const fields = { ...preset, equipment_id: equipmentId, created_at: currentTimestamp };
 		const task = { table: "care_tasks", id, fields, deleted_at: null } as const;
-		await transaction.putRecords([buildImportVersion(task, undefined, correctedTimeMs)]);
+		await transaction.putRecords([
+			buildImportVersion(task, undefined, computePresetOffsetMs(currentTimestamp)),
+		]);
 		changedTables.add(task.table);
 	});
 }

@@ -1,6 +1,5 @@
 import type { IdGateway } from "@/app/core/device/device.gateway";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
-import { buildPinnedVersion } from "@/app/core/transfer/importVersions";
 import type { PushRecord, PushResponse, Rejection, ServerRecord } from "@/contract/api/sync";
 import { formatRecordKey, indexByRecordKey } from "@/contract/records";
 import { listParentKeysByRule } from "@/contract/references";
@@ -8,7 +7,6 @@ import { isPurged } from "@/contract/versions";
 
 import { isPresetDeletedUnseen } from "../rules/carePresets";
 import {
-	isImportUndoneUnseen,
 	isUnchangedSincePush,
 	markRejected,
 	rebaseRecord,
@@ -52,8 +50,6 @@ async function settleAccepted(
 			revivedRecords.push(reviveRecord({ ...local, fields }, winner, correctedTimeMs, ids.createId()));
 		} else if (!isUnchangedSincePush(local, sent)) {
 			if (!winner) rebasedRecords.push(rebaseRecord(local, sent));
-		} else if (winner && isImportUndoneUnseen(local, winner)) {
-			revivedRecords.push(buildPinnedVersion(local, correctedTimeMs));
 		} else syncedRecords.push(local);
 	}
 	await transaction.markRecordsSynced(syncedRecords);

@@ -3,7 +3,7 @@ import { buildEditIds, pickVersion } from "@/app/core/journal/recordVersions";
 import type { PushRecord, RecordVersion } from "@/contract/api/sync";
 import { listUnknownConflicts, takeNewestConflicts } from "@/contract/conflicts";
 import { SYNC_LIMITS } from "@/contract/limits";
-import { computeEditTimestamp, isUndoableTimestamp, isUndone, undeleteRecord } from "@/contract/versions";
+import { computeEditTimestamp, undeleteRecord } from "@/contract/versions";
 
 /** Lists the conflicts that the device made, and as many of the server's as fit in a push. */
 function listPushedConflicts(record: StoredRecord) {
@@ -30,15 +30,6 @@ export function isUnchangedSincePush(local: StoredRecord, sent: PushRecord): boo
 		local.edit_id === sent.edit_id &&
 		local.resolvedEditIds?.length === sent.resolved_edit_ids?.length
 	);
-}
-
-/**
- * True when `winner` is another device's undo, and `local` an unsynced import. If the two devices wrote in the same
- * second, the server takes the push of `local` for a retry of the undone import.
- */
-export function isImportUndoneUnseen(local: StoredRecord, winner: RecordVersion): boolean {
-	const isUnsyncedImport = local.baseUpdatedAt === null && isUndoableTimestamp(local.updated_at);
-	return isUnsyncedImport && local.deleted_at === null && isUndone(winner);
 }
 
 /** Records that the server accepted `sent`, the version from which the pending `local` was edited. */

@@ -5,7 +5,7 @@ import {
 	type StoredAttachment,
 } from "@/app/core/attachments/attachment.model";
 import type { AttachmentKey, AttachmentState } from "@/contract/attachments";
-import { isUndoableTimestamp, PINNED_IMPORT_TIMESTAMP } from "@/contract/versions";
+import { areDifferentImports } from "@/contract/versions";
 
 /** Keeps the device's files only if they are the server's content. Null when the slot was never written. */
 function adoptServerAttachment(
@@ -36,18 +36,20 @@ export function mergeServerAttachment(
 	// It is sent even if it loses, so that the server keeps it for Review.
 	if (isUnsentUpload(local)) return local;
 
-	const isLocalLater = remote.updatedAt === null || local.updatedAt > remote.updatedAt;
+	const isUnacknowledgedUpload = local.fileName !== null && local.path === null;
 	const isRemoval = local.fileName === null && local.path === null;
+	if (remote.updatedAt !== null && areDifferentImports(local.updatedAt, remote.updatedAt)) {
+		// The upload makes the server pin the slot against either device's undo.
+		if (isUnacknowledgedUpload) return local;
+		if (isRemoval && remote.path !== null) return adoptServerAttachment(key, local, remote);
+	}
+
+	const isLocalLater = remote.updatedAt === null || local.updatedAt > remote.updatedAt;
 	if (isLocalLater && (local.fileName !== null || isRemoval)) {
 		// A synced attachment can be later only if the server lost it, to a restore or a purge.
 		return local.syncStatus === "synced" ? { ...local, syncStatus: "pending" } : local;
 	}
 
-	const isUnacknowledgedUpload = local.fileName !== null && local.path === null;
-	const isRemoteUndone =
-		remote.path === null && remote.updatedAt !== null && isUndoableTimestamp(remote.updatedAt);
-	// Another device's undo does not remove the file that this one imported.
-	if (isUnacknowledgedUpload && isRemoteUndone) return { ...local, updatedAt: PINNED_IMPORT_TIMESTAMP };
 	// On a tie, the server's content may be this upload or another device's. The upload's response tells which.
 	if (isUnacknowledgedUpload && local.updatedAt === remote.updatedAt) return local;
 	return adoptServerAttachment(key, local, remote);

@@ -1,7 +1,9 @@
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
+import type { AttachmentKey } from "@/contract/attachments";
 import { formatRecordKey, type RecordKey, type TableName } from "@/contract/records";
 import { isUndone } from "@/contract/versions";
 
+import type { SourceFile } from "../files/sourceFile";
 import type { ImportBatch } from "../ImportBatch";
 import type { ProgressTracker } from "../ProgressTracker";
 
@@ -22,6 +24,7 @@ export interface PlanContext {
 
 export type BatchRecords = ImportBatch["records"];
 export type BatchRecord = BatchRecords[TableName][number];
+export type BatchAttachment = AttachmentKey & { file: SourceFile };
 export type SheetShot = BatchRecords["shots"][number];
 
 /** By `formatRecordKey`. A record that an undo removed has no entry, like one that was never imported. */

@@ -1,4 +1,4 @@
-import { buildFileName } from "@/app/core/attachments/attachment.model";
+import { buildFileName, buildPendingAttachment } from "@/app/core/attachments/attachment.model";
 import { RuleViolationError } from "@/app/core/errors/RuleViolationError";
 import { recordsChanged } from "@/app/core/journal/journal.events";
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
@@ -8,17 +8,24 @@ import { createJournalWriter } from "@/app/core/journal/usecases/writeJournal";
 import type { AppThunk } from "@/app/store/types";
 import type { AttachmentKey } from "@/contract/attachments";
 import { formatRecordKey, indexByRecordKey, type RecordContent, TABLE_NAMES } from "@/contract/records";
-import { isUndone } from "@/contract/versions";
+import { isUndone, PINNED_IMPORT_TIMESTAMP } from "@/contract/versions";
 
 import { countAttachments, formatJournalCounts } from "../counts";
 import { DamagedFileError, type SourceFile } from "../files/sourceFile";
 import { addPastImport, type PastImport, type WrittenVersion } from "../importHistory";
-import { buildImportVersion, buildPinnedVersion, writeImportAttachment } from "../importVersions";
+import {
+	buildImportVersion,
+	buildPinnedVersion,
+	computeAttachmentTimestamp,
+	computeImportOffsetMs,
+} from "../importVersions";
+import type { BatchAttachment } from "../plan/plan.model";
 import { type ImportPlan, planImport } from "../planImport";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 import type { ImportPreview } from "./previewImport";
 
 const WRITE_CHUNK_SIZE = 1000;
+const PIN_STEP_LABEL = "Keeping what is already here";
 
 export interface ImportResult extends Pick<ImportPlan, "newCounts" | "rejectedRows"> {
 	damagedAttachments: AttachmentKey[];
@@ -27,16 +34,19 @@ export interface ImportResult extends Pick<ImportPlan, "newCounts" | "rejectedRo
 }
 
 /** `records` are of one table. Restoring a record that the user deleted is an edit, which wins over that delete. */
-async function writeRecords(writer: JournalWriter, records: RecordContent[]): Promise<WrittenVersion[]> {
-	const { transaction, correctedTimeMs } = writer;
+async function writeRecords(
+	writer: JournalWriter,
+	records: RecordContent[],
+	offsetMs: number,
+): Promise<WrittenVersion[]> {
+	const { transaction } = writer;
 	const tombstones = indexByRecordKey(await transaction.findRecords(records));
 	const importedRecords: StoredRecord[] = [];
 	const restoredRecords: RecordContent[] = [];
 	for (const record of records) {
 		const tombstone = tombstones.get(formatRecordKey(record));
 		if (tombstone && !isUndone(tombstone)) restoredRecords.push(record);
-		else
-			importedRecords.push(buildImportVersion({ ...record, deleted_at: null }, tombstone, correctedTimeMs));
+		else importedRecords.push(buildImportVersion({ ...record, deleted_at: null }, tombstone, offsetMs));
 	}
 	await transaction.putRecords(importedRecords);
 	for (const { table, id, fields } of restoredRecords) await writer.createRecord(table, id, fields);
@@ -68,13 +78,30 @@ export function importBatch(
 			throw new RuleViolationError("Choose whether the day or the month comes first.");
 		const { scope } = batch.context;
 		const progress = new ProgressTracker(clock, task);
+		const importId = ids.createId();
+		const offsetMs = computeImportOffsetMs(importId);
 		const writtenFileNames: string[] = [];
+
+		/** Resolves to false if the file is damaged. */
+		async function writeAttachment(
+			transaction: JournalTransaction,
+			{ file, ...key }: BatchAttachment,
+			updatedAt: string,
+		) {
+			const bytes = await readIntactFile(file, progress);
+			if (!bytes) return false;
+			const fileName = buildFileName(ids.createId(), key.slot);
+			writtenFileNames.push(fileName);
+			await attachmentFiles.writeFile(scope.accountId, fileName, bytes);
+			await transaction.putAttachments([buildPendingAttachment(key, fileName, updatedAt)]);
+			return true;
+		}
 
 		async function writeNewRecords(transaction: JournalTransaction): Promise<ImportResult> {
 			// Sync may have pulled some of these records since the preview.
 			const isPreviewCurrent = (await transaction.readRevision()) === revision;
 			const plan = isPreviewCurrent ? previewPlan : await planImport(batch, transaction, progress);
-			const { newRecords, pinnedRecords, newAttachments, newCounts, rejectedRows } = plan;
+			const { newRecords, pinnedRecords, newAttachments, pinnedAttachments, newCounts, rejectedRows } = plan;
 			const writer = await createJournalWriter(transaction, scope, { clock, ids });
 			const versions: WrittenVersion[] = [];
 			for (const table of TABLE_NAMES) {
@@ -83,11 +110,14 @@ export function importBatch(
 					"Adding to your journal",
 					tableRecords,
 					WRITE_CHUNK_SIZE,
-					async (chunk) => versions.push(...(await writeRecords(writer, chunk))),
+					async (chunk) => versions.push(...(await writeRecords(writer, chunk, offsetMs))),
 				);
 			}
-			await progress.processChunks("Keeping what is already here", pinnedRecords, WRITE_CHUNK_SIZE, (chunk) =>
-				transaction.putRecords(chunk.map((record) => buildPinnedVersion(record, writer.correctedTimeMs))),
+			await progress.processChunks(PIN_STEP_LABEL, pinnedRecords, WRITE_CHUNK_SIZE, (chunk) =>
+				transaction.putRecords(chunk.map(buildPinnedVersion)),
+			);
+			await progress.processItems(PIN_STEP_LABEL, pinnedAttachments, (attachment) =>
+				writeAttachment(transaction, attachment, PINNED_IMPORT_TIMESTAMP),
 			);
 			const newRecordIds = new Set(versions.map(({ id }) => id));
 			const addedKeys: AttachmentKey[] = [];
@@ -95,22 +125,22 @@ export function importBatch(
 			await progress.processItems(
 				"Adding photos and curves",
 				newAttachments,
-				async ({ file, undoneAt, ...key }) => {
-					const bytes = await readIntactFile(file, progress);
-					(bytes ? addedKeys : damagedAttachments).push(key);
-					if (!bytes) return;
-					const fileName = buildFileName(ids.createId(), key.slot);
-					writtenFileNames.push(fileName);
-					await attachmentFiles.writeFile(scope.accountId, fileName, bytes);
-					const updated_at = await writeImportAttachment(writer, key, fileName, undoneAt);
-					if (!newRecordIds.has(key.id)) versions.push({ ...key, updated_at });
+				async ({ file, undo, ...key }) => {
+					// An undo removes the attachment of a new record only with that record.
+					const isUndoable = !newRecordIds.has(key.id);
+					const updated_at = isUndoable
+						? computeAttachmentTimestamp(undo, offsetMs)
+						: PINNED_IMPORT_TIMESTAMP;
+					const isWritten = await writeAttachment(transaction, { ...key, file }, updated_at);
+					(isWritten ? addedKeys : damagedAttachments).push(key);
+					if (isWritten && isUndoable) versions.push({ ...key, updated_at });
 				},
 			);
 			const addedCounts = { ...newCounts, ...countAttachments(addedKeys) };
 			let pastImport: PastImport | null = null;
 			if (versions.length > 0) {
 				const summary = formatJournalCounts(addedCounts);
-				pastImport = { id: ids.createId(), title, importedAt: writer.currentTimestamp, summary };
+				pastImport = { id: importId, title, importedAt: writer.currentTimestamp, summary };
 				await addPastImport(transaction, pastImport, versions);
 			}
 			return { newCounts: addedCounts, rejectedRows, damagedAttachments, pastImport };

@@ -1,3 +1,4 @@
+import { buildPendingAttachment } from "@/app/core/attachments/attachment.model";
 import type { JournalWriter } from "@/app/core/journal/JournalWriter";
 import type { JournalTransaction } from "@/app/core/journal/journal.gateway";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
@@ -5,11 +6,11 @@ import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import type { AppThunk } from "@/app/store/types";
 import { type AttachmentKey, listAttachmentKeys } from "@/contract/attachments";
 import { TABLE_NAMES } from "@/contract/records";
-import { isImportTimestamp } from "@/contract/versions";
+import { computeImportTimestamp, isImportTimestamp } from "@/contract/versions";
 
 import { createEmptyCounts } from "../counts";
 import { deletePastImport, listWrittenVersions, type WrittenVersion } from "../importHistory";
-import { buildImportVersion, writeImportAttachment } from "../importVersions";
+import { buildImportVersion, UNDO_OFFSET_MS } from "../importVersions";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 import type { JournalCounts } from "../snapshot.gateway";
 
@@ -37,7 +38,8 @@ async function partitionRecords(transaction: JournalTransaction, versions: Writt
 	const kept: StoredRecord[] = [];
 	for (const record of await transaction.findRecords(versions)) {
 		if (record.deleted_at !== null) continue;
-		const isEdited = isAfterImport(record.id, record.updated_at) || idsWithEditedAttachment.has(record.id);
+		const isImportedVersion = record.updated_at === timestampsById.get(record.id);
+		const isEdited = !isImportedVersion || idsWithEditedAttachment.has(record.id);
 		const isKept = isEdited || (await transaction.isReferenced(record, ["restrict", "cascade", "unlink"]));
 		(isKept ? kept : removable).push(record);
 	}
@@ -49,13 +51,8 @@ async function removeRecords(writer: JournalWriter, records: StoredRecord[]) {
 	for (const record of records) {
 		writer.changedTables.add(record.table);
 		if (isImportTimestamp(record.updated_at)) {
-			tombstones.push(
-				buildImportVersion(
-					{ ...record, deleted_at: writer.currentTimestamp },
-					record,
-					writer.correctedTimeMs,
-				),
-			);
+			const content = { ...record, deleted_at: writer.currentTimestamp };
+			tombstones.push(buildImportVersion(content, record, UNDO_OFFSET_MS));
 		} else {
 			// The import restored it, so it returns to being a record that the user deleted.
 			await writer.deleteRecord({ table: record.table, id: record.id });
@@ -64,7 +61,7 @@ async function removeRecords(writer: JournalWriter, records: StoredRecord[]) {
 	await writer.transaction.putRecords(tombstones);
 }
 
-/** Resolves to false if the attachment was replaced or removed since `timestamp`, and so stays as it is. */
+/** Resolves to false if the attachment was replaced, removed or pinned since `timestamp`, and so stays as it is. */
 async function removeAttachment(
 	writer: JournalWriter,
 	key: AttachmentKey,
@@ -72,7 +69,8 @@ async function removeAttachment(
 ): Promise<boolean> {
 	const [stored] = await writer.transaction.findAttachments([key]);
 	if (stored?.updatedAt !== timestamp) return false;
-	await writeImportAttachment(writer, key, null, timestamp);
+	const updatedAt = computeImportTimestamp(timestamp, UNDO_OFFSET_MS);
+	await writer.transaction.putAttachments([buildPendingAttachment(key, null, updatedAt)]);
 	writer.changedTables.add(key.table);
 	return true;
 }
