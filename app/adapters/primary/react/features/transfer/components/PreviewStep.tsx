@@ -32,7 +32,7 @@ function hasAdditions({ newRecords, newAttachments }: ImportPlan): boolean {
 }
 
 function isEmptyPlan(plan: ImportPlan): boolean {
-	return !hasAdditions(plan) && plan.pinnedRecords.length === 0;
+	return !hasAdditions(plan) && plan.pinnedRecords.length === 0 && plan.pinnedAttachments.length === 0;
 }
 
 function formatImportLabel(plan: ImportPlan): string {

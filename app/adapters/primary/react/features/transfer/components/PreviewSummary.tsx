@@ -13,12 +13,13 @@ function describeAdditions({
 	newCounts,
 	existingShotCount,
 	pinnedRecords,
+	pinnedAttachments,
 	deletedRecords,
 	rejectedRows,
 }: ImportPlan): string {
 	const additions = formatJournalCounts(newCounts);
 	if (additions) return `Adds ${additions}.`;
-	if (pinnedRecords.length > 0)
+	if (pinnedRecords.length > 0 || pinnedAttachments.length > 0)
 		return "This was imported before. Keep it, so that an undo on another phone can’t remove it.";
 	if (deletedRecords.length > 0) return "Nothing is new, but you can bring back what you deleted.";
 	const isEveryRowRejected = existingShotCount === 0 && rejectedRows.length > 0;
