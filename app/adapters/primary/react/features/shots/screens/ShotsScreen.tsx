@@ -1,13 +1,11 @@
 import { useState } from "react";
 
-import { FirstSyncGate } from "@/app/adapters/primary/react/features/sync/components/FirstSyncGate";
 import { SyncBanner } from "@/app/adapters/primary/react/features/sync/components/SyncBanner";
 import { UpNextSection } from "@/app/adapters/primary/react/features/upNext/components/UpNextSection";
 import { useIsUpNextPending } from "@/app/adapters/primary/react/features/upNext/viewModels/useUpNext";
 import { useIsPainted } from "@/app/adapters/primary/react/hooks/useIsPainted";
 import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { EmptyListView } from "@/app/adapters/primary/react/ui/EmptyListView";
-import { EmptyState } from "@/app/adapters/primary/react/ui/EmptyState";
 import { ErrorState } from "@/app/adapters/primary/react/ui/ErrorState";
 import { IconButton } from "@/app/adapters/primary/react/ui/IconButton";
 import { usePreloadSearchSheet } from "@/app/adapters/primary/react/ui/picker/SearchSheetProvider";
@@ -18,6 +16,7 @@ import { TEXT_LIMITS } from "@/contract/limits";
 
 import { ShotFormPreloader } from "../components/form/ShotFormPreloader";
 import { DraftBanner } from "../components/list/DraftBanner";
+import { NoMatchingShotsState } from "../components/list/NoMatchingShotsState";
 import { NoShotsState } from "../components/list/NoShotsState";
 import { ShotFilterChips } from "../components/list/ShotFilterChips";
 import { ShotList } from "../components/list/ShotList";
@@ -35,12 +34,11 @@ export function ShotsScreen() {
 	usePreloadSearchSheet(isPainted);
 	// The first run and large text fill the screen's width, so a floating button would cover them.
 	const hasHeaderButton = useHasLargeText() || isJournalEmpty;
-	const hasFloatingButton = !hasHeaderButton && Boolean(shotsQuery.data?.length ?? shotsQuery.error);
+	const hasFloatingButton = !hasHeaderButton && Boolean(shotsQuery.data ?? shotsQuery.error);
 	const newShotAction = {
 		label: "New shot",
 		onPress: () => openShotForm({ preferredBagId: filter.bagId ?? chosenBagId ?? undefined }),
 	};
-	const showAllAction = { label: "Show all shots", onPress: showAllShots };
 	const filterChips = (
 		<ShotFilterChips filter={filter} firstShot={shotsQuery.data?.[0]} onChange={updateFilter} />
 	);
@@ -77,14 +75,7 @@ export function ShotsScreen() {
 				{isJournalEmpty ? (
 					<NoShotsState />
 				) : (
-					<FirstSyncGate action={showAllAction}>
-						<EmptyState
-							icon="search"
-							title="No shots match"
-							message="Try another word, bag or setup."
-							action={showAllAction}
-						/>
-					</FirstSyncGate>
+					<NoMatchingShotsState filter={filter} onShowAll={showAllShots} />
 				)}
 			</EmptyListView>
 		);

@@ -8,9 +8,14 @@ import { renderApp } from "@/test/support/app/renderApp";
 import { fillField, pressButton } from "@/test/support/app/screenActions";
 import { editDraft, openDraft } from "@/test/support/app/shotFormActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
-import { flushBackgroundWork } from "@/test/support/app/syncActions";
+import { flushBackgroundWork, markJournalFetched } from "@/test/support/app/syncActions";
 
 let app: TestApp;
+
+async function selectBagFilter(name: RegExp) {
+	await pressButton(/^Filter by bag/);
+	await fireEventAsync.press(await screen.findByRole("radio", { name }));
+}
 
 beforeEach(async () => {
 	app = await startTestApp();
@@ -105,10 +110,6 @@ it("gives each opening of New shot a shot of its own", async () => {
 });
 
 it("keeps the latest filter when an earlier one loads after it", async () => {
-	async function selectBagFilter(name: RegExp) {
-		await pressButton(/^Filter by bag/);
-		await fireEventAsync.press(await screen.findByRole("radio", { name }));
-	}
 	await renderApp(app);
 	let finishLoading!: () => void;
 	jest
@@ -123,6 +124,25 @@ it("keeps the latest filter when an earlier one loads after it", async () => {
 	await act(flushBackgroundWork);
 
 	expect(screen.getByRole("button", { name: "Filter by bag: All bags" })).toBeOnTheScreen();
+});
+
+describe("filtered by an open bag with no shots", () => {
+	beforeEach(async () => {
+		await addBag(app, { name: "Las Flores", status: "open" });
+		await markJournalFetched(app);
+		await renderApp(app);
+		await selectBagFilter(/Las Flores/);
+		await screen.findByRole("button", { name: "Show all shots" });
+	});
+
+	it("says that the bag has no shots", () => {
+		expect(screen.getByRole("heading", { name: "No shots of this bag" })).toBeOnTheScreen();
+	});
+
+	it("starts a new shot of that bag", async () => {
+		await pressButton("New shot");
+		expect(await screen.findByRole("button", { name: /^Bag.*Las Flores/ })).toBeOnTheScreen();
+	});
 });
 
 it("reads a bag's shots while its filter option is still being pressed", async () => {
