@@ -34,15 +34,20 @@ export function useBagPicker(purpose: BagPickerPurpose, selectedId?: string | nu
 
 	const pinnedId = searchQuery ? null : selectedId;
 	const listedBag = bags.find(({ id }) => id === pinnedId);
-	const { currentData: unlistedBag } = bagQueries.useFindBagQuery(
+	const unlistedBagQuery = bagQueries.useFindBagQuery(
 		pinnedId && query.isSuccess && !listedBag ? pinnedId : skipToken,
 	);
 
+	// A row that is inserted after the sheet opens moves the others under the user's finger.
+	const isFetching = query.isLoading || unlistedBagQuery.isLoading;
+	const [isLoading, setIsLoading] = useState(isFetching);
+	if (isLoading && !isFetching) setIsLoading(false);
+
 	return {
-		isLoading: query.isLoading,
+		isLoading,
 		hasError: query.isError,
 		isJournalIncomplete: useIsJournalIncomplete(),
-		bags: pinSelectedItem(bags, listedBag ?? unlistedBag),
+		bags: pinSelectedItem(bags, listedBag ?? unlistedBagQuery.currentData),
 		loadNextPage,
 		isSearchable: bags.length > MAX_BAG_COUNT_WITHOUT_SEARCH || typedQuery !== null,
 		searchQuery,

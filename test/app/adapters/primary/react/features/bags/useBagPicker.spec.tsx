@@ -57,6 +57,36 @@ describe("with two pages of bags", () => {
 		await waitFor(() => expect(result.current.bags[0]?.id).toBe(bagIds[index]));
 	});
 
+	it("loads until it has a selected bag from the second page, whose arrival would move every row", async () => {
+		await app.store.dispatch(prefetchBagPicker("shot"));
+		jest.spyOn(app.gateways.bags, "findBag").mockReturnValue(new Promise(() => undefined));
+
+		const { result } = renderBagPicker(app, bagIds[18]);
+		await act(async () => undefined);
+
+		expect(result.current.isLoading).toBe(true);
+	});
+
+	it("finishes loading when the selected bag cannot be read", async () => {
+		jest.spyOn(app.gateways.bags, "findBag").mockRejectedValue(new Error("disk I/O error"));
+
+		const { result } = renderBagPicker(app, bagIds[18]);
+
+		await waitFor(() => expect(result.current.isLoading).toBe(false));
+	});
+
+	it("does not load again when the selected bag leaves the loaded pages", async () => {
+		const selectedId = bagIds[10]!;
+		const { result } = renderBagPicker(app, selectedId);
+		await waitFor(() => expect(result.current.isLoading).toBe(false));
+		const findBag = jest.spyOn(app.gateways.bags, "findBag").mockReturnValue(new Promise(() => undefined));
+
+		await act(() => editRecord(app, "bags", selectedId, { status: "completed" }));
+		await waitFor(() => expect(findBag).toHaveBeenCalled());
+
+		expect(result.current.isLoading).toBe(false);
+	});
+
 	it("does not repeat the selected bag when its page loads", async () => {
 		const selectedId = bagIds[18];
 		const { result } = renderBagPicker(app, selectedId);
