@@ -3,6 +3,7 @@ import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { getServerVersion } from "@/app/core/journal/recordVersions";
 import { SYNC_LIMITS } from "@/contract/limits";
 import {
+	computeEditTimestamp,
 	computeImportTimestamp,
 	formatImportVersionId,
 	isImportTimestamp,
@@ -56,6 +57,12 @@ export function buildPinnedVersion(record: StoredRecord): StoredRecord {
 export function computeAttachmentTimestamp(undo: StoredAttachment | undefined, offsetMs: number): string {
 	if (!undo) return computeImportTimestamp(null, offsetMs);
 	return computeImportTimestamp(undo.updatedAt, undo.syncStatus === "synced" ? offsetMs : UNDO_OFFSET_MS);
+}
+
+/** Over `previous` it is above `PINNED_IMPORT_TIMESTAMP`, at which the server would keep the file that it has. */
+export function computePinnedAttachmentTimestamp(previous: StoredAttachment | undefined): string {
+	if (!previous) return PINNED_IMPORT_TIMESTAMP;
+	return computeEditTimestamp(Date.parse(PINNED_IMPORT_TIMESTAMP) + 1, previous.updatedAt);
 }
 
 export function isAttachmentUndone({ fileName, path, updatedAt }: StoredAttachment): boolean {

@@ -3,6 +3,7 @@ import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { formatAttachmentKey, listAttachmentKeys } from "@/contract/attachments";
 import { formatRecordKey, type RecordContent, type RecordKey, TABLE_NAMES } from "@/contract/records";
 import { listParentKeys } from "@/contract/references";
+import { isImportTimestamp } from "@/contract/versions";
 
 import { countAttachments, countRecords } from "./counts";
 import type { RejectedRow } from "./import.model";
@@ -35,8 +36,8 @@ const UNLINKED_NOTICE =
 export interface ImportPlan {
 	/** Includes the restored records. */
 	newRecords: RecordContent[];
-	/** `undo` is the removal by which an undo emptied the slot, if one did. */
-	newAttachments: (BatchAttachment & { undo?: StoredAttachment })[];
+	/** `previous` is an undo's removal, or the imported file that a removed record still has. */
+	newAttachments: (BatchAttachment & { previous?: StoredAttachment })[];
 	newCounts: JournalCounts;
 	sampleShots: RecordContent<"shots">[];
 	/** The batch's shots that the journal has. */
@@ -53,6 +54,10 @@ export interface ImportPlan {
 	notices: string[];
 }
 
+export function hasPins({ pinnedRecords, pinnedAttachments }: ImportPlan): boolean {
+	return pinnedRecords.length > 0 || pinnedAttachments.length > 0;
+}
+
 /** Lists the batch's records, parents first, under the ids by which the journal knows them. */
 async function matchRecords(context: PlanContext) {
 	const { batch, lookup, progress } = context;
@@ -67,9 +72,13 @@ async function matchRecords(context: PlanContext) {
 	return { records: TABLE_NAMES.flatMap((table): BatchRecord[] => matched[table]), coffeeNamesByBagId };
 }
 
-async function partitionAttachments(liveKeys: RecordKey[], { batch, lookup, progress }: PlanContext) {
+async function partitionAttachments(
+	newKeys: RecordKey[],
+	liveKeys: RecordKey[],
+	{ batch, lookup, progress }: PlanContext,
+) {
 	if (batch.attachmentFiles.size === 0) return { newAttachments: [], existingAttachments: [] };
-	const attachments = liveKeys.flatMap(listAttachmentKeys).flatMap((key) => {
+	const attachments = [...newKeys, ...liveKeys].flatMap(listAttachmentKeys).flatMap((key) => {
 		const file = batch.attachmentFiles.get(formatAttachmentKey(key));
 		return file ? [{ ...key, file }] : [];
 	});
@@ -79,11 +88,14 @@ async function partitionAttachments(liveKeys: RecordKey[], { batch, lookup, prog
 		for (const stored of await lookup.findAttachments(chunk))
 			storedByKey.set(formatAttachmentKey(stored), stored);
 	});
+	const newIds = new Set(newKeys.map(({ id }) => id));
+	const isReplaceable = (stored: StoredAttachment) =>
+		newIds.has(stored.id) ? isImportTimestamp(stored.updatedAt) : isAttachmentUndone(stored);
 	const newAttachments: ImportPlan["newAttachments"] = [];
 	const existingAttachments = [];
 	for (const attachment of attachments) {
 		const stored = storedByKey.get(formatAttachmentKey(attachment));
-		if (!stored || isAttachmentUndone(stored)) newAttachments.push({ ...attachment, undo: stored });
+		if (!stored || isReplaceable(stored)) newAttachments.push({ ...attachment, previous: stored });
 		else existingAttachments.push({ ...attachment, stored });
 	}
 	return { newAttachments, existingAttachments };
@@ -118,10 +130,7 @@ export async function planImport(
 	const isLive = (key: RecordKey) => states.get(formatRecordKey(key)) === "live";
 	const liveKeys = batchKeys.filter(isLive);
 	const statedKeys = [...records.filter(({ isImplied }) => !isImplied), ...batch.rejectedRows];
-	const { newAttachments, existingAttachments } = await partitionAttachments(
-		[...newRecords, ...liveKeys],
-		context,
-	);
+	const { newAttachments, existingAttachments } = await partitionAttachments(newRecords, liveKeys, context);
 	return {
 		newRecords,
 		newAttachments,

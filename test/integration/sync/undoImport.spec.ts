@@ -46,6 +46,13 @@ let bagId: string;
 const syncPhones = () => syncInOrder(phone, otherPhone, phone);
 const deleteShot = (id: string) => phone.store.dispatch(deleteRecord({ table: "shots", id }));
 
+async function createBackup(jpeg: Uint8Array<ArrayBuffer>) {
+	const otherJournal = await startTestApp();
+	await importFiles(otherJournal, LOG);
+	await setPhoto(otherJournal, shotId, jpeg);
+	return shareBackup(otherJournal);
+}
+
 beforeEach(async () => {
 	phone = await startSyncedPhone(server, owner);
 	otherPhone = await startSyncedPhone(server, owner);
@@ -280,13 +287,6 @@ describe("a file that two phones import without a pull between", () => {
 describe("a photo that an import added to an existing shot", () => {
 	let backup: TestFile;
 
-	async function createBackup(jpeg: Uint8Array<ArrayBuffer>) {
-		const otherJournal = await startTestApp();
-		await importFiles(otherJournal, LOG);
-		await setPhoto(otherJournal, shotId, jpeg);
-		return shareBackup(otherJournal);
-	}
-
 	beforeEach(async () => {
 		backup = await createBackup(await drawCupPhoto());
 		await importFiles(phone, backup);
@@ -369,6 +369,44 @@ describe("a photo that an import added to an existing shot", () => {
 		await syncPhones();
 
 		expect(await countRecords(otherPhone)).toMatchObject({ shots: 2, photos: 1 });
+	});
+});
+
+describe("the photo of a shot that an undo removed", () => {
+	let backup: TestFile;
+
+	beforeEach(async () => {
+		await undoLastImport(phone);
+		backup = await createBackup(await drawJpeg(8));
+		await importFiles(phone, backup);
+		await syncPhones();
+		await undoLastImport(phone);
+	});
+
+	it("is counted when the backup is imported again", async () => {
+		expect((await importFiles(phone, backup)).newCounts).toMatchObject({ shots: 2, photos: 1 });
+	});
+
+	it.each(["a synced", "an unsynced"])("is replaced by another backup's after %s undo", async (status) => {
+		const undonePath = (await findStoredPhoto(phone, shotId))!.path;
+		if (status === "a synced") await syncPhones();
+
+		await importFiles(phone, await createBackup(await drawJpeg(64)));
+		await syncPhones();
+
+		const { path } = (await findStoredPhoto(phone, shotId))!;
+		expect(path).not.toBe(undonePath);
+		expect(await findStoredPhoto(otherPhone, shotId)).toMatchObject({ path, syncStatus: "synced" });
+	});
+
+	it("is not imported over one that a user added offline", async () => {
+		await setPhoto(otherPhone, shotId, await drawJpeg(64));
+		const { updatedAt } = (await findStoredPhoto(otherPhone, shotId))!;
+
+		await importFiles(phone, backup);
+		await syncPhones();
+
+		expect(await findStoredPhoto(phone, shotId)).toMatchObject({ updatedAt });
 	});
 });
 

@@ -18,6 +18,7 @@ import {
 	buildPinnedVersion,
 	computeAttachmentTimestamp,
 	computeImportOffsetMs,
+	computePinnedAttachmentTimestamp,
 } from "../importVersions";
 import type { BatchAttachment } from "../plan/plan.model";
 import { type ImportPlan, planImport } from "../planImport";
@@ -125,12 +126,12 @@ export function importBatch(
 			await progress.processItems(
 				"Adding photos and curves",
 				newAttachments,
-				async ({ file, undo, ...key }) => {
+				async ({ file, previous, ...key }) => {
 					// An undo removes the attachment of a new record only with that record.
 					const isUndoable = !newRecordIds.has(key.id);
 					const updated_at = isUndoable
-						? computeAttachmentTimestamp(undo, offsetMs)
-						: PINNED_IMPORT_TIMESTAMP;
+						? computeAttachmentTimestamp(previous, offsetMs)
+						: computePinnedAttachmentTimestamp(previous);
 					const isWritten = await writeAttachment(transaction, { ...key, file }, updated_at);
 					(isWritten ? addedKeys : damagedAttachments).push(key);
 					if (isWritten && isUndoable) versions.push({ ...key, updated_at });
