@@ -5,7 +5,7 @@ import { FormScreen } from "@/app/adapters/primary/react/ui/FormScreen";
 import { LoadingState } from "@/app/adapters/primary/react/ui/LoadingState";
 import { useDiscardGuard } from "@/app/adapters/primary/react/ui/useDiscardGuard";
 import { hasRequiredColumns } from "@/app/core/transfer/log/logColumns";
-import type { ImportPlan } from "@/app/core/transfer/planImport";
+import { hasPins, type ImportPlan } from "@/app/core/transfer/planImport";
 import type { PickedSource } from "@/app/core/transfer/usecases/pickImportSource";
 import { formatCount } from "@/contract/counts";
 
@@ -32,7 +32,7 @@ function hasAdditions({ newRecords, newAttachments }: ImportPlan): boolean {
 }
 
 function isEmptyPlan(plan: ImportPlan): boolean {
-	return !hasAdditions(plan) && plan.pinnedRecords.length === 0 && plan.pinnedAttachments.length === 0;
+	return !hasAdditions(plan) && !hasPins(plan);
 }
 
 function formatImportLabel(plan: ImportPlan): string {

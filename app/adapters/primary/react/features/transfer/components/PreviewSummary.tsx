@@ -3,23 +3,17 @@ import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { FigureRow } from "@/app/adapters/primary/react/ui/FigureRow";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { formatJournalCounts } from "@/app/core/transfer/counts";
-import type { ImportPlan } from "@/app/core/transfer/planImport";
+import { hasPins, type ImportPlan } from "@/app/core/transfer/planImport";
 import type { PickedSource } from "@/app/core/transfer/usecases/pickImportSource";
 import { formatInteger } from "@/contract/decimal";
 
 import { FORMAT_NAMES } from "../transferText";
 
-function describeAdditions({
-	newCounts,
-	existingShotCount,
-	pinnedRecords,
-	pinnedAttachments,
-	deletedRecords,
-	rejectedRows,
-}: ImportPlan): string {
+function describeAdditions(plan: ImportPlan): string {
+	const { newCounts, existingShotCount, deletedRecords, rejectedRows } = plan;
 	const additions = formatJournalCounts(newCounts);
 	if (additions) return `Adds ${additions}.`;
-	if (pinnedRecords.length > 0 || pinnedAttachments.length > 0)
+	if (hasPins(plan))
 		return "This was imported before. Keep it, so that an undo on another phone can’t remove it.";
 	if (deletedRecords.length > 0) return "Nothing is new, but you can bring back what you deleted.";
 	const isEveryRowRejected = existingShotCount === 0 && rejectedRows.length > 0;

@@ -1,15 +1,18 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
+import { computeImportTimestamp } from "@/contract/versions";
 import type { TestFile } from "@/test/fakes/InMemoryDocuments";
+import { addBag, addShot } from "@/test/support/app/journalActions";
 import { renderSettings } from "@/test/support/app/renderSettings";
 import { fillField, pressButton } from "@/test/support/app/screenActions";
-import { createTestGateways } from "@/test/support/app/startTestApp";
-import { buildCsvFile } from "@/test/support/transfer/transferActions";
+import { createTestGateways, startTestApp, type TestAppOptions } from "@/test/support/app/startTestApp";
+import { getPhotoKey, setPhoto } from "@/test/support/app/syncActions";
+import { buildCsvFile, shareBackup } from "@/test/support/transfer/transferActions";
 
 const LOG_WITH_MISSING_DOSE = buildCsvFile("dose,yield,time,grind", "18,36,28,12", ",38,30,12");
 
-async function openPreview(file: TestFile) {
-	const environment = createTestGateways();
+async function openPreview(file: TestFile, options?: TestAppOptions) {
+	const environment = createTestGateways(options);
 	environment.device.documents.filesToPick = [file];
 	await renderSettings(environment);
 	await pressButton(/^Import/);
@@ -97,5 +100,30 @@ describe("the Import screen", () => {
 
 		expect(await screen.findByText(/The import failed, so nothing was added/)).toBeOnTheScreen();
 		expect(screen.getByLabelText("Dose")).toHaveDisplayValue("18");
+	});
+});
+
+describe("a backup whose only effect is to pin a photo that another phone imported", () => {
+	async function openPinPreview() {
+		const app = await startTestApp();
+		const shotId = await addShot(app, await addBag(app));
+		await setPhoto(app, shotId, Uint8Array.of(0xff, 0xd8, 0xff, 0xd9));
+		await app.gateways.journal.runTransaction(app.scope, async (transaction) => {
+			const [photo] = await transaction.findAttachments([getPhotoKey(shotId)]);
+			await transaction.putAttachments([{ ...photo!, updatedAt: computeImportTimestamp(null, 1000) }]);
+		});
+		await openPreview(await shareBackup(app), { device: app.device, sqliteDriver: app.sqliteDriver });
+	}
+
+	it("is explained", async () => {
+		await openPinPreview();
+
+		expect(await screen.findByText(/^This was imported before\. Keep it/)).toBeOnTheScreen();
+	});
+
+	it("can be kept", async () => {
+		await openPinPreview();
+
+		expect(await screen.findByRole("button", { name: "Keep what’s already here" })).toBeEnabled();
 	});
 });
