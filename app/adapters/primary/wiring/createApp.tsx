@@ -33,7 +33,7 @@ export function createApp(gateways: Gateways, DatePicker: ComponentType<DatePick
 	void store.dispatch(startApp());
 	loadFonts(fontAssets).catch(() => undefined);
 	// The JavaScript thread is idle while the fonts load and the database opens.
-	void gateways.clock.waitForIdle().then(preloadFirstScreen);
+	void preloadFirstScreen(gateways.clock);
 
 	return function App() {
 		useEffect(() => watchUncaughtErrors(store.dispatch), []);

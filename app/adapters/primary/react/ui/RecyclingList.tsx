@@ -11,6 +11,9 @@ import { ErrorListenerContext } from "./ErrorBoundary";
 import { ListLayoutBoundary } from "./ListLayoutBoundary";
 import { RowBoundary } from "./RowBoundary";
 
+/** FlashList's default measures the first screen two rows at a time, with a render and a layout for each pair. */
+const FIRST_SCREEN_BATCH = { initialDrawBatchSize: 16 };
+
 const ListRefContext = createContext<RefObject<Pick<FlashListRef<unknown>, "getLayout"> | null>>({
 	current: null,
 });
@@ -47,6 +50,7 @@ export function RecyclingList<Item>({ ref, renderItem, ...listProps }: Recycling
 					ref={listRef}
 					renderItem={renderRowBoundary}
 					CellRendererComponent={ListCell}
+					overrideProps={FIRST_SCREEN_BATCH}
 				/>
 			</ListLayoutBoundary>
 		</ListRefContext>

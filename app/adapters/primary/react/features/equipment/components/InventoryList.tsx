@@ -1,12 +1,14 @@
-import { StyleSheet, View } from "react-native";
+import { use } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { CareTaskRow } from "@/app/adapters/primary/react/features/care/components/CareTaskRow";
 import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useStackNavigation";
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
+import { ErrorListenerContext } from "@/app/adapters/primary/react/ui/ErrorBoundary";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
-import { RecyclingList } from "@/app/adapters/primary/react/ui/RecyclingList";
+import { RowBoundary } from "@/app/adapters/primary/react/ui/RowBoundary";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import type { CareStatus } from "@/app/core/care/careStatus";
 import type { Equipment } from "@/app/core/equipment/equipment.gateway";
@@ -16,6 +18,11 @@ import { buildInventoryEntries, type InventoryEntry, SETUPS_TITLE } from "../inv
 import type { Inventory } from "../viewModels/useInventory";
 import { EquipmentRow, SetupRow } from "./InventoryRows";
 
+/** Fills a phone's screen. */
+const INITIAL_ROW_COUNT = 12;
+const WINDOW_SCREEN_COUNT = 5;
+
+/** A FlatList, because most inventories fit one screen, which it renders in one pass and `RecyclingList` in several. */
 export function InventoryList({
 	inventory,
 	careStatuses,
@@ -23,24 +30,31 @@ export function InventoryList({
 	inventory: Inventory;
 	careStatuses: CareStatus[];
 }) {
+	const onError = use(ErrorListenerContext);
+
+	function renderEntry(entry: InventoryEntry) {
+		return (
+			<View style={[styles.entry, entry.isLast && styles.lastEntry]}>
+				{entry.isFirst && <InventoryHeading title={entry.sectionTitle} />}
+				<View
+					testID={`${entry.sectionTitle} entry`}
+					style={[styles.row, entry.isFirst && styles.firstRow, entry.isLast && styles.lastRow]}
+				>
+					<InventoryRow entry={entry} equipment={inventory.equipment} />
+				</View>
+			</View>
+		);
+	}
+
 	return (
-		<RecyclingList
+		<FlatList
 			data={buildInventoryEntries(inventory, careStatuses)}
 			keyExtractor={(entry) => entry.key}
-			getItemType={(entry) => entry.type}
-			renderItem={({ item: entry }) => (
-				<View style={[styles.entry, entry.isLast && styles.lastEntry]}>
-					{entry.isFirst && <InventoryHeading title={entry.sectionTitle} />}
-					<View
-						testID={`${entry.sectionTitle} entry`}
-						style={[styles.row, entry.isFirst && styles.firstRow, entry.isLast && styles.lastRow]}
-					>
-						<InventoryRow entry={entry} equipment={inventory.equipment} />
-					</View>
-				</View>
+			renderItem={({ item }) => (
+				<RowBoundary item={item} renderRow={() => renderEntry(item)} onError={onError} />
 			)}
-			// By default a new first row is inserted above the viewport.
-			maintainVisibleContentPosition={{ disabled: true }}
+			initialNumToRender={INITIAL_ROW_COUNT}
+			windowSize={WINDOW_SCREEN_COUNT}
 			showsVerticalScrollIndicator={false}
 		/>
 	);
