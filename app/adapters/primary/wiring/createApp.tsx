@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { type ComponentType, useEffect } from "react";
 import { Provider } from "react-redux";
 
+import { SplashGate } from "@/app/adapters/primary/react/features/startup/components/SplashGate";
 import { AppNavigation } from "@/app/adapters/primary/react/navigation/AppNavigation";
 import { fontAssets } from "@/app/adapters/primary/react/theme/fonts";
 import type { DatePickerProps } from "@/app/adapters/primary/react/ui/datePicker/DatePickerContext";
@@ -29,7 +30,7 @@ export function createApp(gateways: Gateways, DatePicker: ComponentType<DatePick
 		...listenerRegistrations,
 		registerIdleSummaryListener,
 	]);
-	// Both start before the first render. `useStartup` waits for the fonts and handles their failure.
+	// Both start before the first render. `SplashGate` waits for the fonts and handles their failure.
 	void store.dispatch(startApp());
 	loadFonts(fontAssets).catch(() => undefined);
 	// The JavaScript thread is idle while the fonts load and the database opens.
@@ -42,10 +43,12 @@ export function createApp(gateways: Gateways, DatePicker: ComponentType<DatePick
 
 		return (
 			<Provider store={store}>
-				<UiProviders DatePicker={DatePicker}>
-					<StatusBar style="light" />
-					<AppNavigation />
-				</UiProviders>
+				<SplashGate>
+					<UiProviders DatePicker={DatePicker}>
+						<StatusBar style="light" />
+						<AppNavigation />
+					</UiProviders>
+				</SplashGate>
 			</Provider>
 		);
 	};

@@ -3,6 +3,9 @@ import { BottomTabBar } from "@react-navigation/bottom-tabs";
 import { NavigationContainer } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
 import { format } from "date-fns/format";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Screen } from "react-native-screens";
 
 import { ShotList } from "@/app/adapters/primary/react/features/shots/components/list/ShotList";
@@ -22,6 +25,8 @@ import type { ClockGateway } from "@/app/core/device/device.gateway";
 
 /** With inline requires, a reference to an import evaluates its module. */
 const MODULE_GROUPS = [
+	() => [GestureHandlerRootView],
+	() => [KeyboardProvider, SafeAreaProvider],
 	() => [NavigationContainer, SignedInNavigator, TabNavigator, Screen, BottomSheetModalProvider],
 	() => [FlashList],
 	() => [BottomTabBar, TabBar, TabScreen, Text],

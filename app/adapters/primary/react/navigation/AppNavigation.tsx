@@ -13,9 +13,8 @@ import { SignedInNavigator } from "./SignedInNavigator";
 import { SignedOutNavigator } from "./SignedOutNavigator";
 
 export function AppNavigation() {
-	const { isReady, failureMessage, journalKey, isAccountDeleted, retryStart } = useStartup();
+	const { failureMessage, journalKey, isAccountDeleted, retryStart } = useStartup();
 	const logCrash = useCrashLog("Root");
-	if (!isReady) return null;
 	if (failureMessage !== null) return <StartFailedScreen message={failureMessage} onRetry={retryStart} />;
 
 	const SessionNavigator = isAccountDeleted ? DeletedAccountNavigator : SignedInNavigator;

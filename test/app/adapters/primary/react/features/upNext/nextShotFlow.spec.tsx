@@ -1,6 +1,6 @@
 import { act, fireEventAsync, render, screen } from "@testing-library/react-native";
 
-import { FIRST_READ_TIMEOUT_MS } from "@/app/adapters/primary/react/features/startup/viewModels/useStartup";
+import { FIRST_READ_TIMEOUT_MS } from "@/app/adapters/primary/react/features/startup/viewModels/useSplashScreen";
 import { NativeDatePicker } from "@/app/adapters/primary/react/ui/datePicker/NativeDatePicker";
 import { createApp } from "@/app/adapters/primary/wiring/createApp";
 import { addOwnShot } from "@/test/support/app/householdActions";
