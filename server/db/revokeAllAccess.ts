@@ -4,7 +4,7 @@ import { endMembership } from "@/server/teams/membership";
 
 import type { Database } from "./database";
 
-/** Records no removal, so each device keeps its copy of the team and resumes syncing after a new invitation. */
+/** Leaves no recorded removal, not even an earlier one, so each device keeps its copy until a new invitation. */
 async function endNonOwnerMemberships(transaction: Database): Promise<void> {
 	const members = await transaction
 		.selectFrom("memberships")
@@ -14,6 +14,7 @@ async function endNonOwnerMemberships(transaction: Database): Promise<void> {
 		.whereRef("users.id", "!=", "teams.owner_id")
 		.execute();
 	for (const { team_id, ...member } of members) await endMembership(transaction, team_id, member);
+	await transaction.deleteFrom("removals").execute();
 }
 
 /**

@@ -71,6 +71,19 @@ test("a member who was removed after the backup cannot pull what the owner's pho
 	expect(await memberPhone.countShots(owner.teamId)).toBe(0);
 });
 
+test("a member who rejoined after the backup is not told to erase the workspace", async () => {
+	const { member, ownerPhone, memberPhone, restoreServer } = await startHousehold();
+	await addSyncedShot(memberPhone);
+	// The backup predates the new invitation.
+	await ownerPhone.dispatch(removeMember(member.userId));
+	await restoreServer();
+
+	await resetPassword(memberPhone, member);
+	await memberPhone.dispatch(refreshTeams());
+
+	expect(selectPendingRemoval(memberPhone.getState())).toBeNull();
+});
+
 describe("a household whose users have reset their passwords after a restore", () => {
 	/** The member has a shot that both phones hold, one that only the lost database received, and a pending one. */
 	async function startRestoredHousehold() {
