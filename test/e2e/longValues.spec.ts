@@ -79,3 +79,13 @@ for (const width of [320, 360, 390]) {
 		expect([...labelOffsets]).toHaveLength(1);
 	});
 }
+
+test("Start timer fits one line in the shot form at a width of 320", async ({ account, openDevice }) => {
+	const { page } = await openDevice({ account, viewport: { width: 320, height: 568 } });
+	await openNewShot(page);
+
+	const timerLabelBox = (await getButton(page, "Start timer").getByText("Start timer").boundingBox())!;
+	const saveLabelBox = (await getButton(page, "Save shot").getByText("Save shot").boundingBox())!;
+
+	expect(timerLabelBox.height).toBeCloseTo(saveLabelBox.height);
+});

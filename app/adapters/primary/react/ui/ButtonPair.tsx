@@ -1,17 +1,19 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
 
 import { Button, type ButtonProps } from "./Button";
-import { useHasLargeText } from "./useHasLargeText";
 
 const TALL_BUTTON_HEIGHT = 72;
+/** The narrowest window, at a font scale of 1, in which half the row fits an icon and a one-line label. */
+const MIN_WIDTH_FOR_ICONS = 340;
 
 type ButtonPairProps = { secondary: ButtonProps; primary: ButtonProps; isTall?: boolean };
 
-/** A footer's two actions, side by side. Large text takes the room of their icons. */
+/** A footer's two actions, side by side. Their icons are omitted in a narrow window or with large text. */
 export function ButtonPair({ secondary, primary, isTall = false }: ButtonPairProps) {
-	const iconOverride = useHasLargeText() && { icon: undefined };
+	const { width, fontScale } = useWindowDimensions();
+	const iconOverride = width / fontScale < MIN_WIDTH_FOR_ICONS && { icon: undefined };
 	const heightStyle = isTall && styles.tall;
 	return (
 		<View style={styles.row}>
