@@ -16,7 +16,8 @@ export function UiProviders({ DatePicker, children }: UiProvidersProps) {
 	return (
 		<GestureHandlerRootView style={styles.root}>
 			<SafeAreaProvider initialMetrics={initialWindowMetrics}>
-				<KeyboardProvider>
+				{/* Preloading flashes the iOS keyboard at launch (kirillzyusko/react-native-keyboard-controller#1077). */}
+				<KeyboardProvider preload={false}>
 					<ToastProvider>
 						<DoubleTapGuard>
 							<DatePickerContext value={DatePicker}>{children}</DatePickerContext>

@@ -19,11 +19,17 @@ function describeDelivery({ purpose, email }: CodeRequest): string {
 		: `If ${email} has an account, a code is on its way.`;
 }
 
-export function CodeForm({ children, ...options }: CodeFormOptions & { children?: ReactNode }) {
+interface CodeFormProps extends CodeFormOptions {
+	/** Replaces the default, for an address that is known to have an account. */
+	message?: string;
+	children?: ReactNode;
+}
+
+export function CodeForm({ message, children, ...options }: CodeFormProps) {
 	const { form, isReset, ...viewModel } = useCodeForm(options);
 	return (
 		<FormScreen submitCount={form.formState.submitCount}>
-			<AuthHeading title="Check your e-mail" message={describeDelivery(options.request)} />
+			<AuthHeading title="Check your e-mail" message={message ?? describeDelivery(options.request)} />
 			<CodeField
 				key={viewModel.codeFieldKey}
 				onChange={viewModel.changeCode}

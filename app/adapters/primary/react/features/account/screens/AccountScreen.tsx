@@ -45,7 +45,7 @@ export function AccountScreen({ navigation }: ScreenProps<"Account">) {
 				<ListRow
 					icon="trash-outline"
 					title="Delete account"
-					subtitle="Erases your account and your own workspace"
+					subtitle="Also erases any workspace that you don’t share"
 					tone="danger"
 					disabled={!isOnline}
 					onPress={() => navigation.navigate("DeleteAccount")}

@@ -8,6 +8,7 @@ export function ChangePasswordScreen({ navigation, route }: ScreenProps<"ChangeP
 	return (
 		<CodeForm
 			request={{ purpose: "reset", email }}
+			message={`We’ve sent a code to ${email}.`}
 			initialChallengeId={challengeId}
 			onSignedIn={() => navigation.popTo("Account")}
 		/>

@@ -27,6 +27,14 @@ test("Change password returns to Account details", async () => {
 	expect(await screen.findByRole("heading", { name: "Account" })).toBeOnTheScreen();
 });
 
+test("Change password says where the code went", async () => {
+	const { api, session } = await renderAccountDetails();
+	api.setResponse("POST /auth/reset", { challenge_id: randomUUID() });
+	await pressButton(/Change password/);
+	await pressButton("Send code");
+	expect(await screen.findByText(`We’ve sent a code to ${session.user.email}.`)).toBeOnTheScreen();
+});
+
 test("a saved name appears in Account details", async () => {
 	const { api, session } = await renderAccountDetails();
 	await pressButton(/Your name/);
