@@ -37,10 +37,8 @@ export function RecyclingList<Item>({ ref, renderItem, ...listProps }: Recycling
 	const listRef = ref ?? ownRef;
 	const onError = use(ErrorListenerContext);
 	const renderRowBoundary = useCallback(
-		(info: ListRenderItemInfo<Item>) => (
-			<RowBoundary item={info.item} renderRow={() => renderItem?.(info)} onError={onError} />
-		),
-		[renderItem, onError],
+		(info: ListRenderItemInfo<Item>) => <RowBoundary item={info.item} renderRow={() => renderItem?.(info)} />,
+		[renderItem],
 	);
 	return (
 		<ListRefContext value={listRef}>

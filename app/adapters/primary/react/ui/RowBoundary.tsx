@@ -1,9 +1,10 @@
-import { Component, type ReactNode } from "react";
+import { Component, type ContextType, type ReactNode } from "react";
 
 import { Card } from "./Card";
+import { ErrorListenerContext } from "./ErrorBoundary";
 import { Text } from "./Text";
 
-type RowBoundaryProps = { item: unknown; renderRow: () => ReactNode; onError?: (error: Error) => void };
+type RowBoundaryProps = { item: unknown; renderRow: () => ReactNode };
 
 type RowBoundaryState = { item: unknown; hasError: boolean };
 
@@ -11,8 +12,9 @@ function RowContent({ renderRow }: Pick<RowBoundaryProps, "renderRow">) {
 	return renderRow();
 }
 
-/** Confines a crash in `renderRow` to its row. */
+/** Confines a crash in `renderRow` to its row, and reports it to the enclosing `ErrorBoundary`'s listener. */
 export class RowBoundary extends Component<RowBoundaryProps, RowBoundaryState> {
+	static override contextType = ErrorListenerContext;
 	override state = { item: this.props.item, hasError: false };
 
 	/** A list recycles a row for other items. */
@@ -25,7 +27,7 @@ export class RowBoundary extends Component<RowBoundaryProps, RowBoundaryState> {
 	}
 
 	override componentDidCatch(error: Error) {
-		this.props.onError?.(error);
+		(this.context as ContextType<typeof ErrorListenerContext>)?.(error);
 	}
 
 	override render() {

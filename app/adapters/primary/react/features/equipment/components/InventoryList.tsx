@@ -1,4 +1,3 @@
-import { use } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { CareTaskRow } from "@/app/adapters/primary/react/features/care/components/CareTaskRow";
@@ -6,7 +5,6 @@ import { useStackNavigation } from "@/app/adapters/primary/react/navigation/useS
 import { colors } from "@/app/adapters/primary/react/theme/colors";
 import { radii, spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Button } from "@/app/adapters/primary/react/ui/Button";
-import { ErrorListenerContext } from "@/app/adapters/primary/react/ui/ErrorBoundary";
 import { ListRow } from "@/app/adapters/primary/react/ui/ListRow";
 import { RowBoundary } from "@/app/adapters/primary/react/ui/RowBoundary";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
@@ -30,8 +28,6 @@ export function InventoryList({
 	inventory: Inventory;
 	careStatuses: CareStatus[];
 }) {
-	const onError = use(ErrorListenerContext);
-
 	function renderEntry(entry: InventoryEntry) {
 		return (
 			<View style={[styles.entry, entry.isLast && styles.lastEntry]}>
@@ -50,9 +46,7 @@ export function InventoryList({
 		<FlatList
 			data={buildInventoryEntries(inventory, careStatuses)}
 			keyExtractor={(entry) => entry.key}
-			renderItem={({ item }) => (
-				<RowBoundary item={item} renderRow={() => renderEntry(item)} onError={onError} />
-			)}
+			renderItem={({ item }) => <RowBoundary item={item} renderRow={() => renderEntry(item)} />}
 			initialNumToRender={INITIAL_ROW_COUNT}
 			windowSize={WINDOW_SCREEN_COUNT}
 			showsVerticalScrollIndicator={false}
