@@ -29,15 +29,10 @@ async function leaveTeams(transaction: Database, userId: string): Promise<Owners
 	return transfers;
 }
 
-/** In every team that `userId` has left, erases the user's name and ends the links to the user's shots. */
+/** Erases the user's name in every team that `userId` has left, and ends the links to the user's shots. */
 async function anonymizeAuthor(transaction: Database, userId: string, now: Date): Promise<void> {
-	const formerTeams = await transaction
-		.updateTable("former_members")
-		.set({ name: null })
-		.where("user_id", "=", userId)
-		.returning("team_id")
-		.execute();
-	for (const { team_id } of formerTeams) await revokeAuthorShareLinks(transaction, team_id, userId, now);
+	await transaction.updateTable("former_members").set({ name: null }).where("user_id", "=", userId).execute();
+	await revokeAuthorShareLinks(transaction, userId, now);
 }
 
 /** Foreign keys cascade from the user to sessions, memberships and share links, and from a team to its journal. */

@@ -78,10 +78,12 @@ export async function revokeShareLink(
 		.execute();
 }
 
-/** Revokes the links to the shots that `authorId` logged in `teamId`, whoever created them. */
+/**
+ * Revokes the links to the shots of `authorId`, whoever created them. Not limited to the user's current and former
+ * teams, because a restore loses the memberships that began after the backup, while devices resend the shots.
+ */
 export async function revokeAuthorShareLinks(
 	transaction: Database,
-	teamId: string,
 	authorId: string,
 	now: Date,
 ): Promise<void> {
@@ -89,7 +91,6 @@ export async function revokeAuthorShareLinks(
 		.updateTable("share_links")
 		.from("shots")
 		.set({ revoked_at: now })
-		.where("share_links.team_id", "=", teamId)
 		.where("revoked_at", "is", null)
 		.whereRef("shots.team_id", "=", "share_links.team_id")
 		.whereRef("shots.id", "=", "share_links.shot_id")

@@ -19,6 +19,7 @@ import { brewUsesMigration } from "./016_brew_uses";
 import { firstDripMigration } from "./017_first_drip";
 import { careMigration } from "./018_care";
 import { targetYieldMigration } from "./019_target_yield";
+import { shotAuthorIndexMigration } from "./020_shot_author_index";
 
 /** Applied in the order of their keys. Never edit a released migration: add another. */
 export const MIGRATIONS = {
@@ -41,4 +42,5 @@ export const MIGRATIONS = {
 	"017_first_drip": firstDripMigration,
 	"018_care": careMigration,
 	"019_target_yield": targetYieldMigration,
+	"020_shot_author_index": shotAuthorIndexMigration,
 } satisfies Record<string, Migration>;
