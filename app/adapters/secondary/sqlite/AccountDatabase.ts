@@ -2,10 +2,10 @@ import { TaskQueue } from "@/app/core/concurrency/TaskQueue";
 import { GatewayError } from "@/app/core/errors/GatewayError";
 import type { DatabaseGateway } from "@/app/core/journal/journal.gateway";
 
-import { BatchReader, type Read } from "./BatchReader";
 import { KIND_SCHEMA } from "./kindSchema";
 import { migrateDatabase, MIGRATIONS } from "./migrate";
-import { buildJsonRows, type Select } from "./select";
+import { ReadCache } from "./ReadCache";
+import { buildJsonRows, type Select, selectValues } from "./select";
 import type { ExecuteSql, Sql } from "./sql";
 import type { SqliteConnection, SqliteDriver } from "./sqliteDriver";
 import { runInTransaction } from "./transaction";
@@ -21,7 +21,7 @@ const UPDATE_BAG_TOTALS = "DELETE FROM changed_bags";
 
 interface ReadBatch {
 	accountId: string;
-	reads: Read[];
+	subqueries: Sql[];
 	values: Promise<string[]>;
 }
 
@@ -32,7 +32,7 @@ function getFileName(accountId: string): string {
 /** The open account's SQLite file. One queue orders all access, so no statement lands in another's transaction. */
 export class AccountDatabase implements DatabaseGateway {
 	private readonly queue = new TaskQueue();
-	private readonly reader = new BatchReader();
+	private readonly cache = new ReadCache();
 	/** The last task in the queue, if it is a batch that has not started. */
 	private waitingBatch: ReadBatch | null = null;
 	private current: { accountId: string; connection: SqliteConnection } | null = null;
@@ -70,19 +70,10 @@ export class AccountDatabase implements DatabaseGateway {
 		});
 	}
 
-	/** Reads that wait in the queue together share one statement. If that fails, each is repeated alone. */
 	async selectRows<Row>(accountId: string, select: Select<Row>): Promise<Row[]> {
-		if (this.waitingBatch?.accountId !== accountId || this.waitingBatch.reads.length === MAX_BATCH_SIZE) {
-			this.waitingBatch = this.enqueueBatch(accountId);
-		}
-		const { reads, values } = this.waitingBatch;
-		const readIndex = reads.length;
-		const read = { subquery: buildJsonRows(select), isCached: select.isCached ?? false };
-		reads.push(read);
-		const json = await values.then(
-			(batchValues) => batchValues[readIndex]!,
-			(error) => (reads.length > 1 ? this.readAlone(accountId, read) : Promise.reject(error)),
-		);
+		const subquery = buildJsonRows(select);
+		const readJson = () => this.enqueueRead(accountId, subquery);
+		const json = await (select.isCached ? this.cache.getOrRead(accountId, subquery, readJson) : readJson());
 		return JSON.parse(json) as Row[];
 	}
 
@@ -103,28 +94,40 @@ export class AccountDatabase implements DatabaseGateway {
 		});
 	}
 
-	/** Every task but a batch, whose subqueries cannot write, goes through here. No cached read outlives it. */
+	/** Every task but a read, whose subquery cannot write, goes through here. Later reads queue behind it. */
 	private enqueueWrite<Result>(task: () => Promise<Result>): Promise<Result> {
 		this.waitingBatch = null;
-		return this.queue.runTask(() => {
-			this.reader.clearCache();
-			return task();
-		});
+		this.cache.clear();
+		return this.queue.runTask(task);
+	}
+
+	/** Reads that wait in the queue together share one statement. If that fails, each is repeated alone. */
+	private async enqueueRead(accountId: string, subquery: Sql): Promise<string> {
+		if (
+			this.waitingBatch?.accountId !== accountId ||
+			this.waitingBatch.subqueries.length === MAX_BATCH_SIZE
+		) {
+			this.waitingBatch = this.enqueueBatch(accountId);
+		}
+		const { subqueries, values } = this.waitingBatch;
+		const index = subqueries.length;
+		subqueries.push(subquery);
+		try {
+			return (await values)[index]!;
+		} catch (error) {
+			if (subqueries.length === 1) throw error;
+			const [value] = await this.queue.runTask(() => selectValues(this.getConnection(accountId), [subquery]));
+			return value!;
+		}
 	}
 
 	private enqueueBatch(accountId: string): ReadBatch {
-		const reads: Read[] = [];
+		const subqueries: Sql[] = [];
 		const values = this.queue.runTask(() => {
-			if (this.waitingBatch?.reads === reads) this.waitingBatch = null;
-			return this.reader.readValues(this.getConnection(accountId), reads);
+			if (this.waitingBatch?.subqueries === subqueries) this.waitingBatch = null;
+			return selectValues(this.getConnection(accountId), subqueries);
 		});
-		return { accountId, reads, values };
-	}
-
-	private readAlone(accountId: string, read: Read): Promise<string> {
-		return this.queue.runTask(
-			async () => (await this.reader.readValues(this.getConnection(accountId), [read]))[0]!,
-		);
+		return { accountId, subqueries, values };
 	}
 
 	private getConnection(accountId: string): SqliteConnection {

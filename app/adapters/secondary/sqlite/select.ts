@@ -1,4 +1,5 @@
 import { sql, type Sql } from "./sql";
+import type { SqliteConnection } from "./sqliteDriver";
 
 /** The expression of each column of `Row`. */
 export type Selection<Row> = Record<keyof Row, Sql>;
@@ -27,4 +28,13 @@ export function buildJsonRows({ columns, clauses = sql`` }: Select): Sql {
 		WITH selected_rows AS MATERIALIZED (SELECT ${buildColumnList(columns)} ${clauses})
 		SELECT json_group_array(json_object(${sql([entries.join(", ")])})) FROM selected_rows
 	)`;
+}
+
+/** Evaluates scalar `subqueries` in one statement, because expo-sqlite makes up to five native calls for each statement. */
+export async function selectValues(connection: SqliteConnection, subqueries: Sql[]): Promise<string[]> {
+	const columns = subqueries.map((subquery, index) => [`read_${index}`, subquery] as const);
+	const { text, parameters } = sql`SELECT ${buildColumnList(Object.fromEntries(columns))}`;
+	// A SELECT without FROM has exactly one row.
+	const row = (await connection.getFirstAsync<Record<string, string>>(text, parameters))!;
+	return columns.map(([name]) => row[name]!);
 }

@@ -44,7 +44,11 @@ describe("selectRows", () => {
 
 	it("executes concurrent reads as one statement", async () => {
 		const executeStatement = jest.spyOn(driver.files.get("first.db")!, "all");
-		const results = await Promise.all([selectValue(sql`${1}`), selectDoses("first"), selectValue(sql`${2}`)]);
+		const results = await Promise.all([
+			selectValue(sql`${1}`),
+			selectDoses("first", 10),
+			selectValue(sql`${2}`),
+		]);
 		expect(results).toEqual([[{ value: 1 }], [{ dose: 18 }], [{ value: 2 }]]);
 		expect(executeStatement).toHaveBeenCalledTimes(1);
 	});
@@ -84,6 +88,18 @@ describe("selectRows with isCached", () => {
 	it("does not execute a repeated statement", async () => {
 		driver.failingStatement = /FROM doses/;
 		expect(await selectDoses("first")).toEqual([{ dose: 18 }]);
+	});
+
+	it("does not wait for another read's statement", async () => {
+		const firstResult = await Promise.race([selectValue(sql`${1}`), selectDoses("first")]);
+		expect(firstResult).toEqual([{ dose: 18 }]);
+	});
+
+	it("does not cache a failure", async () => {
+		driver.failingStatement = /FROM doses/;
+		await expect(selectDoses("first", 10)).rejects.toThrow("SQLITE_FULL");
+		driver.failingStatement = null;
+		expect(await selectDoses("first", 10)).toEqual([{ dose: 18 }]);
 	});
 
 	it("executes a statement whose parameters differ", async () => {
