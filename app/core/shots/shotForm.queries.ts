@@ -13,8 +13,12 @@ export const shotFormQueries = queryApi.injectEndpoints({
 	endpoints: (build) => ({
 		// Untagged, because a refresh would reset the form.
 		openShotForm: build.query<OpenedShotForm | null, OpenFormRequest>({
-			queryFn: createQueryFn(async (_gateways, _scope, request, dispatch) => {
-				const openedForm = await dispatch(openShotForm(request));
+			queryFn: createQueryFn(async ({ equipment }, scope, request, dispatch) => {
+				// The equipment is cached for the form's suggestion, which saves it a statement.
+				const [openedForm] = await Promise.all([
+					dispatch(openShotForm(request)),
+					equipment.listUsedEquipment(scope),
+				]);
 				if (openedForm) await dispatch(preloadFormQueries(openedForm.draft, request));
 				return openedForm;
 			}),

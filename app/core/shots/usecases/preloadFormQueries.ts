@@ -22,8 +22,11 @@ export function preloadFormQueries(draft: ShotDraft, params: FormSuggestionParam
 			dispatch(equipmentQueries.endpoints.listSetups.initiate(undefined, PREFETCH_OPTIONS)),
 			dispatch(equipmentQueries.endpoints.listEquipment.initiate(undefined, PREFETCH_OPTIONS)),
 			request && dispatch(dialInQueries.endpoints.findFormSuggestion.initiate(request, REFETCH_OPTIONS)),
-			dispatch(grinderQueries.endpoints.getDialSources.initiate(draft.values.equipment_ids, REFETCH_OPTIONS)),
 			dispatch(pairedScaleQueries.endpoints.readPairedScale.initiate(undefined, PREFETCH_OPTIONS)),
 		]);
+		// Last, because the suggestion's statement caches the same rows.
+		await dispatch(
+			grinderQueries.endpoints.getDialSources.initiate(draft.values.equipment_ids, REFETCH_OPTIONS),
+		);
 	};
 }
