@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { SCREEN_READ_TIMEOUT_MS } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { storeShotDraft } from "@/app/core/shots/usecases/storeShotDraft";
@@ -178,16 +178,27 @@ describe("after the first paint", () => {
 	beforeEach(async () => {
 		runIdleCallbacks = recordIdleCallbacks();
 		await renderApp(app);
-		await waitFor(() => expect(requestIdleCallback).toHaveBeenCalled());
+		await screen.findByTestId("shot-row");
+		await act(() => new Promise(requestAnimationFrame));
 	});
 
 	afterEach(() => jest.restoreAllMocks());
 
-	it("renders the shot form", () => {
-		expect(queryDoseInput()).not.toBeNull();
+	it("preloads a new shot's form when idle", async () => {
+		await runIdleCallbacks();
+		expect(queryDoseInput()).toHaveDisplayValue("18");
 	});
 
-	it("unmounts the preloaded shot form when idle", async () => {
+	it("keeps the list when the preloaded form crashes", async () => {
+		jest.spyOn(app.gateways.bags, "findBag").mockResolvedValue({} as never);
+		await runIdleCallbacks();
+		await screen.findByText("Something went wrong", { includeHiddenElements: true });
+		expect(screen.getByTestId("shot-row")).toBeOnTheScreen();
+	});
+
+	it("unmounts the preloaded form when idle again", async () => {
+		await runIdleCallbacks();
+		await screen.findByLabelText("Dose", { includeHiddenElements: true });
 		await runIdleCallbacks();
 		expect(queryDoseInput()).toBeNull();
 	});

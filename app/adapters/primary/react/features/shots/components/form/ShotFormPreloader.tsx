@@ -1,48 +1,47 @@
 import { useIsFocused } from "@react-navigation/native";
-import { Activity, useEffect, useState } from "react";
+import { Activity, memo, useEffect, useState } from "react";
 
-import { DEFAULT_TEMPERATURE_UNIT } from "@/app/core/preferences/temperatureUnit";
-import type { ShotDraft } from "@/app/core/shots/shotDraft";
-import { BLANK_SHOT_VALUES } from "@/app/core/shots/shotFormValues";
+import { ErrorBoundary } from "@/app/adapters/primary/react/ui/ErrorBoundary";
 
+import { useOpenedShotForm } from "../../viewModels/useOpenedShotForm";
 import { OpenedShot } from "./OpenedShot";
 
+// Restoring a draft can write to it.
+const PARAMS = { ignoresDrafts: true };
+
+type Stage = "waiting" | "rendering" | "complete";
+
 /**
- * Modules are evaluated at their first use, which for the shot form would be the user's tap. This renders a blank
- * form until the app is next idle. A hidden Activity renders at the lowest priority, and runs no effect.
+ * Modules are evaluated at their first use, which for the shot form would be the user's tap. When the app is idle,
+ * this reads and renders a new shot's form once. A hidden Activity renders at the lowest priority, and runs no effect.
  */
-export function ShotFormPreloader() {
+export const ShotFormPreloader = memo(function ShotFormPreloader() {
 	const isFocused = useIsFocused();
-	const [isComplete, setIsComplete] = useState(false);
+	const [stage, setStage] = useState<Stage>("waiting");
+	if (stage === "complete" || !isFocused) return null;
+	if (stage === "waiting") return <IdleTrigger onIdle={() => setStage("rendering")} />;
+	return <HiddenForm onIdle={() => setStage("complete")} />;
+});
 
-	useEffect(() => {
-		const idleRequest = requestIdleCallback(() => setIsComplete(true));
-		return () => cancelIdleCallback(idleRequest);
-	}, []);
-
-	if (isComplete || !isFocused) return null;
+function HiddenForm({ onIdle }: { onIdle: () => void }) {
+	const { data, reopenForm } = useOpenedShotForm(PARAMS);
+	if (!data) return null;
 	return (
-		<Activity mode="hidden">
-			<OpenedShot
-				draft={createBlankDraft()}
-				isRestored={false}
-				title=""
-				params={{}}
-				onReopen={() => undefined}
-			/>
-		</Activity>
+		<>
+			<Activity mode="hidden">
+				<ErrorBoundary>
+					<OpenedShot {...data} title="" params={PARAMS} onReopen={reopenForm} />
+				</ErrorBoundary>
+			</Activity>
+			<IdleTrigger onIdle={onIdle} />
+		</>
 	);
 }
 
-function createBlankDraft(): ShotDraft {
-	return {
-		shotId: "",
-		isNewShot: true,
-		temperatureUnit: DEFAULT_TEMPERATURE_UNIT,
-		originalFields: {},
-		initialValues: BLANK_SHOT_VALUES,
-		values: BLANK_SHOT_VALUES,
-		brewSession: null,
-		updatedAt: "",
-	};
+function IdleTrigger({ onIdle }: { onIdle: () => void }) {
+	useEffect(() => {
+		const idleRequest = requestIdleCallback(onIdle);
+		return () => cancelIdleCallback(idleRequest);
+	}, [onIdle]);
+	return null;
 }
