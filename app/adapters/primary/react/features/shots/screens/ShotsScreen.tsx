@@ -59,12 +59,12 @@ export function ShotsScreen() {
 		if (data?.length !== 0) {
 			// Rows rendered before Up next would delay its queries, and then move down.
 			const shots = isUpNextPending ? undefined : data;
-			const isUpNextVisible = shots !== undefined && !isFiltered && !isSearchOpen;
 			return (
 				<ShotList
 					shots={shots}
 					filter={filter}
-					header={isUpNextVisible && <UpNextSection chosenBagId={chosenBagId} onChooseBag={setChosenBagId} />}
+					header={shots && <UpNextSection chosenBagId={chosenBagId} onChooseBag={setChosenBagId} />}
+					isHeaderHidden={isFiltered || isSearchOpen}
 					filterChips={shots && filterChips}
 					onEndReached={loadNextPage}
 				/>

@@ -7,16 +7,19 @@ import { equipmentQueries } from "@/app/core/equipment/equipment.queries";
 import type { Shot, ShotFilter } from "@/app/core/shots/shots.gateway";
 import { prefetchShots } from "@/app/core/shots/usecases/prefetchShots";
 
-export function useFilterChips(filter: ShotFilter, firstShot: Shot | undefined) {
-	const { bagId, setupId } = filter;
+export function useBagFilterChip(filter: ShotFilter, firstShot: Shot | undefined) {
+	const { bagId } = filter;
 	const dispatch = useAppDispatch();
 	const { currentData: bag } = bagQueries.useFindBagQuery(bagId && !firstShot ? bagId : skipToken);
-	const { data: setups } = equipmentQueries.useListSetupsQuery(setupId ? undefined : skipToken);
 	return {
-		bagLabel: bagId ? (firstShot?.bagName ?? bag?.name ?? "One bag") : "All bags",
-		setupLabel: setupId ? (setups?.find(({ id }) => id === setupId)?.name ?? "One setup") : "All setups",
+		label: bagId ? (firstShot?.bagName ?? bag?.name ?? "One bag") : "All bags",
 		prefetchBags: () => void dispatch(prefetchBagPicker("filter")),
 		prefetchBagShots: (nextBagId: string | null) =>
 			void dispatch(prefetchShots({ ...filter, bagId: nextBagId ?? undefined })),
 	};
+}
+
+export function useSetupFilterLabel(setupId: string | undefined): string {
+	const { data: setups } = equipmentQueries.useListSetupsQuery(setupId ? undefined : skipToken);
+	return setupId ? (setups?.find(({ id }) => id === setupId)?.name ?? "One setup") : "All setups";
 }

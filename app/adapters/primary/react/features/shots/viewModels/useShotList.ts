@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 
 import { useAppDispatch } from "@/app/adapters/primary/react/hooks/storeHooks";
 import { usePagedItems } from "@/app/adapters/primary/react/hooks/usePagedItems";
@@ -16,15 +16,19 @@ export function useShotList() {
 	const { items, loadNextPage } = usePagedItems(query);
 
 	/** Waits for the rows, so that the list is laid out once and never shows old rows under a new chip. */
-	async function applyFilter(nextFilter: ShotFilter) {
-		requestedFilterRef.current = nextFilter;
-		await dispatch(prefetchShots(nextFilter));
-		if (requestedFilterRef.current === nextFilter) setFilter(nextFilter);
-	}
+	const applyFilter = useCallback(
+		async (nextFilter: ShotFilter) => {
+			requestedFilterRef.current = nextFilter;
+			await dispatch(prefetchShots(nextFilter));
+			if (requestedFilterRef.current === nextFilter) setFilter(nextFilter);
+		},
+		[dispatch],
+	);
 
-	function updateFilter(changes: ShotFilter) {
-		return applyFilter({ ...requestedFilterRef.current, ...changes });
-	}
+	const updateFilter = useCallback(
+		(changes: ShotFilter) => applyFilter({ ...requestedFilterRef.current, ...changes }),
+		[applyFilter],
+	);
 
 	return {
 		filter,

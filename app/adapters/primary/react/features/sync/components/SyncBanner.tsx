@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RemovalNotice } from "@/app/adapters/primary/react/features/team/components/RemovalNotice";
@@ -55,7 +56,7 @@ function renderStatusBanner({
 }
 
 /** Renders nothing while the journal is up to date. */
-export function SyncBanner() {
+export const SyncBanner = memo(function SyncBanner() {
 	const status = useSyncStatus();
 	const removedTeam = usePendingRemoval();
 	const statusBanner = renderStatusBanner(status);
@@ -69,7 +70,7 @@ export function SyncBanner() {
 			{statusBanner}
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	banners: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.margin },

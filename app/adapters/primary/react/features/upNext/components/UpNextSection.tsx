@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AdviceErrorBanner } from "@/app/adapters/primary/react/features/dialIn/components/AdviceErrorBanner";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
@@ -23,10 +23,16 @@ export const UpNextSection = memo(function UpNextSection({ chosenBagId, onChoose
 	const { upNext, isError, refetch } = useUpNext(chosenBagId);
 	const today = useToday();
 	const maxChipWidth = useWindowDimensions().width * MAX_CHIP_WIDTH_FRACTION;
-	if (isError) return <AdviceErrorBanner onRetry={refetch} />;
+	if (isError) {
+		return (
+			<View style={styles.section}>
+				<AdviceErrorBanner onRetry={refetch} />
+			</View>
+		);
+	}
 	if (!upNext) return null;
 	return (
-		<>
+		<View style={styles.section}>
 			<UpNextCard upNext={upNext} />
 			{upNext.otherBags.length > 0 && (
 				<ScrollView
@@ -54,11 +60,12 @@ export const UpNextSection = memo(function UpNextSection({ chosenBagId, onChoose
 					})}
 				</ScrollView>
 			)}
-		</>
+		</View>
 	);
 });
 
 const styles = StyleSheet.create({
+	section: { gap: spacing.gap, marginBottom: spacing.gap },
 	chipRow: { marginVertical: -spacing.xs },
 	chips: { gap: spacing.sm },
 });

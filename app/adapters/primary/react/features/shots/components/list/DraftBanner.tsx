@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
 import { useOpenScreen } from "@/app/adapters/primary/react/hooks/useOpenScreen";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
@@ -6,7 +8,7 @@ import { getDraftTimestamp } from "@/app/core/shots/shotDraft";
 
 import { useLatestShotDraft } from "../../viewModels/useShotList";
 
-export function DraftBanner() {
+export const DraftBanner = memo(function DraftBanner() {
 	const { openShotForm } = useOpenScreen();
 	const today = useToday();
 	const draft = useLatestShotDraft();
@@ -23,4 +25,4 @@ export function DraftBanner() {
 			action={{ label: "Resume", onPress: resumeDraft }}
 		/>
 	);
-}
+});

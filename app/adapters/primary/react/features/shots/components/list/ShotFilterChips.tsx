@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BagPickerSheet } from "@/app/adapters/primary/react/features/bags/components/BagPickerSheet";
@@ -8,7 +8,7 @@ import { spacing } from "@/app/adapters/primary/react/theme/layout";
 import { Chip } from "@/app/adapters/primary/react/ui/Chip";
 import type { Shot, ShotFilter } from "@/app/core/shots/shots.gateway";
 
-import { useFilterChips } from "../../viewModels/useFilterChips";
+import { useBagFilterChip, useSetupFilterLabel } from "../../viewModels/useFilterChips";
 
 interface ShotFilterChipsProps {
 	filter: ShotFilter;
@@ -18,45 +18,64 @@ interface ShotFilterChipsProps {
 }
 
 export function ShotFilterChips({ filter, firstShot, onChange }: ShotFilterChipsProps) {
-	const { bagLabel, setupLabel, prefetchBags, prefetchBagShots } = useFilterChips(filter, firstShot);
-	const [openPicker, setOpenPicker] = useState<"bag" | "setup" | null>(null);
-	const closePicker = () => setOpenPicker(null);
 	return (
 		<View style={styles.row}>
+			<BagFilterChip filter={filter} firstShot={firstShot} onChange={onChange} />
+			<SetupFilterChip setupId={filter.setupId} onChange={onChange} />
+			<PersonFilterChip authorId={filter.authorId} onChange={(authorId) => onChange({ authorId })} />
+		</View>
+	);
+}
+
+function BagFilterChip({ filter, firstShot, onChange }: ShotFilterChipsProps) {
+	const { label, prefetchBags, prefetchBagShots } = useBagFilterChip(filter, firstShot);
+	const [isPickerOpen, setIsPickerOpen] = useState(false);
+	return (
+		<>
 			<Chip
 				variant="dropdown"
-				label={bagLabel}
-				aria-label={`Filter by bag: ${bagLabel}`}
+				label={label}
+				aria-label={`Filter by bag: ${label}`}
 				isSelected={filter.bagId !== undefined}
 				onPressIn={prefetchBags}
-				onPress={() => setOpenPicker("bag")}
+				onPress={() => setIsPickerOpen(true)}
 			/>
-			<Chip
-				variant="dropdown"
-				label={setupLabel}
-				aria-label={`Filter by setup: ${setupLabel}`}
-				isSelected={filter.setupId !== undefined}
-				onPress={() => setOpenPicker("setup")}
-			/>
-			<PersonFilterChip authorId={filter.authorId} onChange={(authorId) => onChange({ authorId })} />
 			<BagPickerSheet
 				purpose="filter"
-				isOpen={openPicker === "bag"}
-				onClose={closePicker}
+				isOpen={isPickerOpen}
+				onClose={() => setIsPickerOpen(false)}
 				selectedId={filter.bagId}
 				onOptionTouch={prefetchBagShots}
 				onSelect={(bagId) => onChange({ bagId: bagId ?? undefined })}
 			/>
-			<SetupPickerSheet
-				purpose="filter"
-				isOpen={openPicker === "setup"}
-				onClose={closePicker}
-				selectedId={filter.setupId}
-				onSelect={(setupId) => onChange({ setupId: setupId ?? undefined })}
-			/>
-		</View>
+		</>
 	);
 }
+
+type SetupFilterChipProps = Pick<ShotFilter, "setupId"> & Pick<ShotFilterChipsProps, "onChange">;
+
+const SetupFilterChip = memo(function SetupFilterChip({ setupId, onChange }: SetupFilterChipProps) {
+	const label = useSetupFilterLabel(setupId);
+	const [isPickerOpen, setIsPickerOpen] = useState(false);
+	return (
+		<>
+			<Chip
+				variant="dropdown"
+				label={label}
+				aria-label={`Filter by setup: ${label}`}
+				isSelected={setupId !== undefined}
+				onPress={() => setIsPickerOpen(true)}
+			/>
+			<SetupPickerSheet
+				purpose="filter"
+				isOpen={isPickerOpen}
+				onClose={() => setIsPickerOpen(false)}
+				selectedId={setupId}
+				onSelect={(nextSetupId) => onChange({ setupId: nextSetupId ?? undefined })}
+			/>
+		</>
+	);
+});
 
 const styles = StyleSheet.create({
 	row: {

@@ -35,6 +35,8 @@ interface ShotListProps {
 	filter: ShotFilter;
 	/** Scrolls with the rows. */
 	header?: ReactNode;
+	/** Hiding `header` and showing it again take less time than unmounting and mounting it. */
+	isHeaderHidden: boolean;
 	/** Shares a line with the first heading. */
 	filterChips?: ReactNode;
 	onEndReached: () => void;
@@ -50,7 +52,14 @@ function getHeading(shot: Shot, previousShot: Shot | undefined, today: string): 
 	return formatDayHeading(getCalendarDate(shot.pulled_at), today);
 }
 
-export function ShotList({ shots, filter, header, filterChips, onEndReached }: ShotListProps) {
+export function ShotList({
+	shots,
+	filter,
+	header,
+	isHeaderHidden,
+	filterChips,
+	onEndReached,
+}: ShotListProps) {
 	const today = useToday();
 	const listRef = useRef<FlashListRef<Shot>>(null);
 	// The key omits `searchQuery`, because a second render after each keystroke would delay the next one.
@@ -83,7 +92,7 @@ export function ShotList({ shots, filter, header, filterChips, onEndReached }: S
 			drawDistance={isFirstPagePainted ? DRAW_DISTANCE : 0}
 			ListHeaderComponent={
 				<View testID="shot-list-header" style={styles.header}>
-					{header}
+					<View style={isHeaderHidden && styles.hidden}>{header}</View>
 					<View style={styles.filterRow}>
 						{firstHeading && (
 							<Eyebrow role="heading" tone="faint" style={styles.firstHeading}>
@@ -129,7 +138,8 @@ const ShotListItem = memo(function ShotListItem({ shot, heading, today }: ShotLi
 
 const styles = StyleSheet.create({
 	content: { paddingBottom: sizes.floatingButtonClearance },
-	header: { gap: spacing.gap, paddingBottom: spacing.gap },
+	header: { paddingBottom: spacing.gap },
+	hidden: { display: "none" },
 	// If both do not fit on one line, the heading stays next to its rows.
 	filterRow: { flexDirection: "row", flexWrap: "wrap-reverse", alignItems: "center", gap: spacing.gap },
 	firstHeading: { flexGrow: 1, paddingLeft: 2 },
