@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { COMPASS_EXTENT } from "./compass";
+import { formatDecimal } from "./decimal";
 import { LIST_LIMITS, TEXT_LIMITS } from "./limits";
 import { defineOpenEnum } from "./openEnum";
 import { createRangeSchema, idSchema, timestampSchema } from "./primitives";
@@ -83,8 +84,21 @@ export type Recipe = Pick<
 	"setup_id" | "equipment_ids" | "dose_g" | "yield_g" | "time_s" | "grind" | "temp_c"
 >;
 
+/** Labels each `time_source` for which `time_s` is not this shot's pump time. */
+const TIME_QUALIFIERS = new Map<ShotFields["time_source"], string>([
+	["carried_over", "Carried over"],
+	["first_drip", "From drip"],
+]);
+
 export function getTimeLabel({ time_source }: Pick<ShotFields, "time_source">): string {
-	return time_source === "first_drip" ? "From drip" : "Time";
+	return TIME_QUALIFIERS.get(time_source) ?? "Time";
+}
+
+/** "28 s", "21 s from drip" or "28 s carried over" */
+export function formatShotTime({ time_s, time_source }: Pick<ShotFields, "time_s" | "time_source">): string {
+	const secondsText = `${formatDecimal(time_s)} s`;
+	const qualifier = TIME_QUALIFIERS.get(time_source);
+	return qualifier ? `${secondsText} ${qualifier.toLowerCase()}` : secondsText;
 }
 
 export const SHOT_KIND = defineRecordKind(shotFieldsSchema, {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { type ShotFields, shotFieldsSchema } from "@/contract/shot";
+import { formatShotTime, getTimeLabel, type ShotFields, shotFieldsSchema } from "@/contract/shot";
 import { buildShotFields } from "@/test/support/recordFields";
 
 function parseShot(overrides: Partial<ShotFields>) {
@@ -47,4 +47,19 @@ it("normalizes a timestamp with an offset to UTC", () => {
 	expect(parseShot({ pulled_at: "2026-03-10T19:30:00-05:00" }).data?.pulled_at).toBe(
 		"2026-03-11T00:30:00.000Z",
 	);
+});
+
+describe.each([
+	["timer", "Time", "21 s"],
+	[null, "Time", "21 s"],
+	["first_drip", "From drip", "21 s from drip"],
+	["carried_over", "Carried over", "21 s carried over"],
+])("time_source %s", (time_source, expectedLabel, expectedText) => {
+	it(`is labelled "${expectedLabel}"`, () => {
+		expect(getTimeLabel({ time_source })).toBe(expectedLabel);
+	});
+
+	it(`is formatted as "${expectedText}"`, () => {
+		expect(formatShotTime({ time_s: 21, time_source })).toBe(expectedText);
+	});
 });

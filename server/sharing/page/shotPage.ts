@@ -1,6 +1,6 @@
 import { formatDecimal } from "@/contract/decimal";
 import { formatRatio } from "@/contract/ratio";
-import { getTimeLabel } from "@/contract/shot";
+import { formatShotTime, getTimeLabel } from "@/contract/shot";
 import { formatTemperature, TEMPERATURE_UNITS } from "@/contract/temperature";
 import { compileTemplate } from "@/server/html";
 
@@ -72,7 +72,7 @@ export function renderShotPage(basePath: string, token: string, sharedShot: Shar
 	return renderLayout({
 		basePath,
 		title: `${bag.name} by ${bag.roaster}`,
-		description: `${recipe.dose} → ${recipe.yield} g · ${recipe.ratio} · ${recipe.time} s`,
+		description: `${recipe.dose} → ${recipe.yield} g · ${recipe.ratio} · ${formatShotTime(shot)}`,
 		contentHtml: renderContent({
 			bag,
 			recipe,

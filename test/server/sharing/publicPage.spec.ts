@@ -50,6 +50,7 @@ describe("the public page", () => {
 			{ shot: { temp_c: 93 } },
 			"Dose 18 g Yield 36 g Ratio 1:2.0 Time 28 s Grind 12 Temperature 93 °C · 199.4 °F",
 		],
+		["carried-over time", { shot: { time_source: "carried_over" } }, "Carried over 28 s"],
 		["bag", {}, "Harbour Lane Guji Hambela"],
 		[
 			"coffee's details",
@@ -75,6 +76,12 @@ describe("the public page", () => {
 	it("draws an under-extracted, strong shot in the compass's top left", async () => {
 		expect(await getPageHtml({ shot: { extraction: -2, strength: 3 } })).toContain(
 			'class="under" transform="translate(-44 -66)"',
+		);
+	});
+
+	it("labels a time from the first drip in its link preview", async () => {
+		expect(await getPageHtml({ shot: { time_s: 21, time_source: "first_drip" } })).toContain(
+			'content="18 → 36 g · 1:2.0 · 21 s from drip"',
 		);
 	});
 

@@ -9,6 +9,7 @@ import { formatDecimal } from "@/contract/decimal";
 import { formatEquipmentName } from "@/contract/equipment";
 import { describeTds } from "@/contract/extractionYield";
 import { formatRatio } from "@/contract/ratio";
+import { formatShotTime } from "@/contract/shot";
 import { formatTemperature, type TemperatureUnit } from "@/contract/temperature";
 
 import { formatRecipeDifferences } from "./shotChanges";
@@ -56,11 +57,7 @@ export function buildComparisonRows(
 		buildRow("Dose", (shot) => `${formatDecimal(shot.dose_g)} g`, differences.dose),
 		buildRow("Yield", (shot) => `${formatDecimal(shot.yield_g)} g`, differences.yield),
 		buildRow("Ratio", formatRatio),
-		buildRow(
-			"Time",
-			(shot) => `${formatDecimal(shot.time_s)} s${shot.time_source === "first_drip" ? " from drip" : ""}`,
-			differences.time,
-		),
+		buildRow("Time", formatShotTime, differences.time),
 		hasSameGrinder(left, right, equipment)
 			? buildRow("Grind", (shot) => shot.grind)
 			: buildRow("Grind (different grinders)", (shot) => formatGrindWithGrinder(shot, equipment)),

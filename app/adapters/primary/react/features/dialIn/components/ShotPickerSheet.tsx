@@ -3,8 +3,8 @@ import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
 import type { Shot } from "@/app/core/shots/shots.gateway";
-import { formatDecimal } from "@/contract/decimal";
 import { formatRatio } from "@/contract/ratio";
+import { formatShotTime } from "@/contract/shot";
 
 import { formatTaste } from "../comparisonRows";
 import { useShotPicker } from "../viewModels/useShotPicker";
@@ -18,7 +18,7 @@ interface ShotPickerSheetProps {
 /** A search result has the matched text as its second line. */
 function describeShot(shot: Shot): string {
 	const { excerpt } = shot;
-	const recipeText = `${getBagName(shot)} · ${formatRatio(shot)} · ${formatDecimal(shot.time_s)} s · grind ${shot.grind}`;
+	const recipeText = `${getBagName(shot)} · ${formatRatio(shot)} · ${formatShotTime(shot)} · grind ${shot.grind}`;
 	return excerpt ? `${recipeText}\n${excerpt.before}${excerpt.match}${excerpt.after}` : recipeText;
 }
 

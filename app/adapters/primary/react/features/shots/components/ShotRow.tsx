@@ -16,6 +16,7 @@ import { combineSyncStatuses } from "@/app/core/sync/combineSyncStatuses";
 import { formatCompassLabel, getCompassPoint } from "@/contract/compass";
 import { formatDecimal } from "@/contract/decimal";
 import { formatRatio } from "@/contract/ratio";
+import { formatShotTime } from "@/contract/shot";
 
 import { formatRating } from "../formatRating";
 import { ExcerptText } from "./ExcerptText";
@@ -37,7 +38,7 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption, style }: Sh
 	const point = getCompassPoint(shot);
 	const weights = `${formatDecimal(shot.dose_g)} → ${formatDecimal(shot.yield_g)} g`;
 	const ratio = formatRatio(shot);
-	const time = `${formatDecimal(shot.time_s)} s`;
+	const time = formatShotTime(shot);
 	const isRejected = combineSyncStatuses(shot, shot.photo, shot.curve) === "error";
 	// Starts with the visible text in its visible order, which voice control matches against.
 	const labelParts = [
@@ -74,7 +75,7 @@ export const ShotRow = memo(function ShotRow({ shot, title, caption, style }: Sh
 					<Text variant="label" tone="crema">
 						{ratio}
 					</Text>
-					{FIGURE_GAP + time.replace(" ", NO_BREAK_SPACE)}
+					{FIGURE_GAP + time.replaceAll(" ", NO_BREAK_SPACE)}
 				</Text>
 				{isRejected && (
 					<WrapRow>

@@ -13,6 +13,11 @@ async function startAppWithShot(overrides: ShotOverrides) {
 	return app;
 }
 
+async function openShotPicker() {
+	await pressButton("Compare shots");
+	await pressButton(/^Right shot/);
+}
+
 describe("Bag detail", () => {
 	it("switches its chart from time to ratio", async () => {
 		await renderBagDetail(await startAppWithShot(TASTES.under));
@@ -80,6 +85,22 @@ describe("with shots from two grinders", () => {
 		expect(
 			await screen.findByLabelText("Grind (different grinders): 22 on Niche Zero versus 1.8 on Niche Duo"),
 		).toBeOnTheScreen();
+	});
+});
+
+describe("a time from the first drip", () => {
+	beforeEach(async () => {
+		await renderBagDetail(await startAppWithShot({ time_s: 21, time_source: "first_drip" }));
+	});
+
+	it("is labelled in the shot's row", async () => {
+		expect(await screen.findByTestId("shot-row")).toHaveTextContent(/21 s from drip/);
+	});
+
+	it("is labelled in the Compare picker", async () => {
+		await openShotPicker();
+
+		expect(await screen.findByText("Guji Hambela · 1:2.0 · 21 s from drip · grind 12")).toBeOnTheScreen();
 	});
 });
 

@@ -48,6 +48,12 @@ describe("a pre-filled time", () => {
 		await openNewShot();
 		expect(await saveAndReadShot()).toMatchObject({ time_s: 28, time_source: "carried_over" });
 	});
+
+	it("is labelled as carried over on the saved shot", async () => {
+		await openNewShot();
+		await pressButton("Save shot");
+		expect(await screen.findByLabelText("Shot summary")).toHaveTextContent(/Carried over28s/);
+	});
 });
 
 it("keeps a corrected time marked as from the first drip", async () => {
