@@ -5,7 +5,7 @@ import { calendarDateSchema, createRangeSchema, idSchema, timestampSchema } from
 import { defineRecordKind } from "./recordKind";
 import { createTextSchema } from "./text";
 
-const PORTION_RANGES = {
+export const PORTION_RANGES = {
 	portion_count: { min: 1, max: 1000, unit: "" },
 	portion_g: { min: 1, max: 100, unit: "g" },
 } as const;

@@ -3,10 +3,11 @@ import { z } from "zod";
 import type { Bag } from "@/app/core/bags/bags.gateway";
 import { STARTER_RECIPE } from "@/app/core/shots/recipe";
 import { countShotsLeft } from "@/contract/bagStock";
+import { clampNumber } from "@/contract/clampNumber";
 import { formatCount } from "@/contract/counts";
 import { formatDecimal } from "@/contract/decimal";
 import { createDecimalInputSchema, createOptionalTextInputSchema } from "@/contract/formInputs";
-import { portionBatchFieldsSchema } from "@/contract/portionBatch";
+import { PORTION_RANGES, portionBatchFieldsSchema } from "@/contract/portionBatch";
 import { computeFrozenGrams, computeLooseGrams, type PortionBatch } from "@/contract/portionStock";
 
 const { shape } = portionBatchFieldsSchema;
@@ -53,13 +54,19 @@ export function createPortionBatchFormSchema(bag: Bag, batch: PortionBatch | nul
 		});
 }
 
-/** As many portions of its last dose as the bag holds. */
+export function canFreezePortions(bag: Bag): boolean {
+	return computeLooseGrams(bag) >= PORTION_RANGES.portion_g.min;
+}
+
+/** As many portions of its last dose as the bag holds, or one smaller portion if it holds less than a dose. */
 export function buildNewBatchValues(bag: Bag, today: string): PortionBatchFormValues {
 	const doseGrams = bag.lastDoseGrams ?? STARTER_RECIPE.dose_g;
-	const portionCount = Math.max(1, countShotsLeft(computeLooseGrams(bag), doseGrams));
+	const looseGrams = computeLooseGrams(bag);
+	const portionGrams = clampNumber(looseGrams, { min: PORTION_RANGES.portion_g.min, max: doseGrams });
+	const portionCount = Math.max(1, countShotsLeft(looseGrams, portionGrams));
 	return {
 		portion_count: String(portionCount),
-		portion_g: formatDecimal(doseGrams),
+		portion_g: formatDecimal(portionGrams),
 		freeze_date: today,
 		notes: "",
 	};

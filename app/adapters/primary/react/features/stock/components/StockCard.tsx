@@ -9,6 +9,7 @@ import { Eyebrow } from "@/app/adapters/primary/react/ui/Eyebrow";
 import { FigureRow } from "@/app/adapters/primary/react/ui/FigureRow";
 import { FormError } from "@/app/adapters/primary/react/ui/FormError";
 import type { Bag } from "@/app/core/bags/bags.gateway";
+import { canFreezePortions } from "@/app/core/stock/portionBatchForm";
 
 import { useStockCard } from "../viewModels/useStockCard";
 import { StockEntryRow } from "./StockEntryRow";
@@ -23,7 +24,14 @@ export function StockCard({ bag }: { bag: Bag }) {
 			{figures.length > 0 && <FigureRow figures={figures} />}
 			{model.isInStock && (
 				<FieldRow>
-					<Button variant="secondary" size="compact" label="Freeze portions" onPress={model.openBatchForm} />
+					{canFreezePortions(bag) && (
+						<Button
+							variant="secondary"
+							size="compact"
+							label="Freeze portions"
+							onPress={model.openBatchForm}
+						/>
+					)}
 					<Button variant="secondary" size="compact" label="Used elsewhere" onPress={model.openUseForm} />
 				</FieldRow>
 			)}

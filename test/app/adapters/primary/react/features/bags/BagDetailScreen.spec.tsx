@@ -50,6 +50,21 @@ it("names the frozen portions that are left before it completes a bag", async ()
 	expect(await screen.findByText(/takes 7 frozen portions of 18 g out of your stock/)).toBeOnTheScreen();
 });
 
+it("has no Freeze portions once all of the coffee is in portions", async () => {
+	await addPortionBatch(app, await addBag(app, { weight_g: 180 }), { portion_count: 10, portion_g: 18 });
+	await renderBagDetail(app);
+	await screen.findByRole("button", { name: "Used elsewhere" });
+	expect(screen.queryByRole("button", { name: "Freeze portions" })).not.toBeOnTheScreen();
+});
+
+it("freezes less than a dose as one smaller portion", async () => {
+	await addBag(app, { weight_g: 15 });
+	await renderBagDetail(app);
+	await pressButton("Freeze portions");
+	await pressButton("Save batch");
+	expect(await screen.findByText("1 × 15")).toBeOnTheScreen();
+});
+
 it("records today as the freeze date on Freeze", async () => {
 	const bagId = await addBag(app);
 	await renderBagDetail(app);
