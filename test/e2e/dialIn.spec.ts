@@ -133,7 +133,7 @@ test("a search for a shot to compare shows the matched text", async ({ account, 
 	await pressButton(page, "Compare shots");
 
 	await page.getByRole("button", { name: "Left shot" }).click();
-	await page.getByRole("textbox", { name: "Search all shots" }).fill("tea");
+	await page.getByRole("textbox", { name: "Search by bag or notes" }).fill("tea");
 
 	await expect(page.getByRole("radio", { name: "Like iced tea" })).toBeVisible();
 });

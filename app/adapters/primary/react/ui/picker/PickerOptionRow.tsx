@@ -41,7 +41,7 @@ export const PickerOptionRow = memo(function PickerOptionRow({
 				{title}
 			</Text>
 			{subtitle ? (
-				<Text variant="caption" tone={isSelected ? "soft" : "faint"} numberOfLines={2}>
+				<Text variant="caption" tone={isSelected ? "soft" : "faint"} numberOfLines={3}>
 					{subtitle}
 				</Text>
 			) : null}

@@ -9,17 +9,21 @@ import { formatShotTime } from "@/contract/shot";
 import { formatTaste } from "../comparisonRows";
 import { useShotPicker } from "../viewModels/useShotPicker";
 
+const NO_MATCH_MESSAGE = "No shots match. Try a coffee, a roaster or a word from your notes.";
+
 interface ShotPickerSheetProps {
 	selectedShot: Shot | null;
 	onSelect: (shotId: string) => void;
 	onClose: () => void;
 }
 
-/** A search result has the matched text as its second line. */
+/** A search result has the matched text as its second line, unless that is the bag's name. */
 function describeShot(shot: Shot): string {
 	const { excerpt } = shot;
-	const recipeText = `${getBagName(shot)} · ${formatRatio(shot)} · ${formatShotTime(shot)} · grind ${shot.grind}`;
-	return excerpt ? `${recipeText}\n${excerpt.before}${excerpt.match}${excerpt.after}` : recipeText;
+	const bagName = getBagName(shot);
+	const excerptText = excerpt && excerpt.before + excerpt.match + excerpt.after;
+	const recipeText = `${bagName} · ${formatRatio(shot)} · ${formatShotTime(shot)} · grind ${shot.grind}`;
+	return excerptText && excerptText !== bagName ? `${recipeText}\n${excerptText}` : recipeText;
 }
 
 /** Mounted only while open, so that it queries nothing until then. */
@@ -39,8 +43,8 @@ export function ShotPickerSheet({ selectedShot, onSelect, onClose }: ShotPickerS
 			}))}
 			onSelect={onSelect}
 			onEndReached={picker.loadNextPage}
-			search={{ label: "Search all shots", onChangeText: picker.setSearchQuery }}
-			emptyMessage={picker.hasError ? "Your shots couldn’t be loaded." : "No shots match."}
+			search={{ label: "Search by bag or notes", onChangeText: picker.setSearchQuery }}
+			emptyMessage={picker.hasError ? "Your shots couldn’t be loaded." : NO_MATCH_MESSAGE}
 		/>
 	);
 }

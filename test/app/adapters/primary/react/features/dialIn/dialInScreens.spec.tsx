@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { renderBagDetail } from "@/test/support/app/bagScreens";
 import { addBag, addEquipment, addShot } from "@/test/support/app/journalActions";
@@ -101,6 +101,27 @@ describe("a time from the first drip", () => {
 		await openShotPicker();
 
 		expect(await screen.findByText("Guji Hambela · 1:2.0 · 21 s from drip · grind 12")).toBeOnTheScreen();
+	});
+});
+
+describe("a search in the Compare picker", () => {
+	beforeEach(async () => {
+		const app = await startAppWithShot({});
+		await renderBagDetail(app);
+		await act(async () => addShot(app, await addBag(app, { name: "Red Brick" })));
+		await openShotPicker();
+	});
+
+	it("shows a matched bag name once", async () => {
+		await fillField("Search by bag or notes", "brick");
+
+		expect(await screen.findByText("Red Brick · 1:2.0 · 28 s · grind 12")).toBeOnTheScreen();
+	});
+
+	it("says what to search for when nothing matches", async () => {
+		await fillField("Search by bag or notes", "Sep");
+
+		expect(await screen.findByText(/Try a coffee, a roaster or a word from your notes/)).toBeOnTheScreen();
 	});
 });
 
