@@ -66,3 +66,12 @@ test("typing over a time from the first drip makes it a time from the pump", asy
 	await saveShot(page);
 	await expect(page.getByRole("group", { name: "Shot summary" })).toContainText("Time27s");
 });
+
+test("the whole live curve is visible on the smallest phone", async ({ device: { page } }) => {
+	await page.setViewportSize({ width: 320, height: 568 });
+	await pressButton(page, "Start timer");
+	await runScaleAction(page, "Start the pump");
+	await page.clock.runFor(15_000);
+
+	await expect(page.getByRole("img", { name: "Weight over time" })).toBeInViewport({ ratio: 1 });
+});

@@ -24,7 +24,7 @@ import { LargeFigure } from "./LargeFigure";
 const DIGIT_SIZE_FRACTION = 0.1;
 /** The window's height that the parts other than the chart take, safe areas included. */
 const RESERVED_HEIGHT = 670;
-const MIN_CHART_HEIGHT = 96;
+const MIN_CHART_HEIGHT = 88;
 
 interface ScaleDisplayProps {
 	draft: ShotDraft;
@@ -52,6 +52,30 @@ export function ScaleDisplay(props: ScaleDisplayProps) {
 	};
 	const bestShotProps = useBestShotCurve(draft.values.bag_id, draft.shotId, timing);
 	const weight = formatScaleWeight(grams);
+	const figures = (
+		<FigureRow
+			figures={[
+				{
+					label: getTimeLabel(timing),
+					value: shot.timeSeconds.toFixed(1),
+					unit: "s",
+				},
+				{ label: "Flow", value: formatScaleWeight(shot.flowGramsPerSecond), unit: "g/s" },
+				{ label: "First drip", value: shot.firstDripSeconds?.toFixed(1) ?? "–", unit: "s" },
+			]}
+		/>
+	);
+	const chart = (
+		<CurveChart
+			isLive
+			curve={shot.curve}
+			targetGrams={recipe?.yield_g}
+			height={Math.max(MIN_CHART_HEIGHT, height - RESERVED_HEIGHT)}
+			{...bestShotProps}
+		/>
+	);
+	// In a short window, the cards' padding would push the chart under the footer.
+	const isShortWindow = height < RESERVED_HEIGHT + MIN_CHART_HEIGHT;
 	return (
 		<>
 			<View style={styles.weight}>
@@ -68,28 +92,17 @@ export function ScaleDisplay(props: ScaleDisplayProps) {
 				</Text>
 				{recipe && <ProgressBar label="Yield" progress={shot.netGrams / recipe.yield_g} />}
 			</View>
-			<Card aria-label="This shot">
-				<FigureRow
-					figures={[
-						{
-							label: getTimeLabel(timing),
-							value: shot.timeSeconds.toFixed(1),
-							unit: "s",
-						},
-						{ label: "Flow", value: formatScaleWeight(shot.flowGramsPerSecond), unit: "g/s" },
-						{ label: "First drip", value: shot.firstDripSeconds?.toFixed(1) ?? "–", unit: "s" },
-					]}
-				/>
-			</Card>
-			<Card>
-				<CurveChart
-					isLive
-					curve={shot.curve}
-					targetGrams={recipe?.yield_g}
-					height={Math.max(MIN_CHART_HEIGHT, height - RESERVED_HEIGHT)}
-					{...bestShotProps}
-				/>
-			</Card>
+			{isShortWindow ? (
+				<View role="group" aria-label="This shot">
+					{figures}
+					{chart}
+				</View>
+			) : (
+				<>
+					<Card aria-label="This shot">{figures}</Card>
+					<Card>{chart}</Card>
+				</>
+			)}
 		</>
 	);
 }
