@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Tone } from "@/app/adapters/primary/react/theme/colors";
 import { spacing } from "@/app/adapters/primary/react/theme/layout";
@@ -55,10 +55,11 @@ function hasLongValue({ value }: Figure): boolean {
 
 /** A long value, such as a free-text grind setting, goes last, so that it wraps without splitting the others. */
 export function FigureRow({ figures }: { figures: readonly Figure[] }) {
+	const { fontScale } = useWindowDimensions();
 	const shortFigures = figures.filter((figure) => !hasLongValue(figure));
 	const longFigures = figures.filter(hasLongValue);
 	return (
-		<View style={styles.row}>
+		<View style={[styles.row, { columnGap: spacing.sm * fontScale }]}>
 			{[...shortFigures, ...longFigures].map((figure, index) => (
 				<FigureCell key={index} {...figure} isHalfWidth={figures.length === 2} />
 			))}
@@ -71,12 +72,12 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		flexWrap: "wrap",
 		justifyContent: "space-between",
-		gap: spacing.sm,
+		rowGap: spacing.sm,
 		marginVertical: spacing.xs,
 	},
 	figure: { maxWidth: "100%", gap: spacing.xs },
-	// Under 50%, to leave room for the gap.
-	halfWidth: { minWidth: "48%" },
+	// Under 50%, to leave room for the gap at a large font scale.
+	halfWidth: { minWidth: "45%", flexGrow: 1 },
 	measurement: { flexDirection: "row", alignItems: "baseline", gap: 2 },
 	value: { flexShrink: 1, fontVariant: ["proportional-nums"] },
 });
