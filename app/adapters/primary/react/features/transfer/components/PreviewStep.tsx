@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { Button } from "@/app/adapters/primary/react/ui/Button";
 import { DiscardSheet } from "@/app/adapters/primary/react/ui/DiscardSheet";
 import { FormError } from "@/app/adapters/primary/react/ui/FormError";
@@ -27,6 +29,8 @@ interface PreviewStepProps {
 	onReset: () => void;
 }
 
+const DISCARD_TEXTS = { title: "Discard this import?", message: "Nothing will be added to your journal." };
+
 function hasAdditions({ newRecords, newAttachments }: ImportPlan): boolean {
 	return newRecords.length > 0 || newAttachments.length > 0;
 }
@@ -45,6 +49,8 @@ export function PreviewStep({ source, onImported, onReset }: PreviewStepProps) {
 	const model = useImportPreview(source, onImported);
 	const { preview, previewProgress, previewError, importTask } = model;
 	const guard = useDiscardGuard(model.hasChangedOptions || importTask.isRunning);
+	const [isResetSheetOpen, setIsResetSheetOpen] = useState(false);
+	const requestReset = model.hasChangedOptions ? () => setIsResetSheetOpen(true) : onReset;
 	const optionProps = { options: model.options, onChange: model.changeOptions };
 
 	// The columns then come first, so that an unrecognized dose column is not taken for a missing dose.
@@ -86,11 +92,13 @@ export function PreviewStep({ source, onImported, onReset }: PreviewStepProps) {
 					<NoticesSection notices={preview.plan.notices} />
 				</>
 			)}
-			{!importTask.isRunning && <Button variant="link" label="Start over" onPress={onReset} />}
+			{!importTask.isRunning && <Button variant="link" label="Start over" onPress={requestReset} />}
+			<DiscardSheet {...DISCARD_TEXTS} {...guard.sheetProps} />
 			<DiscardSheet
-				{...guard.sheetProps}
-				title="Discard this import?"
-				message="Nothing will be added to your journal."
+				{...DISCARD_TEXTS}
+				isOpen={isResetSheetOpen}
+				onClose={() => setIsResetSheetOpen(false)}
+				onConfirm={onReset}
 			/>
 		</FormScreen>
 	);

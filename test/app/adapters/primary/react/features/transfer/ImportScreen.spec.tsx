@@ -103,6 +103,34 @@ describe("the Import screen", () => {
 	});
 });
 
+describe("Start over", () => {
+	beforeEach(() => openPreview(LOG_WITH_MISSING_DOSE));
+
+	it("needs no confirmation while the options are unchanged", async () => {
+		await pressButton("Start over");
+
+		expect(await screen.findByRole("button", { name: "Choose files" })).toBeOnTheScreen();
+	});
+
+	it("keeps the changed options when the user cancels", async () => {
+		await fillField("Dose", "18");
+
+		await pressButton("Start over");
+		await pressButton("Keep editing");
+
+		expect(screen.getByLabelText("Dose")).toHaveDisplayValue("18");
+	});
+
+	it("discards the changed options when the user confirms", async () => {
+		await fillField("Dose", "18");
+
+		await pressButton("Start over");
+		await pressButton("Discard");
+
+		expect(await screen.findByRole("button", { name: "Choose files" })).toBeOnTheScreen();
+	});
+});
+
 describe("a backup whose only effect is to pin a photo that another phone imported", () => {
 	async function openPinPreview() {
 		const app = await startTestApp();
