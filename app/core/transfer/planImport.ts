@@ -2,7 +2,7 @@ import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
 import { formatAttachmentKey, listAttachmentKeys } from "@/contract/attachments";
 import { formatRecordKey, type RecordContent, type RecordKey, TABLE_NAMES } from "@/contract/records";
-import { listParentKeys } from "@/contract/references";
+import { listParentKeys, type ParentKey } from "@/contract/references";
 import { isImportTimestamp } from "@/contract/versions";
 
 import { countAttachments, countRecords } from "./counts";
@@ -101,6 +101,13 @@ async function partitionAttachments(
 	return { newAttachments, existingAttachments };
 }
 
+/** An `unlink` reference to a record outside `batchKeys` was already dangling in the source, so it is no loss. */
+function hasLostReferences(unlinkedParents: ParentKey[], batchKeys: RecordKey[]): boolean {
+	if (unlinkedParents.some(({ reference }) => reference.onDelete !== "unlink")) return true;
+	const parentIds = new Set(unlinkedParents.map(({ id }) => id));
+	return batchKeys.some(({ id }) => parentIds.has(id));
+}
+
 /** A record that the journal has is never changed, and a deleted one returns only if the user chooses it. */
 export async function planImport(
 	batch: ImportBatch,
@@ -121,7 +128,7 @@ export async function planImport(
 
 	const deletedRecords = listDeletedRecords(records, states);
 	for (const key of listRestoredKeys(records, states, batch.options.restoredKeys)) states.delete(key);
-	const { newRecords, orphanedRows, hasUnlinkedRecords } = await selectNewRecords(
+	const { newRecords, orphanedRows, unlinkedParents } = await selectNewRecords(
 		includedRecords,
 		states,
 		progress,
@@ -141,6 +148,8 @@ export async function planImport(
 		deletedRecords,
 		coffeeNamesByBagId,
 		rejectedRows: [...correctedRows, ...orphanedRows, ...batch.rejectedRows.filter((key) => !isLive(key))],
-		notices: hasUnlinkedRecords ? [UNLINKED_NOTICE, ...batch.notices] : batch.notices,
+		notices: hasLostReferences(unlinkedParents, batchKeys)
+			? [UNLINKED_NOTICE, ...batch.notices]
+			: batch.notices,
 	};
 }

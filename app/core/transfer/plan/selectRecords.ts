@@ -1,5 +1,5 @@
 import { formatRecordKey, getRecordNoun } from "@/contract/records";
-import { listParentKeys, unlinkParents } from "@/contract/references";
+import { listParentKeys, type ParentKey, unlinkParents } from "@/contract/references";
 
 import type { RejectedRow } from "../import.model";
 import type { ProgressTracker } from "../ProgressTracker";
@@ -46,7 +46,7 @@ function findLeftOutBrewKey({ table, fields }: BatchRecord): string | null {
  */
 async function resolveReferences(records: BatchRecord[], states: StoredStates, progress: ProgressTracker) {
 	const availability = new Map([...states].map(([key, state]) => [key, state === "live"]));
-	const candidates: { record: BatchRecord; isUnlinked: boolean }[] = [];
+	const candidates: { record: BatchRecord; lostParents: ParentKey[] }[] = [];
 	const orphanedRows: RejectedRow[] = [];
 	await progress.processItems(STEP_LABEL, records, (record) => {
 		const key = formatRecordKey(record);
@@ -66,7 +66,7 @@ async function resolveReferences(records: BatchRecord[], states: StoredStates, p
 			orphanedRows.push({ ...record, reason: `Its ${getRecordNoun(requiredParent.table)} ${cause}` });
 		} else {
 			availability.set(key, true);
-			candidates.push({ record: unlinkParents(record, lostParents), isUnlinked: lostParents.length > 0 });
+			candidates.push({ record: unlinkParents(record, lostParents), lostParents });
 		}
 	});
 	return { candidates, orphanedRows };
@@ -80,14 +80,14 @@ export async function selectNewRecords(
 	const { candidates, orphanedRows } = await resolveReferences(records, states, progress);
 	const referencedKeys = new Set<string>();
 	const newRecords: BatchRecord[] = [];
-	let hasUnlinkedRecords = false;
+	const unlinkedParents: ParentKey[] = [];
 
 	// Children first, so that `referencedKeys` is complete when an implied parent is reached.
-	await progress.processItems(STEP_LABEL, candidates.reverse(), ({ record, isUnlinked }) => {
+	await progress.processItems(STEP_LABEL, candidates.reverse(), ({ record, lostParents }) => {
 		if (record.isImplied && !referencedKeys.has(formatRecordKey(record))) return;
 		for (const parentKey of listParentKeys(record)) referencedKeys.add(formatRecordKey(parentKey));
-		hasUnlinkedRecords ||= isUnlinked;
+		unlinkedParents.push(...lostParents);
 		newRecords.push(record);
 	});
-	return { newRecords: newRecords.reverse(), orphanedRows, hasUnlinkedRecords };
+	return { newRecords: newRecords.reverse(), orphanedRows, unlinkedParents };
 }
