@@ -26,7 +26,7 @@ export interface ImportOptions {
 	isEspressoByMethodId: Record<string, boolean>;
 	/** By shot id, the rows that the user corrected or let in. */
 	rowFixes: Record<string, RowFix | undefined>;
-	/** By `formatRecordKey`, the deleted records that the user wants back. */
+	/** By `formatRecordKey` or `formatAttachmentKey`, the deleted records and removed attachments to restore. */
 	restoredKeys: string[];
 }
 

@@ -68,3 +68,7 @@ export function computePinnedAttachmentTimestamp(previous: StoredAttachment | un
 export function isAttachmentUndone({ fileName, path, updatedAt }: StoredAttachment): boolean {
 	return fileName === null && path === null && isImportTimestamp(updatedAt);
 }
+
+export function isAttachmentRemovedByUser({ fileName, path, updatedAt }: StoredAttachment): boolean {
+	return fileName === null && path === null && !isImportTimestamp(updatedAt);
+}

@@ -1,6 +1,11 @@
 import type { StoredAttachment } from "@/app/core/attachments/attachment.model";
 import type { StoredRecord } from "@/app/core/journal/journal.model";
-import { formatAttachmentKey, listAttachmentKeys } from "@/contract/attachments";
+import {
+	type AttachmentSlot,
+	formatAttachmentKey,
+	listAttachmentKeys,
+	listSlots,
+} from "@/contract/attachments";
 import { formatRecordKey, type RecordContent, type RecordKey, TABLE_NAMES } from "@/contract/records";
 import { listParentKeys, type ParentKey } from "@/contract/references";
 import { isImportTimestamp } from "@/contract/versions";
@@ -8,7 +13,7 @@ import { isImportTimestamp } from "@/contract/versions";
 import { countAttachments, countRecords } from "./counts";
 import type { RejectedRow } from "./import.model";
 import type { ImportBatch } from "./ImportBatch";
-import { isAttachmentUndone } from "./importVersions";
+import { isAttachmentRemovedByUser, isAttachmentUndone } from "./importVersions";
 import { findCorrectedRows } from "./plan/findCorrectedRows";
 import { findPins } from "./plan/findPins";
 import { matchBags } from "./plan/matchBags";
@@ -36,7 +41,7 @@ const UNLINKED_NOTICE =
 export interface ImportPlan {
 	/** Includes the restored records. */
 	newRecords: RecordContent[];
-	/** `previous` is an undo's removal, or the imported file that a removed record still has. */
+	/** Includes the restored attachments. `previous` is a removal, or the imported file that a removed record still has. */
 	newAttachments: (BatchAttachment & { previous?: StoredAttachment })[];
 	newCounts: JournalCounts;
 	sampleShots: RecordContent<"shots">[];
@@ -48,6 +53,8 @@ export interface ImportPlan {
 	pinnedAttachments: BatchAttachment[];
 	/** The batch's records that the user deleted, and can choose in `ImportOptions.restoredKeys`. */
 	deletedRecords: RecordContent[];
+	/** As `deletedRecords`, for the attachments that the user removed, each with its record's fields. */
+	removedAttachments: (RecordContent & { slot: AttachmentSlot })[];
 	/** For the bags of both the batch and the journal. */
 	coffeeNamesByBagId: Map<string, string>;
 	rejectedRows: RejectedRow[];
@@ -77,12 +84,13 @@ async function partitionAttachments(
 	liveKeys: RecordKey[],
 	{ batch, lookup, progress }: PlanContext,
 ) {
-	if (batch.attachmentFiles.size === 0) return { newAttachments: [], existingAttachments: [] };
+	const removedKeys = new Set<string>();
+	if (batch.attachmentFiles.size === 0) return { newAttachments: [], existingAttachments: [], removedKeys };
 	const attachments = [...newKeys, ...liveKeys].flatMap(listAttachmentKeys).flatMap((key) => {
 		const file = batch.attachmentFiles.get(formatAttachmentKey(key));
 		return file ? [{ ...key, file }] : [];
 	});
-	// A stored row also records a removal, so an attachment that the user removed stays removed.
+	// A stored row also records a removal, so an attachment that the user removed returns only if chosen.
 	const storedByKey = new Map<string, StoredAttachment>();
 	await progress.processChunks(STEP_LABEL, attachments, LOOKUP_CHUNK_SIZE, async (chunk) => {
 		for (const stored of await lookup.findAttachments(chunk))
@@ -91,14 +99,26 @@ async function partitionAttachments(
 	const newIds = new Set(newKeys.map(({ id }) => id));
 	const isReplaceable = (stored: StoredAttachment) =>
 		newIds.has(stored.id) ? isImportTimestamp(stored.updatedAt) : isAttachmentUndone(stored);
+	const restoredKeys = new Set(batch.options.restoredKeys);
 	const newAttachments: ImportPlan["newAttachments"] = [];
 	const existingAttachments = [];
 	for (const attachment of attachments) {
-		const stored = storedByKey.get(formatAttachmentKey(attachment));
-		if (!stored || isReplaceable(stored)) newAttachments.push({ ...attachment, previous: stored });
+		const key = formatAttachmentKey(attachment);
+		const stored = storedByKey.get(key);
+		if (stored && isAttachmentRemovedByUser(stored)) removedKeys.add(key);
+		const isRestored = removedKeys.has(key) && restoredKeys.has(key);
+		if (!stored || isRestored || isReplaceable(stored))
+			newAttachments.push({ ...attachment, previous: stored });
 		else existingAttachments.push({ ...attachment, stored });
 	}
-	return { newAttachments, existingAttachments };
+	return { newAttachments, existingAttachments, removedKeys };
+}
+
+function listRemovedAttachments(records: BatchRecord[], removedKeys: Set<string>) {
+	if (removedKeys.size === 0) return [];
+	return records
+		.flatMap((record) => listSlots(record.table).map((slot) => ({ ...record, slot })))
+		.filter((attachment) => removedKeys.has(formatAttachmentKey(attachment)));
 }
 
 /** An `unlink` reference to a record outside `batchKeys` was already dangling in the source, so it is no loss. */
@@ -137,7 +157,11 @@ export async function planImport(
 	const isLive = (key: RecordKey) => states.get(formatRecordKey(key)) === "live";
 	const liveKeys = batchKeys.filter(isLive);
 	const statedKeys = [...records.filter(({ isImplied }) => !isImplied), ...batch.rejectedRows];
-	const { newAttachments, existingAttachments } = await partitionAttachments(newRecords, liveKeys, context);
+	const { newAttachments, existingAttachments, removedKeys } = await partitionAttachments(
+		newRecords,
+		liveKeys,
+		context,
+	);
 	return {
 		newRecords,
 		newAttachments,
@@ -146,6 +170,7 @@ export async function planImport(
 		existingShotCount: liveKeys.filter((key) => key.table === "shots").length,
 		...(await findPins(statedKeys.filter(isLive), existingAttachments, context)),
 		deletedRecords,
+		removedAttachments: listRemovedAttachments(records, removedKeys),
 		coffeeNamesByBagId,
 		rejectedRows: [...correctedRows, ...orphanedRows, ...batch.rejectedRows.filter((key) => !isLive(key))],
 		notices: hasLostReferences(unlinkedParents, batchKeys)

@@ -8,6 +8,7 @@ import { importBatch } from "@/app/core/transfer/usecases/importBatch";
 import { pickImportSource } from "@/app/core/transfer/usecases/pickImportSource";
 import { previewImport } from "@/app/core/transfer/usecases/previewImport";
 import { undoImport } from "@/app/core/transfer/usecases/undoImport";
+import { formatAttachmentKey } from "@/contract/attachments";
 import { formatRecordKey } from "@/contract/records";
 import type { TestFile } from "@/test/fakes/InMemoryDocuments";
 import type { TestApp } from "@/test/support/app/startTestApp";
@@ -59,10 +60,14 @@ export async function importWithFix(
 	});
 }
 
-/** Imports `file` and restores every deleted record that the preview offers. */
+/** Imports `file` and restores every deleted record and removed attachment that the preview offers. */
 export async function importWithDeleted(app: TestApp, file: TestFile) {
 	const { plan } = await previewFiles(app, file);
-	return importFiles(app, file, { restoredKeys: plan.deletedRecords.map(formatRecordKey) });
+	const restoredKeys = [
+		...plan.deletedRecords.map(formatRecordKey),
+		...plan.removedAttachments.map(formatAttachmentKey),
+	];
+	return importFiles(app, file, { restoredKeys });
 }
 
 export function readPastImports({ gateways, scope }: TestApp) {

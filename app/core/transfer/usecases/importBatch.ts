@@ -19,8 +19,8 @@ import {
 	computeAttachmentTimestamp,
 	computeImportOffsetMs,
 	computePinnedAttachmentTimestamp,
+	isAttachmentRemovedByUser,
 } from "../importVersions";
-import type { BatchAttachment } from "../plan/plan.model";
 import { type ImportPlan, planImport } from "../planImport";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 import type { ImportPreview } from "./previewImport";
@@ -83,19 +83,27 @@ export function importBatch(
 		const offsetMs = computeImportOffsetMs(importId);
 		const writtenFileNames: string[] = [];
 
-		/** Resolves to false if the file is damaged. */
+		/**
+		 * Resolves to the stored timestamp, or null if `file` is damaged. Restoring an attachment that the user removed
+		 * is an edit, which wins over that removal, and so does not use `importTimestamp`.
+		 */
 		async function writeAttachment(
-			transaction: JournalTransaction,
-			{ file, ...key }: BatchAttachment,
-			updatedAt: string,
+			writer: JournalWriter,
+			{ file, previous, ...key }: ImportPlan["newAttachments"][number],
+			importTimestamp: string,
 		) {
 			const bytes = await readIntactFile(file, progress);
-			if (!bytes) return false;
+			if (!bytes) return null;
 			const fileName = buildFileName(ids.createId(), key.slot);
 			writtenFileNames.push(fileName);
 			await attachmentFiles.writeFile(scope.accountId, fileName, bytes);
-			await transaction.putAttachments([buildPendingAttachment(key, fileName, updatedAt)]);
-			return true;
+			if (previous && isAttachmentRemovedByUser(previous)) {
+				await writer.setAttachment(key, fileName);
+				const [restored] = await writer.transaction.findAttachments([key]);
+				return restored!.updatedAt;
+			}
+			await writer.transaction.putAttachments([buildPendingAttachment(key, fileName, importTimestamp)]);
+			return importTimestamp;
 		}
 
 		async function writeNewRecords(transaction: JournalTransaction): Promise<ImportResult> {
@@ -118,7 +126,7 @@ export function importBatch(
 				transaction.putRecords(chunk.map(buildPinnedVersion)),
 			);
 			await progress.processItems(PIN_STEP_LABEL, pinnedAttachments, (attachment) =>
-				writeAttachment(transaction, attachment, PINNED_IMPORT_TIMESTAMP),
+				writeAttachment(writer, attachment, PINNED_IMPORT_TIMESTAMP),
 			);
 			const newRecordIds = new Set(versions.map(({ id }) => id));
 			const addedKeys: AttachmentKey[] = [];
@@ -129,10 +137,11 @@ export function importBatch(
 				async ({ file, previous, ...key }) => {
 					// An undo removes the attachment of a new record only with that record.
 					const isUndoable = !newRecordIds.has(key.id);
-					const updated_at = isUndoable
+					const importTimestamp = isUndoable
 						? computeAttachmentTimestamp(previous, offsetMs)
 						: computePinnedAttachmentTimestamp(previous);
-					const isWritten = await writeAttachment(transaction, { ...key, file }, updated_at);
+					const updated_at = await writeAttachment(writer, { ...key, file, previous }, importTimestamp);
+					const isWritten = updated_at !== null;
 					(isWritten ? addedKeys : damagedAttachments).push(key);
 					if (isWritten && isUndoable) versions.push({ ...key, updated_at });
 				},

@@ -70,7 +70,9 @@ async function removeAttachment(
 	const [stored] = await writer.transaction.findAttachments([key]);
 	if (stored?.updatedAt !== timestamp) return false;
 	const updatedAt = computeImportTimestamp(timestamp, UNDO_OFFSET_MS);
-	await writer.transaction.putAttachments([buildPendingAttachment(key, null, updatedAt)]);
+	// A restored attachment's removal can win over another device's file, which `basePath` then keeps for Review.
+	const basePath = isImportTimestamp(timestamp) ? null : (stored.path ?? stored.basePath);
+	await writer.transaction.putAttachments([{ ...buildPendingAttachment(key, null, updatedAt), basePath }]);
 	writer.changedTables.add(key.table);
 	return true;
 }

@@ -10,12 +10,13 @@ import { formatInteger } from "@/contract/decimal";
 import { FORMAT_NAMES } from "../transferText";
 
 function describeAdditions(plan: ImportPlan): string {
-	const { newCounts, existingShotCount, deletedRecords, rejectedRows } = plan;
+	const { newCounts, existingShotCount, deletedRecords, removedAttachments, rejectedRows } = plan;
 	const additions = formatJournalCounts(newCounts);
 	if (additions) return `Adds ${additions}.`;
 	if (hasPins(plan))
 		return "This was imported before. Keep it, so that an undo on another phone can’t remove it.";
-	if (deletedRecords.length > 0) return "Nothing is new, but you can bring back what you deleted.";
+	if (deletedRecords.length > 0 || removedAttachments.length > 0)
+		return "Nothing is new, but you can bring back what you deleted.";
 	const isEveryRowRejected = existingShotCount === 0 && rejectedRows.length > 0;
 	return isEveryRowRejected
 		? "No row can be added yet. See below for what is missing."

@@ -155,3 +155,26 @@ describe("a backup whose only effect is to pin a photo that another phone import
 		expect(await screen.findByRole("button", { name: "Keep what’s already here" })).toBeEnabled();
 	});
 });
+
+describe("a backup with a photo that the user removed", () => {
+	beforeEach(async () => {
+		const app = await startTestApp();
+		const shotId = await addShot(app, await addBag(app));
+		await setPhoto(app, shotId, Uint8Array.of(0xff, 0xd8, 0xff, 0xd9));
+		const backup = await shareBackup(app);
+		await setPhoto(app, shotId, null);
+		await openPreview(backup, { device: app.device, sqliteDriver: app.sqliteDriver });
+	});
+
+	it("says that something can be restored", async () => {
+		expect(await screen.findByText(/you can bring back what you deleted/)).toBeOnTheScreen();
+	});
+
+	it("restores the photo once it is selected", async () => {
+		await fireEventAsync.press(await screen.findByRole("checkbox", { name: /^Shot photo: 18 → 36 g/ }));
+		await screen.findByText("Adds 1 photo.");
+		await pressButton("Import");
+
+		expect(await screen.findByText("Added 1 photo.")).toBeOnTheScreen();
+	});
+});
