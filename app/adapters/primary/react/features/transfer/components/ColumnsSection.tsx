@@ -6,6 +6,7 @@ import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet"
 import { Pill } from "@/app/adapters/primary/react/ui/Pill";
 import { SectionHeading } from "@/app/adapters/primary/react/ui/SectionHeading";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
+import { useHasLargeText } from "@/app/adapters/primary/react/ui/useHasLargeText";
 import type { ImportOptions } from "@/app/core/transfer/import.model";
 import { truncateCell } from "@/app/core/transfer/log/log.model";
 import { findMappedColumn, MAPPABLE_COLUMNS, remapColumn } from "@/app/core/transfer/log/logColumns";
@@ -22,6 +23,7 @@ interface ColumnsSectionProps {
 const UNMAPPED_LABEL = "Not imported";
 
 export function ColumnsSection({ headers, examples, options, onChange }: ColumnsSectionProps) {
+	const hasLargeText = useHasLargeText();
 	const [selectedIndex, setSelectedIndex] = useState(0);
 	const [isPickerOpen, setIsPickerOpen] = useState(false);
 	const selectedField = findMappedColumn(options.columns, selectedIndex)?.field ?? null;
@@ -50,12 +52,18 @@ export function ColumnsSection({ headers, examples, options, onChange }: Columns
 					if (!example) return null;
 					const column = findMappedColumn(options.columns, columnIndex);
 					const fieldLabel = column?.header ?? UNMAPPED_LABEL;
+					const tone = column ? "crema" : "faint";
 					return (
 						<ListRow
 							key={columnIndex}
 							title={truncateCell(header)}
-							subtitle={truncateCell(example)}
-							trailing={<Pill label={fieldLabel} tone={column ? "crema" : "faint"} />}
+							subtitle={
+								<>
+									{truncateCell(example)}
+									{hasLargeText && <Text variant="captionStrong" tone={tone}>{`\n${fieldLabel}`}</Text>}
+								</>
+							}
+							trailing={!hasLargeText && <Pill label={fieldLabel} tone={tone} />}
 							chevron="down"
 							onPress={() => openPicker(columnIndex)}
 						/>

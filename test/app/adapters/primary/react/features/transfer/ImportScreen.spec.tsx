@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { computeImportTimestamp } from "@/contract/versions";
 import type { TestFile } from "@/test/fakes/InMemoryDocuments";
@@ -100,6 +101,27 @@ describe("the Import screen", () => {
 
 		expect(await screen.findByText(/The import failed, so nothing was added/)).toBeOnTheScreen();
 		expect(screen.getByLabelText("Dose")).toHaveDisplayValue("18");
+	});
+});
+
+describe("a column's field name", () => {
+	afterEach(() => jest.restoreAllMocks());
+
+	async function openColumns(fontScale: number) {
+		jest.spyOn(Dimensions, "get").mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
+		await openPreview(buildCsvFile("dose,yield,time,grind,cup_material", "18,36,28,12,Glass"));
+	}
+
+	it("is separate from the example at the default text size", async () => {
+		await openColumns(1);
+
+		expect(await screen.findByText(/^Glass/)).toHaveTextContent("Glass");
+	});
+
+	it("is below the example at 200% text size", async () => {
+		await openColumns(2);
+
+		expect(await screen.findByText(/^Glass/)).toHaveTextContent("Glass Not imported");
 	});
 });
 
