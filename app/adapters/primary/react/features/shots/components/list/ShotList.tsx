@@ -36,7 +36,7 @@ interface ShotListProps {
 	/** Scrolls with the rows. */
 	header?: ReactNode;
 	/** Hiding `header` and showing it again take less time than unmounting and mounting it. */
-	isHeaderHidden: boolean;
+	isHeaderHidden?: boolean;
 	/** Shares a line with the first heading. */
 	filterChips?: ReactNode;
 	onEndReached: () => void;
