@@ -128,6 +128,17 @@ describe("undoing an import that restored photos", () => {
 		await expectCountsAfterSync({ shots: 0, photos: 0 });
 	});
 
+	it("lets the shot be restored with its photo again before a sync", async () => {
+		await deleteShot();
+		phone.device.clock.timeMs += 10_000;
+		await restoreShotWithPhoto();
+		await undoLastImport(phone);
+
+		await restoreShotWithPhoto();
+
+		await expectCountsAfterSync({ shots: 1, photos: 1 });
+	});
+
 	it("leaves nothing pending for a shot that was deleted since", async () => {
 		await importWithDeleted(phone, backup);
 		await syncPhones();

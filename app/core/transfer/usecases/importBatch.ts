@@ -8,7 +8,7 @@ import { createJournalWriter } from "@/app/core/journal/usecases/writeJournal";
 import type { AppThunk } from "@/app/store/types";
 import type { AttachmentKey } from "@/contract/attachments";
 import { formatRecordKey, indexByRecordKey, type RecordContent, TABLE_NAMES } from "@/contract/records";
-import { isUndone, PINNED_IMPORT_TIMESTAMP } from "@/contract/versions";
+import { isImportTimestamp, isUndone, PINNED_IMPORT_TIMESTAMP } from "@/contract/versions";
 
 import { countAttachments, formatJournalCounts } from "../counts";
 import { DamagedFileError, type SourceFile } from "../files/sourceFile";
@@ -21,6 +21,7 @@ import {
 	computePinnedAttachmentTimestamp,
 	isAttachmentRemovedByUser,
 } from "../importVersions";
+import type { BatchAttachment } from "../plan/plan.model";
 import { type ImportPlan, planImport } from "../planImport";
 import { ProgressTracker, type TaskOptions } from "../ProgressTracker";
 import type { ImportPreview } from "./previewImport";
@@ -84,20 +85,20 @@ export function importBatch(
 		const writtenFileNames: string[] = [];
 
 		/**
-		 * Resolves to the stored timestamp, or null if `file` is damaged. Restoring an attachment that the user removed
-		 * is an edit, which wins over that removal, and so does not use `importTimestamp`.
+		 * Resolves to the stored timestamp, or null if `file` is damaged. A null `importTimestamp` writes an edit, which
+		 * wins over the user's removal of the attachment.
 		 */
 		async function writeAttachment(
 			writer: JournalWriter,
-			{ file, previous, ...key }: ImportPlan["newAttachments"][number],
-			importTimestamp: string,
+			{ file, ...key }: BatchAttachment,
+			importTimestamp: string | null,
 		) {
 			const bytes = await readIntactFile(file, progress);
 			if (!bytes) return null;
 			const fileName = buildFileName(ids.createId(), key.slot);
 			writtenFileNames.push(fileName);
 			await attachmentFiles.writeFile(scope.accountId, fileName, bytes);
-			if (previous && isAttachmentRemovedByUser(previous)) {
+			if (importTimestamp === null) {
 				await writer.setAttachment(key, fileName);
 				const [restored] = await writer.transaction.findAttachments([key]);
 				return restored!.updatedAt;
@@ -129,6 +130,8 @@ export function importBatch(
 				writeAttachment(writer, attachment, PINNED_IMPORT_TIMESTAMP),
 			);
 			const newRecordIds = new Set(versions.map(({ id }) => id));
+			const restoredVersions = versions.filter(({ updated_at }) => !isImportTimestamp(updated_at));
+			const restoredRecordIds = new Set(restoredVersions.map(({ id }) => id));
 			const addedKeys: AttachmentKey[] = [];
 			const damagedAttachments: AttachmentKey[] = [];
 			await progress.processItems(
@@ -140,7 +143,13 @@ export function importBatch(
 					const importTimestamp = isUndoable
 						? computeAttachmentTimestamp(previous, offsetMs)
 						: computePinnedAttachmentTimestamp(previous);
-					const updated_at = await writeAttachment(writer, { ...key, file, previous }, importTimestamp);
+					// A delete erases an unsent attachment's row, so without `previous` the server may still hold a removal.
+					const isRestored = previous ? isAttachmentRemovedByUser(previous) : restoredRecordIds.has(key.id);
+					const updated_at = await writeAttachment(
+						writer,
+						{ ...key, file },
+						isRestored ? null : importTimestamp,
+					);
 					const isWritten = updated_at !== null;
 					(isWritten ? addedKeys : damagedAttachments).push(key);
 					if (isWritten && isUndoable) versions.push({ ...key, updated_at });
