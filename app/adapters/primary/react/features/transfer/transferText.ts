@@ -4,7 +4,7 @@ import type { ImportFormat } from "@/app/core/transfer/import.model";
 import type { ImportPlan } from "@/app/core/transfer/planImport";
 import { formatDecimal } from "@/contract/decimal";
 import { getRecordKind, type RecordContent } from "@/contract/records";
-import type { ShotFields } from "@/contract/shot";
+import { formatShotTime, type ShotFields } from "@/contract/shot";
 
 export const FORMAT_NAMES: Record<ImportFormat, string> = {
 	beanconqueror: "Beanconqueror",
@@ -15,8 +15,9 @@ export const FORMAT_NAMES: Record<ImportFormat, string> = {
 
 const DATE_FORMAT = "d MMM yyyy, H:mm";
 
-export function formatRecipe({ dose_g, yield_g, time_s, grind }: ShotFields): string {
-	return `${formatDecimal(dose_g)} → ${formatDecimal(yield_g)} g · ${formatDecimal(time_s)} s · grind ${grind}`;
+export function formatRecipe(shot: ShotFields): string {
+	const { dose_g, yield_g, grind } = shot;
+	return `${formatDecimal(dose_g)} → ${formatDecimal(yield_g)} g · ${formatShotTime(shot)} · grind ${grind}`;
 }
 
 /** Returns the texts of a list row for one of the records of `plan`. */
