@@ -13,6 +13,10 @@ export interface SearchExcerpt {
 	after: string;
 }
 
+export function formatExcerpt({ before, match, after }: SearchExcerpt): string {
+	return before + match + after;
+}
+
 /** Maps an index in the normalized `text` to `text` itself, whose length normalization can change. */
 function findOriginalIndex(text: string, normalizedIndex: number): number {
 	let [low, high] = [0, text.length];

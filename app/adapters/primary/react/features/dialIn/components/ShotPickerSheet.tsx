@@ -2,6 +2,7 @@ import { getBagName } from "@/app/adapters/primary/react/features/shots/getBagNa
 import { formatDayAndTime } from "@/app/adapters/primary/react/format/dates";
 import { useToday } from "@/app/adapters/primary/react/hooks/useToday";
 import { PickerSheet } from "@/app/adapters/primary/react/ui/picker/PickerSheet";
+import { formatExcerpt } from "@/app/core/journal/searchExcerpt";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { formatRatio } from "@/contract/ratio";
 import { formatShotTime } from "@/contract/shot";
@@ -21,7 +22,7 @@ interface ShotPickerSheetProps {
 function describeShot(shot: Shot): string {
 	const { excerpt } = shot;
 	const bagName = getBagName(shot);
-	const excerptText = excerpt && excerpt.before + excerpt.match + excerpt.after;
+	const excerptText = excerpt && formatExcerpt(excerpt);
 	const recipeText = `${bagName} · ${formatRatio(shot)} · ${formatShotTime(shot)} · grind ${shot.grind}`;
 	return excerptText && excerptText !== bagName ? `${recipeText}\n${excerptText}` : recipeText;
 }

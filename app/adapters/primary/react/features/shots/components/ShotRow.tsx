@@ -11,6 +11,7 @@ import { Card } from "@/app/adapters/primary/react/ui/Card";
 import { Icon } from "@/app/adapters/primary/react/ui/Icon";
 import { Text } from "@/app/adapters/primary/react/ui/Text";
 import { WrapRow } from "@/app/adapters/primary/react/ui/WrapRow";
+import { formatExcerpt } from "@/app/core/journal/searchExcerpt";
 import type { Shot } from "@/app/core/shots/shots.gateway";
 import { combineSyncStatuses } from "@/app/core/sync/combineSyncStatuses";
 import { formatCompassLabel, getCompassPoint } from "@/contract/compass";
@@ -33,7 +34,7 @@ interface ShotRowProps {
 export const ShotRow = memo(function ShotRow({ shot, title, caption, style }: ShotRowProps) {
 	const { openShot } = useOpenScreen();
 	const { photo, rating, excerpt } = shot;
-	const excerptText = excerpt && excerpt.before + excerpt.match + excerpt.after;
+	const excerptText = excerpt && formatExcerpt(excerpt);
 	const isTitleMatch = excerptText === title;
 	const point = getCompassPoint(shot);
 	const weights = `${formatDecimal(shot.dose_g)} → ${formatDecimal(shot.yield_g)} g`;
