@@ -1,5 +1,4 @@
 import { deleteRecord } from "@/app/core/journal/usecases/deleteRecord";
-import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import { formatAttachmentKey } from "@/contract/attachments";
 import { formatRecordKey } from "@/contract/records";
 import type { TestFile } from "@/test/fakes/InMemoryDocuments";
@@ -27,11 +26,6 @@ let backup: TestFile;
 
 const syncPhones = () => syncInOrder(phone, otherPhone, phone, otherPhone);
 
-function setBagPhoto(fileName: string | null) {
-	const key = { table: "bags", id: bagId, slot: "photo" } as const;
-	return phone.store.dispatch(writeJournal((writer) => writer.setAttachment(key, fileName)));
-}
-
 function deleteShot() {
 	return phone.store.dispatch(deleteRecord({ table: "shots", id: shotId }));
 }
@@ -56,12 +50,11 @@ registerServerHooks(async ({ server, owner }) => {
 	bagId = await addBag(phone);
 	shotId = await addShot(phone, bagId);
 	shotPhotoKey = formatAttachmentKey(getPhotoKey(shotId));
-	await phone.gateways.attachmentFiles.writeFile(phone.scope.accountId, "bag.jpg", await drawJpeg(16));
-	await setBagPhoto("bag.jpg");
+	await setPhoto(phone, bagId, await drawJpeg(16), "bags");
 	await setPhoto(phone, shotId, await drawJpeg(8));
 	await syncPhones();
 	backup = await shareBackup(phone);
-	await setBagPhoto(null);
+	await setPhoto(phone, bagId, null, "bags");
 	await setPhoto(phone, shotId, null);
 });
 

@@ -1,5 +1,4 @@
 import { GatewayError } from "@/app/core/errors/GatewayError";
-import { writeJournal } from "@/app/core/journal/usecases/writeJournal";
 import type { TestFile } from "@/test/fakes/InMemoryDocuments";
 import { addShot, editRecord, listShots } from "@/test/support/app/journalActions";
 import { startTestApp, type TestApp } from "@/test/support/app/startTestApp";
@@ -44,9 +43,7 @@ registerServerHooks(async (fixture) => {
 	await importFiles(source, CSV_FILE);
 	({ id: shotId, bag_id: bagId } = (await listShots(source))[0]!);
 	await setPhoto(source, shotId, await drawJpeg(8));
-	await source.gateways.attachmentFiles.writeFile(source.scope.accountId, "bag.jpg", await drawJpeg(16));
-	const bagPhotoKey = { table: "bags", id: bagId, slot: "photo" } as const;
-	await source.store.dispatch(writeJournal((writer) => writer.setAttachment(bagPhotoKey, "bag.jpg")));
+	await setPhoto(source, bagId, await drawJpeg(16), "bags");
 	backup = await shareBackup(source);
 
 	server = fixture.server;

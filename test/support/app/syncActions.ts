@@ -69,14 +69,15 @@ export async function findStoredPhoto({ gateways, scope }: TestApp, shotId: stri
 /** Null removes the photo. */
 export function setPhoto(
 	{ gateways, scope, store }: TestApp,
-	shotId: string,
+	id: string,
 	jpeg: Uint8Array<ArrayBuffer> | null,
+	table: "shots" | "bags" = "shots",
 ) {
 	const fileName = `${gateways.ids.createId()}.jpg`;
 	return store.dispatch(
 		writeJournal(async (writer) => {
 			if (jpeg) await gateways.attachmentFiles.writeFile(scope.accountId, fileName, jpeg);
-			await writer.setAttachment(getPhotoKey(shotId), jpeg && fileName);
+			await writer.setAttachment({ table, id, slot: "photo" }, jpeg && fileName);
 		}),
 	);
 }
